@@ -1,0 +1,1 @@
+//! Answers a question from one household's items and sources.

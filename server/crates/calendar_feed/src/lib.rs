@@ -1,0 +1,1 @@
+//! Reads dated occurrences from an iCalendar feed.

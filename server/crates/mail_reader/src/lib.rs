@@ -1,0 +1,1 @@
+//! Reads the letter and its attachments from a forwarded email.
