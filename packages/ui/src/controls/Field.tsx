@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { View } from "react-native-css/components";
+
+import { Text } from "../text/Text";
+
+export interface FieldProps {
+  label: string;
+  /** Keeps the label for screen readers only. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  /** Replaces `hint`. */
+  error?: string;
+}
+
+/** A label above a control, and its hint or error below. */
+export function Field({ label, isLabelHidden, hint, error, children }: FieldProps & { children: ReactNode }) {
+  const note = error ?? hint;
+  return (
+    <View className="gap-xs">
+      {!isLabelHidden && (
+        <View className="px-xs">
+          <Text variant="secondaryStrong" tone="muted">
+            {label}
+          </Text>
+        </View>
+      )}
+      {children}
+      {note ? (
+        <View className="px-xs">
+          <Text variant="secondary" tone={error ? "danger" : "muted"} isAlert={Boolean(error)}>
+            {note}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { useState, type ComponentProps } from "react";
+import { TextInput, View } from "react-native-css/components";
+
+import { Icon } from "../data/Icon";
+import type { IconName } from "../data/icons";
+import { useTheme } from "../theme/useTheme";
+import { Field, type FieldProps } from "./Field";
+
+const variantClasses = {
+  box: { frame: "rounded-field", input: "type-body min-h-[48px]" },
+  pill: { frame: "rounded-[22px]", input: "type-body min-h-[42px] max-h-[120px]" },
+  code: { frame: "rounded-field", input: "type-title min-h-row text-center tracking-[8px]" },
+};
+
+export interface TextFieldProps extends FieldProps, Omit<ComponentProps<typeof TextInput>, "style" | "className"> {
+  /** `pill` for search and chat, `code` for a one-time code. */
+  variant?: keyof typeof variantClasses;
+  icon?: IconName;
+}
+
+export function TextField({ label, isLabelHidden, hint, error, variant = "box", icon, ...inputProps }: TextFieldProps) {
+  const { palette, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const { frame, input } = variantClasses[variant];
+  const borderClass = error ? "border-danger" : isFocused ? "border-primary" : "border-border";
+  const isTextArea = inputProps.multiline && variant === "box";
+  return (
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
+      <View className={`flex-row items-center gap-sm border bg-surface px-[14px] ${frame} ${borderClass}`}>
+        {icon && <Icon name={icon} tone="muted" />}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={palette.textMuted}
+          selectionColor={palette.primary}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={2}
+          textAlignVertical={isTextArea ? "top" : "center"}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            inputProps.onBlur?.(event);
+          }}
+          className={`min-w-[0px] flex-1 px-[0px] py-[10px] text-text outline-0 ${isTextArea ? "type-body max-h-[280px] min-h-[120px]" : input}`}
+        />
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,54 @@
+import { View } from "react-native-css/components";
+
+import { Touchable } from "../controls/Touchable";
+import { Text } from "../text/Text";
+import { Icon } from "./Icon";
+import type { IconName } from "./icons";
+
+const toneClasses = { primary: "bg-primaryTint", danger: "bg-dangerTint", default: "bg-surface" };
+
+export interface BannerProps {
+  title: string;
+  message?: string;
+  icon: IconName;
+  tone?: keyof typeof toneClasses;
+  /** Makes the whole banner a button. */
+  onPress?: () => void;
+  /** Replaces the chevron of a pressable banner. */
+  actionLabel?: string;
+}
+
+export function Banner({ title, message, icon, tone = "primary", onPress, actionLabel }: BannerProps) {
+  const className = `min-h-target flex-row items-center gap-[10px] rounded-field px-[14px] py-[10px] ${toneClasses[tone]}`;
+  const content = (
+    <>
+      <Icon name={icon} tone={tone} />
+      <View className="flex-1">
+        <Text variant="bodyStrong" tone={tone}>
+          {title}
+        </Text>
+        {message ? <Text variant="secondary">{message}</Text> : null}
+      </View>
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View accessible aria-live="polite" className={className}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable label={[title, message, actionLabel].filter(Boolean).join(". ")} onPress={onPress} className={className}>
+      {content}
+      {actionLabel ? (
+        <Text variant="bodyStrong" tone={tone === "danger" ? "danger" : "primary"}>
+          {actionLabel}
+        </Text>
+      ) : (
+        <Icon name="chevronRight" size="sm" tone={tone} />
+      )}
+    </Touchable>
+  );
+}

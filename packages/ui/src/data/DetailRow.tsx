@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { View } from "react-native-css/components";
+
+import { Touchable } from "../controls/Touchable";
+import { Text } from "../text/Text";
+import type { Tone } from "../theme/tone";
+import { Icon } from "./Icon";
+import type { IconName } from "./icons";
+
+export interface DetailRowProps {
+  icon: IconName;
+  label: string;
+  value: string;
+  /** `value` with `Span` markup. `value` remains what a screen reader says. */
+  children?: ReactNode;
+  tone?: Tone;
+  isDisabled?: boolean;
+  onPress?: () => void;
+}
+
+const rowClass = "min-h-[52px] flex-row items-center gap-md px-lg py-md";
+
+/** A label and its value. A long value wraps under the label. */
+export function DetailRow({ icon, label, value, children, tone, isDisabled, onPress }: DetailRowProps) {
+  const content = (
+    <>
+      <Icon name={icon} tone="muted" />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-md">
+        <Text tone="muted">{label}</Text>
+        <Text variant="bodyStrong" tone={tone}>
+          {children ?? value}
+        </Text>
+      </View>
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View accessible className={rowClass}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable label={`${label}: ${value}`} onPress={onPress} isDisabled={isDisabled} className={rowClass}>
+      {content}
+    </Touchable>
+  );
+}

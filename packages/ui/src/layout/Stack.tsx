@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { View } from "react-native-css/components";
+
+export const gapClasses = {
+  none: "",
+  xs: "gap-xs",
+  sm: "gap-sm",
+  md: "gap-md",
+  lg: "gap-lg",
+  xl: "gap-xl",
+  xxl: "gap-xxl",
+};
+export type Gap = keyof typeof gapClasses;
+
+const paddingClasses = { none: "", xs: "px-xs", lg: "px-lg" };
+const alignClasses = { start: "items-start", center: "items-center", end: "items-end", stretch: "items-stretch" };
+const justifyClasses = { start: "", center: "justify-center", end: "justify-end", between: "justify-between" };
+
+export interface StackProps {
+  children?: ReactNode;
+  gap?: Gap;
+  paddingX?: keyof typeof paddingClasses;
+  align?: keyof typeof alignClasses;
+  justify?: keyof typeof justifyClasses;
+  /** Takes the free space of the parent. */
+  isFlexible?: boolean;
+}
+
+function getLayoutClass({ gap = "md", paddingX = "none", align = "stretch", justify = "start", isFlexible }: StackProps) {
+  return `${gapClasses[gap]} ${paddingClasses[paddingX]} ${alignClasses[align]} ${justifyClasses[justify]} ${isFlexible ? "flex-1" : ""}`;
+}
+
+/** Lays its children out in a column. */
+export function Stack(props: StackProps) {
+  return <View className={getLayoutClass(props)}>{props.children}</View>;
+}
+
+/** Lays its children out in a row. */
+export function Inline({ gap = "sm", align = "center", canWrap, ...props }: StackProps & { canWrap?: boolean }) {
+  return (
+    <View className={`flex-row ${canWrap ? "flex-wrap" : ""} ${getLayoutClass({ gap, align, ...props })}`}>
+      {props.children}
+    </View>
+  );
+}

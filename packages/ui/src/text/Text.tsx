@@ -1,0 +1,70 @@
+import type { ReactNode } from "react";
+import { Text as StyledText } from "react-native-css/components";
+
+import { fontFamilies, type typography } from "../theme/tokens";
+import { useToneColour, type ToneProps } from "../theme/tone";
+
+export type TextVariant = keyof typeof typography;
+
+const variantClasses: Record<TextVariant, string> = {
+  largeTitle: "type-largeTitle",
+  title: "type-title",
+  headline: "type-headline",
+  body: "type-body",
+  bodyStrong: "type-bodyStrong",
+  secondary: "type-secondary",
+  secondaryStrong: "type-secondaryStrong",
+  caption: "type-caption",
+};
+
+const alignClasses = { start: "", center: "text-center", end: "text-right" };
+
+/** Titles start large and captions sit in fixed columns, so both scale less than body text. */
+const maxScales: Partial<Record<TextVariant, number>> = { largeTitle: 1.25, title: 1.5, caption: 1.25 };
+
+export interface TextProps extends ToneProps {
+  children: ReactNode;
+  variant?: TextVariant;
+  align?: keyof typeof alignClasses;
+  numberOfLines?: number;
+  isStruck?: boolean;
+  isSelectable?: boolean;
+  /** Defaults to true for the two title variants. */
+  isHeading?: boolean;
+  /** Announces the text to a screen reader when it appears. */
+  isAlert?: boolean;
+}
+
+export function Text({ variant = "body", align = "start", ...props }: TextProps) {
+  const color = useToneColour(props);
+  const isHeading = props.isHeading ?? (variant === "largeTitle" || variant === "title");
+  return (
+    <StyledText
+      className={`shrink ${variantClasses[variant]} ${alignClasses[align]} ${props.isStruck ? "line-through" : ""}`}
+      // Alegreya's default figures are old-style, which misreads in amounts and dates.
+      style={{ color, fontVariant: ["lining-nums"] }}
+      role={props.isAlert ? "alert" : isHeading ? "heading" : undefined}
+      aria-live={props.isAlert ? "polite" : undefined}
+      numberOfLines={props.numberOfLines}
+      selectable={props.isSelectable}
+      maxFontSizeMultiplier={maxScales[variant] ?? 2}
+    >
+      {props.children}
+    </StyledText>
+  );
+}
+
+export interface SpanProps extends ToneProps {
+  children: ReactNode;
+  isStrong?: boolean;
+}
+
+/** A run inside `Text`. It inherits whatever it does not set. */
+export function Span({ children, isStrong, tone, childColour }: SpanProps) {
+  const color = useToneColour({ tone, childColour });
+  return (
+    <StyledText style={{ ...((tone || childColour) && { color }), ...(isStrong && { fontFamily: fontFamilies.bold }) }}>
+      {children}
+    </StyledText>
+  );
+}
