@@ -11,11 +11,9 @@ function mapEntries<Input, Output>(
 }
 
 // One rem is 14 on a phone and 16 in a browser, so every length is in px.
-const toPixels = (lengths: Record<string, number>) =>
-  mapEntries(lengths, (name, length) => [name, `${length}px`]);
+const toPixels = (lengths: Record<string, number>) => mapEntries(lengths, (name, length) => [name, `${length}px`]);
 
-const toVariables = (palette: Palette) =>
-  mapEntries(palette, (role, colour) => [`--palette-${role}`, colour]);
+const toVariables = (palette: Palette) => mapEntries(palette, (role, colour) => [`--palette-${role}`, colour]);
 
 export default {
   theme: {

@@ -1,5 +1,8 @@
 /// <reference types="react-native-css/types" />
 
+export * from "./agenda/AgendaHeading";
+export * from "./agenda/AgendaRow";
+export * from "./agenda/WeekStrip";
 export * from "./controls/Button";
 export * from "./controls/Checkbox";
 export * from "./controls/Chip";
@@ -14,12 +17,14 @@ export * from "./data/Badge";
 export * from "./data/Banner";
 export * from "./data/Card";
 export * from "./data/DetailRow";
+export * from "./data/DisclosureRow";
 export * from "./data/Dot";
 export * from "./data/Icon";
 export type { IconName } from "./data/icons";
 export * from "./data/ListRow";
 export * from "./layout/Header";
 export * from "./layout/Screen";
+export * from "./layout/SearchHeader";
 export * from "./layout/Section";
 export { Inline, Stack } from "./layout/Stack";
 export * from "./layout/TabBar";

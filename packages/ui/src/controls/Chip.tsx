@@ -28,7 +28,15 @@ export interface ChipProps {
   accessibilityLabel?: string;
 }
 
-export function Chip({ label, variant = "surface", role = "button", isSelected, icon, childColour, ...props }: ChipProps) {
+export function Chip({
+  label,
+  variant = "surface",
+  role = "button",
+  isSelected,
+  icon,
+  childColour,
+  ...props
+}: ChipProps) {
   const { className, tone } = isSelected ? selectedVariant : variants[variant];
   return (
     <Touchable
@@ -40,7 +48,9 @@ export function Chip({ label, variant = "surface", role = "button", isSelected, 
       onPress={props.onPress}
       className="max-w-full justify-center py-xs"
     >
-      <View className={`min-h-[36px] flex-row items-center justify-center gap-[6px] rounded-card px-[14px] py-xs ${className}`}>
+      <View
+        className={`min-h-[36px] flex-row items-center justify-center gap-[6px] rounded-card px-[14px] py-xs ${className}`}
+      >
         {childColour ? <Dot tone={tone} childColour={isSelected ? undefined : childColour} /> : null}
         {icon && <Icon name={icon} size="sm" tone={tone} />}
         <Text variant="secondaryStrong" tone={tone} numberOfLines={2}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { Children, type ReactNode } from "react";
 import { View } from "react-native-css/components";
 
 import { Text } from "../text/Text";
@@ -32,6 +32,15 @@ export function Field({ label, isLabelHidden, hint, error, children }: FieldProp
           </Text>
         </View>
       ) : null}
+    </View>
+  );
+}
+
+/** Fields side by side, or stacked on a narrow phone. */
+export function FieldRow({ children }: { children: ReactNode }) {
+  return (
+    <View className="flex-row flex-wrap gap-x-sm gap-y-lg">
+      {Children.map(children, (field) => field && <View className="grow basis-[160px]">{field}</View>)}
     </View>
   );
 }

@@ -16,24 +16,47 @@ export interface PickerFieldProps extends FieldProps {
   icon?: IconName;
   isDisabled?: boolean;
   onPress: () => void;
+  /** Adds a clear button while there is a value. */
+  onClear?: () => void;
 }
 
 /** A form field that opens a picker. */
-export function PickerField({ valueText, placeholder = "Choose", icon = "chevronDown", isDisabled, onPress, ...fieldProps }: PickerFieldProps) {
+export function PickerField({
+  valueText,
+  placeholder = "Choose",
+  icon = "chevronDown",
+  isDisabled,
+  onPress,
+  onClear,
+  ...fieldProps
+}: PickerFieldProps) {
   const borderClass = fieldProps.error ? "border-danger" : "border-border";
+  const canClear = onClear !== undefined && valueText !== undefined;
   return (
     <Field {...fieldProps}>
-      <Touchable
-        label={`${fieldProps.label}: ${valueText ?? placeholder}`}
-        isDisabled={isDisabled}
-        onPress={onPress}
-        className={`min-h-[50px] flex-row items-center gap-sm rounded-field border bg-surface px-[14px] py-[10px] ${borderClass}`}
-      >
-        <View className="flex-1">
-          <Text tone={valueText ? "default" : "muted"}>{valueText ?? placeholder}</Text>
-        </View>
-        <Icon name={icon} size="sm" tone="muted" />
-      </Touchable>
+      <View className={`flex-row items-center rounded-field border bg-surface ${borderClass}`}>
+        <Touchable
+          label={`${fieldProps.label}: ${valueText ?? placeholder}`}
+          isDisabled={isDisabled}
+          onPress={onPress}
+          className={`min-h-[48px] flex-1 flex-row items-center gap-sm py-[10px] pl-[14px] ${canClear ? "" : "pr-[14px]"}`}
+        >
+          <View className="flex-1">
+            <Text tone={valueText ? "default" : "muted"}>{valueText ?? placeholder}</Text>
+          </View>
+          {!canClear && <Icon name={icon} size="sm" tone="muted" />}
+        </Touchable>
+        {canClear && (
+          <Touchable
+            label={`Clear ${fieldProps.label}`}
+            isDisabled={isDisabled}
+            onPress={onClear}
+            className="items-center justify-center"
+          >
+            <Icon name="close" size="sm" tone="muted" />
+          </Touchable>
+        )}
+      </View>
     </Field>
   );
 }

@@ -9,6 +9,7 @@ export interface TouchableProps extends Pick<PressableProps, "accessibilityActio
   role?: "button" | "link" | "checkbox" | "radio" | "tab";
   isSelected?: boolean;
   isChecked?: boolean;
+  isExpanded?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
   className?: string;
@@ -23,6 +24,7 @@ export function Touchable({ role = "button", className = "", isDisabled, isBusy,
       aria-label={props.label}
       aria-selected={props.isSelected}
       aria-checked={props.isChecked}
+      aria-expanded={props.isExpanded}
       aria-busy={isBusy}
       accessibilityHint={props.hint}
       accessibilityActions={props.accessibilityActions}

@@ -15,7 +15,11 @@ export function Avatar({ name, childColour }: AvatarProps) {
     : { solid: palette.textMuted, tint: palette.border };
   const [initial = ""] = name.trim();
   return (
-    <View aria-hidden className="size-[36px] items-center justify-center rounded-pill" style={{ backgroundColor: tint }}>
+    <View
+      aria-hidden
+      className="size-[36px] items-center justify-center rounded-pill"
+      style={{ backgroundColor: tint }}
+    >
       <StyledText className="type-bodyStrong" style={{ color: solid }} maxFontSizeMultiplier={1.25}>
         {initial.toUpperCase()}
       </StyledText>

@@ -21,7 +21,15 @@ export interface ScreenProps {
   onRefresh?: () => Promise<unknown>;
 }
 
-export function Screen({ children, header, footer, isScrollable = true, hasTabBar, gap = "lg", onRefresh }: ScreenProps) {
+export function Screen({
+  children,
+  header,
+  footer,
+  isScrollable = true,
+  hasTabBar,
+  gap = "lg",
+  onRefresh,
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   return (

@@ -13,6 +13,7 @@ export const gapClasses = {
 export type Gap = keyof typeof gapClasses;
 
 const paddingClasses = { none: "", xs: "px-xs", lg: "px-lg" };
+const paddingTopClasses = { none: "", xs: "pt-xs", lg: "pt-lg" };
 const alignClasses = { start: "items-start", center: "items-center", end: "items-end", stretch: "items-stretch" };
 const justifyClasses = { start: "", center: "justify-center", end: "justify-end", between: "justify-between" };
 
@@ -20,14 +21,22 @@ export interface StackProps {
   children?: ReactNode;
   gap?: Gap;
   paddingX?: keyof typeof paddingClasses;
+  paddingTop?: keyof typeof paddingTopClasses;
   align?: keyof typeof alignClasses;
   justify?: keyof typeof justifyClasses;
   /** Takes the free space of the parent. */
   isFlexible?: boolean;
 }
 
-function getLayoutClass({ gap = "md", paddingX = "none", align = "stretch", justify = "start", isFlexible }: StackProps) {
-  return `${gapClasses[gap]} ${paddingClasses[paddingX]} ${alignClasses[align]} ${justifyClasses[justify]} ${isFlexible ? "flex-1" : ""}`;
+function getLayoutClass({
+  gap = "md",
+  paddingX = "none",
+  paddingTop = "none",
+  align = "stretch",
+  justify = "start",
+  isFlexible,
+}: StackProps) {
+  return `${gapClasses[gap]} ${paddingClasses[paddingX]} ${paddingTopClasses[paddingTop]} ${alignClasses[align]} ${justifyClasses[justify]} ${isFlexible ? "flex-1" : ""}`;
 }
 
 /** Lays its children out in a column. */

@@ -17,7 +17,11 @@ export interface Tab {
 export function TabBar({ tabs }: { tabs: Tab[] }) {
   const insets = useSafeAreaInsets();
   return (
-    <View role="tablist" className="flex-row border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
+    <View
+      role="tablist"
+      className="flex-row border-t border-border bg-surface"
+      style={{ paddingBottom: insets.bottom }}
+    >
       {tabs.map((tab) => (
         <TabButton key={tab.label} {...tab} />
       ))}

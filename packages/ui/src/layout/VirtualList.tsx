@@ -9,8 +9,10 @@ import { useRefreshControl } from "./useRefreshControl";
 
 export type VirtualListRef<Item> = FlashListRef<Item>;
 
-export interface VirtualListProps<Item>
-  extends Omit<FlashListProps<Item>, "style" | "contentContainerStyle" | "onRefresh" | "refreshControl"> {
+export interface VirtualListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  "style" | "contentContainerStyle" | "onRefresh" | "refreshControl"
+> {
   ref?: Ref<VirtualListRef<Item>>;
   /** Enables pull to refresh. The spinner shows until the promise settles. */
   onRefresh?: () => Promise<unknown>;

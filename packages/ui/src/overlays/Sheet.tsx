@@ -26,7 +26,11 @@ export function Sheet({ children, isOpen, title, footer, onClose }: SheetProps) 
           </View>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
-        <ScrollView className="grow-0" contentContainerClassName="gap-lg px-lg pb-lg" keyboardShouldPersistTaps="handled">
+        <ScrollView
+          className="grow-0"
+          contentContainerClassName="gap-lg px-lg pb-lg"
+          keyboardShouldPersistTaps="handled"
+        >
           {children}
         </ScrollView>
         {footer ? <View className="gap-sm px-lg pb-md">{footer}</View> : null}

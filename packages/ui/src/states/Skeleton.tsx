@@ -16,7 +16,9 @@ export function Skeleton({ rowCounts = [2, 3] }: { rowCounts?: number[] }) {
               <View key={rowIndex} className="min-h-row flex-row items-center gap-md px-[14px]">
                 <View className="size-[36px] rounded-tile bg-border" />
                 <View className="flex-1 gap-sm">
-                  <View className={`h-md rounded-pill bg-border ${titleWidthClasses[rowIndex % titleWidthClasses.length]}`} />
+                  <View
+                    className={`h-md rounded-pill bg-border ${titleWidthClasses[rowIndex % titleWidthClasses.length]}`}
+                  />
                   <View className="h-[10px] w-[35%] rounded-pill bg-border opacity-60" />
                 </View>
               </View>

@@ -15,12 +15,13 @@ const variantClasses: Record<TextVariant, string> = {
   secondary: "type-secondary",
   secondaryStrong: "type-secondaryStrong",
   caption: "type-caption",
+  numeral: "type-numeral",
 };
 
 const alignClasses = { start: "", center: "text-center", end: "text-right" };
 
-/** Titles start large and captions sit in fixed columns, so both scale less than body text. */
-const maxScales: Partial<Record<TextVariant, number>> = { largeTitle: 1.25, title: 1.5, caption: 1.25 };
+/** Titles start large, and captions and numerals sit in fixed columns, so they scale less than body text. */
+const maxScales: Partial<Record<TextVariant, number>> = { largeTitle: 1.25, title: 1.5, caption: 1.25, numeral: 1.25 };
 
 export interface TextProps extends ToneProps {
   children: ReactNode;
@@ -33,6 +34,8 @@ export interface TextProps extends ToneProps {
   isHeading?: boolean;
   /** Announces the text to a screen reader when it appears. */
   isAlert?: boolean;
+  /** For text whose meaning depends on how it is drawn. */
+  accessibilityLabel?: string;
 }
 
 export function Text({ variant = "body", align = "start", ...props }: TextProps) {
@@ -45,6 +48,7 @@ export function Text({ variant = "body", align = "start", ...props }: TextProps)
       style={{ color, fontVariant: ["lining-nums"] }}
       role={props.isAlert ? "alert" : isHeading ? "heading" : undefined}
       aria-live={props.isAlert ? "polite" : undefined}
+      aria-label={props.accessibilityLabel}
       numberOfLines={props.numberOfLines}
       selectable={props.isSelectable}
       maxFontSizeMultiplier={maxScales[variant] ?? 2}

@@ -65,6 +65,7 @@ export const typography = {
   secondary: { font: "regular", size: 13, lineHeight: 18 },
   secondaryStrong: { font: "bold", size: 13, lineHeight: 18 },
   caption: { font: "bold", size: 11, lineHeight: 15 },
+  numeral: { font: "bold", size: 16, lineHeight: 22 },
 } as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, target: 44, row: 60 } as const;
