@@ -1,0 +1,4 @@
+export interface HapticsService {
+  playSuccess(): void;
+  playSelection(): void;
+}

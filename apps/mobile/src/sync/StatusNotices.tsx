@@ -1,0 +1,58 @@
+import { Banner, OfflineNotice, ReadOnlyNotice } from "@bookbag/ui";
+import { useNavigation } from "@react-navigation/native";
+import { useStore } from "zustand";
+
+import { useHousehold } from "../features/household/useHousehold";
+import { formatCount, formatList } from "../format/text";
+import type { QueryResult } from "./QueryState";
+import { useIsOnline, useQueuedOperations, useSyncSession } from "./SyncProvider";
+
+/** The banners for being offline, out of date, read-only, or having edits that the server refused. */
+export function StatusNotices({ query }: { query?: QueryResult<unknown> }) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { isReadOnly } = useHousehold();
+  const pendingCount = useQueuedOperations().length;
+  const pendingMessage =
+    pendingCount > 0 ? `${formatCount(pendingCount, "change")} saved on this phone, ready to send.` : undefined;
+  const isOutOfDate = isOnline && query?.data !== undefined && Boolean(query.error);
+
+  return (
+    <>
+      <RejectionNotice />
+      {!isOnline && <OfflineNotice message={pendingMessage} />}
+      {isOutOfDate && (
+        <Banner
+          icon="refresh"
+          tone="default"
+          title="Couldn’t check for updates"
+          message={pendingMessage}
+          actionLabel="Retry"
+          onPress={() => void query.refetch()}
+        />
+      )}
+      {isReadOnly && <ReadOnlyNotice onPress={() => navigation.navigate("Paywall")} />}
+    </>
+  );
+}
+
+function RejectionNotice() {
+  const { queue } = useSyncSession();
+  const rejections = useStore(queue, (state) => state.rejections);
+  if (rejections.length === 0) return null;
+
+  const titles = [...new Set(rejections.map(({ operation }) => `“${operation.item.title}”`))];
+  const cause = rejections.every(({ status }) => status === 404)
+    ? "Someone removed it in the meantime."
+    : "A child, school or member may have changed in the meantime. Please try again.";
+  return (
+    <Banner
+      icon="alert"
+      tone="danger"
+      title={`Couldn’t save ${formatList(titles)}`}
+      message={cause}
+      actionLabel="OK"
+      onPress={() => void queue.setState({ rejections: [] })}
+    />
+  );
+}
