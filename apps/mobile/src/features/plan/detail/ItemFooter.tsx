@@ -1,0 +1,33 @@
+import type { PlanItem } from "@bookbag/api";
+import { Button } from "@bookbag/ui";
+import { useNavigation } from "@react-navigation/native";
+
+import { useHousehold } from "../../household/useHousehold";
+import { isAwaitingReview, isInAgenda, isTask } from "../item/itemRules";
+import { useItemActions } from "../item/useItemActions";
+
+/** The item's one main action. */
+export function ItemFooter({ item }: { item: PlanItem }) {
+  const navigation = useNavigation();
+  const { isReadOnly: isDisabled } = useHousehold();
+  const { toggleDone, updateWithUndo } = useItemActions();
+
+  if (!isInAgenda(item)) {
+    return (
+      <Button icon="review" label="Review" onPress={() => navigation.navigate("ReviewQueue", { itemId: item.id })} />
+    );
+  }
+  if (isAwaitingReview(item)) {
+    const confirm = () => updateWithUndo([{ item, changes: { isConfirmed: true } }], `Confirmed “${item.title}”`);
+    return <Button icon="check" label="Confirm" isDisabled={isDisabled} onPress={confirm} />;
+  }
+  return (
+    <Button
+      icon={item.isDone ? "undo" : "check"}
+      label={item.isDone ? "Mark as not done" : "Mark as done"}
+      variant={isTask(item) && !item.isDone ? "primary" : "secondary"}
+      isDisabled={isDisabled}
+      onPress={() => toggleDone(item)}
+    />
+  );
+}

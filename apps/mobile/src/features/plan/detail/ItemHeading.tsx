@@ -1,0 +1,26 @@
+import type { PlanItem } from "@bookbag/api";
+import { IconTile, Inline, Stack, Text } from "@bookbag/ui";
+
+import { useToday } from "../../../sync";
+import { useHousehold } from "../../household/useHousehold";
+import { getCountdown, getItemColour, getStatus } from "../item/itemDetails";
+import { ITEM_TYPE_LABELS } from "../item/itemRules";
+
+export function ItemHeading({ item }: { item: PlanItem }) {
+  const { household } = useHousehold();
+  const today = useToday();
+  const status = getStatus(item, household) ?? getCountdown(item, household.timeZone, today);
+  return (
+    <Stack gap="sm" paddingX="xs">
+      <Inline>
+        <IconTile name={item.type} tone="muted" childColour={getItemColour(item, household)} />
+        <Text variant="bodyStrong" tone={status?.tone ?? "muted"}>
+          {[ITEM_TYPE_LABELS[item.type], status?.text].filter(Boolean).join(" · ")}
+        </Text>
+      </Inline>
+      <Text variant="largeTitle" isStruck={item.isCancelled} isSelectable>
+        {item.title}
+      </Text>
+    </Stack>
+  );
+}

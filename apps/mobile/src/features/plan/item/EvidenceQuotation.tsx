@@ -1,0 +1,15 @@
+import type { Evidence } from "@bookbag/api";
+import { Quotation } from "@bookbag/ui";
+
+/** A letter's line breaks are often only where its lines wrapped. */
+const collapseWhitespace = (text: string) => text.replace(/\s+/g, " ");
+
+export function EvidenceQuotation({ evidence }: { evidence: Evidence }) {
+  return (
+    <Quotation
+      before={collapseWhitespace(evidence.before).trimStart()}
+      highlight={collapseWhitespace(evidence.text)}
+      after={collapseWhitespace(evidence.after).trimEnd()}
+    />
+  );
+}

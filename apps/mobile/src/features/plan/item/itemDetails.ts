@@ -1,0 +1,98 @@
+/** The wording of an item's second line. */
+import type { Child, Household, PlanItem } from "@bookbag/api";
+import type { Tone } from "@bookbag/ui";
+
+import { countDaysBetween, formatDateFrom, type LocalDate } from "../../../format/dates";
+import { formatPence } from "../../../format/money";
+import { formatCount } from "../../../format/text";
+import { isOpenTask, isUncertain } from "./itemRules";
+import { formatSchedule, getSchedule } from "./schedule";
+
+export interface Detail {
+  text: string;
+  /** Draws the text bold, in this tone. */
+  tone?: Tone;
+}
+
+const URGENT_DAY_COUNT = 7;
+const SCHOOL_SUFFIX = /(\s+(primary|secondary|infants?|junior|nursery|high|community|school|academy|college))+$/i;
+
+export function getItemChildren(item: PlanItem, household: Household): Child[] {
+  return household.children.filter(({ id }) => item.childIds.includes(id));
+}
+
+/** An item that siblings share takes no child's colour. */
+export function getItemColour(item: PlanItem, household: Household): string | undefined {
+  const children = getItemChildren(item, household);
+  return children.length === 1 ? children[0]?.colour : undefined;
+}
+
+/** "Oakfield" for "Oakfield Primary School", unless another of the household's schools shortens to the same. */
+export function getSchoolLabel(schoolId: string | null, { schools }: Household): string | undefined {
+  const shorten = (name: string) => name.replace(SCHOOL_SUFFIX, "");
+  const name = schools.find(({ id }) => id === schoolId)?.name;
+  if (!name) return undefined;
+  const isUnique = schools.every((school) => school.id === schoolId || shorten(school.name) !== shorten(name));
+  return isUnique ? shorten(name) : name;
+}
+
+export function getMemberName(memberId: string | null, household: Household): string | undefined {
+  return memberId === household.memberId ? "you" : household.members.find(({ id }) => id === memberId)?.displayName;
+}
+
+/** "4 days left". Undefined unless the item is an open deadline, or an overdue to-do. */
+export function getCountdown(item: PlanItem, timeZone: string, today: LocalDate): Detail | undefined {
+  const schedule = getSchedule(item, timeZone);
+  if (!schedule || !isOpenTask(item)) return undefined;
+
+  const dayCount = countDaysBetween(today, schedule.lastDay);
+  if (dayCount < 0) return { text: `${formatCount(-dayCount, "day")} late`, tone: "danger" };
+  if (item.type !== "deadline") return undefined;
+  if (dayCount === 0) return { text: "Due today", tone: "primary" };
+  return { text: `${formatCount(dayCount, "day")} left`, tone: dayCount <= URGENT_DAY_COUNT ? "primary" : undefined };
+}
+
+export function getStatus(item: PlanItem, household: Household): Detail | undefined {
+  if (item.isCancelled) return { text: "Cancelled", tone: "danger" };
+  if (item.isDone) {
+    const name = getMemberName(item.doneBy, household);
+    return { text: name ? `Done by ${name}` : "Done" };
+  }
+  return isUncertain(item) ? { text: "Please check", tone: "primary" } : undefined;
+}
+
+function getAssignment(item: PlanItem, household: Household): string | undefined {
+  const name = getMemberName(item.assigneeId, household);
+  if (!name || item.isDone || item.isCancelled) return undefined;
+  return item.assigneeId === household.memberId ? "You’re doing it" : `${name} is doing it`;
+}
+
+function getDateText(
+  item: PlanItem,
+  timeZone: string,
+  today: LocalDate,
+  day: LocalDate | undefined,
+): string | undefined {
+  const schedule = getSchedule(item, timeZone);
+  if (!schedule) return undefined;
+  if (!day) return formatSchedule({ ...schedule, startTime: null, endTime: null }, today, "short");
+  if (schedule.firstDay === schedule.lastDay) return undefined;
+  return day === schedule.lastDay ? "Last day" : `Until ${formatDateFrom(schedule.lastDay, today, "short")}`;
+}
+
+/** What follows the children's names. `day` is the day that the row is listed under, if any. */
+export function getRowDetails(item: PlanItem, household: Household, today: LocalDate, day?: LocalDate): Detail[] {
+  const countdown = getCountdown(item, household.timeZone, today);
+  const isOverdue = countdown?.tone === "danger";
+  const details = [
+    getSchoolLabel(item.schoolId, household),
+    isOverdue ? undefined : getDateText(item, household.timeZone, today, day),
+    item.amountPence && !item.title.includes("£") ? formatPence(item.amountPence) : undefined,
+    countdown,
+    getStatus(item, household),
+    getAssignment(item, household),
+  ];
+  return details
+    .filter((detail) => detail !== undefined)
+    .map((detail) => (typeof detail === "string" ? { text: detail } : detail));
+}

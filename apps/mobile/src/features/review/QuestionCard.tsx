@@ -1,0 +1,92 @@
+import type { PlanItem } from "@bookbag/api";
+import { Chip, ChipGroup, Icon, Inline, Stack, Text } from "@bookbag/ui";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { formatDateFrom } from "../../format/dates";
+import { formatCount } from "../../format/text";
+import { useServices } from "../../services/context";
+import { useToday, type ItemChanges } from "../../sync";
+import { useHousehold } from "../household/useHousehold";
+import { ChildChips } from "../plan/item/ChildChips";
+import { getSharedSchoolId } from "../plan/item/getSharedSchoolId";
+import { formatSchedule, getSchedule, moveSchedule, toItemTimes } from "../plan/item/schedule";
+import { formatItemsName, useItemActions } from "../plan/item/useItemActions";
+import type { ReviewEntry } from "./buildReviewQueue";
+import { ReviewCardFrame } from "./ReviewCardFrame";
+import { getReviewQuestion } from "./reviewQuestion";
+
+export function QuestionCard({ item, seriesItems }: ReviewEntry) {
+  const navigation = useNavigation();
+  const { household, isReadOnly } = useHousehold();
+  const today = useToday();
+  const { haptics } = useServices();
+  const { updateWithUndo, deleteItems } = useItemActions();
+
+  const schedule = getSchedule(item, household.timeZone);
+  const candidateDays = [...(item.review?.candidateDates ?? [])].sort();
+  const hasDayChoice = candidateDays.length > 1;
+  const needsChild = item.childIds.length === 0;
+  const [chosenDay, setChosenDay] = useState<string>();
+  const [childIds, setChildIds] = useState(
+    household.children.length === 1 ? household.children.map(({ id }) => id) : [],
+  );
+  const day = chosenDay ?? schedule?.firstDay;
+
+  function getAnswer(target: PlanItem): ItemChanges {
+    const isMoved = day !== undefined && day !== schedule?.firstDay;
+    return {
+      isConfirmed: true,
+      ...(isMoved && toItemTimes(target.type, moveSchedule(schedule, day), household.timeZone)),
+      ...(needsChild && { childIds, schoolId: target.schoolId ?? getSharedSchoolId(childIds, household) }),
+    };
+  }
+
+  function accept() {
+    haptics.playSuccess();
+    const updates = seriesItems.map((target) => ({ item: target, changes: getAnswer(target) }));
+    updateWithUndo(updates, `Accepted ${formatItemsName(seriesItems)}`);
+  }
+
+  return (
+    <ReviewCardFrame
+      item={item}
+      title={item.title}
+      acceptLabel="Accept"
+      canAccept={!needsChild || childIds.length > 0}
+      onDiscard={() => deleteItems(seriesItems, "Discarded")}
+      onEdit={() => navigation.navigate("ItemEditor", { itemId: item.id })}
+      onAccept={accept}
+    >
+      <Stack gap="xs">
+        <Text variant="bodyStrong">{getReviewQuestion(item, household.timeZone)}</Text>
+        {hasDayChoice ? (
+          <ChipGroup>
+            {candidateDays.map((candidate) => (
+              <Chip
+                key={candidate}
+                role="radio"
+                variant="inset"
+                label={formatDateFrom(candidate, today, "short")}
+                isSelected={candidate === day}
+                isDisabled={isReadOnly}
+                onPress={() => setChosenDay(candidate)}
+              />
+            ))}
+          </ChipGroup>
+        ) : (
+          <Inline>
+            <Icon name={item.type} size="sm" tone="muted" />
+            <Text tone="muted">
+              {formatSchedule(schedule, today, "long")}
+              {seriesItems.length > 1 && `, and ${formatCount(seriesItems.length - 1, "more date")}`}
+            </Text>
+          </Inline>
+        )}
+        {needsChild && (
+          <ChildChips variant="inset" childIds={childIds} isDisabled={isReadOnly} onChange={setChildIds} />
+        )}
+      </Stack>
+    </ReviewCardFrame>
+  );
+}

@@ -1,0 +1,32 @@
+import type { PlanItem } from "@bookbag/api";
+
+import { formatDate } from "../../format/dates";
+import { getSchedule } from "../plan/item/schedule";
+
+function getWeekdayQuestion(item: PlanItem, timeZone: string): string {
+  // Extraction dates the item by the day of the month that the letter gave.
+  const day = getSchedule(item, timeZone)?.firstDay;
+  if (!day) return "The day and the date don’t match. Which day is it?";
+  return `The ${formatDate(day, "ordinalDay")} is a ${formatDate(day, "weekday")}. Which day is it?`;
+}
+
+/** The one thing that a member has to decide about `item`. */
+export function getReviewQuestion(item: PlanItem, timeZone: string): string {
+  const hasChoice = (item.review?.candidateDates.length ?? 0) > 1;
+  switch (item.review?.reason) {
+    case "weekday_mismatch":
+      return getWeekdayQuestion(item, timeZone);
+    case "to_be_confirmed":
+      return "The school hasn’t confirmed this yet. Keep it in the plan?";
+    case "stale_relative_date":
+      return `This letter was written a while ago. ${hasChoice ? "Which day does it mean?" : "Is this the right day?"}`;
+    case "ambiguous_date":
+      return `The date isn’t clear. ${hasChoice ? "Which day is it?" : "Is this the right day?"}`;
+    case "other_year_group":
+      return `This is for ${item.review.audienceLabel ?? "another year group"}. Is it for one of yours?`;
+    case "unknown_school":
+      return "We couldn’t tell which school sent this. Who is it for?";
+    default:
+      return item.childIds.length === 0 ? "Who is this for?" : "We’re not sure about this one. Have we read it right?";
+  }
+}
