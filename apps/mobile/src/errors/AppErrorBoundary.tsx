@@ -1,0 +1,32 @@
+import { Button, EmptyState, Screen } from "@bookbag/ui";
+import { useEffect, type ReactNode } from "react";
+import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
+
+import { useServices } from "../services/context";
+import { reportError } from "./reportError";
+
+export function AppErrorBoundary({ children }: { children: ReactNode }) {
+  const { crashReporting } = useServices();
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen} onError={(error) => reportError(crashReporting, error)}>
+      {children}
+    </ErrorBoundary>
+  );
+}
+
+function CrashScreen({ resetErrorBoundary }: FallbackProps) {
+  const { hideSplashScreen } = useServices();
+  useEffect(() => hideSplashScreen(), [hideSplashScreen]);
+  return (
+    <Screen>
+      <EmptyState
+        icon="alert"
+        tone="danger"
+        title="Something went wrong"
+        message="Sorry about that. Your plan and your letters are safe."
+      >
+        <Button label="Back to Bookbag" onPress={resetErrorBoundary} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { TabBar, type IconName } from "@bookbag/ui";
+import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+
+import type { TabParams } from "./types";
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const icons: Record<keyof TabParams, IconName> = {
+  Plan: "calendar",
+  Sources: "sources",
+  Ask: "ask",
+  Household: "household",
+};
+
+const Pending = () => null;
+
+export function Tabs() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <NavigationTabBar {...props} />}>
+      <Tab.Screen name="Plan" component={Pending} />
+
+      <Tab.Screen name="Sources" component={Pending} />
+      <Tab.Screen name="Ask" component={Pending} />
+
+      <Tab.Screen name="Household" component={Pending} />
+    </Tab.Navigator>
+  );
+}
+
+function NavigationTabBar({ state, navigation }: BottomTabBarProps) {
+  const tabs = state.routes.map((route, index) => ({
+    label: route.name,
+    icon: icons[route.name as keyof TabParams],
+    isSelected: index === state.index,
+    onPress: () => {
+      // Lists listen for this event to scroll to the top.
+      navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+      navigation.navigate(route.name, route.params);
+    },
+  }));
+  return <TabBar tabs={tabs} />;
+}

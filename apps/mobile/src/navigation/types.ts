@@ -1,0 +1,46 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabParams = {
+  Plan: { date?: string } | undefined;
+  Sources: undefined;
+  Ask: undefined;
+  Household: undefined;
+};
+
+/** The screens of a household's member. */
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  ItemDetail: { itemId: string };
+  ItemEditor: { itemId?: string; sourceId?: string } | undefined;
+  ReviewQueue: undefined;
+  Payments: undefined;
+
+  SourceViewer: { sourceId: string; highlight?: { start: number; end: number } };
+  SnapLetter: undefined;
+  PasteText: { text?: string } | undefined;
+
+  ForwardingAddress: { isFirstVisit: boolean } | undefined;
+  Invite: undefined;
+  ChildEditor: { childId: string } | undefined;
+  SchoolEditor: { schoolId: string } | undefined;
+  Settings: undefined;
+  SendingAddresses: undefined;
+  Paywall: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  StackScreenProps<"Tabs">
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // Types `useNavigation()`.
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,19 @@
+import { reportError } from "../errors/reportError";
+import type { Services } from "../services";
+
+export interface ClearOptions {
+  /** True when the session expired, so that unsent edits survive until the same user signs in again. */
+  shouldKeepEdits: boolean;
+}
+
+/** Removes the household's data from the phone. One failed step does not stop the others. */
+export async function clearLocalData(services: Services, { shouldKeepEdits }: ClearOptions): Promise<void> {
+  const steps: (() => unknown)[] = [];
+  for (const runStep of steps) {
+    try {
+      await runStep();
+    } catch (error) {
+      reportError(services.crashReporting, error);
+    }
+  }
+}

@@ -1,0 +1,3 @@
+const { StyleCollection } = require("react-native-css/native");
+
+StyleCollection.inject(require("../dist/stylesheet.json"));

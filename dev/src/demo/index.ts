@@ -1,0 +1,25 @@
+import type { Database } from "../memory_server/database";
+import { buildHousehold, DEMO_NOW } from "./household";
+
+export function buildDatabase(overrides: Partial<Database> = {}): Database {
+  return {
+    now: new Date(DEMO_NOW),
+    providers: { apple: true, google: true },
+    account: {
+      userId: "user-sam",
+      email: "sam@example.com",
+      addresses: ["sam@example.com"],
+      suggestedName: null,
+      householdId: null,
+    },
+    household: buildHousehold(),
+
+    items: [],
+    holidays: [],
+
+    sources: [],
+    questions: [],
+    reminders: { delivery: "push", notifications: [] },
+    ...overrides,
+  };
+}

@@ -1,0 +1,54 @@
+import { App } from "@bookbag/mobile/src/App";
+import { writeStoredSession } from "@bookbag/mobile/src/session/storedSession";
+import { render, userEvent } from "@testing-library/react-native";
+
+import { buildDatabase } from "./src/demo";
+import type { Database } from "./src/memory_server/database";
+import { MemoryServer } from "./src/memory_server/server";
+import { createHttpAdapter, openMemorySocket } from "./src/memory_server/transport";
+import { createFakeServices, type FakeServices } from "./src/services";
+
+export * from "./src/demo/household";
+export { EMAIL_CODE } from "./src/memory_server/routes/account";
+
+export interface TestEnvironment {
+  server: MemoryServer;
+  database: Database;
+  services: FakeServices;
+}
+
+export interface RenderAppOptions {
+  /** Replaces parts of the demo data. */
+  database?: Partial<Database>;
+  isSignedIn?: boolean;
+  /** Changes the server or the fakes before the app starts. */
+  arrange?: (environment: TestEnvironment) => unknown;
+}
+
+/** The fakes, connected to a new in-memory server. */
+export async function createTestEnvironment(options: RenderAppOptions = {}): Promise<TestEnvironment> {
+  const database = buildDatabase(options.database);
+  const server = new MemoryServer(database);
+  const services: FakeServices = createFakeServices({
+    apiUrl: "https://api.bookbag.example",
+    httpAdapter: createHttpAdapter(server, () => services.network.isOnline),
+    openWebSocket: () => openMemorySocket(server),
+    clock: { now: () => database.now },
+  });
+  if (options.isSignedIn ?? true) {
+    await writeStoredSession(services.secureStorage, { userId: database.account.userId, refreshToken: "stored" });
+  }
+  await options.arrange?.({ server, database, services });
+  return { server, database, services };
+}
+
+/** Renders the whole app, signed in to the demo household unless `options` says otherwise. */
+export async function renderApp(options: RenderAppOptions = {}) {
+  const environment = await createTestEnvironment(options);
+  const view = await render(<App services={environment.services} />);
+
+  /** Simulates closing the app and opening it again: only what was stored survives. */
+  const relaunch = () => view.rerender(<App key={Math.random()} services={{ ...environment.services }} />);
+
+  return { ...environment, user: userEvent.setup(), relaunch };
+}
