@@ -1,5 +1,6 @@
 import type { Database } from "../memory_server/database";
 import { buildHousehold, DEMO_NOW } from "./household";
+import { buildDemoPlan, DEMO_HOLIDAYS } from "./plan";
 
 export function buildDatabase(overrides: Partial<Database> = {}): Database {
   return {
@@ -14,8 +15,8 @@ export function buildDatabase(overrides: Partial<Database> = {}): Database {
     },
     household: buildHousehold(),
 
-    items: [],
-    holidays: [],
+    items: buildDemoPlan(),
+    holidays: DEMO_HOLIDAYS,
 
     sources: [],
     questions: [],

@@ -2,6 +2,8 @@ import type { Services } from "@bookbag/mobile/src/services";
 
 import { FakeBilling } from "./billing";
 import { createEmitter } from "./emitter";
+import { FakeDatePicker } from "./FakeDatePicker";
+import { createFakeHaptics } from "./haptics";
 import { createFakeIdentityProviders } from "./identity";
 import { createFakeNetwork } from "./network";
 import { createFakeStorage } from "./storage";
@@ -21,6 +23,8 @@ export function createFakeServices(environment: Environment) {
     hideSplashScreen: (): void => undefined,
     billing: new FakeBilling(environment.clock),
     crashReporting: createFakeCrashReporting(),
+    DatePicker: FakeDatePicker,
+    haptics: createFakeHaptics(),
     identityProviders: createFakeIdentityProviders(),
     links: createEmitter<string>(),
     network: createFakeNetwork(),

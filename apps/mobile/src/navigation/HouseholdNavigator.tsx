@@ -1,6 +1,10 @@
 import type { InitialState } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { ItemDetailScreen } from "../features/plan/ItemDetailScreen";
+import { ItemEditorScreen } from "../features/plan/ItemEditorScreen";
+import { PaymentsScreen } from "../features/plan/PaymentsScreen";
+import { ReviewQueueScreen } from "../features/review/ReviewQueueScreen";
 import { HouseholdEffects } from "./HouseholdEffects";
 import { Tabs } from "./Tabs";
 import { ThemedNavigationContainer } from "./ThemedNavigationContainer";
@@ -15,6 +19,10 @@ export function HouseholdNavigator({ initialState }: { initialState?: InitialSta
         <Stack.Screen name="Tabs" component={Tabs} />
 
         {/* Plan */}
+        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+        <Stack.Screen name="ItemEditor" component={ItemEditorScreen} options={{ animation: "slide_from_bottom" }} />
+        <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
+        <Stack.Screen name="Payments" component={PaymentsScreen} />
 
         {/* Sources */}
 

@@ -1,22 +1,21 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 
 import { useHouseholdQuery } from "../features/household/queries";
 import { HouseholdContext } from "../features/household/useHousehold";
 import { useSession, useSessionState } from "../session/context";
+import { SyncProvider } from "../sync";
 import { HouseholdNavigator } from "./HouseholdNavigator";
 
 export function RootNavigator() {
   const session = useSession();
   const state = useSessionState();
-  const [client] = useState(() => new QueryClient());
   useEffect(() => void session.restore(), [session]);
 
   if (state.status !== "signed_in") return null;
   return (
-    <QueryClientProvider client={client}>
+    <SyncProvider key={state.userId} userId={state.userId}>
       <SignedInNavigator />
-    </QueryClientProvider>
+    </SyncProvider>
   );
 }
 

@@ -1,6 +1,7 @@
 import { TabBar, type IconName } from "@bookbag/ui";
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
 
+import { PlanScreen } from "../features/plan/PlanScreen";
 import type { TabParams } from "./types";
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -17,7 +18,7 @@ const Pending = () => null;
 export function Tabs() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <NavigationTabBar {...props} />}>
-      <Tab.Screen name="Plan" component={Pending} />
+      <Tab.Screen name="Plan" component={PlanScreen} />
 
       <Tab.Screen name="Sources" component={Pending} />
       <Tab.Screen name="Ask" component={Pending} />

@@ -14,9 +14,9 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
   ItemDetail: { itemId: string };
-  ItemEditor: { itemId?: string; sourceId?: string } | undefined;
-  ReviewQueue: undefined;
-  Payments: undefined;
+  ItemEditor: { itemId?: string; sourceId?: string; date?: string } | undefined;
+  ReviewQueue: { itemId: string } | undefined;
+  Payments: { childId?: string } | undefined;
 
   SourceViewer: { sourceId: string; highlight?: { start: number; end: number } };
   SnapLetter: undefined;

@@ -2,7 +2,10 @@ import type { HttpAdapter } from "@bookbag/api";
 
 import type { BillingService } from "./billing";
 import type { CrashReportingService } from "./crashReporting";
+import type { DatePickerComponent } from "./datePicker";
+import type { HapticsService } from "./haptics";
 import type { IdentityProviders } from "./identity";
+import type { NetworkService } from "./network";
 import type { SecureStorageService, StorageService } from "./storage";
 import type { Clock, LinkService, SharingService } from "./system";
 
@@ -19,8 +22,11 @@ export interface Services {
   billing: BillingService;
   clock: Clock;
   crashReporting: CrashReportingService;
+  DatePicker: DatePickerComponent;
+  haptics: HapticsService;
   identityProviders: IdentityProviders;
   links: LinkService;
+  network: NetworkService;
   secureStorage: SecureStorageService;
   sharing: SharingService;
   storage: StorageService;

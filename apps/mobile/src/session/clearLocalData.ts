@@ -1,5 +1,6 @@
 import { reportError } from "../errors/reportError";
 import type { Services } from "../services";
+import { clearCache, clearEditQueues } from "../sync/syncSession";
 
 export interface ClearOptions {
   /** True when the session expired, so that unsent edits survive until the same user signs in again. */
@@ -8,7 +9,10 @@ export interface ClearOptions {
 
 /** Removes the household's data from the phone. One failed step does not stop the others. */
 export async function clearLocalData(services: Services, { shouldKeepEdits }: ClearOptions): Promise<void> {
-  const steps: (() => unknown)[] = [];
+  const steps: (() => unknown)[] = [
+    () => clearCache(services.storage),
+    () => shouldKeepEdits || clearEditQueues(services.storage),
+  ];
   for (const runStep of steps) {
     try {
       await runStep();

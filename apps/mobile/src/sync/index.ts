@@ -3,7 +3,7 @@ export { planKeys } from "./planCache";
 export { QueryState } from "./QueryState";
 export { StatusNotices } from "./StatusNotices";
 export { SyncProvider, useIsOnline, useQueuedOperations } from "./SyncProvider";
-export { clearCache, clearEditQueues, readQueuedOperations } from "./syncSession";
+export { readQueuedOperations } from "./syncSession";
 export { useLiveUpdates } from "./useLiveUpdates";
 export { usePlan, usePlanItem } from "./usePlan";
 export { usePlanEdits, type ItemUpdate } from "./usePlanEdits";

@@ -7,7 +7,10 @@ import { Linking } from "react-native";
 import type { Services } from "..";
 import { readConfig } from "../../config";
 import { unavailableBilling } from "./billing";
+import { DatePicker } from "./DatePicker";
+import { nativeHaptics } from "./haptics";
 import { nativeLinks } from "./links";
+import { createNetworkService } from "./network";
 import { nativeSecureStorage } from "./secureStorage";
 import { nativeSharing } from "./sharing";
 
@@ -22,8 +25,11 @@ export function createNativeServices(): Services {
     billing: unavailableBilling,
     clock: { now: () => new Date() },
     crashReporting: { recordError: () => undefined },
+    DatePicker,
+    haptics: nativeHaptics,
     identityProviders: { apple: null, google: null },
     links: nativeLinks,
+    network: createNetworkService(),
     secureStorage: nativeSecureStorage,
     sharing: nativeSharing,
     storage: AsyncStorage,
