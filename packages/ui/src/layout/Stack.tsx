@@ -13,7 +13,7 @@ export const gapClasses = {
 export type Gap = keyof typeof gapClasses;
 
 const paddingClasses = { none: "", xs: "px-xs", lg: "px-lg" };
-const paddingTopClasses = { none: "", xs: "pt-xs", lg: "pt-lg" };
+const paddingTopClasses = { none: "", xs: "pt-xs", md: "pt-md" };
 const alignClasses = { start: "items-start", center: "items-center", end: "items-end", stretch: "items-stretch" };
 const justifyClasses = { start: "", center: "justify-center", end: "justify-end", between: "justify-between" };
 
