@@ -1,0 +1,53 @@
+//! Settings, read from the environment and validated at start. A secret has no default.
+
+use std::net::SocketAddr;
+
+use axum::http::HeaderValue;
+use clap::Parser;
+use ipnet::IpNet;
+use lettre::message::Mailbox;
+
+use crate::secret::SecretKey;
+
+#[derive(Clone, Parser)]
+pub struct Config {
+    /// The PostgreSQL database: postgres://user:password@host/name.
+    #[arg(long, env, hide_env_values = true)]
+    pub database_url: String,
+
+    /// The size of this process's connection pool.
+    #[arg(long, env, default_value_t = 24, value_parser = clap::value_parser!(u32).range(10..))]
+    pub database_pool_size: u32,
+
+    /// At least 32 random characters. Signs access tokens and keys the hashes of one-time codes.
+    #[arg(long, env, hide_env_values = true, value_parser = crate::secret::SecretKeyParser)]
+    pub secret_key: SecretKey,
+
+    /// The address on which the HTTP API listens.
+    #[arg(long, env, default_value = "127.0.0.1:8080")]
+    pub http_address: SocketAddr,
+
+    /// Networks of reverse proxies whose X-Forwarded-For header names the client.
+    #[arg(long, env, value_delimiter = ',')]
+    pub trusted_proxies: Vec<IpNet>,
+
+    /// Browser origins that may call the API. The phone app needs none.
+    #[arg(long, env, value_delimiter = ',')]
+    pub cors_origins: Vec<HeaderValue>,
+
+    /// The domain of households' forwarding addresses.
+    #[arg(long, env)]
+    pub inbound_domain: String,
+
+    /// The relay for outbound mail: smtps://user:password@host, or smtp://host:port?tls=required.
+    #[arg(long, env, hide_env_values = true)]
+    pub smtp_url: String,
+
+    /// The sender of outbound mail: Bookbag <hello@example.com>.
+    #[arg(long, env)]
+    pub mail_from: Mailbox,
+
+    /// A tracing filter for the JSON log on stdout.
+    #[arg(long, env, default_value = "warn,bookbag_server=info")]
+    pub log_filter: String,
+}

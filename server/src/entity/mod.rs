@@ -1,0 +1,16 @@
+//! SeaORM entities, one module per table.
+
+pub mod app_user;
+pub mod child;
+pub mod email_code;
+pub mod household;
+pub mod invite;
+pub mod member;
+pub mod plan_item;
+pub mod plan_item_source;
+pub mod refresh_token;
+pub mod reminder;
+pub mod school;
+pub mod session;
+pub mod source;
+pub mod user_email;

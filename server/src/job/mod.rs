@@ -1,0 +1,46 @@
+//! Background jobs. Each is idempotent, and its payload holds ids only, never personal content.
+
+mod periodic;
+mod queue;
+mod worker;
+
+use serde::{Deserialize, Serialize};
+use uuid::Uuid;
+
+pub use self::periodic::{purge_expired_rows, run_periodic_tasks};
+pub use self::queue::{JobAttempt, Queue, enqueue_job, run_attempt};
+pub use self::worker::run_workers;
+use crate::state::App;
+use crate::{auth, source};
+
+/// Stored as JSON: a later release must still read every variant that an earlier one wrote.
+#[derive(Debug, Clone, Serialize, Deserialize)]
+#[serde(tag = "type", rename_all = "snake_case")]
+pub enum Job {
+    ProcessSource { source_id: Uuid },
+    SendEmailCode { code_id: Uuid },
+}
+
+impl Job {
+    fn get_queue(&self) -> Queue {
+        match self {
+            Self::ProcessSource { .. } => Queue::Sources,
+            Self::SendEmailCode { .. } => Queue::Mail,
+        }
+    }
+
+    async fn run(&self, app: &App) -> anyhow::Result<()> {
+        match *self {
+            Self::ProcessSource { source_id } => source::process_source(app, source_id).await,
+            Self::SendEmailCode { code_id } => auth::email_code::send_code(app, code_id).await,
+        }
+    }
+
+    /// Called once, after the last attempt has failed.
+    async fn record_failure(&self, app: &App) -> anyhow::Result<()> {
+        match *self {
+            Self::ProcessSource { source_id } => source::mark_source_failed(app, source_id).await,
+            _ => Ok(()),
+        }
+    }
+}

@@ -1,0 +1,59 @@
+//! Tasks that every process runs on a timer. Each is safe to run in several processes at once.
+
+use std::time::Duration;
+
+use sea_orm::ConnectionTrait;
+use tokio_util::sync::CancellationToken;
+
+use crate::database::build_statement;
+use crate::state::{App, AppState};
+
+const EXPIRING_TABLES: [&str; 4] = ["email_code", "rate_limit", "refresh_token", "session"];
+
+pub async fn run_periodic_tasks(app: AppState, shutdown: CancellationToken) {
+    tokio::join!(repeat_task(
+        "purge_expired_rows",
+        Duration::from_secs(600),
+        &shutdown,
+        || purge_expired_rows(&app)
+    ),);
+}
+
+async fn repeat_task<F>(
+    name: &str,
+    interval: Duration,
+    shutdown: &CancellationToken,
+    run_task: impl Fn() -> F,
+) where
+    F: Future<Output = anyhow::Result<()>>,
+{
+    while !shutdown.is_cancelled() {
+        if let Err(error) = run_task().await {
+            tracing::warn!(name, error = format!("{error:#}"), "periodic task failed");
+        }
+        shutdown
+            .run_until_cancelled(tokio::time::sleep(interval))
+            .await;
+    }
+}
+
+/// Deletes expired codes, tokens and counters, finished jobs, and workers that are gone.
+pub async fn purge_expired_rows(app: &App) -> anyhow::Result<()> {
+    for table in EXPIRING_TABLES {
+        let sql = format!("DELETE FROM {table} WHERE expires_at <= $1");
+        app.database
+            .execute_raw(build_statement(sql, [app.now().into()]))
+            .await?;
+    }
+    app.database
+        .execute_unprepared(
+            "DELETE FROM apalis.jobs
+             WHERE (status IN ('Done', 'Killed') OR (status = 'Failed' AND attempts >= max_attempts))
+                 AND done_at < now() - interval '1 minute';
+             DELETE FROM apalis.workers
+             WHERE last_seen < now() - interval '1 hour'
+                 AND NOT EXISTS (SELECT FROM apalis.jobs WHERE lock_by = workers.id)",
+        )
+        .await?;
+    Ok(())
+}

@@ -1,0 +1,161 @@
+//! Proposals: a letter moves or cancels a stored item only once a member has accepted it.
+
+use std::cmp::Reverse;
+
+use bookbag_extraction::Change;
+use chrono::NaiveDate;
+use chrono_tz::Tz;
+
+use super::schedule::{LocalSchedule, get_schedule, set_schedule};
+use crate::entity::plan_item::{EditVersion, Field, Model, ProposalKind};
+
+/// Words that two titles can share without being about the same thing.
+const GENERIC_WORDS: [&str; 14] = [
+    "and", "class", "club", "day", "evening", "for", "morning", "pay", "return", "school", "the",
+    "week", "with", "year",
+];
+/// With no date to go by, this share of the longer title's topic words must match.
+const MIN_UNDATED_OVERLAP: f64 = 0.5;
+
+/// The index in `items` of the item that `change` is about: the closest title, then the soonest.
+pub fn find_target(
+    items: &[Model],
+    draft: &Model,
+    change: Change,
+    received_date: NaiveDate,
+    time_zone: Tz,
+) -> Option<usize> {
+    let target_date = match change {
+        Change::Cancelled => draft.extracted_date,
+        Change::Moved { previous_date } => previous_date,
+    };
+    let candidates = items.iter().enumerate().filter_map(|(index, item)| {
+        let schedule = get_schedule(item, time_zone).filter(|_| can_be_target(item, draft))?;
+        let overlap = compute_topic_overlap(&item.extracted_title, &draft.title);
+        let is_match = match target_date {
+            Some(date) => {
+                overlap > 0.0 && (schedule.date == date || item.extracted_date == Some(date))
+            }
+            None => overlap >= MIN_UNDATED_OVERLAP && schedule.get_last_date() >= received_date,
+        };
+        is_match.then_some((overlap, Reverse(schedule.date), index))
+    });
+    let best =
+        candidates.max_by(|left, right| left.0.total_cmp(&right.0).then(left.1.cmp(&right.1)));
+    best.map(|(_, _, index)| index)
+}
+
+fn can_be_target(item: &Model, draft: &Model) -> bool {
+    let has_common_audience = (item.child_ids.is_empty() && draft.child_ids.is_empty())
+        || draft.child_ids.iter().any(|id| item.child_ids.contains(id))
+        || draft.school_id.is_none();
+    let is_from_same_letter =
+        item.created_at == draft.created_at && item.source_id == draft.source_id;
+    item.is_open()
+        && item.item_type == draft.item_type
+        && has_common_audience
+        && !is_from_same_letter
+}
+
+fn compute_topic_overlap(left: &str, right: &str) -> f64 {
+    if left.eq_ignore_ascii_case(right) {
+        return 1.0;
+    }
+    let (left_words, right_words) = (list_topic_words(left), list_topic_words(right));
+    let common_count = left_words
+        .iter()
+        .filter(|word| right_words.contains(word))
+        .count();
+    common_count as f64 / left_words.len().max(right_words.len()).max(1) as f64
+}
+
+fn list_topic_words(title: &str) -> Vec<String> {
+    title
+        .to_lowercase()
+        .split(|character: char| !character.is_alphabetic())
+        .filter(|word| word.len() >= 2 && !GENERIC_WORDS.contains(word))
+        .map(|word| word.trim_end_matches('s').to_owned())
+        .collect()
+}
+
+/// Turns `draft` into a proposal for `target`. `None` if it would change nothing.
+pub fn build_proposal(
+    draft: &Model,
+    target: &Model,
+    change: Change,
+    time_zone: Tz,
+) -> Option<Model> {
+    let mut proposal = Model {
+        title: target.title.clone(),
+        child_ids: target.child_ids.clone(),
+        school_id: target.school_id,
+        proposal_kind: Some(ProposalKind::Cancel),
+        proposal_target_id: Some(target.id),
+        confirmed_at: None,
+        cancelled_at: None,
+        ..draft.clone()
+    };
+    let old = get_schedule(target, time_zone)?;
+    let mut proposed = old;
+    if let (Change::Moved { .. }, Some(new)) = (change, get_schedule(draft, time_zone)) {
+        proposal.proposal_kind = Some(ProposalKind::Move);
+        proposed = complete_schedule(new, old);
+        if proposed == old {
+            return None;
+        }
+    }
+    set_schedule(&mut proposal, proposed, time_zone);
+    Some(proposal)
+}
+
+/// A letter that gives a new date and no time leaves the item's times as they were.
+fn complete_schedule(new: LocalSchedule, old: LocalSchedule) -> LocalSchedule {
+    let keeps_times = new.start_time.is_none() || new.start_time == old.start_time;
+    LocalSchedule {
+        date: new.date,
+        end_date: new.end_date.or(old
+            .end_date
+            .map(|end_date| new.date + (end_date - old.date))),
+        start_time: new.start_time.or(old.start_time),
+        end_time: new.end_time.or(old.end_time.filter(|_| keeps_times)),
+    }
+}
+
+/// Applies an accepted proposal to its target as a member's edit, and closes the proposal.
+pub fn apply_proposal(
+    proposal: &mut Model,
+    target: &mut Model,
+    version: EditVersion,
+    time_zone: Tz,
+) {
+    let changed_fields: &[Field] = match (proposal.proposal_kind, get_schedule(proposal, time_zone))
+    {
+        (Some(ProposalKind::Move), Some(schedule)) => {
+            set_schedule(target, schedule, time_zone);
+            target.confirmed_at = target.confirmed_at.or(proposal.confirmed_at);
+            &[Field::Schedule, Field::DueAt]
+        }
+        (Some(ProposalKind::Cancel), _) => {
+            target.cancelled_at = proposal.confirmed_at;
+            &[Field::IsCancelled]
+        }
+        _ => &[],
+    };
+    for &field in changed_fields {
+        let latest_version = target.field_edits.0.entry(field).or_insert(version);
+        *latest_version = version.max(*latest_version);
+    }
+    if proposal.is_edited(Field::Title) {
+        target.title = proposal.title.clone();
+        target.field_edits.0.insert(Field::Title, version);
+    }
+    if !target.is_edited(Field::Notes) {
+        target.notes = proposal.notes.clone().or(target.notes.take());
+    }
+    if !target.is_edited(Field::Location) {
+        target.location = proposal.location.clone().or(target.location.take());
+    }
+    target.updated_at = target.updated_at.max(proposal.updated_at);
+    target.updated_by = proposal.updated_by;
+    proposal.deleted_at = proposal.confirmed_at;
+}

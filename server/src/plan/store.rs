@@ -1,0 +1,123 @@
+//! Reads plan items, and holds the one function through which they are written.
+
+use chrono::{DateTime, Utc};
+use sea_orm::sea_query::ExprTrait;
+use sea_orm::{
+    ColumnTrait, Condition, ConnectionTrait, DatabaseTransaction, DbErr, EntityTrait, QueryFilter,
+    QueryOrder,
+};
+use uuid::Uuid;
+
+use super::schedule::derive_due_at;
+use crate::database::{build_statement, upsert_rows};
+use crate::entity::plan_item::{Column, Entity, ItemType, Model};
+use crate::entity::{household, plan_item_source};
+use crate::error::{ApiError, ApiResult};
+use crate::live_update::{Topic, notify_household};
+use crate::reminder::reschedule_reminders;
+
+/// Inserts or replaces `items`, with their reminders and the live update, in a fixed number of
+/// statements. The caller has held the household's lock since before it read them.
+pub async fn save_items(
+    transaction: &DatabaseTransaction,
+    household: &household::Model,
+    items: &mut [Model],
+    now: DateTime<Utc>,
+) -> Result<(), DbErr> {
+    if items.is_empty() {
+        return Ok(());
+    }
+    items.iter_mut().for_each(derive_due_at);
+    upsert_rows::<Entity>(transaction, items).await?;
+    refresh_proposal_targets(transaction, items, now).await?;
+    reschedule_reminders(transaction, household, items, now).await?;
+    notify_household(transaction, household.id, &[Topic::Plan]).await
+}
+
+/// Records that the source mentions each of `items`, with the item's current `evidence`.
+pub async fn link_to_source(
+    transaction: &DatabaseTransaction,
+    source_id: Uuid,
+    items: &[Model],
+) -> Result<(), DbErr> {
+    let links: Vec<_> = items
+        .iter()
+        .map(|item| plan_item_source::Model {
+            plan_item_id: item.id,
+            source_id,
+            evidence: item.evidence.clone(),
+        })
+        .collect();
+    upsert_rows::<plan_item_source::Entity>(transaction, &links).await
+}
+
+async fn refresh_proposal_targets(
+    transaction: &DatabaseTransaction,
+    items: &[Model],
+    now: DateTime<Utc>,
+) -> Result<(), DbErr> {
+    let target_ids: Vec<Uuid> = items
+        .iter()
+        .filter_map(|item| item.proposal_target_id)
+        .collect();
+    if target_ids.is_empty() {
+        return Ok(());
+    }
+    let statement = build_statement(
+        "UPDATE plan_item AS target
+         SET updated_at = greatest(updated_at, $2), has_open_proposal = EXISTS (
+             SELECT FROM plan_item WHERE proposal_target_id = target.id AND deleted_at IS NULL)
+         WHERE id = ANY($1)",
+        [target_ids.into(), now.into()],
+    );
+    transaction.execute_raw(statement).await?;
+    Ok(())
+}
+
+pub async fn find_item(
+    connection: &impl ConnectionTrait,
+    household_id: Uuid,
+    item_id: Uuid,
+) -> ApiResult<Model> {
+    Entity::find_by_id(item_id)
+        .filter(Column::HouseholdId.eq(household_id))
+        .one(connection)
+        .await?
+        .ok_or_else(|| ApiError::not_found("item"))
+}
+
+/// The items that end or are due from `from` on, are still to be done, or need review.
+pub async fn list_plan_items(
+    connection: &impl ConnectionTrait,
+    household_id: Uuid,
+    from: DateTime<Utc>,
+) -> Result<Vec<Model>, DbErr> {
+    let is_outstanding = Condition::all()
+        .add(Column::DoneAt.is_null())
+        .add(Column::CancelledAt.is_null())
+        .add(
+            Column::ItemType
+                .ne(ItemType::Event)
+                .or(Column::ConfirmedAt.is_null())
+                .or(Column::StartAt.is_null()),
+        );
+    // A to-do with no date ends when it is ticked.
+    let is_recently_done = Condition::all()
+        .add(Column::StartAt.is_null())
+        .add(Column::DueAt.is_null())
+        .add(Column::DoneAt.gte(from));
+    let is_visible = Condition::any()
+        .add(Column::StartAt.gte(from))
+        .add(Column::EndAt.gt(from))
+        .add(Column::DueAt.gte(from))
+        .add(is_outstanding)
+        .add(is_recently_done);
+    Entity::find()
+        .filter(Column::HouseholdId.eq(household_id))
+        .filter(Column::DeletedAt.is_null())
+        .filter(is_visible)
+        .order_by_asc(Column::ExtractedDate)
+        .order_by_asc(Column::Id)
+        .all(connection)
+        .await
+}

@@ -1,0 +1,77 @@
+//! Starts the listeners and workers of one process, and stops them gracefully.
+
+use std::net::SocketAddr;
+use std::sync::Arc;
+
+use anyhow::Context;
+use axum::serve::ListenerExt;
+use tokio::net::TcpListener;
+use tokio::signal::unix::{SignalKind, signal};
+use tokio_util::sync::CancellationToken;
+
+use crate::clock::SystemClock;
+use crate::config::Config;
+use crate::mailer::SmtpMailer;
+use crate::state::{App, AppState, Services};
+use crate::{database, http, job, live_update};
+
+pub async fn serve(config: Config) -> anyhow::Result<()> {
+    let services = Services {
+        clock: Arc::new(SystemClock),
+        mailer: Arc::new(SmtpMailer::new(&config.smtp_url, config.mail_from.clone())?),
+    };
+    let database = database::connect(&config.database_url, config.database_pool_size).await?;
+    database::migrate(&database).await?;
+    let http_listener = bind_listener(config.http_address, "HTTP_ADDRESS").await?;
+    let app = App::new(config, database, services)?;
+
+    let shutdown = CancellationToken::new();
+    tokio::spawn(cancel_on_signal(shutdown.clone()));
+    tracing::info!(http_address = %http_listener.local_addr()?, "server started");
+    let (http_result, ..) = tokio::join!(
+        serve_http(app.clone(), http_listener, shutdown.clone()),
+        tokio::spawn(live_update::relay_notifications(
+            app.clone(),
+            shutdown.clone()
+        )),
+        tokio::spawn(job::run_workers(app.clone(), shutdown.clone())),
+        tokio::spawn(job::run_periodic_tasks(app.clone(), shutdown.clone())),
+    );
+    tracing::info!("server stopped");
+    Ok(http_result?)
+}
+
+pub async fn serve_http(
+    app: AppState,
+    listener: TcpListener,
+    shutdown: CancellationToken,
+) -> std::io::Result<()> {
+    let listener = listener.tap_io(|stream| {
+        if let Err(error) = stream.set_nodelay(true) {
+            tracing::warn!(%error, "cannot set TCP_NODELAY");
+        }
+    });
+    let service = http::build_router(app).into_make_service_with_connect_info::<SocketAddr>();
+    axum::serve(listener, service)
+        .with_graceful_shutdown(shutdown.cancelled_owned())
+        .await
+}
+
+async fn bind_listener(address: SocketAddr, setting_name: &str) -> anyhow::Result<TcpListener> {
+    TcpListener::bind(address).await.with_context(|| {
+        format!(
+            "cannot listen on {address}; stop the process that uses it or change {setting_name}"
+        )
+    })
+}
+
+async fn cancel_on_signal(shutdown: CancellationToken) -> std::io::Result<()> {
+    let mut terminate = signal(SignalKind::terminate())?;
+    let mut interrupt = signal(SignalKind::interrupt())?;
+    tokio::select! {
+        _ = terminate.recv() => {}
+        _ = interrupt.recv() => {}
+    }
+    shutdown.cancel();
+    Ok(())
+}

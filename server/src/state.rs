@@ -1,0 +1,48 @@
+//! What every handler and job shares.
+
+use std::sync::Arc;
+
+use chrono::{DateTime, Utc};
+use sea_orm::DatabaseConnection;
+
+use crate::auth::access_token::AccessTokenKeys;
+use crate::clock::Clock;
+use crate::config::Config;
+use crate::live_update::Hub;
+use crate::mailer::Mailer;
+
+/// The outside world, passed in so that tests can replace it.
+pub struct Services {
+    pub clock: Arc<dyn Clock>,
+    pub mailer: Arc<dyn Mailer>,
+}
+
+pub struct App {
+    pub config: Config,
+    pub database: DatabaseConnection,
+    pub services: Services,
+    pub access_token_keys: AccessTokenKeys,
+    pub hub: Hub,
+}
+
+pub type AppState = Arc<App>;
+
+impl App {
+    pub fn new(
+        config: Config,
+        database: DatabaseConnection,
+        services: Services,
+    ) -> anyhow::Result<AppState> {
+        Ok(Arc::new(Self {
+            access_token_keys: AccessTokenKeys::new(&config.secret_key)?,
+            hub: Hub::default(),
+            config,
+            database,
+            services,
+        }))
+    }
+
+    pub fn now(&self) -> DateTime<Utc> {
+        self.services.clock.now()
+    }
+}

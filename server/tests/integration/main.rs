@@ -1,0 +1,7 @@
+//! Integration tests, in one binary. Each test has a PostgreSQL database of its own.
+
+mod support;
+
+mod household_setup;
+mod http;
+mod sign_in;

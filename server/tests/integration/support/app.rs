@@ -1,0 +1,132 @@
+//! Starts the server on a loopback port.
+
+use std::net::SocketAddr;
+use std::sync::Arc;
+
+use bookbag_server::config::Config;
+use bookbag_server::database::{build_statement, connect, migrate};
+use bookbag_server::state::{App, AppState, Services};
+use bookbag_server::{job, live_update, server};
+use clap::Parser;
+use sea_orm::ConnectionTrait;
+use tokio::net::TcpListener;
+use tokio_util::sync::{CancellationToken, DropGuard};
+
+use super::client::Client;
+use super::database::TestDatabase;
+use super::fakes::{TestClock, TestMailer};
+
+/// A Monday.
+const DEFAULT_NOW: &str = "2026-10-19T12:00:00Z";
+
+pub struct TestApp {
+    pub state: AppState,
+    pub clock: Arc<TestClock>,
+    pub mailer: Arc<TestMailer>,
+    pub http_address: SocketAddr,
+    _shutdown_guard: DropGuard,
+    _database: TestDatabase,
+}
+
+impl TestApp {
+    pub async fn start() -> Self {
+        Self::start_with(|_| {}).await
+    }
+
+    pub async fn start_with(configure: impl FnOnce(&mut Config)) -> Self {
+        let test_database = TestDatabase::create().await;
+        let mut config = Config::parse_from([
+            "bookbag-server",
+            &format!("--database-url={}", test_database.get_url()),
+            "--secret-key=a-key-for-tests-only-0123456789abcdef",
+            "--inbound-domain=inbound.example",
+            "--smtp-url=smtp://localhost",
+            "--mail-from=Bookbag <hello@bookbag.example>",
+        ]);
+        configure(&mut config);
+        let database = connect(&config.database_url, 6).await.unwrap();
+        migrate(&database).await.unwrap();
+
+        let clock = Arc::new(TestClock::new(DEFAULT_NOW.parse().unwrap()));
+        let mailer = Arc::new(TestMailer::default());
+        let services = Services {
+            clock: clock.clone(),
+            mailer: mailer.clone(),
+        };
+        let state = App::new(config, database, services).unwrap();
+
+        let shutdown = CancellationToken::new();
+        let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
+        let http_address = listener.local_addr().unwrap();
+        tokio::spawn(server::serve_http(
+            state.clone(),
+            listener,
+            shutdown.clone(),
+        ));
+        tokio::spawn(live_update::relay_notifications(
+            state.clone(),
+            shutdown.clone(),
+        ));
+        Self {
+            state,
+            clock,
+            mailer,
+            http_address,
+            _shutdown_guard: shutdown.drop_guard(),
+            _database: test_database,
+        }
+    }
+
+    /// A client that sends no token.
+    pub fn build_client(&self) -> Client {
+        Client::new(self.state.clone(), self.http_address, None)
+    }
+
+    /// Runs the jobs that are due, and those that they queue. A failed job's retry is not yet due.
+    pub async fn run_jobs(&self) {
+        while self.run_next_job().await {}
+    }
+
+    /// Makes each waiting retry due, then runs the jobs.
+    pub async fn run_retries(&self) {
+        self.state
+            .database
+            .execute_unprepared("UPDATE apalis.jobs SET run_at = now()")
+            .await
+            .unwrap();
+        self.run_jobs().await;
+    }
+
+    async fn run_next_job(&self) -> bool {
+        let sql = "DELETE FROM apalis.jobs
+                   WHERE id = (SELECT id FROM apalis.jobs WHERE run_at <= now() ORDER BY run_at, id LIMIT 1)
+                   RETURNING job";
+        let Some(row) = self
+            .state
+            .database
+            .query_one_raw(build_statement(sql, []))
+            .await
+            .unwrap()
+        else {
+            return false;
+        };
+        let payload: Vec<u8> = row.try_get("", "job").unwrap();
+        job::run_attempt(&self.state, serde_json::from_slice(&payload).unwrap())
+            .await
+            .unwrap();
+        true
+    }
+
+    /// `rows` is what follows FROM: a table name, with an optional WHERE clause.
+    pub async fn count_rows(&self, rows: &str) -> i64 {
+        let statement = build_statement(format!("SELECT count(*) FROM {rows}"), []);
+        self.state
+            .database
+            .query_one_raw(statement)
+            .await
+            .unwrap()
+            .unwrap()
+            .try_get_by_index(0)
+            .unwrap()
+    }
+}

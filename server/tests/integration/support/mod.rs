@@ -1,0 +1,11 @@
+//! A running server for one test, with a set clock, captured mail and jobs that run on demand.
+
+mod app;
+mod client;
+mod database;
+mod fakes;
+mod family;
+
+pub use self::app::TestApp;
+pub use self::client::{Client, Response};
+pub use self::family::build_new_household;
