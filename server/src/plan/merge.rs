@@ -8,13 +8,13 @@ use chrono_tz::Tz;
 use sea_orm::{ColumnTrait, Condition, DatabaseTransaction, DbErr, EntityTrait, QueryFilter};
 
 use super::draft::build_draft;
-use super::duplicate::{is_duplicate, update_from_duplicate};
+use super::duplicate::update_from_duplicate;
 use super::evidence::EvidenceText;
-use super::proposal::{build_proposal, find_target};
+use super::proposal::{build_proposal, find_target, is_mention_of};
 use super::schedule::get_schedule;
 use super::series::expand_draft;
 use super::store::{link_to_source, save_items};
-use crate::entity::plan_item::{self, Column, Model, ProposalKind};
+use crate::entity::plan_item::{self, Column, Model};
 use crate::entity::{household, source};
 use crate::local_time::{to_local_date, to_start_of_day};
 
@@ -190,14 +190,10 @@ impl PlanMerge {
 
     /// An accepted move stands for its target, which has taken its date.
     fn find_duplicate(&self, draft: &Model) -> Option<usize> {
-        let index = *self
-            .indexes_by_date
-            .get(&draft.extracted_date)?
+        let indexes = self.indexes_by_date.get(&draft.extracted_date)?;
+        let index = *indexes
             .iter()
-            .find(|&&index| {
-                let item = &self.items[index];
-                item.proposal_kind != Some(ProposalKind::Cancel) && is_duplicate(item, draft)
-            })?;
+            .find(|&&index| is_mention_of(&self.items[index], draft))?;
         let duplicate = &self.items[index];
         match duplicate
             .proposal_target_id

@@ -6,6 +6,7 @@ use bookbag_extraction::Change;
 use chrono::NaiveDate;
 use chrono_tz::Tz;
 
+use super::duplicate::is_duplicate;
 use super::schedule::{LocalSchedule, get_schedule, set_schedule};
 use crate::entity::plan_item::{EditVersion, Field, Model, ProposalKind};
 
@@ -76,6 +77,22 @@ fn list_topic_words(title: &str) -> Vec<String> {
         .filter(|word| word.len() >= 2 && !GENERIC_WORDS.contains(word))
         .map(|word| word.trim_end_matches('s').to_owned())
         .collect()
+}
+
+/// The duplicate rule, extended to proposals. A later letter may call a moved item by the title
+/// that the move gave it or by its earlier one, which the proposal holds as `title`.
+pub fn is_mention_of(stored: &Model, draft: &Model) -> bool {
+    match stored.proposal_kind {
+        None => is_duplicate(stored, draft),
+        Some(ProposalKind::Cancel) => false,
+        Some(ProposalKind::Move) => {
+            let retitled = Model {
+                extracted_title: stored.title.clone(),
+                ..stored.clone()
+            };
+            is_duplicate(stored, draft) || is_duplicate(&retitled, draft)
+        }
+    }
 }
 
 /// Turns `draft` into a proposal for `target`. `None` if it would change nothing.

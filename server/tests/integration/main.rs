@@ -4,4 +4,6 @@ mod support;
 
 mod household_setup;
 mod http;
+mod live_update;
+mod plan;
 mod sign_in;

@@ -5,6 +5,7 @@ mod client;
 mod database;
 mod fakes;
 mod family;
+mod socket;
 
 pub use self::app::TestApp;
 pub use self::client::{Client, Response};
