@@ -12,7 +12,10 @@ export async function readStoredSession(storage: SecureStorageService): Promise<
   return text === null ? null : schema.parse(JSON.parse(text));
 }
 
-export function writeStoredSession(storage: SecureStorageService, session: StoredSession): Promise<void> {
+export function writeStoredSession(
+  storage: Pick<SecureStorageService, "setItem">,
+  session: StoredSession,
+): Promise<void> {
   return storage.setItem(
     KEY,
     JSON.stringify({ version: 1, userId: session.userId, refreshToken: session.refreshToken }),
