@@ -7,6 +7,7 @@ use clap::Parser;
 use ipnet::IpNet;
 use lettre::message::Mailbox;
 
+use crate::inbound_mail::InboundMailConfig;
 use crate::secret::SecretKey;
 
 #[derive(Clone, Parser)]
@@ -38,6 +39,13 @@ pub struct Config {
     /// The domain of households' forwarding addresses.
     #[arg(long, env)]
     pub inbound_domain: String,
+
+    #[command(flatten)]
+    pub inbound_mail: InboundMailConfig,
+
+    /// Where attachments and photos are kept: a directory, or s3://bucket/prefix.
+    #[arg(long, env, default_value = "data/files")]
+    pub file_store: String,
 
     /// The relay for outbound mail: smtps://user:password@host, or smtp://host:port?tls=required.
     #[arg(long, env, hide_env_values = true)]

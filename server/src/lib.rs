@@ -1,5 +1,6 @@
 //! Bookbag's server: the HTTP API, the inbound mail listener and the background jobs.
 
+pub mod attachment;
 pub mod auth;
 pub mod billing;
 pub mod clock;
@@ -7,8 +8,10 @@ pub mod config;
 pub mod database;
 pub mod entity;
 pub mod error;
+pub mod file_store;
 pub mod household;
 pub mod http;
+pub mod inbound_mail;
 pub mod input;
 pub mod job;
 pub mod live_update;

@@ -5,12 +5,15 @@ use std::sync::Arc;
 
 use anyhow::Context;
 use axum::serve::ListenerExt;
+use mail_auth::MessageAuthenticator;
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
 
 use crate::clock::SystemClock;
 use crate::config::Config;
+use crate::file_store::open_object_store;
+use crate::inbound_mail::SmtpListener;
 use crate::mailer::SmtpMailer;
 use crate::state::{App, AppState, Services};
 use crate::{database, http, job, live_update};
@@ -19,21 +22,31 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
     let services = Services {
         clock: Arc::new(SystemClock),
         mailer: Arc::new(SmtpMailer::new(&config.smtp_url, config.mail_from.clone())?),
+        resolver: MessageAuthenticator::new_system_conf()
+            .context("cannot read the system's DNS settings")?,
+        object_store: open_object_store(&config.file_store)?,
     };
     let database = database::connect(&config.database_url, config.database_pool_size).await?;
     database::migrate(&database).await?;
     let http_listener = bind_listener(config.http_address, "HTTP_ADDRESS").await?;
+    let smtp_socket = bind_listener(
+        config.inbound_mail.inbound_smtp_address,
+        "INBOUND_SMTP_ADDRESS",
+    )
+    .await?;
     let app = App::new(config, database, services)?;
 
     let shutdown = CancellationToken::new();
+    let smtp_listener = SmtpListener::new(app.clone(), shutdown.clone())?;
     tokio::spawn(cancel_on_signal(shutdown.clone()));
-    tracing::info!(http_address = %http_listener.local_addr()?, "server started");
+    tracing::info!(http_address = %http_listener.local_addr()?, smtp_address = %smtp_socket.local_addr()?, "server started");
     let (http_result, ..) = tokio::join!(
         serve_http(app.clone(), http_listener, shutdown.clone()),
         tokio::spawn(live_update::relay_notifications(
             app.clone(),
             shutdown.clone()
         )),
+        tokio::spawn(smtp_listener.serve(smtp_socket)),
         tokio::spawn(job::run_workers(app.clone(), shutdown.clone())),
         tokio::spawn(job::run_periodic_tasks(app.clone(), shutdown.clone())),
     );

@@ -3,6 +3,8 @@
 use std::sync::Arc;
 
 use chrono::{DateTime, Utc};
+use mail_auth::MessageAuthenticator;
+use object_store::ObjectStore;
 use sea_orm::DatabaseConnection;
 
 use crate::auth::access_token::AccessTokenKeys;
@@ -15,6 +17,8 @@ use crate::mailer::Mailer;
 pub struct Services {
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
+    pub resolver: MessageAuthenticator,
+    pub object_store: Arc<dyn ObjectStore>,
 }
 
 pub struct App {

@@ -13,4 +13,5 @@ pub mod reminder;
 pub mod school;
 pub mod session;
 pub mod source;
+pub mod source_file;
 pub mod user_email;

@@ -28,6 +28,7 @@ fn build_api_router() -> ApiRouter {
         .merge(crate::household::build_router())
         .merge(crate::live_update::build_router())
         .merge(crate::plan::build_router())
+        .merge(crate::source::build_router())
 }
 
 pub fn build_router(app: AppState) -> Router {

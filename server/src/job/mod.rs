@@ -18,6 +18,7 @@ use crate::{auth, source};
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum Job {
     ProcessSource { source_id: Uuid },
+    ProcessSourceWithFiles { source_id: Uuid },
     SendEmailCode { code_id: Uuid },
 }
 
@@ -25,6 +26,7 @@ impl Job {
     fn get_queue(&self) -> Queue {
         match self {
             Self::ProcessSource { .. } => Queue::Sources,
+            Self::ProcessSourceWithFiles { .. } => Queue::Attachments,
             Self::SendEmailCode { .. } => Queue::Mail,
         }
     }
@@ -32,6 +34,9 @@ impl Job {
     async fn run(&self, app: &App) -> anyhow::Result<()> {
         match *self {
             Self::ProcessSource { source_id } => source::process_source(app, source_id).await,
+            Self::ProcessSourceWithFiles { source_id } => {
+                source::process_source_with_files(app, source_id).await
+            }
             Self::SendEmailCode { code_id } => auth::email_code::send_code(app, code_id).await,
         }
     }
@@ -39,7 +44,9 @@ impl Job {
     /// Called once, after the last attempt has failed.
     async fn record_failure(&self, app: &App) -> anyhow::Result<()> {
         match *self {
-            Self::ProcessSource { source_id } => source::mark_source_failed(app, source_id).await,
+            Self::ProcessSource { source_id } | Self::ProcessSourceWithFiles { source_id } => {
+                source::mark_source_failed(app, source_id).await
+            }
             _ => Ok(()),
         }
     }

@@ -6,17 +6,32 @@ use sea_orm::ConnectionTrait;
 use tokio_util::sync::CancellationToken;
 
 use crate::database::build_statement;
+use crate::file_store::{delete_unused_objects, upload_staged_files};
 use crate::state::{App, AppState};
 
 const EXPIRING_TABLES: [&str; 4] = ["email_code", "rate_limit", "refresh_token", "session"];
 
 pub async fn run_periodic_tasks(app: AppState, shutdown: CancellationToken) {
-    tokio::join!(repeat_task(
-        "purge_expired_rows",
-        Duration::from_secs(600),
-        &shutdown,
-        || purge_expired_rows(&app)
-    ),);
+    tokio::join!(
+        repeat_task(
+            "purge_expired_rows",
+            Duration::from_secs(600),
+            &shutdown,
+            || purge_expired_rows(&app)
+        ),
+        repeat_task(
+            "upload_staged_files",
+            Duration::from_secs(5),
+            &shutdown,
+            || upload_staged_files(&app)
+        ),
+        repeat_task(
+            "delete_unused_objects",
+            Duration::from_secs(10),
+            &shutdown,
+            || delete_unused_objects(&app)
+        ),
+    );
 }
 
 async fn repeat_task<F>(

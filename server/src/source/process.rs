@@ -1,59 +1,109 @@
-//! The job that turns a source's text into plan items.
+//! The jobs that turn a source's text and files into plan items.
 
-use bookbag_extraction::{ExtractedItem, Letter, LetterKind, extract_items};
+use bookbag_extraction::{ExtractedItem, Household, Letter, LetterKind, extract_items};
 use sea_orm::sea_query::Expr;
-use sea_orm::{
-    ColumnTrait, DatabaseTransaction, DbErr, EntityTrait, QueryFilter, TransactionTrait,
-};
+use sea_orm::{ColumnTrait, ConnectionTrait, DbErr, EntityTrait, QueryFilter, TransactionTrait};
+use tokio::task::spawn_blocking;
 use uuid::Uuid;
 
-use crate::entity::household;
+use super::file_text::{FileContents, read_files};
+use super::school::{find_only_school, learn_sender_domain};
+use super::status::{apply_transition, build_transition, start_next_queued_source};
+use super::store::list_files;
+use crate::database::upsert_rows;
 use crate::entity::source::{self, Column, SourceKind, SourceStatus};
+use crate::entity::{household, source_file};
 use crate::household::store::{load_extraction_household, try_lock_household};
-use crate::live_update::{Topic, notify_household};
+use crate::input::truncate_text;
+use crate::job::{Job, enqueue_job};
+use crate::local_time::to_local_date;
 use crate::plan::merge::merge_items;
 use crate::state::App;
 
-/// The items and the status commit together. A source that is no longer `Processing` is skipped.
+const MAX_TEXT_LENGTH: usize = 300_000;
+const MAX_ITEM_COUNT: usize = 500;
+const SECTION_SEPARATOR: &str = "\n\n";
+
+/// Hands a source with files to read to the slow queue, so that it delays no plain email.
 pub async fn process_source(app: &App, source_id: Uuid) -> anyhow::Result<()> {
-    let row = source::Entity::find_by_id(source_id)
-        .filter(Column::Status.eq(SourceStatus::Processing))
+    if !list_unread_files(app, source_id).await?.is_empty() {
+        return Ok(enqueue_job(&app.database, Job::ProcessSourceWithFiles { source_id }).await?);
+    }
+    store_result(app, source_id, FileContents::default()).await
+}
+
+pub async fn process_source_with_files(app: &App, source_id: Uuid) -> anyhow::Result<()> {
+    let Some(source) = find_processing_source(&app.database, source_id).await? else {
+        return Ok(());
+    };
+    let Some(household) = household::Entity::find_by_id(source.household_id)
         .one(&app.database)
-        .await?;
-    let Some(source) = row else { return Ok(()) };
+        .await?
+    else {
+        return Ok(());
+    };
+    let time_zone = household.get_time_zone();
+    let files = list_unread_files(app, source_id).await?;
+    let contents = read_files(
+        app,
+        files,
+        to_local_date(source.received_at, time_zone),
+        time_zone,
+    )
+    .await?;
+    store_result(app, source_id, contents).await
+}
+
+/// The text, items and status commit together, so a job that fails changes nothing.
+async fn store_result(app: &App, source_id: Uuid, contents: FileContents) -> anyhow::Result<()> {
+    let Some(mut source) = find_processing_source(&app.database, source_id).await? else {
+        return Ok(());
+    };
     let transaction = app.database.begin().await?;
     let Some(household) = try_lock_household(&transaction, source.household_id).await? else {
         return Ok(());
     };
-    let items = extract_source_items(&transaction, &household, &source).await?;
+    let roster = load_extraction_household(&transaction, &household).await?;
+    let (items, source, contents, roster) = spawn_blocking(move || {
+        (
+            extract_source_items(&mut source, &contents, &roster),
+            source,
+            contents,
+            roster,
+        )
+    })
+    .await?;
+    let school_id = find_only_school(&items);
     let status = if items.is_empty() {
         SourceStatus::Empty
     } else {
         SourceStatus::Done
     };
-    if finish_processing(&transaction, source_id, status, None).await? {
-        merge_items(&transaction, &household, &source, items, app.now()).await?;
+    let update = build_transition(source_id, SourceStatus::Processing, status)
+        .col_expr(Column::BodyText, Expr::value(&source.body_text))
+        .col_expr(Column::SchoolId, Expr::value(school_id));
+    if !apply_transition(&transaction, household.id, update).await? {
+        return Ok(());
     }
+    upsert_rows::<source_file::Entity>(&transaction, &contents.files).await?;
+    merge_items(&transaction, &household, &source, items, app.now()).await?;
+    if let Some((school_id, sender)) = school_id.zip(source.original_sender) {
+        learn_sender_domain(&transaction, &roster, school_id, &sender).await?;
+    }
+    start_next_queued_source(&transaction, &household, app.now()).await?;
     Ok(transaction.commit().await?)
 }
 
-pub async fn mark_source_failed(app: &App, source_id: Uuid) -> anyhow::Result<()> {
-    let transaction = app.database.begin().await?;
-    finish_processing(
-        &transaction,
-        source_id,
-        SourceStatus::Failed,
-        Some("processing_failed"),
-    )
-    .await?;
-    Ok(transaction.commit().await?)
-}
-
-async fn extract_source_items(
-    transaction: &DatabaseTransaction,
-    household: &household::Model,
-    source: &source::Model,
-) -> Result<Vec<ExtractedItem>, DbErr> {
+/// Appends the files' text to `source.body_text`, into which the items' evidence points.
+fn extract_source_items(
+    source: &mut source::Model,
+    contents: &FileContents,
+    household: &Household,
+) -> Vec<ExtractedItem> {
+    for text in &contents.texts {
+        append_section(&mut source.body_text, text);
+    }
+    source.body_text = truncate_text(&source.body_text, MAX_TEXT_LENGTH);
     let letter = Letter {
         kind: match source.kind {
             SourceKind::Email => LetterKind::Email,
@@ -66,29 +116,32 @@ async fn extract_source_items(
         original_sender: source.original_sender.as_deref(),
         original_date: source.original_date,
     };
-    Ok(extract_items(
-        &letter,
-        &load_extraction_household(transaction, household).await?,
-    ))
+    let mut items = extract_items(&letter, household);
+    items.truncate(MAX_ITEM_COUNT);
+    items
 }
 
-/// Returns false if the source was deleted, or another run of the job has finished it.
-async fn finish_processing(
-    transaction: &DatabaseTransaction,
+/// Returns the byte offset at which `section` starts.
+fn append_section(text: &mut String, section: &str) -> usize {
+    if !text.is_empty() && !section.is_empty() {
+        text.push_str(SECTION_SEPARATOR);
+    }
+    text.push_str(section);
+    text.len() - section.len()
+}
+
+async fn find_processing_source(
+    connection: &impl ConnectionTrait,
     source_id: Uuid,
-    status: SourceStatus,
-    error: Option<&str>,
-) -> Result<bool, DbErr> {
-    let updated_rows = source::Entity::update_many()
-        .col_expr(Column::Status, Expr::value(status))
-        .col_expr(Column::Error, Expr::value(error))
-        .filter(Column::Id.eq(source_id))
+) -> Result<Option<source::Model>, DbErr> {
+    source::Entity::find_by_id(source_id)
         .filter(Column::Status.eq(SourceStatus::Processing))
-        .exec_with_returning(transaction)
-        .await?;
-    let Some(source) = updated_rows.first() else {
-        return Ok(false);
-    };
-    notify_household(transaction, source.household_id, &[Topic::Sources]).await?;
-    Ok(true)
+        .one(connection)
+        .await
+}
+
+async fn list_unread_files(app: &App, source_id: Uuid) -> Result<Vec<source_file::Model>, DbErr> {
+    let mut files = list_files(&app.database, source_id).await?;
+    files.retain(|file| file.needs_reading);
+    Ok(files)
 }

@@ -1,12 +1,19 @@
-//! Stores a new source together with its job.
+//! Stores a new source together with its job, and reads stored ones.
+
+use std::collections::HashMap;
 
 use chrono::{DateTime, Utc};
-use sea_orm::{ActiveModelTrait, DatabaseTransaction, DbErr, IntoActiveModel};
+use sea_orm::{
+    ActiveModelTrait, ColumnTrait, ConnectionTrait, DatabaseTransaction, DbErr, EntityTrait,
+    IntoActiveModel, QueryFilter, QueryOrder, QuerySelect, QueryTrait,
+};
 use uuid::Uuid;
 
 use crate::billing::{SubscriptionState, get_subscription_state};
-use crate::entity::household;
+use crate::entity::plan_item::{self, Evidence};
 use crate::entity::source::{self, SourceKind, SourceStatus};
+use crate::entity::{household, plan_item_source, source_file};
+use crate::error::{ApiError, ApiResult};
 use crate::job::{Job, enqueue_job};
 use crate::live_update::{Topic, notify_household};
 
@@ -56,4 +63,58 @@ pub async fn store_source(
     }
     notify_household(transaction, source.household_id, &[Topic::Sources]).await?;
     Ok(source)
+}
+
+pub(super) async fn find_source(
+    connection: &impl ConnectionTrait,
+    household_id: Uuid,
+    source_id: Uuid,
+) -> ApiResult<source::Model> {
+    source::Entity::find_by_id(source_id)
+        .filter(source::Column::HouseholdId.eq(household_id))
+        .one(connection)
+        .await?
+        .ok_or_else(|| ApiError::not_found("source"))
+}
+
+pub(super) async fn list_files(
+    connection: &impl ConnectionTrait,
+    source_id: Uuid,
+) -> Result<Vec<source_file::Model>, DbErr> {
+    source_file::Entity::find()
+        .filter(source_file::Column::SourceId.eq(source_id))
+        .order_by_asc(source_file::Column::Position)
+        .all(connection)
+        .await
+}
+
+/// The items that the source mentions, deleted ones too, each with its evidence in that source.
+pub(super) async fn list_linked_items(
+    connection: &impl ConnectionTrait,
+    source_id: Uuid,
+) -> Result<Vec<(plan_item::Model, Option<Evidence>)>, DbErr> {
+    let links =
+        plan_item_source::Entity::find().filter(plan_item_source::Column::SourceId.eq(source_id));
+    let item_ids = links
+        .clone()
+        .select_only()
+        .column(plan_item_source::Column::PlanItemId)
+        .into_query();
+    let items = plan_item::Entity::find()
+        .filter(plan_item::Column::Id.in_subquery(item_ids))
+        .order_by_asc(plan_item::Column::ExtractedDate)
+        .order_by_asc(plan_item::Column::Id)
+        .all(connection)
+        .await?;
+    let mut evidence_by_item: HashMap<_, _> = links
+        .all(connection)
+        .await?
+        .into_iter()
+        .map(|link| (link.plan_item_id, link.evidence))
+        .collect();
+    let attach_evidence = |item: plan_item::Model| {
+        let evidence = evidence_by_item.remove(&item.id).flatten();
+        (item, evidence)
+    };
+    Ok(items.into_iter().map(attach_evidence).collect())
 }

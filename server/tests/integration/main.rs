@@ -4,6 +4,7 @@ mod support;
 
 mod household_setup;
 mod http;
+mod inbound_mail;
 mod live_update;
 mod plan;
 mod sign_in;

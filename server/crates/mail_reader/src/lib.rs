@@ -4,6 +4,7 @@ mod docx;
 mod file_kind;
 mod forward;
 mod html;
+mod identity;
 mod mail;
 mod mime_part;
 mod plain_text;
@@ -11,6 +12,7 @@ mod text_builder;
 
 pub use docx::{DocxError, read_docx};
 pub use file_kind::{FileKind, count_pixels};
-pub use forward::{ForwardedText, is_forward_subject, strip_forward_headers};
+pub use forward::{ForwardedText, strip_forward_headers};
+pub use identity::{MailIdentity, read_identity};
 pub use mail::{Attachment, MAX_ATTACHMENT_BYTES, Mail, MailError, read_mail};
 pub use plain_text::normalise_text;

@@ -4,7 +4,7 @@ use chrono::NaiveDate;
 use mail_parser::Message;
 
 use crate::file_kind::{FileKind, count_pixels, has_extension};
-use crate::forward::{ForwardedText, strip_forward_headers_with_subject};
+use crate::forward::{ForwardedText, is_forward_subject, strip_forward_headers_with_subject};
 use crate::html::convert_html;
 use crate::mime_part::MimePart;
 use crate::plain_text::{normalise_text, remove_image_placeholders, unwrap_flowed};
@@ -25,6 +25,18 @@ pub struct Mail {
     pub date: Option<NaiveDate>,
     pub letter: ForwardedText,
     pub attachments: Vec<Attachment>,
+}
+
+impl Mail {
+    /// For a message that was passed on unchanged, whose own headers are the school's.
+    pub fn take_origin_from_headers(&mut self) {
+        if self.letter.original_sender.is_none()
+            || !self.subject.as_deref().is_some_and(is_forward_subject)
+        {
+            self.letter.original_sender = self.sender.take();
+            self.letter.original_date = self.date.take();
+        }
+    }
 }
 
 #[derive(Debug, Clone, PartialEq, Eq)]

@@ -19,7 +19,7 @@ static QUOTED_PRINTABLE_ESCAPE: LazyLock<Regex> = LazyLock::new(|| {
 
 pub(crate) struct MimePart<'a> {
     pub headers: Message<'a>,
-    body: &'a [u8],
+    pub body: &'a [u8],
 }
 
 impl<'a> MimePart<'a> {

@@ -5,15 +5,19 @@ use std::sync::Arc;
 
 use bookbag_server::config::Config;
 use bookbag_server::database::{build_statement, connect, migrate};
+use bookbag_server::file_store::open_object_store;
+use bookbag_server::inbound_mail::SmtpListener;
 use bookbag_server::state::{App, AppState, Services};
 use bookbag_server::{job, live_update, server};
 use clap::Parser;
 use sea_orm::ConnectionTrait;
+use tempfile::TempDir;
 use tokio::net::TcpListener;
 use tokio_util::sync::{CancellationToken, DropGuard};
 
 use super::client::Client;
 use super::database::TestDatabase;
+use super::dns::TestDns;
 use super::fakes::{TestClock, TestMailer};
 
 /// A Monday.
@@ -23,7 +27,10 @@ pub struct TestApp {
     pub state: AppState,
     pub clock: Arc<TestClock>,
     pub mailer: Arc<TestMailer>,
+    pub dns: TestDns,
+    pub file_directory: TempDir,
     pub http_address: SocketAddr,
+    pub smtp_address: SocketAddr,
     _shutdown_guard: DropGuard,
     _database: TestDatabase,
 }
@@ -49,9 +56,14 @@ impl TestApp {
 
         let clock = Arc::new(TestClock::new(DEFAULT_NOW.parse().unwrap()));
         let mailer = Arc::new(TestMailer::default());
+        let dns = TestDns::start().await;
+        dns.authorise_loopback("example.com");
+        let file_directory = TempDir::new().unwrap();
         let services = Services {
             clock: clock.clone(),
             mailer: mailer.clone(),
+            resolver: dns.build_resolver(),
+            object_store: open_object_store(file_directory.path().to_str().unwrap()).unwrap(),
         };
         let state = App::new(config, database, services).unwrap();
 
@@ -67,11 +79,18 @@ impl TestApp {
             state.clone(),
             shutdown.clone(),
         ));
+        let smtp_socket = TcpListener::bind("127.0.0.1:0").await.unwrap();
+        let smtp_address = smtp_socket.local_addr().unwrap();
+        let smtp_listener = SmtpListener::new(state.clone(), shutdown.clone()).unwrap();
+        tokio::spawn(smtp_listener.serve(smtp_socket));
         Self {
             state,
             clock,
             mailer,
+            dns,
+            file_directory,
             http_address,
+            smtp_address,
             _shutdown_guard: shutdown.drop_guard(),
             _database: test_database,
         }

@@ -117,6 +117,21 @@ impl Client {
             .clone()
     }
 
+    pub async fn list_sources(&self) -> Vec<Value> {
+        self.get("/sources").await.expect_success()["sources"]
+            .as_array()
+            .unwrap()
+            .clone()
+    }
+
+    /// The `SourceDetail` of the newest source.
+    pub async fn get_newest_source(&self) -> Value {
+        let source = &self.list_sources().await[0];
+        self.get(&format!("/sources/{}", source["id"].as_str().unwrap()))
+            .await
+            .expect_success()
+    }
+
     /// Sends `fields` as a new edit. Unless they include `updatedAt`, the server clamps it to now.
     pub async fn edit_item(&self, item: &Value, fields: Value) -> Response {
         let mut edit = json!({ "editId": Uuid::now_v7(), "updatedAt": "2099-01-01T00:00:00Z" });

@@ -3,10 +3,13 @@
 mod app;
 mod client;
 mod database;
+mod dns;
 mod fakes;
 mod family;
+mod smtp;
 mod socket;
 
 pub use self::app::TestApp;
 pub use self::client::{Client, Response};
 pub use self::family::build_new_household;
+pub use self::smtp::assert_reply;

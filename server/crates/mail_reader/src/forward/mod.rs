@@ -96,7 +96,7 @@ const FORWARD_PREFIXES: [&str; 10] = [
     "fwd", "fw", "tr", "wg", "rv", "i", "enc", "pd", "doorst", "yml",
 ];
 
-pub fn is_forward_subject(subject: &str) -> bool {
+pub(crate) fn is_forward_subject(subject: &str) -> bool {
     strip_forward_prefixes(subject).len() < subject.trim().len()
 }
 
