@@ -3,7 +3,7 @@
 @import "tailwindcss/utilities.css" source(none);
 @import "nativewind/theme";
 
-@config "./tailwind.config.ts";
+@config "./tailwind.config.mts";
 @source "./src";
 
 /* Declared with two properties, so that it sorts before, and yields to, a `min-h-*` class. */

@@ -1,10 +1,15 @@
 import { useState, type ComponentProps } from "react";
-import { TextInput, View } from "react-native-css/components";
+import { TextInput } from "react-native";
+import { styled } from "react-native-css";
+import { View } from "react-native-css/components";
 
 import { Icon } from "../data/Icon";
 import type { IconName } from "../data/icons";
 import { useTheme } from "../theme/useTheme";
 import { Field, type FieldProps } from "./Field";
+
+// The TextInput of react-native-css throws on a phone when a class sets `text-align`.
+const StyledTextInput = styled(TextInput, { className: "style" });
 
 const variantClasses = {
   box: { frame: "rounded-field", input: "type-body min-h-[48px]" },
@@ -28,7 +33,7 @@ export function TextField({ label, isLabelHidden, hint, error, variant = "box", 
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <View className={`flex-row items-center gap-sm border bg-surface px-[14px] ${frame} ${borderClass}`}>
         {icon && <Icon name={icon} tone="muted" />}
-        <TextInput
+        <StyledTextInput
           aria-label={label}
           placeholderTextColor={palette.textMuted}
           selectionColor={palette.primary}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Text as StyledText } from "react-native-css/components";
 
-import { fontFamilies, type typography } from "../theme/tokens";
+import { fontFamilies, typography } from "../theme/tokens";
 import { useToneColour, type ToneProps } from "../theme/tone";
 
 export type TextVariant = keyof typeof typography;
@@ -44,8 +44,8 @@ export function Text({ variant = "body", align = "start", ...props }: TextProps)
   return (
     <StyledText
       className={`shrink ${variantClasses[variant]} ${alignClasses[align]} ${props.isStruck ? "line-through" : ""}`}
-      // Alegreya's default figures are old-style, which misreads in amounts and dates.
-      style={{ color, fontVariant: ["lining-nums"] }}
+      // react-native-css drops `line-height` on a phone. Alegreya's default figures are old-style.
+      style={{ color, lineHeight: typography[variant].lineHeight, fontVariant: ["lining-nums"] }}
       role={props.isAlert ? "alert" : isHeading ? "heading" : undefined}
       aria-live={props.isAlert ? "polite" : undefined}
       aria-label={props.accessibilityLabel}

@@ -1,4 +1,4 @@
-/** The design tokens. `tailwind.config.ts` derives the stylesheet from this file. */
+/** The design tokens. `tailwind.config.mts` derives the stylesheet from this file. */
 
 export type ColourScheme = "light" | "dark";
 

@@ -30,9 +30,9 @@ export default {
         "@media (prefers-color-scheme: dark)": { ":root": toVariables(palettes.dark) },
       });
       addUtilities(
-        mapEntries(typography, (variant, { font, size, lineHeight }) => [
+        mapEntries(typography, (variant, { font, size }) => [
           `.type-${variant}`,
-          { fontFamily: fontFamilies[font], fontSize: `${size}px`, lineHeight: `${lineHeight}px` },
+          { fontFamily: fontFamilies[font], fontSize: `${size}px` },
         ]),
       );
     }),
