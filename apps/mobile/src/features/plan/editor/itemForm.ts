@@ -49,7 +49,6 @@ export const itemFormSchema = fieldsSchema.superRefine((values, context) => {
 
   const { firstDay, lastDay, startTime, endTime } = schedule;
   if (lastDay < firstDay) addIssue("lastDay", "The last day can’t be before the first.");
-  if (lastDay > firstDay && startTime && !endTime) addIssue("endTime", "Choose when it ends.");
   if (lastDay === firstDay && startTime && endTime && endTime < startTime)
     addIssue("endTime", "It can’t end before it starts.");
 });

@@ -24,19 +24,22 @@ export interface Schedule {
 
 export type ItemTimes = Pick<PlanItem, "startAt" | "endAt" | "allDay"> & Partial<Pick<PlanItem, "dueAt">>;
 
+const MIDNIGHT = "00:00";
+
 function computeSchedule(item: PlanItem, timeZone: string): Schedule | null {
   const isEvent = item.type === "event";
   const start = isEvent ? item.startAt : item.dueAt;
   if (!start) return null;
 
   const end = isEvent ? item.endAt : null;
-  // An all-day event ends at the midnight after its last day.
-  const lastMs = end ? Math.max(Date.parse(end) - (item.allDay ? 1 : 0), Date.parse(start)) : start;
+  // An event that runs to the end of its last day ends at the next midnight.
+  const lastMs = end ? Math.max(Date.parse(end) - 1, Date.parse(start)) : start;
+  const endTime = end && toLocalTime(end, timeZone);
   return {
     firstDay: toLocalDate(start, timeZone),
     lastDay: toLocalDate(lastMs, timeZone),
     startTime: item.allDay ? null : toLocalTime(start, timeZone),
-    endTime: item.allDay || !end ? null : toLocalTime(end, timeZone),
+    endTime: item.allDay || endTime === MIDNIGHT ? null : endTime,
   };
 }
 
@@ -63,9 +66,10 @@ export function toItemTimes(type: ItemType, schedule: Schedule | null, timeZone:
     return { startAt: null, endAt: null, allDay, dueAt: toInstant(firstDay, startTime ?? "23:59", timeZone) };
   }
 
-  const startAt = toInstant(firstDay, startTime ?? "00:00", timeZone);
-  if (allDay) return { startAt, endAt: toInstant(addLocalDays(lastDay, 1), "00:00", timeZone), allDay };
-  return { startAt, endAt: endTime ? toInstant(lastDay, endTime, timeZone) : null, allDay };
+  const startAt = toInstant(firstDay, startTime ?? MIDNIGHT, timeZone);
+  if (endTime) return { startAt, endAt: toInstant(lastDay, endTime, timeZone), allDay };
+  const runsToMidnight = allDay || lastDay > firstDay;
+  return { startAt, endAt: runsToMidnight ? toInstant(addLocalDays(lastDay, 1), MIDNIGHT, timeZone) : null, allDay };
 }
 
 /** Keeps the times of day and the number of days. */
