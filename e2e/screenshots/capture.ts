@@ -26,16 +26,26 @@ const LARGE_TEXT_CSS = Object.entries(typography)
   .join("\n");
 
 function createContext(page: Page, backend: Backend, disconnect: () => void): ScenarioContext {
-  return {
-    ...backend,
-    page,
-    async tap(label) {
+  const findText = (text: string | RegExp) => page.getByText(text).filter({ visible: true });
+
+  async function tap(...labels: (string | RegExp)[]): Promise<void> {
+    for (const label of labels) {
       const name = typeof label === "string" ? new RegExp(`^${label.replace(/[^\w\s’]/g, "\\$&")}`) : label;
       const controls = TAPPABLE.map((role) => page.getByRole(role, { name })).reduce((all, next) => all.or(next));
       await controls.last().tap();
-    },
+    }
+  }
+
+  return {
+    ...backend,
+    page,
+    tap,
+    scrollTo: (text) =>
+      findText(text)
+        .last()
+        .evaluate((element) => element.scrollIntoView({ block: "center" })),
     fill: (label, text) => page.getByRole("textbox", { name: label }).last().fill(text),
-    waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    waitForText: (text) => findText(text).first().waitFor(),
     async goOffline() {
       await page.waitForTimeout(SETTLE_MS);
       disconnect();

@@ -10,8 +10,10 @@ export interface Backend {
 
 export interface ScenarioContext extends Backend {
   page: Page;
-  /** Taps the visible control whose label starts with `label`. */
-  tap(label: string | RegExp): Promise<void>;
+  /** Taps, in turn, the visible control whose label starts with each of `labels`. */
+  tap(...labels: (string | RegExp)[]): Promise<void>;
+  /** Scrolls the screen until `text` is in its middle, or as near as it goes. */
+  scrollTo(text: string | RegExp): Promise<void>;
   /** Types into the visible field labelled `label`. */
   fill(label: string, text: string): Promise<void>;
   waitForText(text: string | RegExp): Promise<void>;

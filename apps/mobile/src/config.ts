@@ -4,8 +4,7 @@ import { z } from "zod";
 const extraSchema = z.object({
   apiUrl: z.string(),
   isCrashReportingEnabled: z.boolean(),
-  googleWebClientId: z.string().optional(),
-  googleIosClientId: z.string().optional(),
+  googleClientIds: z.object({ webClientId: z.string(), iosClientId: z.string() }).optional(),
 });
 
 /** The `extra` field of app.config.ts. */

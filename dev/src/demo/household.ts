@@ -113,3 +113,8 @@ export function lengthenNames(household: Household): void {
     member.email = member.email.replace("@", ".featherstonehaugh-okonkwo@");
   });
 }
+
+/** The demo household as Priya, who does not own it, sees it. */
+export function buildHouseholdAsAdult(overrides: Partial<Household> = {}): Household {
+  return buildHousehold({ memberId: "priya", ...overrides });
+}

@@ -6,8 +6,6 @@ import { getErrorMessage } from "./messages";
 /** Shows `error` in a toast. Retry is offered unless the server refused the request itself. */
 export function showError(error: unknown, onRetry?: () => void): void {
   const status = error instanceof ApiError ? error.status : null;
-  // The Paywall opens instead.
-  if (status === 402) return;
   const canRetry = status === null || status >= 500;
   showToast({
     message: getErrorMessage(error),

@@ -1,10 +1,20 @@
 import type { InitialState } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { PaywallScreen } from "../features/billing/PaywallScreen";
+import { ChildEditorScreen } from "../features/household/ChildEditorScreen";
+import { InviteDetailScreen } from "../features/household/InviteDetailScreen";
+import { InviteScreen } from "../features/household/InviteScreen";
+import { MemberScreen } from "../features/household/MemberScreen";
+import { SchoolEditorScreen } from "../features/household/SchoolEditorScreen";
+import { ForwardingAddressScreen } from "../features/onboarding/ForwardingAddressScreen";
+import { SwitchHouseholdScreen } from "../features/onboarding/SwitchHouseholdScreen";
 import { ItemDetailScreen } from "../features/plan/ItemDetailScreen";
 import { ItemEditorScreen } from "../features/plan/ItemEditorScreen";
 import { PaymentsScreen } from "../features/plan/PaymentsScreen";
 import { ReviewQueueScreen } from "../features/review/ReviewQueueScreen";
+import { SendingAddressesScreen } from "../features/settings/SendingAddressesScreen";
+import { SettingsScreen } from "../features/settings/SettingsScreen";
 import { HouseholdEffects } from "./HouseholdEffects";
 import { Tabs } from "./Tabs";
 import { ThemedNavigationContainer } from "./ThemedNavigationContainer";
@@ -12,9 +22,13 @@ import type { StackParams } from "./types";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-export function HouseholdNavigator({ initialState }: { initialState?: InitialState }) {
+const newHouseholdState: InitialState = {
+  routes: [{ name: "Tabs" }, { name: "ForwardingAddress", params: { isFirstVisit: true } }],
+};
+
+export function HouseholdNavigator({ isNewHousehold }: { isNewHousehold: boolean }) {
   return (
-    <ThemedNavigationContainer initialState={initialState}>
+    <ThemedNavigationContainer initialState={isNewHousehold ? newHouseholdState : undefined}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
 
@@ -27,6 +41,16 @@ export function HouseholdNavigator({ initialState }: { initialState?: InitialSta
         {/* Sources */}
 
         {/* Household */}
+        <Stack.Screen name="ForwardingAddress" component={ForwardingAddressScreen} />
+        <Stack.Screen name="Member" component={MemberScreen} />
+        <Stack.Screen name="Invite" component={InviteScreen} />
+        <Stack.Screen name="InviteDetail" component={InviteDetailScreen} />
+        <Stack.Screen name="ChildEditor" component={ChildEditorScreen} />
+        <Stack.Screen name="SchoolEditor" component={SchoolEditorScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="SendingAddresses" component={SendingAddressesScreen} />
+        <Stack.Screen name="Join" component={SwitchHouseholdScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} options={{ animation: "slide_from_bottom" }} />
       </Stack.Navigator>
       <HouseholdEffects />
     </ThemedNavigationContainer>

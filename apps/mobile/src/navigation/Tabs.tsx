@@ -1,6 +1,7 @@
 import { TabBar, type IconName } from "@bookbag/ui";
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
 
+import { HouseholdScreen } from "../features/household/HouseholdScreen";
 import { PlanScreen } from "../features/plan/PlanScreen";
 import type { TabParams } from "./types";
 
@@ -23,7 +24,7 @@ export function Tabs() {
       <Tab.Screen name="Sources" component={Pending} />
       <Tab.Screen name="Ask" component={Pending} />
 
-      <Tab.Screen name="Household" component={Pending} />
+      <Tab.Screen name="Household" component={HouseholdScreen} />
     </Tab.Navigator>
   );
 }

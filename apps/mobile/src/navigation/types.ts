@@ -23,11 +23,14 @@ export type StackParams = {
   PasteText: { text?: string } | undefined;
 
   ForwardingAddress: { isFirstVisit: boolean } | undefined;
+  Member: { memberId: string };
   Invite: undefined;
+  InviteDetail: { inviteId: string };
   ChildEditor: { childId: string } | undefined;
   SchoolEditor: { schoolId: string } | undefined;
   Settings: undefined;
   SendingAddresses: undefined;
+  Join: undefined;
   Paywall: undefined;
 };
 

@@ -26,6 +26,8 @@ export interface StackProps {
   justify?: keyof typeof justifyClasses;
   /** Takes the free space of the parent. */
   isFlexible?: boolean;
+  /** Takes the free space too, but never less than its content needs, so that the parent scrolls. */
+  canGrow?: boolean;
 }
 
 function getLayoutClass({
@@ -35,8 +37,9 @@ function getLayoutClass({
   align = "stretch",
   justify = "start",
   isFlexible,
+  canGrow,
 }: StackProps) {
-  return `${gapClasses[gap]} ${paddingClasses[paddingX]} ${paddingTopClasses[paddingTop]} ${alignClasses[align]} ${justifyClasses[justify]} ${isFlexible ? "flex-1" : ""}`;
+  return `${gapClasses[gap]} ${paddingClasses[paddingX]} ${paddingTopClasses[paddingTop]} ${alignClasses[align]} ${justifyClasses[justify]} ${isFlexible ? "flex-1" : ""} ${canGrow ? "grow" : ""}`;
 }
 
 /** Lays its children out in a column. */

@@ -2,12 +2,15 @@ import "react-native-get-random-values";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { hide } from "expo-splash-screen";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import type { Services } from "..";
 import { readConfig } from "../../config";
+import { appleProvider } from "./apple";
 import { unavailableBilling } from "./billing";
+import { createCrashlyticsReporting, disabledCrashReporting } from "./crashReporting";
 import { DatePicker } from "./DatePicker";
+import { createGoogleProvider } from "./google";
 import { nativeHaptics } from "./haptics";
 import { nativeLinks } from "./links";
 import { createNetworkService } from "./network";
@@ -24,10 +27,13 @@ export function createNativeServices(): Services {
     hideSplashScreen: hide,
     billing: unavailableBilling,
     clock: { now: () => new Date() },
-    crashReporting: { recordError: () => undefined },
+    crashReporting: config.isCrashReportingEnabled ? createCrashlyticsReporting() : disabledCrashReporting,
     DatePicker,
     haptics: nativeHaptics,
-    identityProviders: { apple: null, google: null },
+    identityProviders: {
+      apple: Platform.OS === "ios" ? appleProvider : null,
+      google: config.googleClientIds ? createGoogleProvider(config.googleClientIds) : null,
+    },
     links: nativeLinks,
     network: createNetworkService(),
     secureStorage: nativeSecureStorage,

@@ -1,0 +1,49 @@
+import { ColourField, Inline, SelectField, Stack, type Option } from "@bookbag/ui";
+import { useController, useFormContext } from "react-hook-form";
+
+import { FormTextField } from "../../forms/FormTextField";
+import type { ChildValues } from "./schemas";
+import { YearGroupField } from "./YearGroupField";
+
+interface ChildFieldsProps {
+  /** The child's path in the enclosing form. */
+  prefix?: "" | `children.${number}.`;
+  schoolOptions: Option<string>[];
+}
+
+export function ChildFields({ prefix = "", schoolOptions }: ChildFieldsProps) {
+  const { control } = useFormContext<ChildValues & { children: ChildValues[] }>();
+  const { field: yearGroup } = useController({ control, name: `${prefix}yearGroup` });
+  const { field: colour } = useController({ control, name: `${prefix}colour` });
+  const { field: school } = useController({ control, name: `${prefix}schoolId` });
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name={`${prefix}firstName`}
+        label="First name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <Inline align="end">
+        <Stack isFlexible>
+          <YearGroupField value={yearGroup.value} onChange={yearGroup.onChange} />
+        </Stack>
+        <Stack isFlexible>
+          <FormTextField
+            control={control}
+            name={`${prefix}className`}
+            label="Class (optional)"
+            autoCapitalize="words"
+            maxLength={30}
+          />
+        </Stack>
+      </Inline>
+      {schoolOptions.length > 1 && (
+        <SelectField label="School" options={schoolOptions} value={school.value} onChange={school.onChange} />
+      )}
+      <ColourField label="Colour" value={colour.value} onChange={colour.onChange} />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { BackHeader, Button, Card, Intro, List, ListRow, Point, Screen, showToast, Stack, Text } from "@bookbag/ui";
+
+import { showError } from "../../errors/showError";
+import { formatList } from "../../format/text";
+import type { StackScreenProps } from "../../navigation/types";
+import { useServices } from "../../services/context";
+import { useAccount } from "../auth/useAccount";
+import { useHousehold } from "../household/useHousehold";
+
+export function ForwardingAddressScreen({ navigation, route }: StackScreenProps<"ForwardingAddress">) {
+  const { sharing } = useServices();
+  const { household, member } = useHousehold();
+  const senderAddresses = useAccount().data?.addresses ?? [member.email];
+  const isFirstVisit = route.params?.isFirstVisit;
+
+  const copyAddress = () =>
+    void sharing.copyText(household.inboundAddress).then(() => showToast({ message: "Address copied" }), showError);
+
+  return (
+    <Screen
+      header={isFirstVisit ? undefined : <BackHeader onBack={navigation.goBack} />}
+      footer={isFirstVisit && <Button label="Go to my plan" onPress={navigation.goBack} />}
+      gap="xl"
+    >
+      <Intro title="Your forwarding address" message="Send school emails here and they turn into your plan." />
+      <Card>
+        <Text variant="headline" align="center" isSelectable>
+          {household.inboundAddress}
+        </Text>
+        <Button
+          label="Copy address"
+          icon="copy"
+          variant={isFirstVisit ? "secondary" : "primary"}
+          size="md"
+          onPress={copyAddress}
+        />
+      </Card>
+      <Stack gap="lg">
+        <Point icon="person" title="Save it as a contact" message="Call it Bookbag, so that it’s quick to find." />
+        <Point icon="mail" title="Forward a school email" message="Attachments too. We see only what you send." />
+        <Point
+          icon="calendar"
+          title="Watch your plan fill in"
+          message="Dates, deadlines and to-dos, for the right child."
+        />
+      </Stack>
+      <List>
+        <ListRow
+          title="Forward from your own address"
+          subtitle={`We accept your letters from ${formatList(senderAddresses)}. Tap to add another.`}
+          onPress={() => navigation.navigate("SendingAddresses")}
+        />
+      </List>
+    </Screen>
+  );
+}

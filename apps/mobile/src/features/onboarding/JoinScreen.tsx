@@ -1,0 +1,51 @@
+import { BackHeader, Button, Intro, Screen } from "@bookbag/ui";
+import { useNavigation } from "@react-navigation/native";
+
+import { ErrorNotice } from "../../errors/ErrorNotice";
+import { FormTextField } from "../../forms/FormTextField";
+import { emailInputProps } from "../../forms/schemas";
+import { useJoinForm, type JoinOptions } from "./useJoinForm";
+
+export function JoinScreen(options: JoinOptions) {
+  const navigation = useNavigation();
+  const { control, isEmailAsked, isPending, error, submit } = useJoinForm(options);
+  return (
+    <Screen
+      header={<BackHeader onBack={navigation.goBack} />}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button label="Join household" isLoading={isPending} onPress={submit} />
+        </>
+      }
+    >
+      <Intro title="Join a household" message="The code is in your invite email. There’s nothing to pay." />
+      <FormTextField
+        control={control}
+        name="code"
+        label="Invite code"
+        variant="code"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="displayName"
+        label="Your name"
+        hint="As the family knows you."
+        autoComplete="given-name"
+        autoCapitalize="words"
+      />
+      {isEmailAsked && (
+        <FormTextField
+          {...emailInputProps}
+          control={control}
+          name="invitedEmail"
+          label="Address the invite was sent to"
+          hint="Needed if you signed in with a different address."
+        />
+      )}
+    </Screen>
+  );
+}

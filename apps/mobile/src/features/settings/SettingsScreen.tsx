@@ -1,0 +1,97 @@
+import { BackHeader, DetailRow, List, Screen, Section, Text } from "@bookbag/ui";
+
+import { formatCount } from "../../format/text";
+import type { StackScreenProps } from "../../navigation/types";
+import { useServices } from "../../services/context";
+import { useApi } from "../../session/context";
+import { StatusNotices } from "../../sync";
+import { useAccount } from "../auth/useAccount";
+import { displayNameSchema, householdNameSchema } from "../household/schemas";
+import { useHousehold } from "../household/useHousehold";
+import { getOwnerName } from "../household/wording";
+import { AccountSection } from "./AccountSection";
+import { ExportSection } from "./ExportSection";
+import { getTimeZoneOptions, regionOptions } from "./options";
+import { ChoiceSetting, TextSetting } from "./SettingRows";
+
+export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
+  const api = useApi();
+  const { appVersion } = useServices();
+  const { member, isReadOnly } = useHousehold();
+  const otherAddressCount = (useAccount().data?.addresses.length ?? 1) - 1;
+
+  return (
+    <Screen header={<BackHeader title="Settings" onBack={navigation.goBack} />}>
+      <StatusNotices />
+      <Section title="You">
+        <List>
+          <TextSetting
+            icon="person"
+            label="Your name"
+            value={member.displayName}
+            schema={displayNameSchema}
+            isEditable={!isReadOnly}
+            save={(displayName) => api.updateMembership({ displayName })}
+          />
+          <DetailRow
+            icon="mail"
+            label="Forward from"
+            value={
+              otherAddressCount > 0 ? `${member.email} and ${formatCount(otherAddressCount, "other")}` : member.email
+            }
+            onPress={() => navigation.navigate("SendingAddresses")}
+          />
+        </List>
+      </Section>
+      <HouseholdSection />
+      <ExportSection />
+      <AccountSection />
+      <Text variant="secondary" tone="muted" align="center">
+        Bookbag {appVersion}
+      </Text>
+    </Screen>
+  );
+}
+
+function HouseholdSection() {
+  const api = useApi();
+  const { household, isOwner, isReadOnly } = useHousehold();
+  const isEditable = isOwner && !isReadOnly;
+  return (
+    <Section
+      title="Household"
+      footnote={
+        isOwner
+          ? "The plan follows this time zone wherever you are. Your region sets the bank holidays."
+          : `Only ${getOwnerName(household)} can change these.`
+      }
+    >
+      <List>
+        <TextSetting
+          icon="household"
+          label="Household name"
+          value={household.name}
+          schema={householdNameSchema}
+          isEditable={isEditable}
+          save={(name) => api.updateHousehold({ name })}
+        />
+        <ChoiceSetting
+          icon="clock"
+          label="Time zone"
+          value={household.timeZone}
+          options={getTimeZoneOptions(household.timeZone)}
+          isEditable={isEditable}
+          save={(timeZone) => api.updateHousehold({ timeZone })}
+        />
+        <ChoiceSetting
+          icon="location"
+          label="Region"
+          value={household.region}
+          options={regionOptions}
+          isEditable={isEditable}
+          save={(region) => api.updateHousehold({ region })}
+        />
+      </List>
+    </Section>
+  );
+}
