@@ -14,6 +14,7 @@ import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { ChatCircleIcon } from "phosphor-react-native/src/icons/ChatCircle";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
+import { ClipboardTextIcon } from "phosphor-react-native/src/icons/ClipboardText";
 import { ClockIcon } from "phosphor-react-native/src/icons/Clock";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { CreditCardIcon } from "phosphor-react-native/src/icons/CreditCard";
@@ -91,6 +92,7 @@ export const icons = {
   money: CurrencyGbpIcon,
   note: NotePencilIcon,
   offline: WifiSlashIcon,
+  paste: ClipboardTextIcon,
   person: UserIcon,
   refresh: ArrowClockwiseIcon,
   repeat: RepeatIcon,

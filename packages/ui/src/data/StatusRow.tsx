@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { View } from "react-native-css/components";
+
+import { Touchable } from "../controls/Touchable";
+import { Text } from "../text/Text";
+import { Icon, IconTile } from "./Icon";
+import type { IconName } from "./icons";
+
+export interface StatusLabelProps {
+  label: string;
+  icon: IconName;
+  tone: "muted" | "primary" | "danger";
+}
+
+export interface StatusRowProps {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  status: StatusLabelProps;
+  /** A button beside the row, which a screen reader reaches separately. */
+  action?: ReactNode;
+  onPress: () => void;
+}
+
+/** A row for something that passes through states, such as a letter that is being read. */
+export function StatusRow({ icon, title, subtitle, status, action, onPress }: StatusRowProps) {
+  return (
+    <View className="flex-row items-center">
+      <Touchable
+        label={[title, subtitle, status.label].join(", ")}
+        onPress={onPress}
+        className="flex-1 flex-row items-center gap-md px-[14px] py-md"
+      >
+        <IconTile name={icon} tone={status.tone === "danger" ? "danger" : "primary"} />
+        <View className="flex-1 gap-[2px]">
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="secondary" tone="muted">
+            {subtitle}
+          </Text>
+          <View className="flex-row items-center gap-xs">
+            <Icon name={status.icon} size="sm" tone={status.tone} />
+            <Text variant="secondaryStrong" tone={status.tone}>
+              {status.label}
+            </Text>
+          </View>
+        </View>
+        {!action && <Icon name="chevronRight" size="sm" tone="muted" />}
+      </Touchable>
+      {action ? <View className="pr-lg">{action}</View> : null}
+    </View>
+  );
+}
