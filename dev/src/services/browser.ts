@@ -1,8 +1,10 @@
 import { readConfig } from "@bookbag/mobile/src/config";
 import type { Services } from "@bookbag/mobile/src/services";
+import { nativeImages } from "@bookbag/mobile/src/services/native/images";
 import type { StorageService } from "@bookbag/mobile/src/services/storage";
 
 import { createFakeServices, type FakeServices } from ".";
+import { createFakeFiles } from "./files";
 
 declare global {
   /** Lets a browser test or the console drive the fakes. */
@@ -27,6 +29,10 @@ export function createDevServices(): Services {
   });
   services.storage = browserStorage;
   services.secureStorage = browserStorage;
+  services.files = createFakeFiles(sessionStorage);
+  // expo-image-manipulator also runs in a browser, so crop and rotation are real and the upload is a JPEG.
+  const { normalize, rotateClockwise, crop } = nativeImages;
+  Object.assign(services.images, { normalize, rotateClockwise, crop });
   addEventListener("online", () => services.network.setOnline(true));
   addEventListener("offline", () => services.network.setOnline(false));
   globalThis.fakeServices = services;

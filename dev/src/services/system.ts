@@ -7,6 +7,7 @@ export function createFakeSharing() {
     sharedText: null as string | null,
     sharedFile: null as TextFile | null,
     copyText: async (text: string) => void (fake.copiedText = text),
+    readCopiedText: async (): Promise<string> => fake.copiedText ?? "",
     shareText: async (text: string) => void (fake.sharedText = text),
     shareFile: async (file: TextFile) => void (fake.sharedFile = file),
   };

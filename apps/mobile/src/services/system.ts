@@ -15,6 +15,8 @@ export interface TextFile {
 
 export interface SharingService {
   copyText(text: string): Promise<void>;
+  /** Resolves to an empty string when the clipboard holds no text. */
+  readCopiedText(): Promise<string>;
   /** Opens the system's share sheet. */
   shareText(text: string): Promise<void>;
   /** Opens the system's share sheet. */

@@ -1,4 +1,4 @@
-import { setStringAsync } from "expo-clipboard";
+import { getStringAsync, setStringAsync } from "expo-clipboard";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
@@ -10,6 +10,7 @@ export const nativeSharing: SharingService = {
     await setStringAsync(text);
   },
 
+  readCopiedText: () => getStringAsync(),
   async shareText(message) {
     await Share.share({ message });
   },
