@@ -9,6 +9,8 @@ import { createHttpAdapter, openMemorySocket } from "./src/memory_server/transpo
 import { createFakeServices, type FakeServices } from "./src/services";
 
 export * from "./src/demo/household";
+export * from "./src/demo/questions";
+export * from "./src/demo/sources";
 export { EMAIL_CODE } from "./src/memory_server/routes/account";
 
 export interface TestEnvironment {

@@ -1,6 +1,7 @@
 import type { Database } from "../memory_server/database";
 import { buildHousehold, DEMO_NOW } from "./household";
 import { buildDemoPlan, DEMO_HOLIDAYS } from "./plan";
+import { buildDemoSources } from "./sources";
 
 export function buildDatabase(overrides: Partial<Database> = {}): Database {
   return {
@@ -18,7 +19,7 @@ export function buildDatabase(overrides: Partial<Database> = {}): Database {
     items: buildDemoPlan(),
     holidays: DEMO_HOLIDAYS,
 
-    sources: [],
+    sources: buildDemoSources(),
     questions: [],
     reminders: { delivery: "push", notifications: [] },
     ...overrides,

@@ -1,10 +1,14 @@
+import { refreshReminders } from "@bookbag/mobile/src/features/reminders/refreshReminders";
 import type { Services } from "@bookbag/mobile/src/services";
 import { createNativeServices } from "@bookbag/mobile/src/services/native";
+import { defineBackgroundRefresh } from "@bookbag/mobile/src/services/native/backgroundRefresh";
 
 import { FakeBilling } from "./billing";
 
 /** The development build: the phone's own capabilities, with a fake store. */
 export function createDevServices(): Services {
-  const services = createNativeServices();
-  return { ...services, billing: new FakeBilling(services.clock) };
+  const nativeServices = createNativeServices();
+  const services = { ...nativeServices, billing: new FakeBilling(nativeServices.clock) };
+  defineBackgroundRefresh(() => refreshReminders(services));
+  return services;
 }

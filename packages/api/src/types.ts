@@ -246,7 +246,7 @@ export interface SourceFile {
   name: string;
   contentType: string;
   byteCount: number;
-  error: "unsupported" | "password_protected" | "corrupt" | "timed_out" | "too_many_pages" | null;
+  error: "unsupported" | "password_protected" | "corrupt" | "timed_out" | "too_large" | "too_many_pages" | null;
 }
 export interface SourceItem {
   item: PlanItem;

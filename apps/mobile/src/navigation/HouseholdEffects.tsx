@@ -1,6 +1,11 @@
 import { useBillingEffects } from "../features/billing/useBillingEffects";
+import { useCalendarSync } from "../features/calendar/useCalendarSync";
+import { useIncomingShares } from "../features/capture/useIncomingShares";
 import { useMembershipCheck } from "../features/household/useMembershipCheck";
 import { useInviteLink } from "../features/onboarding/useInviteLink";
+import { useReminderDelivery } from "../features/reminders/useReminderDelivery";
+import { useReminderTaps } from "../features/reminders/useReminderTaps";
+import { useSourcePrefetch } from "../features/sources/useSourcePrefetch";
 import { useLiveUpdates } from "../sync";
 
 /** Runs what must happen on every screen while a member is signed in. */
@@ -9,5 +14,10 @@ export function HouseholdEffects() {
   useBillingEffects();
   useInviteLink();
   useLiveUpdates();
+  useCalendarSync();
+  useIncomingShares();
+  useReminderDelivery();
+  useReminderTaps();
+  useSourcePrefetch();
   return null;
 }

@@ -2,6 +2,9 @@ import type { InitialState } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { PaywallScreen } from "../features/billing/PaywallScreen";
+import { PasteTextScreen } from "../features/capture/PasteTextScreen";
+import { SharedDocumentsScreen } from "../features/capture/SharedDocumentsScreen";
+import { SnapLetterScreen } from "../features/capture/SnapLetterScreen";
 import { ChildEditorScreen } from "../features/household/ChildEditorScreen";
 import { InviteDetailScreen } from "../features/household/InviteDetailScreen";
 import { InviteScreen } from "../features/household/InviteScreen";
@@ -15,6 +18,8 @@ import { PaymentsScreen } from "../features/plan/PaymentsScreen";
 import { ReviewQueueScreen } from "../features/review/ReviewQueueScreen";
 import { SendingAddressesScreen } from "../features/settings/SendingAddressesScreen";
 import { SettingsScreen } from "../features/settings/SettingsScreen";
+import { SourcePhotoScreen } from "../features/sources/SourcePhotoScreen";
+import { SourceViewerScreen } from "../features/sources/SourceViewerScreen";
 import { HouseholdEffects } from "./HouseholdEffects";
 import { Tabs } from "./Tabs";
 import { ThemedNavigationContainer } from "./ThemedNavigationContainer";
@@ -38,7 +43,11 @@ export function HouseholdNavigator({ isNewHousehold }: { isNewHousehold: boolean
         <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
         <Stack.Screen name="Payments" component={PaymentsScreen} />
 
-        {/* Sources */}
+        <Stack.Screen name="SourceViewer" component={SourceViewerScreen} />
+        <Stack.Screen name="SourcePhoto" component={SourcePhotoScreen} options={{ presentation: "fullScreenModal" }} />
+        <Stack.Screen name="SnapLetter" component={SnapLetterScreen} />
+        <Stack.Screen name="PasteText" component={PasteTextScreen} />
+        <Stack.Screen name="SharedDocuments" component={SharedDocumentsScreen} />
 
         {/* Household */}
         <Stack.Screen name="ForwardingAddress" component={ForwardingAddressScreen} />

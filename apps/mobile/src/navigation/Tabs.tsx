@@ -3,6 +3,10 @@ import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigat
 
 import { HouseholdScreen } from "../features/household/HouseholdScreen";
 import { PlanScreen } from "../features/plan/PlanScreen";
+import { AskScreen } from "../features/ask/AskScreen";
+import { useDueCount } from "../features/reminders/useDueCount";
+import { useReminderPrompt } from "../features/reminders/useReminderPrompt";
+import { SourcesScreen } from "../features/sources/SourcesScreen";
 import type { TabParams } from "./types";
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -17,12 +21,13 @@ const icons: Record<keyof TabParams, IconName> = {
 const Pending = () => null;
 
 export function Tabs() {
+  useReminderPrompt();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <NavigationTabBar {...props} />}>
       <Tab.Screen name="Plan" component={PlanScreen} />
 
-      <Tab.Screen name="Sources" component={Pending} />
-      <Tab.Screen name="Ask" component={Pending} />
+      <Tab.Screen name="Sources" component={SourcesScreen} />
+      <Tab.Screen name="Ask" component={AskScreen} />
 
       <Tab.Screen name="Household" component={HouseholdScreen} />
     </Tab.Navigator>
@@ -30,10 +35,12 @@ export function Tabs() {
 }
 
 function NavigationTabBar({ state, navigation }: BottomTabBarProps) {
+  const dueCount = useDueCount();
   const tabs = state.routes.map((route, index) => ({
     label: route.name,
     icon: icons[route.name as keyof TabParams],
     isSelected: index === state.index,
+    badgeCount: route.name === "Plan" ? dueCount : undefined,
     onPress: () => {
       // Lists listen for this event to scroll to the top.
       navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });

@@ -1,3 +1,4 @@
+import type { SourceFile } from "@bookbag/api";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
@@ -19,8 +20,10 @@ export type StackParams = {
   Payments: { childId?: string } | undefined;
 
   SourceViewer: { sourceId: string; highlight?: { start: number; end: number } };
+  SourcePhoto: { sourceId: string; file: SourceFile; title: string };
   SnapLetter: undefined;
-  PasteText: { text?: string } | undefined;
+  PasteText: undefined;
+  SharedDocuments: undefined;
 
   ForwardingAddress: { isFirstVisit: boolean } | undefined;
   Member: { memberId: string };

@@ -1,4 +1,8 @@
 import { reportError } from "../errors/reportError";
+import { calendarStore } from "../features/calendar/calendarStore";
+import { clearDrafts } from "../features/capture/draftStore";
+import { clearReminders } from "../features/reminders/clearReminders";
+import { clearSourceCache } from "../features/sources/sourceCache";
 import type { Services } from "../services";
 import { clearCache, clearEditQueues } from "../sync/syncSession";
 
@@ -12,6 +16,10 @@ export async function clearLocalData(services: Services, { shouldKeepEdits }: Cl
   const steps: (() => unknown)[] = [
     () => clearCache(services.storage),
     () => shouldKeepEdits || clearEditQueues(services.storage),
+    () => clearSourceCache(services.files),
+    () => clearReminders(services),
+    () => shouldKeepEdits || clearDrafts(services),
+    () => shouldKeepEdits || calendarStore.reset(services.storage),
   ];
   for (const runStep of steps) {
     try {

@@ -7,8 +7,14 @@ import { formatCount, formatList } from "../format/text";
 import type { QueryResult } from "./QueryState";
 import { useIsOnline, useQueuedOperations, useSyncSession } from "./SyncProvider";
 
+export interface StatusNoticesProps {
+  query?: QueryResult<unknown>;
+  /** What being offline means on this screen. */
+  offlineMessage?: string;
+}
+
 /** The banners for being offline, out of date, read-only, or having edits that the server refused. */
-export function StatusNotices({ query }: { query?: QueryResult<unknown> }) {
+export function StatusNotices({ query, offlineMessage }: StatusNoticesProps) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { isReadOnly } = useHousehold();
@@ -20,7 +26,7 @@ export function StatusNotices({ query }: { query?: QueryResult<unknown> }) {
   return (
     <>
       <RejectionNotice />
-      {!isOnline && <OfflineNotice message={pendingMessage} />}
+      {!isOnline && <OfflineNotice message={offlineMessage ?? pendingMessage} />}
       {isOutOfDate && (
         <Banner
           icon="refresh"

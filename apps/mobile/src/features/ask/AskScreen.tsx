@@ -1,0 +1,83 @@
+import {
+  AnswerBubble,
+  Button,
+  ChatLog,
+  Chip,
+  ChipGroup,
+  EmptyState,
+  Inline,
+  LargeTitleHeader,
+  QuestionBubble,
+  Screen,
+  Spinner,
+  Stack,
+  Text,
+} from "@bookbag/ui";
+
+import { getErrorMessage } from "../../errors/messages";
+import { QueryState, StatusNotices } from "../../sync";
+import { AskComposer } from "./AskComposer";
+import { QuestionHistoryList } from "./QuestionHistoryList";
+import { useAsk, type Ask } from "./useAsk";
+
+export function AskScreen() {
+  const ask = useAsk();
+  const { query, unansweredText, suggestions } = ask;
+  return (
+    <Screen
+      hasTabBar
+      isScrollable={false}
+      header={<LargeTitleHeader title="Ask" subtitle="Answers come only from your school updates." />}
+      footer={query.data && <AskComposer ask={ask} />}
+    >
+      <ChatLog>
+        <QueryState query={query}>
+          {({ questions }) => (
+            <>
+              <QuestionHistoryList questions={questions} />
+              {unansweredText ? <UnansweredQuestion ask={ask} text={unansweredText} /> : null}
+              {questions.length === 0 && !unansweredText && (
+                <EmptyState
+                  icon="ask"
+                  title="What would you like to know?"
+                  message="Ask about trips, kit, payments or dates. Each answer shows the letter it came from, and only you see your questions."
+                />
+              )}
+              <StatusNotices query={query} offlineMessage="You can ask again when you’re back online." />
+            </>
+          )}
+        </QueryState>
+      </ChatLog>
+      {suggestions.length > 0 && (
+        <ChipGroup isScrollable>
+          {suggestions.map((text) => (
+            <Chip key={text} label={text} onPress={() => ask.sendQuestion(text)} />
+          ))}
+        </ChipGroup>
+      )}
+    </Screen>
+  );
+}
+
+function UnansweredQuestion({ ask, text }: { ask: Ask; text: string }) {
+  return (
+    <>
+      <QuestionBubble text={text} />
+      <AnswerBubble>
+        {ask.failure ? (
+          <Stack gap="sm" align="start">
+            <Text tone="danger" isAlert>
+              {getErrorMessage(ask.failure)}
+            </Text>
+            <Button label="Retry" icon="refresh" variant="secondary" size="md" onPress={() => ask.sendQuestion(text)} />
+          </Stack>
+        ) : (
+          <Inline>
+            <Spinner />
+            <Text tone="muted">Looking through your letters…</Text>
+          </Inline>
+        )}
+      </AnswerBubble>
+    </>
+  );
+}

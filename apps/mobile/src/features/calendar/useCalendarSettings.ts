@@ -1,0 +1,71 @@
+import { showToast } from "@bookbag/ui";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { useServices } from "../../services/context";
+import { usePermission } from "../../services/usePermission";
+import { usePlan, useToday } from "../../sync";
+import { useHousehold } from "../household/useHousehold";
+import { calendarStore } from "./calendarStore";
+import { stopCalendarSync } from "./syncCalendar";
+import { calendarScope } from "./useCalendarSync";
+
+export type CalendarSettingsState = ReturnType<typeof useCalendarSettings>;
+
+export function useCalendarSettings() {
+  const services = useServices();
+  const today = useToday();
+  const { household } = useHousehold();
+  const planQuery = usePlan().query;
+  const store = calendarStore.useStoreApi();
+  const { calendarId, lastSyncedAt, problem, isLoaded } = calendarStore.useState();
+  const permission = usePermission("calendar");
+  const [wasRefused, setWasRefused] = useState(false);
+  const [openDialog, setOpenDialog] = useState<"choose" | "stop">();
+  const isPermitted = permission.state === "granted";
+
+  const calendarsQuery = useQuery({
+    queryKey: ["device-calendars"],
+    queryFn: () => services.calendar.listWritableCalendars(),
+    enabled: isPermitted,
+    staleTime: 0,
+    meta: { persist: false },
+  });
+  const stopping = useMutation({
+    scope: calendarScope,
+    mutationFn: (shouldRemoveEvents: boolean) =>
+      stopCalendarSync(services, { householdId: household.id, today, shouldRemoveEvents }),
+    onError: () =>
+      showToast({ message: "Some events couldn’t be removed, so sync is still on. Please try again.", isError: true }),
+    onSettled: () => setOpenDialog(undefined),
+  });
+
+  async function startSync(): Promise<void> {
+    const isGranted = (await permission.request()) === "granted";
+    setWasRefused(!isGranted);
+    if (isGranted) setOpenDialog("choose");
+  }
+
+  return {
+    calendarsQuery,
+    calendarId,
+    lastSyncedAt,
+    problem,
+    openDialog,
+    isReady: isLoaded && permission.state !== undefined,
+    isOn: isPermitted && calendarId !== null,
+    needsPermission: !isPermitted && (wasRefused || permission.state === "denied"),
+    isStopping: stopping.isPending,
+    setIsOn: (isOn: boolean) => (isOn ? void startSync() : setOpenDialog("stop")),
+    openChooser: () => setOpenDialog("choose"),
+    closeDialog: () => setOpenDialog(undefined),
+    openSettings: () => void services.openSettings(),
+    stopSync: (shouldRemoveEvents: boolean) => stopping.mutate(shouldRemoveEvents),
+    // A sync follows every fetch of the plan, whether or not the fetch succeeds.
+    retrySync: () => void planQuery.refetch(),
+    chooseCalendar(chosenId: string) {
+      store.setState({ calendarId: chosenId });
+      setOpenDialog(undefined);
+    },
+  };
+}

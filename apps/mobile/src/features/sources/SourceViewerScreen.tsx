@@ -1,0 +1,79 @@
+import type { SourceDetail } from "@bookbag/api";
+import { BackHeader, Button, EmptyState, IconTile, Inline, LetterReader, Screen, Stack, Text } from "@bookbag/ui";
+
+import { formatDateFrom, toLocalDate } from "../../format/dates";
+import type { StackScreenProps } from "../../navigation/types";
+import { QueryState, StatusNotices, useToday } from "../../sync";
+import { useHousehold } from "../household/useHousehold";
+import { DeleteSourceButton } from "./DeleteSourceButton";
+import { describeOrigin, sourceKinds } from "./describeSource";
+import { SourceFiles } from "./SourceFiles";
+import { SourceItems } from "./SourceItems";
+import { useSourceDetail } from "./useSourceDetail";
+
+const textTitles = { email: "The email", photo: "What we read", text: "The message", feed: "From the calendar" };
+
+export function SourceViewerScreen({ navigation, route }: StackScreenProps<"SourceViewer">) {
+  const { sourceId, highlight } = route.params;
+  const query = useSourceDetail(sourceId);
+  const source = query.data;
+  const goBack = () => navigation.goBack();
+
+  if (!source) {
+    return (
+      <Screen header={<BackHeader onBack={goBack} />}>
+        <QueryState query={query}>
+          {() => (
+            <EmptyState
+              icon="delete"
+              tone="muted"
+              title="This letter was deleted"
+              message="Someone in your household removed it from Bookbag."
+            >
+              <Button label="Go back" variant="secondary" onPress={goBack} />
+            </EmptyState>
+          )}
+        </QueryState>
+      </Screen>
+    );
+  }
+  // A school calendar is removed with its address, on the school's screen.
+  const deleteButton = source.kind !== "feed" && <DeleteSourceButton source={source} onDeleted={goBack} />;
+  return (
+    <Screen isScrollable={false} header={<BackHeader onBack={goBack} actions={deleteButton} />}>
+      <LetterReader title={textTitles[source.kind]} text={source.bodyText} highlight={highlight}>
+        <StatusNotices query={query} />
+        <SourceHeading source={source} />
+        <SourceItems source={source} />
+        <SourceFiles source={source} />
+      </LetterReader>
+    </Screen>
+  );
+}
+
+function SourceHeading({ source }: { source: SourceDetail }) {
+  const { household, timeZone } = useHousehold();
+  const today = useToday();
+  const { icon, name } = sourceKinds[source.kind];
+  const receivedOn = formatDateFrom(toLocalDate(source.receivedAt, timeZone), today, "dayMonth");
+  const sentOn = source.originalDate && formatDateFrom(source.originalDate, today, "dayMonth");
+  const original = [source.originalSender && `From ${source.originalSender}`, sentOn && `Sent ${sentOn}`]
+    .filter(Boolean)
+    .join(" · ");
+  return (
+    <Stack gap="sm" paddingX="xs">
+      <Inline>
+        <IconTile name={icon} />
+        <Text variant="bodyStrong" tone="primary">
+          {describeOrigin(source, household)} · {receivedOn}
+        </Text>
+      </Inline>
+      <Text variant="title">{source.subject?.trim() || name}</Text>
+      {original ? (
+        <Text variant="secondary" tone="muted">
+          {original}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
