@@ -55,6 +55,22 @@ pub struct Config {
     #[arg(long, env)]
     pub mail_from: Mailbox,
 
+    /// Non-public networks from which calendar feeds may be fetched.
+    #[arg(long, env, value_delimiter = ',')]
+    pub feed_allowed_networks: Vec<IpNet>,
+
+    /// A gateway that speaks Gorush's API. Without one, the app schedules local notifications.
+    #[arg(long, env, hide_env_values = true)]
+    pub push_gateway_url: Option<url::Url>,
+
+    /// The bearer token of the push gateway, if it requires one.
+    #[arg(long, env, hide_env_values = true)]
+    pub push_gateway_token: Option<String>,
+
+    /// The iOS app's bundle identifier.
+    #[arg(long, env, default_value = "app.bookbag")]
+    pub push_apns_topic: String,
+
     /// A tracing filter for the JSON log on stdout.
     #[arg(long, env, default_value = "warn,bookbag_server=info")]
     pub log_filter: String,

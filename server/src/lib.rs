@@ -8,6 +8,7 @@ pub mod config;
 pub mod database;
 pub mod entity;
 pub mod error;
+pub mod feed;
 pub mod file_store;
 pub mod household;
 pub mod http;

@@ -1,6 +1,6 @@
 //! Conversions between instants and a household's local dates and times.
 
-use chrono::{DateTime, NaiveDate, NaiveTime, TimeDelta, TimeZone, Utc};
+use chrono::{DateTime, NaiveDate, NaiveTime, TimeDelta, TimeZone, Timelike, Utc};
 use chrono_tz::Tz;
 
 pub fn to_local_date(instant: DateTime<Utc>, time_zone: Tz) -> NaiveDate {
@@ -20,6 +20,16 @@ pub fn to_instant(date: NaiveDate, time: NaiveTime, time_zone: Tz) -> DateTime<U
 
 pub fn to_start_of_day(date: NaiveDate, time_zone: Tz) -> DateTime<Utc> {
     to_instant(date, NaiveTime::MIN, time_zone)
+}
+
+/// As a parent writes it: "9am", "3:15pm".
+pub fn format_time(time: NaiveTime) -> String {
+    time.format(if time.minute() == 0 {
+        "%-I%P"
+    } else {
+        "%-I:%M%P"
+    })
+    .to_string()
 }
 
 #[cfg(test)]

@@ -10,10 +10,13 @@ use sea_orm::DatabaseConnection;
 use crate::auth::access_token::AccessTokenKeys;
 use crate::clock::Clock;
 use crate::config::Config;
+use crate::feed::FeedClient;
 use crate::live_update::Hub;
 use crate::mailer::Mailer;
+use crate::reminder::PushGateway;
 
 /// The outside world, passed in so that tests can replace it.
+#[derive(Clone)]
 pub struct Services {
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
@@ -27,6 +30,8 @@ pub struct App {
     pub services: Services,
     pub access_token_keys: AccessTokenKeys,
     pub hub: Hub,
+    pub feed_client: FeedClient,
+    pub push_gateway: Option<PushGateway>,
 }
 
 pub type AppState = Arc<App>;
@@ -40,6 +45,8 @@ impl App {
         Ok(Arc::new(Self {
             access_token_keys: AccessTokenKeys::new(&config.secret_key)?,
             hub: Hub::default(),
+            feed_client: FeedClient::new(&config.feed_allowed_networks)?,
+            push_gateway: PushGateway::from_config(&config)?,
             config,
             database,
             services,

@@ -2,7 +2,10 @@
 
 pub mod app_user;
 pub mod child;
+pub mod device;
 pub mod email_code;
+pub mod feed;
+pub mod feed_entry;
 pub mod household;
 pub mod invite;
 pub mod member;

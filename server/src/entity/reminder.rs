@@ -12,6 +12,9 @@ pub struct Model {
     pub offset_minutes: i32,
     pub fire_at: DateTimeUtc,
     pub sent: bool,
+    pub next_attempt_at: DateTimeUtc,
+    pub failure_count: i32,
+    pub retry_tokens: Option<Vec<String>>,
 }
 
 #[derive(Debug, Clone, Copy, EnumIter, DeriveRelation)]

@@ -6,12 +6,13 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::entity::household;
 use crate::entity::school::{self, FeedError, FeedStatus};
 use crate::error::ApiResult;
-use crate::input::{clean_line, define_text_type, discard_blank};
+use crate::feed::{FeedUrl, set_feed_url};
+use crate::input::{clean_line, define_text_type};
 
 define_text_type!(SchoolName, clean_line, 1..=100);
-define_text_type!(FeedUrl, clean_line, 0..=2000);
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -22,19 +23,20 @@ pub struct SchoolInput {
 
 pub async fn insert_school(
     transaction: &DatabaseTransaction,
-    household_id: Uuid,
+    household: &household::Model,
     input: SchoolInput,
+    now: DateTime<Utc>,
 ) -> ApiResult<school::Model> {
     let school = school::ActiveModel {
         id: Set(Uuid::now_v7()),
-        household_id: Set(household_id),
+        household_id: Set(household.id),
         name: Set(input.name.0),
-        calendar_feed_url: Set(input.calendar_feed_url.and_then(|url| discard_blank(url.0))),
         feed_status: Set(FeedStatus::None),
         is_feed_pending: Set(false),
         ..Default::default()
     };
-    Ok(school.insert(transaction).await?)
+    let school = school.insert(transaction).await?;
+    Ok(set_feed_url(transaction, household, school, input.calendar_feed_url, now).await?)
 }
 
 #[derive(Serialize, ToSchema)]

@@ -67,7 +67,11 @@ pub async fn set_up_household(
 
     let mut school_ids = Vec::new();
     for school in input.schools {
-        school_ids.push(insert_school(&transaction, household.id, school).await?.id);
+        school_ids.push(
+            insert_school(&transaction, &household, school, app.now())
+                .await?
+                .id,
+        );
     }
     for NewChild {
         details,

@@ -25,10 +25,12 @@ fn build_api_router() -> ApiRouter {
     ApiRouter::new()
         .merge(health::build_router())
         .merge(crate::auth::build_router())
+        .merge(crate::feed::build_router())
         .merge(crate::household::build_router())
         .merge(crate::live_update::build_router())
         .merge(crate::plan::build_router())
         .merge(crate::source::build_router())
+        .merge(crate::reminder::build_router())
 }
 
 pub fn build_router(app: AppState) -> Router {

@@ -8,23 +8,34 @@ use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 pub use self::periodic::{purge_expired_rows, run_periodic_tasks};
-pub use self::queue::{JobAttempt, Queue, enqueue_job, run_attempt};
+pub use self::queue::{JobAttempt, Queue, enqueue_job, enqueue_jobs, run_attempt};
 pub use self::worker::run_workers;
 use crate::state::App;
-use crate::{auth, source};
+use crate::{auth, feed, source};
 
 /// Stored as JSON: a later release must still read every variant that an earlier one wrote.
 #[derive(Debug, Clone, Serialize, Deserialize)]
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum Job {
-    ProcessSource { source_id: Uuid },
-    ProcessSourceWithFiles { source_id: Uuid },
-    SendEmailCode { code_id: Uuid },
+    FetchFeed {
+        school_id: Uuid,
+        is_conditional: bool,
+    },
+    ProcessSource {
+        source_id: Uuid,
+    },
+    ProcessSourceWithFiles {
+        source_id: Uuid,
+    },
+    SendEmailCode {
+        code_id: Uuid,
+    },
 }
 
 impl Job {
     fn get_queue(&self) -> Queue {
         match self {
+            Self::FetchFeed { .. } => Queue::Feeds,
             Self::ProcessSource { .. } => Queue::Sources,
             Self::ProcessSourceWithFiles { .. } => Queue::Attachments,
             Self::SendEmailCode { .. } => Queue::Mail,
@@ -33,6 +44,10 @@ impl Job {
 
     async fn run(&self, app: &App) -> anyhow::Result<()> {
         match *self {
+            Self::FetchFeed {
+                school_id,
+                is_conditional,
+            } => feed::fetch_feed(app, school_id, is_conditional).await,
             Self::ProcessSource { source_id } => source::process_source(app, source_id).await,
             Self::ProcessSourceWithFiles { source_id } => {
                 source::process_source_with_files(app, source_id).await
@@ -44,6 +59,7 @@ impl Job {
     /// Called once, after the last attempt has failed.
     async fn record_failure(&self, app: &App) -> anyhow::Result<()> {
         match *self {
+            Self::FetchFeed { school_id, .. } => feed::record_job_failure(app, school_id).await,
             Self::ProcessSource { source_id } | Self::ProcessSourceWithFiles { source_id } => {
                 source::mark_source_failed(app, source_id).await
             }

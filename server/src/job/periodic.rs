@@ -8,11 +8,30 @@ use tokio_util::sync::CancellationToken;
 use crate::database::build_statement;
 use crate::file_store::{delete_unused_objects, upload_staged_files};
 use crate::state::{App, AppState};
+use crate::{feed, reminder};
 
 const EXPIRING_TABLES: [&str; 4] = ["email_code", "rate_limit", "refresh_token", "session"];
 
 pub async fn run_periodic_tasks(app: AppState, shutdown: CancellationToken) {
     tokio::join!(
+        repeat_task(
+            "deliver_due_reminders",
+            Duration::from_secs(1),
+            &shutdown,
+            || reminder::deliver_due_reminders(&app)
+        ),
+        repeat_task(
+            "purge_old_reminders",
+            Duration::from_secs(6 * 3600),
+            &shutdown,
+            || reminder::purge_old_reminders(&app)
+        ),
+        repeat_task(
+            "queue_due_feeds",
+            Duration::from_secs(30),
+            &shutdown,
+            || feed::queue_due_feeds(&app)
+        ),
         repeat_task(
             "purge_expired_rows",
             Duration::from_secs(600),

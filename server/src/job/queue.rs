@@ -54,31 +54,40 @@ pub struct JobAttempt {
 
 /// Pass the transaction that stores the job's subject, so that both commit or neither does.
 pub async fn enqueue_job(connection: &impl ConnectionTrait, job: Job) -> Result<(), DbErr> {
-    insert_attempt(
-        connection,
-        &JobAttempt {
-            job,
-            failure_count: 0,
-        },
-        0,
-    )
-    .await
+    enqueue_jobs(connection, vec![job]).await
+}
+
+/// `enqueue_job` for any number of jobs, in one statement.
+pub async fn enqueue_jobs(connection: &impl ConnectionTrait, jobs: Vec<Job>) -> Result<(), DbErr> {
+    let to_attempt = |job| JobAttempt {
+        job,
+        failure_count: 0,
+    };
+    let attempts: Vec<_> = jobs.into_iter().map(to_attempt).collect();
+    insert_attempts(connection, &attempts, 0).await
 }
 
 /// apalis's own push function cannot join a SeaORM transaction. Its trigger wakes a worker on commit.
-async fn insert_attempt(
+async fn insert_attempts(
     connection: &impl ConnectionTrait,
-    attempt: &JobAttempt,
+    attempts: &[JobAttempt],
     delay_seconds: u32,
 ) -> Result<(), DbErr> {
-    let payload = serde_json::to_vec(attempt).map_err(|error| DbErr::Json(error.to_string()))?;
+    let ids: Vec<String> = attempts.iter().map(|_| Ulid::new().to_string()).collect();
+    let queue_names: Vec<String> = attempts
+        .iter()
+        .map(|attempt| attempt.job.get_queue().get_name().to_owned())
+        .collect();
+    let payloads: Result<Vec<String>, _> = attempts.iter().map(serde_json::to_string).collect();
+    let payloads = payloads.map_err(|error| DbErr::Json(error.to_string()))?;
     let statement = build_statement(
         "INSERT INTO apalis.jobs (id, job_type, job, run_at)
-         VALUES ($1, $2, $3, now() + make_interval(secs => $4))",
+         SELECT id, queue_name, convert_to(payload, 'UTF8'), now() + make_interval(secs => $4)
+         FROM unnest($1::text[], $2::text[], $3::text[]) AS attempt (id, queue_name, payload)",
         [
-            Ulid::new().to_string().into(),
-            attempt.job.get_queue().get_name().into(),
-            payload.into(),
+            ids.into(),
+            queue_names.into(),
+            payloads.into(),
             f64::from(delay_seconds).into(),
         ],
     );
@@ -104,7 +113,7 @@ pub async fn run_attempt(app: &AppState, attempt: JobAttempt) -> anyhow::Result<
                 job,
                 failure_count: failure_count + 1,
             };
-            Ok(insert_attempt(&app.database, &retry, delay_seconds).await?)
+            Ok(insert_attempts(&app.database, &[retry], delay_seconds).await?)
         }
         None => job.record_failure(app).await,
     }

@@ -51,6 +51,27 @@ pub async fn link_to_source(
     upsert_rows::<plan_item_source::Entity>(transaction, &links).await
 }
 
+/// Deletes those of `item_ids` that only the source mentions and no member has edited. Unlike a
+/// member's deletion, this leaves no row to stop the item from being added again.
+pub async fn remove_unused_items(
+    transaction: &DatabaseTransaction,
+    household_id: Uuid,
+    source_id: Uuid,
+    item_ids: &[Uuid],
+) -> Result<(), DbErr> {
+    if item_ids.is_empty() {
+        return Ok(());
+    }
+    let statement = build_statement(
+        "DELETE FROM plan_item
+         WHERE id = ANY($1) AND field_edits = '{}' AND reminder_offsets = '{}' AND NOT has_open_proposal
+             AND NOT EXISTS (SELECT FROM plan_item_source WHERE plan_item_id = plan_item.id AND source_id <> $2)",
+        [item_ids.to_vec().into(), source_id.into()],
+    );
+    transaction.execute_raw(statement).await?;
+    notify_household(transaction, household_id, &[Topic::Plan]).await
+}
+
 async fn refresh_proposal_targets(
     transaction: &DatabaseTransaction,
     items: &[Model],

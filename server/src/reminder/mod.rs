@@ -1,5 +1,20 @@
-//! Reminders ahead of an item's due time.
+//! Reminders ahead of an item's due time. With a push gateway the server sends them; without one
+//! the app schedules them as local notifications.
 
+mod claim;
+mod delivery;
+mod device;
+mod gateway;
+mod routes;
 mod schedule;
+mod subject;
+mod upcoming;
+mod wording;
 
-pub use self::schedule::{DEFAULT_OFFSET_DAYS, reschedule_reminders};
+pub use self::claim::build_claim_sql;
+pub use self::delivery::deliver_due_reminders;
+pub use self::gateway::PushGateway;
+pub use self::routes::build_router;
+pub use self::schedule::{
+    DEFAULT_OFFSET_DAYS, purge_old_reminders, reschedule_household, reschedule_reminders,
+};

@@ -6,15 +6,20 @@ use sea_orm::{ColumnTrait, ConnectionTrait, DatabaseTransaction, DbErr, EntityTr
 use serde::Serialize;
 use uuid::Uuid;
 
+use super::subject::is_item_past;
 use crate::database::build_statement;
-use crate::entity::{household, member, plan_item};
-use crate::local_time::{to_instant, to_local_date};
+use crate::entity::{household, member, plan_item, reminder};
+use crate::local_time::{to_instant, to_local_date, to_start_of_day};
+use crate::plan::store::list_plan_items;
+use crate::state::App;
 
 pub const DEFAULT_OFFSET_DAYS: [i16; 2] = [2, 1];
 const EVENING: NaiveTime = NaiveTime::from_hms_opt(18, 0, 0).unwrap();
 /// A reminder on the day itself fires before school.
 const MORNING: NaiveTime = NaiveTime::from_hms_opt(7, 0, 0).unwrap();
 const MINUTES_PER_DAY: i32 = 24 * 60;
+/// Longer than the greatest offset, so the item of an older reminder is past.
+const RETENTION: Days = Days::new(16);
 
 #[derive(Serialize)]
 struct ExpectedReminder {
@@ -25,6 +30,7 @@ struct ExpectedReminder {
 }
 
 /// An unsent reminder that still applies is kept even if overdue. None is created in the past.
+/// A row whose push is in flight is left alone, so that an edit never waits for the gateway.
 pub async fn reschedule_reminders(
     transaction: &DatabaseTransaction,
     household: &household::Model,
@@ -50,16 +56,38 @@ pub async fn reschedule_reminders(
     let statement = build_statement(
         "WITH expected AS (SELECT * FROM json_populate_recordset(NULL::reminder, $2::json)),
          deleted AS (
-             DELETE FROM reminder WHERE plan_item_id = ANY($1) AND NOT sent AND NOT EXISTS (
-                 SELECT FROM expected
-                 WHERE (expected.plan_item_id, expected.member_id, expected.fire_at)
-                     = (reminder.plan_item_id, reminder.member_id, reminder.fire_at)))
-         INSERT INTO reminder (plan_item_id, member_id, offset_minutes, fire_at)
-         SELECT plan_item_id, member_id, offset_minutes, fire_at FROM expected WHERE fire_at > $3
+             DELETE FROM reminder WHERE id = ANY (ARRAY(
+                 SELECT id FROM reminder
+                 WHERE plan_item_id = ANY ($1) AND NOT sent AND (plan_item_id, member_id, fire_at)
+                     NOT IN (SELECT plan_item_id, member_id, fire_at FROM expected)
+                 FOR UPDATE SKIP LOCKED)))
+         INSERT INTO reminder (plan_item_id, member_id, offset_minutes, fire_at, next_attempt_at)
+         SELECT plan_item_id, member_id, offset_minutes, fire_at, fire_at FROM expected WHERE fire_at > $3
          ON CONFLICT DO NOTHING",
         [item_ids.into(), expected_json.into(), now.into()],
     );
     transaction.execute_raw(statement).await?;
+    Ok(())
+}
+
+/// Call this when a member joins or changes their default offsets. The caller holds the
+/// household's lock.
+pub async fn reschedule_household(
+    transaction: &DatabaseTransaction,
+    household: &household::Model,
+    now: DateTime<Utc>,
+) -> Result<(), DbErr> {
+    let time_zone = household.get_time_zone();
+    let today = to_start_of_day(to_local_date(now, time_zone), time_zone);
+    let items = list_plan_items(transaction, household.id, today).await?;
+    reschedule_reminders(transaction, household, &items, now).await
+}
+
+pub async fn purge_old_reminders(app: &App) -> anyhow::Result<()> {
+    reminder::Entity::delete_many()
+        .filter(reminder::Column::FireAt.lt(app.now() - RETENTION))
+        .exec(&app.database)
+        .await?;
     Ok(())
 }
 
@@ -89,5 +117,6 @@ fn list_expected_reminders(
                 time_zone,
             ),
         })
+        .filter(|reminder| !is_item_past(due_at, item.all_day, time_zone, reminder.fire_at))
         .collect()
 }

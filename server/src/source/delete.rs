@@ -2,6 +2,7 @@
 
 use std::collections::HashMap;
 
+use chrono::{DateTime, Utc};
 use sea_orm::{DatabaseTransaction, DbErr, EntityTrait, TransactionTrait};
 use uuid::Uuid;
 
@@ -9,45 +10,63 @@ use super::status::start_next_queued_source;
 use super::store::{find_source, list_linked_items};
 use crate::auth::CurrentMember;
 use crate::database::build_statement;
-use crate::entity::{plan_item, plan_item_source, source};
+use crate::entity::{household, plan_item, plan_item_source, source};
 use crate::error::ApiResult;
 use crate::household::store::lock_household;
 use crate::live_update::{Topic, notify_household};
 use crate::plan::store::save_items;
 use crate::state::App;
 
-/// An item that another source also mentions always stays, and takes that source's evidence.
 pub(super) async fn delete_source(
     app: &App,
     caller: &CurrentMember,
     source_id: Uuid,
     should_delete_items: bool,
 ) -> ApiResult<()> {
-    let now = app.now();
     let transaction = app.database.begin().await?;
     let household = lock_household(&transaction, caller.household.id).await?;
     find_source(&transaction, household.id, source_id).await?;
-    let linked_items = list_linked_items(&transaction, source_id).await?;
+    let deleting_member_id = should_delete_items.then_some(caller.member.id);
+    remove_source(
+        &transaction,
+        &household,
+        source_id,
+        deleting_member_id,
+        app.now(),
+    )
+    .await?;
+    Ok(transaction.commit().await?)
+}
+
+/// Deletes the source's items too if `deleting_member_id` is given. An item that another source
+/// also mentions always stays, and takes that source's evidence.
+pub async fn remove_source(
+    transaction: &DatabaseTransaction,
+    household: &household::Model,
+    source_id: Uuid,
+    deleting_member_id: Option<Uuid>,
+    now: DateTime<Utc>,
+) -> Result<(), DbErr> {
+    let linked_items = list_linked_items(transaction, source_id).await?;
     let mut items: Vec<_> = linked_items.into_iter().map(|(item, _)| item).collect();
     source::Entity::delete_by_id(source_id)
-        .exec(&transaction)
+        .exec(transaction)
         .await?;
 
-    let mut newest_links = load_newest_links(&transaction, &items).await?;
+    let mut newest_links = load_newest_links(transaction, &items).await?;
     for item in &mut items {
         let link = newest_links.remove(&item.id);
-        if should_delete_items && link.is_none() && item.deleted_at.is_none() {
+        if deleting_member_id.is_some() && link.is_none() && item.deleted_at.is_none() {
             item.deleted_at = Some(now);
-            item.updated_by = Some(caller.member.id);
+            item.updated_by = deleting_member_id;
         }
         item.source_id = link.as_ref().map(|link| link.source_id);
         item.evidence = link.and_then(|link| link.evidence);
         item.updated_at = item.updated_at.max(now);
     }
-    save_items(&transaction, &household, &mut items, now).await?;
-    start_next_queued_source(&transaction, &household, now).await?;
-    notify_household(&transaction, household.id, &[Topic::Sources]).await?;
-    Ok(transaction.commit().await?)
+    save_items(transaction, household, &mut items, now).await?;
+    start_next_queued_source(transaction, household, now).await?;
+    notify_household(transaction, household.id, &[Topic::Sources]).await
 }
 
 async fn load_newest_links(

@@ -11,6 +11,7 @@ mod store;
 mod upload;
 mod view;
 
+pub use self::delete::remove_source;
 pub use self::intake::{NewFile, NewSource, receive_source};
 pub use self::process::{process_source, process_source_with_files};
 pub use self::routes::build_router;

@@ -2,9 +2,11 @@
 
 mod support;
 
+mod feed;
 mod household_setup;
 mod http;
 mod inbound_mail;
 mod live_update;
 mod plan;
+mod reminder;
 mod sign_in;

@@ -2,11 +2,12 @@
 
 use sea_orm_migration::prelude::*;
 
-pub const SCHEMA_SCRIPTS: [&str; 6] = [
+pub const SCHEMA_SCRIPTS: [&str; 7] = [
     include_str!("accounts.sql"),
     include_str!("households.sql"),
     include_str!("sources.sql"),
     include_str!("plan.sql"),
+    include_str!("feeds.sql"),
     include_str!("reminders.sql"),
     include_str!("questions.sql"),
 ];

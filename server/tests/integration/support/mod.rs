@@ -6,10 +6,12 @@ mod database;
 mod dns;
 mod fakes;
 mod family;
+mod loopback;
 mod smtp;
 mod socket;
 
 pub use self::app::TestApp;
 pub use self::client::{Client, Response};
 pub use self::family::build_new_household;
+pub use self::loopback::serve_on_loopback;
 pub use self::smtp::assert_reply;
