@@ -17,10 +17,8 @@ const SETTLE_MS = 500;
 const TAPPABLE = ["button", "tab", "radio", "checkbox", "switch", "link"] as const;
 
 /** A browser ignores the phone's text size, so this applies each variant's `maxFontSizeMultiplier`. */
-const TEXT_SCALES: Record<string, number> = { largeTitle: 1.25, title: 1.5, caption: 1.25, numeral: 1.25 };
 const LARGE_TEXT_CSS = Object.entries(typography)
-  .map(([variant, { size, lineHeight }]) => {
-    const scale = TEXT_SCALES[variant] ?? 2;
+  .map(([variant, { size, lineHeight, maxScale: scale }]) => {
     return `.type-${variant} { font-size: ${size * scale}px !important; line-height: ${lineHeight * scale}px !important }`;
   })
   .join("\n");

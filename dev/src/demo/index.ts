@@ -1,7 +1,7 @@
 import type { Database } from "../memory_server/database";
 import { buildHousehold, DEMO_NOW } from "./household";
 import { buildDemoPlan, DEMO_HOLIDAYS } from "./plan";
-import { buildDemoSources } from "./sources";
+import { buildDemoSources, linkMuseumItems } from "./sources";
 
 export function buildDatabase(overrides: Partial<Database> = {}): Database {
   return {
@@ -16,7 +16,7 @@ export function buildDatabase(overrides: Partial<Database> = {}): Database {
     },
     household: buildHousehold(),
 
-    items: buildDemoPlan(),
+    items: linkMuseumItems(buildDemoPlan()),
     holidays: DEMO_HOLIDAYS,
 
     sources: buildDemoSources(),

@@ -7,9 +7,25 @@ function addUnusualItems({ database }: Backend): void {
   database.items = [
     buildItem({ id: "photos", title: "Order school photos", amountPence: 900, ...buildDeadlineFields("2026-10-30") }),
     buildItem({ id: "book-fair", title: "Book fair", ...buildEventFields("2026-11-01", { lastDay: "2026-11-03" }) }),
-    buildItem({ id: "kit", title: "Bring swimming kit", childIds: ["amy", "leo"], schoolId: null, assigneeId: "priya" }),
-    buildItem({ id: "football", title: "Football club", isCancelled: true, ...buildEventFields("2026-11-03", { startTime: "15:30" }) }),
-    buildItem({ id: "disco", title: "Disco", isConfirmed: false, ...buildEventFields("2026-11-04", { startTime: "17:00" }) }),
+    buildItem({
+      id: "kit",
+      title: "Bring swimming kit",
+      childIds: ["amy", "leo"],
+      schoolId: null,
+      assigneeId: "priya",
+    }),
+    buildItem({
+      id: "football",
+      title: "Football club",
+      isCancelled: true,
+      ...buildEventFields("2026-11-03", { startTime: "15:30" }),
+    }),
+    buildItem({
+      id: "disco",
+      title: "Disco",
+      isConfirmed: false,
+      ...buildEventFields("2026-11-04", { startTime: "17:00" }),
+    }),
     buildItem({ id: "labels", title: "Name all uniform", dueAt: null }),
     buildItem({ id: "sports-day", title: "Sports day", ...buildEventFields("2027-06-25") }),
   ];
@@ -17,20 +33,28 @@ function addUnusualItems({ database }: Backend): void {
 
 function addSeries({ database }: Backend): void {
   database.items = ["2026-11-03", "2026-11-10", "2026-11-17"].map((day) =>
-    buildItem({ id: day, title: "Swimming", seriesId: "swimming", ...buildEventFields(day, { startTime: "13:30", endTime: "14:30" }) }),
+    buildItem({
+      id: day,
+      title: "Swimming",
+      seriesId: "swimming",
+      ...buildEventFields(day, { startTime: "13:30", endTime: "14:30" }),
+    }),
   );
+}
+
+/** With large text, a row further down is not mounted. */
+function keepItem(itemId: string) {
+  return ({ database }: Backend) => (database.items = database.items.filter(({ id }) => id === itemId));
 }
 
 export function expireSubscription({ database }: Backend): void {
   database.household = buildHousehold({ subscriptionState: "expired" });
 }
 
-/** Taps each of `labels` in turn. */
 export const tapInOrder =
   (...labels: (string | RegExp)[]) =>
-  async ({ tap }: ScenarioContext): Promise<void> => {
-    for (const label of labels) await tap(label);
-  };
+  ({ tap }: ScenarioContext): Promise<void> =>
+    tap(...labels);
 
 const PAYMENT_ROW = /^Pay £12.50 for museum trip,/;
 const ADD_BUTTON = /^Add$/;
@@ -38,6 +62,7 @@ const ADD_BUTTON = /^Add$/;
 export const planScenarios: Scenario[] = [
   { name: "plan-full", hasNarrowVariant: true },
   { name: "plan-sections", arrange: addUnusualItems, hasNarrowVariant: true },
+  { name: "plan-timed-event", arrange: keepItem("parents-evening"), hasNarrowVariant: true },
   { name: "plan-no-date", arrange: addUnusualItems, act: tapInOrder("No date") },
   { name: "plan-selected-day", act: tapInOrder("Friday 6 November") },
   { name: "plan-one-child", act: tapInOrder(/^Leo$/) },
@@ -46,7 +71,7 @@ export const planScenarios: Scenario[] = [
   { name: "plan-loading", arrange: ({ server }) => server.stallRoute("GET /plan") },
   { name: "plan-error", arrange: ({ server }) => server.failRoute("GET /plan") },
   { name: "plan-offline", act: ({ goOffline, tap }) => goOffline().then(() => tap(/^Book drama club place$/)) },
-  { name: "plan-read-only", arrange: expireSubscription, act: tapInOrder("Close") },
+  { name: "plan-read-only", arrange: expireSubscription, act: tapInOrder("Just read my plan") },
   {
     name: "plan-refused-edit",
     arrange: ({ server }) => server.failRoute("PATCH /items/:id", 404, "not_found"),
@@ -57,19 +82,34 @@ export const planScenarios: Scenario[] = [
   { name: "plan-add", act: tapInOrder(ADD_BUTTON), hasNarrowVariant: true },
   { name: "plan-payments", act: tapInOrder("To pay"), hasNarrowVariant: true },
 
-  { name: "item-deadline", act: tapInOrder(PAYMENT_ROW), hasNarrowVariant: true },
+  { name: "item-deadline", arrange: keepItem("museum-payment"), act: tapInOrder(PAYMENT_ROW), hasNarrowVariant: true },
   { name: "item-event", act: tapInOrder("Museum trip,") },
   { name: "item-done", act: tapInOrder("Return flu consent form,") },
   { name: "item-cancelled", arrange: addUnusualItems, act: tapInOrder("Football club,") },
   { name: "item-unreviewed", arrange: addUnusualItems, act: tapInOrder("Disco,") },
-  { name: "item-reminders", act: tapInOrder(PAYMENT_ROW, "Remind me"), hasNarrowVariant: true },
+  {
+    name: "item-reminders",
+    arrange: keepItem("museum-payment"),
+    act: tapInOrder(PAYMENT_ROW, "Remind me"),
+    hasNarrowVariant: true,
+  },
   { name: "item-assignee", act: tapInOrder(PAYMENT_ROW, "Who’s doing it", "Who’s doing it: You") },
   { name: "item-series", arrange: addSeries, act: tapInOrder("Swimming,", "Delete") },
   { name: "item-offline", act: ({ tap, goOffline }) => tap(PAYMENT_ROW).then(goOffline) },
-  { name: "item-read-only", arrange: expireSubscription, act: tapInOrder("Close", PAYMENT_ROW) },
+  { name: "item-read-only", arrange: expireSubscription, act: tapInOrder("Just read my plan", PAYMENT_ROW) },
 
   { name: "editor-new", act: tapInOrder(ADD_BUTTON, "Add by hand") },
   { name: "editor-errors", act: tapInOrder(ADD_BUTTON, "Add by hand", "Add to plan") },
-  { name: "editor-event", act: tapInOrder("Parents’ evening,", "Edit"), hasNarrowVariant: true },
-  { name: "editor-discard", act: tapInOrder("Parents’ evening,", "Edit", /^To-do$/, "Close"), hasNarrowVariant: true },
+  {
+    name: "editor-event",
+    arrange: keepItem("parents-evening"),
+    act: tapInOrder("Parents’ evening,", "Edit"),
+    hasNarrowVariant: true,
+  },
+  {
+    name: "editor-discard",
+    arrange: keepItem("parents-evening"),
+    act: tapInOrder("Parents’ evening,", "Edit", /^To-do$/, "Close"),
+    hasNarrowVariant: true,
+  },
 ];

@@ -1,4 +1,10 @@
-import { buildDeadlineFields, buildEventFields, buildEvidence, buildItem, buildReviewFields } from "@bookbag/dev/src/demo/plan";
+import {
+  buildDeadlineFields,
+  buildEventFields,
+  buildEvidence,
+  buildItem,
+  buildReviewFields,
+} from "@bookbag/dev/src/demo/plan";
 
 import type { Backend, Scenario } from "../scenario";
 import { expireSubscription, tapInOrder } from "./plan";
@@ -34,5 +40,5 @@ export const reviewScenarios: Scenario[] = [
   { name: "review-other-years", act: tapInOrder(BANNER, "Accept", "Move it", "Other year groups") },
   { name: "review-empty", act: tapInOrder(BANNER, "Accept", "Move it", "Discard all") },
   { name: "review-offline", act: ({ tap, goOffline }) => tap(BANNER).then(goOffline) },
-  { name: "review-read-only", arrange: expireSubscription, act: tapInOrder("Close", BANNER) },
+  { name: "review-read-only", arrange: expireSubscription, act: tapInOrder("Just read my plan", BANNER) },
 ];

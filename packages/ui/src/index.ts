@@ -2,6 +2,7 @@
 
 export * from "./agenda/AgendaHeading";
 export * from "./agenda/AgendaRow";
+export * from "./agenda/ShortcutRow";
 export * from "./agenda/WeekStrip";
 export * from "./chat/ChatBubble";
 export * from "./chat/ChatLog";

@@ -7,3 +7,8 @@ export function formatCount(count: number, noun: string): string {
 export function formatList(parts: readonly string[]): string {
   return parts.length <= 1 ? parts.join("") : `${parts.slice(0, -1).join(", ")} and ${parts.at(-1)}`;
 }
+
+/** "“Sports day”" for one item, "3 items" for several. */
+export function formatItemsName(items: readonly { title: string }[]): string {
+  return items.length === 1 ? `“${items[0]?.title}”` : formatCount(items.length, "item");
+}

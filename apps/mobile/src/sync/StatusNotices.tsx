@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useStore } from "zustand";
 
 import { useHousehold } from "../features/household/useHousehold";
-import { formatCount, formatList } from "../format/text";
+import { formatCount, formatItemsName } from "../format/text";
 import type { QueryResult } from "./QueryState";
 import { useIsOnline, useQueuedOperations, useSyncSession } from "./SyncProvider";
 
@@ -47,15 +47,15 @@ function RejectionNotice() {
   const rejections = useStore(queue, (state) => state.rejections);
   if (rejections.length === 0) return null;
 
-  const titles = [...new Set(rejections.map(({ operation }) => `“${operation.item.title}”`))];
+  const itemsById = new Map(rejections.map(({ operation: { item } }) => [item.id, item]));
   const cause = rejections.every(({ status }) => status === 404)
-    ? "Someone removed it in the meantime."
+    ? "It’s no longer in your household’s plan."
     : "A child, school or member may have changed in the meantime. Please try again.";
   return (
     <Banner
       icon="alert"
       tone="danger"
-      title={`Couldn’t save ${formatList(titles)}`}
+      title={`Couldn’t save ${formatItemsName([...itemsById.values()])}`}
       message={cause}
       actionLabel="OK"
       onPress={() => void queue.setState({ rejections: [] })}

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { View } from "react-native-css/components";
 
 import { Checkbox, type CheckboxProps } from "../controls/Checkbox";
@@ -24,9 +25,37 @@ export interface AgendaRowProps {
   onPress: () => void;
 }
 
-export function AgendaRow({ checkbox, leadingAction, trailingAction, isStruck, ...props }: AgendaRowProps) {
+/** The width, in unscaled points, under which a column of times would squeeze the title. */
+const MIN_WIDTH_FOR_TIME_COLUMN = 330;
+
+export function AgendaRow({
+  checkbox,
+  leadingAction,
+  trailingAction,
+  isStruck,
+  startTime,
+  endTime,
+  ...props
+}: AgendaRowProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TIME_COLUMN;
+  const tone = isStruck ? "muted" : "default";
   // A screen reader cannot swipe, so it gets the same actions in its menu.
   const actions = [leadingAction, trailingAction].filter((action) => action !== undefined);
+
+  const times = startTime && (
+    <View className={isNarrow ? "flex-row flex-wrap gap-x-xs" : "items-end"}>
+      <Text variant="secondaryStrong" tone={tone}>
+        {startTime}
+      </Text>
+      {endTime ? (
+        <Text variant="secondary" tone="muted">
+          {isNarrow ? `to ${endTime}` : endTime}
+        </Text>
+      ) : null}
+    </View>
+  );
+
   return (
     <SwipeActions leadingAction={leadingAction} trailingAction={trailingAction}>
       <View className="flex-row bg-surface">
@@ -37,31 +66,25 @@ export function AgendaRow({ checkbox, leadingAction, trailingAction, isStruck, .
           onAccessibilityAction={({ nativeEvent }) =>
             actions.find(({ label }) => label === nativeEvent.actionName)?.onTrigger()
           }
-          className={`min-h-row flex-1 flex-row items-center gap-md py-[10px] pl-[14px] ${checkbox ? "" : "pr-[14px]"}`}
+          className={`min-h-row flex-1 flex-row gap-md py-[10px] pl-[14px] ${isNarrow ? "items-start" : "items-center"} ${checkbox ? "" : "pr-[14px]"}`}
         >
           <IconTile name={props.icon} tone="muted" childColour={props.childColour} />
           <View className="flex-1">
-            <Text variant="bodyStrong" tone={isStruck ? "muted" : "default"} isStruck={isStruck} numberOfLines={3}>
+            <Text variant="bodyStrong" tone={tone} isStruck={isStruck} numberOfLines={3}>
               {props.title}
             </Text>
+            {isNarrow && times}
             <Text variant="secondary" tone="muted">
               {props.details}
             </Text>
           </View>
-          {props.startTime ? (
-            <View className="items-end">
-              <Text variant="secondaryStrong" tone={isStruck ? "muted" : "default"}>
-                {props.startTime}
-              </Text>
-              {props.endTime ? (
-                <Text variant="secondary" tone="muted">
-                  {props.endTime}
-                </Text>
-              ) : null}
-            </View>
-          ) : null}
+          {!isNarrow && times}
         </Touchable>
-        {checkbox && <Checkbox {...checkbox} />}
+        {checkbox && (
+          <View className={`flex-row ${isNarrow ? "h-row" : ""}`}>
+            <Checkbox {...checkbox} />
+          </View>
+        )}
       </View>
     </SwipeActions>
   );

@@ -9,10 +9,10 @@ import type { Tone } from "../theme/tone";
 import { Touchable } from "./Touchable";
 
 const variants = {
-  primary: { className: "bg-primary px-lg", tone: "onPrimary" },
-  secondary: { className: "border border-border bg-surface px-lg", tone: "default" },
-  inverse: { className: "bg-text px-lg", tone: "inverse" },
-  danger: { className: "bg-danger px-lg", tone: "onDanger" },
+  primary: { className: "bg-primary px-md", tone: "onPrimary" },
+  secondary: { className: "border border-border bg-surface px-md", tone: "default" },
+  inverse: { className: "bg-text px-md", tone: "inverse" },
+  danger: { className: "bg-danger px-md", tone: "onDanger" },
   text: { className: "", tone: "primary" },
   dangerText: { className: "", tone: "danger" },
 } as const satisfies Record<string, { className: string; tone: Tone }>;
@@ -54,7 +54,15 @@ export function Button({ label, variant = "primary", size = "lg", icon, isLoadin
 export function ButtonRow({ children }: { children: ReactNode }) {
   return (
     <View className="flex-row flex-wrap gap-sm">
-      {Children.map(children, (button) => button && <View className="max-w-full min-w-[28%] grow">{button}</View>)}
+      {Children.map(
+        children,
+        (button) =>
+          button && (
+            <View className="max-w-full grow">
+              <View className="min-w-[80px]">{button}</View>
+            </View>
+          ),
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ComponentProps } from "react";
+import { useState, type ComponentProps, type ComponentType } from "react";
 import { TextInput } from "react-native";
 import { styled } from "react-native-css";
 import { View } from "react-native-css/components";
@@ -8,8 +8,13 @@ import type { IconName } from "../data/icons";
 import { useTheme } from "../theme/useTheme";
 import { Field, type FieldProps } from "./Field";
 
+type InputProps = ComponentProps<typeof TextInput>;
+
 // The TextInput of react-native-css throws on a phone when a class sets `text-align`.
-const StyledTextInput = styled(TextInput, { className: "style" });
+// The cast keeps `styled` from expanding every prop path, which exceeds the compiler's limit.
+const StyledTextInput: ComponentType<InputProps> = styled(TextInput as ComponentType<{ style?: object }>, {
+  className: "style",
+});
 
 const variantClasses = {
   box: { frame: "rounded-field", input: "type-body min-h-[48px]" },
@@ -17,7 +22,7 @@ const variantClasses = {
   code: { frame: "rounded-field", input: "type-title min-h-row text-center tracking-[8px]" },
 };
 
-export interface TextFieldProps extends FieldProps, Omit<ComponentProps<typeof TextInput>, "style" | "className"> {
+export interface TextFieldProps extends FieldProps, Omit<InputProps, "style" | "className"> {
   /** `pill` for search and chat, `code` for a one-time code. */
   variant?: keyof typeof variantClasses;
   icon?: IconName;

@@ -3,9 +3,17 @@ import { View } from "react-native-css/components";
 
 import { gapClasses, type Gap } from "../layout/Stack";
 
+export interface CardProps {
+  children: ReactNode;
+  gap?: Gap;
+  /** A text button's touch target already leaves space under its label. */
+  endsWithTextButton?: boolean;
+}
+
 /** A padded surface for free content. */
-export function Card({ children, gap = "md" }: { children: ReactNode; gap?: Gap }) {
-  return <View className={`rounded-card bg-surface p-lg ${gapClasses[gap]}`}>{children}</View>;
+export function Card({ children, gap = "md", endsWithTextButton }: CardProps) {
+  const paddingClass = endsWithTextButton ? "px-lg pt-lg pb-xs" : "p-lg";
+  return <View className={`rounded-card bg-surface ${paddingClass} ${gapClasses[gap]}`}>{children}</View>;
 }
 
 export function Divider() {

@@ -16,7 +16,7 @@ export function LargeTitleHeader({ title, subtitle, actions }: LargeTitleHeaderP
     <View className="py-sm pr-lg pl-[20px]">
       <View className="min-h-target flex-row items-center gap-sm">
         <View className="flex-1">
-          <Text variant="largeTitle" numberOfLines={2}>
+          <Text variant="largeTitle" numberOfLines={title.includes(" ") ? 2 : 1} shrinksToFit>
             {title}
           </Text>
         </View>

@@ -20,14 +20,13 @@ const variantClasses: Record<TextVariant, string> = {
 
 const alignClasses = { start: "", center: "text-center", end: "text-right" };
 
-/** Titles start large, and captions and numerals sit in fixed columns, so they scale less than body text. */
-const maxScales: Partial<Record<TextVariant, number>> = { largeTitle: 1.25, title: 1.5, caption: 1.25, numeral: 1.25 };
-
 export interface TextProps extends ToneProps {
   children: ReactNode;
   variant?: TextVariant;
   align?: keyof typeof alignClasses;
   numberOfLines?: number;
+  /** Shrinks the text instead of truncating it at `numberOfLines`. */
+  shrinksToFit?: boolean;
   isStruck?: boolean;
   isSelectable?: boolean;
   /** Defaults to true for the two title variants. */
@@ -50,8 +49,9 @@ export function Text({ variant = "body", align = "start", ...props }: TextProps)
       aria-live={props.isAlert ? "polite" : undefined}
       aria-label={props.accessibilityLabel}
       numberOfLines={props.numberOfLines}
+      adjustsFontSizeToFit={props.shrinksToFit}
       selectable={props.isSelectable}
-      maxFontSizeMultiplier={maxScales[variant] ?? 2}
+      maxFontSizeMultiplier={typography[variant].maxScale}
     >
       {props.children}
     </StyledText>

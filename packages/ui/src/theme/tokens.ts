@@ -56,16 +56,17 @@ export const fontFamilies = {
   bold: "NunitoSans_700Bold",
 } as const;
 
+/** `maxScale` limits the system's text size where text starts large or sits in a fixed column. */
 export const typography = {
-  largeTitle: { font: "serif", size: 32, lineHeight: 38 },
-  title: { font: "serif", size: 22, lineHeight: 27 },
-  headline: { font: "bold", size: 17, lineHeight: 23 },
-  body: { font: "regular", size: 15, lineHeight: 21 },
-  bodyStrong: { font: "bold", size: 15, lineHeight: 21 },
-  secondary: { font: "regular", size: 13, lineHeight: 18 },
-  secondaryStrong: { font: "bold", size: 13, lineHeight: 18 },
-  caption: { font: "bold", size: 11, lineHeight: 15 },
-  numeral: { font: "bold", size: 16, lineHeight: 22 },
+  largeTitle: { font: "serif", size: 32, lineHeight: 38, maxScale: 1.25 },
+  title: { font: "serif", size: 22, lineHeight: 27, maxScale: 1.5 },
+  headline: { font: "bold", size: 17, lineHeight: 23, maxScale: 1.5 },
+  body: { font: "regular", size: 15, lineHeight: 21, maxScale: 2 },
+  bodyStrong: { font: "bold", size: 15, lineHeight: 21, maxScale: 2 },
+  secondary: { font: "regular", size: 13, lineHeight: 18, maxScale: 2 },
+  secondaryStrong: { font: "bold", size: 13, lineHeight: 18, maxScale: 2 },
+  caption: { font: "bold", size: 11, lineHeight: 15, maxScale: 1.2 },
+  numeral: { font: "bold", size: 16, lineHeight: 22, maxScale: 1.25 },
 } as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, target: 44, row: 60 } as const;

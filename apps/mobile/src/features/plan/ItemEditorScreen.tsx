@@ -1,5 +1,5 @@
 import type { PlanItem } from "@bookbag/api";
-import { BackHeader, Button, ConfirmDialog, Screen, Text } from "@bookbag/ui";
+import { BackHeader, Button, Screen, Text } from "@bookbag/ui";
 import { useNavigation } from "@react-navigation/native";
 
 import type { StackScreenProps } from "../../navigation/types";
@@ -54,14 +54,7 @@ function ItemEditor(options: ItemEditorOptions) {
         <ItemFields form={form} isNew={!item} />
       )}
       <SeriesSheet verb="Change" {...seriesSheet} />
-      <ConfirmDialog
-        {...discardDialog}
-        title="Discard your changes?"
-        message="What you’ve entered hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-      />
+      {discardDialog}
     </Screen>
   );
 }

@@ -163,7 +163,7 @@ describe("editing", () => {
     const { user } = await renderPlan([form], {
       database: { household: buildHousehold({ subscriptionState: "expired" }) },
     });
-    await user.press(await findButton("Close"));
+    await user.press(await findButton("Just read my plan"));
 
     expect(await findCheckbox()).toBeDisabled();
     expect(await findButton("Add")).toBeDisabled();

@@ -13,7 +13,7 @@ import { useAgenda } from "./agenda/useAgenda";
 export function PlanScreen({ navigation, route }: TabScreenProps<"Plan">) {
   const agenda = useAgenda();
   const [isAddOpen, setIsAddOpen] = useState(false);
-  const { query, sections, searchText, selectDay, setSearchText } = agenda;
+  const { query, sections, searchText, scrollTarget, scrollToTop, selectDay, setSearchText } = agenda;
   const isSearching = searchText !== undefined;
   const hasList = !agenda.isPlanEmpty && sections.length > 0;
 
@@ -25,6 +25,11 @@ export function PlanScreen({ navigation, route }: TabScreenProps<"Plan">) {
     navigation.setParams({ date: undefined });
   }, [requestedDay, selectDay, navigation]);
 
+  useEffect(
+    () => navigation.addListener("tabPress", () => navigation.isFocused() && scrollToTop()),
+    [navigation, scrollToTop],
+  );
+
   return (
     <Screen
       hasTabBar
@@ -34,11 +39,14 @@ export function PlanScreen({ navigation, route }: TabScreenProps<"Plan">) {
     >
       {hasList ? (
         <AgendaList
+          key={isSearching ? "results" : "agenda"}
           sections={sections}
           today={agenda.today}
-          header={isSearching ? undefined : <PlanSummary agenda={agenda} />}
-          scrollTarget={agenda.scrollTarget}
-          onTopDayChange={agenda.setTopDay}
+          {...(!isSearching && {
+            header: <PlanSummary agenda={agenda} />,
+            scrollTarget,
+            onTopDayChange: agenda.setTopDay,
+          })}
           onRefresh={query.refetch}
         />
       ) : (

@@ -4,14 +4,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { formatDateFrom } from "../../format/dates";
-import { formatCount } from "../../format/text";
+import { formatCount, formatItemsName } from "../../format/text";
 import { useServices } from "../../services/context";
 import { useToday, type ItemChanges } from "../../sync";
 import { useHousehold } from "../household/useHousehold";
 import { ChildChips } from "../plan/item/ChildChips";
 import { getSharedSchoolId } from "../plan/item/getSharedSchoolId";
 import { formatSchedule, getSchedule, moveSchedule, toItemTimes } from "../plan/item/schedule";
-import { formatItemsName, useItemActions } from "../plan/item/useItemActions";
+import { useItemActions } from "../plan/item/useItemActions";
 import type { ReviewEntry } from "./buildReviewQueue";
 import { ReviewCardFrame } from "./ReviewCardFrame";
 import { getReviewQuestion } from "./reviewQuestion";

@@ -15,9 +15,8 @@ export interface AgendaListProps {
   sections: readonly AgendaSection[];
   today: LocalDate;
   header?: ReactElement;
-  footer?: ReactElement;
-  /** Each new object scrolls the list to that section. */
-  scrollTarget?: { sectionKey: string };
+  /** Each new object scrolls the list to that section, or to the top if it names none. */
+  scrollTarget?: { sectionKey?: string };
   /** Called while the member scrolls, with the day at the top of the list. */
   onTopDayChange?: (day: LocalDate) => void;
   onRefresh: () => Promise<unknown>;
@@ -50,22 +49,14 @@ function toEntries(section: AgendaSection): Entry[] {
 
 const MemoisedHeading = memo(AgendaHeading);
 
-export function AgendaList({
-  sections,
-  today,
-  header,
-  footer,
-  scrollTarget,
-  onTopDayChange,
-  onRefresh,
-}: AgendaListProps) {
+export function AgendaList({ sections, today, header, scrollTarget, onTopDayChange, onRefresh }: AgendaListProps) {
   const list = useRef<VirtualListRef<Entry>>(null);
   const entries = useMemo(() => sections.flatMap(toEntries), [sections]);
   // A scroll to `scrollTarget` passes other days, and may stop short at the end of the list.
   const isFollowingScroll = useRef(true);
 
-  const scrollToSection = useEffectEvent((sectionKey: string) => {
-    const index = entries.findIndex(({ key }) => key === sectionKey);
+  const scrollToSection = useEffectEvent((sectionKey: string | undefined) => {
+    const index = sectionKey ? entries.findIndex(({ key }) => key === sectionKey) : 0;
     isFollowingScroll.current = false;
     // The first section leaves the banners above it in view.
     if (index === 0) list.current?.scrollToTop({ animated: true });
@@ -92,7 +83,6 @@ export function AgendaList({
         )
       }
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={({ viewableItems: [top] }) => {
         const day = top?.item.section.kind === "overdue" ? today : top?.item.section.day;

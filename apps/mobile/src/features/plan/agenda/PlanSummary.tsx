@@ -1,4 +1,4 @@
-import { Banner, Chip, ChipGroup, Stack } from "@bookbag/ui";
+import { ShortcutRow, Stack, type Shortcut } from "@bookbag/ui";
 import { useNavigation } from "@react-navigation/native";
 
 import { formatPence } from "../../../format/money";
@@ -9,30 +9,24 @@ import type { Agenda } from "./useAgenda";
 export function PlanSummary({ agenda }: { agenda: Agenda }) {
   const navigation = useNavigation();
   const { reviewCount, toPayPence, undatedCount, childId } = agenda;
+
+  const shortcuts: Shortcut[] = [];
+  if (reviewCount > 0) {
+    const onPress = () => navigation.navigate("ReviewQueue");
+    shortcuts.push({ icon: "review", label: `Needs review · ${reviewCount}`, isUrgent: true, onPress });
+  }
+  if (toPayPence > 0) {
+    const onPress = () => navigation.navigate("Payments", { childId });
+    shortcuts.push({ icon: "subscription", label: `To pay: ${formatPence(toPayPence)}`, onPress });
+  }
+  if (undatedCount > 0) {
+    shortcuts.push({ icon: "todo", label: `No date · ${undatedCount}`, onPress: agenda.scrollToUndated });
+  }
+
   return (
     <Stack gap="sm" paddingTop="xs">
       <StatusNotices query={agenda.query} />
-      {reviewCount > 0 && (
-        <Banner
-          icon="review"
-          title={`Needs review · ${reviewCount}`}
-          onPress={() => navigation.navigate("ReviewQueue")}
-        />
-      )}
-      {(toPayPence > 0 || undatedCount > 0) && (
-        <ChipGroup>
-          {toPayPence > 0 && (
-            <Chip
-              icon="subscription"
-              label={`To pay: ${formatPence(toPayPence)}`}
-              onPress={() => navigation.navigate("Payments", { childId })}
-            />
-          )}
-          {undatedCount > 0 && (
-            <Chip icon="todo" label={`No date · ${undatedCount}`} onPress={agenda.scrollToUndated} />
-          )}
-        </ChipGroup>
-      )}
+      <ShortcutRow shortcuts={shortcuts} />
     </Stack>
   );
 }

@@ -17,7 +17,7 @@ export function useAgenda() {
   /** Undefined while search is closed. */
   const [searchText, setSearchText] = useState<string>();
   const [topDay, setTopDay] = useState(today);
-  const [scrollTarget, setScrollTarget] = useState<{ sectionKey: string; day?: LocalDate }>();
+  const [scrollTarget, setScrollTarget] = useState<{ sectionKey?: string; day?: LocalDate }>();
 
   // Another member may have removed the chosen child.
   const childId = household.children.find(({ id }) => id === chosenChildId)?.id;
@@ -40,6 +40,11 @@ export function useAgenda() {
     setScrollTarget({ sectionKey: day, day });
   }, []);
 
+  const scrollToTop = useCallback(() => {
+    setTopDay(today);
+    setScrollTarget({});
+  }, [today]);
+
   return {
     query,
     today,
@@ -57,6 +62,7 @@ export function useAgenda() {
     selectDay,
     setTopDay,
     scrollTarget,
+    scrollToTop,
     scrollToUndated: () => setScrollTarget({ sectionKey: "undated" }),
   };
 }

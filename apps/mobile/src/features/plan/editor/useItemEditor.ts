@@ -1,10 +1,10 @@
 import type { PlanItem } from "@bookbag/api";
 import { showToast } from "@bookbag/ui";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 
+import { useDiscardGuard } from "../../../forms/useDiscardGuard";
 import { usePlan, usePlanEdits, useToday } from "../../../sync";
 import { useHousehold } from "../../household/useHousehold";
 import { getSeriesItems, isAwaitingReview } from "../item/itemRules";
@@ -26,7 +26,6 @@ export interface ItemEditorOptions {
 }
 
 export function useItemEditor({ item, sourceId, date }: ItemEditorOptions) {
-  const navigation = useNavigation();
   const { household } = useHousehold();
   const today = useToday();
   const { items } = usePlan();
@@ -39,12 +38,7 @@ export function useItemEditor({ item, sourceId, date }: ItemEditorOptions) {
   const seriesItems = item && !item.proposal ? getSeriesItems(item, items) : [];
   const [seriesValues, setSeriesValues] = useState<ItemFormValues>();
   const [isSaved, setIsSaved] = useState(false);
-
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(form.formState.isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  const discardDialog = useDiscardGuard({ isDirty: form.formState.isDirty, isFinished: isSaved });
 
   function saveItems(targets: readonly PlanItem[], values: ItemFormValues) {
     const updates = targets.map((target) => {
@@ -74,7 +68,7 @@ export function useItemEditor({ item, sourceId, date }: ItemEditorOptions) {
     form,
     isSaved,
     submit: form.handleSubmit(save, () =>
-      showToast({ message: "Something’s missing. Check the fields in red.", isError: true }),
+      showToast({ message: "Not saved yet. Check the marked fields.", isError: true }),
     ),
     seriesSheet: {
       isOpen: seriesValues !== undefined,
@@ -82,10 +76,6 @@ export function useItemEditor({ item, sourceId, date }: ItemEditorOptions) {
       onChoose: (targets: readonly PlanItem[]) => seriesValues && saveItems(targets, seriesValues),
       onClose: () => setSeriesValues(undefined),
     },
-    discardDialog: {
-      isOpen: blockedAction !== undefined,
-      onConfirm: () => blockedAction && navigation.dispatch(blockedAction),
-      onCancel: () => setBlockedAction(undefined),
-    },
+    discardDialog,
   };
 }

@@ -15,7 +15,8 @@ export interface Detail {
 }
 
 const URGENT_DAY_COUNT = 7;
-const SCHOOL_SUFFIX = /(\s+(primary|secondary|infants?|junior|nursery|high|community|school|academy|college))+$/i;
+const SCHOOL_SUFFIX =
+  /(\s+(primary|secondary|infants?|junior|nursery|high|community|school|academy|college|catholic|church of england|c ?of ?e|ce|rc))+$/i;
 
 export function getItemChildren(item: PlanItem, household: Household): Child[] {
   return household.children.filter(({ id }) => item.childIds.includes(id));

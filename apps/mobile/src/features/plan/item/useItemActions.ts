@@ -1,14 +1,9 @@
 import type { PlanItem } from "@bookbag/api";
 import { showToast } from "@bookbag/ui";
 
-import { formatCount } from "../../../format/text";
+import { formatItemsName } from "../../../format/text";
 import { useServices } from "../../../services/context";
 import { usePlanEdits, type ItemChanges, type ItemUpdate } from "../../../sync";
-
-/** "“Sports day”" for one item, "3 items" for several. */
-export function formatItemsName(items: readonly PlanItem[]): string {
-  return items.length === 1 ? `“${items[0]?.title}”` : formatCount(items.length, "item");
-}
 
 function getPreviousValues({ item, changes }: ItemUpdate): ItemChanges {
   const fields = Object.keys(changes) as (keyof ItemChanges)[];
