@@ -1,146 +1,153 @@
-//! Reads the items of a letter: one for each date that it states.
+//! Runs the stages of extraction in order.
 
 use uuid::Uuid;
 
-use crate::{
-    ExtractedItem, Household, ItemType, Letter, Review, ReviewReason, find_amounts, find_dates,
-    find_times, split_sentences,
-};
+use crate::audience::{AudienceReader, Subject};
+use crate::change::find_undated_cancellations;
+use crate::classify::{Reading, classify_mention};
+use crate::confidence::score_draft;
+use crate::deadline::draft_deadline;
+use crate::document::Document;
+use crate::draft::Draft;
+use crate::event::draft_events;
+use crate::mention::find_mentions;
+use crate::merge::merge_drafts;
+use crate::title::Name;
+use crate::todo::{draft_fallback, draft_todos};
+use crate::vocabulary::Tag;
+use crate::{ExtractedItem, Household, ItemType, Letter};
 
-/// The children that a text concerns.
-#[derive(Debug, Clone, Default, PartialEq, Eq)]
-pub struct Audience {
-    pub child_ids: Vec<Uuid>,
-    /// The group that the text names ("Year 6"), when no child of the household is in it.
-    pub other_group_label: Option<String>,
-}
-
-/// Returns the named children, else those in the named groups, else every child at `school_id`
-/// (every child of the household when it is `None`).
-pub fn resolve_audience(text: &str, school_id: Option<Uuid>, household: &Household) -> Audience {
-    let children = || {
-        household
-            .children
-            .iter()
-            .filter(|child| school_id.is_none_or(|id| id == child.school_id))
-    };
-    let group = text
-        .find("Year ")
-        .and_then(|start| text[start..].get(..7).or(text.get(start..)))
-        .map(str::trim);
-    let mut child_ids: Vec<_> = children()
-        .filter(|child| text.contains(&child.first_name))
-        .map(|child| child.id)
-        .collect();
-    if child_ids.is_empty() {
-        child_ids = children()
-            .filter(|child| group.is_none() || child.year_group.as_deref() == group)
-            .map(|child| child.id)
-            .collect();
-    }
-    let other_group_label = group.filter(|_| child_ids.is_empty()).map(str::to_owned);
-    Audience {
-        child_ids,
-        other_group_label,
-    }
-}
-
-/// Returns the year group after `year_group`, in the same form, or `None` where there is none.
-pub fn next_year_group(year_group: &str) -> Option<String> {
-    let prefix = year_group.trim_end_matches(|character: char| character.is_ascii_digit());
-    match year_group {
-        "Nursery" => Some("Reception".to_owned()),
-        "Reception" => Some("Year 1".to_owned()),
-        "P7" => Some("S1".to_owned()),
-        "S6" | "Year 13" => None,
-        _ => Some(format!(
-            "{prefix}{}",
-            year_group[prefix.len()..]
-                .parse::<u8>()
-                .ok()?
-                .checked_add(1)?
-        )),
-    }
-}
-
-/// Whether `title` names a day on which the school is closed.
-pub fn is_closure(title: &str) -> bool {
-    let title = title.to_lowercase();
-    ["closed", "inset", "half term", "holiday"]
-        .iter()
-        .any(|cue| title.contains(cue))
-}
-
-/// Whether an event needs kit, a costume, money or childcare, and so gets reminders.
-pub fn needs_preparation(title: &str, notes: Option<&str>, amount_pence: Option<i32>) -> bool {
-    let text = format!("{title} {}", notes.unwrap_or_default()).to_lowercase();
-    amount_pence.is_some()
-        || is_closure(title)
-        || ["kit", "costume", "uniform", "wear", "bring", "early"]
-            .iter()
-            .any(|cue| text.contains(cue))
-}
-
-/// Returns the events, deadlines and to-dos of `letter`.
+/// Returns the events, deadlines and to-dos of `letter`, in the order of its text.
 pub fn extract_items(letter: &Letter, household: &Household) -> Vec<ExtractedItem> {
-    let today = letter
-        .received_at
-        .with_timezone(&household.time_zone)
-        .date_naive();
-    let mut items = Vec::new();
-    for span in split_sentences(letter.text) {
-        let sentence = &letter.text[span.clone()];
-        let audience = resolve_audience(sentence, None, household);
-        let dates = find_dates(sentence, today);
-        for date in dates.iter().filter(|date| date.value.start >= today) {
-            let name = Some(
-                sentence[..dates[0].span.start]
-                    .trim()
-                    .trim_end_matches(" on"),
-            )
-            .filter(|name| !name.is_empty())
-            .unwrap_or(sentence);
-            let name: String = name.chars().take(100).collect();
-            let is_deadline = sentence[..date.span.start].ends_with("by ");
-            let is_matched = !audience.child_ids.is_empty();
-            items.push(ExtractedItem {
-                item_type: if is_deadline {
-                    ItemType::Deadline
-                } else {
-                    ItemType::Event
-                },
-                title: if is_deadline {
-                    format!("Pay for {name}")
-                } else {
-                    name
-                },
-                date: Some(date.value.start),
-                end_date: None,
-                start_time: find_times(sentence).first().map(|time| time.value.start),
-                end_time: None,
-                child_ids: audience.child_ids.clone(),
-                school_id: household
-                    .children
-                    .iter()
-                    .find(|child| audience.child_ids.contains(&child.id))
-                    .map(|child| child.school_id),
-                amount_pence: find_amounts(sentence)
-                    .first()
-                    .map(|amount| amount.value)
-                    .filter(|_| is_deadline),
-                location: None,
-                notes: None,
-                confidence: 0.9,
-                evidence: Some(span.clone()),
-                review: (!is_matched).then(|| Review {
-                    reason: ReviewReason::OtherYearGroup,
-                    candidate_dates: Vec::new(),
-                    audience_label: audience.other_group_label.clone(),
-                }),
-                change: None,
-                recurrence: None,
-            });
-        }
+    let document = Document::parse(letter, household);
+    let audience = AudienceReader::new(&document);
+    let mentions: Vec<_> = find_mentions(&document)
+        .into_iter()
+        .filter(|mention| {
+            mention.date.get_last_day() >= document.today
+                || document.sentences[mention.sentence].has(Tag::MOVE | Tag::FORMER)
+        })
+        .map(|mention| {
+            let reading = classify_mention(&document, &mention);
+            (mention, reading)
+        })
+        .collect();
+
+    let events = merge_drafts(&document, draft_events(&document, &audience, &mentions));
+    let deadline_mentions = mentions
+        .iter()
+        .filter(|(_, reading)| *reading == Reading::Deadline);
+    let deadlines = deadline_mentions
+        .filter_map(|(mention, _)| draft_deadline(&document, &audience, mention, &events));
+    let deadlines = merge_drafts(&document, deadlines.collect());
+    let todos = merge_drafts(
+        &document,
+        draft_todos(&document, &audience, &events, &deadlines),
+    );
+    let cancellations = find_undated_cancellations(&document, &events, |sentence| {
+        let subject = Subject {
+            sentence,
+            clause: document.sentences[sentence].tokens.clone(),
+            name_source: sentence,
+            tags: Tag::empty(),
+        };
+        audience
+            .read_own(&subject)
+            .unwrap_or_else(|| audience.read_context(&subject))
+    });
+
+    let mut drafts: Vec<_> = [
+        events,
+        deadlines,
+        todos,
+        merge_drafts(&document, cancellations),
+    ]
+    .into_iter()
+    .flatten()
+    .collect();
+    drafts.retain(|draft| {
+        draft.is_cancelled()
+            || draft
+                .date
+                .is_none_or(|date| date.get_last_day() >= document.today)
+    });
+    if drafts.is_empty() {
+        drafts.extend(draft_fallback(&document, &audience));
     }
-    items
+    drafts.sort_by_key(|draft| draft.clause.start);
+    drafts
+        .into_iter()
+        .map(|draft| finish_item(&document, draft))
+        .collect()
+}
+
+/// Returns the school that sent `letter`, where the letter or the household singles one out.
+pub fn identify_school(letter: &Letter, household: &Household) -> Option<Uuid> {
+    Document::parse(letter, household)
+        .school
+        .map(|index| household.schools[index].id)
+}
+
+fn finish_item(document: &Document, draft: Draft) -> ExtractedItem {
+    let (confidence, review) = score_draft(document, &draft);
+    let roster = &document.roster;
+    let letter_school = document.school.map(|index| roster.schools[index].school.id);
+    ExtractedItem {
+        item_type: draft.item_type,
+        date: draft.date.map(|date| date.start),
+        end_date: draft
+            .date
+            .and_then(|date| date.end)
+            .filter(|_| draft.item_type == ItemType::Event),
+        start_time: draft.time.map(|time| time.start),
+        end_time: draft.time.and_then(|time| time.end),
+        child_ids: roster
+            .list_children(draft.addressees.children)
+            .map(|child| child.id)
+            .collect(),
+        school_id: letter_school.or_else(|| roster.find_shared_school(draft.addressees.children)),
+        amount_pence: draft.amount_pence,
+        confidence,
+        evidence: document.get_body_span(find_evidence(document, &draft)),
+        review,
+        change: draft.change,
+        recurrence: draft.recurrence,
+        title: qualify_name(document, &draft).into_title(),
+        location: draft.location,
+        notes: draft.notes,
+    }
+}
+
+/// The whole sentence, unless it is a long list of which the item is one entry.
+fn find_evidence(document: &Document, draft: &Draft) -> std::ops::Range<usize> {
+    let sentence = &document.sentences[draft.sentence].tokens;
+    let date_count = document
+        .get_words(draft.sentence)
+        .iter()
+        .filter(|token| token.has(Tag::DATE))
+        .count();
+    if date_count > 2 {
+        draft.clause.clone()
+    } else {
+        sentence.clone()
+    }
+}
+
+/// Puts the group before a name that is one common word: "Year 3 trip".
+fn qualify_name(document: &Document, draft: &Draft) -> Name {
+    let is_common_word = draft.item_type == ItemType::Event
+        && draft.name.word_count() == 1
+        && draft.name.tags.intersects(Tag::ANY_EVENT)
+        && !draft.name.tags.intersects(Tag::SCHOOL_CALENDAR);
+    let mut name = Name::default();
+    if let Some(label) = draft.addressees.label.clone().filter(|_| is_common_word) {
+        name.push_text(
+            &document.text[label]
+                .split_whitespace()
+                .collect::<Vec<_>>()
+                .join(" "),
+        );
+    }
+    name.push_name(&draft.name);
+    name
 }

@@ -2,7 +2,14 @@
 
 use std::ops::Range;
 
-use chrono::{Datelike, Days, Month, NaiveDate, NaiveTime, Weekday};
+use chrono::{NaiveDate, NaiveTime};
+
+use crate::audience::Roster;
+use crate::calendar::resolve_every_date;
+use crate::entity::{DateExpression, fold_entities};
+use crate::lexer::tokenize;
+use crate::segment::segment;
+use crate::token::{Kind, Token, TokenSlice};
 
 /// A value and the byte range of the text that states it.
 #[derive(Debug, Clone, PartialEq, Eq)]
@@ -25,125 +32,62 @@ pub struct TimeRange {
     pub end: Option<NaiveTime>,
 }
 
-fn split_words(text: &str) -> Vec<Spanned<&str>> {
-    let mut words = Vec::new();
-    let mut offset = 0;
-    for part in text.split_inclusive(char::is_whitespace) {
-        let value = part.trim_end_matches(|character: char| !character.is_alphanumeric());
-        if !value.is_empty() {
-            words.push(Spanned {
-                value,
-                span: offset..offset + value.len(),
-            });
-        }
-        offset += part.len();
-    }
-    words
+fn parse_text(text: &str) -> (Vec<Token>, Vec<DateExpression>) {
+    fold_entities(text, &tokenize(text), &Roster::default())
 }
 
-/// Finds dates. Those that are relative or have no year resolve against `reference_date`.
+fn find_values<T>(tokens: &[Token], read_value: impl Fn(&Token) -> Option<T>) -> Vec<Spanned<T>> {
+    tokens
+        .iter()
+        .filter_map(|token| {
+            Some(Spanned {
+                value: read_value(token)?,
+                span: token.span(),
+            })
+        })
+        .collect()
+}
+
+/// Finds dates, past ones included. Those that are relative or have no year resolve against
+/// `reference_date`. A weekday in the past tense ("we won on Tuesday") is left out.
 pub fn find_dates(text: &str, reference_date: NaiveDate) -> Vec<Spanned<DateRange>> {
-    let words = split_words(text);
-    let parse_day_and_month = |index: usize| {
-        let day = words
-            .get(index)?
-            .value
-            .trim_end_matches(char::is_alphabetic)
-            .parse()
-            .ok()?;
-        let month = words
-            .get(index + 1)?
-            .value
-            .parse::<Month>()
-            .ok()?
-            .number_from_month();
-        (-1..=1)
-            .filter_map(|shift| NaiveDate::from_ymd_opt(reference_date.year() + shift, month, day))
-            .find(|date| (*date - reference_date).num_days() > -60)
-    };
-    let mut dates = Vec::new();
-    let mut index = 0;
-    while let Some(word) = words.get(index) {
-        let weekday = word.value.parse::<Weekday>().ok();
-        let day_index = index + usize::from(weekday.is_some());
-        let start = match parse_day_and_month(day_index) {
-            Some(date) => {
-                index = day_index + 1;
-                Some(date)
-            }
-            None => (1..=7)
-                .map(|day_count| reference_date + Days::new(day_count))
-                .find(|date| Some(date.weekday()) == weekday),
-        };
-        dates.extend(start.map(|start| Spanned {
-            value: DateRange { start, end: None },
-            span: word.span.start..words[index].span.end,
-        }));
-        index += 1;
-    }
-    dates
+    let (tokens, expressions) = parse_text(text);
+    let dates = resolve_every_date(
+        &tokens,
+        &segment(text, &tokens, 0),
+        &expressions,
+        reference_date,
+    );
+    find_values(&tokens, |token| match token.kind {
+        Kind::Date(index) => dates[index].map(|date| DateRange {
+            start: date.start,
+            end: date.end,
+        }),
+        _ => None,
+    })
 }
 
 /// Finds times of day and time ranges.
 pub fn find_times(text: &str) -> Vec<Spanned<TimeRange>> {
-    let parse_time = |word: &str| {
-        let clock = word.replace('.', ":");
-        let clock = if clock.contains(':') {
-            clock
-        } else {
-            clock.replace("am", ":00am").replace("pm", ":00pm")
-        };
-        ["%I:%M%p", "%H:%M"]
-            .iter()
-            .find_map(|format| NaiveTime::parse_from_str(&clock, format).ok())
-    };
-    split_words(text)
-        .into_iter()
-        .filter_map(|word| {
-            Some(Spanned {
-                value: TimeRange {
-                    start: parse_time(word.value)?,
-                    end: None,
-                },
-                span: word.span,
-            })
+    find_values(&parse_text(text).0, |token| {
+        token.as_time().map(|time| TimeRange {
+            start: time.start,
+            end: time.end,
         })
-        .collect()
+    })
 }
 
 /// Finds sums of money, in pence.
 pub fn find_amounts(text: &str) -> Vec<Spanned<i32>> {
-    split_words(text)
-        .into_iter()
-        .filter_map(|word| {
-            let pounds: f64 = word
-                .value
-                .strip_prefix('£')?
-                .replace(',', "")
-                .parse()
-                .ok()?;
-            Some(Spanned {
-                value: (pounds * 100.0).round() as i32,
-                span: word.span,
-            })
-        })
-        .collect()
+    find_values(&parse_text(text).0, Token::as_amount)
 }
 
-/// Splits `text` into sentences and diary rows.
+/// Splits `text` into sentences and diary rows. A hard-wrapped sentence is one range, and so is a
+/// table row whose cells stand on separate lines.
 pub fn split_sentences(text: &str) -> Vec<Range<usize>> {
-    let mut sentences = Vec::new();
-    let mut offset = 0;
-    for part in text
-        .split_inclusive('\n')
-        .flat_map(|line| line.split_inclusive(". "))
-    {
-        if !part.trim().is_empty() {
-            sentences.push(
-                offset + part.len() - part.trim_start().len()..offset + part.trim_end().len(),
-            );
-        }
-        offset += part.len();
-    }
-    sentences
+    let (tokens, _) = parse_text(text);
+    segment(text, &tokens, 0)
+        .into_iter()
+        .map(|sentence| tokens[sentence.tokens].get_span())
+        .collect()
 }

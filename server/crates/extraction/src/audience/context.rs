@@ -1,0 +1,304 @@
+//! Finds the audience of an item whose own clause may name none: the nearest scope that covers it wins.
+
+use std::ops::Range;
+
+use super::{Addressees, ChildSet, Scope};
+use crate::ReviewReason;
+use crate::calendar::is_past_tense;
+use crate::document::Document;
+use crate::segment::Role;
+use crate::token::TokenSlice;
+use crate::vocabulary::Tag;
+
+const LOOKBACK_SENTENCE_COUNT: usize = 10;
+/// The salutation and the letter's title stand among this many sentences at its top.
+const OPENING_SENTENCE_COUNT: usize = 16;
+/// A letter with more sentences than this is a newsletter, in which a child's name is only news.
+const MAX_PERSONAL_SENTENCE_COUNT: usize = 24;
+
+/// The item whose audience is sought.
+pub struct Subject {
+    pub sentence: usize,
+    pub clause: Range<usize>,
+    /// The sentence that gave the item its name.
+    pub name_source: usize,
+    /// The tags of its name.
+    pub tags: Tag,
+}
+
+pub struct AudienceReader<'a> {
+    document: &'a Document<'a>,
+    /// The children at the letter's school, or all of them where it is unknown.
+    pupils: ChildSet,
+    /// The scope of the whole letter.
+    letter_scope: Option<Scope>,
+}
+
+impl<'a> AudienceReader<'a> {
+    pub fn new(document: &'a Document) -> Self {
+        let roster = &document.roster;
+        let pupils = document.school.map_or(roster.get_all_children(), |school| {
+            roster.schools[school].children
+        });
+        Self {
+            document,
+            pupils,
+            letter_scope: read_letter_scope(document),
+        }
+    }
+
+    pub fn select_children(&self, scope: Scope) -> Addressees {
+        if self.document.school.is_none() && scope.is_whole_school() {
+            return Addressees {
+                doubt: Some(ReviewReason::UnknownSchool),
+                ..Addressees::default()
+            };
+        }
+        let addressees = scope.select_children(&self.document.roster, self.pupils);
+        let spans_schools = self.document.school.is_none()
+            && addressees.label.is_some()
+            && !addressees.children.is_empty()
+            && self
+                .document
+                .roster
+                .find_shared_school(addressees.children)
+                .is_none();
+        Addressees {
+            doubt: spans_schools
+                .then_some(ReviewReason::UnknownSchool)
+                .or(addressees.doubt),
+            ..addressees
+        }
+    }
+
+    /// Returns the audience that the item's own clause, or its sentence, names.
+    pub fn read_own(&self, subject: &Subject) -> Option<Addressees> {
+        let document = self.document;
+        let sentence = &document.sentences[subject.sentence];
+        let words = sentence
+            .name_cell
+            .map_or(&document.tokens[subject.clause.clone()], |cell| {
+                document.get_words(cell)
+            });
+        let lead = &document.tokens[sentence.tokens.start..subject.clause.start];
+        let is_everyone = words.collect_tags().contains(Tag::EVERYONE)
+            || words[0].is("all") && words.at(1).is_symbol(':');
+        let inherits = !is_everyone
+            && !subject.tags.intersects(Tag::SCHOOL_CALENDAR)
+            && (sentence.role == Role::Prose || !words.collect_tags().intersects(Tag::ANY_EVENT));
+        let nearest_group = || {
+            lead.iter()
+                .rposition(|token| token.has(Tag::GROUP))
+                .filter(|_| inherits)
+        };
+        let scope = Scope::read(words)
+            .or_else(|| Scope::read(&lead[nearest_group()?.saturating_sub(4)..]))?;
+        let own = self.select_children(scope);
+        let letter = self
+            .letter_scope
+            .clone()
+            .filter(|scope| !scope.is_whole_school() && sentence.role == Role::Prose)
+            .map(|scope| self.select_children(scope));
+        Some(match letter {
+            // A letter to Year 11 about the "Sixth Form Open Evening" is for Year 11.
+            Some(letter)
+                if own.children.is_empty()
+                    && words.windows(2).any(|pair| {
+                        pair[0].has(Tag::GROUP) && pair[1].has(Tag::SITTING | Tag::EVENT)
+                    }) =>
+            {
+                Addressees {
+                    doubt: letter.doubt.or(Some(ReviewReason::UnknownChild)),
+                    ..letter
+                }
+            }
+            _ => own,
+        })
+    }
+
+    /// Returns the audience that the text around the item names, or else the whole school.
+    pub fn read_context(&self, subject: &Subject) -> Addressees {
+        if subject.tags.intersects(Tag::SCHOOL_CALENDAR) {
+            let heading_scope = self
+                .read_heading_scope(subject)
+                .filter(|_| self.document.sentences[subject.sentence].role == Role::Row);
+            return self.select_children(heading_scope.unwrap_or_default());
+        }
+        let outer_scope = self
+            .read_heading_scope(subject)
+            .or_else(|| self.letter_scope.clone());
+        let outer = self.select_children(outer_scope.clone().unwrap_or_default());
+        let Some((scope, is_certain)) = self.read_nearby_scope(subject).filter(|(scope, _)| {
+            scope.has_names() || !outer_scope.as_ref().is_some_and(Scope::has_names)
+        }) else {
+            return outer;
+        };
+        let nearby = self.select_children(scope);
+        match () {
+            () if is_certain || nearby.children == outer.children => nearby,
+            () if outer_scope.is_some() || subject.tags.contains(Tag::SCHOOL_WIDE) => outer,
+            () => Addressees {
+                doubt: outer.doubt.or(Some(ReviewReason::UnknownChild)),
+                ..outer
+            },
+        }
+    }
+
+    fn read_heading_scope(&self, subject: &Subject) -> Option<Scope> {
+        self.document
+            .list_headings(subject.sentence)
+            .find_map(|heading| {
+                let is_everyone = self.document.sentences[heading].has(Tag::EVERYONE);
+                Scope::read(self.document.get_words(heading))
+                    .or_else(|| is_everyone.then(Scope::default))
+            })
+    }
+
+    /// Returns the scope of a nearby sentence, and whether that sentence is surely about this item.
+    fn read_nearby_scope(&self, subject: &Subject) -> Option<(Scope, bool)> {
+        let document = self.document;
+        let sentence = &document.sentences[subject.sentence];
+        let read = |index: usize| Scope::read(document.get_words(index));
+        if subject.name_source != subject.sentence
+            && let Some(scope) = read(subject.name_source)
+        {
+            return Some((scope, true));
+        }
+        if sentence.has(Tag::EVERYONE)
+            && self.letter_scope.is_none()
+            && subject.tags.contains(Tag::SCHOOL_WIDE)
+        {
+            return None;
+        }
+        for index in document.list_preceding(subject.sentence, LOOKBACK_SENTENCE_COUNT) {
+            let earlier = &document.sentences[index];
+            let words = document.get_words(index);
+            let is_same_paragraph = document.share_paragraph(index, subject.sentence);
+            let is_report = is_past_tense(words, words.len() - 1);
+            if earlier.has(Tag::DATE) && !is_same_paragraph && !(is_report || earlier.has(Tag::BY))
+            {
+                break;
+            }
+            if let Some(scope) = read(index).filter(|_| {
+                (is_same_paragraph
+                    && !(is_report
+                        && subject.name_source == subject.sentence
+                        && subject.tags.intersects(Tag::EVENT)))
+                    || !(is_report || earlier.role == Role::Row && earlier.has(Tag::TIME))
+            }) {
+                let is_other_event = earlier.has(Tag::DATE)
+                    && earlier.has(Tag::ANY_EVENT)
+                    && !is_report
+                    && subject.name_source == subject.sentence
+                    && subject.tags.intersects(Tag::ANY_EVENT);
+                let is_introduction = !earlier.has(Tag::DATE)
+                    && (earlier.tags.intersects(subject.tags & Tag::TRIP)
+                        || subject.name_source != subject.sentence
+                        || !subject.tags.intersects(Tag::ANY_EVENT)
+                        || words[words.len() - 1].is_symbol(':')
+                        || !earlier.has(Tag::EVENT) && !subject.tags.contains(Tag::SCHOOL_WIDE));
+                return Some((
+                    scope,
+                    if is_same_paragraph {
+                        !is_other_event
+                    } else {
+                        is_introduction
+                    },
+                ));
+            }
+        }
+        let following = document
+            .list_following(subject.sentence, 2)
+            .take_while(|&index| !document.sentences[index].has(Tag::DATE));
+        let mut following = following.filter(|&index| {
+            document.share_paragraph(index, subject.sentence)
+                || document.get_words(index)[0].has(Tag::OTHER_FIELD)
+        });
+        following.find_map(|index| {
+            let words = document.get_words(index);
+            let is_open_to = words
+                .windows(2)
+                .any(|pair| pair[0].is_any(&["for", "to"]) && pair[1].has(Tag::GROUP))
+                || words[0].has(Tag::OTHER_FIELD);
+            Some((read(index)?, is_open_to || read(index)?.has_names()))
+        })
+    }
+
+    /// Returns the children whom a later sentence leaves out: "Reception will not be taking part."
+    pub fn read_absentees(&self, sentence: usize) -> ChildSet {
+        let words = self.document.get_words(sentence);
+        let is_absent = |index: &usize| {
+            let mut verbs = words[index + 1..].iter().skip_while(|token| {
+                token.has(Tag::PERSON | Tag::AUXILIARY | Tag::MODAL) && !token.has(Tag::NEGATION)
+            });
+            verbs.next().is_some_and(|token| token.has(Tag::NEGATION))
+                && verbs.take(3).any(|token| {
+                    token.is_any(&[
+                        "attend",
+                        "attending",
+                        "take part",
+                        "taking part",
+                        "going",
+                        "joining",
+                        "involved",
+                        "included",
+                        "coming",
+                    ])
+                })
+        };
+        (0..words.len())
+            .filter(|&index| words[index].has(Tag::GROUP))
+            .filter(is_absent)
+            .filter_map(|index| words[index].as_group())
+            .fold(ChildSet::default(), |set, group| set | group.children)
+    }
+}
+
+/// Reads the scope of the salutation, the subject or the title, or the child of a personal letter.
+fn read_letter_scope(document: &Document) -> Option<Scope> {
+    let sentences = &document.sentences;
+    let read = |index: usize| Scope::read(document.get_words(index));
+    if sentences.len() <= MAX_PERSONAL_SENTENCE_COUNT {
+        let mut scopes = (0..sentences.len())
+            .filter(|&index| sentences[index].role != Role::Boilerplate)
+            .filter_map(|index| Some((index, read(index)?)));
+        if let Some((index, scope)) = scopes.find(|(_, scope)| scope.has_names())
+            && sentences[..index]
+                .iter()
+                .all(|sentence| sentence.role != Role::Prose || !sentence.has(Tag::DATE))
+        {
+            return Some(scope);
+        }
+    }
+    let opening = (0..sentences.len().min(OPENING_SENTENCE_COUNT)).take_while(|&index| {
+        sentences[index].role != Role::Prose || index < 2 || !sentences[index].has(Tag::DATE)
+    });
+    let with_role = |role: Role| {
+        opening
+            .clone()
+            .filter(move |&index| sentences[index].role == role)
+    };
+    let salutation = with_role(Role::Salutation).next();
+    let has_many_group_headings = || {
+        sentences
+            .iter()
+            .skip_while(|sentence| sentence.role != Role::Prose)
+            .any(|sentence| sentence.role == Role::Heading && sentence.has(Tag::GROUP))
+    };
+    let titles = with_role(Role::Heading).filter(|&index| {
+        salutation.is_none_or(|salutation| index <= salutation + 1)
+            && sentences[..index]
+                .iter()
+                .all(|sentence| sentence.role != Role::Prose)
+    });
+    salutation
+        .into_iter()
+        .chain(document.get_subject())
+        .find_map(read)
+        .or_else(|| {
+            titles
+                .filter_map(read)
+                .next()
+                .filter(|_| !has_many_group_headings())
+        })
+}

@@ -1,0 +1,197 @@
+//! The household's children and schools, prepared for matching against tokens.
+
+use uuid::Uuid;
+
+use super::{ChildSet, YearSet, year_group};
+use crate::lexer::tokenize;
+use crate::token::{Gap, Token, TokenSlice};
+use crate::vocabulary::{Tag, find_term};
+use crate::{Child, Household, School};
+
+#[derive(Default)]
+pub struct Roster<'a> {
+    children: &'a [Child],
+    /// Each child's year, empty where it is not known.
+    years: Vec<YearSet>,
+    /// Each child's class without the word "class", empty where it is not known.
+    class_names: Vec<&'a str>,
+    pub schools: Vec<RosterSchool<'a>>,
+    pub classless_children: ChildSet,
+    pub yearless_children: ChildSet,
+}
+
+pub struct RosterSchool<'a> {
+    pub school: &'a School,
+    pub children: ChildSet,
+    /// The tokens of the name, from its first distinctive word.
+    pub name_tokens: Vec<Token>,
+}
+
+impl<'a> Roster<'a> {
+    pub fn new(household: &'a Household) -> Self {
+        let children = household.children.as_slice();
+        let years: Vec<_> = children
+            .iter()
+            .map(|child| {
+                year_group::parse_year_group(child.year_group.as_deref().unwrap_or_default())
+            })
+            .collect();
+        let class_names: Vec<_> = children
+            .iter()
+            .map(|child| strip_class_word(child.class_name.as_deref().unwrap_or_default()))
+            .collect();
+        let indexes = || 0..children.len();
+        let schools = household.schools.iter().map(|school| RosterSchool {
+            school,
+            children: indexes()
+                .filter(|&index| children[index].school_id == school.id)
+                .collect(),
+            name_tokens: tokenize(&school.name)
+                .into_iter()
+                .filter(Token::is_word)
+                .skip_while(|token| token.is_any(&["the", "st", "saint", "ysgol"]))
+                .collect(),
+        });
+        Self {
+            children,
+            schools: schools.collect(),
+            classless_children: indexes()
+                .filter(|&index| class_names[index].is_empty())
+                .collect(),
+            yearless_children: indexes().filter(|&index| years[index].is_empty()).collect(),
+            years,
+            class_names,
+        }
+    }
+
+    pub fn get_all_children(&self) -> ChildSet {
+        (0..self.children.len()).collect()
+    }
+
+    pub fn list_children(&self, set: ChildSet) -> impl Iterator<Item = &'a Child> {
+        let is_in_set = move |index| set.intersects(ChildSet::from_index(index));
+        self.children
+            .iter()
+            .enumerate()
+            .filter(move |(index, _)| is_in_set(*index))
+            .map(|(_, child)| child)
+    }
+
+    /// The school that all of `set` attend.
+    pub fn find_shared_school(&self, set: ChildSet) -> Option<Uuid> {
+        let school = self
+            .schools
+            .iter()
+            .find(|school| !set.is_empty() && (set - school.children).is_empty())?;
+        Some(school.school.id)
+    }
+
+    pub fn find_children_in(&self, years: YearSet) -> ChildSet {
+        (0..self.years.len())
+            .filter(|&index| self.years[index].intersects(years))
+            .collect()
+    }
+
+    pub fn find_children_in_class(&self, name: &str) -> ChildSet {
+        let is_match = |class_name: &str| {
+            !class_name.is_empty()
+                && strip_ending(class_name).eq_ignore_ascii_case(strip_ending(name))
+        };
+        (0..self.class_names.len())
+            .filter(|&index| is_match(self.class_names[index]))
+            .collect()
+    }
+
+    /// Whether a child's class has a name such as "Oak", or with `is_plural` such as "Robins".
+    pub fn has_named_classes(&self, is_plural: bool) -> bool {
+        self.class_names.iter().any(|name| {
+            find_term(name.to_ascii_lowercase().as_bytes()).is_some_and(|(term, is_name_plural)| {
+                term.tags.contains(Tag::CLASS_NAME) && is_name_plural == is_plural
+            })
+        })
+    }
+
+    /// Returns the children whose first name starts at `token`, and the offset at which it ends.
+    pub fn match_child_name(&self, text: &str, token: &Token) -> Option<(ChildSet, usize)> {
+        let rest = &text[token.start..];
+        let mut found: Option<(ChildSet, usize)> = None;
+        for (index, child) in self.children.iter().enumerate() {
+            let name = child.first_name.trim();
+            if let Some((head, tail)) = rest.split_at_checked(name.len())
+                && !name.is_empty()
+                && head.eq_ignore_ascii_case(name)
+                && !tail.starts_with(char::is_alphanumeric)
+            {
+                let children = found.map_or(ChildSet::default(), |(children, _)| children);
+                found = Some((
+                    children | ChildSet::from_index(index),
+                    token.start + name.len(),
+                ));
+            }
+        }
+        found
+    }
+
+    /// Returns the index after a school's name at `start`, where two or more of its words stand there.
+    pub fn match_school_name(&self, text: &str, tokens: &[Token], start: usize) -> Option<usize> {
+        if !tokens[start].is_capitalised() {
+            return None;
+        }
+        let word_count = self
+            .schools
+            .iter()
+            .map(|school| school.count_name_words(text, tokens, start))
+            .max()?;
+        let mut end = start + word_count;
+        while word_count > 0
+            && tokens.at(end).has(Tag::SCHOOL_TYPE)
+            && !tokens[end].has(Tag::FUNCTION_WORD)
+            && tokens[end].is_capitalised()
+            && tokens[end].gap == Gap::Space
+        {
+            end += 1;
+        }
+        (end - start >= 2).then_some(end)
+    }
+}
+
+impl RosterSchool<'_> {
+    /// Counts the words of this school's name that `tokens` repeat from `start`.
+    pub fn count_name_words(&self, text: &str, tokens: &[Token], start: usize) -> usize {
+        let is_same = |(offset, expected): &(usize, &Token)| {
+            let token = tokens.at(start + offset);
+            token.is_word()
+                && std::ptr::eq(token.term, expected.term)
+                && (!token.term.text.is_empty()
+                    || strip_ending(&text[token.span()])
+                        .eq_ignore_ascii_case(strip_ending(&self.school.name[expected.span()])))
+        };
+        self.name_tokens
+            .iter()
+            .enumerate()
+            .take_while(is_same)
+            .count()
+    }
+}
+
+fn strip_class_word(name: &str) -> &str {
+    let is_class_word =
+        |word: &str| word.eq_ignore_ascii_case("class") || word.eq_ignore_ascii_case("dosbarth");
+    let name = name.trim();
+    match (name.split_once(' '), name.rsplit_once(' ')) {
+        (Some((first, rest)), _) if is_class_word(first) => rest,
+        (_, Some((rest, last))) if is_class_word(last) => rest,
+        _ => name,
+    }
+}
+
+/// Strips a plural or possessive ending, except from a code such as "3S".
+fn strip_ending(word: &str) -> &str {
+    if word.len() <= 3 {
+        return word;
+    }
+    let word = word.trim_end_matches(['\'', '’']);
+    word.strip_suffix(['s', 'S'])
+        .unwrap_or(word)
+        .trim_end_matches(['\'', '’'])
+}

@@ -1,0 +1,134 @@
+//! Decides which of the household's schools sent a letter.
+
+use super::roster::RosterSchool;
+use super::{Roster, YearSet};
+use crate::lexer::tokenize;
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+const INFANT_YEARS: &str = "N R Y1 Y2";
+const JUNIOR_YEARS: &str = "Y3 Y4 Y5 Y6";
+const PRIMARY_YEARS: &str = "N R Y1 Y2 Y3 Y4 Y5 Y6 P1 P2 P3 P4 P5 P6 P7";
+const SECONDARY_YEARS: &str = "Y7 Y8 Y9 Y10 Y11 Y12 Y13 Y14 S1 S2 S3 S4 S5 S6";
+
+/// Returns the index in `Roster::schools` of the school that the sender, the text or the groups in
+/// the text single out. `words` are the tokens of `text` before folding, and `folded` those after.
+pub fn find_school(
+    roster: &Roster,
+    sender: Option<&str>,
+    text: &str,
+    words: &[Token],
+    folded: &[Token],
+) -> Option<usize> {
+    if roster.schools.len() == 1 {
+        return Some(0);
+    }
+    let sender = sender.unwrap_or_default();
+    let sender_words = tokenize(sender);
+    let address = sender.to_ascii_lowercase();
+    let domain = address
+        .rsplit_once('@')
+        .map(|(_, domain)| domain.trim_end_matches(['>', ' ', ']', ')']));
+    find_best(roster, |school| score_name(school, sender, &sender_words))
+        .or_else(|| find_best(roster, |school| score_address(school, &address)))
+        .or_else(|| find_best(roster, |school| score_name(school, text, words)))
+        .or_else(|| {
+            find_best(roster, |school| {
+                usize::from(
+                    school
+                        .school
+                        .sender_domains
+                        .iter()
+                        .any(|known| Some(known.as_str()) == domain),
+                )
+            })
+        })
+        .or_else(|| find_only_fit(roster, folded))
+        .or_else(|| find_best(roster, |school| usize::from(!school.children.is_empty())))
+}
+
+/// Returns the school with the highest score, unless it is 0 or shared.
+fn find_best(roster: &Roster, score: impl Fn(&RosterSchool) -> usize) -> Option<usize> {
+    let scores: Vec<_> = roster.schools.iter().map(score).collect();
+    let best = scores.iter().copied().max().filter(|best| *best > 0)?;
+    let mut indexes = (0..scores.len()).filter(|&index| scores[index] == best);
+    indexes.next().filter(|_| indexes.next().is_none())
+}
+
+/// Scores the school's name in `text`. A letter names its own school first, so an earlier mention
+/// wins, and between two names that start alike the longer match does.
+fn score_name(school: &RosterSchool, text: &str, words: &[Token]) -> usize {
+    let distinctive_count = school
+        .name_tokens
+        .iter()
+        .filter(|token| !token.has(Tag::SCHOOL_TYPE))
+        .count();
+    let is_rare_word = school.name_tokens.at(0).term.tags.is_empty();
+    let matches = (0..words.len()).filter_map(|index| {
+        let count = school.count_name_words(text, words, index);
+        let is_named = count >= distinctive_count.clamp(1, 2) && (count > 1 || is_rare_word)
+            || (count == 1
+                && is_rare_word
+                && words[index].is_capitalised()
+                && !words.at(index + 1).is_capitalised());
+        is_named.then_some((index, count))
+    });
+    let (first_index, best_count) = matches
+        .fold((words.len(), 0), |(first, best), (index, count)| {
+            (first.min(index), best.max(count))
+        });
+    (words.len() - first_index) * (MAX_NAME_WORD_COUNT + 1) + best_count.min(MAX_NAME_WORD_COUNT)
+}
+
+const MAX_NAME_WORD_COUNT: usize = 15;
+
+/// Counts the leading words of the school's name that `address` holds run together.
+fn score_address(school: &RosterSchool, address: &str) -> usize {
+    let letters: String = address.chars().filter(char::is_ascii_alphabetic).collect();
+    let mut name = String::new();
+    let words = school
+        .name_tokens
+        .iter()
+        .map(|token| &school.school.name[token.span()]);
+    words
+        .take_while(|word| {
+            name.extend(
+                word.chars()
+                    .filter(char::is_ascii_alphabetic)
+                    .map(|letter| letter.to_ascii_lowercase()),
+            );
+            letters.contains(&name)
+        })
+        .count()
+}
+
+/// Returns the one school that has the named children, or else teaches the named years.
+fn find_only_fit(roster: &Roster, folded: &[Token]) -> Option<usize> {
+    let groups = || folded.iter().filter_map(Token::as_group);
+    let find_only = |fits: &dyn Fn(&RosterSchool) -> bool| {
+        find_best(roster, |school| usize::from(fits(school)))
+    };
+    find_only(&|school| groups().any(|group| group.children.intersects(school.children))).or_else(
+        || {
+            find_only(&|school| {
+                let taught_years = infer_taught_years(roster, school);
+                groups().any(|group| group.years.intersects(taught_years))
+            })
+        },
+    )
+}
+
+fn infer_taught_years(roster: &Roster, school: &RosterSchool) -> YearSet {
+    let has_word = |word| school.name_tokens.iter().any(|token| token.is(word));
+    let stages: &[&str] = match (has_word("infant"), has_word("junior")) {
+        (true, false) => &[INFANT_YEARS],
+        (false, true) => &[JUNIOR_YEARS],
+        _ if (has_word("nursery") || has_word("pre school")) && !has_word("primary") => &["N"],
+        _ => &[PRIMARY_YEARS, SECONDARY_YEARS],
+    };
+    stages
+        .iter()
+        .map(|codes| YearSet::parse(codes))
+        .filter(|years| roster.find_children_in(*years).intersects(school.children))
+        .fold(YearSet::default(), |all, years| all | years)
+}

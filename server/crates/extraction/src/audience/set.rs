@@ -1,0 +1,119 @@
+//! Sets of school years and of the household's children, as bits.
+
+use std::ops::{BitAnd, BitOr, BitOrAssign, Sub};
+
+macro_rules! define_bit_set {
+    ($(#[$attribute:meta])* $name:ident) => {
+        $(#[$attribute])*
+        #[derive(Debug, Clone, Copy, Default, PartialEq, Eq)]
+        pub struct $name(u32);
+
+        impl $name {
+            pub fn is_empty(self) -> bool {
+                self.0 == 0
+            }
+
+            pub fn intersects(self, other: Self) -> bool {
+                self.0 & other.0 != 0
+            }
+        }
+
+        impl BitOr for $name {
+            type Output = Self;
+            fn bitor(self, other: Self) -> Self {
+                Self(self.0 | other.0)
+            }
+        }
+
+        impl BitOrAssign for $name {
+            fn bitor_assign(&mut self, other: Self) {
+                self.0 |= other.0;
+            }
+        }
+
+        impl BitAnd for $name {
+            type Output = Self;
+            fn bitand(self, other: Self) -> Self {
+                Self(self.0 & other.0)
+            }
+        }
+
+        impl Sub for $name {
+            type Output = Self;
+            fn sub(self, other: Self) -> Self {
+                Self(self.0 & !other.0)
+            }
+        }
+    };
+}
+
+define_bit_set! {
+    /// Indexes into `Household::children`. Children past the 32nd are in no set.
+    ChildSet
+}
+
+define_bit_set! {
+    /// Nursery, Reception, Years 1 to 14, P1 to P7 and S1 to S6, in that order.
+    YearSet
+}
+
+impl ChildSet {
+    pub fn from_index(index: usize) -> Self {
+        Self(if index < 32 { 1 << index } else { 0 })
+    }
+}
+
+impl FromIterator<usize> for ChildSet {
+    fn from_iter<I: IntoIterator<Item = usize>>(indexes: I) -> Self {
+        indexes
+            .into_iter()
+            .fold(Self::default(), |set, index| set | Self::from_index(index))
+    }
+}
+
+const RECEPTION_BIT: u32 = 1;
+const BEFORE_P1_BIT: u32 = 15;
+const BEFORE_S1_BIT: u32 = 22;
+
+impl YearSet {
+    /// Parses a label of the vocabulary, such as "R Y1 Y2".
+    pub fn parse(codes: &str) -> Self {
+        let to_bit = |code: &str| {
+            let number: u32 = code[1..].parse().unwrap_or(0);
+            match code.as_bytes()[0] {
+                b'N' => 0,
+                b'P' => BEFORE_P1_BIT + number,
+                b'S' => BEFORE_S1_BIT + number,
+                _ => RECEPTION_BIT + number,
+            }
+        };
+        Self(
+            codes
+                .split_ascii_whitespace()
+                .fold(0, |bits, code| bits | 1 << to_bit(code)),
+        )
+    }
+
+    /// The years that a bare `number` from 1 to 14 can mean: "3" is Year 3, P3 or S3.
+    pub fn from_number(number: u32) -> Self {
+        let systems = [(RECEPTION_BIT, 14), (BEFORE_P1_BIT, 7), (BEFORE_S1_BIT, 6)];
+        Self(
+            systems
+                .iter()
+                .filter(|(_, last)| (1..=*last).contains(&number))
+                .fold(0, |bits, (base, _)| bits | 1 << (base + number)),
+        )
+    }
+
+    /// Both sets and every year between their first years.
+    pub fn extend_to(self, last: Self) -> Self {
+        let (low, high) = (self.0.trailing_zeros(), last.0.trailing_zeros());
+        // "Nursery to P3" passes over the English years.
+        let low = if low <= RECEPTION_BIT && high > BEFORE_P1_BIT {
+            BEFORE_P1_BIT + 1
+        } else {
+            low
+        };
+        Self((low..high).fold(self.0 | last.0, |bits, bit| bits | 1 << bit))
+    }
+}

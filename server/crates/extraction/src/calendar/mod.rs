@@ -1,0 +1,433 @@
+//! Resolves date expressions to days, from the day of receipt and the dates around them.
+
+mod tense;
+mod year;
+
+use chrono::{Datelike, Months, NaiveDate, TimeDelta, Weekday};
+
+use crate::ReviewReason;
+use crate::entity::{DateExpression, DayReference, WeekdayQualifier};
+use crate::segment::{Role, Sentence};
+use crate::token::{Kind, Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+pub use tense::is_past_tense;
+
+/// A letter's own date stands among this many sentences at its top or bottom.
+const LETTER_DATE_DISTANCE: usize = 10;
+/// A letter is often dated a few days after it is sent.
+const MAX_POSTDATING_DAYS: i64 = 3;
+const MAX_LETTER_AGE_DAYS: i64 = 120;
+const MAX_RANGE_DAYS: i64 = 200;
+
+/// How the text states a date.
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum Basis {
+    Calendar,
+    /// "Week beginning 3 March".
+    Week,
+    /// A weekday with no number.
+    Weekday,
+    /// "Tomorrow".
+    Relative,
+    /// Counted from another date of the text.
+    Anchored,
+    /// The next "Tuesday" of "every Tuesday".
+    Weekly {
+        interval_weeks: u8,
+    },
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub struct ResolvedDate {
+    pub start: NaiveDate,
+    pub end: Option<NaiveDate>,
+    pub basis: Basis,
+    pub doubt: Option<ReviewReason>,
+    /// The other day that the text may mean.
+    pub alternative: Option<NaiveDate>,
+}
+
+impl ResolvedDate {
+    fn new(start: NaiveDate, basis: Basis) -> Self {
+        Self {
+            start,
+            end: None,
+            basis,
+            doubt: None,
+            alternative: None,
+        }
+    }
+
+    fn with_doubt(self, reason: ReviewReason, alternative: Option<NaiveDate>) -> Self {
+        Self {
+            doubt: Some(reason),
+            alternative,
+            ..self
+        }
+    }
+
+    pub fn get_last_day(&self) -> NaiveDate {
+        self.end.unwrap_or(self.start)
+    }
+}
+
+/// What the text before a date says about it.
+struct Context {
+    today: NaiveDate,
+    /// The day on which the text was written.
+    written_on: NaiveDate,
+    /// The first calendar year of the school year that a heading names.
+    academic_year: Option<i32>,
+    /// The last calendar date of the text.
+    previous: Option<NaiveDate>,
+    /// The last future date that is not a deadline, from which "the day before" counts.
+    anchor: Option<ResolvedDate>,
+    /// The start of the week that a heading names.
+    week_start: Option<NaiveDate>,
+}
+
+/// Where a date stands.
+struct Position<'a> {
+    sentence: &'a Sentence,
+    words: &'a [Token],
+    index: usize,
+}
+
+/// Resolves each of `expressions`. The letter's own date, and an expression that names no day, give `None`.
+pub fn resolve_dates(
+    tokens: &[Token],
+    sentences: &[Sentence],
+    expressions: &[DateExpression],
+    today: NaiveDate,
+    sent_on: Option<NaiveDate>,
+) -> Vec<Option<ResolvedDate>> {
+    let mut context = Context::new(today);
+    let letter_dates = find_letter_dates(tokens, sentences, expressions, &context);
+    context.written_on = letter_dates
+        .iter()
+        .map(|(_, date)| *date)
+        .chain(sent_on)
+        .fold(today, NaiveDate::min);
+    let mut dates = resolve_in_order(tokens, sentences, expressions, context);
+    for (id, _) in letter_dates {
+        dates[id] = None;
+    }
+    dates
+}
+
+/// Resolves each of `expressions` in a text that is not a whole letter, and so has no date of its own.
+pub fn resolve_every_date(
+    tokens: &[Token],
+    sentences: &[Sentence],
+    expressions: &[DateExpression],
+    today: NaiveDate,
+) -> Vec<Option<ResolvedDate>> {
+    resolve_in_order(tokens, sentences, expressions, Context::new(today))
+}
+
+fn resolve_in_order(
+    tokens: &[Token],
+    sentences: &[Sentence],
+    expressions: &[DateExpression],
+    mut context: Context,
+) -> Vec<Option<ResolvedDate>> {
+    let mut dates = vec![None; expressions.len()];
+    for sentence in sentences {
+        if let Kind::ChatHeader(Some(date)) = tokens.before(sentence.tokens.start, 1).kind {
+            context.written_on = date.min(context.today);
+        }
+        let words = &tokens[sentence.tokens.clone()];
+        for (index, token) in words.iter().enumerate() {
+            match token.kind {
+                Kind::AcademicYear(year)
+                    if sentence.role != Role::Prose || sentence.has(Tag::LIST_HEADING) =>
+                {
+                    context.academic_year = Some(year)
+                }
+                Kind::Date(id) => {
+                    let position = Position {
+                        sentence,
+                        words,
+                        index,
+                    };
+                    dates[id] = context.resolve(expressions[id], &position);
+                    if let Some(date) = dates[id] {
+                        context.record(date, &position);
+                    }
+                }
+                _ => {}
+            }
+        }
+    }
+    dates
+}
+
+/// Finds the dates that head or sign the letter, with their expression indexes.
+fn find_letter_dates(
+    tokens: &[Token],
+    sentences: &[Sentence],
+    expressions: &[DateExpression],
+    context: &Context,
+) -> Vec<(usize, NaiveDate)> {
+    let salutation = sentences
+        .iter()
+        .take(2 * LETTER_DATE_DISTANCE)
+        .position(|sentence| sentence.role == Role::Salutation);
+    let is_at_edge = |index: usize| {
+        index < salutation.unwrap_or(LETTER_DATE_DISTANCE) || index + 3 >= sentences.len()
+    };
+    let mut found = Vec::new();
+    for (index, sentence) in sentences
+        .iter()
+        .enumerate()
+        .filter(|(index, sentence)| is_at_edge(*index) && sentence.has(Tag::DATE))
+    {
+        let words = &tokens[sentence.tokens.clone()];
+        let is_masthead = words
+            .iter()
+            .any(|token| token.is_any(&["newsletter", "bulletin", "issue", "news"]));
+        let names_item = sentence.has(
+            Tag::EVENT
+                | Tag::CLAUSE_WORD
+                | Tag::SHUT
+                | Tag::BY
+                | Tag::DUE
+                | Tag::OBJECT
+                | Tag::GROUP
+                | Tag::AMOUNT,
+        ) || (sentence.has(Tag::WEAK_EVENT) && !is_masthead);
+        for (word_index, token) in words.iter().enumerate().filter(|_| !names_item) {
+            let Kind::Date(id) = token.kind else { continue };
+            let DateExpression::Calendar { first, last: None } = expressions[id] else {
+                continue;
+            };
+            let Some(date) = year::resolve_day(
+                first,
+                context,
+                &Position {
+                    sentence,
+                    words,
+                    index: word_index,
+                },
+            ) else {
+                continue;
+            };
+            let age = (context.today - date.start).num_days();
+            let is_above_salutation = salutation.is_some_and(|salutation| index < salutation)
+                && sentence.role != Role::Subject
+                && words.len() <= 3;
+            let earliest_age = if is_masthead || is_above_salutation {
+                -MAX_POSTDATING_DAYS
+            } else {
+                0
+            };
+            let is_today_at_time =
+                age == 0 && sentence.has(Tag::TIME) && !words.iter().any(|token| token.is("sent"));
+            if (earliest_age..=MAX_LETTER_AGE_DAYS).contains(&age)
+                && !is_today_at_time
+                && (words.len() <= 4 || is_masthead || age == 0)
+            {
+                found.push((id, date.start));
+            }
+        }
+    }
+    found
+}
+
+fn add_days(date: NaiveDate, day_count: i64) -> Option<NaiveDate> {
+    date.checked_add_signed(TimeDelta::days(day_count))
+}
+
+/// The first `weekday` on or after `date`.
+fn find_weekday_from(date: NaiveDate, weekday: Weekday) -> Option<NaiveDate> {
+    add_days(date, weekday.days_since(date.weekday()).into())
+}
+
+fn find_monday(date: NaiveDate) -> Option<NaiveDate> {
+    add_days(date, -i64::from(date.weekday().num_days_from_monday()))
+}
+
+impl Context {
+    fn new(today: NaiveDate) -> Self {
+        Self {
+            today,
+            written_on: today,
+            academic_year: None,
+            previous: None,
+            anchor: None,
+            week_start: None,
+        }
+    }
+
+    fn record(&mut self, date: ResolvedDate, position: &Position) {
+        if !matches!(
+            date.basis,
+            Basis::Calendar | Basis::Week | Basis::Relative | Basis::Weekday
+        ) {
+            return;
+        }
+        if matches!(date.basis, Basis::Calendar | Basis::Week) {
+            self.previous = Some(date.start);
+            let spans_week = date.basis == Basis::Week
+                || date
+                    .end
+                    .is_some_and(|end| (4..7).contains(&(end - date.start).num_days()));
+            self.week_start = spans_week.then_some(date.start);
+        }
+        let is_deadline = position.words.before(position.index, 1).has(Tag::BY);
+        if date.get_last_day() > self.today && !(is_deadline && self.anchor.is_some()) {
+            self.anchor = Some(date);
+        }
+    }
+
+    fn resolve(&self, expression: DateExpression, position: &Position) -> Option<ResolvedDate> {
+        match expression {
+            DateExpression::Calendar { first, last } => self.resolve_range(first, last, position),
+            DateExpression::Week(day) => Some(ResolvedDate {
+                basis: Basis::Week,
+                ..year::resolve_day(day, self, position)?
+            }),
+            DateExpression::Weekday(weekday, qualifier) => {
+                self.resolve_weekday(weekday, qualifier, position)
+            }
+            DateExpression::FromToday(day_count) => {
+                self.resolve_relative(Basis::Relative, position, |day| add_days(day, day_count))
+            }
+            DateExpression::FromAnchor(day_count) => {
+                self.resolve_anchored(|anchor| add_days(anchor, day_count))
+            }
+            DateExpression::WeekEnd(day_count) => self
+                .resolve_relative(Basis::Relative, position, |day| {
+                    add_days(find_weekday_from(day, Weekday::Fri)?, day_count)
+                })
+                .map(mark_ambiguous),
+            DateExpression::MonthEnd => self
+                .resolve_relative(Basis::Relative, position, |day| {
+                    day.with_day(1)?
+                        .checked_add_months(Months::new(1))?
+                        .pred_opt()
+                })
+                .map(mark_ambiguous),
+            DateExpression::WeekdayRange => None,
+        }
+    }
+
+    fn resolve_range(
+        &self,
+        first: DayReference,
+        last: Option<DayReference>,
+        position: &Position,
+    ) -> Option<ResolvedDate> {
+        let date = year::resolve_day(first, self, position)?;
+        let Some(last) = last else {
+            return Some(date);
+        };
+        let end = year::find_day_after(last, date.start)
+            .filter(|end| (1..=MAX_RANGE_DAYS).contains(&(*end - date.start).num_days()));
+        let range = ResolvedDate { end, ..date };
+        Some(match end {
+            Some(end) if last.weekday.is_some_and(|weekday| weekday != end.weekday()) => {
+                range.with_doubt(ReviewReason::WeekdayMismatch, date.alternative)
+            }
+            Some(_) => range,
+            None => range.with_doubt(ReviewReason::AmbiguousDate, None),
+        })
+    }
+
+    fn resolve_weekday(
+        &self,
+        weekday: Weekday,
+        qualifier: WeekdayQualifier,
+        position: &Position,
+    ) -> Option<ResolvedDate> {
+        let find_next = |day: NaiveDate| find_weekday_from(day.succ_opt()?, weekday);
+        let find_in_next_week =
+            |day: NaiveDate| find_weekday_from(add_days(find_monday(day)?, 7)?, weekday);
+        let heads_row = position.index == 0 || position.sentence.role == Role::Row;
+        match qualifier {
+            WeekdayQualifier::Last => None,
+            WeekdayQualifier::BeforeAnchor => {
+                self.resolve_anchored(|anchor| find_weekday_from(add_days(anchor, -7)?, weekday))
+            }
+            WeekdayQualifier::AfterAnchor => self.resolve_anchored(find_next),
+            WeekdayQualifier::WithinAnchor => {
+                self.resolve_anchored(|anchor| find_weekday_from(find_monday(anchor)?, weekday))
+            }
+            WeekdayQualifier::WeekAfter => {
+                self.resolve_relative(Basis::Weekday, position, |day| add_days(find_next(day)?, 7))
+            }
+            WeekdayQualifier::Every { interval_weeks } => {
+                let start = if position.sentence.has(Tag::NEXT_WEEK) {
+                    find_in_next_week(self.today)
+                } else {
+                    find_next(self.today)
+                };
+                Some(ResolvedDate::new(start?, Basis::Weekly { interval_weeks }))
+            }
+            _ if position.sentence.has(Tag::NEXT_WEEK) => {
+                self.resolve_relative(Basis::Weekday, position, find_in_next_week)
+            }
+            WeekdayQualifier::None
+                if let Some(week_start) = self
+                    .week_start
+                    .filter(|start| heads_row && (self.today - *start).num_days() < 5) =>
+            {
+                Some(ResolvedDate::new(
+                    find_weekday_from(week_start, weekday)?,
+                    Basis::Calendar,
+                ))
+            }
+            _ => {
+                let date = self.resolve_relative(Basis::Weekday, position, find_next)?;
+                Some(match qualifier {
+                    _ if date.doubt.is_some() => date,
+                    WeekdayQualifier::Next if date.start.iso_week() == self.today.iso_week() => {
+                        date.with_doubt(ReviewReason::AmbiguousDate, add_days(date.start, 7))
+                    }
+                    WeekdayQualifier::This if weekday == self.today.weekday() => {
+                        date.with_doubt(ReviewReason::AmbiguousDate, Some(self.today))
+                    }
+                    _ => date,
+                })
+            }
+        }
+    }
+
+    /// Applies `count_from` to the day of receipt, and doubts the result if the text is older.
+    fn resolve_relative(
+        &self,
+        basis: Basis,
+        position: &Position,
+        count_from: impl Fn(NaiveDate) -> Option<NaiveDate>,
+    ) -> Option<ResolvedDate> {
+        if is_past_tense(position.words, position.index) {
+            return None;
+        }
+        let date = ResolvedDate::new(count_from(self.today)?, basis);
+        let is_stale = self.written_on < self.today;
+        Some(if is_stale {
+            date.with_doubt(ReviewReason::StaleRelativeDate, count_from(self.written_on))
+        } else {
+            date
+        })
+    }
+
+    fn resolve_anchored(
+        &self,
+        count_from: impl Fn(NaiveDate) -> Option<NaiveDate>,
+    ) -> Option<ResolvedDate> {
+        let anchor = self.anchor?;
+        Some(ResolvedDate {
+            doubt: anchor.doubt,
+            ..ResolvedDate::new(count_from(anchor.start)?, Basis::Anchored)
+        })
+    }
+}
+
+fn mark_ambiguous(date: ResolvedDate) -> ResolvedDate {
+    ResolvedDate {
+        doubt: date.doubt.or(Some(ReviewReason::AmbiguousDate)),
+        ..date
+    }
+}

@@ -1,0 +1,56 @@
+//! Tells whether a date is spoken of in the past tense.
+
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+const MAX_VERB_DISTANCE: usize = 24;
+
+/// Whether the verb nearest before the token at `index`, or else nearest after it, is in the past tense.
+pub fn is_past_tense(words: &[Token], index: usize) -> bool {
+    if words.before(index, 1).has(Tag::BY)
+        && !words.collect_tags().contains(Tag::AUXILIARY | Tag::PAST)
+    {
+        return false;
+    }
+    let before = (index.saturating_sub(MAX_VERB_DISTANCE)..index).rev();
+    let after = index + 1..words.len().min(index + MAX_VERB_DISTANCE);
+    before
+        .chain(after)
+        .find_map(|position| read_tense(words, position))
+        .unwrap_or(false)
+}
+
+/// Returns whether the word at `index` marks the past, or `None` if it marks no tense.
+fn read_tense(words: &[Token], index: usize) -> Option<bool> {
+    let token = &words[index];
+    let previous = words.before(
+        index,
+        if words.before(index, 1).has(Tag::ADVERB) {
+            2
+        } else {
+            1
+        },
+    );
+    if token.has(Tag::FORMER | Tag::CANCEL | Tag::MOVE)
+        || (token.has(Tag::PAST)
+            && token.has(Tag::AUXILIARY)
+            && words.at(index + 1).has(Tag::SCHEDULE | Tag::DUE))
+    {
+        return Some(false);
+    }
+    if token.has(Tag::PAST) {
+        // "Will be issued" and "has been raised" are participles; the auxiliary decides.
+        let is_participle = token.has(Tag::VERB) && previous.has(Tag::AUXILIARY | Tag::DETERMINER);
+        return (!is_participle).then_some(true);
+    }
+    if token.is_past_form && !token.has(Tag::SCHEDULE | Tag::SHUT | Tag::ACTION | Tag::ADJECTIVE) {
+        let has_subject = previous.has(Tag::PRONOUN | Tag::PERSON | Tag::GROUP)
+            || previous.is_any(&["who", "which"]);
+        return (has_subject && !previous.has(Tag::AUXILIARY | Tag::MODAL)).then_some(true);
+    }
+    let is_present_verb =
+        token.is_plural && token.has(Tag::START | Tag::END | Tag::RETURN | Tag::PREPARE);
+    (token.has(Tag::MODAL | Tag::AUXILIARY | Tag::DUE | Tag::REQUEST | Tag::BREAK_UP)
+        || is_present_verb)
+        .then_some(false)
+}

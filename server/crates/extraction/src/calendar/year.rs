@@ -1,0 +1,170 @@
+//! Infers the year, and the month, that a calendar date omits.
+//!
+//! Each candidate day costs its distance from the day of writing, less a credit for each thing in
+//! the text that supports it. The cheapest wins. Costs and credits are in days.
+
+use chrono::{Datelike, Months, NaiveDate};
+
+use super::{Basis, Context, Position, ResolvedDate, add_days, find_weekday_from, is_past_tense};
+use crate::ReviewReason;
+use crate::entity::DayReference;
+use crate::segment::Role;
+use crate::token::TokenSlice;
+use crate::vocabulary::Tag;
+
+/// Letters look ahead, so a past day counts as this many times further away.
+const PAST_COST_FACTOR: i64 = 3;
+/// In the past tense a past day counts as this many times nearer.
+const PAST_TENSE_DIVISOR: i64 = 7;
+const SECOND_YEAR_COST: i64 = 100;
+const WEEKDAY_CREDIT: i64 = 300;
+const ACADEMIC_YEAR_CREDIT: i64 = 400;
+/// For a day that continues a list in date order.
+const SEQUENCE_CREDIT: i64 = 250;
+const MAX_SEQUENCE_STEP_DAYS: i64 = 200;
+/// For a day without a month: one that fits its weekday, and one in the month last named.
+const MONTH_WEEKDAY_CREDIT: i64 = 70;
+const SAME_MONTH_CREDIT: i64 = 60;
+/// A stated year is a slip when the same day is this near in the coming year.
+const MAX_MISTYPED_YEAR_DAYS: i64 = 150;
+
+pub(super) fn resolve_day(
+    day: DayReference,
+    context: &Context,
+    position: &Position,
+) -> Option<ResolvedDate> {
+    let is_past = is_past_tense(position.words, position.index);
+    let start = match (day.month, day.year) {
+        (Some(month), Some(year)) => {
+            let stated = NaiveDate::from_ymd_opt(year, month, day.day)?;
+            if let Some(intended) =
+                correct_year(stated, day, context, position).filter(|_| !is_past)
+            {
+                return Some(
+                    ResolvedDate::new(intended, Basis::Calendar)
+                        .with_doubt(ReviewReason::AmbiguousDate, None),
+                );
+            }
+            stated
+        }
+        (Some(month), None) => infer_year(day, month, is_past, context, position)?,
+        (None, _) => infer_month(day, is_past, context)?,
+    };
+    let date = ResolvedDate::new(start, Basis::Calendar);
+    Some(match day.weekday {
+        Some(weekday) if weekday != start.weekday() => date.with_doubt(
+            ReviewReason::WeekdayMismatch,
+            find_weekday_from(add_days(start, -3)?, weekday),
+        ),
+        _ => date,
+    })
+}
+
+/// The first day on or after `start` that fits the end of a range.
+pub(super) fn find_day_after(day: DayReference, start: NaiveDate) -> Option<NaiveDate> {
+    (0..=12)
+        .filter_map(|month_count| {
+            start
+                .with_day(1)?
+                .checked_add_months(Months::new(month_count))?
+                .with_day(day.day)
+        })
+        .find(|date| *date >= start && day.month.is_none_or(|month| month == date.month()))
+}
+
+/// Returns the coming day for a date that is written with last year's number.
+fn correct_year(
+    stated: NaiveDate,
+    day: DayReference,
+    context: &Context,
+    position: &Position,
+) -> Option<NaiveDate> {
+    let intended = stated.with_year(stated.year() + 1)?;
+    let is_near = (0..=MAX_MISTYPED_YEAR_DAYS).contains(&(intended - context.today).num_days());
+    let looks_ahead =
+        position.sentence.has(Tag::MODAL | Tag::BY) || day.weekday == Some(intended.weekday());
+    (is_near && looks_ahead && context.written_on > add_days(stated, MAX_MISTYPED_YEAR_DAYS)?)
+        .then_some(intended)
+}
+
+fn measure_distance(date: NaiveDate, is_past: bool, context: &Context) -> i64 {
+    match (date - context.written_on).num_days() {
+        day_count if day_count < 0 && is_past => -day_count / PAST_TENSE_DIVISOR,
+        day_count if day_count < 0 => -day_count * PAST_COST_FACTOR,
+        day_count if day_count > 365 => day_count + SECOND_YEAR_COST,
+        day_count => day_count,
+    }
+}
+
+fn infer_year(
+    day: DayReference,
+    month: u32,
+    is_past: bool,
+    context: &Context,
+    position: &Position,
+) -> Option<NaiveDate> {
+    let is_listed = position.sentence.role != Role::Prose
+        || position.words.before(position.index, 2).has(Tag::DATE);
+    let compute_cost = |date: &NaiveDate| {
+        let academic_year = date.year() - i32::from(month < 8);
+        let continues_list = context.previous.is_some_and(|previous| {
+            previous > context.today
+                && (0..=MAX_SEQUENCE_STEP_DAYS).contains(&(*date - previous).num_days())
+        });
+        let credits = [
+            (day.weekday == Some(date.weekday()), WEEKDAY_CREDIT),
+            (
+                is_listed && context.academic_year == Some(academic_year),
+                ACADEMIC_YEAR_CREDIT,
+            ),
+            (is_listed && continues_list, SEQUENCE_CREDIT),
+        ];
+        measure_distance(*date, is_past, context) - sum_credits(&credits)
+    };
+    (-1..=2)
+        .filter_map(|shift| {
+            NaiveDate::from_ymd_opt(context.written_on.year() + shift, month, day.day)
+        })
+        .min_by_key(compute_cost)
+}
+
+fn infer_month(day: DayReference, is_past: bool, context: &Context) -> Option<NaiveDate> {
+    let this_month = context.written_on.with_day(1)?;
+    let named_month = context
+        .previous
+        .filter(|previous| *previous > context.today)
+        .and_then(|previous| previous.with_day(1));
+    let months = [
+        this_month.checked_sub_months(Months::new(1)),
+        Some(this_month),
+        this_month.checked_add_months(Months::new(1)),
+        this_month.checked_add_months(Months::new(2)),
+        named_month,
+        named_month.and_then(|month| month.checked_add_months(Months::new(1))),
+    ];
+    let compute_cost = |date: &NaiveDate| {
+        let distance = measure_distance(*date, is_past, context);
+        let is_in_named_month = date.with_day(1) == named_month && *date >= context.today;
+        let credits = [
+            (day.weekday == Some(date.weekday()), MONTH_WEEKDAY_CREDIT),
+            (
+                is_in_named_month && !is_past,
+                distance.max(SAME_MONTH_CREDIT),
+            ),
+        ];
+        distance - sum_credits(&credits)
+    };
+    months
+        .into_iter()
+        .flatten()
+        .filter_map(|month| month.with_day(day.day))
+        .min_by_key(compute_cost)
+}
+
+fn sum_credits(credits: &[(bool, i64)]) -> i64 {
+    credits
+        .iter()
+        .filter(|(applies, _)| *applies)
+        .map(|(_, credit)| credit)
+        .sum()
+}

@@ -1,0 +1,144 @@
+//! Chooses the amount to pay among the sums of money around an item.
+
+use std::ops::Range;
+
+use crate::document::Document;
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+const LOOKBACK_SENTENCE_COUNT: usize = 12;
+const LOOKAHEAD_SENTENCE_COUNT: usize = 3;
+const CUE_DISTANCE: usize = 4;
+
+/// Lists the indexes of the amounts in `words` that are not spending money, prizes or sums raised.
+fn list_costs(words: &[Token]) -> impl Iterator<Item = usize> + Clone {
+    (0..words.len()).filter(|&index| {
+        let is_same_part = |token: &&Token| {
+            !token.has(Tag::AMOUNT)
+                && !token.is_any_symbol(&[',', ';', '(', ')'])
+                && !token.is_and()
+        };
+        let before = words[..index]
+            .iter()
+            .rev()
+            .take(CUE_DISTANCE)
+            .take_while(is_same_part);
+        let after = words[index + 1..]
+            .iter()
+            .take(CUE_DISTANCE - 1)
+            .take_while(is_same_part);
+        words[index].as_amount().is_some_and(|pence| pence > 0)
+            && !before.chain(after).any(|token| token.has(Tag::NOT_COST))
+    })
+}
+
+/// Returns the one cost that `words` state. Of several, the one per child or the one now owed counts.
+fn choose_cost(words: &[Token]) -> Option<i32> {
+    let mut costs = list_costs(words);
+    if costs.clone().count() == 1 {
+        return words[costs.next()?].as_amount();
+    }
+    let is_chosen = |index: &usize| {
+        let is_per_child = words[index + 1..].iter().take(2).any(|token| {
+            token.is_any(&["per child", "per pupil", "per student", "child", "children"])
+        });
+        is_per_child
+            || words.before(*index, 1).is_any(&[
+                "so",
+                "now",
+                "total",
+                "leave",
+                "leaving",
+                "remaining",
+            ])
+    };
+    words[costs.find(is_chosen)?].as_amount()
+}
+
+/// Returns the amount in `clause` itself.
+pub fn find_own_amount(document: &Document, clause: Range<usize>) -> Option<i32> {
+    let words = &document.tokens[clause];
+    let is_stage = |index: &usize| {
+        words[index.saturating_sub(3)..words.len().min(index + 3)]
+            .collect_tags()
+            .contains(Tag::PAYMENT_STAGE)
+    };
+    list_costs(words)
+        .filter(is_stage)
+        .last()
+        .and_then(|index| words[index].as_amount())
+        .or_else(|| choose_cost(words))
+}
+
+/// Returns the price that the text around `sentence` gives. A `stage` ("deposit") must be named with it.
+pub fn find_nearby_amount(
+    document: &Document,
+    sentence: usize,
+    stage: Option<&str>,
+) -> Option<i32> {
+    let preceding = document.list_preceding(sentence, LOOKBACK_SENTENCE_COUNT);
+    let following = document.list_following(sentence, LOOKAHEAD_SENTENCE_COUNT);
+    let is_near = |index: &usize| document.share_paragraph(*index, sentence);
+    let states_price = |index: &usize| {
+        let (other, words) = (&document.sentences[*index], document.get_words(*index));
+        let is_other_payment =
+            *index != sentence && other.has(Tag::BY | Tag::DUE) && document.has_future_date(*index);
+        let is_right_stage = stage.is_none_or(|stage| words.iter().any(|token| token.is(stage)));
+        list_costs(words).next().is_some()
+            && !is_other_payment
+            && is_right_stage
+            && !other.has(Tag::SETTLED)
+            && (other.has(Tag::COST) || !other.has(Tag::PAST))
+    };
+    let nearest = [sentence]
+        .into_iter()
+        .chain(preceding.clone().filter(is_near))
+        .chain(following.filter(is_near))
+        .chain(preceding);
+    let mut priced = nearest.filter(states_price);
+    let index = priced
+        .clone()
+        .take(2)
+        .find(|index| {
+            document.sentences[*index].has(Tag::COST)
+                && !document.sentences[*index].has(Tag::ON_THE_DAY)
+                || document
+                    .get_words(*index)
+                    .iter()
+                    .any(|token| token.is("ticket"))
+        })
+        .or_else(|| priced.next())?;
+    choose_cost(document.get_words(index))
+}
+
+/// Returns the money that a child brings on the day of an event.
+pub fn find_amount_on_the_day(
+    document: &Document,
+    clause: Range<usize>,
+    passage: &[usize],
+    name_tags: Tag,
+) -> Option<i32> {
+    let clause = &document.tokens[clause];
+    let is_collected = |words: &&[Token]| {
+        let tags = words.collect_tags();
+        (tags | name_tags).contains(Tag::ON_THE_DAY)
+            && !tags.intersects(Tag::PLATFORM | Tag::BY)
+            && !words.iter().any(|token| token.is("ticket"))
+            || (name_tags.contains(Tag::PREPARATION | Tag::SCHOOL_WIDE)
+                && !tags.intersects(Tag::BY))
+    };
+    let nearby = passage
+        .iter()
+        .take(4)
+        .map(|&index| document.get_words(index));
+    let is_row_price = !clause
+        .collect_tags()
+        .intersects(Tag::CLAUSE_WORD | Tag::TRIP);
+    choose_cost(clause).filter(|_| is_row_price).or_else(|| {
+        [clause]
+            .into_iter()
+            .chain(nearby)
+            .filter(is_collected)
+            .find_map(choose_cost)
+    })
+}

@@ -1,0 +1,161 @@
+//! A letter after the stages that need no knowledge of items: tokens, sentences, dates and school.
+
+use std::ops::Range;
+
+use chrono::NaiveDate;
+
+use crate::audience::{Roster, find_school};
+use crate::calendar::{ResolvedDate, resolve_dates};
+use crate::entity::fold_entities;
+use crate::lexer::tokenize;
+use crate::segment::{Role, Sentence, segment};
+use crate::token::{Kind, Token, TokenSlice};
+use crate::vocabulary::Tag;
+use crate::{Household, Letter, LetterKind};
+
+const SUBJECT_PREFIXES: [&str; 3] = ["fwd:", "fw:", "re:"];
+
+pub struct Document<'a> {
+    /// The subject, a blank line, then the body.
+    pub text: String,
+    pub body_start: usize,
+    pub tokens: Vec<Token>,
+    pub sentences: Vec<Sentence>,
+    dates: Vec<Option<ResolvedDate>>,
+    pub roster: Roster<'a>,
+    /// An index into `Roster::schools`.
+    pub school: Option<usize>,
+    pub today: NaiveDate,
+    pub kind: LetterKind,
+}
+
+impl<'a> Document<'a> {
+    pub fn parse(letter: &Letter, household: &'a Household) -> Self {
+        let subject = strip_subject_prefixes(letter.subject.unwrap_or_default());
+        let text = [subject, "\n\n", letter.text].concat();
+        let body_start = text.len() - letter.text.len();
+        let today = letter
+            .received_at
+            .with_timezone(&household.time_zone)
+            .date_naive();
+        let roster = Roster::new(household);
+        let words = tokenize(&text);
+        let (tokens, expressions) = fold_entities(&text, &words, &roster);
+        let school = find_school(&roster, letter.original_sender, &text, &words, &tokens);
+        let sentences = segment(&text, &tokens, body_start);
+        let dates = resolve_dates(
+            &tokens,
+            &sentences,
+            &expressions,
+            today,
+            letter.original_date,
+        );
+        Self {
+            text,
+            body_start,
+            tokens,
+            sentences,
+            dates,
+            roster,
+            school,
+            today,
+            kind: letter.kind,
+        }
+    }
+
+    pub fn get_words(&self, sentence: usize) -> &[Token] {
+        &self.tokens[self.sentences[sentence].tokens.clone()]
+    }
+
+    pub fn get_text(&self, token: &Token) -> &str {
+        &self.text[token.span()]
+    }
+
+    pub fn get_date(&self, token: &Token) -> Option<ResolvedDate> {
+        match token.kind {
+            Kind::Date(index) => self.dates[index],
+            _ => None,
+        }
+    }
+
+    /// The byte range of `tokens` in the letter's body, or `None` if they are in the subject.
+    pub fn get_body_span(&self, tokens: Range<usize>) -> Option<Range<usize>> {
+        let span = self.tokens[tokens].get_span();
+        Some(span.start.checked_sub(self.body_start)?..span.end - self.body_start)
+    }
+
+    /// The indexes of the subject's sentences.
+    pub fn get_subject(&self) -> Range<usize> {
+        0..self
+            .sentences
+            .iter()
+            .take(4)
+            .take_while(|sentence| sentence.role == Role::Subject)
+            .count()
+    }
+
+    /// Up to `limit` sentences before `sentence` and under the same heading, nearest first.
+    pub fn list_preceding(
+        &self,
+        sentence: usize,
+        limit: usize,
+    ) -> impl Iterator<Item = usize> + Clone {
+        (sentence.saturating_sub(limit)..sentence)
+            .rev()
+            .take_while(|&index| {
+                !matches!(
+                    self.sentences[index].role,
+                    Role::Heading | Role::Subject | Role::Salutation
+                )
+            })
+            .filter(|&index| self.sentences[index].role != Role::Boilerplate)
+    }
+
+    /// Up to `limit` sentences after `sentence` and before the next heading.
+    pub fn list_following(
+        &self,
+        sentence: usize,
+        limit: usize,
+    ) -> impl Iterator<Item = usize> + Clone {
+        (sentence + 1..self.sentences.len().min(sentence + 1 + limit))
+            .take_while(|&index| self.sentences[index].role != Role::Heading)
+            .filter(|&index| self.sentences[index].role != Role::Boilerplate)
+    }
+
+    /// The heading above `sentence` and those directly above that one, nearest first.
+    pub fn list_headings(&self, sentence: usize) -> impl Iterator<Item = usize> + Clone {
+        let find_parent = |&heading: &usize| {
+            let parent = self.sentences[heading].heading?;
+            (heading - parent <= 3
+                && (parent + 1..heading).all(|index| {
+                    !self.sentences[index].has(Tag::DATE)
+                        && self.sentences[index].role != Role::Prose
+                }))
+            .then_some(parent)
+        };
+        std::iter::successors(self.sentences[sentence].heading, find_parent).take(4)
+    }
+
+    pub fn has_future_date(&self, sentence: usize) -> bool {
+        self.sentences[sentence].has(Tag::DATE)
+            && self.get_words(sentence).iter().any(|token| {
+                self.get_date(token)
+                    .is_some_and(|date| date.get_last_day() > self.today)
+            })
+    }
+
+    pub fn share_paragraph(&self, first: usize, second: usize) -> bool {
+        self.sentences[first].paragraph == self.sentences[second].paragraph
+    }
+}
+
+fn strip_subject_prefixes(subject: &str) -> &str {
+    let mut rest = subject.trim();
+    while let Some(prefix) = SUBJECT_PREFIXES.iter().find(|prefix| {
+        rest.get(..prefix.len())
+            .is_some_and(|head| head.eq_ignore_ascii_case(prefix))
+    }) {
+        rest = rest[prefix.len()..].trim_start();
+    }
+    rest
+}

@@ -1,0 +1,79 @@
+//! An item while the stages are still working on it.
+
+use std::ops::Range;
+
+use crate::audience::Addressees;
+use crate::calendar::ResolvedDate;
+use crate::entity::Time;
+use crate::title::Name;
+use crate::{Change, ItemType, Recurrence, ReviewReason};
+
+/// Where an item's name was found.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
+pub enum Support {
+    /// Nothing in the text clearly names the item.
+    Guess,
+    /// A heading, the subject or a nearby sentence.
+    Context,
+    /// The item's own clause.
+    Own,
+}
+
+#[derive(Debug, Clone)]
+pub struct Draft {
+    pub item_type: ItemType,
+    pub name: Name,
+    pub support: Support,
+    pub sentence: usize,
+    /// The tokens that the item was read from.
+    pub clause: Range<usize>,
+    pub date: Option<ResolvedDate>,
+    pub time: Option<Time>,
+    pub addressees: Addressees,
+    pub amount_pence: Option<i32>,
+    pub location: Option<String>,
+    pub notes: Option<String>,
+    pub doubt: Option<ReviewReason>,
+    pub change: Option<Change>,
+    pub recurrence: Option<Recurrence>,
+}
+
+impl Draft {
+    pub fn new(
+        item_type: ItemType,
+        name: Name,
+        sentence: usize,
+        clause: Range<usize>,
+        addressees: Addressees,
+    ) -> Self {
+        Self {
+            item_type,
+            name,
+            support: Support::Own,
+            sentence,
+            clause,
+            date: None,
+            time: None,
+            addressees,
+            amount_pence: None,
+            location: None,
+            notes: None,
+            doubt: None,
+            change: None,
+            recurrence: None,
+        }
+    }
+
+    pub fn is_cancelled(&self) -> bool {
+        self.change == Some(Change::Cancelled)
+    }
+}
+
+/// How many neighbouring drafts a stage compares a draft with, which keeps its time linear.
+const NEIGHBOUR_COUNT: usize = 24;
+
+/// The drafts nearest to `sentence` among `drafts`, which are in the order of the text.
+pub fn get_neighbours(drafts: &[Draft], sentence: usize) -> &[Draft] {
+    let index = drafts.partition_point(|draft| draft.sentence <= sentence);
+    &drafts[index.saturating_sub(NEIGHBOUR_COUNT)..drafts.len().min(index + NEIGHBOUR_COUNT)]
+}

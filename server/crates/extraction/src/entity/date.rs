@@ -1,0 +1,521 @@
+//! Parses calendar dates, with their ranges and lists, as written. `calendar` fills in what they omit.
+
+use std::ops::Range;
+
+use chrono::Weekday;
+
+use super::Parsed;
+use super::relative_date::{WeekdayQualifier, parse_relative_date, parse_weekday};
+use super::time::is_time_start;
+use crate::token::{Gap, Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+const MAX_LIST_LENGTH: usize = 16;
+/// How many tokens before "from" a verb such as "moved" can stand.
+const MOVE_CUE_DISTANCE: usize = 8;
+
+#[derive(Debug, Clone, Copy, Default, PartialEq, Eq)]
+pub struct DayReference {
+    pub weekday: Option<Weekday>,
+    pub day: u32,
+    pub month: Option<u32>,
+    pub year: Option<i32>,
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum DateExpression {
+    Calendar {
+        first: DayReference,
+        last: Option<DayReference>,
+    },
+    /// "Week beginning 3 March".
+    Week(DayReference),
+    Weekday(Weekday, WeekdayQualifier),
+    /// A number of days after the day of receipt.
+    FromToday(i64),
+    /// A number of days after the date that the text last gave.
+    FromAnchor(i64),
+    /// The Friday of the week that is a number of days from now.
+    WeekEnd(i64),
+    MonthEnd,
+    /// "Monday to Friday", which names no dates.
+    WeekdayRange,
+}
+
+/// One day of a range or list, with the tokens that state it.
+struct Element {
+    day: DayReference,
+    tokens: Range<usize>,
+    is_ordinal: bool,
+    ends_range: bool,
+}
+
+type Dates = Vec<(DateExpression, Range<usize>)>;
+
+/// Parses the date, or the list of dates, that starts at `start`.
+pub fn parse_dates(tokens: &[Token], start: usize, heading_month: Option<u32>) -> Option<Dates> {
+    let token = &tokens[start];
+    let can_start = Tag::WEEKDAY
+        | Tag::MONTH
+        | Tag::WEEK_START
+        | Tag::RELATIVE_DAY
+        | Tag::ANCHORED_DAY
+        | Tag::WEEK_END
+        | Tag::MONTH_END
+        | Tag::DETERMINER
+        | Tag::CARDINAL
+        | Tag::RECURRING;
+    if !(token.has(can_start)
+        || token.as_number().is_some()
+        || token.is_any(&["next", "last", "in"]))
+    {
+        return None;
+    }
+    let mut dates = parse_calendar_dates(
+        tokens,
+        skip_date_prefix(tokens, start),
+        heading_month,
+        token.has(Tag::WEEK_START),
+    )
+    .or_else(|| {
+        parse_relative_date(tokens, start).map(|(expression, end)| vec![(expression, start..end)])
+    })?;
+    dates[0].1.start = start;
+    Some(dates)
+}
+
+/// Skips the words of "tomorrow, Friday 3rd", "this Friday 3rd" and "w/c 3 March" that precede the date.
+fn skip_date_prefix(tokens: &[Token], start: usize) -> usize {
+    let token = &tokens[start];
+    let mut index = start;
+    if token.has(Tag::RELATIVE_DAY | Tag::WEEK_START) {
+        index += 1 + usize::from(
+            tokens
+                .at(start + 1)
+                .is_any_symbol(&[',', '(', ':', '-', '.']),
+        );
+    } else if token.is_any(&["this", "next", "last"]) && tokens.at(start + 1).has(Tag::WEEKDAY) {
+        index += 1;
+    }
+    index += usize::from(tokens.at(index).is("the"));
+    if index > start && tokens.at(index).gap == Gap::Paragraph {
+        start
+    } else {
+        index
+    }
+}
+
+fn parse_calendar_dates(
+    tokens: &[Token],
+    start: usize,
+    heading_month: Option<u32>,
+    is_week: bool,
+) -> Option<Dates> {
+    let mut elements = parse_elements(tokens, start, heading_month)?;
+    share_months(&mut elements);
+    let first = &elements[0];
+    if first.day.month.is_none() {
+        let starts_row = heading_month.is_some() && is_row_start(tokens, start);
+        if !(first.day.weekday.is_some() || starts_row || is_week || is_lone_ordinal(tokens, first))
+        {
+            return None;
+        }
+        for element in elements.iter_mut().filter(|_| starts_row) {
+            element.day.month = heading_month;
+        }
+    }
+    let mut dates = Dates::new();
+    for Element {
+        day,
+        tokens,
+        ends_range,
+        ..
+    } in elements
+    {
+        match dates.last_mut() {
+            Some((
+                DateExpression::Calendar {
+                    last: last @ None, ..
+                },
+                range,
+            )) if ends_range => {
+                *last = Some(day);
+                range.end = tokens.end;
+            }
+            _ if is_week && !ends_range => dates.push((DateExpression::Week(day), tokens)),
+            Some((_, range)) if is_week => range.end = tokens.end,
+            _ => dates.push((
+                DateExpression::Calendar {
+                    first: day,
+                    last: None,
+                },
+                tokens,
+            )),
+        }
+    }
+    Some(dates)
+}
+
+fn is_row_start(tokens: &[Token], index: usize) -> bool {
+    let previous = tokens.before(index, 1);
+    let is_list_marker =
+        tokens.at(index + 1).is_any_symbol(&[')', '.', '%']) && tokens.at(index + 1).is_attached();
+    let follows_month = previous.is_symbol(':') && tokens.before(index, 2).has(Tag::MONTH);
+    let follows_separator = previous.is_punctuation()
+        && (previous.starts_line() || previous.is_any_symbol(&[';', '|']));
+    !is_list_marker && (tokens[index].starts_line() || follows_month || follows_separator)
+}
+
+/// Whether `element` is a day such as "on the 12th", and not a rank such as "came 2nd".
+fn is_lone_ordinal(tokens: &[Token], element: &Element) -> bool {
+    let (previous, next) = (
+        tokens.before(element.tokens.start, 1),
+        tokens.at(element.tokens.end),
+    );
+    let is_cued = previous.is("the") || previous.is_any(&["on", "by"]);
+    let ends_phrase =
+        !next.is_word() || next.starts_line() || (next.has(Tag::FUNCTION_WORD) && !next.is("of"));
+    element.is_ordinal && is_cued && ends_phrase
+}
+
+fn parse_elements(
+    tokens: &[Token],
+    start: usize,
+    heading_month: Option<u32>,
+) -> Option<Vec<Element>> {
+    let mut elements = vec![parse_element(tokens, start, heading_month, false)?];
+    let is_move = tokens.before(start, 1).is("from")
+        && (2..MOVE_CUE_DISTANCE + 2).any(|distance| tokens.before(start, distance).has(Tag::MOVE));
+    while elements.len() < MAX_LIST_LENGTH {
+        let mut index = elements[elements.len() - 1].tokens.end;
+        let joint = tokens.at(index);
+        let is_between = joint.is_and() && tokens.before(start, 1).is("between");
+        let ends_range = !is_move
+            && (joint.has(Tag::RANGE)
+                || is_between
+                || (joint.is_symbol('-') && !joint.starts_line()));
+        if !(ends_range || joint.is_and() || joint.is("or") || joint.is_any_symbol(&[',', '/'])) {
+            break;
+        }
+        index += 1 + usize::from(joint.is_symbol(',') && tokens.at(index + 1).is_and());
+        index += usize::from(tokens.at(index).is("the"));
+        match parse_element(tokens, index, heading_month, ends_range) {
+            Some(element) if tokens[index].gap < Gap::Paragraph => elements.push(Element {
+                ends_range,
+                ..element
+            }),
+            _ => break,
+        }
+    }
+    // In "Issue 2 - Friday 19 May" and "Unit 12, 3 May" the first number is no day.
+    if let [first, second, ..] = elements.as_slice()
+        && first.tokens.len() == 1
+        && !first.is_ordinal
+        && (second.day.weekday.is_some()
+            || (second.day.day < first.day.day
+                && !tokens[second.tokens.start].is_attached()
+                && !second.ends_range))
+    {
+        elements.truncate(1);
+    }
+    // A bare number at the end is not a day, except in "March 3-5" and "Mon 3-5".
+    while let [.., previous, last] = elements.as_slice() {
+        let is_tight_range = last.ends_range
+            && tokens[last.tokens.start].is_attached()
+            && tokens[previous.tokens.end - 1].as_number().is_some();
+        let is_listed_ordinal = last.is_ordinal
+            && (previous.day.month.is_none()
+                || !tokens.at(last.tokens.end).is_word()
+                || tokens.at(last.tokens.end).has(Tag::FUNCTION_WORD));
+        if last.day.month.is_some()
+            || last.day.weekday.is_some()
+            || is_listed_ordinal
+            || is_tight_range
+        {
+            break;
+        }
+        elements.pop();
+    }
+    Some(elements)
+}
+
+/// Gives each day without a month that of the next day in its list, or else of the previous one.
+fn share_months(elements: &mut [Element]) {
+    for index in (1..elements.len()).rev() {
+        let next = elements[index].day;
+        let day = &mut elements[index - 1].day;
+        if day.month.is_none() {
+            day.month = next.month.map(|month| {
+                if day.day > next.day {
+                    (month + 10) % 12 + 1
+                } else {
+                    month
+                }
+            });
+        }
+        if day.year.is_none() && day.month.is_some() {
+            day.year = next
+                .year
+                .map(|year| year - i32::from(day.month > next.month));
+        }
+    }
+    for index in 1..elements.len() {
+        let previous = elements[index - 1].day;
+        let day = &mut elements[index].day;
+        if day.month.is_none() {
+            day.month = previous.month.map(|month| {
+                if day.day < previous.day {
+                    month % 12 + 1
+                } else {
+                    month
+                }
+            });
+        }
+    }
+}
+
+fn parse_element(
+    tokens: &[Token],
+    start: usize,
+    heading_month: Option<u32>,
+    is_cued: bool,
+) -> Option<Element> {
+    let weekday = parse_weekday(tokens.at(start));
+    let mut index = start;
+    let mut is_bracketed = false;
+    if weekday.is_some() {
+        index += 1;
+        index +=
+            usize::from(tokens.at(index).has(Tag::DAY_PART) && !tokens.at(index).starts_line());
+        is_bracketed = tokens.at(index).is_symbol('(');
+        index += usize::from(tokens.at(index).is_any_symbol(&[',', '.', '(', '-', '|']));
+        index += usize::from(tokens.at(index).is("the"));
+        if tokens.at(index).gap == Gap::Paragraph {
+            return None;
+        }
+    }
+    let is_ordinal = tokens
+        .at(index)
+        .as_number()
+        .is_some_and(|number| number.is_ordinal);
+    let (mut day, mut end) = parse_numeric_date(tokens, index)
+        .filter(|(day, _)| {
+            day.year.is_some() || weekday.is_some() || is_cued || is_day_and_month(tokens, index)
+        })
+        .or_else(|| parse_day_first(tokens, index, weekday.is_some(), heading_month))
+        .or_else(|| parse_month_first(tokens, index))?;
+    if weekday.is_some() && day.month.is_none() && !is_ordinal {
+        let next = tokens.at(end);
+        let is_count = (next.is_word()
+            && !next.is_capitalised()
+            && !next.starts_line()
+            && !next.has(Tag::FUNCTION_WORD))
+            || (next.is_word() && next.is_attached());
+        if is_count || (index > start + 1 && !is_bracketed) {
+            return None;
+        }
+    }
+    end += usize::from(is_bracketed && tokens.at(end).is_symbol(')'));
+    day.weekday = weekday;
+    if weekday.is_none() && tokens.at(end).is_symbol('(') && tokens.at(end + 2).is_symbol(')') {
+        day.weekday = parse_weekday(&tokens[end + 1]);
+        end += if day.weekday.is_some() { 3 } else { 0 };
+    }
+    Some(Element {
+        day,
+        tokens: start..end,
+        is_ordinal,
+        ends_range: false,
+    })
+}
+
+/// Whether the "5/10" at `index` is a date and not a score or a fraction.
+fn is_day_and_month(tokens: &[Token], index: usize) -> bool {
+    let previous = tokens.before(index, 1);
+    let is_padded = [index, index + 2]
+        .iter()
+        .filter_map(|index| tokens[*index].as_number())
+        .any(|number| number.digit_count == 2 && number.value < 10);
+    let is_cued = previous.has(
+        Tag::DATE_CUE
+            | Tag::WEEK_START
+            | Tag::BY
+            | Tag::DUE
+            | Tag::ANY_EVENT
+            | Tag::KIT
+            | Tag::MERIDIEM,
+    ) || previous.is_any_symbol(&['-', ':', '('])
+        || tokens[index].starts_line();
+    (is_padded || is_cued) && !tokens.at(index + 3).is("of")
+}
+
+/// Parses "14/11", "14.11.25", "14-11-2025" and "2025-11-14".
+pub fn parse_numeric_date(tokens: &[Token], start: usize) -> Parsed<DayReference> {
+    let first = tokens
+        .at(start)
+        .as_number()
+        .filter(|number| !number.is_ordinal)?;
+    let separator = ['/', '.', '-']
+        .into_iter()
+        .find(|symbol| tokens.at(start + 1).is_symbol(*symbol))?;
+    let parse_part = |index: usize| {
+        let is_joined = tokens.at(index).is_symbol(separator)
+            && tokens[index].is_attached()
+            && tokens.at(index + 1).is_attached();
+        tokens
+            .at(index + 1)
+            .as_number()
+            .filter(|number| is_joined && !number.is_ordinal)
+    };
+    let month = parse_part(start + 1)?.value;
+    let (day, year, end) = match parse_part(start + 3) {
+        Some(third) if first.digit_count == 4 => (third.value, Some(first.value), start + 5),
+        Some(third) if third.digit_count == 4 => (first.value, Some(third.value), start + 5),
+        Some(third) if third.digit_count == 2 => (first.value, Some(2000 + third.value), start + 5),
+        None if separator == '/' && !tokens.at(start + 3).has(Tag::MONTH) => {
+            (first.value, None, start + 3)
+        }
+        _ => return None,
+    };
+    let reference = DayReference {
+        weekday: None,
+        day,
+        month: Some(month),
+        year: year.map(|year| year as i32),
+    };
+    ((1..=31).contains(&day) && (1..=12).contains(&month)).then_some((reference, end))
+}
+
+fn parse_day_number(tokens: &[Token], index: usize) -> Option<u32> {
+    let number = tokens.at(index).as_number()?;
+    (number.digit_count <= 2 && (1..=31).contains(&number.value) && !is_time_start(tokens, index))
+        .then_some(number.value)
+}
+
+/// Parses "14th", "14 Nov" and "14th of November 2025".
+fn parse_day_first(
+    tokens: &[Token],
+    start: usize,
+    has_weekday: bool,
+    heading_month: Option<u32>,
+) -> Parsed<DayReference> {
+    let mut reference = DayReference {
+        day: parse_day_number(tokens, start)?,
+        ..DayReference::default()
+    };
+    let mut index = start + 1;
+    // A PDF's superscript suffix often comes out as a word of its own.
+    index += usize::from(
+        tokens.at(index).is_any(&["th", "st", "nd", "rd"]) && tokens.at(index + 1).has(Tag::MONTH),
+    );
+    let joint = tokens.at(index);
+    index +=
+        usize::from(joint.is("of") || (joint.is_any_symbol(&['-', '/']) && joint.is_attached()));
+    let token = tokens.at(index);
+    let is_day_certain = has_weekday
+        || tokens[start]
+            .as_number()
+            .is_some_and(|number| number.is_ordinal);
+    let is_heading = parse_month_heading(tokens, index).is_some()
+        && (heading_month.is_some() || !is_day_certain);
+    let is_other_word = token.has(Tag::HOMOGRAPH)
+        && !token.is_capitalised()
+        && !is_day_certain
+        && tokens
+            .at(index + 1)
+            .has(Tag::VERB | Tag::AUXILIARY | Tag::NEGATION);
+    let is_street =
+        tokens.at(index + 1).has(Tag::ADDRESS) && token.has(Tag::HOMOGRAPH) && !is_day_certain;
+    if !is_month(token) || token.gap == Gap::Paragraph || is_heading || is_other_word || is_street {
+        return Some((reference, start + 1));
+    }
+    reference.month = Some(token.term.value.into());
+    Some(parse_year(tokens, index + 1, reference))
+}
+
+/// Parses "November 14th" and "Nov 14, 2025".
+fn parse_month_first(tokens: &[Token], start: usize) -> Parsed<DayReference> {
+    let token = tokens.at(start);
+    if !is_month(token) || (token.has(Tag::HOMOGRAPH) && !token.is_capitalised()) {
+        return None;
+    }
+    let index = start + 1 + usize::from(tokens.at(start + 1).is("the"));
+    let day = parse_day_number(tokens, index)?;
+    if parse_month_heading(tokens, start).is_some()
+        || tokens[index].gap == Gap::Paragraph
+        || is_month(tokens.at(index + 1))
+    {
+        return None;
+    }
+    Some(parse_year(
+        tokens,
+        index + 1,
+        DayReference {
+            day,
+            month: Some(token.term.value.into()),
+            ..DayReference::default()
+        },
+    ))
+}
+
+fn is_month(token: &Token) -> bool {
+    token.has(Tag::MONTH) && !token.is_plural
+}
+
+/// Adds the year at `start`, if there is one, to `reference`. Returns it with the index after the date.
+fn parse_year(tokens: &[Token], start: usize, reference: DayReference) -> (DayReference, usize) {
+    let joint = tokens.at(start);
+    let is_tight = joint.is_any_symbol(&['-', '/']) && joint.is_attached();
+    let index = start + usize::from(joint.is_symbol(',') || is_tight);
+    let year = match tokens.at(index).as_number() {
+        _ if tokens.at(index).gap == Gap::Paragraph || is_time_start(tokens, index) => None,
+        Some(number) if number.digit_count == 4 && (1000..2100).contains(&number.value) => {
+            Some(number.value)
+        }
+        Some(number)
+            if is_tight
+                && tokens[start - 1].is_attached()
+                && number.digit_count == 2
+                && !number.is_ordinal =>
+        {
+            Some(2000 + number.value)
+        }
+        _ => None,
+    };
+    match year {
+        Some(year) => (
+            DayReference {
+                year: Some(year as i32),
+                ..reference
+            },
+            index + 1,
+        ),
+        None => (reference, start),
+    }
+}
+
+/// Returns the month of a line such as "DECEMBER", "March 2026" or "March:", which governs the rows below.
+pub fn parse_month_heading(tokens: &[Token], index: usize) -> Option<u32> {
+    let token = tokens.at(index);
+    if !(token.starts_line() && is_month(token) && token.is_capitalised()) {
+        return None;
+    }
+    let has_year = tokens
+        .at(index + 1)
+        .as_number()
+        .is_some_and(|number| number.digit_count == 4);
+    let next = tokens.at(index + 1 + usize::from(has_year));
+    (next.starts_line() || next.is_symbol(':') || next.has(Tag::LIST_HEADING))
+        .then_some(token.term.value.into())
+}
+
+/// Parses "2025/26" and "2025-2026". Returns the first year.
+pub fn parse_academic_year(tokens: &[Token], start: usize) -> Parsed<i32> {
+    let first = tokens[start]
+        .as_number()
+        .filter(|number| (2000..2100).contains(&number.value))?
+        .value;
+    let second = tokens.at(start + 2).as_number()?.value;
+    (tokens[start + 1].is_any_symbol(&['/', '-']) && second % 100 == (first + 1) % 100)
+        .then_some((first as i32, start + 3))
+}

@@ -1,0 +1,311 @@
+//! Parses references to children: first names, year groups in every UK form, classes and form groups.
+
+use super::Parsed;
+use super::time::is_time_start;
+use crate::audience::{ChildSet, Roster, YearSet};
+use crate::token::{Case, Gap, Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+const MAX_FORM_SUFFIX_LENGTH: usize = 3;
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum GroupKind {
+    Name,
+    Class,
+    Years,
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub struct Group {
+    pub kind: GroupKind,
+    pub years: YearSet,
+    pub children: ChildSet,
+    /// Children who may be in the class, but whose class the household has not entered.
+    pub possible_children: ChildSet,
+}
+
+impl Group {
+    fn new(kind: GroupKind, children: ChildSet) -> Self {
+        Self {
+            kind,
+            years: YearSet::default(),
+            children,
+            possible_children: ChildSet::default(),
+        }
+    }
+}
+
+pub fn parse_group(text: &str, tokens: &[Token], start: usize, roster: &Roster) -> Parsed<Group> {
+    if tokens[start].is_punctuation() {
+        return None;
+    }
+    parse_form_group(text, tokens, start, roster)
+        .or_else(|| {
+            let (years, end) = parse_years(tokens, start)?;
+            Some((
+                Group {
+                    years,
+                    ..Group::new(GroupKind::Years, roster.find_children_in(years))
+                },
+                end,
+            ))
+        })
+        .or_else(|| parse_child_name(text, tokens, start, roster))
+        .or_else(|| parse_class_name(text, tokens, start, roster))
+}
+
+/// Parses "Year 3", "Y3/4", "Years 7-9", "KS1", "P1 to P3" and "Reception to Year 6".
+pub fn parse_years(tokens: &[Token], start: usize) -> Parsed<YearSet> {
+    let (mut years, mut end) = parse_cohort(tokens, start)?;
+    let mut prefix = &tokens[start];
+    let mut last = years;
+    loop {
+        let joint = tokens.at(end);
+        let is_range = joint.has(Tag::RANGE) || joint.is_symbol('-');
+        if joint.starts_line() && !joint.is_word()
+            || !(is_range || joint.is_and() || joint.is("or") || joint.is_any_symbol(&[',', '/']))
+        {
+            break;
+        }
+        let index = end + 1 + usize::from(joint.is_symbol(',') && tokens.at(end + 1).is_and());
+        if let Some((next, next_end)) = parse_cohort(tokens, index).filter(|_| is_range) {
+            prefix = &tokens[index];
+            (last, end) = (last.extend_to(next), next_end);
+        } else if let Some(next) = parse_further_number(tokens, index, prefix) {
+            (last, end) = (
+                if is_range { last.extend_to(next) } else { next },
+                index + 1,
+            );
+        } else {
+            break;
+        }
+        years |= last;
+    }
+    Some((years, end))
+}
+
+fn parse_cohort(tokens: &[Token], start: usize) -> Parsed<YearSet> {
+    let token = tokens.at(start);
+    if token.has(Tag::COHORT) {
+        return (!is_other_sense(tokens, start))
+            .then(|| (YearSet::parse(token.term.label), start + 1));
+    }
+    if !token.has(Tag::NUMBERED_COHORT) {
+        return None;
+    }
+    if token.is("yr") && token.case == Case::Upper && tokens.at(start + 1).as_count().is_none() {
+        return Some((YearSet::parse("R"), start + 1));
+    }
+    let index = start
+        + 1
+        + usize::from(token.has(Tag::ABBREVIATION) && tokens.at(start + 1).is_symbol('.'));
+    let number = tokens.at(index);
+    let is_initial = token.term.text.len() == 1;
+    if number.gap > Gap::Line
+        || (is_initial && !number.is_attached())
+        || (token.is("primary") && tokens.at(index + 1).has(Tag::MONTH))
+    {
+        return None;
+    }
+    let is_plural = tokens.at(index + 1).is("s") && tokens.at(index + 1).is_attached();
+    Some((
+        find_numbered_years(token, number)?,
+        index + 1 + usize::from(is_plural),
+    ))
+}
+
+/// Whether the word is "reception" the front desk, "foundation" the charity, and so on.
+fn is_other_sense(tokens: &[Token], index: usize) -> bool {
+    let (previous, token, next) = (
+        tokens.before(index, 1),
+        &tokens[index],
+        tokens.at(index + 1),
+    );
+    if !token.has(Tag::HOMOGRAPH) || next.has(Tag::PERSON | Tag::CLASS_WORD) {
+        return false;
+    }
+    let is_in_name = previous.is_capitalised()
+        && previous.term.tags.is_empty()
+        && !token.starts_line()
+        && previous.is_word();
+    let ends_phrase = !next.is_word() || next.has(Tag::FUNCTION_WORD);
+    match token.term.text {
+        "reception" | "rec" => {
+            ends_phrase
+                && previous.is_any(&["the", "at", "main", "school", "from", "via", "contact"])
+                && !next.has(Tag::RANGE)
+                || (previous.is("to") && !token.is_capitalised())
+                || next.is_any(&["desk", "area"])
+        }
+        "foundation" => {
+            is_in_name
+                || !token.is_capitalised()
+                || (previous.is_capitalised() && previous.is_word() && !token.starts_line())
+                || next.is("trust")
+        }
+        _ => is_in_name || next.is_any(&["school", "rhyme"]) || next.has(Tag::ROOM),
+    }
+}
+
+fn find_numbered_years(prefix: &Token, number: &Token) -> Option<YearSet> {
+    let index = usize::try_from(number.as_count()?).ok()?.checked_sub(1)?;
+    prefix.term.label.split('/').nth(index).map(YearSet::parse)
+}
+
+/// Parses the "4" of "Years 3 and 4", but not that of "Year 3, 4 March" or "Year 3 - 4pm".
+fn parse_further_number(tokens: &[Token], index: usize, prefix: &Token) -> Option<YearSet> {
+    let (token, next) = (tokens.at(index), tokens.at(index + 1));
+    let is_month = next.has(Tag::MONTH)
+        && !next.starts_line()
+        && !token.is_attached()
+        && !tokens[index - 1].is_and();
+    let is_numeric_date = next.is_symbol('/') && !token.is_attached();
+    if !prefix.has(Tag::NUMBERED_COHORT)
+        || is_month
+        || is_numeric_date
+        || is_time_start(tokens, index)
+    {
+        return None;
+    }
+    find_numbered_years(prefix, token)
+}
+
+/// Parses "5R", "8JK", "Y5R" and "P4a".
+fn parse_form_group(text: &str, tokens: &[Token], start: usize, roster: &Roster) -> Parsed<Group> {
+    let first = &tokens[start];
+    let has_prefix = first.has(Tag::NUMBERED_COHORT) && tokens.at(start + 1).is_attached();
+    let index = start + usize::from(has_prefix);
+    let number = tokens
+        .at(index)
+        .as_number()
+        .filter(|number| (1..=14).contains(&number.value))?;
+    let suffix = tokens.at(index + 1);
+    let end = if number.is_ordinal {
+        index + 1
+    } else {
+        index + 2
+    };
+    if !(number.is_ordinal || (suffix.is_word() && suffix.is_attached())) {
+        return None;
+    }
+    let children = roster.find_children_in_class(&text[first.start..tokens[end - 1].end])
+        | roster.find_children_in_class(&text[tokens[index].start..tokens[end - 1].end]);
+    let is_code = !number.is_ordinal
+        && suffix.span().len() <= MAX_FORM_SUFFIX_LENGTH
+        && (suffix.case == Case::Upper || (has_prefix && !suffix.is("s")));
+    let is_measure = matches!(&text[tokens[index].start..tokens[end - 1].end], "3D" | "2D")
+        && roster
+            .find_children_in(YearSet::from_number(number.value))
+            .is_empty();
+    if children.is_empty() && (!is_code || is_measure) {
+        return None;
+    }
+    let years = if has_prefix {
+        find_numbered_years(first, &tokens[index])?
+    } else {
+        YearSet::from_number(number.value)
+    };
+    let possible_children = roster.find_children_in(years) & roster.classless_children;
+    Some((
+        Group {
+            years: if has_prefix {
+                years
+            } else {
+                YearSet::default()
+            },
+            possible_children,
+            ..Group::new(GroupKind::Class, children)
+        },
+        end,
+    ))
+}
+
+fn parse_child_name(text: &str, tokens: &[Token], start: usize, roster: &Roster) -> Parsed<Group> {
+    let token = &tokens[start];
+    let (children, name_end) = roster.match_child_name(text, token)?;
+    let end = (start + 1..tokens.len())
+        .find(|&index| tokens[index].start >= name_end)
+        .unwrap_or(tokens.len());
+    let (previous, next) = (tokens.before(start, 1), tokens.at(end));
+    let is_adult = previous.has(Tag::HONORIFIC)
+        || (previous.is_symbol('.') && tokens.before(start, 2).has(Tag::HONORIFIC));
+    // "Summer" and "May" name a child only where a noun or a month could not stand.
+    let is_common_word = token.has(Tag::MONTH | Tag::MODAL | Tag::VERB)
+        || token.is_any(&["summer", "autumn", "winter", "easter"]);
+    let is_used_as_name = token.is_capitalised()
+        && (token.is_possessive
+            || next.has(Tag::AUXILIARY | Tag::MODAL | Tag::PREPARE | Tag::KIT)
+            || (start == 0 && !next.has(Tag::ANY_EVENT | Tag::TERM | Tag::PRONOUN)));
+    let is_lower_case_word = !token.is_capitalised() && !token.term.tags.is_empty();
+    if is_adult
+        || next.has(Tag::CLASS_WORD | Tag::VENUE) && next.is_capitalised()
+        || (is_common_word && !is_used_as_name)
+        || is_lower_case_word
+    {
+        return None;
+    }
+    Some((Group::new(GroupKind::Name, children), end))
+}
+
+/// Parses "Kingfisher Class", "Class 3", and "Robins" where the household's classes have such names.
+fn parse_class_name(text: &str, tokens: &[Token], start: usize, roster: &Roster) -> Parsed<Group> {
+    let first = &tokens[start];
+    let next = tokens.at(start + 1);
+    if !first.is_capitalised() && !next.has(Tag::CLASS_WORD) && !first.has(Tag::CLASS_WORD) {
+        return None;
+    }
+    let is_name = |token: &Token| {
+        token.is_word()
+            && token.is_capitalised()
+            && (token.has(Tag::CLASS_NAME) || token.term.tags.is_empty())
+    };
+    let is_numbered = first.has(Tag::CLASS_WORD)
+        && next.gap == Gap::Space
+        && (next.as_count().is_some_and(|count| count < 20) && !tokens.at(start + 2).is_attached()
+            || next.as_count().is_some()
+                && tokens.at(start + 2).is_any_symbol(&[',', ':', '.', ')'])
+                && !is_time_start(tokens, start + 1)
+            || first.is("dosbarth"))
+        && !tokens.at(start + 2).has(Tag::MONTH);
+    let has_class_word = next.has(Tag::CLASS_WORD) && !next.starts_line();
+    let name = if is_numbered { next } else { first };
+    if !is_numbered && !name.is_word() {
+        return None;
+    }
+    let children = roster.find_children_in_class(&text[name.span()]);
+    let is_in_place_name = next.is_word()
+        && next.is_capitalised()
+        && !next.starts_line()
+        && next.has(Tag::VENUE | Tag::ROOM);
+    let is_like_own_class = first.has(Tag::CLASS_NAME)
+        && roster.has_named_classes(first.is_plural)
+        && !is_in_place_name
+        && !tokens.before(start, 1).has(Tag::HONORIFIC | Tag::TRAVEL);
+    let is_listed_class = first.has(Tag::CLASS_NAME)
+        && (next.is_and() || next.is_symbol(','))
+        && tokens.at(start + 3).has(Tag::CLASS_WORD);
+    let is_named_class = has_class_word
+        && is_name(first)
+        && (first.has(Tag::CLASS_NAME) || next.is_capitalised() || !first.starts_line());
+    if !(is_numbered
+        || is_named_class
+        || is_listed_class
+        || is_like_own_class
+        || (!children.is_empty() && !is_in_place_name))
+    {
+        return None;
+    }
+    let possible_children = if children.is_empty() {
+        roster.classless_children
+    } else {
+        ChildSet::default()
+    };
+    let end = start + 1 + usize::from(is_numbered || has_class_word);
+    Some((
+        Group {
+            possible_children,
+            ..Group::new(GroupKind::Class, children)
+        },
+        end,
+    ))
+}

@@ -1,0 +1,104 @@
+//! Replaces each run of tokens that states a value (a date, time, amount or group) with one token.
+
+mod amount;
+mod chat;
+mod date;
+mod group;
+mod relative_date;
+mod time;
+
+use crate::audience::Roster;
+use crate::token::{Kind, Token, TokenSlice};
+use crate::vocabulary::{Tag, Term, UNKNOWN_TERM};
+
+pub use date::{DateExpression, DayReference};
+pub use group::{Group, GroupKind, parse_years};
+pub use relative_date::WeekdayQualifier;
+pub use time::Time;
+
+static DATE_TERM: Term = Term::new("", Tag::DATE);
+static TIME_TERM: Term = Term::new("", Tag::TIME);
+static AMOUNT_TERM: Term = Term::new("", Tag::AMOUNT);
+static GROUP_TERM: Term = Term::new("", Tag::GROUP);
+
+/// A parsed value and the index of the token after it.
+type Parsed<T> = Option<(T, usize)>;
+
+/// Returns the folded tokens, and the expressions that their `Kind::Date` indexes refer to.
+pub fn fold_entities(
+    text: &str,
+    tokens: &[Token],
+    roster: &Roster,
+) -> (Vec<Token>, Vec<DateExpression>) {
+    let mut folded: Vec<Token> = Vec::with_capacity(tokens.len());
+    let mut expressions = Vec::new();
+    let mut heading_month = None;
+    let mut index = 0;
+    while index < tokens.len() {
+        heading_month = date::parse_month_heading(tokens, index).or(heading_month);
+        if let Some((date, end)) = chat::parse_chat_header(tokens, index) {
+            folded.push(join_tokens(&tokens[index..end], Kind::ChatHeader(date)));
+            index = end;
+        } else if let Some(dates) = date::parse_dates(tokens, index, heading_month) {
+            for (expression, range) in dates {
+                folded.extend(&tokens[index..range.start]);
+                index = range.end;
+                folded.push(join_tokens(&tokens[range], Kind::Date(expressions.len())));
+                expressions.push(expression);
+            }
+        } else if let Some((kind, end)) =
+            parse_value(text, tokens, index, folded.before(folded.len(), 1), roster)
+        {
+            folded.push(join_tokens(&tokens[index..end], kind));
+            index = end;
+        } else {
+            folded.push(tokens[index]);
+            index += 1;
+        }
+    }
+    (folded, expressions)
+}
+
+fn parse_value(
+    text: &str,
+    tokens: &[Token],
+    index: usize,
+    previous: &Token,
+    roster: &Roster,
+) -> Parsed<Kind> {
+    amount::parse_amount(tokens, index)
+        .map(|(pence, end)| (Kind::Amount(pence), end))
+        .or_else(|| {
+            date::parse_academic_year(tokens, index)
+                .map(|(year, end)| (Kind::AcademicYear(year), end))
+        })
+        .or_else(|| {
+            time::parse_time(tokens, index, previous).map(|(time, end)| (Kind::Time(time), end))
+        })
+        .or_else(|| {
+            roster
+                .match_school_name(text, tokens, index)
+                .map(|end| (Kind::School, end))
+        })
+        .or_else(|| {
+            group::parse_group(text, tokens, index, roster)
+                .map(|(group, end)| (Kind::Group(group), end))
+        })
+}
+
+fn join_tokens(parts: &[Token], kind: Kind) -> Token {
+    let term = match kind {
+        Kind::Date(_) => &DATE_TERM,
+        Kind::Time(_) => &TIME_TERM,
+        Kind::Amount(_) => &AMOUNT_TERM,
+        Kind::Group(_) => &GROUP_TERM,
+        _ => &UNKNOWN_TERM,
+    };
+    Token {
+        kind,
+        term,
+        end: parts.get_span().end,
+        is_plural: false,
+        ..parts[0]
+    }
+}

@@ -1,0 +1,177 @@
+//! Parses times of day and their ranges: "3.15pm", "15:10 - 16:10", "6-7.15pm", "12 noon".
+
+use chrono::NaiveTime;
+
+use super::Parsed;
+use crate::token::{Gap, Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+/// Without am or pm, a school means the afternoon by any hour up to this one.
+const LAST_AFTERNOON_HOUR: u32 = 6;
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub struct Time {
+    pub start: NaiveTime,
+    pub end: Option<NaiveTime>,
+    /// The text gives neither am nor pm, nor a 24-hour time.
+    pub is_half_day_assumed: bool,
+}
+
+#[derive(Clone, Copy)]
+struct Clock {
+    hour: u32,
+    minute: Option<u32>,
+    /// The hours to add to a 12-hour time: 0 or 12.
+    meridiem: Option<u32>,
+    /// It has a colon or a unit, so it cannot be a plain number.
+    is_marked: bool,
+}
+
+impl Clock {
+    fn convert(self, meridiem: Option<u32>) -> Option<NaiveTime> {
+        let hour = match self.meridiem.or(meridiem) {
+            _ if self.hour > 12 => self.hour,
+            Some(offset) => self.hour % 12 + offset,
+            None if (1..=LAST_AFTERNOON_HOUR).contains(&self.hour) => self.hour + 12,
+            None => self.hour,
+        };
+        NaiveTime::from_hms_opt(hour, self.minute.unwrap_or(0), 0)
+    }
+
+    fn is_plausible(self) -> bool {
+        self.is_marked || self.minute.is_some_and(|minute| minute % 5 == 0)
+    }
+}
+
+/// Whether the number at `index` is the hour of a time, whatever stands before it.
+pub fn is_time_start(tokens: &[Token], index: usize) -> bool {
+    parse_clock(tokens, index).is_some_and(|(clock, end)| {
+        let is_tight_range = tokens.at(end).is_symbol('-') && tokens.at(end).is_attached();
+        clock.is_marked
+            || clock.minute.is_some()
+            || (is_tight_range
+                && parse_clock(tokens, end + 1).is_some_and(|(last, _)| last.is_plausible()))
+    })
+}
+
+pub fn parse_time(tokens: &[Token], start: usize, previous: &Token) -> Parsed<Time> {
+    let (first, first_end) = parse_clock(tokens, start)?;
+    if tokens[start].is_attached()
+        && previous.is_any_symbol(&['.', '/'])
+        && tokens.before(start, 2).as_number().is_some()
+    {
+        return None;
+    }
+    let joint = tokens.at(first_end);
+    let is_joined = (joint.is_symbol('-') && !joint.starts_line())
+        || joint.has(Tag::RANGE)
+        || (joint.is_and() && previous.is("between"));
+    if is_joined
+        && let Some((last, end)) = parse_clock(tokens, first_end + 1)
+        && (last.is_plausible() || (first.is_plausible() && !tokens.at(end).is_word()))
+        && let Some(time) = convert_range(first, last)
+    {
+        return Some((time, end));
+    }
+    let next = tokens.at(first_end);
+    let is_bare_hour = previous.is("at")
+        && first.hour <= 12
+        && (next.is_any_symbol(&['.', ',', '!'])
+            || next.starts_line()
+            || next.is_any(&["on", "sharp"]));
+    let is_cued = first.minute.is_some() && previous.has(Tag::TIME_CUE | Tag::DATE);
+    if next.is_symbol('%') || !(first.is_plausible() || is_cued || is_bare_hour) {
+        return None;
+    }
+    let is_half_day_assumed = first.meridiem.is_none() && first.hour <= 12;
+    Some((
+        Time {
+            start: first.convert(None)?,
+            end: None,
+            is_half_day_assumed,
+        },
+        first_end,
+    ))
+}
+
+fn convert_range(first: Clock, last: Clock) -> Option<Time> {
+    // "6-7.15pm" shares the end's half of the day, and "11-2pm" cannot.
+    let shared = last
+        .meridiem
+        .and_then(|meridiem| first.convert(Some(meridiem)));
+    let start = shared
+        .filter(|start| Some(*start) < last.convert(None))
+        .or(first.convert(None))?;
+    let end = [None, Some(12)]
+        .into_iter()
+        .filter_map(|meridiem| last.convert(meridiem))
+        .find(|end| *end > start);
+    let is_half_day_assumed = first.meridiem.or(last.meridiem).is_none() && first.hour <= 12;
+    Some(Time {
+        start,
+        end,
+        is_half_day_assumed,
+    })
+}
+
+fn parse_clock(tokens: &[Token], start: usize) -> Parsed<Clock> {
+    let token = tokens.at(start);
+    if token.has(Tag::NAMED_TIME) {
+        return Some((convert_named_time(token), start + 1));
+    }
+    let number = token.as_number().filter(|number| !number.is_ordinal)?;
+    let mut index = start + 1;
+    let mut clock = Clock {
+        hour: number.value,
+        minute: None,
+        meridiem: None,
+        is_marked: false,
+    };
+    if number.digit_count > 2 {
+        // "330pm" and "0900hrs" have no separator.
+        if !tokens.at(index).has(Tag::MERIDIEM | Tag::CLOCK_UNIT) {
+            return None;
+        }
+        (clock.hour, clock.minute) = (number.value / 100, Some(number.value % 100));
+    } else if let Some(minute) = tokens.at(index + 1).as_number()
+        && minute.digit_count == 2
+        && tokens[index].is_any_symbol(&['.', ':'])
+        && tokens[index].is_attached()
+        && tokens[index + 1].is_attached()
+    {
+        clock.minute = Some(minute.value);
+        clock.is_marked = tokens[index].is_symbol(':');
+        index += 2;
+    }
+    if number.digit_count % 2 == 0 && clock.hour < 10 && clock.minute.is_some() {
+        clock.meridiem = Some(0);
+    }
+    let unit = tokens.at(index);
+    if unit.gap <= Gap::Line && unit.has(Tag::MERIDIEM | Tag::CLOCK_UNIT | Tag::NAMED_TIME) {
+        if unit.has(Tag::NAMED_TIME) {
+            return (clock.hour == 12).then(|| (convert_named_time(unit), index + 1));
+        }
+        clock.meridiem = unit
+            .has(Tag::MERIDIEM)
+            .then_some(unit.term.value.into())
+            .or(clock.meridiem);
+        clock.is_marked = true;
+        index += 1;
+    }
+    (clock.hour < 24 && clock.minute.unwrap_or(0) < 60).then_some((clock, index))
+}
+
+/// Midnight is the last minute of the stated day, as a deadline means it.
+fn convert_named_time(token: &Token) -> Clock {
+    let (hour, minute) = if token.term.value == 12 {
+        (12, 0)
+    } else {
+        (23, 59)
+    };
+    Clock {
+        hour,
+        minute: Some(minute),
+        meridiem: Some(12),
+        is_marked: true,
+    }
+}

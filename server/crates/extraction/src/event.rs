@@ -1,0 +1,214 @@
+//! Builds the drafts of events from their mentions.
+
+use chrono::Timelike;
+
+use crate::audience::{AudienceReader, Subject};
+use crate::calendar::Basis;
+use crate::classify::Reading;
+use crate::detail::{amount, list_passage, location, notes, recurrence, time};
+use crate::document::Document;
+use crate::draft::{Draft, Support};
+use crate::mention::Mention;
+use crate::segment::Role;
+use crate::title::{EventName, name_event};
+use crate::vocabulary::Tag;
+use crate::{ItemType, LetterKind, change};
+
+/// The longest stay whose return day the text can give in a later clause.
+const MAX_STAY_DAYS: i64 = 21;
+const MAX_END_SENTENCE_DISTANCE: usize = 4;
+/// A text with at most this many sentences is a message, which states no routine without a reason.
+const MAX_MESSAGE_SENTENCE_COUNT: usize = 5;
+const USUAL_FINISH_HOUR: u32 = 15;
+
+pub fn draft_events(
+    document: &Document,
+    audience: &AudienceReader,
+    mentions: &[(Mention, Reading)],
+) -> Vec<Draft> {
+    let mut events: Vec<Draft> = Vec::new();
+    for (mention, reading) in mentions {
+        let is_event = match reading {
+            Reading::Event => true,
+            Reading::End => {
+                !events
+                    .last_mut()
+                    .is_some_and(|event| extend_event(document, event, mention))
+                    && mention.has(Tag::RETURN | Tag::EVENT | Tag::SHUT)
+            }
+            Reading::Deadline | Reading::None => false,
+        };
+        if is_event
+            && !is_routine(document, mention)
+            && let Some(name) = name_event(document, mention, events.last())
+            && is_credible(document, mention, &name)
+        {
+            draft_event(document, audience, mention, name, &mut events);
+        }
+    }
+    change::link_moves(&mut events);
+    events
+}
+
+/// Makes the date of `mention` the last day of `event`, if it can be.
+fn extend_event(document: &Document, event: &mut Draft, mention: &Mention) -> bool {
+    let Some(date) = &mut event.date else {
+        return false;
+    };
+    let length = (mention.date.start - date.start).num_days();
+    let distance = mention.sentence - event.sentence;
+    if length < 0 || distance > MAX_END_SENTENCE_DISTANCE {
+        return false;
+    }
+    if let Some(recurrence) = &mut event.recurrence {
+        recurrence.last_date = Some(mention.date.start);
+        return true;
+    }
+    let is_stay = event.name.tags.contains(Tag::TRIP)
+        || document.sentences[event.sentence].has(Tag::DEPARTURE | Tag::TRAVEL);
+    let is_end = if mention.has(Tag::RETURN) {
+        is_stay
+            && !event.name.tags.intersects(Tag::SCHOOL_CALENDAR)
+            && length <= MAX_STAY_DAYS
+            && (distance == 0
+                || document.sentences[mention.sentence].role == Role::Prose
+                || !mention.has(Tag::TERM_BOUNDARY | Tag::PERSON))
+    } else {
+        !event.name.tags.contains(Tag::TERM_BOUNDARY) && (distance == 0 || !mention.has(Tag::EVENT))
+    };
+    if is_end && length > 0 && date.end.is_none() {
+        date.end = Some(mention.date.start);
+        date.doubt = date.doubt.or(mention.date.doubt);
+    }
+    is_end
+}
+
+/// Whether the mention is a standing arrangement such as "PE is on Mondays" in a newsletter.
+fn is_routine(document: &Document, mention: &Mention) -> bool {
+    if !matches!(mention.date.basis, Basis::Weekly { .. }) {
+        return false;
+    }
+    let sentence = &document.sentences[mention.sentence];
+    let is_message = document.sentences.len() <= MAX_MESSAGE_SENTENCE_COUNT;
+    let is_announced =
+        sentence.has(Tag::NEW_ROUTINE) || is_message || document.kind == LetterKind::Text;
+    !is_announced || sentence.has(Tag::STANDING)
+}
+
+/// A weekday or "today" is often said in passing, so it needs more than a guess at a name.
+fn is_credible(document: &Document, mention: &Mention, name: &EventName) -> bool {
+    let is_stated = mention.has(Tag::SCHEDULE | Tag::TIME | Tag::MOVE | Tag::CANCEL | Tag::PREPARE)
+        || mention.clause.len() <= 6;
+    match mention.date.basis {
+        _ if document.kind == LetterKind::Text && document.sentences.len() == 1 => true,
+        Basis::Weekly { .. } => name.support == Support::Own,
+        Basis::Anchored => {
+            name.support == Support::Own || mention.has(Tag::TIME) && mention.has(Tag::WEAK_EVENT)
+        }
+        Basis::Relative => {
+            name.support == Support::Own || (name.support == Support::Context && is_stated)
+        }
+        Basis::Weekday
+            if name.support != Support::Own
+                && document
+                    .get_words(mention.sentence)
+                    .iter()
+                    .any(|token| token.has(Tag::DATE) && document.get_date(token).is_none()) =>
+        {
+            false
+        }
+        Basis::Weekday => name.support != Support::Guess || is_stated || mention.has(Tag::GROUP),
+        Basis::Calendar | Basis::Week => {
+            mention.date.start != document.today
+                || (name.support == Support::Own
+                    && name
+                        .name
+                        .tags
+                        .intersects(Tag::ANY_EVENT | Tag::SCHOOL_CALENDAR))
+        }
+    }
+}
+
+fn draft_event(
+    document: &Document,
+    audience: &AudienceReader,
+    mention: &Mention,
+    name: EventName,
+    events: &mut Vec<Draft>,
+) {
+    let passage = list_passage(document, mention);
+    let tags = name.name.tags;
+    let subject = Subject {
+        sentence: mention.sentence,
+        clause: mention.clause.clone(),
+        name_source: name.source,
+        tags,
+    };
+    let same_event = events.last().filter(|previous| {
+        name.support != Support::Own
+            && previous.name.text == name.name.text
+            && !document.sentences[previous.sentence].has(Tag::GROUP)
+            || previous.name.text == name.name.text && previous.sentence == mention.sentence
+    });
+    let mut addressees = audience
+        .read_own(&subject)
+        .or_else(|| same_event.map(|event| event.addressees.clone()))
+        .unwrap_or_else(|| audience.read_context(&subject));
+    for &sentence in passage.iter().filter(|&&index| {
+        document.sentences[index]
+            .tags
+            .contains(Tag::GROUP | Tag::NEGATION)
+    }) {
+        addressees.children = addressees.children - audience.read_absentees(sentence);
+    }
+    let series = recurrence::find_series(document, mention, &passage)
+        .filter(|_| !tags.intersects(Tag::SCHOOL_CALENDAR));
+    let mut event = Draft {
+        support: name.support,
+        date: Some(series.map_or(mention.date, |(date, _)| date)),
+        recurrence: series.map(|(_, recurrence)| recurrence),
+        time: time::find_event_time(document, mention, &passage, tags)
+            .filter(|_| mention.date.basis != Basis::Week || series.is_some()),
+        amount_pence: amount::find_amount_on_the_day(
+            document,
+            mention.clause.clone(),
+            &passage,
+            tags,
+        ),
+        location: location::find_location(document, mention, &passage),
+        notes: notes::find_notes(document, mention, &passage),
+        doubt: change::read_doubt(document, mention, &passage),
+        change: change::read_change(document, mention, &passage)
+            .filter(|_| !tags.intersects(Tag::SHUT)),
+        ..Draft::new(
+            ItemType::Event,
+            name.name,
+            mention.sentence,
+            mention.clause.clone(),
+            addressees,
+        )
+    };
+    let finishes_early = event
+        .time
+        .is_some_and(|time| (12..USUAL_FINISH_HOUR).contains(&time.start.hour()));
+    if finishes_early
+        && tags.intersects(Tag::TERM_BOUNDARY | Tag::BREAK_UP | Tag::CLOSE)
+        && !tags.contains(Tag::RETURN)
+    {
+        event.notes = Some(event.notes.map_or("Early finish".to_owned(), |notes| {
+            format!("Early finish. {notes}")
+        }));
+    }
+    let slots = time::find_slots(document, mention, &passage);
+    if slots.is_empty() {
+        return events.push(event);
+    }
+    events.extend(slots.into_iter().map(|slot| Draft {
+        time: Some(slot.time),
+        addressees: slot.scope.map_or_else(
+            || event.addressees.clone(),
+            |scope| audience.select_children(scope),
+        ),
+        ..event.clone()
+    }));
+}

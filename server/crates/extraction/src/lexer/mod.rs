@@ -1,0 +1,136 @@
+//! Splits text into tokens in one pass. Recognition errors are repaired in the tokens' values, so
+//! every span still points into the original text.
+
+mod number;
+mod phrase;
+mod word;
+
+use crate::token::{BULLET, Gap, Kind, Token};
+
+pub fn tokenize(text: &str) -> Vec<Token> {
+    let mut tokens: Vec<Token> = Vec::with_capacity(text.len() / 4 + 1);
+    let (mut offset, mut gap) = skip_space(text, 0, Gap::Paragraph);
+    while let Some(character) = text[offset..].chars().next() {
+        let token = if let Some(token) = number::scan_number(text, offset, gap) {
+            token
+        } else if number::is_misread_pound_sign(text, offset, gap) {
+            Token::new(Kind::Symbol('£'), offset..offset + 1, gap)
+        } else if character.is_alphabetic() {
+            word::scan_word(text, offset, gap)
+        } else {
+            let span = offset..offset + character.len_utf8();
+            Token::new(Kind::Symbol(normalise_symbol(character)), span, gap)
+        };
+        (offset, gap) = skip_space(text, token.end, Gap::None);
+        if gap == Gap::None && word::is_lost_line_break(text, &token) {
+            gap = Gap::Line;
+        }
+        tokens.push(token);
+    }
+    phrase::join_phrases(&mut tokens);
+    tokens
+}
+
+/// Skips white space, quotation marks of replies and emphasis marks. Returns the next offset and its gap.
+fn skip_space(text: &str, start: usize, mut gap: Gap) -> (usize, Gap) {
+    for (index, character) in text[start..].char_indices() {
+        let offset = start + index;
+        gap = match character {
+            'a'..='z' => return (offset, gap),
+            '\n' if gap >= Gap::Line => Gap::Paragraph,
+            '\n' => Gap::Line,
+            '\u{c}' | '\u{2029}' => Gap::Paragraph,
+            '\t' => gap.max(Gap::Wide),
+            '>' if gap >= Gap::Line => gap,
+            '*' if gap == Gap::None || !text[offset + 1..].starts_with(' ') => gap,
+            '\r' | '_' | '\u{ad}' | '\u{200b}'..='\u{200f}' | '\u{fe0f}' | '\u{feff}' => gap,
+            _ if !character.is_whitespace() => return (offset, gap),
+            _ if gap == Gap::None => Gap::Space,
+            _ => gap.max(Gap::Wide),
+        };
+    }
+    (text.len(), gap)
+}
+
+fn normalise_symbol(character: char) -> char {
+    match character {
+        '‐'..='―' | '−' => '-',
+        '‘' | '’' | '`' => '\'',
+        '“' | '”' => '"',
+        '…' => '.',
+        '*' | '·' | '\u{2190}'.. => BULLET,
+        _ => character,
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    fn list_texts(text: &str) -> Vec<&str> {
+        tokenize(text)
+            .iter()
+            .map(|token| &text[token.span()])
+            .collect()
+    }
+
+    fn list_numbers(text: &str) -> Vec<u32> {
+        tokenize(text)
+            .iter()
+            .filter_map(Token::as_number)
+            .map(|number| number.value)
+            .collect()
+    }
+
+    #[test]
+    fn a_phrase_is_one_token_with_or_without_a_hyphen() {
+        assert_eq!(
+            list_texts("half-term, Half Term"),
+            ["half-term", ",", "Half Term"]
+        );
+    }
+
+    #[test]
+    fn a_word_hyphenated_across_lines_is_one_word() {
+        assert!(tokenize("Sep-\ntember")[0].is("september"));
+    }
+
+    #[test]
+    fn letters_misread_in_numbers_are_digits() {
+        assert_eq!(
+            list_numbers("1Oth l5th 2l 2O26 1lam"),
+            [10, 15, 21, 2026, 11]
+        );
+    }
+
+    #[test]
+    fn a_misread_superscript_is_an_ordinal() {
+        for text in ["14\" May", "7'h May", "1s' May"] {
+            assert!(tokenize(text)[0].as_number().unwrap().is_ordinal, "{text}");
+        }
+    }
+
+    #[test]
+    fn words_that_run_together_start_a_new_line() {
+        let tokens = tokenize("cake saleMonday");
+        assert!(tokens[2].is("monday") && tokens[2].starts_line());
+    }
+
+    #[test]
+    fn a_known_name_with_an_inner_capital_stays_whole() {
+        assert_eq!(list_texts("ParentPay McAteer"), ["ParentPay", "McAteer"]);
+    }
+
+    #[test]
+    fn an_address_is_one_token_without_the_full_stop() {
+        assert_eq!(
+            list_texts("https://a.example/1/2."),
+            ["https://a.example/1/2", "."]
+        );
+    }
+
+    #[test]
+    fn quotation_and_emphasis_marks_are_skipped() {
+        assert_eq!(list_texts("> > *Disco*"), ["Disco"]);
+    }
+}

@@ -1,0 +1,108 @@
+//! Scans numbers, and repairs the letters and marks that text recognition puts in them.
+
+use crate::token::{Gap, Kind, Number, Token};
+
+const MAX_DIGIT_COUNT: usize = 9;
+const ORDINAL_SUFFIXES: [&str; 8] = ["th", "st", "nd", "rd", "ᵗʰ", "ˢᵗ", "ⁿᵈ", "ʳᵈ"];
+/// What text recognition makes of a superscript suffix.
+const MISREAD_SUFFIXES: [&str; 13] = [
+    "'h", "’h", "\"h", "t'", "s'", "'t", "\"d", "'d", "\"", "”", "°", "™", "'",
+];
+
+fn read_digit(byte: u8) -> Option<u32> {
+    match byte {
+        b'0'..=b'9' => Some(u32::from(byte - b'0')),
+        b'O' | b'o' => Some(0),
+        b'l' | b'I' => Some(1),
+        _ => None,
+    }
+}
+
+fn strip_word<'a>(text: &'a str, word: &str) -> Option<&'a str> {
+    let (head, rest) = text.split_at_checked(word.len())?;
+    let is_whole = !rest.starts_with(|character: char| character.is_lowercase());
+    (head.eq_ignore_ascii_case(word) && is_whole).then_some(rest)
+}
+
+fn strip_any_word<'a>(text: &'a str, words: &[&str]) -> Option<&'a str> {
+    words.iter().find_map(|word| strip_word(text, word))
+}
+
+/// Whether a number can end before `rest`.
+fn is_number_end(rest: &str) -> bool {
+    !rest.starts_with(|character: char| character.is_alphabetic() || character == '\'')
+        || strip_any_word(rest, &ORDINAL_SUFFIXES).is_some()
+        || strip_any_word(rest, &["am", "pm", "p", "'h"]).is_some()
+}
+
+/// Returns the length of the digits at the start of `text`, misread ones included.
+fn measure_digits(text: &str) -> usize {
+    let bytes = text.as_bytes();
+    let length = bytes
+        .iter()
+        .take(MAX_DIGIT_COUNT)
+        .take_while(|byte| read_digit(**byte).is_some())
+        .count();
+    if length == 0 {
+        return 0;
+    }
+    if bytes[..length].iter().any(u8::is_ascii_digit) && is_number_end(&text[length..]) {
+        return length;
+    }
+    if text.starts_with("Ist ") || text.starts_with("lst ") {
+        return 1;
+    }
+    bytes[..length]
+        .iter()
+        .take_while(|byte| byte.is_ascii_digit())
+        .count()
+}
+
+pub fn scan_number(text: &str, start: usize, gap: Gap) -> Option<Token> {
+    let digit_count = measure_digits(&text[start..]);
+    if digit_count == 0 {
+        return None;
+    }
+    let (digits, rest) = text[start..].split_at(digit_count);
+    let value = digits
+        .bytes()
+        .filter_map(read_digit)
+        .fold(0, |value, digit| value * 10 + digit);
+    let can_be_ordinal = digit_count <= 2 && !rest.starts_with([' ', '.', '/', ':']);
+    let after_suffix = can_be_ordinal
+        .then(|| {
+            strip_any_word(rest, &ORDINAL_SUFFIXES)
+                .or_else(|| strip_any_word(rest, &MISREAD_SUFFIXES))
+                .or_else(|| strip_suffix_before_word(rest))
+        })
+        .flatten();
+    let number = Number {
+        value,
+        digit_count: digit_count as u8,
+        is_ordinal: after_suffix.is_some(),
+    };
+    let end = text.len() - after_suffix.unwrap_or(rest).len();
+    Some(Token::new(Kind::Number(number), start..end, gap))
+}
+
+/// Strips the suffix of "14thof" and "14thnovember".
+fn strip_suffix_before_word(rest: &str) -> Option<&str> {
+    rest.strip_prefix("th")
+}
+
+/// Whether the letter at `offset` is a pound sign that was read as "E" or "f".
+pub fn is_misread_pound_sign(text: &str, offset: usize, gap: Gap) -> bool {
+    let starts_word = gap != Gap::None || text[..offset].ends_with('(');
+    let Some(rest) = text[offset..]
+        .strip_prefix(['E', 'f'])
+        .filter(|_| starts_word)
+    else {
+        return false;
+    };
+    let digit_count = measure_digits(rest);
+    let is_postcode = matches!(
+        rest.as_bytes()[digit_count..],
+        [b' ', b'0'..=b'9', b'A'..=b'Z', ..]
+    );
+    digit_count > 0 && is_number_end(&rest[digit_count..]) && !is_postcode
+}

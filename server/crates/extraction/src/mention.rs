@@ -1,0 +1,230 @@
+//! Splits each sentence that has dates into clauses, so that every date gets the words about it.
+
+use std::ops::Range;
+
+use crate::calendar::{Basis, ResolvedDate};
+use crate::document::Document;
+use crate::segment::Role;
+use crate::token::{BULLET, Gap, Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+/// A date and the clause that speaks of it. Token indexes are into `Document::tokens`.
+#[derive(Debug, Clone)]
+pub struct Mention {
+    pub sentence: usize,
+    pub clause: Range<usize>,
+    /// The date's token. It is outside `clause` for the later entries under one date.
+    pub date_token: usize,
+    /// The first date's token, where the date is one of a list ("3, 10 and 17 March").
+    pub list_start: usize,
+    pub date: ResolvedDate,
+    /// The union of the tags in `clause`.
+    pub tags: Tag,
+}
+
+impl Mention {
+    pub fn has(&self, tags: Tag) -> bool {
+        self.tags.intersects(tags)
+    }
+
+    /// The words of the clause before the date.
+    pub fn get_lead<'a>(&self, document: &'a Document) -> &'a [Token] {
+        &document.tokens[self.clause.start..self.list_start.max(self.clause.start)]
+    }
+}
+
+pub fn find_mentions(document: &Document) -> Vec<Mention> {
+    let mut mentions = Vec::new();
+    for (index, sentence) in document.sentences.iter().enumerate() {
+        if !sentence.has(Tag::DATE) || sentence.role == Role::Boilerplate {
+            continue;
+        }
+        let lists = find_date_lists(document, sentence.tokens.clone());
+        let is_date_first = is_date_first(&document.tokens, &sentence.tokens, &lists);
+        let mut start = sentence.tokens.start;
+        for (position, list) in lists.iter().enumerate() {
+            let end = match lists.get(position + 1) {
+                Some(next) => {
+                    find_clause_end(&document.tokens, list.end..next.start, is_date_first)
+                }
+                None => sentence.tokens.end,
+            };
+            let has_entries = sentence.role == Role::Row && is_date_first;
+            for clause in split_entries(&document.tokens, start..end, has_entries) {
+                let tags = document.tokens[clause.clone()].collect_tags();
+                mentions.extend(list.clone().filter_map(|date_token| {
+                    let date = document.get_date(&document.tokens[date_token])?;
+                    Some(Mention {
+                        sentence: index,
+                        clause: clause.clone(),
+                        date_token,
+                        list_start: list.start,
+                        date,
+                        tags,
+                    })
+                }));
+            }
+            start = end;
+        }
+    }
+    mentions
+}
+
+/// Returns the token ranges of the sentence's dates, with "3, 10 and 17 March" as one range.
+/// "Thursdays" beside a calendar date only says that it repeats, so it is left out.
+fn find_date_lists(document: &Document, sentence: Range<usize>) -> Vec<Range<usize>> {
+    let tokens = &document.tokens;
+    let get_basis = |index: usize| document.get_date(&tokens[index]).map(|date| date.basis);
+    let is_weekly = |index: usize| matches!(get_basis(index), Some(Basis::Weekly { .. }));
+    let has_start_date = sentence.clone().any(|index| {
+        get_basis(index).is_some()
+            && !is_weekly(index)
+            && !tokens.before(index, 1).has(Tag::BY | Tag::RANGE)
+    });
+    let mut lists: Vec<Range<usize>> = Vec::new();
+    for index in sentence
+        .filter(|&index| tokens[index].has(Tag::DATE) && !(has_start_date && is_weekly(index)))
+    {
+        let is_joint = |token: &Token| {
+            token.is_and()
+                || token.is_any(&["or", "on", "also"])
+                || token.is_any_symbol(&[',', '/'])
+        };
+        match lists.last_mut() {
+            Some(list) if list.end < index && tokens[list.end..index].iter().all(is_joint) => {
+                list.end = index + 1
+            }
+            _ => lists.push(index..index + 1),
+        }
+    }
+    lists
+}
+
+/// Whether each date stands before the words about it.
+fn is_date_first(tokens: &[Token], sentence: &Range<usize>, lists: &[Range<usize>]) -> bool {
+    let (Some(first), Some(last)) = (lists.first(), lists.last()) else {
+        return false;
+    };
+    let (lead, tail) = (
+        &tokens[sentence.start..first.start],
+        &tokens[last.end..sentence.end],
+    );
+    let opener = tokens.before(first.start, 1);
+    let is_introduced = lead.iter().all(|token| {
+        !token.is_word() || token.has(Tag::PREPOSITION | Tag::CONJUNCTION | Tag::ADVERB)
+    }) && !lead.collect_tags().contains(Tag::GROUP);
+    let follows_heading = opener.is_symbol(':') || opener.has(Tag::LIST_HEADING);
+    is_introduced
+        || (follows_heading
+            && lists.len() > 1
+            && tail
+                .iter()
+                .any(|token| token.is_word() && !token.has(Tag::FUNCTION_WORD)))
+}
+
+/// Returns the index at which the next clause starts, among the tokens `between` two dates.
+fn find_clause_end(tokens: &[Token], between: Range<usize>, is_date_first: bool) -> usize {
+    let is_deadline_next = tokens.before(between.end, 1).has(Tag::BY | Tag::DUE);
+    let takes_last = is_date_first && !is_deadline_next;
+    let rank_break = |index: usize| {
+        let (token, next) = (&tokens[index], tokens.at(index + 1));
+        let is_link = token.is_and()
+            || token.is_any(&[
+                "but",
+                "or",
+                "so",
+                "then",
+                "while",
+                "whilst",
+                "followed by",
+                "not",
+            ])
+            || token.has(Tag::FORMER);
+        match () {
+            () if token.is_any_symbol(&[';', BULLET]) => 5,
+            () if is_link && tokens[index - 1].is_symbol(',') && !takes_last => 4,
+            () if token.is_symbol('(')
+                && !tokens[index..between.end]
+                    .iter()
+                    .any(|token| token.is_symbol(')')) =>
+            {
+                4
+            }
+            () if takes_last && between.end - index > 3 => 0,
+            () if token.is_symbol(',') && next.has(Tag::MODAL | Tag::AMOUNT | Tag::PRONOUN) => 3,
+            () if is_link
+                && !(tokens[index - 1].has(Tag::TIME)
+                    && next.has(Tag::TIME)
+                    && tokens.at(index + 2).is_punctuation()) =>
+            {
+                3
+            }
+            () if token.is_any_symbol(&[',', '|', '-'])
+                && !next.has(Tag::TIME)
+                && (token.is_symbol(',') || index + 1 < between.end) =>
+            {
+                2
+            }
+            () if token.is_any(&["with", "when", "which"]) => 1,
+            () => 0,
+        }
+    };
+    let breaks = between
+        .clone()
+        .map(|index| (rank_break(index), index))
+        .filter(|(rank, _)| *rank > 0);
+    let best = if takes_last {
+        breaks.max()
+    } else {
+        breaks.min_by_key(|(rank, _)| -rank)
+    };
+    match best {
+        Some((_, index)) => index,
+        None if takes_last => between.end - usize::from(tokens[between.end - 1].is("on")),
+        None => between
+            .clone()
+            .find(|&index| {
+                !(tokens[index].has(Tag::TIME)
+                    || tokens[index].is_punctuation()
+                    || tokens.at(index + 1).has(Tag::TIME) && tokens[index].is("at"))
+            })
+            .unwrap_or(between.end),
+    }
+}
+
+/// Splits "2 July: Y1 farm trip; Y5 safety talk" into its entries.
+fn split_entries(
+    tokens: &[Token],
+    clause: Range<usize>,
+    has_entries: bool,
+) -> impl Iterator<Item = Range<usize>> {
+    let is_separator = move |index: usize| {
+        tokens[index].is_any_symbol(&[';', BULLET]) || tokens[index].gap >= Gap::Line
+    };
+    let mut start = clause.start;
+    std::iter::from_fn(move || {
+        if start == clause.end {
+            return None;
+        }
+        let starts_entry = |&index: &usize| {
+            if !has_entries || !is_separator(index) {
+                return false;
+            }
+            let entry_end = (index + 1..clause.end)
+                .find(|&next| is_separator(next))
+                .unwrap_or(clause.end);
+            let tags = tokens[index..entry_end].collect_tags();
+            let is_entry =
+                tags.intersects(Tag::EVENT) || tags.contains(Tag::WEAK_EVENT | Tag::GROUP);
+            is_entry
+                && !tags.intersects(Tag::CLAUSE_WORD | Tag::DATE)
+                && tokens[start..index]
+                    .collect_tags()
+                    .intersects(Tag::ANY_EVENT)
+        };
+        let end = (start + 1..clause.end)
+            .find(starts_entry)
+            .unwrap_or(clause.end);
+        Some(std::mem::replace(&mut start, end)..end)
+    })
+}

@@ -1,0 +1,235 @@
+//! Merges the mentions of one item, and joins consecutive days into one event.
+
+use chrono::{Datelike, NaiveDate};
+use rustc_hash::FxHashMap;
+
+use crate::calendar::Basis;
+use crate::document::Document;
+use crate::draft::{Draft, Support, get_neighbours};
+use crate::segment::Role;
+use crate::vocabulary::Tag;
+use crate::{ItemType, ReviewReason};
+
+/// How many items of one day a draft is compared with.
+const MAX_COMPARISON_COUNT: usize = 16;
+
+/// Merges `drafts`, which are of one type and in the order of the text.
+pub fn merge_drafts(document: &Document, drafts: Vec<Draft>) -> Vec<Draft> {
+    let is_echo: Vec<_> = drafts
+        .iter()
+        .map(|draft| {
+            get_neighbours(&drafts, draft.sentence)
+                .iter()
+                .any(|other| is_echo_of(document, draft, other))
+        })
+        .collect();
+    let mut merged: Vec<Draft> = Vec::with_capacity(drafts.len());
+    let mut indexes_by_date: FxHashMap<Option<NaiveDate>, Vec<usize>> = FxHashMap::default();
+    for (draft, _) in drafts
+        .into_iter()
+        .zip(is_echo)
+        .filter(|(_, is_echo)| !is_echo)
+    {
+        if merged
+            .last_mut()
+            .is_some_and(|previous| join_consecutive(previous, &draft))
+        {
+            continue;
+        }
+        let indexes = indexes_by_date
+            .entry(draft.date.map(|date| date.start))
+            .or_default();
+        match indexes
+            .iter()
+            .rev()
+            .take(MAX_COMPARISON_COUNT)
+            .find(|&&index| is_same_item(document, &merged[index], &draft))
+        {
+            Some(&index) => absorb(document, &mut merged[index], draft),
+            None => {
+                indexes.push(merged.len());
+                merged.push(draft);
+            }
+        }
+    }
+    doubt_contradicted_subject(document, &mut merged);
+    merged
+}
+
+/// Whether `draft` only refers to the better dated event `other`: "on Friday", or a day within its range.
+fn is_echo_of(document: &Document, draft: &Draft, other: &Draft) -> bool {
+    let (Some(date), Some(other_date)) = (draft.date, other.date) else {
+        return false;
+    };
+    let is_dated_better =
+        matches!(other_date.basis, Basis::Calendar | Basis::Week) && date.start != other_date.start;
+    if draft.item_type != ItemType::Event
+        || !is_dated_better
+        || draft.change.is_some()
+        || other.is_cancelled()
+    {
+        return false;
+    }
+    let is_same_event = || draft.support != Support::Own || other.name.includes(&draft.name);
+    match date.basis {
+        Basis::Weekday | Basis::Weekly { .. } => {
+            let mut days = other_date
+                .start
+                .iter_days()
+                .take_while(|day| *day <= other_date.get_last_day())
+                .take(7);
+            days.any(|day| day.weekday() == date.start.weekday())
+                && (is_same_event() || other.name.is_related(&draft.name))
+        }
+        _ => {
+            let last_day = other
+                .recurrence
+                .and_then(|recurrence| recurrence.last_date)
+                .unwrap_or(other_date.get_last_day());
+            let is_entry = document.sentences[draft.sentence].role == Role::Row
+                && draft.addressees != other.addressees;
+            other_date.start < date.start
+                && date.get_last_day() <= last_day
+                && is_same_event()
+                && !is_entry
+        }
+    }
+}
+
+/// Extends `previous` over the day of `draft` where the two are consecutive days of one event.
+fn join_consecutive(previous: &mut Draft, draft: &Draft) -> bool {
+    let (Some(previous_date), Some(date)) = (&mut previous.date, draft.date) else {
+        return false;
+    };
+    let is_closure = draft.name.tags.intersects(Tag::CLOSURE | Tag::SHUT);
+    let is_one_event = is_closure
+        || (previous.clause == draft.clause
+            && !draft.name.tags.contains(Tag::SITTING)
+            && draft.recurrence.is_none());
+    let is_alike = previous.name.text == draft.name.text
+        && previous.addressees.children == draft.addressees.children
+        && previous.time == draft.time
+        && previous.change == draft.change;
+    if !(draft.item_type == ItemType::Event
+        && is_one_event
+        && is_alike
+        && previous_date.get_last_day().succ_opt() == Some(date.start))
+    {
+        return false;
+    }
+    previous_date.end = Some(date.get_last_day());
+    previous_date.doubt = previous_date.doubt.or(date.doubt);
+    true
+}
+
+fn is_same_item(document: &Document, first: &Draft, second: &Draft) -> bool {
+    let (one, other) = (&first.addressees, &second.addressees);
+    let is_unscoped = one.label.is_none() != other.label.is_none()
+        && !(first.time.is_some() && second.time.is_some() && first.time != second.time);
+    let is_same_audience = (one.children == other.children
+        && (!one.children.is_empty() || first.sentence != second.sentence))
+        || is_unscoped;
+    let are_sittings = first
+        .time
+        .zip(second.time)
+        .is_some_and(|(first_time, second_time)| first_time.start != second_time.start)
+        && (first.sentence == second.sentence
+            || first.support == second.support
+                && document.sentences[second.sentence].role == Role::Row
+            || !first.name.includes(&second.name));
+    let are_separate_rows = [first, second].iter().all(|draft| {
+        document.sentences[draft.sentence].role == Role::Row && draft.support == Support::Own
+    }) && first.sentence.abs_diff(second.sentence) <= 2;
+    let is_same_name = match first.item_type {
+        _ if are_separate_rows => first.name.text == second.name.text,
+        ItemType::Event => {
+            let are_school_days = first.name.tags.intersects(Tag::SCHOOL_CALENDAR)
+                && second.name.tags.intersects(Tag::SCHOOL_CALENDAR);
+            let is_mixed = !are_school_days
+                && (first.name.tags | second.name.tags).intersects(Tag::SCHOOL_CALENDAR);
+            let is_same_passage = first.sentence.abs_diff(second.sentence) <= 2
+                && first.sentence != second.sentence
+                && second.time.is_none()
+                && !is_mixed
+                || document.sentences[first.sentence].role == Role::Subject && !is_mixed;
+            first.name.is_related(&second.name)
+                || are_school_days
+                || first.support.min(second.support) != Support::Own
+                || is_same_passage
+        }
+        ItemType::Deadline => {
+            let has_two_amounts = first
+                .amount_pence
+                .zip(second.amount_pence)
+                .is_some_and(|(first, second)| first != second);
+            !has_two_amounts
+                && (first.name.is_related(&second.name)
+                    || first.sentence.abs_diff(second.sentence) <= 2
+                    || second.support == Support::Guess
+                    || (first.name.tags & second.name.tags).intersects(Tag::FORM)
+                    || document.sentences[first.sentence].role == Role::Subject)
+        }
+        ItemType::Todo => first.name.includes(&second.name) || second.name.includes(&first.name),
+    };
+    is_same_name && is_same_audience && !are_sittings
+}
+
+/// Adds what `repeat` knows to `item`.
+fn absorb(document: &Document, item: &mut Draft, repeat: Draft) {
+    if document.sentences[item.sentence].role == Role::Subject {
+        (item.sentence, item.clause) = (repeat.sentence, repeat.clause);
+    }
+    if repeat.support > item.support
+        || (item.amount_pence.is_none()
+            && repeat.amount_pence.is_some()
+            && item.item_type == ItemType::Deadline)
+    {
+        (item.name, item.support) = (repeat.name, repeat.support);
+    }
+    if item.addressees.label.is_none() && repeat.addressees.label.is_some() && item.time.is_none() {
+        item.addressees = repeat.addressees;
+    }
+    if let (Some(date), Some(repeated)) = (&mut item.date, repeat.date) {
+        date.end = date.end.or(repeated.end);
+        let is_settled = repeated.basis == Basis::Calendar && date.basis != Basis::Calendar;
+        if is_settled || (date.doubt.is_none() && repeated.basis == Basis::Calendar) {
+            (date.basis, date.doubt, date.alternative) =
+                (repeated.basis, repeated.doubt, repeated.alternative);
+        }
+    }
+    item.time = item.time.or(repeat.time);
+    item.amount_pence = item.amount_pence.or(repeat.amount_pence);
+    item.location = item.location.take().or(repeat.location);
+    item.notes = item.notes.take().or(repeat.notes);
+    item.doubt = item.doubt.or(repeat.doubt);
+    item.change = item.change.or(repeat.change);
+    item.recurrence = item.recurrence.or(repeat.recurrence);
+}
+
+/// Where the subject and the body give one event different dates, keeps the body's for review.
+fn doubt_contradicted_subject(document: &Document, drafts: &mut Vec<Draft>) {
+    let [subject, body @ ..] = drafts.as_mut_slice() else {
+        return;
+    };
+    let Some(subject_date) = subject.date.filter(|_| {
+        document.sentences[subject.sentence].role == Role::Subject && subject.change.is_none()
+    }) else {
+        return;
+    };
+    let mut rivals = body.iter_mut().filter(|draft| {
+        draft.change.is_none()
+            && (draft.name.includes(&subject.name) || subject.name.includes(&draft.name))
+    });
+    if let (
+        Some(Draft {
+            date: Some(date), ..
+        }),
+        None,
+    ) = (rivals.next(), rivals.next())
+        && date.start != subject_date.start
+    {
+        (date.doubt, date.alternative) =
+            (Some(ReviewReason::AmbiguousDate), Some(subject_date.start));
+        drafts.remove(0);
+    }
+}

@@ -1,0 +1,139 @@
+//! Groups tokens into sentences and diary rows, and gives each its role in the letter.
+
+mod line;
+mod role;
+mod table;
+
+use std::ops::Range;
+
+use crate::token::{BULLET, Case, Gap, Kind, Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+/// Text with no punctuation is cut at this length, which bounds the work done per sentence.
+const MAX_SENTENCE_TOKEN_COUNT: usize = 160;
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum Role {
+    Subject,
+    Salutation,
+    Heading,
+    /// A diary row, a table row or a "Label: value" line.
+    Row,
+    Prose,
+    /// A signature, a footer or the wording of a reply slip.
+    Boilerplate,
+}
+
+#[derive(Debug, Clone)]
+pub struct Sentence {
+    pub tokens: Range<usize>,
+    /// The union of the tokens' tags.
+    pub tags: Tag,
+    pub role: Role,
+    pub paragraph: usize,
+    /// The index of the heading above the sentence.
+    pub heading: Option<usize>,
+    /// In a table that was read column by column, the sentence that names this one's date.
+    pub name_cell: Option<usize>,
+}
+
+impl Sentence {
+    pub fn has(&self, tags: Tag) -> bool {
+        self.tags.intersects(tags)
+    }
+}
+
+/// Segments `tokens`, of which those before the byte offset `body_start` are the subject.
+pub fn segment(text: &str, tokens: &[Token], body_start: usize) -> Vec<Sentence> {
+    let mut sentences = split_tokens(text, tokens, body_start);
+    role::assign_roles(tokens, &mut sentences, body_start);
+    let mut sentences = table::join_cells(tokens, sentences);
+    role::link_headings(&mut sentences);
+    sentences
+}
+
+fn split_tokens(text: &str, tokens: &[Token], body_start: usize) -> Vec<Sentence> {
+    let layout = line::Layout::measure(&text[body_start..]);
+    let mut sentences = Vec::with_capacity(tokens.len() / 8 + 1);
+    let mut start = 0;
+    let mut line_start = 0;
+    let mut paragraph = 0;
+    for index in 1..=tokens.len() {
+        let token = tokens.at(index);
+        let is_body_start = tokens[index - 1].start < body_start && token.start >= body_start;
+        let is_hard_break = index == tokens.len()
+            || is_body_start
+            || (token.starts_line() && !layout.is_wrapped(tokens, start, line_start, index));
+        if is_hard_break
+            || ends_sentence(tokens, start, index)
+            || index - start >= MAX_SENTENCE_TOKEN_COUNT
+        {
+            start += usize::from(matches!(tokens[start].kind, Kind::ChatHeader(_)));
+            if tokens[start..index]
+                .iter()
+                .any(|token| !token.is_punctuation())
+            {
+                let tags = tokens[start..index].collect_tags();
+                sentences.push(Sentence {
+                    tokens: start..index,
+                    tags,
+                    role: Role::Prose,
+                    paragraph,
+                    heading: None,
+                    name_cell: None,
+                });
+            }
+            start = index;
+            paragraph += usize::from(
+                is_hard_break
+                    && !matches!(token.kind, Kind::ChatHeader(_))
+                    && !layout.continues_paragraph(tokens, line_start, index),
+            );
+        }
+        if token.starts_line() {
+            line_start = index;
+        }
+    }
+    sentences
+}
+
+/// Whether the sentence that began at `start` ends before the token at `index`.
+fn ends_sentence(tokens: &[Token], start: usize, index: usize) -> bool {
+    let (last, next) = (&tokens[index - 1], &tokens[index]);
+    let Kind::Symbol(symbol) = last.kind else {
+        return false;
+    };
+    if next.is_punctuation() && (next.is_attached() || next.is_symbol(BULLET)) {
+        return false;
+    }
+    let word = tokens.before(index, 2);
+    match symbol {
+        '!' | '?' => true,
+        BULLET => index - start > 1 && next.is_capitalised() && !next.has(Tag::DATE | Tag::TIME),
+        ')' | '"' | '\'' => word.is_any_symbol(&['.', '!', '?']) && next.is_capitalised(),
+        '.' => {
+            let is_initial = word.is_word()
+                && word.case == Case::Upper
+                && word.span().len() == 1
+                && !word.is_attached();
+            let is_list_marker = index - start == 2 && word.as_number().is_some();
+            let is_leader = word.is_symbol('.')
+                && (tokens.before(index, 3).is_symbol('.') || !next.is_capitalised());
+            let continues_value = word.has(Tag::TIME | Tag::DATE)
+                && !next.is_capitalised()
+                && (next.has(Tag::PREPOSITION | Tag::CONJUNCTION | Tag::TIME)
+                    || next.is_punctuation());
+            let is_inside_word = next.is_attached() && !next.is_capitalised();
+            let is_number_sign = word.is("no") && next.as_number().is_some();
+            !(word.has(Tag::ABBREVIATION)
+                || is_initial
+                || is_list_marker
+                || is_leader
+                || continues_value
+                || is_inside_word
+                || is_number_sign)
+                || next.gap == Gap::Paragraph
+        }
+        _ => false,
+    }
+}

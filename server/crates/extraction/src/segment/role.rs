@@ -1,0 +1,152 @@
+//! Recognises subjects, salutations, headings, rows and boilerplate.
+
+use super::{Role, Sentence};
+use crate::token::{BULLET, Case, Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+const MAX_HEADING_TOKEN_COUNT: usize = 12;
+const MAX_SIGNATURE_LINE_COUNT: usize = 4;
+
+pub fn assign_roles(tokens: &[Token], sentences: &mut [Sentence], body_start: usize) {
+    let mut signature_line_count = 0;
+    let mut skipped_paragraph = None;
+    for sentence in sentences {
+        let words = &tokens[sentence.tokens.clone()];
+        if sentence.has(Tag::MACHINE_ADDRESS) {
+            skipped_paragraph = Some(sentence.paragraph);
+        }
+        sentence.role = if words[0].start < body_start {
+            Role::Subject
+        } else if skipped_paragraph == Some(sentence.paragraph) || is_boilerplate(sentence, words) {
+            Role::Boilerplate
+        } else {
+            classify_sentence(sentence, words, tokens.at(sentence.tokens.end))
+        };
+        let is_short_line = matches!(sentence.role, Role::Heading | Role::Row)
+            && !sentence.has(Tag::DATE | Tag::ANY_EVENT | Tag::LIST_HEADING);
+        if words[0].has(Tag::SIGN_OFF) && words.len() <= 3 {
+            signature_line_count = MAX_SIGNATURE_LINE_COUNT;
+            sentence.role = Role::Boilerplate;
+        } else if is_short_line
+            && (signature_line_count > 0
+                || words[0].has(Tag::HONORIFIC) && !sentence.has(Tag::TIME))
+        {
+            signature_line_count = signature_line_count.saturating_sub(1);
+            sentence.role = Role::Boilerplate;
+        } else {
+            signature_line_count = 0;
+        }
+    }
+}
+
+fn is_boilerplate(sentence: &Sentence, words: &[Token]) -> bool {
+    let is_welsh = sentence.has(Tag::WELSH)
+        && !sentence.has(Tag::AUXILIARY | Tag::MODAL | Tag::EVENT | Tag::PERSON);
+    let has_tick_box = words
+        .windows(2)
+        .any(|pair| pair[0].is_symbol('[') && pair[1].is_symbol(']'));
+    let is_slip_wording =
+        has_tick_box || (words[0].has(Tag::REPLY_SLIP) && !words[0].is("i would like"));
+    let is_address = sentence.has(Tag::ADDRESS)
+        && !sentence.has(
+            Tag::DATE
+                | Tag::TIME
+                | Tag::EVENT
+                | Tag::CLAUSE_WORD
+                | Tag::PLACE_FIELD
+                | Tag::SALUTATION,
+        );
+    let states_item = sentence.has(Tag::DATE) && sentence.has(Tag::EVENT | Tag::BY);
+    is_welsh || is_slip_wording || is_address || (sentence.has(Tag::BOILERPLATE) && !states_item)
+}
+
+fn classify_sentence(sentence: &Sentence, words: &[Token], next: &Token) -> Role {
+    let (first, last) = (&words[0], &words[words.len() - 1]);
+    let is_greeting = first.has(Tag::SALUTATION)
+        || (first.starts_line() && last.is_symbol(',') && sentence.has(Tag::PERSON));
+    if is_greeting
+        && words.len() <= 2 * MAX_HEADING_TOKEN_COUNT
+        && !sentence.has(Tag::DATE | Tag::AUXILIARY)
+    {
+        return Role::Salutation;
+    }
+    let has_label = first.has(Tag::FIELD)
+        && (words.iter().take(4).any(|token| token.is_symbol(':')) || words.at(1).is_symbol('?'));
+    let is_title_field = first.has(Tag::NAME_FIELD) && !sentence.has(Tag::DATE);
+    let is_capitals = words
+        .iter()
+        .all(|token| !token.is_word() || token.case == Case::Upper);
+    let has_full_stop = last.is_any_symbol(&['.', '?']) && !(is_capitals && words.len() <= 4);
+    let is_bulleted = first.is_symbol('-') || (first.is_symbol(BULLET) && !is_capitals);
+    let has_value = sentence.has(Tag::DATE | Tag::TIME | Tag::AMOUNT | Tag::LINK)
+        || words.iter().any(|token| token.is_symbol('%'));
+    let fills_line = first.starts_line() && (next.starts_line() || is_capitals);
+    if has_label && !is_title_field && words.len() <= 2 * MAX_HEADING_TOKEN_COUNT {
+        Role::Row
+    } else if has_main_clause(words) || (has_full_stop && is_clause(words)) {
+        Role::Prose
+    } else if has_value || is_bulleted {
+        Role::Row
+    } else if words.len() <= MAX_HEADING_TOKEN_COUNT && fills_line && !has_full_stop {
+        Role::Heading
+    } else {
+        Role::Prose
+    }
+}
+
+/// Whether `words` have a pronoun or an auxiliary verb outside a name and outside a row's remark.
+fn has_main_clause(words: &[Token]) -> bool {
+    let is_in_name = |index: usize| {
+        index > 0
+            && words[index].case == Case::Capitalised
+            && words[index - 1].is_word()
+            && words.at(index + 1).is_capitalised()
+    };
+    let Some(index) =
+        (0..words.len()).find(|&index| words[index].has(Tag::CLAUSE_WORD) && !is_in_name(index))
+    else {
+        return false;
+    };
+    let is_month = words[index].has(Tag::MONTH) && words[index].is_capitalised();
+    !is_month && !is_aside(words, index)
+}
+
+/// Whether a line with a full stop is a clause ("Term ends on 3 May.") and not a row or a list of rows.
+fn is_clause(words: &[Token]) -> bool {
+    let date_count = words.iter().filter(|token| token.has(Tag::DATE)).count();
+    let is_date_governed = words
+        .windows(2)
+        .any(|pair| pair[0].has(Tag::PREPOSITION) && pair[1].has(Tag::DATE));
+    let has_verb = words
+        .iter()
+        .any(|token| token.has(Tag::VERB) && !token.is_capitalised() && !token.has(Tag::ANY_EVENT));
+    match date_count {
+        0 => words.len() > 8 || has_verb,
+        _ => !words[0].has(Tag::DATE) && (is_date_governed || (has_verb && date_count < 3)),
+    }
+}
+
+/// Whether the clause word at `index` is in a remark after a dated row: "Disco 3 May - please bring £1".
+fn is_aside(words: &[Token], index: usize) -> bool {
+    let head = &words[..index];
+    let follows_leading_date =
+        head.at(0).has(Tag::DATE) && head.at(1).is_punctuation() && index > 3;
+    follows_leading_date
+        || head.collect_tags().contains(Tag::DATE)
+            && head
+                .iter()
+                .rev()
+                .take_while(|token| !token.has(Tag::DATE))
+                .any(|token| token.is_any_symbol(&['-', '(', '|']))
+            && !head[0].has(Tag::FUNCTION_WORD)
+}
+
+pub fn link_headings(sentences: &mut [Sentence]) {
+    let mut heading = None;
+    for (index, sentence) in sentences.iter_mut().enumerate() {
+        sentence.heading = heading;
+        if sentence.role == Role::Heading {
+            heading = Some(index);
+        }
+    }
+}

@@ -1,0 +1,283 @@
+//! Rebuilds the rows of a table whose cells were flattened onto separate lines.
+
+use std::ops::Range;
+
+use super::{Role, Sentence};
+use crate::token::{Gap, Token};
+use crate::vocabulary::Tag;
+
+/// The most lines between two dates of one table.
+const MAX_CELL_COUNT: usize = 5;
+
+#[derive(Clone, Copy, PartialEq, Eq)]
+enum Cell {
+    /// A date, perhaps with a time, and no name.
+    Date,
+    Time,
+    /// A line that can name an entry.
+    Text,
+    /// A column title or the heading of a list.
+    Header,
+    /// A sentence without a date, which can describe the date above it.
+    Prose,
+    /// A line that ends the table.
+    Other,
+}
+
+pub fn join_cells(tokens: &[Token], mut sentences: Vec<Sentence>) -> Vec<Sentence> {
+    let cells: Vec<_> = sentences
+        .iter()
+        .map(|sentence| classify_cell(tokens, sentence))
+        .collect();
+    let mut rows = Vec::new();
+    let mut columns = Vec::new();
+    let mut table_end = 0;
+    while let Some(dates) = find_date_cells(&cells, table_end) {
+        let table = Table {
+            tokens,
+            sentences: &sentences,
+            cells: &cells,
+            start: table_end,
+        };
+        match table.find_name_column(&dates) {
+            Some(names) => columns.extend(dates.iter().copied().zip(names)),
+            None => rows.extend(table.find_rows(&dates)),
+        }
+        table_end =
+            (dates[dates.len() - 1] + 1).max(rows.last().map_or(0, |row: &Range<usize>| row.end));
+    }
+    for &(_, name) in &columns {
+        sentences[name].role = Role::Row;
+    }
+    merge_rows(sentences, &rows, &columns)
+}
+
+fn merge_rows(
+    sentences: Vec<Sentence>,
+    rows: &[Range<usize>],
+    columns: &[(usize, usize)],
+) -> Vec<Sentence> {
+    let mut merged: Vec<Sentence> = Vec::with_capacity(sentences.len());
+    let mut merged_indexes = Vec::with_capacity(sentences.len());
+    let mut rows = rows.iter().peekable();
+    for (index, sentence) in sentences.into_iter().enumerate() {
+        while rows.next_if(|row| row.end <= index).is_some() {}
+        match merged.last_mut() {
+            Some(row) if rows.peek().is_some_and(|row| row.start < index) => {
+                row.tokens.end = sentence.tokens.end;
+                row.tags |= sentence.tags;
+                row.role = if sentence.role == Role::Prose
+                    && row.tokens.len() == sentence.tokens.len() + 1
+                {
+                    Role::Prose
+                } else {
+                    Role::Row
+                };
+            }
+            _ => merged.push(sentence),
+        }
+        merged_indexes.push(merged.len() - 1);
+    }
+    for &(date, name) in columns {
+        merged[merged_indexes[date]].name_cell = Some(merged_indexes[name]);
+    }
+    merged
+}
+
+fn classify_cell(tokens: &[Token], sentence: &Sentence) -> Cell {
+    let words = &tokens[sentence.tokens.clone()];
+    let is_only = |tags: Tag| {
+        words
+            .iter()
+            .all(|token| token.has(tags) || token.is_punctuation())
+    };
+    match sentence.role {
+        Role::Row
+            if sentence.has(Tag::DATE)
+                && is_only(
+                    Tag::DATE
+                        | Tag::TIME
+                        | Tag::PREPOSITION
+                        | Tag::CONJUNCTION
+                        | Tag::DAY_PART
+                        | Tag::TENTATIVE,
+                )
+                && words[0].starts_line() =>
+        {
+            Cell::Date
+        }
+        _ if sentence.has(Tag::DATE) || words.iter().any(|token| token.is_symbol('%')) => {
+            Cell::Other
+        }
+        Role::Row if is_only(Tag::TIME | Tag::PREPOSITION) => Cell::Time,
+        Role::Heading
+            if is_only(Tag::FIELD | Tag::MONTH | Tag::TERM | Tag::HOMOGRAPH)
+                || (sentence.has(Tag::LIST_HEADING) && !sentence.has(Tag::EVENT)) =>
+        {
+            Cell::Header
+        }
+        Role::Heading | Role::Row => Cell::Text,
+        Role::Prose => Cell::Prose,
+        _ => Cell::Other,
+    }
+}
+
+/// Returns the date cells of the next table from `start`. A lone date is no table.
+fn find_date_cells(cells: &[Cell], start: usize) -> Option<Vec<usize>> {
+    let mut dates: Vec<usize> = Vec::new();
+    for (index, cell) in cells.iter().enumerate().skip(start) {
+        if *cell == Cell::Other
+            || dates
+                .last()
+                .is_some_and(|last| index - last > MAX_CELL_COUNT + 1)
+        {
+            if dates.len() > 1 {
+                break;
+            }
+            dates.clear();
+        }
+        if *cell == Cell::Date {
+            dates.push(index);
+        }
+    }
+    (dates.len() > 1).then_some(dates)
+}
+
+struct Table<'a> {
+    tokens: &'a [Token],
+    sentences: &'a [Sentence],
+    cells: &'a [Cell],
+    /// The first sentence that no earlier table holds.
+    start: usize,
+}
+
+impl Table<'_> {
+    fn is_cell(&self, index: usize, cell: Cell) -> bool {
+        index >= self.start && self.cells.get(index) == Some(&cell)
+    }
+
+    fn starts_paragraph(&self, index: usize) -> bool {
+        self.sentences
+            .get(index)
+            .is_none_or(|sentence| self.tokens[sentence.tokens.start].gap == Gap::Paragraph)
+    }
+
+    fn is_name(&self, index: usize) -> bool {
+        self.is_cell(index, Cell::Text)
+            && self.sentences[index].has(
+                Tag::ANY_EVENT
+                    | Tag::GROUP
+                    | Tag::PAYMENT
+                    | Tag::TERM
+                    | Tag::RETURN
+                    | Tag::SHUT
+                    | Tag::OBJECT,
+            )
+    }
+
+    /// Where all the dates stand together, returns as many names that stand together before or after.
+    fn find_name_column(&self, dates: &[usize]) -> Option<Range<usize>> {
+        let (first, count) = (dates[0], dates.len());
+        if dates[count - 1] - first + 1 != count {
+            return None;
+        }
+        let is_column = |names: &Range<usize>| {
+            let is_grouped = |index: usize| self.sentences[index].has(Tag::GROUP);
+            names.clone().all(|index| self.is_cell(index, Cell::Text))
+                && (names.clone().all(is_grouped)
+                    || names.clone().filter(|&index| self.is_name(index)).count() * 2 > count)
+        };
+        let before = |title_count| {
+            first
+                .checked_sub(count + title_count)
+                .map(|start| start..start + count)
+        };
+        let after =
+            |title_count| Some(first + count + title_count..first + 2 * count + title_count);
+        let is_group_column = |names: &Range<usize>| {
+            is_column(names)
+                && names
+                    .clone()
+                    .all(|index| self.sentences[index].has(Tag::GROUP))
+        };
+        let candidates = [before(0), before(1), after(0), after(1)];
+        let mut candidates = candidates.into_iter().flatten();
+        candidates
+            .clone()
+            .find(is_group_column)
+            .or_else(|| candidates.find(is_column))
+    }
+
+    fn find_rows(&self, dates: &[usize]) -> Vec<Range<usize>> {
+        let skip_times = |start: usize| {
+            (start..)
+                .find(|&index| !self.is_cell(index, Cell::Time))
+                .unwrap_or(start)
+        };
+        let (first, last) = (dates[0], dates[dates.len() - 1]);
+        if last - first + 1 == dates.len() {
+            return Vec::new();
+        }
+        let after_last = skip_times(last + 1);
+        let has_name_before =
+            first > 0 && self.is_cell(first - 1, Cell::Text) && !self.starts_paragraph(first);
+        let has_name_after = self.is_name(after_last) && !self.starts_paragraph(after_last);
+        let is_spaced = dates
+            .iter()
+            .all(|&date| self.starts_paragraph(date) && self.starts_paragraph(date + 1));
+        let is_name_first = (has_name_before && self.is_name(first - 1) && !has_name_after)
+            || (has_name_before && !self.is_cell(after_last, Cell::Text))
+            || (has_name_before
+                && dates[1..]
+                    .iter()
+                    .all(|&date| self.starts_paragraph(date - 1)))
+            || (is_spaced
+                && first > 0
+                && self.is_name(first - 1)
+                && !self.is_cell(after_last, Cell::Text));
+        if !is_name_first {
+            return dates
+                .iter()
+                .map(|&date| date..self.find_row_end(date, date == last, is_spaced))
+                .collect();
+        }
+        let mut row_end = self.start;
+        let find_row = |&date: &usize| {
+            let has_name = date > row_end && self.is_cell(date - 1, Cell::Text);
+            let has_two_names = has_name
+                && date > row_end + 1
+                && date != first
+                && self.is_name(date - 2)
+                && !self.starts_paragraph(date - 1);
+            row_end = skip_times(date + 1);
+            date - usize::from(has_name) - usize::from(has_two_names)..row_end
+        };
+        dates.iter().map(find_row).collect()
+    }
+
+    /// Returns the end of the row that starts with the cell `date`.
+    fn find_row_end(&self, date: usize, is_last: bool, is_spaced: bool) -> usize {
+        let mut has_name = false;
+        let is_in_row = |index: &usize| {
+            let is_adjacent =
+                !self.starts_paragraph(*index) || (is_spaced && !(has_name && is_last));
+            let is_part = match self.cells.get(*index) {
+                Some(Cell::Time) => true,
+                Some(Cell::Text) => {
+                    !(has_name && is_last)
+                        || self.sentences[*index].has(Tag::GROUP)
+                            && self.sentences[*index].has(Tag::ANY_EVENT)
+                        || self.sentences[*index].has(Tag::TIME)
+                }
+                Some(Cell::Prose) => !has_name && !self.starts_paragraph(*index),
+                _ => false,
+            };
+            has_name |= !self.is_cell(*index, Cell::Time);
+            is_adjacent && is_part
+        };
+        date + 1
+            + (date + 1..=date + MAX_CELL_COUNT)
+                .take_while(is_in_row)
+                .count()
+    }
+}

@@ -1,0 +1,194 @@
+//! The text of a title, with the stems by which two titles are compared.
+
+use crate::token::{Case, Kind, Token};
+use crate::vocabulary::Tag;
+
+const STEM_LENGTH: usize = 5;
+const MAX_TITLE_LENGTH: usize = 120;
+
+/// The first letters of a word, packed into an integer.
+type Stem = u64;
+
+#[derive(Debug, Clone, Default)]
+pub struct Name {
+    /// As it would stand inside a sentence.
+    pub text: String,
+    pub tags: Tag,
+    stems: Vec<Stem>,
+}
+
+impl Name {
+    pub fn from_label(label: &str, tags: Tag) -> Self {
+        Self {
+            text: label.to_owned(),
+            tags,
+            stems: label.split(' ').take(3).map(pack_stem).collect(),
+        }
+    }
+
+    pub fn from_tokens(text: &str, tokens: &[Token]) -> Self {
+        let mut name = Self::default();
+        name.push_tokens(text, tokens);
+        name
+    }
+
+    pub fn push_text(&mut self, text: &str) {
+        if !self.text.is_empty() && !text.is_empty() {
+            self.text.push(' ');
+        }
+        self.text.push_str(text);
+    }
+
+    pub fn push_name(&mut self, other: &Name) {
+        self.push_text(&other.text);
+        self.tags |= other.tags;
+        self.stems.extend(&other.stems);
+    }
+
+    pub fn push_tokens(&mut self, text: &str, tokens: &[Token]) {
+        let is_capitals = tokens
+            .iter()
+            .all(|token| !token.is_word() || token.case == Case::Upper);
+        let is_title_case = tokens
+            .iter()
+            .skip(1)
+            .any(|token| token.is_word() && token.is_capitalised() && !token.has(Tag::ACRONYM))
+            && !tokens
+                .get(1)
+                .is_some_and(|token| token.has(Tag::PREPOSITION));
+        for (index, token) in tokens.iter().enumerate() {
+            if !self.text.is_empty() && (index == 0 || !token.is_attached()) {
+                self.text.push(' ');
+            }
+            let start = self.text.len();
+            push_word(&mut self.text, &text[token.span()]);
+            let is_common_word = !token.term.tags.is_empty()
+                && token.is_word()
+                && !token.has(Tag::ACRONYM | Tag::HONORIFIC | Tag::PLATFORM | Tag::MONTH);
+            let is_shouted = token.case == Case::Upper
+                && token.is_word()
+                && !token.has(Tag::ACRONYM)
+                && (is_common_word || (is_capitals && token.span().len() > 3));
+            let is_sentence_case = index == 0
+                && is_common_word
+                && !is_title_case
+                && !self.text[start..].chars().skip(1).any(char::is_uppercase)
+                && !token.term.text.starts_with("christ");
+            if is_shouted || is_sentence_case {
+                self.text[start..].make_ascii_lowercase();
+            }
+            self.tags |= token.term.tags;
+            self.stems.extend(list_stems(text, token));
+        }
+    }
+
+    pub fn word_count(&self) -> usize {
+        self.text.split(' ').count()
+    }
+
+    /// Whether the names share a word that says what they are about.
+    pub fn is_related(&self, other: &Name) -> bool {
+        self.stems.iter().any(|stem| other.stems.contains(stem))
+            || (self.tags & other.tags).contains(Tag::TRIP)
+    }
+
+    /// Whether this name has every such word of `other`.
+    pub fn includes(&self, other: &Name) -> bool {
+        let is_trip_word = |stem: &Stem| {
+            self.tags.contains(Tag::TRIP) && [pack_stem("trip"), pack_stem("visit")].contains(stem)
+        };
+        other
+            .stems
+            .iter()
+            .all(|stem| self.stems.contains(stem) || is_trip_word(stem))
+    }
+
+    /// Counts the words of `tokens` that this name has.
+    pub fn count_shared_words(&self, text: &str, tokens: &[Token]) -> usize {
+        tokens
+            .iter()
+            .filter(|token| list_stems(text, token).any(|stem| self.stems.contains(&stem)))
+            .count()
+    }
+
+    pub fn into_title(self) -> String {
+        let mut title = self.text;
+        if let Some((end, _)) = title.char_indices().nth(MAX_TITLE_LENGTH) {
+            title.truncate(
+                title[..end]
+                    .rfind(' ')
+                    .filter(|space| *space > 0)
+                    .unwrap_or(end),
+            );
+        }
+        if let Some(initial) = title.get_mut(..1) {
+            initial.make_ascii_uppercase();
+        }
+        title
+    }
+}
+
+/// Returns the text of `tokens` on one line.
+pub fn render_text(text: &str, tokens: &[Token]) -> String {
+    let mut rendered = String::new();
+    for token in tokens {
+        if !rendered.is_empty() && !token.is_attached() {
+            rendered.push(' ');
+        }
+        push_word(&mut rendered, &text[token.span()]);
+    }
+    rendered
+}
+
+/// Appends `word` without the line breaks that wrapping put inside it.
+fn push_word(output: &mut String, word: &str) {
+    if !word.contains('\n') {
+        return output.push_str(word);
+    }
+    for line in word
+        .lines()
+        .map(|line| line.trim_start_matches(['>', ' ']).trim_end())
+    {
+        match line.strip_suffix('-') {
+            Some(start) => output.push_str(start),
+            None => output.extend([line, " "]),
+        }
+    }
+    output.truncate(output.trim_end().len());
+}
+
+fn list_stems<'a>(text: &'a str, token: &Token) -> impl Iterator<Item = Stem> + use<'a> {
+    let is_empty_word = token.has(
+        Tag::FUNCTION_WORD
+            | Tag::GENERIC
+            | Tag::PERSON
+            | Tag::ADJECTIVE
+            | Tag::PERIOD
+            | Tag::DAY_PART,
+    ) && !token.has(Tag::EVENT);
+    let words = if token.kind == Kind::Word && !is_empty_word {
+        &text[token.span()]
+    } else {
+        ""
+    };
+    let is_filler = |word: &&str| {
+        word.is_empty()
+            || ["day", "of", "the", "and", "in", "to", "school", "up"]
+                .iter()
+                .any(|filler| word.eq_ignore_ascii_case(filler))
+    };
+    words
+        .split([' ', '-'])
+        .filter(move |word| !is_filler(word))
+        .map(pack_stem)
+}
+
+fn pack_stem(word: &str) -> Stem {
+    let word = word.strip_suffix(['s', 'S']).unwrap_or(word);
+    word.bytes()
+        .filter(u8::is_ascii_alphanumeric)
+        .take(STEM_LENGTH)
+        .fold(0, |stem, byte| {
+            stem << 8 | Stem::from(byte.to_ascii_lowercase())
+        })
+}

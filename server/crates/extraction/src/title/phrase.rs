@@ -1,0 +1,413 @@
+//! Finds the noun phrases of a clause and scores each as the name of an event.
+
+use std::ops::Range;
+
+use super::Name;
+use crate::token::{Case, Gap, Kind, Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+/// From this score a phrase names an event without help from its context.
+pub const CLEAR_SCORE: i32 = 5;
+const MAX_PHRASE_TOKEN_COUNT: usize = 8;
+const MAX_ACTIVITY_TOKEN_COUNT: usize = 6;
+
+const NOUN: Tag = Tag::ANY_EVENT
+    .union(Tag::OBJECT)
+    .union(Tag::PAYMENT)
+    .union(Tag::KIT)
+    .union(Tag::VENUE)
+    .union(Tag::ROOM)
+    .union(Tag::PERSON)
+    .union(Tag::TERM);
+/// Nouns that cannot tell one event from another.
+const EMPTY_NOUN: Tag = Tag::GENERIC
+    .union(Tag::PERSON)
+    .union(Tag::ROOM)
+    .union(Tag::PLATFORM)
+    .union(Tag::ADJECTIVE)
+    .union(Tag::TERM)
+    .union(Tag::EVERYONE)
+    .union(Tag::WHOLE_SCHOOL)
+    .union(Tag::MONTH)
+    .union(Tag::PERIOD)
+    .union(Tag::DAY_PART)
+    .union(Tag::LIST_HEADING)
+    .union(Tag::DATE_FIELD)
+    .union(Tag::TIME_FIELD)
+    .union(Tag::PLACE_FIELD)
+    .union(Tag::TENTATIVE)
+    .union(Tag::SALUTATION)
+    .union(Tag::WEEKDAY)
+    .union(Tag::SCHOOL_TYPE)
+    .union(Tag::CARDINAL);
+
+#[derive(Debug, Clone)]
+pub struct Phrase {
+    /// Words that the title adds before the tokens: "trip to".
+    pub prefix: &'static str,
+    /// Indexes into the tokens that were searched.
+    pub tokens: Range<usize>,
+    pub score: i32,
+}
+
+impl Phrase {
+    pub fn to_name(&self, text: &str, words: &[Token]) -> Name {
+        let mut name = if self.prefix.is_empty() {
+            Name::default()
+        } else {
+            Name::from_label(self.prefix, Tag::EVENT | Tag::TRIP)
+        };
+        name.push_tokens(text, &words[self.tokens.clone()]);
+        name
+    }
+}
+
+/// Whether the word at `index` is used as a verb.
+pub fn is_verb(words: &[Token], index: usize) -> bool {
+    let (token, next) = (&words[index], words.at(index + 1));
+    let skipped = words[..index]
+        .iter()
+        .rev()
+        .take(2)
+        .take_while(|token| {
+            token.has(Tag::ADVERB | Tag::NEGATION)
+                && !token.has(Tag::CLAUSE_WORD | Tag::DETERMINER | Tag::CARDINAL)
+        })
+        .count();
+    let previous = words.before(index, skipped + 1);
+    let is_in_name = token.case == Case::Capitalised
+        && index > 0
+        && (previous.is_word() || previous.has(Tag::GROUP))
+        && !token.starts_line();
+    if is_in_name {
+        return false;
+    }
+    if token.has(Tag::VERB) && !token.has(NOUN) {
+        let is_modifier = (previous.has(Tag::DETERMINER | Tag::GROUP) || index == 0)
+            && next.has(Tag::ANY_EVENT)
+            && !token.has(Tag::ACTION | Tag::PREPARE | Tag::START);
+        return !is_modifier;
+    }
+    let follows_subject = previous.has(Tag::MODAL)
+        || (previous.has(Tag::PRONOUN) && !previous.has(Tag::AUXILIARY | Tag::VERB));
+    let takes_object = next.has(Tag::DETERMINER | Tag::PRONOUN) && !next.starts_line();
+    let is_infinitive =
+        previous.is("to") && !token.is_capitalised() && (token.has(Tag::VERB) || takes_object);
+    let is_participle = token.is_past_form
+        && (previous.has(Tag::AUXILIARY) || !next.is_word() || next.has(Tag::FUNCTION_WORD));
+    let is_bare_verb = token.has(Tag::VERB)
+        && (takes_object && !next.has(Tag::PRONOUN)
+            || token.is_plural && token.has(Tag::START | Tag::END | Tag::SCHEDULE)
+            || (previous.is_and() && token.has(Tag::ACTION) && !token.is_plural));
+    (follows_subject && !token.is_capitalised()) || is_infinitive || is_participle || is_bare_verb
+}
+
+fn is_nominal(words: &[Token], index: usize) -> bool {
+    let token = words.at(index);
+    token.is_word()
+        && !token.has(Tag::FUNCTION_WORD | Tag::TENTATIVE | Tag::DUE | Tag::SHUT | Tag::FORMER)
+        && !is_verb(words, index)
+}
+
+/// Whether `token` says something about which event or thing is meant.
+pub fn is_distinctive(token: &Token) -> bool {
+    token.is_word()
+        && (token.has(Tag::EVENT) || !token.has(EMPTY_NOUN | Tag::FUNCTION_WORD))
+        && token.span().len() > 1
+}
+
+/// Returns the runs of nouns and their modifiers in `words`.
+pub fn find_noun_phrases(words: &[Token]) -> impl Iterator<Item = Range<usize>> {
+    let mut position = 0;
+    std::iter::from_fn(move || {
+        let start = (position..words.len()).find(|&index| is_nominal(words, index))?;
+        position = find_phrase_end(words, start);
+        let is_padding = |token: &Token| {
+            token.has(Tag::ADJECTIVE | Tag::EVERYONE | Tag::WHOLE_SCHOOL)
+                && (!token.is_capitalised() || token.has(Tag::WHOLE_SCHOOL) || token.is("annual"))
+                || (token.is("school") && !token.is_capitalised())
+        };
+        let padding_count = words[start..position - 1]
+            .iter()
+            .take_while(|token| is_padding(token) || token.is_symbol('-'))
+            .count();
+        Some(start + padding_count..position)
+    })
+}
+
+fn find_phrase_end(words: &[Token], start: usize) -> usize {
+    let mut end = start + 1;
+    while end - start < MAX_PHRASE_TOKEN_COUNT {
+        let (last, token, next) = (&words[end - 1], words.at(end), words.at(end + 1));
+        let is_between_names = last.case == Case::Capitalised && end > 1 && !last.has(Tag::EVENT);
+        let joint_length = match () {
+            () if token.gap == Gap::Wide || token.gap == Gap::Paragraph => break,
+            () if is_nominal(words, end) => 0,
+            () if token
+                .as_number()
+                .is_some_and(|number| !number.is_ordinal && number.digit_count == 1)
+                && last.is_capitalised()
+                && !next.is_plural | next.has(Tag::OBJECT) | words.at(end + 2).has(Tag::OBJECT) =>
+            {
+                0
+            }
+            () if token.is_any_symbol(&['-', '/', '\''])
+                && token.is_attached()
+                && next.is_word()
+                && (next.is_attached() || token.is_symbol('\'')) =>
+            {
+                1
+            }
+            () if token.is_and()
+                && is_nominal(words, end + 1)
+                && !last.has(NOUN)
+                && (is_between_names && next.is_capitalised()
+                    || words.at(end + 2).has(Tag::ANY_EVENT)) =>
+            {
+                1
+            }
+            () if is_between_names
+                && token.is_any(&["of", "the", "for", "in"])
+                && next.case == Case::Capitalised
+                && is_nominal(words, end + 1)
+                && !last.has(Tag::WEAK_EVENT) =>
+            {
+                1
+            }
+            () if is_between_names
+                && (token.is_any(&["of", "in"]) || token.is_and())
+                && next.is_any(&["the", "a"])
+                && words.at(end + 2).case == Case::Capitalised
+                && words.at(end + 2).is_word()
+                && !last.has(Tag::WEAK_EVENT) =>
+            {
+                2
+            }
+            () => break,
+        };
+        end += joint_length + 1;
+    }
+    end
+}
+
+/// Returns the phrase of `words` that best names an event. The earlier of two equals wins.
+pub fn find_event_phrase(words: &[Token]) -> Option<Phrase> {
+    find_noun_phrases(words)
+        .map(|tokens| score_phrase(words, tokens))
+        .filter(|phrase| phrase.score > 0)
+        .chain(find_activity(words))
+        .reduce(|best, phrase| {
+            if (phrase.score, phrase.prefix.is_empty()) > (best.score, best.prefix.is_empty()) {
+                phrase
+            } else {
+                best
+            }
+        })
+}
+
+fn score_phrase(words: &[Token], tokens: Range<usize>) -> Phrase {
+    let run = &words[tokens.clone()];
+    let governor = find_governor(words, tokens.start);
+    let is_named = run
+        .iter()
+        .filter(|token| token.case == Case::Capitalised)
+        .count()
+        > usize::from(tokens.start == 0);
+    let Some(head) = run
+        .iter()
+        .rposition(|token| token.has(Tag::ANY_EVENT))
+        .filter(|_| !is_destination(words, &tokens))
+    else {
+        return score_headless_phrase(words, tokens, is_named);
+    };
+    let has_modifier = run[..head].iter().any(|token| {
+        is_distinctive(token)
+            || token.has(Tag::PERSON) && !token.is_any(&["child", "children"])
+            || (token.is_capitalised() && token.has(Tag::ADJECTIVE | Tag::CLASS_NAME))
+    });
+    let is_period = run[head].has(Tag::PERIOD | Tag::DAY_PART)
+        || run[head].is_any(&[
+            "weekend",
+            "event",
+            "activity",
+            "class",
+            "experience",
+            "lunch",
+        ]);
+    let mut score = match (run[head].has(Tag::EVENT), has_modifier) {
+        (true, true) => 7,
+        (true, false) => 6,
+        (false, true) if is_named || run[..head].collect_tags().intersects(Tag::EVENT) => 7,
+        (false, true) => 5,
+        (false, false) if is_period => 0,
+        (false, false) => 2,
+    };
+    // In "the football team" and "trip money" the event only describes another noun.
+    let trailing = &run[head + 1..];
+    let is_modifier = trailing
+        .iter()
+        .any(|token| token.has(NOUN | Tag::GENERIC) || !token.is_capitalised());
+    let mut end = if is_modifier {
+        tokens.start + head + 1
+    } else {
+        tokens.end
+    };
+    score -= 2 * i32::from(is_modifier) + 2 * i32::from(governor.is_symbol('('));
+    score -= match governor.term.text {
+        "after" | "before" | "during" | "until" | "since" | "over" | "following" | "as part of"
+        | "ahead of" | "about" => 4,
+        "for" | "of" | "with" | "from" | "in" => 1,
+        _ => 0,
+    };
+    if let Some(complement_end) = find_complement_end(words, end).filter(|_| !is_modifier) {
+        end = complement_end;
+        score += 1;
+    }
+    Phrase {
+        prefix: "",
+        tokens: tokens.start..end,
+        score,
+    }
+}
+
+fn score_headless_phrase(words: &[Token], tokens: Range<usize>, is_named: bool) -> Phrase {
+    let run = &words[tokens.clone()];
+    let is_person = run[0].has(Tag::HONORIFIC) && !run[0].is_any(&["st", "saint"])
+        || words.before(tokens.start, 2).has(Tag::HONORIFIC)
+            && words.before(tokens.start, 1).is_symbol('.');
+    let (prefix, score) = if is_person
+        || (run[run.len() - 1].has(Tag::PERSON) && !is_visitor(words, tokens.end))
+        || !run.iter().any(is_distinctive)
+        || run
+            .collect_tags()
+            .intersects(Tag::PAYMENT | Tag::FORM | Tag::BOOKING)
+    {
+        ("", 0)
+    } else if is_destination(words, &tokens) {
+        (
+            if find_governor(words, tokens.start).is("to") {
+                "trip to"
+            } else {
+                "visit to"
+            },
+            CLEAR_SCORE,
+        )
+    } else if is_visitor(words, tokens.end) {
+        ("visit from", 4)
+    } else if run.collect_tags().intersects(Tag::KIT) {
+        ("", 1)
+    } else if is_named && !find_governor(words, tokens.start).has(Tag::PREPOSITION) {
+        ("", if run.len() > 1 { 4 } else { 2 })
+    } else {
+        (
+            "",
+            if words
+                .at(tokens.end)
+                .has(Tag::AUXILIARY | Tag::START | Tag::SCHEDULE)
+            {
+                2
+            } else {
+                1
+            },
+        )
+    };
+    Phrase {
+        prefix,
+        tokens,
+        score,
+    }
+}
+
+/// Returns the word before the phrase at `start`, past its determiner, adjectives and group.
+fn find_governor(words: &[Token], start: usize) -> &Token {
+    words.before(start, count_determiners(words, start) + 1)
+}
+
+fn count_determiners(words: &[Token], start: usize) -> usize {
+    words[..start]
+        .iter()
+        .rev()
+        .take_while(|token| token.has(Tag::DETERMINER | Tag::ADJECTIVE | Tag::GROUP))
+        .count()
+}
+
+/// Whether the phrase is the place in "going to the farm" or "visiting Caldwick Villa".
+fn is_destination(words: &[Token], tokens: &Range<usize>) -> bool {
+    let run = &words[tokens.clone()];
+    let Some(governor) = tokens
+        .start
+        .checked_sub(count_determiners(words, tokens.start) + 1)
+    else {
+        return false;
+    };
+    let is_place = run.collect_tags().intersects(Tag::VENUE)
+        || (run[0].case == Case::Capitalised
+            && !run
+                .collect_tags()
+                .intersects(Tag::ANY_EVENT | Tag::PLATFORM | Tag::PERSON));
+    let is_travel = |index: usize| {
+        words[index].has(Tag::TRAVEL)
+            && (words[index].has(Tag::ADVERB | Tag::PREPOSITION) || is_verb(words, index))
+    };
+    let follows_travel =
+        words[governor].is("to") && (governor.saturating_sub(4)..governor).any(is_travel);
+    is_place
+        && (follows_travel
+            || (words[governor].is_any(&["visit", "visiting"]) && is_verb(words, governor)))
+}
+
+/// Whether the phrase that ends at `end` is the subject of "will be visiting".
+fn is_visitor(words: &[Token], end: usize) -> bool {
+    let verb = words[end..]
+        .iter()
+        .find(|token| !token.has(Tag::AUXILIARY | Tag::MODAL | Tag::ADVERB));
+    verb.is_some_and(|verb| verb.has(Tag::VISITOR))
+}
+
+/// Returns the end of the "to Chester Zoo" or "from the fire service" that completes an event's name.
+fn find_complement_end(words: &[Token], end: usize) -> Option<usize> {
+    let (head, link) = (&words[end - 1], words.at(end));
+    let is_trip_link = head.has(Tag::TRIP) && link.is_any(&["to", "from", "at"]);
+    if !(is_trip_link || link.is_any(&["v", "vs", "against"])) {
+        return None;
+    }
+    let start = end + 1 + usize::from(words.at(end + 1).is_any(&["the", "a", "an", "our"]));
+    let is_place = words.at(start).kind == Kind::School
+        || (is_nominal(words, start) && !words[start].has(Tag::GENERIC | Tag::PERSON));
+    is_place.then(|| find_phrase_end(words, start))
+}
+
+/// Finds what the children do, where no noun names it: "planting the raised beds", "read with your child".
+fn find_activity(words: &[Token]) -> Option<Phrase> {
+    let is_activity = |index: &usize| {
+        let (token, previous) = (&words[*index], words.before(*index, 1));
+        let is_continuous = previous.has(Tag::AUXILIARY)
+            && token.is_ing_form
+            && (!token.has(Tag::VERB) || token.has(Tag::ACTIVITY));
+        let is_invitation = (previous.is_and() || previous.is("to"))
+            && words.before(*index, 2).is_any(&[
+                "come",
+                "invited",
+                "welcome",
+                "join us",
+                "come along",
+            ]);
+        is_continuous || (token.has(Tag::ACTIVITY) && (is_invitation || previous.is("will")))
+    };
+    let start = (0..words.len()).find(is_activity)?;
+    let length = words[start..]
+        .iter()
+        .take(MAX_ACTIVITY_TOKEN_COUNT)
+        .take_while(|token| {
+            token.is_word()
+                && !token.has(Tag::CONJUNCTION | Tag::CLAUSE_WORD)
+                && !token.is_any(&["on", "at", "as part of"])
+        })
+        .count();
+    let end = (start..start + length).rfind(|&index| !words[index].has(Tag::FUNCTION_WORD))? + 1;
+    Some(Phrase {
+        prefix: "",
+        tokens: start..end,
+        score: 3,
+    })
+}
