@@ -38,6 +38,7 @@ pub struct Batch {
 /// It locks members, not rows, so that two processes never split one member's reminders into two
 /// notifications. It yields one row of NULLs when it claimed members with nothing to send. The
 /// item's state is checked again, because rescheduling leaves alone the rows of a batch in flight.
+/// `IS NOT TRUE` keeps the update off the index of unsent rows, where it would read the whole backlog.
 pub fn build_claim_sql() -> String {
     format!(
         "WITH claimed_member AS MATERIALIZED (
@@ -52,7 +53,7 @@ pub fn build_claim_sql() -> String {
          ), claimed AS (
              UPDATE reminder SET sent = true
              WHERE member_id = ANY (ARRAY(SELECT member_id FROM claimed_member))
-                 AND fire_at <= $1 AND NOT sent AND next_attempt_at <= $1
+                 AND fire_at <= $1 AND sent IS NOT TRUE AND next_attempt_at <= $1
              RETURNING id, plan_item_id, member_id, fire_at, failure_count, retry_tokens
          )
          SELECT due.* FROM (SELECT FROM claimed_member LIMIT 1) AS any_member
