@@ -1,5 +1,4 @@
 /** MailDev, which receives all the mail that the server sends. */
-import { MailDev } from "maildev";
 
 import { LOOPBACK } from "./ports";
 import { waitUntil } from "./wait";
@@ -20,6 +19,8 @@ export interface Mailbox {
 
 /** With no `webPort`, MailDev's web page is not served. */
 export async function startMailbox(smtpPort: number, webPort?: number): Promise<Mailbox> {
+  // The package can be imported only as an ES module.
+  const { MailDev } = await import("maildev");
   const maildev = new MailDev({
     smtp: smtpPort,
     ip: LOOPBACK,
