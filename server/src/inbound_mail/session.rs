@@ -47,19 +47,24 @@ impl<'a> Session<'a> {
             .send_reply(&format!("220 {} ESMTP Bookbag", self.get_domain()))
             .await?;
         loop {
-            let action = match self.read_action(&mut connection).await {
-                Err(error) if error.kind() == io::ErrorKind::TimedOut => {
-                    Action::Close(reply::TIMED_OUT)
+            let result = match self.read_action(&mut connection).await {
+                Ok(Action::Reply(reply)) => connection.send_reply(&reply).await,
+                Ok(Action::ReceiveMessage(envelope)) => {
+                    self.receive_message(&mut connection, envelope).await
                 }
-                result => result?,
+                Ok(Action::StartTls) => {
+                    connection = self.start_tls(connection).await?;
+                    Ok(())
+                }
+                Ok(Action::Close(reply)) => return connection.close(reply).await,
+                Err(error) => Err(error),
             };
-            match action {
-                Action::Reply(reply) => connection.send_reply(&reply).await?,
-                Action::ReceiveMessage(envelope) => {
-                    self.receive_message(&mut connection, envelope).await?
+            match result.as_ref().map_err(io::Error::kind) {
+                Err(io::ErrorKind::TimedOut) => return connection.close(reply::TIMED_OUT).await,
+                Err(io::ErrorKind::Interrupted) => {
+                    return connection.close(reply::SHUTTING_DOWN).await;
                 }
-                Action::StartTls => connection = self.start_tls(connection).await?,
-                Action::Close(reply) => return connection.close(reply).await,
+                _ => result?,
             }
         }
     }
@@ -68,17 +73,18 @@ impl<'a> Session<'a> {
         &self.listener.app.config.inbound_domain
     }
 
+    async fn run_until_shutdown<T>(
+        &self,
+        read: impl Future<Output = io::Result<T>>,
+    ) -> io::Result<T> {
+        let result = self.listener.shutdown.run_until_cancelled(read).await;
+        result.ok_or(io::ErrorKind::Interrupted)?
+    }
+
     async fn read_action(&mut self, connection: &mut Connection) -> io::Result<Action> {
-        let Some(line) = self
-            .listener
-            .shutdown
-            .run_until_cancelled(connection.read_command())
-            .await
-        else {
-            return Ok(Action::Close(reply::SHUTTING_DOWN));
-        };
+        let line = self.run_until_shutdown(connection.read_command()).await?;
         self.command_count += 1;
-        Ok(match line? {
+        Ok(match line {
             None => Action::Close(reply::LINE_TOO_LONG),
             Some(_) if self.command_count > MAX_COMMANDS_PER_MESSAGE => {
                 Action::Close(reply::TOO_MANY_COMMANDS)
@@ -179,8 +185,7 @@ impl<'a> Session<'a> {
     ) -> io::Result<()> {
         connection.send_reply(reply::START_DATA).await?;
         let read = connection.read_data(&self.listener.message_memory);
-        let data = self.listener.shutdown.run_until_cancelled(read).await;
-        let reply = match data.ok_or(io::ErrorKind::Interrupted)?? {
+        let reply = match self.run_until_shutdown(read).await? {
             Ok(data) => deliver_message(&self.listener.app, &envelope, data.bytes.into()).await,
             Err(reply) => reply,
         };

@@ -10,3 +10,4 @@ mod live_update;
 mod plan;
 mod reminder;
 mod sign_in;
+mod source;

@@ -1,6 +1,11 @@
 //! Forwarding a letter through the real SMTP listener.
 
+mod attachments;
+mod clients;
 mod delivery;
+mod protocol;
+mod senders;
+mod tls;
 
 use serde_json::Value;
 

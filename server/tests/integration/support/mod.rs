@@ -7,6 +7,7 @@ mod dns;
 mod fakes;
 mod family;
 mod loopback;
+pub mod mail_case;
 mod smtp;
 mod socket;
 
@@ -14,4 +15,13 @@ pub use self::app::TestApp;
 pub use self::client::{Client, Response};
 pub use self::family::build_new_household;
 pub use self::loopback::serve_on_loopback;
-pub use self::smtp::assert_reply;
+pub use self::smtp::{SmtpClient, assert_reply};
+
+/// Reads a file of `tests/fixtures`.
+pub fn read_fixture(path: &str) -> Vec<u8> {
+    std::fs::read(format!(
+        "{}/tests/fixtures/{path}",
+        env!("CARGO_MANIFEST_DIR")
+    ))
+    .unwrap()
+}
