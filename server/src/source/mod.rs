@@ -4,6 +4,7 @@ mod delete;
 mod file_text;
 mod intake;
 mod process;
+mod reading;
 mod routes;
 mod school;
 mod status;

@@ -1,6 +1,5 @@
 //! Learns which school a source came from, so that a later letter that names none is matched too.
 
-use bookbag_extraction::{ExtractedItem, Household};
 use sea_orm::{ConnectionTrait, DatabaseTransaction, DbErr};
 use uuid::Uuid;
 
@@ -35,23 +34,12 @@ const SHARED_DOMAIN_LABELS: [&str; 24] = [
     "weduc",
 ];
 
-/// The school of the items, unless they have none or several.
-pub(super) fn find_only_school(items: &[ExtractedItem]) -> Option<Uuid> {
-    let mut school_ids = items.iter().filter_map(|item| item.school_id);
-    school_ids
-        .next()
-        .filter(|first| school_ids.all(|other| other == *first))
-}
-
-/// With one school, every letter is taken to be from it, which is no evidence about the sender.
 pub(super) async fn learn_sender_domain(
     transaction: &DatabaseTransaction,
-    household: &Household,
     school_id: Uuid,
     original_sender: &str,
 ) -> Result<(), DbErr> {
-    let Some(domain) = find_own_domain(original_sender).filter(|_| household.schools.len() > 1)
-    else {
+    let Some(domain) = find_own_domain(original_sender) else {
         return Ok(());
     };
     let statement = build_statement(

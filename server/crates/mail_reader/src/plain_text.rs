@@ -4,18 +4,19 @@ use std::borrow::Cow;
 use std::sync::LazyLock;
 
 use regex::Regex;
+use unicode_normalization::UnicodeNormalization;
 
 /// What clients write in the text part in place of an inline image.
 static IMAGE_PLACEHOLDER: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(r"\[(?:cid|image):[^\]\n]{0,200}\]|<[\w .-]{1,100}\.(?i:png|jpe?g|gif)>")
+    Regex::new(r"\[(?:cid|image):[^\[\]\n]*\]|<[^<>@/\n]+\.(?i:png|jpe?g|gif)>")
         .expect("IMAGE_PLACEHOLDER is a valid pattern")
 });
 
-/// Converts line endings to `\n` and exotic spaces to a space, and drops invisible characters,
-/// including NUL, which PostgreSQL cannot store.
+/// Composes accents, converts line endings to `\n` and exotic spaces to a space, and drops
+/// invisible characters, including NUL, which PostgreSQL cannot store.
 pub fn normalise_text(text: &str) -> String {
     text.replace("\r\n", "\n")
-        .chars()
+        .nfc()
         .filter_map(|character| match character {
             '\n' | '\r' | '\u{c}' | '\u{2028}' | '\u{2029}' => Some('\n'),
             '\t' => Some('\t'),

@@ -40,6 +40,8 @@ header_tests! {
     strips_bt: "------ Original Message ------\nFrom: \"Oakfield\" <office@oakfield.example>\nTo: sam@example.com\nSent: Friday, 16 Oct, 26 At 15:42\nSubject: Trip",
     strips_aol: "Sent from the all new AOL app for iOS\n\n-----Original Message-----\nFrom: Oakfield <office@oakfield.example>\nTo: sam@example.com\nSent: Fri, Oct 16, 2026 3:42 pm\nSubject: Trip",
     strips_yahoo_on_one_line: "  ----- Forwarded message ----- From: Oakfield <office@oakfield.example>To: Sam <sam@example.com>Sent: Friday, 16 October 2026 at 15:42:10 BST",
+    strips_run_together_headers_that_were_wrapped: "-------- Original message --------From: Oakfield\n<office@oakfield.example> Date: 16/10/2026 15.42 (GMT+00:00) To:\nsam@example.com Subject:",
+    strips_a_long_recipient_list: "Forwarded message\nFrom: Oakfield <office@oakfield.example>\nDate: 16 Oct 2026 15:42\nTo: Sam <sam@example.com>, Year\nThree <y3@oakfield.example>, Jo\nBloggs <jo@example.com>\n\tal@example.com\nList-Id: parents",
     strips_zoho: "============ Forwarded message ============\nFrom : Oakfield <office@oakfield.example>\nDate : Fri, 16 Oct 2026 15:42:10 +0100\nSubject : Trip\n============ Forwarded message ============",
     strips_french: "Début du message transféré :\n\nDe\u{a0}: Oakfield <office@oakfield.example>\nDate\u{a0}: ven. 16 oct. 2026 à 15:42\nÀ\u{a0}: sam@example.com\nObjet\u{a0}: Trip",
     strips_german: "Von: Oakfield <office@oakfield.example>\nGesendet: Freitag, 16. Oktober 2026 15:42\nAn: Sam\nBetreff: Trip",
@@ -99,4 +101,14 @@ fn ignores_the_origin_of_an_older_message_quoted_by_the_letter() {
     ));
 
     assert_eq!(forwarded.original_subject.as_deref(), Some("Trip"));
+}
+
+#[test]
+fn keeps_a_memo_heading_that_holds_the_events_date() {
+    for letter in [
+        "From: office@oakfield.example\nDate: Tuesday 1 December\nSubject: Castle trip",
+        "From: Mrs Pennock\nDate: Tuesday 1 December 2026, 8:45\nSubject: Castle trip",
+    ] {
+        assert_eq!(strip_forward_headers(letter).text, letter);
+    }
 }

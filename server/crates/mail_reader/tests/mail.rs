@@ -220,3 +220,31 @@ fn refuses_too_many_parts() {
 
     assert_eq!(read_mail(&message), Err(MailError::TooComplex));
 }
+
+#[test]
+fn strips_headers_in_an_unlisted_language() {
+    for headers in [
+        "---------- Persiųstas laiškas ---------\nNuo: a@oakfield.example\nData: 2026-10-16, pn 15:42\nTema: Trip\nKam: <sam@example.com>",
+        "发件人：a@oakfield.example\n发送时间：2026年10月16日 15:42\n收件人：Sam\n主题：Trip",
+    ] {
+        assert_eq!(
+            read_body(format!("\r\n{headers}\n\nPay £9.")).letter.text,
+            "Pay £9."
+        );
+    }
+}
+
+#[test]
+fn strips_a_wrapped_subject_by_the_outer_subject() {
+    let message = "Subject: FW: Visit to the Science Museum\n\nFrom: a@oakfield.example\nSubject: Visit to the\nScience Museum\nPay £9.";
+
+    assert_eq!(
+        read_mail(message.as_bytes()).unwrap().letter.text,
+        "Pay £9."
+    );
+}
+
+#[test]
+fn composes_accents() {
+    assert_eq!(read_body("\r\nZoe\u{308}").letter.text, "Zoë");
+}

@@ -197,3 +197,23 @@ async fn plain_email_does_not_wait_for_the_attachment_queue() {
     assert_eq!(with_file["status"], "processing");
     assert_eq!(plain["status"], "done");
 }
+
+#[tokio::test]
+async fn invitation_that_its_body_repeats_gives_one_event() {
+    let invitation = "BEGIN:VCALENDAR\nBEGIN:VEVENT\nUID:1\nDTSTART:20261113T093000Z\nSUMMARY:Romans workshop\nEND:VEVENT\nEND:VCALENDAR\n";
+    let message = build_message_with_file(
+        "Our history morning is on Friday 13 November at 9.30am.",
+        "invite.ics",
+        invitation.as_bytes(),
+    );
+
+    let source = Inbox::start().await.forward(message).await;
+
+    assert_eq!(source["itemCount"], 1);
+    assert!(
+        source["items"][0]["evidence"]["text"]
+            .as_str()
+            .unwrap()
+            .starts_with("Romans workshop")
+    );
+}

@@ -19,10 +19,10 @@ const MARKER_PHRASES: &str = "(?:begin |start of |end |end of )?forwarded (?:mes
     |mesaj(?:ul)? (?:redirecționat|original)\
     |neges (?:wreiddiol|a anfonwyd ymlaen|wedi['’]i hanfon ymlaen)";
 
-/// A phrase between dashes anywhere in a line, or a phrase and a colon on a line of their own.
+/// A phrase between dashes anywhere in a line, or a phrase on a line of its own.
 static MARKER: LazyLock<Regex> = LazyLock::new(|| {
     Regex::new(&format!(
-        r"(?i)[-=—─_]{{2,}}\s*(?:{MARKER_PHRASES}|forwarded (?:message from|by) .+?)\s*[-=—─_]{{2,}}|^[\s*]*(?:{MARKER_PHRASES})\s*:[\s*]*$"
+        r"(?i)[-=—─_]{{2,}}\s*(?:{MARKER_PHRASES}|forwarded (?:message from|by) .+?)\s*[-=—─_]{{2,}}|^[\s*]*(?:{MARKER_PHRASES})\s*:?[\s*]*$"
     ))
     .expect("MARKER is a valid pattern")
 });
@@ -33,7 +33,7 @@ static DEVICE_SIGNATURE: LazyLock<Regex> = LazyLock::new(|| {
             (?:get|sent\ (?:from|with|via|using))\ (?:my\ |the\ |all\ new\ )*\[?
             (?:iphone|ipad|android|galaxy|samsung|huawei|xperia|pixel|blackberry|smartphone|phone|mobile
               |outlook|mail|windows|yahoo|aol|sky|bt|gmail|gmx|proton|spark|bluemail|fastmail)
-            (?:\W[^0-9£]{0,60}(?:10|11|k-9)?)?(?:[<(]https?://\S+[^0-9£]{0,30})?
+            (?:\W(?:[^0-9£]|k-9){0,60}(?:10|11)?)?(?:[<(]https?://\S+[^0-9£]{0,30})?
           | yahoo\ mail:\ search.*
           | (?:envoyé\ de\ mon|enviado\ d\w+\ m\w+|wysłane\ z|von\ meinem)\ \w+(?:\ gesendet)?
         )$",
@@ -55,6 +55,7 @@ const MAX_BOILERPLATE_LINE_BYTES: usize = 250;
 /// Returns the text before and after a forward marker in `line`.
 pub(super) fn split_marker(line: &str) -> Option<(&str, &str)> {
     let is_candidate = line.trim_end_matches('*').ends_with(':')
+        || line.ends_with("essage")
         || ["--", "==", "__", "——", "──"]
             .iter()
             .any(|dashes| line.contains(dashes));

@@ -22,7 +22,8 @@ const MONTH_PREFIXES: [&[&str]; 12] = [
 ];
 
 static CLOCK_TIME: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(r"[0-9]{1,2}:[0-9]{2}(?::[0-9]{2})?").expect("CLOCK_TIME is a valid pattern")
+    Regex::new(r"[0-9]{1,2}:[0-9]{2}|\s[0-9]{1,2}[.h][0-9]{2}(?:\s|$)")
+        .expect("CLOCK_TIME is a valid pattern")
 });
 
 pub(super) fn has_clock_time(value: &str) -> bool {

@@ -66,8 +66,14 @@ impl FieldName {
             | "rispondi a" | "antwoord aan" | "odpowiedź-do" => Self::ReplyTo,
             "importance" | "priority" | "sensitivity" | "organization" | "organisation"
             | "attachment" | "attachments" | "sender" | "sent by" | "message-id"
-            | "resent-from" | "delivered-to" | "return-path" | "mime-version" | "content-type"
-            | "x-mailer" => Self::Other,
+            | "delivered-to" | "return-path" | "mime-version" | "content-type" => Self::Other,
+            label
+                if ["x-", "list-", "resent-", "thread-"]
+                    .iter()
+                    .any(|prefix| label.starts_with(prefix)) =>
+            {
+                Self::Other
+            }
             _ => return None,
         })
     }

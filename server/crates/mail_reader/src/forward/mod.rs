@@ -4,11 +4,13 @@ mod boilerplate;
 mod header_block;
 mod header_date;
 mod header_field;
+mod unknown_language;
 
 use chrono::NaiveDate;
 
 use boilerplate::{is_device_signature, is_rule, parse_attribution, split_marker};
 use header_block::HeaderBlock;
+use unknown_language::infer_header_block;
 
 #[derive(Debug, Clone, Default, PartialEq, Eq)]
 pub struct ForwardedText {
@@ -28,7 +30,7 @@ pub fn strip_forward_headers(text: &str) -> ForwardedText {
     strip_forward_headers_with_subject(text, None)
 }
 
-/// `subject` shows where the letter starts when a client writes it on the `Subject:` line.
+/// `subject` is the forward's own, which shows where a wrapped or run-together `Subject:` ends.
 pub(crate) fn strip_forward_headers_with_subject(
     text: &str,
     subject: Option<&str>,
@@ -48,9 +50,17 @@ pub(crate) fn strip_forward_headers_with_subject(
             is_after_marker = true;
         }
         let block = HeaderBlock::parse(&lines[index..], is_after_marker, subject)
-            .or_else(|| parse_attribution(&lines[index..]));
+            .or_else(|| parse_attribution(&lines[index..]))
+            .or_else(|| {
+                // Once the letter has started, such lines are its own.
+                let subject = subject.filter(|_| forwarded.original_sender.is_none())?;
+                infer_header_block(&lines[index..], subject)
+            });
         if let Some(block) = block {
-            while kept_lines.last().is_some_and(|line| is_filler(line)) {
+            while kept_lines
+                .last()
+                .is_some_and(|line| is_filler(line) || is_between_dashes(line))
+            {
                 kept_lines.pop();
             }
             kept_lines.extend(["", block.trailing_text]);
@@ -121,6 +131,11 @@ fn strip_quote_prefix(line: &str) -> &str {
 
 fn is_filler(line: &str) -> bool {
     line.is_empty() || is_rule(line)
+}
+
+/// The shape of a forward marker in any language.
+fn is_between_dashes(line: &str) -> bool {
+    line.starts_with("----") && line.ends_with("----")
 }
 
 /// Joins `lines` with at most one blank line in a row, and none at either end.
