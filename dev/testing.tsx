@@ -1,6 +1,6 @@
 import { App } from "@bookbag/mobile/src/App";
 import { writeStoredSession } from "@bookbag/mobile/src/session/storedSession";
-import { render, userEvent } from "@testing-library/react-native";
+import { render, screen, userEvent } from "@testing-library/react-native";
 
 import { buildDatabase } from "./src/demo";
 import type { Database } from "./src/memory_server/database";
@@ -53,4 +53,19 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const relaunch = () => view.rerender(<App key={Math.random()} services={{ ...environment.services }} />);
 
   return { ...environment, user: userEvent.setup(), relaunch };
+}
+
+/** Presses, in turn, the last visible control whose label starts with each of `labels`, waiting for each to appear. */
+export async function press(...labels: string[]): Promise<void> {
+  for (const label of labels) {
+    const name = new RegExp(`^${label.replace(/[^\w\s’]/g, "\\$&")}`);
+    const controls = await screen.findAllByRole(/^(button|tab|radio|checkbox)$/, { name });
+    await userEvent.press(controls.at(-1)!);
+  }
+}
+
+/** Replaces the text of the last visible field labelled `label`. */
+export async function fill(label: string, text: string): Promise<void> {
+  const fields = await screen.findAllByLabelText(label);
+  await userEvent.paste(fields.at(-1)!, text);
 }

@@ -1,11 +1,15 @@
+// Lets this file import other TypeScript files.
+import "tsx/cjs";
+
 import type { ExpoConfig } from "expo/config";
 
-export default function createConfig(): ExpoConfig {
-  return {
-    name: "Bookbag",
-    slug: "bookbag",
-    version: "1.0.0",
-    userInterfaceStyle: "automatic",
-    extra: { apiUrl: process.env.BOOKBAG_API_URL ?? "http://localhost:8080", isCrashReportingEnabled: false },
-  };
+import { createAppConfig } from "./config/createAppConfig";
+
+/** The release. The development build is the project in dev/. */
+export default function createReleaseConfig(): ExpoConfig {
+  const apiUrl = process.env.BOOKBAG_API_URL;
+  if (!apiUrl?.startsWith("https://")) {
+    throw new Error(`BOOKBAG_API_URL must be the server's https:// address, but is ${JSON.stringify(apiUrl)}`);
+  }
+  return createAppConfig({ apiUrl, name: "Bookbag", bundleId: "app.bookbag", assetDirectory: "./assets" });
 }

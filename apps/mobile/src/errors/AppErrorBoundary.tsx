@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 
 import { useServices } from "../services/context";
+import { clearCache } from "../sync";
 import { reportError } from "./reportError";
 
 export function AppErrorBoundary({ children }: { children: ReactNode }) {
@@ -15,8 +16,10 @@ export function AppErrorBoundary({ children }: { children: ReactNode }) {
 }
 
 function CrashScreen({ resetErrorBoundary }: FallbackProps) {
-  const { hideSplashScreen } = useServices();
+  const { hideSplashScreen, storage } = useServices();
   useEffect(() => hideSplashScreen(), [hideSplashScreen]);
+  // Cached data that broke a screen would break it again. Queued edits are stored apart, and stay.
+  const restart = () => void clearCache(storage).finally(resetErrorBoundary);
   return (
     <Screen>
       <EmptyState
@@ -25,7 +28,7 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps) {
         title="Something went wrong"
         message="Sorry about that. Your plan and your letters are safe."
       >
-        <Button label="Back to Bookbag" onPress={resetErrorBoundary} />
+        <Button label="Back to Bookbag" onPress={restart} />
       </EmptyState>
     </Screen>
   );

@@ -12,7 +12,8 @@ const STACK_FRAME = /^\s+at [\w$.<>? ]+ \((?:native|.+:\d+:\d+)\)$/;
 export function redactError(error: unknown): Error {
   if (!(error instanceof Error)) return new Error(`Thrown value of type ${typeof error}`);
   const redacted = new Error(error instanceof ApiError ? error.message : error.name);
-  const lines = (error.stack ?? "").replace(error.message, "").split("\n");
+  // The stack begins with the message, whose own lines could resemble frames.
+  const lines = (error.stack ?? "").split("\n").slice(error.message.split("\n").length);
   redacted.stack = [redacted.message, ...lines.filter((line) => STACK_FRAME.test(line))].join("\n");
   return redacted;
 }
