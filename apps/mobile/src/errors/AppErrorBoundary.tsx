@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 
 import { useServices } from "../services/context";
-import { clearCache } from "../sync";
+import { clearCache } from "../sync/syncSession";
 import { reportError } from "./reportError";
 
 export function AppErrorBoundary({ children }: { children: ReactNode }) {

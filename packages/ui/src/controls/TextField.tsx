@@ -45,6 +45,7 @@ export function TextField({ label, isLabelHidden, hint, error, variant = "box", 
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
           textAlignVertical={isTextArea ? "top" : "center"}
+          style={{ fontVariant: ["lining-nums"] }}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

@@ -27,7 +27,14 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<"Welcome">) {
   const isExpired = state.status === "signed_out" && state.isExpired;
 
   return (
-    <Screen>
+    <Screen
+      footer={
+        <>
+          <IdentityButtons />
+          <Button label="Continue with email" icon="mail" onPress={() => navigation.navigate("Email")} />
+        </>
+      }
+    >
       <Inline paddingX="xs">
         <Logo size={36} />
         <Text variant="title" tone="primary">
@@ -37,18 +44,11 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<"Welcome">) {
       <Stack gap="lg" justify="center" canGrow>
         <Intro
           title="Every school letter, one family plan"
-          message="Forward an email or snap a letter. We find the dates."
+          message="Forward an email or snap a letter, and we find the dates. Bookbag never reads your inbox."
         />
         {invite && <Banner icon="invite" title="You’ve been invited" message="Sign in to join your family’s plan." />}
         {isExpired && <Banner icon="lock" title="Please sign in again" message="Your plan is just as you left it." />}
-        {!invite && !isExpired && <Example />}
-      </Stack>
-      <Stack gap="sm">
-        <IdentityButtons />
-        <Button label="Continue with email" icon="mail" onPress={() => navigation.navigate("Email")} />
-        <Text variant="secondary" tone="muted" align="center">
-          Bookbag never reads your inbox.
-        </Text>
+        <Example />
       </Stack>
     </Screen>
   );

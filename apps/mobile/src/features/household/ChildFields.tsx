@@ -34,7 +34,8 @@ export function ChildFields({ prefix = "", schoolOptions }: ChildFieldsProps) {
           <FormTextField
             control={control}
             name={`${prefix}className`}
-            label="Class (optional)"
+            label="Class"
+            placeholder="Optional"
             autoCapitalize="words"
             maxLength={30}
           />

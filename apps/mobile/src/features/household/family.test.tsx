@@ -16,7 +16,7 @@ test("a new child appears in the list", async () => {
 test("an edited child keeps the fields that were not changed", async () => {
   const { server } = await renderApp();
   await press("Household", "Amy");
-  await fill("Class (optional)", "Oak");
+  await fill("Class", "Oak");
 
   await press("Save");
 

@@ -22,7 +22,7 @@ export function ForwardingAddressScreen({ navigation, route }: StackScreenProps<
       footer={isFirstVisit && <Button label="Go to my plan" onPress={navigation.goBack} />}
       gap="xl"
     >
-      <Intro title="Your forwarding address" message="Send school emails here and they turn into your plan." />
+      <Intro title="Your forwarding address" message="School emails sent here become your plan." />
       <Card>
         <Text variant="headline" align="center" isSelectable>
           {household.inboundAddress}

@@ -19,7 +19,7 @@ export function JoinScreen(options: JoinOptions) {
         </>
       }
     >
-      <Intro title="Join a household" message="The code is in your invite email. There’s nothing to pay." />
+      <Intro title="Join a household" message="The code is in your invite email." />
       <FormTextField
         control={control}
         name="code"

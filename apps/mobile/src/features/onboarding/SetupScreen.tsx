@@ -67,8 +67,8 @@ export function SetupScreen({ onCreated }: { onCreated: () => void }) {
             />
           </Card>
         </Section>
-        <ChildDrafts />
         <SchoolDrafts />
+        <ChildDrafts />
       </FormProvider>
       <AccountFooter />
     </Screen>

@@ -46,7 +46,7 @@ export function SchoolDrafts() {
   }
 
   return (
-    <Section title="Schools" detail={fields.length > 1 ? "Choose each child’s school above" : undefined}>
+    <Section title="Schools">
       {fields.map(({ id }, index) => (
         <Card key={id}>
           <SchoolFields prefix={`schools.${index}.`} />
