@@ -69,3 +69,9 @@ export async function fill(label: string, text: string): Promise<void> {
   const fields = await screen.findAllByLabelText(label);
   await userEvent.paste(fields.at(-1)!, text);
 }
+
+/** Everything in `storage`, as one string to search. */
+export async function readAllValues(storage: FakeServices["storage"]): Promise<string> {
+  const keys = await storage.getAllKeys();
+  return (await Promise.all(keys.map((key) => storage.getItem(key)))).join();
+}

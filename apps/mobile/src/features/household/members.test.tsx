@@ -5,6 +5,7 @@ import {
   fill,
   INVITE_CODE,
   press,
+  readAllValues,
   renderApp,
 } from "@bookbag/dev/testing";
 import { act, screen, waitFor } from "@testing-library/react-native";
@@ -86,13 +87,11 @@ test("a member who is not the owner has no controls for members or billing", asy
 
 test("a member who is removed loses the household's data on the phone", async () => {
   const { database, server, services } = await renderApp();
-  const readStorage = async () =>
-    (await Promise.all((await services.storage.getAllKeys()).map(services.storage.getItem))).join();
-  await waitFor(async () => expect(await readStorage()).toContain("Oakfield"));
+  await waitFor(async () => expect(await readAllValues(services.storage)).toContain("Oakfield"));
 
   database.household = null;
   await act(() => server.publish("household"));
 
   await screen.findByText("Set up your household");
-  await waitFor(async () => expect(await readStorage()).not.toContain("Oakfield"));
+  await waitFor(async () => expect(await readAllValues(services.storage)).not.toContain("Oakfield"));
 });
