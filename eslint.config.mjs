@@ -44,6 +44,8 @@ export default defineConfig([
       ...restrictImports(devImports, { group: ["react-native-css"], message: "Styling belongs in packages/ui." }),
     },
   },
+  // This rule is for bundled code, and the native configuration runs in Node.
+  { files: ["apps/mobile/config/**"], rules: { "expo/no-env-var-destructuring": "off" } },
   { files: ["packages/api/**"], rules: restrictImports(devImports, appImports) },
   {
     files: ["packages/ui/**"],
