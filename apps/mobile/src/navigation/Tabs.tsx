@@ -18,8 +18,6 @@ const icons: Record<keyof TabParams, IconName> = {
   Household: "household",
 };
 
-const Pending = () => null;
-
 export function Tabs() {
   useReminderPrompt();
   return (
