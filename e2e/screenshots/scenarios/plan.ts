@@ -56,6 +56,27 @@ export const tapInOrder =
   ({ tap }: ScenarioContext): Promise<void> =>
     tap(...labels);
 
+/** Drags a row sideways with touch events, since a mouse drag also presses it. Returns the function that lifts the finger. */
+async function dragRow({ page }: ScenarioContext, title: string, distance: number): Promise<() => Promise<unknown>> {
+  const box = await page.getByText(title).boundingBox();
+  if (!box) throw new Error(`Row "${title}" is not visible`);
+  const session = await page.context().newCDPSession(page);
+  const stepCount = 8;
+  for (let step = 0; step <= stepCount; step++) {
+    const touchPoints = [{ x: 200 + (distance * step) / stepCount, y: box.y }];
+    await session.send("Input.dispatchTouchEvent", { type: step === 0 ? "touchStart" : "touchMove", touchPoints });
+  }
+  return () => session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
+function swipeRow(distance: number, expectedToast: RegExp) {
+  return async (context: ScenarioContext): Promise<void> => {
+    const release = await dragRow(context, "Book drama club place", distance);
+    await release();
+    await context.waitForText(expectedToast);
+  };
+}
+
 const PAYMENT_ROW = /^Pay £12.50 for museum trip,/;
 const ADD_BUTTON = /^Add$/;
 
@@ -66,11 +87,20 @@ export const planScenarios: Scenario[] = [
   { name: "plan-no-date", arrange: addUnusualItems, act: tapInOrder("No date") },
   { name: "plan-selected-day", act: tapInOrder("Friday 6 November") },
   { name: "plan-one-child", act: tapInOrder(/^Leo$/) },
-  { name: "plan-ticked", act: tapInOrder(/^Book drama club place$/) },
+  { name: "plan-swiping", act: (context) => dragRow(context, "Book drama club place", -150) },
+  { name: "plan-swiped-done", act: swipeRow(150, /^Ticked off/) },
+  { name: "plan-swiped-deleted", act: swipeRow(-150, /^Deleted/) },
   { name: "plan-empty", arrange: ({ database }) => (database.items = []), hasNarrowVariant: true },
   { name: "plan-loading", arrange: ({ server }) => server.stallRoute("GET /plan") },
   { name: "plan-error", arrange: ({ server }) => server.failRoute("GET /plan") },
-  { name: "plan-offline", act: ({ goOffline, tap }) => goOffline().then(() => tap(/^Book drama club place$/)) },
+  {
+    name: "plan-offline",
+    async act({ waitForText, goOffline, tap }) {
+      await waitForText("Book drama club place");
+      await goOffline();
+      await tap(/^Book drama club place$/);
+    },
+  },
   { name: "plan-read-only", arrange: expireSubscription, act: tapInOrder("Just read my plan") },
   {
     name: "plan-refused-edit",

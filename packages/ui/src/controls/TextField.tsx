@@ -12,7 +12,7 @@ type InputProps = ComponentProps<typeof TextInput>;
 
 // The TextInput of react-native-css throws on a phone when a class sets `text-align`.
 // The cast keeps `styled` from expanding every prop path, which exceeds the compiler's limit.
-const StyledTextInput: ComponentType<InputProps> = styled(TextInput as ComponentType<{ style?: object }>, {
+const StyledTextInput: ComponentType<InputProps> = styled(TextInput as ComponentType<{ style?: unknown }>, {
   className: "style",
 });
 
