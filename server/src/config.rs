@@ -36,6 +36,30 @@ pub struct Config {
     #[arg(long, env, value_delimiter = ',')]
     pub cors_origins: Vec<HeaderValue>,
 
+    /// The app's bundle id. Sign in with Apple is offered only when this is set.
+    #[arg(long, env, value_delimiter = ',')]
+    pub apple_client_ids: Vec<String>,
+
+    /// Where Apple publishes the keys that sign its identity tokens.
+    #[arg(long, env, default_value = "https://appleid.apple.com/auth/keys")]
+    pub apple_key_set_url: url::Url,
+
+    /// The app's OAuth client ids. Google sign-in is offered only when this is set.
+    #[arg(long, env, value_delimiter = ',')]
+    pub google_client_ids: Vec<String>,
+
+    /// Where Google publishes the keys that sign its identity tokens.
+    #[arg(
+        long,
+        env,
+        default_value = "https://www.googleapis.com/oauth2/v3/certs"
+    )]
+    pub google_key_set_url: url::Url,
+
+    /// The P-256 public key, as PEM text, that verifies purchases. Without it they are refused.
+    #[arg(long, env, hide_env_values = true, value_parser = crate::billing::parse_public_key)]
+    pub billing_public_key: Option<jsonwebtoken::DecodingKey>,
+
     /// The domain of households' forwarding addresses.
     #[arg(long, env)]
     pub inbound_domain: String,

@@ -6,8 +6,8 @@ use anyhow::anyhow;
 use apalis_postgres::PostgresStorage;
 use bookbag_migration::{Migrator, MigratorTrait};
 use sea_orm::{
-    ConnectOptions, ConnectionTrait, Database, DatabaseConnection, DbBackend, DbErr, EntityTrait,
-    IdenStatic, Iterable, Statement, TransactionTrait, Value,
+    ConnectOptions, ConnectionTrait, Database, DatabaseConnection, DatabaseTransaction, DbBackend,
+    DbErr, EntityTrait, IdenStatic, Iterable, Statement, TransactionTrait, Value,
 };
 use serde::Serialize;
 
@@ -77,6 +77,15 @@ where
     let json = serde_json::to_string(rows).map_err(|error| DbErr::Json(error.to_string()))?;
     connection
         .execute_raw(build_statement(sql, [json.into()]))
+        .await?;
+    Ok(())
+}
+
+/// Serialises the transactions that name the same `key`, for a row that may not exist yet.
+pub async fn lock_key(transaction: &DatabaseTransaction, key: &str) -> Result<(), DbErr> {
+    let sql = "SELECT pg_advisory_xact_lock(hashtextextended($1, 0))";
+    transaction
+        .execute_raw(build_statement(sql, [key.into()]))
         .await?;
     Ok(())
 }

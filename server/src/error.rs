@@ -17,6 +17,9 @@ pub type ApiResult<T> = Result<T, ApiError>;
 #[serde(rename_all = "snake_case")]
 pub enum ErrorCode {
     InvalidCode,
+    InvalidIdentityToken,
+    InvalidInvite,
+    InvalidTransaction,
     Unauthenticated,
     SubscriptionRequired,
     NoHousehold,
@@ -24,6 +27,14 @@ pub enum ErrorCode {
     NotFound,
     MethodNotAllowed,
     AlreadyMember,
+    AlreadyInvited,
+    MemberLimitReached,
+    OwnershipTransferRequired,
+    SchoolHasChildren,
+    AddressInUse,
+    PrimaryAddress,
+    TransactionInUse,
+    BillingUnavailable,
     PayloadTooLarge,
     UnsupportedFile,
     TextTooShort,
@@ -36,13 +47,24 @@ pub enum ErrorCode {
 impl ErrorCode {
     fn get_status(self) -> StatusCode {
         match self {
-            Self::InvalidCode => StatusCode::BAD_REQUEST,
+            Self::InvalidCode
+            | Self::InvalidIdentityToken
+            | Self::InvalidInvite
+            | Self::InvalidTransaction => StatusCode::BAD_REQUEST,
             Self::Unauthenticated => StatusCode::UNAUTHORIZED,
             Self::SubscriptionRequired => StatusCode::PAYMENT_REQUIRED,
             Self::NoHousehold | Self::OwnerRequired => StatusCode::FORBIDDEN,
             Self::NotFound => StatusCode::NOT_FOUND,
             Self::MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,
-            Self::AlreadyMember => StatusCode::CONFLICT,
+            Self::AlreadyMember
+            | Self::AlreadyInvited
+            | Self::MemberLimitReached
+            | Self::OwnershipTransferRequired
+            | Self::SchoolHasChildren
+            | Self::AddressInUse
+            | Self::PrimaryAddress
+            | Self::TransactionInUse => StatusCode::CONFLICT,
+            Self::BillingUnavailable => StatusCode::SERVICE_UNAVAILABLE,
             Self::PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             Self::UnsupportedFile => StatusCode::UNSUPPORTED_MEDIA_TYPE,
             Self::InvalidInput | Self::TextTooShort => StatusCode::UNPROCESSABLE_ENTITY,

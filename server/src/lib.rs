@@ -1,5 +1,6 @@
 //! Bookbag's server: the HTTP API, the inbound mail listener and the background jobs.
 
+pub mod account;
 pub mod attachment;
 pub mod auth;
 pub mod billing;

@@ -3,7 +3,7 @@
 use std::process::ExitCode;
 
 use bookbag_server::config::Config;
-use bookbag_server::{http, server};
+use bookbag_server::{billing, http, server};
 use clap::Parser;
 use tracing_subscriber::EnvFilter;
 
@@ -15,6 +15,8 @@ static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
 enum Command {
     /// Migrate the database, then serve until SIGINT or SIGTERM.
     Serve(Box<Config>),
+    /// Grant a household a subscription without a purchase, or end such a grant.
+    SetSubscription(billing::Grant),
     /// Print the OpenAPI document.
     Openapi,
 }
@@ -38,6 +40,10 @@ async fn run_command(command: Command) -> anyhow::Result<()> {
                 .with_env_filter(EnvFilter::try_new(&config.log_filter)?)
                 .init();
             server::serve(*config).await
+        }
+        Command::SetSubscription(grant) => {
+            println!("{}", billing::apply_grant(grant, chrono::Utc::now()).await?);
+            Ok(())
         }
         Command::Openapi => {
             println!("{}", http::build_openapi().to_pretty_json()?);

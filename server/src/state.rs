@@ -8,6 +8,7 @@ use object_store::ObjectStore;
 use sea_orm::DatabaseConnection;
 
 use crate::auth::access_token::AccessTokenKeys;
+use crate::auth::key_set::KeySetCache;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::feed::FeedClient;
@@ -29,6 +30,8 @@ pub struct App {
     pub database: DatabaseConnection,
     pub services: Services,
     pub access_token_keys: AccessTokenKeys,
+    pub apple_keys: KeySetCache,
+    pub google_keys: KeySetCache,
     pub hub: Hub,
     pub feed_client: FeedClient,
     pub push_gateway: Option<PushGateway>,
@@ -44,6 +47,8 @@ impl App {
     ) -> anyhow::Result<AppState> {
         Ok(Arc::new(Self {
             access_token_keys: AccessTokenKeys::new(&config.secret_key)?,
+            apple_keys: KeySetCache::new(config.apple_key_set_url.clone()),
+            google_keys: KeySetCache::new(config.google_key_set_url.clone()),
             hub: Hub::default(),
             feed_client: FeedClient::new(&config.feed_allowed_networks)?,
             push_gateway: PushGateway::from_config(&config)?,

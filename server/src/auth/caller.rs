@@ -7,7 +7,7 @@ use sea_orm::{ColumnTrait, EntityTrait, QueryFilter};
 use uuid::Uuid;
 
 use super::access_token::AccessClaims;
-use crate::billing::{SubscriptionState, get_subscription_state};
+use crate::billing::require_subscription;
 use crate::entity::member::Role;
 use crate::entity::{household, member, session};
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -31,12 +31,15 @@ pub struct WritableMember(pub CurrentMember);
 /// The owner of a household, in any subscription state. Otherwise the request gets 403.
 pub struct CurrentOwner(pub CurrentMember);
 
+/// The owner of a household that is not read-only.
+pub struct WritableOwner(pub CurrentMember);
+
 impl CurrentMember {
-    pub fn require_subscription(&self, app: &App) -> ApiResult<()> {
-        if get_subscription_state(&self.household, app.now()) == SubscriptionState::Expired {
+    pub fn require_owner(&self) -> ApiResult<()> {
+        if self.member.role != Role::Owner {
             return Err(ApiError::new(
-                ErrorCode::SubscriptionRequired,
-                "the household is read-only until it subscribes",
+                ErrorCode::OwnerRequired,
+                "only the household's owner may do this",
             ));
         }
         Ok(())
@@ -108,7 +111,7 @@ impl FromRequestParts<AppState> for WritableMember {
 
     async fn from_request_parts(parts: &mut Parts, app: &AppState) -> ApiResult<Self> {
         let caller = CurrentMember::from_request_parts(parts, app).await?;
-        caller.require_subscription(app)?;
+        require_subscription(&caller.household, app.now())?;
         Ok(Self(caller))
     }
 }
@@ -118,12 +121,17 @@ impl FromRequestParts<AppState> for CurrentOwner {
 
     async fn from_request_parts(parts: &mut Parts, app: &AppState) -> ApiResult<Self> {
         let caller = CurrentMember::from_request_parts(parts, app).await?;
-        if caller.member.role != Role::Owner {
-            return Err(ApiError::new(
-                ErrorCode::OwnerRequired,
-                "only the household's owner may do this",
-            ));
-        }
+        caller.require_owner()?;
+        Ok(Self(caller))
+    }
+}
+
+impl FromRequestParts<AppState> for WritableOwner {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, app: &AppState) -> ApiResult<Self> {
+        let CurrentOwner(caller) = CurrentOwner::from_request_parts(parts, app).await?;
+        require_subscription(&caller.household, app.now())?;
         Ok(Self(caller))
     }
 }

@@ -3,9 +3,14 @@
 pub mod access_token;
 mod caller;
 pub mod email_code;
+mod identity;
+mod identity_token;
+pub mod key_set;
 mod routes;
 pub mod session;
 pub mod user;
 
-pub use self::caller::{CurrentMember, CurrentOwner, CurrentUser, WritableMember, find_member};
-pub use self::routes::build_router;
+pub use self::caller::{
+    CurrentMember, CurrentOwner, CurrentUser, WritableMember, WritableOwner, find_member,
+};
+pub use self::routes::{EmailCodeInput, EmailInput, build_router};

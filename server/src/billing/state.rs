@@ -5,6 +5,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use crate::entity::household;
+use crate::error::{ApiError, ApiResult, ErrorCode};
 
 pub const TRIAL_PERIOD: TimeDelta = TimeDelta::days(7);
 const GRACE_PERIOD: TimeDelta = TimeDelta::days(3);
@@ -37,4 +38,14 @@ pub fn get_subscription_state(
     } else {
         SubscriptionState::Expired
     }
+}
+
+pub fn require_subscription(household: &household::Model, now: DateTime<Utc>) -> ApiResult<()> {
+    if get_subscription_state(household, now) == SubscriptionState::Expired {
+        return Err(ApiError::new(
+            ErrorCode::SubscriptionRequired,
+            "the household is read-only until it subscribes",
+        ));
+    }
+    Ok(())
 }

@@ -11,6 +11,7 @@ pub struct Model {
     pub school_id: Uuid,
     pub first_name: String,
     pub year_group: Option<String>,
+    pub school_year: i32,
     pub class_name: Option<String>,
     pub colour: String,
 }

@@ -12,7 +12,7 @@ pub struct Model {
     pub role: super::member::Role,
     pub code: String,
     pub expires_at: DateTimeUtc,
-    pub accepted_at: Option<DateTimeUtc>,
+    pub accepted_by: Option<Uuid>,
     pub revoked_at: Option<DateTimeUtc>,
 }
 

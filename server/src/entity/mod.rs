@@ -17,4 +17,6 @@ pub mod school;
 pub mod session;
 pub mod source;
 pub mod source_file;
+pub mod subscription;
 pub mod user_email;
+pub mod user_identity;

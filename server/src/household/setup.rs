@@ -2,31 +2,28 @@
 
 use rand::seq::IndexedRandom;
 use sea_orm::{
-    ActiveModelTrait, DatabaseTransaction, DbErr, IntoActiveModel, Set, SqlErr, TransactionTrait,
+    ActiveModelTrait, DatabaseTransaction, DbErr, IntoActiveModel, Set, TransactionTrait,
 };
 use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::child::ChildDetails;
-use super::school::{SchoolInput, insert_school};
+use super::child::{ChildDetails, MAX_CHILD_COUNT};
+use super::member::{DisplayName, insert_member};
+use super::school::{MAX_SCHOOL_COUNT, SchoolInput, insert_school};
 use crate::auth::CurrentMember;
 use crate::billing::TRIAL_PERIOD;
 use crate::entity::household::{self, Region};
-use crate::entity::member::{self, Role};
-use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::entity::member::Role;
+use crate::error::{ApiError, ApiResult};
 use crate::input::{clean_line, define_text_type};
-use crate::reminder::DEFAULT_OFFSET_DAYS;
 use crate::state::App;
 
-const MAX_SCHOOL_COUNT: usize = 10;
-const MAX_CHILD_COUNT: usize = 12;
 const ALIAS_LENGTH: usize = 8;
 /// No vowels, so that an alias spells no word, and no characters that look alike.
 const ALIAS_ALPHABET: &[u8] = b"bcdfghjkmnpqrstvwxz23456789";
 
 define_text_type!(HouseholdName, clean_line, 1..=60);
-define_text_type!(DisplayName, clean_line, 1..=40);
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -83,14 +80,14 @@ pub async fn set_up_household(
                 "schoolIndex {school_index} is not an index into schools"
             ))
         })?;
-        let child = details.into_model(Uuid::now_v7(), household.id, *school_id);
+        let child = details.into_model(&household, *school_id, app.now());
         child.into_active_model().insert(&transaction).await?;
     }
     transaction.commit().await?;
     Ok(CurrentMember { member, household })
 }
 
-fn check_count(field_name: &str, count: usize, max_count: usize) -> ApiResult<()> {
+pub fn check_count(field_name: &str, count: usize, max_count: usize) -> ApiResult<()> {
     if (1..=max_count).contains(&count) {
         return Ok(());
     }
@@ -116,36 +113,6 @@ async fn insert_household(
         ..Default::default()
     };
     household.insert(transaction).await
-}
-
-pub async fn insert_member(
-    app: &App,
-    transaction: &DatabaseTransaction,
-    household_id: Uuid,
-    user_id: Uuid,
-    display_name: DisplayName,
-    role: Role,
-) -> ApiResult<member::Model> {
-    let member = member::Model {
-        id: Uuid::now_v7(),
-        household_id,
-        user_id,
-        display_name: display_name.0,
-        role,
-        reminder_offset_days: DEFAULT_OFFSET_DAYS.to_vec(),
-        joined_at: app.now(),
-    };
-    member
-        .into_active_model()
-        .insert(transaction)
-        .await
-        .map_err(|error| match error.sql_err() {
-            Some(SqlErr::UniqueConstraintViolation(_)) => ApiError::new(
-                ErrorCode::AlreadyMember,
-                "the user already belongs to a household",
-            ),
-            _ => error.into(),
-        })
 }
 
 pub fn generate_code(alphabet: &[u8], length: usize) -> String {

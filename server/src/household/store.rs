@@ -3,12 +3,12 @@
 use bookbag_extraction as extraction;
 use sea_orm::sea_query::LockType;
 use sea_orm::{
-    ColumnTrait, ConnectionTrait, DatabaseTransaction, DbErr, EntityTrait, QueryFilter, QueryOrder,
-    QuerySelect,
+    ColumnTrait, ConnectionTrait, DatabaseTransaction, DbErr, EntityTrait, PaginatorTrait,
+    QueryFilter, QueryOrder, QuerySelect,
 };
 use uuid::Uuid;
 
-use crate::entity::{child, household, school};
+use crate::entity::{child, household, member, plan_item, school};
 use crate::error::{ApiError, ApiResult};
 
 /// Serialises the writes to one household until the transaction ends. `None` if it was deleted.
@@ -57,6 +57,28 @@ pub async fn list_schools(
         .await
 }
 
+/// Every item, past and deleted ones included.
+pub async fn list_all_items(
+    connection: &impl ConnectionTrait,
+    household_id: Uuid,
+) -> Result<Vec<plan_item::Model>, DbErr> {
+    plan_item::Entity::find()
+        .filter(plan_item::Column::HouseholdId.eq(household_id))
+        .order_by_asc(plan_item::Column::Id)
+        .all(connection)
+        .await
+}
+
+pub async fn count_members(
+    connection: &impl ConnectionTrait,
+    household_id: Uuid,
+) -> Result<u64, DbErr> {
+    member::Entity::find()
+        .filter(member::Column::HouseholdId.eq(household_id))
+        .count(connection)
+        .await
+}
+
 /// The children and schools that letters, feeds and questions are matched against.
 pub async fn load_extraction_household(
     connection: &impl ConnectionTrait,
@@ -85,4 +107,14 @@ pub async fn load_extraction_household(
         schools: schools.collect(),
         children: children.collect(),
     })
+}
+
+pub async fn find_membership(
+    connection: &impl ConnectionTrait,
+    user_id: Uuid,
+) -> Result<Option<member::Model>, DbErr> {
+    member::Entity::find()
+        .filter(member::Column::UserId.eq(user_id))
+        .one(connection)
+        .await
 }

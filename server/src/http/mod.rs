@@ -24,7 +24,9 @@ pub type ApiRouter = OpenApiRouter<AppState>;
 fn build_api_router() -> ApiRouter {
     ApiRouter::new()
         .merge(health::build_router())
+        .merge(crate::account::build_router())
         .merge(crate::auth::build_router())
+        .merge(crate::billing::build_router())
         .merge(crate::feed::build_router())
         .merge(crate::household::build_router())
         .merge(crate::live_update::build_router())

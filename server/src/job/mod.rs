@@ -11,7 +11,7 @@ pub use self::periodic::{purge_expired_rows, run_periodic_tasks};
 pub use self::queue::{JobAttempt, Queue, enqueue_job, enqueue_jobs, run_attempt};
 pub use self::worker::run_workers;
 use crate::state::App;
-use crate::{auth, feed, source};
+use crate::{auth, feed, household, source};
 
 /// Stored as JSON: a later release must still read every variant that an earlier one wrote.
 #[derive(Debug, Clone, Serialize, Deserialize)]
@@ -30,6 +30,9 @@ pub enum Job {
     SendEmailCode {
         code_id: Uuid,
     },
+    SendInvite {
+        invite_id: Uuid,
+    },
 }
 
 impl Job {
@@ -38,7 +41,7 @@ impl Job {
             Self::FetchFeed { .. } => Queue::Feeds,
             Self::ProcessSource { .. } => Queue::Sources,
             Self::ProcessSourceWithFiles { .. } => Queue::Attachments,
-            Self::SendEmailCode { .. } => Queue::Mail,
+            Self::SendEmailCode { .. } | Self::SendInvite { .. } => Queue::Mail,
         }
     }
 
@@ -53,6 +56,7 @@ impl Job {
                 source::process_source_with_files(app, source_id).await
             }
             Self::SendEmailCode { code_id } => auth::email_code::send_code(app, code_id).await,
+            Self::SendInvite { invite_id } => household::invite::send_invite(app, invite_id).await,
         }
     }
 

@@ -7,6 +7,8 @@ use tokio_util::sync::CancellationToken;
 
 use crate::database::build_statement;
 use crate::file_store::{delete_unused_objects, upload_staged_files};
+use crate::household::deletion::erase_deleted_households;
+use crate::household::invite::purge_old_invites;
 use crate::state::{App, AppState};
 use crate::{feed, reminder};
 
@@ -37,6 +39,12 @@ pub async fn run_periodic_tasks(app: AppState, shutdown: CancellationToken) {
             Duration::from_secs(600),
             &shutdown,
             || purge_expired_rows(&app)
+        ),
+        repeat_task(
+            "erase_deleted_households",
+            Duration::from_secs(60),
+            &shutdown,
+            || erase_deleted_households(&app)
         ),
         repeat_task(
             "upload_staged_files",
@@ -71,7 +79,7 @@ async fn repeat_task<F>(
     }
 }
 
-/// Deletes expired codes, tokens and counters, finished jobs, and workers that are gone.
+/// Deletes expired codes, tokens, invites and counters, finished jobs, and workers that are gone.
 pub async fn purge_expired_rows(app: &App) -> anyhow::Result<()> {
     for table in EXPIRING_TABLES {
         let sql = format!("DELETE FROM {table} WHERE expires_at <= $1");
@@ -79,6 +87,7 @@ pub async fn purge_expired_rows(app: &App) -> anyhow::Result<()> {
             .execute_raw(build_statement(sql, [app.now().into()]))
             .await?;
     }
+    purge_old_invites(app).await?;
     app.database
         .execute_unprepared(
             "DELETE FROM apalis.jobs

@@ -95,7 +95,7 @@ async fn get_source(
 #[utoipa::path(delete, path = "/sources/{id}", params(("id" = Uuid, Path), DeleteQuery), responses((status = NO_CONTENT)))]
 async fn delete_source(
     State(app): State<AppState>,
-    WritableMember(caller): WritableMember,
+    caller: CurrentMember,
     Path(id): Path<Uuid>,
     Query(query): Query<DeleteQuery>,
 ) -> ApiResult<NoContent> {

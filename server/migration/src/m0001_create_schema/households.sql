@@ -12,6 +12,18 @@ CREATE TABLE household (
     created_at timestamptz NOT NULL,
     deleted_at timestamptz
 );
+CREATE INDEX ON household (deleted_at) WHERE deleted_at IS NOT NULL;
+
+-- The latest signed transaction of each subscription. The household's row summarises them.
+CREATE TABLE subscription (
+    original_transaction_id text PRIMARY KEY,
+    household_id uuid NOT NULL REFERENCES household ON DELETE CASCADE,
+    plan text CHECK (plan IN ('monthly', 'yearly')),
+    expires_at timestamptz NOT NULL,
+    billing_issue_at timestamptz,
+    signed_at timestamptz NOT NULL
+);
+CREATE INDEX ON subscription (household_id);
 
 CREATE TABLE member (
     id uuid PRIMARY KEY,
@@ -33,7 +45,7 @@ CREATE TABLE invite (
     role text NOT NULL CHECK (role IN ('adult', 'helper')),
     code text NOT NULL CHECK (char_length(code) = 6),
     expires_at timestamptz NOT NULL,
-    accepted_at timestamptz,
+    accepted_by uuid UNIQUE REFERENCES member ON DELETE CASCADE,
     revoked_at timestamptz
 );
 CREATE INDEX ON invite (household_id);
@@ -59,6 +71,8 @@ CREATE TABLE child (
     school_id uuid NOT NULL,
     first_name text NOT NULL CHECK (char_length(first_name) BETWEEN 1 AND 30),
     year_group text CHECK (char_length(year_group) BETWEEN 1 AND 30),
+    -- The year in which the school year began that year_group was entered or confirmed in.
+    school_year integer NOT NULL,
     class_name text CHECK (char_length(class_name) BETWEEN 1 AND 30),
     colour text NOT NULL CHECK (colour ~ '^#[0-9a-f]{6}$'),
     FOREIGN KEY (household_id, school_id) REFERENCES school (household_id, id)

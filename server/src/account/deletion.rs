@@ -1,0 +1,50 @@
+//! Deletes an account and the personal data that it left in households.
+
+use sea_orm::{ConnectionTrait, DatabaseTransaction, DbErr, EntityTrait, TransactionTrait};
+use uuid::Uuid;
+
+use super::lock_user;
+use crate::auth::user::list_addresses;
+use crate::database::build_statement;
+use crate::entity::app_user;
+use crate::error::ApiResult;
+use crate::household::change::HouseholdChange;
+use crate::household::deletion::mark_household_deleted;
+use crate::household::member::delete_member;
+use crate::household::store::{count_members, find_membership};
+use crate::state::App;
+
+/// A household whose only member is this user is deleted too.
+pub async fn delete_account(app: &App, user_id: Uuid) -> ApiResult<()> {
+    let transaction = app.database.begin().await?;
+    lock_user(&transaction, user_id).await?;
+    let Some(member) = find_membership(&transaction, user_id).await? else {
+        delete_user(&transaction, user_id).await?;
+        return Ok(transaction.commit().await?);
+    };
+    let change = HouseholdChange::lock(transaction, &member).await?;
+    if count_members(&change.transaction, member.household_id).await? == 1 {
+        mark_household_deleted(&change, app.now()).await?;
+    } else {
+        delete_member(&change, &change.caller.member).await?;
+    }
+    delete_user(&change.transaction, user_id).await?;
+    change.commit().await?;
+    Ok(())
+}
+
+/// Identities, addresses, sessions and devices cascade. The rest hold only a copy of an address.
+async fn delete_user(transaction: &DatabaseTransaction, user_id: Uuid) -> Result<(), DbErr> {
+    let addresses = list_addresses(transaction, user_id).await?;
+    let statement = build_statement(
+        "WITH deleted_codes AS (DELETE FROM email_code WHERE email = ANY($1)),
+             deleted_invites AS (DELETE FROM invite WHERE email = ANY($1))
+         UPDATE source SET sender_address = NULL WHERE sender_address = ANY($1)",
+        [addresses.into()],
+    );
+    transaction.execute_raw(statement).await?;
+    app_user::Entity::delete_by_id(user_id)
+        .exec(transaction)
+        .await?;
+    Ok(())
+}
