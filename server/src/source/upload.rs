@@ -6,6 +6,7 @@ use axum::http::StatusCode;
 use bookbag_mail_reader::{
     FileKind, ForwardedText, MAX_ATTACHMENT_BYTES, normalise_text, strip_forward_headers,
 };
+use percent_encoding::percent_decode_str;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -113,7 +114,10 @@ fn parse_kind(text: &str) -> Option<SourceKind> {
 }
 
 async fn add_file(files: &mut Vec<NewFile>, field: Field<'_>) -> ApiResult<()> {
-    let name = field.file_name().map(str::to_owned);
+    // React Native percent-encodes a part's file name.
+    let name = field
+        .file_name()
+        .map(|name| percent_decode_str(name).decode_utf8_lossy().into_owned());
     let content = Vec::from(field.bytes().await?);
     let byte_count = content.len() + files.iter().map(|file| file.content.len()).sum::<usize>();
     if files.len() == MAX_FILE_COUNT || byte_count > MAX_ATTACHMENT_BYTES {

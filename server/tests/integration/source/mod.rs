@@ -27,7 +27,7 @@ fn build_form(id: Uuid, kind: &'static str, text: &str, files: Vec<Vec<u8>>) -> 
         .text("kind", kind)
         .text("text", text.to_owned());
     files.into_iter().fold(form, |form, content| {
-        form.part("file", Part::bytes(content).file_name("page.png"))
+        form.part("file", Part::bytes(content).file_name("Page%201.png"))
     })
 }
 

@@ -29,6 +29,15 @@ async fn photo_keeps_the_text_that_the_phone_recognised() {
 }
 
 #[tokio::test]
+async fn file_name_is_percent_decoded() {
+    let (app, owner) = start_household().await;
+    assert_eq!(
+        add_photo(&app, &owner).await["files"][0]["name"],
+        "Page 1.png"
+    );
+}
+
+#[tokio::test]
 async fn shared_pdf_is_read_on_the_server() {
     let (app, owner) = start_household().await;
 
