@@ -2,7 +2,18 @@
 
 use serde_json::json;
 
+use super::host::FeedHost;
 use super::{CAROL_SERVICE, NON_UNIFORM_DAY, Scenario};
+
+async fn save_feed_url(scenario: &Scenario, url: Option<String>) {
+    let school = json!({ "name": "Oakfield Primary School", "calendarFeedUrl": url });
+    scenario
+        .owner
+        .put(&scenario.get_school_path().await, school)
+        .await
+        .expect_success();
+    scenario.app.run_jobs().await;
+}
 
 #[tokio::test]
 async fn acceptance_12_dropped_event_is_cancelled_and_its_reminders_are_cleared() {
@@ -121,4 +132,44 @@ async fn empty_feed_is_a_failure_until_the_third_fetch() {
         );
         assert_eq!(scenario.list_values("state").await, json!([expected_state]));
     }
+}
+
+#[tokio::test]
+async fn new_url_keeps_shared_events_and_removes_the_rest_without_cancelling() {
+    let scenario = Scenario::start(&[NON_UNIFORM_DAY, CAROL_SERVICE]).await;
+    let item = scenario.find_item("Carol service").await;
+    let new_host =
+        FeedHost::start(&["UID:non-uniform|SUMMARY:Carol service|DTSTART:20261215T140000"]).await;
+
+    save_feed_url(&scenario, Some(new_host.get_url())).await;
+
+    assert_eq!(scenario.list_values("id").await, json!([item["id"]]));
+}
+
+#[tokio::test]
+async fn new_url_that_fails_removes_nothing() {
+    let scenario = Scenario::start(&[NON_UNIFORM_DAY]).await;
+
+    save_feed_url(&scenario, Some(scenario.host.get_url() + "-typo")).await;
+
+    assert_eq!(scenario.list_values("state").await, json!(["confirmed"]));
+}
+
+#[tokio::test]
+async fn removed_url_leaves_only_the_items_that_a_member_edited() {
+    let scenario = Scenario::start(&[NON_UNIFORM_DAY, CAROL_SERVICE]).await;
+    let item = scenario.find_item("Carol service").await;
+    scenario
+        .owner
+        .edit_item(&item, json!({ "notes": "Granny is coming" }))
+        .await
+        .expect_success();
+
+    save_feed_url(&scenario, None).await;
+
+    assert_eq!(
+        scenario.list_values("title").await,
+        json!(["Carol service"])
+    );
+    assert_eq!(scenario.app.count_rows("source").await, 0);
 }

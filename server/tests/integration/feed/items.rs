@@ -86,6 +86,23 @@ async fn event_for_another_year_group_is_in_the_source_and_not_in_the_plan() {
 }
 
 #[tokio::test]
+async fn change_of_year_group_swaps_the_items() {
+    let scenario = Scenario::start(&[
+        "SUMMARY:Year 3 trip|DTSTART:20261102",
+        "SUMMARY:Year 5 trip|DTSTART:20261103",
+    ])
+    .await;
+    let mut amy = scenario.owner.get_household().await["children"][0].clone();
+    amy["yearGroup"] = "Year 5".into();
+
+    let path = format!("/children/{}", amy["id"].as_str().unwrap());
+    scenario.owner.put(&path, amy).await.expect_success();
+    scenario.app.run_jobs().await;
+
+    assert_eq!(scenario.list_values("title").await, json!(["Year 5 trip"]));
+}
+
+#[tokio::test]
 async fn instances_of_a_rule_share_a_series() {
     let scenario =
         Scenario::start(&["UID:a|SUMMARY:Choir|DTSTART:20261020T153000|RRULE:FREQ=WEEKLY;COUNT=2"])

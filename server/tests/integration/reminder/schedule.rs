@@ -137,6 +137,68 @@ async fn offsets_on_an_item_apply_to_that_member_only() {
 }
 
 #[tokio::test]
+async fn new_default_offsets_reschedule_existing_items() {
+    let (_app, owner) = start_household().await;
+    add_deadline(&owner, "2026-11-20T23:59:00Z").await;
+
+    owner
+        .patch(
+            "/household/membership",
+            json!({ "reminderOffsetDays": [14] }),
+        )
+        .await
+        .expect_success();
+
+    assert_eq!(
+        list_values(&owner, "fireAt").await,
+        json!(["2026-11-06T18:00:00Z"])
+    );
+}
+
+#[tokio::test]
+async fn new_time_zone_moves_the_reminders() {
+    let (_app, owner) = start_household().await;
+    add_deadline(&owner, THURSDAY).await;
+
+    owner
+        .patch("/household", json!({ "timeZone": "Europe/Paris" }))
+        .await
+        .expect_success();
+
+    assert_eq!(
+        list_values(&owner, "fireAt").await,
+        json!(["2026-10-20T16:00:00Z", "2026-10-21T16:00:00Z"])
+    );
+}
+
+#[tokio::test]
+async fn member_who_joins_is_reminded_of_existing_items() {
+    let (app, owner) = start_household().await;
+    add_deadline(&owner, THURSDAY).await;
+    let invite = owner
+        .post(
+            "/invites",
+            json!({ "email": "alex@example.com", "role": "adult" }),
+        )
+        .await
+        .expect_success();
+    let adult = app.sign_in("alex@example.com").await;
+
+    adult
+        .post(
+            "/invites/accept",
+            json!({ "code": invite["code"], "displayName": "Alex" }),
+        )
+        .await
+        .expect_success();
+
+    assert_eq!(
+        list_values(&adult, "fireAt").await,
+        json!([TUESDAY_EVENING, WEDNESDAY_EVENING])
+    );
+}
+
+#[tokio::test]
 async fn new_date_moves_the_reminders() {
     let (_app, owner) = start_household().await;
     let item = add_deadline(&owner, THURSDAY).await;
