@@ -41,7 +41,11 @@ export default defineConfig([
     ignores: TEST_FILES,
     rules: {
       "no-restricted-globals": ["error", { name: "__DEV__", message: "Pass a stand-in from dev/ instead." }],
-      ...restrictImports(devImports, { group: ["react-native-css"], message: "Styling belongs in packages/ui." }),
+      ...restrictImports(
+        devImports,
+        { regex: "^date-fns$", message: "Import each function singly: Metro bundles the whole index." },
+        { group: ["react-native-css"], message: "Styling belongs in packages/ui." },
+      ),
     },
   },
   // This rule is for bundled code, and the native configuration runs in Node.

@@ -64,7 +64,8 @@ describe("expo prebuild", () => {
     for (const entry of ["app.config.ts", "package.json", "assets", "config"]) {
       cpSync(path.join(APP_DIRECTORY, entry), path.join(projectDirectory, entry), { recursive: true });
     }
-    symlinkSync(path.join(ROOT_DIRECTORY, "node_modules"), path.join(projectDirectory, "node_modules"));
+    // Above the project, as in the repository. Autolinking takes every module in a project's own node_modules.
+    symlinkSync(path.join(ROOT_DIRECTORY, "node_modules"), path.join(temporaryDirectory, "node_modules"));
     // Prebuild only copies these files.
     writeFileSync(path.join(projectDirectory, "firebase.android.json"), "{}");
     writeFileSync(path.join(projectDirectory, "firebase.ios.plist"), '<plist version="1.0"><dict/></plist>');

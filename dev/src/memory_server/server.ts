@@ -1,4 +1,4 @@
-import type { ErrorBody, Topic } from "@bookbag/api";
+import type { Topic } from "@bookbag/api";
 import { match } from "path-to-regexp";
 
 import type { Database } from "./database";
@@ -77,7 +77,7 @@ export class MemoryServer {
         return { status: responseBody === undefined ? 204 : 200, body: responseBody };
       } catch (error) {
         if (!(error instanceof RouteError)) throw error;
-        const errorBody: ErrorBody = { code: error.code, message: error.message, requestId: "memory" };
+        const errorBody = { code: error.code, message: error.message, requestId: "memory" };
         return { status: error.status, body: errorBody };
       }
     }

@@ -31,7 +31,7 @@ export const onboardingScenarios: Scenario[] = [
   {
     name: "sign-in-email-error",
     isSignedIn: false,
-    arrange: ({ server }) => server.failRoute("POST /auth/email", 503, "mail_unavailable"),
+    arrange: ({ server }) => server.failRoute("POST /auth/email", 503, "unavailable"),
     act: requestCode,
   },
   { name: "sign-in-code-empty", isSignedIn: false, hasNarrowVariant: true, act: requestCode },

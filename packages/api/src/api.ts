@@ -37,9 +37,9 @@ export function createApi(options: ClientOptions) {
 
     createHousehold: (household: Schema.NewHousehold) => post<Schema.Household>("/households", household),
     getHousehold: () => get<Schema.Household>("/household"),
-    updateHousehold: (changes: Schema.HouseholdPatch) => patch<Schema.Household>("/household", changes),
+    updateHousehold: (changes: Schema.HouseholdEdit) => patch<Schema.Household>("/household", changes),
     deleteHousehold: () => remove("/household"),
-    updateMembership: (changes: Schema.MembershipPatch) => patch<Schema.Household>("/household/membership", changes),
+    updateMembership: (changes: Schema.MembershipEdit) => patch<Schema.Household>("/household/membership", changes),
     leaveHousehold: () => remove("/household/membership"),
     transferOwnership: (memberId: string) => post<Schema.Household>("/household/owner", { memberId }),
     removeMember: (memberId: string) => remove(`/members/${memberId}`),
@@ -90,7 +90,7 @@ export function createApi(options: ClientOptions) {
         timeout: TRANSFER_TIMEOUT_MS,
       }),
 
-    registerDevice: (device: Schema.NewDevice) => post("/devices", device),
+    registerDevice: (device: Schema.DeviceRegistration) => post("/devices", device),
     getReminders: () => get<Schema.ReminderSchedule>("/reminders"),
 
     askQuestion: (text: string) => post<Schema.Question>("/ask", { text }),

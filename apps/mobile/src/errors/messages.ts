@@ -2,8 +2,10 @@ import { ApiError } from "@bookbag/api";
 
 const DEFAULT_MESSAGE = "Something went wrong. Please try again.";
 
+export type ErrorWording = Partial<Record<string, string>>;
+
 /** The wording of the server's error codes. */
-const messages: Record<string, string | undefined> = {
+const messages: ErrorWording = {
   address_in_use: "That address belongs to another Bookbag account.",
   already_invited: "You’ve already invited that address. You can send the invite again from Household.",
   already_member: "That person is already in your household.",
@@ -15,7 +17,6 @@ const messages: Record<string, string | undefined> = {
   invalid_input: "Something there isn’t quite right. Check what you entered and try again.",
   invalid_invite: "That code doesn’t match an invite to that address. It may have expired, so ask for a new one.",
   invalid_transaction: "We couldn’t confirm that purchase. Try Restore purchases.",
-  mail_unavailable: "We couldn’t send the email just now. Please try again in a minute.",
   member_limit_reached: "A household can have up to 5 adults, including invites. Remove one to make room.",
   network_error: "You’re offline, or Bookbag can’t be reached. Check your connection and try again.",
   no_household: "You’re no longer a member of this household.",
@@ -35,6 +36,7 @@ const messages: Record<string, string | undefined> = {
   unsupported_file: "Bookbag can read photos and PDFs, but not that kind of file.",
 };
 
-export function getErrorMessage(error: unknown): string {
-  return (error instanceof ApiError && messages[error.code]) || DEFAULT_MESSAGE;
+/** `wording` replaces the messages of codes that mean something else on one screen. */
+export function getErrorMessage(error: unknown, wording: ErrorWording = {}): string {
+  return (error instanceof ApiError && (wording[error.code] ?? messages[error.code])) || DEFAULT_MESSAGE;
 }

@@ -3,7 +3,10 @@
  * never the phone's. From there on, arithmetic and formatting involve no zone.
  */
 import { TZDate } from "@date-fns/tz";
-import { addDays, differenceInCalendarDays, format, parseISO } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 
 /** RFC 3339. */
 export type Instant = string;

@@ -1,10 +1,10 @@
 import type {
   Child,
   ChildInput,
-  HouseholdPatch,
+  HouseholdEdit,
   Invite,
   InviteAcceptance,
-  MembershipPatch,
+  MembershipEdit,
   NewHousehold,
   NewInvite,
   School,
@@ -50,10 +50,10 @@ function append<Row>(rows: Row[], row: Row): Row {
 export const householdRoutes: Routes = {
   "POST /households": createHousehold,
   "GET /household": ({ database }) => requireHousehold(database),
-  "PATCH /household": ({ database, body }: RouteContext<HouseholdPatch>) =>
+  "PATCH /household": ({ database, body }: RouteContext<HouseholdEdit>) =>
     Object.assign(requireHousehold(database), body),
   "DELETE /household": removeHousehold,
-  "PATCH /household/membership": ({ database, body }: RouteContext<MembershipPatch>) => {
+  "PATCH /household/membership": ({ database, body }: RouteContext<MembershipEdit>) => {
     const household = requireHousehold(database);
     Object.assign(findById(household.members, household.memberId), body);
     return household;

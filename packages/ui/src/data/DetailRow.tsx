@@ -14,6 +14,7 @@ export interface DetailRowProps {
   /** `value` with `Span` markup. `value` remains what a screen reader says. */
   children?: ReactNode;
   tone?: Tone;
+  hasChevron?: boolean;
   isDisabled?: boolean;
   onPress?: () => void;
 }
@@ -21,7 +22,7 @@ export interface DetailRowProps {
 const rowClass = "min-h-[52px] flex-row items-center gap-md px-lg py-md";
 
 /** A label and its value. A long value wraps under the label. */
-export function DetailRow({ icon, label, value, children, tone, isDisabled, onPress }: DetailRowProps) {
+export function DetailRow({ icon, label, value, children, tone, hasChevron, isDisabled, onPress }: DetailRowProps) {
   const content = (
     <>
       <Icon name={icon} tone="muted" />
@@ -31,6 +32,7 @@ export function DetailRow({ icon, label, value, children, tone, isDisabled, onPr
           {children ?? value}
         </Text>
       </View>
+      {hasChevron && <Icon name="chevronRight" size="sm" tone="muted" />}
     </>
   );
 

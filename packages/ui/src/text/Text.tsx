@@ -42,7 +42,7 @@ export function Text({ variant = "body", align = "start", ...props }: TextProps)
   const isHeading = props.isHeading ?? (variant === "largeTitle" || variant === "title");
   return (
     <StyledText
-      className={`shrink ${variantClasses[variant]} ${alignClasses[align]} ${props.isStruck ? "line-through" : ""}`}
+      className={`max-w-full shrink ${variantClasses[variant]} ${alignClasses[align]} ${props.isStruck ? "line-through" : ""}`}
       // react-native-css drops `line-height` on a phone. Alegreya's default figures are old-style.
       style={{ color, lineHeight: typography[variant].lineHeight, fontVariant: ["lining-nums"] }}
       role={props.isAlert ? "alert" : isHeading ? "heading" : undefined}

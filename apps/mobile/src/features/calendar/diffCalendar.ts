@@ -1,7 +1,9 @@
 import type { Household, PlanItem } from "@bookbag/api";
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
-import { addDays, addYears, parseISO } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { addYears } from "date-fns/addYears";
+import { parseISO } from "date-fns/parseISO";
 
 import { toInstant } from "../../format/dates";
 import type { DeviceEvent, EventContent } from "../../services/calendar";

@@ -1,5 +1,5 @@
 import type { Household, PlanItem } from "@bookbag/api";
-import { addHours } from "date-fns";
+import { addHours } from "date-fns/addHours";
 
 import { toLocalDate } from "../../format/dates";
 import { formatList } from "../../format/text";

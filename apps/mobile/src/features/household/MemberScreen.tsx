@@ -35,7 +35,7 @@ export function MemberScreen({ navigation, route }: StackScreenProps<"Member">) 
       <Intro title={name} message={roleDescriptions[member.role]} />
       <List>
         <DetailRow icon="person" label="Role" value={roleLabels[member.role]} />
-        <DetailRow icon="mail" label="Email" value={member.email} />
+        {member.email ? <DetailRow icon="mail" label="Email" value={member.email} /> : null}
         <DetailRow icon="event" label="Joined" value={formatDate(toLocalDate(member.joinedAt, timeZone), "full")} />
       </List>
       <List>

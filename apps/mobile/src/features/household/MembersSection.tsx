@@ -24,7 +24,7 @@ export function MembersSection() {
             key={id}
             leading={<Avatar name={displayName} />}
             title={id === memberId ? `${displayName} (you)` : displayName}
-            subtitle={`${roleLabels[role]} · ${email}`}
+            subtitle={[roleLabels[role], email].filter(Boolean).join(" · ")}
             onPress={isOwner && id !== memberId ? () => navigation.navigate("Member", { memberId: id }) : undefined}
           />
         ))}

@@ -27,6 +27,11 @@ export function YearRolloverCard() {
           );
         })}
       </Stack>
+      {household.children.some(({ className }) => className) && (
+        <Text variant="secondary" tone="muted">
+          Their class names will be cleared, ready for the new ones.
+        </Text>
+      )}
       <ButtonRow>
         <Button
           label="No thanks"

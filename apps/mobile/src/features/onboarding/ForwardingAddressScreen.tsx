@@ -4,13 +4,13 @@ import { showError } from "../../errors/showError";
 import { formatList } from "../../format/text";
 import type { StackScreenProps } from "../../navigation/types";
 import { useServices } from "../../services/context";
-import { useAccount } from "../auth/useAccount";
+import { useSendingAddresses } from "../auth/useAccount";
 import { useHousehold } from "../household/useHousehold";
 
 export function ForwardingAddressScreen({ navigation, route }: StackScreenProps<"ForwardingAddress">) {
   const { sharing } = useServices();
-  const { household, member } = useHousehold();
-  const senderAddresses = useAccount().data?.addresses ?? [member.email];
+  const { household } = useHousehold();
+  const senderAddresses = useSendingAddresses();
   const isFirstVisit = route.params?.isFirstVisit;
 
   const copyAddress = () =>
@@ -47,7 +47,11 @@ export function ForwardingAddressScreen({ navigation, route }: StackScreenProps<
       <List>
         <ListRow
           title="Forward from your own address"
-          subtitle={`We accept your letters from ${formatList(senderAddresses)}. Tap to add another.`}
+          subtitle={
+            senderAddresses.length > 0
+              ? `We accept your letters from ${formatList(senderAddresses)}. Tap to add another.`
+              : "Add your email address first, so that we accept your letters."
+          }
           onPress={() => navigation.navigate("SendingAddresses")}
         />
       </List>

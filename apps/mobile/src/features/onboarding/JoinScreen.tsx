@@ -6,6 +6,10 @@ import { FormTextField } from "../../forms/FormTextField";
 import { emailInputProps } from "../../forms/schemas";
 import { useJoinForm, type JoinOptions } from "./useJoinForm";
 
+const errorWording = {
+  subscription_required: "That household’s subscription has ended. Your code will work once its owner subscribes.",
+};
+
 export function JoinScreen(options: JoinOptions) {
   const navigation = useNavigation();
   const { control, isEmailAsked, isPending, error, submit } = useJoinForm(options);
@@ -14,7 +18,7 @@ export function JoinScreen(options: JoinOptions) {
       header={<BackHeader onBack={navigation.goBack} />}
       footer={
         <>
-          <ErrorNotice error={error} />
+          <ErrorNotice error={error} wording={errorWording} />
           <Button label="Join household" isLoading={isPending} onPress={submit} />
         </>
       }

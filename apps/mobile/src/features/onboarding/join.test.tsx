@@ -48,6 +48,17 @@ test("a refused code asks for the invited address and sends it", async () => {
   ]);
 });
 
+test("an invite to an expired household says that the code stays valid", async () => {
+  await renderApp({
+    database: { household: null },
+    arrange: ({ server }) => server.failRoute("POST /invites/accept", 402, "subscription_required"),
+  });
+
+  await enterCode(INVITE_CODE);
+
+  expect(await screen.findByText(/will work once its owner subscribes/)).toBeOnTheScreen();
+});
+
 test("a link opened before sign-in supplies the code and the address afterwards", async () => {
   const { services, server } = await renderApp({ isSignedIn: false, database: { household: null } });
   await screen.findByText("Continue with email");

@@ -13,6 +13,8 @@ import { CodeForm } from "../auth/CodeForm";
 import { accountKey, useAccount } from "../auth/useAccount";
 import { useEmailForm } from "../auth/useEmailForm";
 
+const MAX_ADDRESS_COUNT = 10;
+
 export function SendingAddressesScreen({ navigation }: StackScreenProps<"SendingAddresses">) {
   const query = useAccount();
   return (
@@ -77,7 +79,7 @@ function Addresses({ account }: { account: Account }) {
           <Button label="Use a different address" variant="text" size="md" onPress={() => setUnconfirmedEmail(null)} />
         </Section>
       ) : (
-        <NewAddressForm onSent={setUnconfirmedEmail} />
+        account.addresses.length < MAX_ADDRESS_COUNT && <NewAddressForm onSent={setUnconfirmedEmail} />
       )}
       {emailToRemove && (
         <ActionDialog

@@ -28,6 +28,7 @@ export function TextSetting(props: TextSettingProps) {
         icon={props.icon}
         label={props.label}
         value={props.value}
+        hasChevron={props.isEditable}
         onPress={props.isEditable ? () => setIsOpen(true) : undefined}
       />
       {isOpen && <TextSheet {...props} onClose={() => setIsOpen(false)} />}
@@ -88,6 +89,7 @@ export function ChoiceSetting<Value extends string>({
         icon={icon}
         label={label}
         value={options.find((option) => option.value === shownValue)?.label ?? ""}
+        hasChevron={isEditable}
         onPress={isEditable ? () => setIsOpen(true) : undefined}
       />
       <Sheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>

@@ -5,7 +5,7 @@ import type { StackScreenProps } from "../../navigation/types";
 import { useServices } from "../../services/context";
 import { useApi } from "../../session/context";
 import { StatusNotices } from "../../sync";
-import { useAccount } from "../auth/useAccount";
+import { useSendingAddresses } from "../auth/useAccount";
 import { displayNameSchema, householdNameSchema } from "../household/schemas";
 import { useHousehold } from "../household/useHousehold";
 import { getOwnerName } from "../household/wording";
@@ -18,7 +18,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
   const api = useApi();
   const { appVersion } = useServices();
   const { member, isReadOnly } = useHousehold();
-  const otherAddressCount = (useAccount().data?.addresses.length ?? 1) - 1;
+  const [firstAddress = "Add an address", ...otherAddresses] = useSendingAddresses();
 
   return (
     <Screen header={<BackHeader title="Settings" onBack={navigation.goBack} />}>
@@ -36,8 +36,11 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
           <DetailRow
             icon="mail"
             label="Forward from"
+            hasChevron
             value={
-              otherAddressCount > 0 ? `${member.email} and ${formatCount(otherAddressCount, "other")}` : member.email
+              otherAddresses.length > 0
+                ? `${firstAddress} and ${formatCount(otherAddresses.length, "other")}`
+                : firstAddress
             }
             onPress={() => navigation.navigate("SendingAddresses")}
           />
@@ -62,7 +65,7 @@ function HouseholdSection() {
       title="Household"
       footnote={
         isOwner
-          ? "The plan follows this time zone wherever you are. Your region sets the bank holidays."
+          ? "The plan follows this time zone wherever you are, and changing it keeps each item’s date and time. Your region sets the bank holidays."
           : `Only ${getOwnerName(household)} can change these.`
       }
     >

@@ -1,6 +1,7 @@
 import { Button, Sheet, Stack, useTheme } from "@bookbag/ui";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { format, parse } from "date-fns";
+import { format } from "date-fns/format";
+import { parse } from "date-fns/parse";
 import { useEffect, useEffectEvent, useState } from "react";
 import { Platform } from "react-native";
 

@@ -1,6 +1,9 @@
 import type { Household } from "@bookbag/api";
 import type { WeekStripDay } from "@bookbag/ui";
-import { eachDayOfInterval, eachWeekOfInterval, endOfISOWeek, parseISO } from "date-fns";
+import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
+import { eachWeekOfInterval } from "date-fns/eachWeekOfInterval";
+import { endOfISOWeek } from "date-fns/endOfISOWeek";
+import { parseISO } from "date-fns/parseISO";
 
 import { formatDate, fromDeviceDate, type LocalDate } from "../../../format/dates";
 import { formatList } from "../../../format/text";
