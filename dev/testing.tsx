@@ -75,3 +75,8 @@ export async function readAllValues(storage: FakeServices["storage"]): Promise<s
   const keys = await storage.getAllKeys();
   return (await Promise.all(keys.map((key) => storage.getItem(key)))).join();
 }
+
+/** Waits for the one visible button named `name`. */
+export function findButton(name: string | RegExp) {
+  return screen.findByRole("button", { name });
+}

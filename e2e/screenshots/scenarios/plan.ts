@@ -77,22 +77,24 @@ function swipeRow(distance: number, expectedToast: RegExp) {
   };
 }
 
+const waitForPlan = ({ waitForText }: ScenarioContext) => waitForText(/^(Today|Nothing yet|That didn’t load)/);
+
 const PAYMENT_ROW = /^Pay £12.50 for museum trip,/;
 const ADD_BUTTON = /^Add$/;
 
 export const planScenarios: Scenario[] = [
-  { name: "plan-full", hasNarrowVariant: true },
-  { name: "plan-sections", arrange: addUnusualItems, hasNarrowVariant: true },
-  { name: "plan-timed-event", arrange: keepItem("parents-evening"), hasNarrowVariant: true },
+  { name: "plan-full", act: waitForPlan, hasNarrowVariant: true },
+  { name: "plan-sections", act: waitForPlan, arrange: addUnusualItems, hasNarrowVariant: true },
+  { name: "plan-timed-event", act: waitForPlan, arrange: keepItem("parents-evening"), hasNarrowVariant: true },
   { name: "plan-no-date", arrange: addUnusualItems, act: tapInOrder("No date") },
   { name: "plan-selected-day", act: tapInOrder("Friday 6 November") },
   { name: "plan-one-child", act: tapInOrder(/^Leo$/) },
   { name: "plan-swiping", act: (context) => dragRow(context, "Book drama club place", -150) },
   { name: "plan-swiped-done", act: swipeRow(150, /^Ticked off/) },
   { name: "plan-swiped-deleted", act: swipeRow(-150, /^Deleted/) },
-  { name: "plan-empty", arrange: ({ database }) => (database.items = []), hasNarrowVariant: true },
+  { name: "plan-empty", act: waitForPlan, arrange: ({ database }) => (database.items = []), hasNarrowVariant: true },
   { name: "plan-loading", arrange: ({ server }) => server.stallRoute("GET /plan") },
-  { name: "plan-error", arrange: ({ server }) => server.failRoute("GET /plan") },
+  { name: "plan-error", act: waitForPlan, arrange: ({ server }) => server.failRoute("GET /plan") },
   {
     name: "plan-offline",
     async act({ waitForText, goOffline, tap }) {

@@ -1,3 +1,4 @@
+import { showToast } from "@bookbag/ui";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
@@ -29,6 +30,16 @@ export function SyncProvider({ userId, children }: SyncProviderProps) {
     void startingSession.then(setSession);
     return () => void startingSession.then((startedSession) => startedSession.stop());
   }, [api, network, storage, userId]);
+
+  // The lasting notice may be scrolled out of view.
+  useEffect(
+    () =>
+      session?.queue.subscribe(({ rejections }, previous) => {
+        if (rejections.length > previous.rejections.length)
+          showToast({ message: "A change couldn’t be saved", isError: true });
+      }),
+    [session],
+  );
 
   if (!session) return null;
   return (

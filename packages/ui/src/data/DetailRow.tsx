@@ -19,7 +19,7 @@ export interface DetailRowProps {
   onPress?: () => void;
 }
 
-const rowClass = "min-h-[52px] flex-row items-center gap-md px-lg py-md";
+const rowClass = "min-h-[50px] flex-row items-center gap-md px-lg py-md";
 
 /** A label and its value. A long value wraps under the label. */
 export function DetailRow({ icon, label, value, children, tone, hasChevron, isDisabled, onPress }: DetailRowProps) {

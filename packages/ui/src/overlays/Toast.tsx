@@ -51,6 +51,8 @@ function ToastLayout({ message, isError, action }: ToastOptions) {
 }
 
 const config: ToastConfig = {
+  // The library mounts its default layout, an unlabelled button, until the first toast is shown.
+  success: () => null,
   // A hidden toast stays mounted off screen, where a screen reader could still reach its action.
   message: ({ isVisible, props }: ToastConfigParams<ToastOptions>) => (
     <View aria-hidden={!isVisible} className="self-stretch">

@@ -1,9 +1,8 @@
 import { buildDeadlineFields, buildEventFields, buildEvidence, buildItem } from "@bookbag/dev/src/demo/plan";
-import { renderApp } from "@bookbag/dev/testing";
+import { findButton, renderApp } from "@bookbag/dev/testing";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 const payment = buildItem({ title: "Pay for the trip", ...buildDeadlineFields("2026-11-06") });
-const findButton = (name) => screen.findByRole("button", { name });
 
 /** Opens the first row of the plan. */
 async function openItem(...items) {

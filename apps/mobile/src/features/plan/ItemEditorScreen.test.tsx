@@ -1,10 +1,9 @@
 import { buildEventFields, buildItem } from "@bookbag/dev/src/demo/plan";
-import { renderApp } from "@bookbag/dev/testing";
+import { findButton, renderApp } from "@bookbag/dev/testing";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 const buildLesson = (day, seriesId = null) =>
   buildItem({ id: day, title: "Swimming", seriesId, ...buildEventFields(day, { startTime: "14:00" }) });
-const findButton = (name) => screen.findByRole("button", { name });
 
 async function openNewItem() {
   const app = await renderApp({ database: { items: [buildItem()] } });

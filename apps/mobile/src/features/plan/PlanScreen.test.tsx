@@ -1,6 +1,6 @@
 import { buildDeadlineFields, buildDemoPlan, buildEventFields, buildItem } from "@bookbag/dev/src/demo/plan";
 import { startSyncClient } from "@bookbag/dev/src/syncClient";
-import { buildHousehold, renderApp } from "@bookbag/dev/testing";
+import { buildHousehold, findButton, renderApp } from "@bookbag/dev/testing";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { readStoredSession, writeStoredSession } from "../../session/storedSession";
@@ -9,7 +9,6 @@ import { getChunkedStorage } from "../../sync/chunkedStorage";
 const form = buildItem();
 const renderPlan = (items, options = {}) =>
   renderApp({ ...options, database: { items, holidays: [], ...options.database } });
-const findButton = (name) => screen.findByRole("button", { name });
 const findCheckbox = (name = form.title) => screen.findByRole("checkbox", { name });
 
 describe("the agenda", () => {
@@ -108,6 +107,16 @@ describe("the week strip", () => {
 
     expect(await screen.findByRole("heading", { name: "Thursday" })).toBeVisible();
     expect(screen.getByText("Nothing planned")).toBeVisible();
+  });
+
+  test("pressing the Plan tab again returns to today", async () => {
+    const { user } = await renderPlan([form]);
+    await findCheckbox();
+    await user.press(await findButton("Thursday 5 November"));
+
+    await user.press(screen.getByRole("tab", { name: "Plan" }));
+
+    expect(await findButton(/^Monday 2 November/)).toBeSelected();
   });
 
   test("scrolling the list selects the day at its top", async () => {

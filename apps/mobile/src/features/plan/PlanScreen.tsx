@@ -1,5 +1,5 @@
 import { Button, EmptyState, Screen } from "@bookbag/ui";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import type { TabScreenProps } from "../../navigation/types";
 import { QueryState, StatusNotices } from "../../sync";
@@ -9,26 +9,15 @@ import { EmptyPlan } from "./agenda/EmptyPlan";
 import { PlanHeader } from "./agenda/PlanHeader";
 import { PlanSummary } from "./agenda/PlanSummary";
 import { useAgenda } from "./agenda/useAgenda";
+import { useAgendaNavigation } from "./agenda/useAgendaNavigation";
 
-export function PlanScreen({ navigation, route }: TabScreenProps<"Plan">) {
+export function PlanScreen(props: TabScreenProps<"Plan">) {
   const agenda = useAgenda();
+  useAgendaNavigation(props, agenda);
   const [isAddOpen, setIsAddOpen] = useState(false);
-  const { query, sections, searchText, scrollTarget, scrollToTop, selectDay, setSearchText } = agenda;
+  const { query, sections, searchText, scrollTarget, setSearchText } = agenda;
   const isSearching = searchText !== undefined;
   const hasList = !agenda.isPlanEmpty && sections.length > 0;
-
-  // A reminder for several items opens the plan at their day.
-  const requestedDay = route.params?.date;
-  useEffect(() => {
-    if (!requestedDay) return;
-    selectDay(requestedDay);
-    navigation.setParams({ date: undefined });
-  }, [requestedDay, selectDay, navigation]);
-
-  useEffect(
-    () => navigation.addListener("tabPress", () => navigation.isFocused() && scrollToTop()),
-    [navigation, scrollToTop],
-  );
 
   return (
     <Screen

@@ -58,9 +58,18 @@ export function QuestionCard({ item, seriesItems }: ReviewEntry) {
       onEdit={() => navigation.navigate("ItemEditor", { itemId: item.id })}
       onAccept={accept}
     >
+      {!hasDayChoice && (
+        <Inline>
+          <Icon name={item.type} size="sm" tone="muted" />
+          <Text tone="muted">
+            {formatSchedule(schedule, today, "long")}
+            {seriesItems.length > 1 && `, and ${formatCount(seriesItems.length - 1, "more date")}`}
+          </Text>
+        </Inline>
+      )}
       <Stack gap="xs">
         <Text variant="bodyStrong">{getReviewQuestion(item, household.timeZone)}</Text>
-        {hasDayChoice ? (
+        {hasDayChoice && (
           <ChipGroup>
             {candidateDays.map((candidate) => (
               <Chip
@@ -74,14 +83,6 @@ export function QuestionCard({ item, seriesItems }: ReviewEntry) {
               />
             ))}
           </ChipGroup>
-        ) : (
-          <Inline>
-            <Icon name={item.type} size="sm" tone="muted" />
-            <Text tone="muted">
-              {formatSchedule(schedule, today, "long")}
-              {seriesItems.length > 1 && `, and ${formatCount(seriesItems.length - 1, "more date")}`}
-            </Text>
-          </Inline>
         )}
         {needsChild && (
           <ChildChips variant="inset" childIds={childIds} isDisabled={isReadOnly} onChange={setChildIds} />

@@ -1,8 +1,7 @@
 import { buildDemoPlan, buildEventFields, buildItem, buildReviewFields } from "@bookbag/dev/src/demo/plan";
-import { renderApp } from "@bookbag/dev/testing";
+import { findButton, renderApp } from "@bookbag/dev/testing";
 import { screen, waitFor } from "@testing-library/react-native";
 
-const findButton = (name) => screen.findByRole("button", { name });
 const buildUnsureItem = (id, overrides = {}) =>
   buildItem({ id, title: id, ...buildEventFields("2026-11-10"), ...buildReviewFields("low_confidence"), ...overrides });
 

@@ -6,7 +6,7 @@ import { useHousehold } from "../../household/useHousehold";
 
 const OPTIONS = [
   { route: "SnapLetter", icon: "camera", title: "Snap a letter", subtitle: "Take a photo or pick one" },
-  { route: "PasteText", icon: "text", title: "Paste or type", subtitle: "A message from the class chat or school app" },
+  { route: "PasteText", icon: "text", title: "Paste or type", subtitle: "From the class chat or the school’s app" },
   { route: "ItemEditor", icon: "edit", title: "Add by hand", subtitle: "An event, a deadline or a to-do" },
 ] as const satisfies { route: string; icon: IconName; title: string; subtitle: string }[];
 

@@ -2,11 +2,10 @@ import type { PlanItem } from "@bookbag/api";
 import { DetailRow, List } from "@bookbag/ui";
 import { useNavigation } from "@react-navigation/native";
 
-import { formatPence } from "../../../format/money";
 import { useToday } from "../../../sync";
 import { useHousehold } from "../../household/useHousehold";
 import { DetailSpans } from "../item/DetailSpans";
-import { getItemChildren } from "../item/itemDetails";
+import { getCostText, getItemChildren } from "../item/itemDetails";
 import { isTask } from "../item/itemRules";
 import { formatSchedule, getSchedule } from "../item/schedule";
 import { AssigneeRow } from "./AssigneeRow";
@@ -21,6 +20,7 @@ export function ItemFacts({ item, seriesCount }: { item: PlanItem; seriesCount: 
   const children = getItemChildren(item, household);
   const yearGroup = children.length === 1 ? children[0]?.yearGroup : null;
   const school = household.schools.find(({ id }) => id === item.schoolId);
+  const cost = getCostText(item);
   const isOpen = !item.isDone && !item.isCancelled;
   const onPress = isReadOnly ? undefined : () => navigation.navigate("ItemEditor", { itemId: item.id });
 
@@ -45,9 +45,7 @@ export function ItemFacts({ item, seriesCount }: { item: PlanItem; seriesCount: 
       )}
       {school && <DetailRow icon="school" label="School" value={school.name} onPress={onPress} />}
       {item.location ? <DetailRow icon="location" label="Where" value={item.location} onPress={onPress} /> : null}
-      {item.amountPence ? (
-        <DetailRow icon="money" label="Cost" value={formatPence(item.amountPence)} onPress={onPress} />
-      ) : null}
+      {cost ? <DetailRow icon="money" label="Cost" value={cost} onPress={onPress} /> : null}
       {isOpen && item.dueAt && <ReminderRow item={item} />}
       {isOpen && <AssigneeRow item={item} />}
     </List>

@@ -10,6 +10,7 @@ test.each([
   ["a deadline today", buildDeadlineFields(TODAY), "Due today"],
   ["an overdue deadline", buildDeadlineFields("2026-11-01"), "1 day late"],
   ["an amount that the title lacks", { amountPence: 250 }, "£2.50"],
+  ["an amount that differs from the title’s", { title: "Pay £12", amountPence: 100 }, "£1"],
   ["another member's tick", { isDone: true, doneBy: "priya" }, "Done by Priya"],
   ["a former member's tick", { isDone: true, doneBy: null }, "Done"],
   ["an assignment", { assigneeId: "priya" }, "Priya is doing it"],

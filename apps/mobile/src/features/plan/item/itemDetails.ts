@@ -3,7 +3,7 @@ import type { Child, Household, PlanItem } from "@bookbag/api";
 import type { Tone } from "@bookbag/ui";
 
 import { countDaysBetween, formatDateFrom, type LocalDate } from "../../../format/dates";
-import { formatPence } from "../../../format/money";
+import { formatPence, parsePence } from "../../../format/money";
 import { formatCount } from "../../../format/text";
 import { isOpenTask, isUncertain } from "./itemRules";
 import { formatSchedule, getSchedule } from "./schedule";
@@ -62,6 +62,12 @@ export function getStatus(item: PlanItem, household: Household): Detail | undefi
   return isUncertain(item) ? { text: "Please check", tone: "primary" } : undefined;
 }
 
+/** Undefined when the item has no amount, or its title already states it. */
+export function getCostText({ amountPence, title }: PlanItem): string | undefined {
+  const titleAmounts = title.match(/£[\d,]+(\.\d\d)?/g)?.map(parsePence) ?? [];
+  return amountPence && !titleAmounts.includes(amountPence) ? formatPence(amountPence) : undefined;
+}
+
 function getAssignment(item: PlanItem, household: Household): string | undefined {
   const name = getMemberName(item.assigneeId, household);
   if (!name || item.isDone || item.isCancelled) return undefined;
@@ -88,7 +94,7 @@ export function getRowDetails(item: PlanItem, household: Household, today: Local
   const details = [
     getSchoolLabel(item.schoolId, household),
     isOverdue ? undefined : getDateText(item, household.timeZone, today, day),
-    item.amountPence && !item.title.includes("£") ? formatPence(item.amountPence) : undefined,
+    getCostText(item),
     countdown,
     getStatus(item, household),
     getAssignment(item, household),
