@@ -278,8 +278,8 @@ async fn count_import_statements(event_count: usize) -> usize {
 
 #[tokio::test]
 async fn five_thousand_events_take_as_many_statements_as_one() {
-    assert_eq!(
-        count_import_statements(5_000).await,
-        count_import_statements(1).await
-    );
+    let statement_count = count_import_statements(1).await;
+
+    assert!(statement_count > 0);
+    assert_eq!(count_import_statements(5_000).await, statement_count);
 }
