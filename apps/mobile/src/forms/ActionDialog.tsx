@@ -5,14 +5,14 @@ import { ErrorNotice } from "../errors/ErrorNotice";
 
 export interface ActionDialogProps extends Pick<
   ConfirmDialogProps,
-  "title" | "message" | "confirmLabel" | "cancelLabel" | "isDestructive"
+  "title" | "message" | "confirmLabel" | "cancelLabel" | "isDestructive" | "children"
 > {
   action: () => Promise<unknown>;
   onClose: () => void;
 }
 
 /** Confirms `action`, runs it, and stays open with the reason if it fails. It is open while it is mounted. */
-export function ActionDialog({ action, onClose, isDestructive = true, ...props }: ActionDialogProps) {
+export function ActionDialog({ action, onClose, isDestructive = true, children, ...props }: ActionDialogProps) {
   const { mutate, isPending, error } = useMutation({ mutationFn: action, onSuccess: onClose });
   return (
     <ConfirmDialog
@@ -23,6 +23,7 @@ export function ActionDialog({ action, onClose, isDestructive = true, ...props }
       onConfirm={() => mutate()}
       onCancel={onClose}
     >
+      {children}
       <ErrorNotice error={error} />
     </ConfirmDialog>
   );

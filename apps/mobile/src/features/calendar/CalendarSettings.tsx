@@ -2,10 +2,10 @@ import {
   Banner,
   Button,
   ConfirmDialog,
+  DetailRow,
   EmptyState,
   ErrorState,
   List,
-  ListRow,
   OptionList,
   Section,
   Sheet,
@@ -77,7 +77,7 @@ export function CalendarSettings() {
           onValueChange={settings.setIsOn}
         />
         {isOn && (
-          <ListRow icon="event" title="Calendar" value={calendar?.title ?? "Choose"} onPress={settings.openChooser} />
+          <DetailRow icon="event" label="Calendar" value={calendar?.title ?? "Choose"} onPress={settings.openChooser} />
         )}
       </List>
       <Sheet isOpen={settings.openDialog === "choose"} title="Which calendar?" onClose={settings.closeDialog}>

@@ -1,5 +1,5 @@
-import { Banner, List, ListRow, Section } from "@bookbag/ui";
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { Banner, DetailRow, List, Section } from "@bookbag/ui";
+import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { showError } from "../../errors/showError";
@@ -7,8 +7,8 @@ import { formatReminderOffsets } from "../../format/reminderOffsets";
 import { useServices } from "../../services/context";
 import { usePermission } from "../../services/usePermission";
 import { useApi } from "../../session/context";
-import { householdKey } from "../household/queries";
 import { useHousehold } from "../household/useHousehold";
+import { useHouseholdMutation } from "../household/useHouseholdMutation";
 import { ReminderOffsetsSheet } from "../plan/item/ReminderOffsetsSheet";
 import { remindersKey } from "./useReminderDelivery";
 
@@ -20,14 +20,10 @@ export function RemindersSettings() {
   const { state, request } = usePermission("push");
   const [isEditing, setIsEditing] = useState(false);
 
-  const saving = useMutation({
-    mutationFn: (reminderOffsetDays: number[]) => api.updateMembership({ reminderOffsetDays }),
-    onSuccess: (household) => {
-      queryClient.setQueryData(householdKey, household);
-      void queryClient.invalidateQueries({ queryKey: remindersKey });
-    },
-    onError: (error, offsetDays): void => showError(error, () => saving.mutate(offsetDays)),
-  });
+  const saving = useHouseholdMutation(async (reminderOffsetDays: number[]) => {
+    await api.updateMembership({ reminderOffsetDays });
+    void queryClient.invalidateQueries({ queryKey: remindersKey });
+  }, showError);
   const offsetDays = saving.isPending ? saving.variables : member.reminderOffsetDays;
 
   return (
@@ -46,12 +42,12 @@ export function RemindersSettings() {
       )}
       <List>
         {state === "granted" && (
-          <ListRow icon="bell" title="Notifications" value="On" onPress={() => void services.openSettings()} />
+          <DetailRow icon="bell" label="Notifications" value="On" onPress={() => void services.openSettings()} />
         )}
-        <ListRow
+        <DetailRow
           icon="clock"
-          title="Remind me"
-          subtitle={formatReminderOffsets(offsetDays)}
+          label="Remind me"
+          value={formatReminderOffsets(offsetDays)}
           isDisabled={isReadOnly}
           onPress={() => setIsEditing(true)}
         />

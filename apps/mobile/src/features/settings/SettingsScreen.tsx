@@ -6,9 +6,11 @@ import { useServices } from "../../services/context";
 import { useApi } from "../../session/context";
 import { StatusNotices } from "../../sync";
 import { useSendingAddresses } from "../auth/useAccount";
+import { CalendarSettings } from "../calendar/CalendarSettings";
 import { displayNameSchema, householdNameSchema } from "../household/schemas";
 import { useHousehold } from "../household/useHousehold";
 import { getOwnerName } from "../household/wording";
+import { RemindersSettings } from "../reminders/RemindersSettings";
 import { AccountSection } from "./AccountSection";
 import { ExportSection } from "./ExportSection";
 import { getTimeZoneOptions, regionOptions } from "./options";
@@ -46,6 +48,8 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
           />
         </List>
       </Section>
+      <RemindersSettings />
+      <CalendarSettings />
       <HouseholdSection />
       <ExportSection />
       <AccountSection />

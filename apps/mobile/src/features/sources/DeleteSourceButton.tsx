@@ -1,10 +1,10 @@
 import type { SourceDetail } from "@bookbag/api";
-import { ConfirmDialog, IconButton, List, showToast, SwitchRow, Text } from "@bookbag/ui";
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { IconButton, List, showToast, SwitchRow } from "@bookbag/ui";
+import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { getErrorMessage } from "../../errors/messages";
 import { formatCount } from "../../format/text";
+import { ActionDialog } from "../../forms/ActionDialog";
 import { useServices } from "../../services/context";
 import { useApi } from "../../session/context";
 import { planKeys } from "../../sync";
@@ -22,49 +22,42 @@ export function DeleteSourceButton({ source, onDeleted }: { source: SourceDetail
   const [isConfirming, setIsConfirming] = useState(false);
   const [shouldDeleteItems, setShouldDeleteItems] = useState(false);
 
-  const deletion = useMutation({
-    mutationFn: () => api.deleteSource(source.id, shouldDeleteItems),
-    onSuccess: () => {
-      deleteCachedSource(files, source.id);
-      void queryClient.invalidateQueries({ queryKey: sourceKeys.list });
-      void queryClient.invalidateQueries({ queryKey: planKeys.all });
-      showToast({ message: "Letter deleted" });
-      setIsConfirming(false);
-      onDeleted();
-    },
-  });
+  async function deleteSource(): Promise<void> {
+    await api.deleteSource(source.id, shouldDeleteItems);
+    deleteCachedSource(files, source.id);
+    void queryClient.invalidateQueries({ queryKey: sourceKeys.list });
+    void queryClient.invalidateQueries({ queryKey: planKeys.all });
+    showToast({ message: "Letter deleted" });
+    onDeleted();
+  }
 
   return (
     <>
       <IconButton icon="delete" label="Delete letter" isDisabled={isReadOnly} onPress={() => setIsConfirming(true)} />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title={source.subject ? `Delete “${source.subject}”?` : "Delete this letter?"}
-        message="Its text and files go for everyone in your household, and Ask can no longer use it."
-        confirmLabel="Delete"
-        isDestructive
-        isLoading={deletion.isPending}
-        onConfirm={() => deletion.mutate()}
-        onCancel={() => {
-          setIsConfirming(false);
-          deletion.reset();
-        }}
-      >
-        {itemCount > 0 && (
-          <List>
-            <SwitchRow
-              title={`Also remove its ${formatCount(itemCount, "item")} from the plan`}
-              value={shouldDeleteItems}
-              onValueChange={setShouldDeleteItems}
-            />
-          </List>
-        )}
-        {deletion.error && (
-          <Text tone="danger" isAlert>
-            {getErrorMessage(deletion.error)}
-          </Text>
-        )}
-      </ConfirmDialog>
+      {isConfirming && (
+        <ActionDialog
+          title={source.subject ? `Delete “${source.subject}”?` : "Delete this letter?"}
+          message="Its text and files go for everyone in your household, and Ask can no longer use it."
+          confirmLabel="Delete"
+          action={deleteSource}
+          onClose={() => setIsConfirming(false)}
+        >
+          {itemCount > 0 && (
+            <List>
+              <SwitchRow
+                title={`Also remove its ${formatCount(itemCount, "item")}`}
+                subtitle={
+                  shouldDeleteItems
+                    ? "Anything that’s in another letter too will stay"
+                    : "Otherwise the plan stays as it is"
+                }
+                value={shouldDeleteItems}
+                onValueChange={setShouldDeleteItems}
+              />
+            </List>
+          )}
+        </ActionDialog>
+      )}
     </>
   );
 }
