@@ -31,7 +31,7 @@ export function buildSource(overrides: Partial<SourceDetail> = {}): SourceDetail
     kind: "email",
     status: "done",
     subject: "Year 3 museum visit",
-    preview: bodyText.slice(0, 160),
+    preview: bodyText.replace(/\s+/g, " ").slice(0, 160),
     senderAddress: "sam@example.com",
     memberId: "sam",
     originalSender: null,

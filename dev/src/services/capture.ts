@@ -14,12 +14,14 @@ export function createFakeImages(clock: Clock) {
   const fake = {
     cameraResult: "photo" as "photo" | "cancelled" | "permission_denied",
     libraryPhotoCount: 2,
+    interruptedUris: [] as string[],
     croppedAreas: [] as Rectangle[],
     async takePhoto(): Promise<string[] | "permission_denied"> {
       if (fake.cameraResult === "permission_denied") return fake.cameraResult;
       return fake.cameraResult === "photo" ? [drawPhoto()] : [];
     },
     pickFromLibrary: async (_maxCount: number) => Array.from({ length: fake.libraryPhotoCount }, drawPhoto),
+    takeInterruptedResult: async (): Promise<string[]> => fake.interruptedUris.splice(0),
     normalize: async (uri: string, _maxEdge: number): Promise<LocalImage> => ({ uri, width, height }),
     rotateClockwise: async (uri: string): Promise<LocalImage> => ({ uri, width: height, height: width }),
     async crop(uri: string, area: Rectangle): Promise<LocalImage> {

@@ -1,4 +1,4 @@
-import { refreshReminders } from "@bookbag/mobile/src/features/reminders/refreshReminders";
+import { refreshInBackground } from "@bookbag/mobile/src/background/refreshInBackground";
 import type { Services } from "@bookbag/mobile/src/services";
 import { createNativeServices } from "@bookbag/mobile/src/services/native";
 import { defineBackgroundRefresh } from "@bookbag/mobile/src/services/native/backgroundRefresh";
@@ -9,6 +9,6 @@ import { FakeBilling } from "./billing";
 export function createDevServices(): Services {
   const nativeServices = createNativeServices();
   const services = { ...nativeServices, billing: new FakeBilling(nativeServices.clock) };
-  defineBackgroundRefresh(() => refreshReminders(services));
+  defineBackgroundRefresh(() => refreshInBackground(services));
   return services;
 }

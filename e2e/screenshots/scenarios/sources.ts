@@ -3,7 +3,7 @@ import { buildSource, linkMuseumItems } from "@bookbag/dev/src/demo/sources";
 import type { Backend, Scenario } from "../scenario";
 
 const MUSEUM_LETTER = ["Sources", "Year 3 museum visit"];
-const PHOTO_LETTER = ["Sources", "Oakfield Primary School"];
+const PHOTO_LETTER = ["Sources", "Year 3 will visit the city farm"];
 
 function linkItems({ database }: Backend): void {
   database.items = linkMuseumItems(database.items);

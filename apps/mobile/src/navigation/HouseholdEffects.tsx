@@ -1,6 +1,8 @@
+import { useBackgroundRefresh } from "../background/useBackgroundRefresh";
 import { useBillingEffects } from "../features/billing/useBillingEffects";
 import { useCalendarSync } from "../features/calendar/useCalendarSync";
 import { useIncomingShares } from "../features/capture/useIncomingShares";
+import { useInterruptedPhotos } from "../features/capture/useInterruptedPhotos";
 import { useMembershipCheck } from "../features/household/useMembershipCheck";
 import { useInviteLink } from "../features/onboarding/useInviteLink";
 import { useReminderDelivery } from "../features/reminders/useReminderDelivery";
@@ -14,8 +16,10 @@ export function HouseholdEffects() {
   useBillingEffects();
   useInviteLink();
   useLiveUpdates();
+  useBackgroundRefresh();
   useCalendarSync();
   useIncomingShares();
+  useInterruptedPhotos();
   useReminderDelivery();
   useReminderTaps();
   useSourcePrefetch();

@@ -1,5 +1,5 @@
 export interface BackgroundRefreshService {
-  /** Asks the system to run the reminder refresh periodically while the app is closed. */
+  /** Asks the system to run the background task periodically while the app is closed. */
   register(): Promise<void>;
   unregister(): Promise<void>;
 }

@@ -18,6 +18,7 @@ export async function clearLocalData(services: Services, { shouldKeepEdits }: Cl
     () => shouldKeepEdits || clearEditQueues(services.storage),
     () => clearSourceCache(services.files),
     () => clearReminders(services),
+    () => services.backgroundRefresh.unregister(),
     () => shouldKeepEdits || clearDrafts(services),
     () => shouldKeepEdits || calendarStore.reset(services.storage),
   ];

@@ -1,3 +1,4 @@
+import { createTaskQueue } from "../createTaskQueue";
 import type { StorageService } from "../services/storage";
 
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, which keeps a chunk under 1 MB. */
@@ -35,13 +36,7 @@ const getChunkKeys = (key: string, manifest: Manifest | null) =>
  * `removeItem` removes every entry whose key starts with `key`.
  */
 function createChunkedStorage(storage: StorageService): KeyValueStorage {
-  let lastTask: Promise<unknown> = Promise.resolve();
-
-  function runInOrder<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task, task);
-    lastTask = result;
-    return result;
-  }
+  const runInOrder = createTaskQueue();
 
   async function readManifest(key: string): Promise<Manifest | null> {
     const json = await storage.getItem(key);

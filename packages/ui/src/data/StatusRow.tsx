@@ -31,12 +31,12 @@ export function StatusRow({ icon, title, subtitle, status, action, onPress }: St
         onPress={onPress}
         className="flex-1 flex-row items-center gap-md px-[14px] py-md"
       >
-        <IconTile name={icon} tone={status.tone === "danger" ? "danger" : "primary"} />
+        <IconTile name={icon} tone={status.tone} />
         <View className="flex-1 gap-[2px]">
           <Text variant="bodyStrong" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="secondary" tone="muted">
+          <Text variant="secondary" tone="muted" numberOfLines={3}>
             {subtitle}
           </Text>
           <View className="flex-row items-center gap-xs">

@@ -106,6 +106,14 @@ test("an item beyond the range that is searched gets no event, which each sync w
   expect(calendar.events).toEqual([]);
 });
 
+test("two syncs at once create one event", async () => {
+  const { calendar, syncItems } = await createPhone();
+
+  await Promise.all([syncItems([buildTrip()]), syncItems([buildTrip()])]);
+
+  expect(calendar.events).toHaveLength(1);
+});
+
 test("a reinstall adopts the existing events", async () => {
   const { calendar } = await createSyncedPhone();
 

@@ -1,3 +1,4 @@
+import { createTaskQueue } from "../../createTaskQueue";
 import type { Services } from "../../services";
 import type { CalendarService, DeviceEvent, EventContent } from "../../services/calendar";
 import { calendarStore } from "./calendarStore";
@@ -13,6 +14,25 @@ import { getLastDate } from "./eventContent";
 
 export type PlanSnapshot = Pick<CalendarSnapshot<DeviceEvent>, "household" | "items" | "from">;
 type CalendarServices = Pick<Services, "calendar" | "storage" | "clock">;
+
+export interface StopOptions {
+  householdId: string;
+  today: string;
+  /** Deletes the household's events, past ones included. */
+  shouldRemoveEvents: boolean;
+}
+
+// Two writers at once, such as the app and its background task, would each create the missing events.
+const runInOrder = createTaskQueue();
+
+/** Writes the plan to the chosen calendar, and takes it out of any calendar that was chosen before. */
+export function syncCalendar(services: CalendarServices, plan: PlanSnapshot): Promise<void> {
+  return runInOrder(() => writePlan(services, plan));
+}
+
+export function stopCalendarSync(services: CalendarServices, options: StopOptions): Promise<void> {
+  return runInOrder(() => disableSync(services, options));
+}
 
 function listEvents(calendar: CalendarService, calendarId: string, from: string): Promise<DeviceEvent[]> {
   const { start, end } = getSyncRange(from);
@@ -53,8 +73,7 @@ async function writeCalendar(
   return { links: [...linksByEventId.values()], errors };
 }
 
-/** Writes the plan to the chosen calendar, and takes it out of any calendar that was chosen before. */
-export async function syncCalendar({ calendar, storage, clock }: CalendarServices, plan: PlanSnapshot): Promise<void> {
+async function writePlan({ calendar, storage, clock }: CalendarServices, plan: PlanSnapshot): Promise<void> {
   const store = await calendarStore.load(storage);
   const { calendarId, links: previousLinks } = store.getState();
   if (!calendarId) return;
@@ -83,11 +102,7 @@ export async function syncCalendar({ calendar, storage, clock }: CalendarService
   }
 }
 
-/** Turns sync off. With `shouldRemoveEvents`, first deletes the household's events, past ones included. */
-export async function stopCalendarSync(
-  { calendar, storage }: CalendarServices,
-  options: { householdId: string; today: string; shouldRemoveEvents: boolean },
-): Promise<void> {
+async function disableSync({ calendar, storage }: CalendarServices, options: StopOptions): Promise<void> {
   const store = await calendarStore.load(storage);
   const { calendarId, problem } = store.getState();
   if (options.shouldRemoveEvents && calendarId && problem !== "calendar_missing") {

@@ -8,7 +8,6 @@ import { usePlan, useToday } from "../../sync";
 import { useHousehold } from "../household/useHousehold";
 import { calendarStore } from "./calendarStore";
 import { stopCalendarSync } from "./syncCalendar";
-import { calendarScope } from "./useCalendarSync";
 
 export type CalendarSettingsState = ReturnType<typeof useCalendarSettings>;
 
@@ -32,7 +31,6 @@ export function useCalendarSettings() {
     meta: { persist: false },
   });
   const stopping = useMutation({
-    scope: calendarScope,
     mutationFn: (shouldRemoveEvents: boolean) =>
       stopCalendarSync(services, { householdId: household.id, today, shouldRemoveEvents }),
     onError: () =>

@@ -50,7 +50,7 @@ test("an uploaded letter appears in Sources as being read", async () => {
 
   await press(user, "Upload");
 
-  expect(await findButton(/^Oakfield Primary School.*Snapped by Sam.*Reading…$/)).toBeVisible();
+  expect(await findButton(/^Year 3 will visit the city farm.*Snapped by Sam.*Reading…$/)).toBeVisible();
   expect(database.sources).toMatchObject([{ kind: "photo", bodyText: expect.stringContaining("city farm") }]);
 });
 
@@ -144,6 +144,12 @@ test("a letter that was not uploaded survives a restart", async () => {
   await press(user, "Upload");
 
   await waitFor(() => expect(database.sources).toHaveLength(1));
+});
+
+test("a photo taken while the system had closed the app opens at the crop step", async () => {
+  await renderApp({ arrange: ({ services }) => services.images.interruptedUris.push("data:image/jpeg;base64,AAAA") });
+
+  expect(await findButton("Use this page")).toBeVisible();
 });
 
 test("a failed upload is sent again under the same id", async () => {

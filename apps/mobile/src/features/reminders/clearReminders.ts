@@ -1,7 +1,6 @@
 import type { Services } from "../../services";
 
-export async function clearReminders({ backgroundRefresh, localNotifications }: Services): Promise<void> {
+export async function clearReminders({ localNotifications }: Services): Promise<void> {
   await localNotifications.replaceScheduled([]);
   await localNotifications.dismissDelivered();
-  await backgroundRefresh.unregister();
 }

@@ -1,9 +1,8 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { reportError } from "../../errors/reportError";
 import { useServices } from "../../services/context";
-import type { LocalNotification } from "../../services/localNotifications";
 import { usePermission } from "../../services/usePermission";
 import { useApi } from "../../session/context";
 import { applyOperations, planKeys, usePlan, useQueuedOperations } from "../../sync";
@@ -16,7 +15,7 @@ export const remindersKey = [...planKeys.all, "reminders"];
 /** Registers the phone for push, and keeps its local reminders equal to the server's schedule. */
 export function useReminderDelivery(): void {
   const api = useApi();
-  const { push, localNotifications, backgroundRefresh, clock, crashReporting } = useServices();
+  const { push, localNotifications, clock, crashReporting } = useServices();
   const queryClient = useQueryClient();
   const isPermitted = usePermission("push").state === "granted";
   const planItems = usePlan().query.data?.items;
@@ -31,19 +30,11 @@ export function useReminderDelivery(): void {
     meta: { persist: false },
   });
 
-  const { mutate: replaceScheduled } = useMutation({
-    scope: { id: "local-reminders" },
-    mutationFn: (notifications: LocalNotification[]) => localNotifications.replaceScheduled(notifications),
-    onError: (error) => reportError(crashReporting, error),
-  });
   useEffect(() => {
     if (!isPermitted || !schedule) return;
-    replaceScheduled(selectLocalNotifications(schedule, applyOperations(planItems ?? [], operations), clock.now()));
-  }, [isPermitted, schedule, planItems, operations, clock, replaceScheduled]);
-
-  useEffect(() => {
-    if (isPermitted) backgroundRefresh.register().catch((error: unknown) => reportError(crashReporting, error));
-  }, [isPermitted, backgroundRefresh, crashReporting]);
+    const notifications = selectLocalNotifications(schedule, applyOperations(planItems ?? [], operations), clock.now());
+    localNotifications.replaceScheduled(notifications).catch((error: unknown) => reportError(crashReporting, error));
+  }, [isPermitted, schedule, planItems, operations, clock, localNotifications, crashReporting]);
 
   // Each reminder that fires frees one of the 64 slots for a later one.
   useEffect(

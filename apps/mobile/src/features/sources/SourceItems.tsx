@@ -32,11 +32,12 @@ export function SourceItems({ source }: { source: SourceDetail }) {
       <Banner icon="clock" title="Reading…" message="Its dates and to-dos will appear here in a moment." />
     );
   }
+  const emptyTitle = source.status === "failed" ? "Add it yourself" : "No items found";
   return (
     <>
       {source.status === "failed" && <FailureBanner source={source} />}
       <Section
-        title={items.length > 0 ? "What we found" : "No items found"}
+        title={items.length > 0 ? "What we found" : emptyTitle}
         detail={items.length > 0 ? formatCount(items.length, "item") : undefined}
       >
         <List>

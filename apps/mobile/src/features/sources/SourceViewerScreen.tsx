@@ -13,6 +13,10 @@ import { useSourceDetail } from "./useSourceDetail";
 
 const textTitles = { email: "The email", photo: "What we read", text: "The message", feed: "From the calendar" };
 
+const MAX_LARGE_TITLE_LENGTH = 40;
+
+const isSharedDocument = ({ kind, files }: SourceDetail): boolean => kind === "text" && files.length > 0;
+
 export function SourceViewerScreen({ navigation, route }: StackScreenProps<"SourceViewer">) {
   const { sourceId, highlight } = route.params;
   const query = useSourceDetail(sourceId);
@@ -41,7 +45,11 @@ export function SourceViewerScreen({ navigation, route }: StackScreenProps<"Sour
   const deleteButton = source.kind !== "feed" && <DeleteSourceButton source={source} onDeleted={goBack} />;
   return (
     <Screen isScrollable={false} header={<BackHeader onBack={goBack} actions={deleteButton} />}>
-      <LetterReader title={textTitles[source.kind]} text={source.bodyText} highlight={highlight}>
+      <LetterReader
+        title={textTitles[isSharedDocument(source) ? "photo" : source.kind]}
+        text={source.bodyText}
+        highlight={highlight}
+      >
         <StatusNotices query={query} />
         <SourceHeading source={source} />
         <SourceItems source={source} />
@@ -55,6 +63,7 @@ function SourceHeading({ source }: { source: SourceDetail }) {
   const { household, timeZone } = useHousehold();
   const today = useToday();
   const { icon, name } = sourceKinds[source.kind];
+  const title = source.subject?.trim() || (isSharedDocument(source) ? "Shared PDF" : name);
   const receivedOn = formatDateFrom(toLocalDate(source.receivedAt, timeZone), today, "dayMonth");
   const sentOn = source.originalDate && formatDateFrom(source.originalDate, today, "dayMonth");
   const original = [source.originalSender && `From ${source.originalSender}`, sentOn && `Sent ${sentOn}`]
@@ -64,11 +73,13 @@ function SourceHeading({ source }: { source: SourceDetail }) {
     <Stack gap="sm" paddingX="xs">
       <Inline>
         <IconTile name={icon} />
-        <Text variant="bodyStrong" tone="primary">
-          {describeOrigin(source, household)} · {receivedOn}
-        </Text>
+        <Stack isFlexible>
+          <Text variant="bodyStrong" tone="primary">
+            {describeOrigin(source, household)} · {receivedOn}
+          </Text>
+        </Stack>
       </Inline>
-      <Text variant="title">{source.subject?.trim() || name}</Text>
+      <Text variant={title.length <= MAX_LARGE_TITLE_LENGTH ? "largeTitle" : "title"}>{title}</Text>
       {original ? (
         <Text variant="secondary" tone="muted">
           {original}

@@ -53,9 +53,7 @@ export function SourcesScreen() {
   return (
     <Screen
       hasTabBar
-      header={
-        <LargeTitleHeader title="Sources" subtitle="Everything your family has sent to Bookbag." actions={addButton} />
-      }
+      header={<LargeTitleHeader title="Sources" actions={addButton} />}
       isScrollable={!hasEntries}
       onRefresh={query.refetch}
     >

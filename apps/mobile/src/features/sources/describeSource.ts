@@ -10,8 +10,12 @@ export const sourceKinds: Record<SourceKind, { icon: IconName; name: string; ver
   feed: { icon: "calendar", name: "School calendar", verb: "Added" },
 };
 
+/** A letterhead and its salutation, which would give every letter from one school the same title. */
+const LETTER_OPENING = /^.*?\bDear (?:parent|carer|famil|guardian)[^,.]{0,30},\s*/i;
+
 export function getSourceTitle({ subject, preview, kind }: Source): string {
-  return subject?.trim() || preview.replace(/\s+/g, " ").trim() || sourceKinds[kind].name;
+  const text = kind === "feed" ? "" : preview.trim();
+  return subject?.trim() || text.replace(LETTER_OPENING, "") || text || sourceKinds[kind].name;
 }
 
 /** "Forwarded by Sam", or the school's name for its calendar. */

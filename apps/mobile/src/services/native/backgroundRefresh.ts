@@ -3,7 +3,7 @@ import { defineTask } from "expo-task-manager";
 
 import type { BackgroundRefreshService } from "../backgroundRefresh";
 
-const TASK_NAME = "refresh-reminders";
+const TASK_NAME = "background-refresh";
 const MINIMUM_INTERVAL_MINUTES = 60;
 
 /** Must be called at module scope of the entry point: the system runs the task without mounting the app. */

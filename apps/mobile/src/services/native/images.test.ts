@@ -1,5 +1,10 @@
 import { ImageManipulator } from "expo-image-manipulator";
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from "expo-image-picker";
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from "expo-image-picker";
 
 import { nativeImages } from "./images";
 
@@ -8,6 +13,7 @@ jest.mock("expo-image-manipulator", () => ({
   SaveFormat: { JPEG: "jpeg" },
 }));
 jest.mock("expo-image-picker", () => ({
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -40,6 +46,16 @@ test("returns the library's photos in the order chosen", async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
 
   expect(await nativeImages.pickFromLibrary(4)).toEqual(["file:///2.heic", "file:///1.heic"]);
+});
+
+test.each([
+  { result: null, expected: [] },
+  { result: { code: "ERR_FAILED", message: "The camera failed" }, expected: [] },
+  { result: { canceled: false as const, assets: [savedImage] }, expected: [savedImage.uri] },
+])("reads an interrupted result of $result", async ({ result, expected }) => {
+  jest.mocked(getPendingResultAsync).mockResolvedValue(result);
+
+  expect(await nativeImages.takeInterruptedResult()).toEqual(expected);
 });
 
 test("limits the size of a photo while decoding it", async () => {

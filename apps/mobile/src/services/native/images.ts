@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from "expo-image-manipulator";
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -40,6 +41,11 @@ export const nativeImages: ImageService = {
       selectionLimit: maxCount,
     });
     return getUris(result);
+  },
+
+  async takeInterruptedResult() {
+    const result = await getPendingResultAsync();
+    return result && "assets" in result ? getUris(result) : [];
   },
 
   normalize: (uri, maxEdge) =>

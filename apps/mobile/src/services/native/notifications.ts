@@ -1,7 +1,8 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
-import type { LocalNotificationService } from "../localNotifications";
+import { createTaskQueue } from "../../createTaskQueue";
+import type { LocalNotification, LocalNotificationService } from "../localNotifications";
 import type { PushService, ReminderTarget } from "../push";
 import { toPermissionState } from "./permission";
 
@@ -72,27 +73,31 @@ export const nativePush: PushService = {
   },
 };
 
-export const nativeLocalNotifications: LocalNotificationService = {
-  async replaceScheduled(notifications) {
-    // Scheduling an identifier again replaces it. Cancelling only the rest means that the
-    // reminders survive if the system suspends the app part-way through.
-    const identifiers = new Set(notifications.map(({ fireAt }) => fireAt));
-    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-      if (!identifiers.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
-    }
-    await createChannel();
-    for (const { fireAt, title, body, target } of notifications) {
-      await Notifications.scheduleNotificationAsync({
-        identifier: fireAt,
-        content: { title, body, sound: "default", data: { ...target } },
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: new Date(fireAt),
-          channelId: CHANNEL_ID,
-        },
-      });
-    }
-  },
+async function replaceScheduled(notifications: LocalNotification[]): Promise<void> {
+  // Scheduling an identifier again replaces it. Cancelling only the rest means that the
+  // reminders survive if the system suspends the app part-way through.
+  const identifiers = new Set(notifications.map(({ fireAt }) => fireAt));
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (!identifiers.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  await createChannel();
+  for (const { fireAt, title, body, target } of notifications) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: fireAt,
+      content: { title, body, sound: "default", data: { ...target } },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: new Date(fireAt),
+        channelId: CHANNEL_ID,
+      },
+    });
+  }
+}
 
+// A sync, the background task and a sign-out may overlap, and the last of them must win.
+const runInOrder = createTaskQueue();
+
+export const nativeLocalNotifications: LocalNotificationService = {
+  replaceScheduled: (notifications) => runInOrder(() => replaceScheduled(notifications)),
   dismissDelivered: () => Notifications.dismissAllNotificationsAsync(),
 };
