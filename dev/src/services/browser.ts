@@ -33,6 +33,8 @@ export function createDevServices(): Services {
   // expo-image-manipulator also runs in a browser, so crop and rotation are real and the upload is a JPEG.
   const { normalize, rotateClockwise, crop } = nativeImages;
   Object.assign(services.images, { normalize, rotateClockwise, crop });
+  // A phone's multiline field grows with its text.
+  document.head.insertAdjacentHTML("beforeend", "<style>textarea { field-sizing: content }</style>");
   addEventListener("online", () => services.network.setOnline(true));
   addEventListener("offline", () => services.network.setOnline(false));
   globalThis.fakeServices = services;

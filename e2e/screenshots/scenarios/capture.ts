@@ -73,7 +73,7 @@ export const captureScenarios: Scenario[] = [
       await tap(...PASTE);
       await fill(
         "Message",
-        "Reminder from Mrs Okafor: Year 3 need a shoebox for Thursday, and it’s the cake sale on Friday 🧁",
+        "Reminder from Mrs Okafor: Year 3 need a shoebox for Thursday, and it’s the cake sale on Friday.",
       );
     },
   },

@@ -23,11 +23,19 @@ export function Banner({ title, message, icon, tone = "primary", onPress, action
   const content = (
     <>
       <Icon name={icon} tone={tone} />
-      <View className="flex-1">
-        <Text variant="bodyStrong" tone={tone}>
-          {title}
-        </Text>
-        {message ? <Text variant="secondary">{message}</Text> : null}
+      {/* The action moves under the text when it would leave the text too little width. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-[10px] gap-y-xs">
+        <View className="shrink grow basis-[200px]">
+          <Text variant="bodyStrong" tone={tone}>
+            {title}
+          </Text>
+          {message ? <Text variant="secondary">{message}</Text> : null}
+        </View>
+        {onPress && actionLabel ? (
+          <Text variant="bodyStrong" tone={tone === "danger" ? "danger" : "primary"}>
+            {actionLabel}
+          </Text>
+        ) : null}
       </View>
     </>
   );
@@ -42,13 +50,7 @@ export function Banner({ title, message, icon, tone = "primary", onPress, action
   return (
     <Touchable label={[title, message, actionLabel].filter(Boolean).join(". ")} onPress={onPress} className={className}>
       {content}
-      {actionLabel ? (
-        <Text variant="bodyStrong" tone={tone === "danger" ? "danger" : "primary"}>
-          {actionLabel}
-        </Text>
-      ) : (
-        <Icon name="chevronRight" size="sm" tone={tone} />
-      )}
+      {!actionLabel && <Icon name="chevronRight" size="sm" tone={tone} />}
     </Touchable>
   );
 }

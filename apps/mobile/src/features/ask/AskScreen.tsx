@@ -27,10 +27,15 @@ export function AskScreen() {
     <Screen
       hasTabBar
       isScrollable={false}
-      header={<LargeTitleHeader title="Ask" subtitle="Answers come only from your school updates." />}
+      header={<LargeTitleHeader title="Ask" />}
       footer={query.data && <AskComposer ask={ask} />}
     >
       <ChatLog>
+        <Stack paddingX="xs">
+          <Text variant="secondary" tone="muted">
+            Answers come only from your school updates.
+          </Text>
+        </Stack>
         <QueryState query={query}>
           {({ questions }) => (
             <>

@@ -4,10 +4,11 @@ import { useState } from "react";
 
 import { useServices } from "../../services/context";
 import { usePermission } from "../../services/usePermission";
-import { usePlan, useToday } from "../../sync";
+import { useToday } from "../../sync";
 import { useHousehold } from "../household/useHousehold";
 import { calendarStore } from "./calendarStore";
 import { stopCalendarSync } from "./syncCalendar";
+import { useCalendarWriter } from "./useCalendarSync";
 
 export type CalendarSettingsState = ReturnType<typeof useCalendarSettings>;
 
@@ -15,7 +16,7 @@ export function useCalendarSettings() {
   const services = useServices();
   const today = useToday();
   const { household } = useHousehold();
-  const planQuery = usePlan().query;
+  const retrySync = useCalendarWriter();
   const store = calendarStore.useStoreApi();
   const { calendarId, lastSyncedAt, problem, isLoaded } = calendarStore.useState();
   const permission = usePermission("calendar");
@@ -59,8 +60,7 @@ export function useCalendarSettings() {
     closeDialog: () => setOpenDialog(undefined),
     openSettings: () => void services.openSettings(),
     stopSync: (shouldRemoveEvents: boolean) => stopping.mutate(shouldRemoveEvents),
-    // A sync follows every fetch of the plan, whether or not the fetch succeeds.
-    retrySync: () => void planQuery.refetch(),
+    retrySync,
     chooseCalendar(chosenId: string) {
       store.setState({ calendarId: chosenId });
       setOpenDialog(undefined);

@@ -33,12 +33,7 @@ export function CropStep({ letter, page, onBack }: CropStepProps) {
       <Inline>
         <IconButton icon="refresh" label="Rotate" isDisabled={letter.isBusy} onPress={() => letter.rotatePage(page)} />
         <Stack isFlexible>
-          <Button
-            label="Use this page"
-            icon="check"
-            isLoading={letter.isBusy}
-            onPress={() => letter.acceptCrop(page, area)}
-          />
+          <Button label="Use this page" isLoading={letter.isBusy} onPress={() => letter.acceptCrop(page, area)} />
         </Stack>
       </Inline>
     </>

@@ -34,7 +34,7 @@ export function PasteTextScreen({ navigation }: StackScreenProps<"PasteText">) {
       {draft.isLoaded ? (
         <TextField
           label="Message"
-          placeholder="Leo swimming kit Thursday"
+          placeholder="e.g. Swimming kit on Thursday"
           hint="A message from the class chat, or a few words of your own. We’ll pick out the dates and to-dos."
           error={draft.error}
           multiline

@@ -13,7 +13,7 @@ export function SharedDocumentsScreen({ navigation }: StackScreenProps<"SharedDo
   const services = useServices();
   const { documents } = draftStore.useState();
   const upload = useSourceUpload(() => removeDraftEntries(services, documents));
-  const header = <BackHeader title="Shared with Bookbag" onBack={() => navigation.goBack()} />;
+  const header = <BackHeader title="Add a PDF" onBack={() => navigation.goBack()} />;
 
   if (documents.length === 0) {
     return (

@@ -77,7 +77,7 @@ function LetterFooter({ letter }: { letter: SnapLetter }) {
         icon="alert"
         tone="danger"
         title="Please retake the photo"
-        message="We couldn’t make out enough words. Hold the phone still, close to the page and in good light."
+        message="We can’t read enough of it. Hold the phone still, in good light."
       />
       <Button label="Retake" icon="camera" isDisabled={letter.isBusy} onPress={letter.retakePhoto} />
     </>
