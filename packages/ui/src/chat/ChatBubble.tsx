@@ -21,3 +21,15 @@ export function AnswerBubble({ children }: { children: ReactNode }) {
     </View>
   );
 }
+
+/** Placeholder bubbles, shown while the history loads. */
+export function ChatSkeleton() {
+  return (
+    <View accessible role="progressbar" aria-label="Loading" className="gap-md">
+      <View className="h-[41px] w-[60%] self-end rounded-card rounded-br-[6px] bg-border" />
+      <View className="h-[120px] w-[85%] rounded-card rounded-bl-[6px] bg-surface" />
+      <View className="h-[41px] w-[45%] self-end rounded-card rounded-br-[6px] bg-border" />
+      <View className="h-[66px] w-[70%] rounded-card rounded-bl-[6px] bg-surface" />
+    </View>
+  );
+}

@@ -2,6 +2,7 @@ import {
   AnswerBubble,
   Button,
   ChatLog,
+  ChatSkeleton,
   Chip,
   ChipGroup,
   EmptyState,
@@ -36,7 +37,7 @@ export function AskScreen() {
             Answers come only from your school updates.
           </Text>
         </Stack>
-        <QueryState query={query}>
+        <QueryState query={query} skeleton={<ChatSkeleton />}>
           {({ questions }) => (
             <>
               <QuestionHistoryList questions={questions} />
@@ -44,8 +45,8 @@ export function AskScreen() {
               {questions.length === 0 && !unansweredText && (
                 <EmptyState
                   icon="ask"
-                  title="What would you like to know?"
-                  message="Ask about trips, kit, payments or dates. Each answer shows the letter it came from, and only you see your questions."
+                  title="What do you need to know?"
+                  message="Ask about trips, kit, payments or dates. Only you see your questions."
                 />
               )}
               <StatusNotices query={query} offlineMessage="You can ask again when you’re back online." />

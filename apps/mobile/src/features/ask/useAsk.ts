@@ -2,16 +2,19 @@ import { hasErrorCode, type QuestionHistory } from "@bookbag/api";
 import { showToast } from "@bookbag/ui";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
+import { AccessibilityInfo } from "react-native";
 
 import { toLocalDate } from "../../format/dates";
 import { useApi } from "../../session/context";
 import { useIsOnline, usePlan, useToday } from "../../sync";
 import { useHousehold } from "../household/useHousehold";
+import { sourceKeys } from "../sources/sourceKeys";
 import { suggestQuestions } from "./suggestQuestions";
 
 export const MAX_QUESTION_LENGTH = 500;
 
-const historyKey = ["questions"];
+/** Under the sources' key, so that a deleted letter's quotations leave the history too. */
+const historyKey = [...sourceKeys.all, "questions"];
 
 export type Ask = ReturnType<typeof useAsk>;
 
@@ -38,6 +41,7 @@ export function useAsk() {
         // Only a response from the server may date `remainingToday`.
         { updatedAt: query.dataUpdatedAt },
       );
+      AccessibilityInfo.announceForAccessibility(question.answer);
       void query.refetch();
     },
     onError: (error, text) => {
@@ -72,7 +76,7 @@ export function useAsk() {
     failure,
     /** The question that is on its way or has failed. */
     unansweredText: asking.isPending || failure ? asking.variables : undefined,
-    suggestions: canAsk && draft === "" ? suggestions.filter((text) => text !== asking.variables) : [],
+    suggestions: canAsk && isOnline && draft === "" ? suggestions.filter((text) => text !== asking.variables) : [],
     sendQuestion,
     sendDraft() {
       if (canSendDraft && sendQuestion(draft.trim())) setDraft("");
