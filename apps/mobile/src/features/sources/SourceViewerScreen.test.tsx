@@ -95,7 +95,7 @@ test("deleting a source can remove its items too", async () => {
   const { user, database } = await openSource();
 
   await user.press(await findButton("Delete letter"));
-  await fireEvent(screen.getByRole("switch", { name: "Also remove its 2 items" }), "valueChange", true);
+  await fireEvent(screen.getByLabelText("Also remove its 2 items"), "valueChange", true);
   await user.press(await findButton("Delete"));
 
   await screen.findByText("No letters yet");
