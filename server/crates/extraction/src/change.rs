@@ -14,8 +14,29 @@ const CUE_DISTANCE: usize = 7;
 
 /// Returns what the words of `mention`, and the sentences after it, say has happened to its event.
 pub fn read_change(document: &Document, mention: &Mention, passage: &[usize]) -> Option<Change> {
-    let sentence = &document.sentences[mention.sentence];
+    if is_conditional(document.get_words(mention.sentence)) {
+        return None;
+    }
     let words = &document.tokens[mention.clause.clone()];
+    let is_prose = document.sentences[mention.sentence].role == Role::Prose;
+    let mut later_sentences = passage
+        .iter()
+        .take(3)
+        .filter(|&&index| is_prose && index > mention.sentence)
+        .map(|&index| document.get_words(index));
+    let is_cancelled = is_cancellation(words)
+        || is_withheld(words)
+        || later_sentences
+            .any(|words| is_explicit_cancellation(words) && refers_back(document, words, mention));
+    read_move(document, mention).or(is_cancelled.then_some(Change::Cancelled))
+}
+
+/// Returns `Cancelled` for the old date of a move, and `Moved` for the new one.
+pub fn read_move(document: &Document, mention: &Mention) -> Option<Change> {
+    let sentence = &document.sentences[mention.sentence];
+    if !sentence.has(Tag::DATE) {
+        return None;
+    }
     let lead = mention.get_lead(document);
     let near_lead = &lead[lead.len().saturating_sub(CUE_DISTANCE)..];
     let last = lead.before(
@@ -26,50 +47,42 @@ pub fn read_change(document: &Document, mention: &Mention, passage: &[usize]) ->
             1
         },
     );
-    if is_conditional(document.get_words(mention.sentence)) {
-        return None;
-    }
     let former = near_lead.iter().rposition(|token| token.has(Tag::FORMER));
     let moved = near_lead.iter().rposition(|token| token.has(Tag::MOVE));
     if former > moved
         || last.is("not")
         || (last.is("from")
-            && sentence.has(Tag::MOVE)
+            && moved.is_some()
             && sentence.has(Tag::RANGE)
-            && moved.is_some())
+            && !near_lead[moved?].is_any(&["is now", "are now", "will now"]))
     {
         return Some(Change::Cancelled);
     }
-    let is_new_date = moved.is_some_and(|index| is_move_to_date(&near_lead[index..]))
-        || (last.is_any(&["to", "until"])
-            && document.tokens[sentence.tokens.start..mention.clause.start]
-                .collect_tags()
-                .contains(Tag::MOVE)
-            && lead.len() <= 3)
-        || words.iter().any(|token| token.is("instead")) && !mention.has(Tag::CANCEL);
-    if is_new_date {
+    let follows_move = last.is_any(&["to", "until"])
+        && lead.len() <= 3
+        && document.tokens[sentence.tokens.start..mention.clause.start]
+            .collect_tags()
+            .contains(Tag::MOVE);
+    let is_substitute = document.tokens[mention.clause.clone()]
+        .iter()
+        .any(|token| token.is("instead"))
+        && !mention.has(Tag::CANCEL);
+    if follows_move
+        || is_substitute
+        || moved.is_some_and(|index| is_move_to_date(&near_lead[index..]))
+    {
         return Some(Change::Moved {
             previous_date: None,
         });
     }
-    let rest = &document.tokens[mention.clause.start..sentence.tokens.end];
-    let is_last_date = !rest[mention.clause.len()..]
-        .collect_tags()
-        .contains(Tag::DATE);
-    let is_moved_away = rest
+    let rest = &document.tokens[mention.date_token + 1..sentence.tokens.end];
+    let move_verb = rest
         .iter()
-        .skip_while(|token| !token.has(Tag::DATE))
-        .any(|token| token.has(Tag::MOVE) && token.is_past_form)
-        && !is_last_date;
-    let is_cancelled_later = passage.iter().take(3).any(|&index| {
-        let words = document.get_words(index);
-        index > mention.sentence
-            && sentence.role == Role::Prose
-            && is_cancellation(words)
-            && refers_back(document, words, mention)
-    });
-    (is_cancellation(words) || is_moved_away || is_cancelled_later || is_withheld(words))
-        .then_some(Change::Cancelled)
+        .position(|token| token.has(Tag::DATE) || (token.has(Tag::MOVE) && token.is_past_form))
+        .filter(|&index| !rest[index].has(Tag::DATE));
+    move_verb
+        .filter(|&index| rest[index..].collect_tags().contains(Tag::DATE))
+        .map(|_| Change::Cancelled)
 }
 
 /// Whether `words`, which run from a word of moving to a date, give that date as the new one.
@@ -83,7 +96,7 @@ fn is_move_to_date(words: &[Token]) -> bool {
         "is now" | "are now" | "it's now" | "will now" | "now on" => words[1..]
             .iter()
             .all(|token| is_filler(token) && !token.is("open") || token.has(Tag::TRAVEL)),
-        text if text.ends_with("date") || text.starts_with("should") => true,
+        text if text.ends_with("date") || text == "try again" || text.starts_with("should") => true,
         _ => {
             last.is_any(&["to", "until", "till"])
                 || (last.is("for") && words.len() <= 3 && !words[0].has(Tag::CANCEL))
@@ -92,13 +105,51 @@ fn is_move_to_date(words: &[Token]) -> bool {
 }
 
 fn is_cancellation(words: &[Token]) -> bool {
+    let is_off = |index: usize| {
+        words[index].is("off")
+            && words[..index]
+                .iter()
+                .rev()
+                .take(2)
+                .any(|token| token.is_any(&["is", "are", "is now", "it's"]))
+            && !words.at(index + 1).is_any(&["to", "on"])
+            && !words[..index].collect_tags().contains(Tag::PERSON)
+    };
     let is_stated = |index: usize| {
-        words[index].has(Tag::CANCEL)
+        (words[index].has(Tag::CANCEL) || is_off(index))
             && !words[..index].iter().rev().take(3).any(|token| {
                 token.has(Tag::NEGATION | Tag::TENTATIVE) && !token.has(Tag::DETERMINER)
             })
     };
-    (0..words.len()).any(is_stated) && !words.collect_tags().contains(Tag::CONDITION)
+    let cue = words
+        .iter()
+        .position(|token| token.has(Tag::CANCEL))
+        .unwrap_or(0);
+    let is_hypothetical = words[cue..].collect_tags().contains(Tag::CONDITION)
+        || words[..cue]
+            .iter()
+            .skip_while(|token| token.is_any(&["as", "you", "may"]))
+            .any(|token| {
+                token.has(Tag::CONDITION)
+                    || token.is_any(&["might", "could", "insufficient", "without", "otherwise"])
+                    || token.is("may") && !token.is_capitalised()
+            })
+        || words[..cue].last().is_some_and(|token| token.is("would"))
+        || words[..cue]
+            .windows(2)
+            .any(|pair| pair[0].is("would") && !pair[1].is_any(&["like", "have"]));
+    (0..words.len()).any(is_stated) && !is_hypothetical
+}
+
+/// Whether `words` cancel something in so many words, and not with "no longer" or "unable to".
+fn is_explicit_cancellation(words: &[Token]) -> bool {
+    let is_explicit = |token: &Token| {
+        token.has(Tag::CANCEL)
+            && ["cancel", "off", "postpon", "ahead"]
+                .iter()
+                .any(|part| token.term.text.contains(part))
+    };
+    words.iter().any(is_explicit) && is_cancellation(words)
 }
 
 /// Whether `words` say "there will be no swimming".
@@ -177,15 +228,29 @@ pub fn read_doubt(
     let is_under_tentative_heading = document.sentences[mention.sentence]
         .heading
         .is_some_and(|heading| document.sentences[heading].has(Tag::TENTATIVE));
-    (is_tentative || is_under_condition || is_qualified_later || is_under_tentative_heading)
+    let is_strike = clause
+        .iter()
+        .any(|token| token.is_any(&["strike", "industrial action"]))
+        && !mention.has(Tag::SHUT | Tag::CLOSE);
+    let is_proposal = words[words.len() - 1].is_symbol('?')
+        && words[0].has(Tag::MODAL | Tag::AUXILIARY)
+        && !mention.has(Tag::REQUEST);
+    (is_tentative
+        || is_proposal
+        || is_strike
+        || is_under_condition
+        || is_qualified_later
+        || is_under_tentative_heading)
         .then_some(ReviewReason::ToBeConfirmed)
 }
 
 /// Pairs each moved event with its old date, which becomes a cancellation with the same title.
 pub fn link_moves(events: &mut [Draft]) {
     for index in 0..events.len() {
-        let follows_cancellation = index > 0
-            && events[index - 1].is_cancelled()
+        let is_corrected = events
+            .get(index + 1)
+            .is_some_and(|next| next.is_cancelled() && next.sentence == events[index].sentence);
+        let follows_cancellation = (is_corrected || index > 0 && events[index - 1].is_cancelled())
             && events[index].change.is_none()
             && events[index].doubt.is_none();
         if !(follows_cancellation || matches!(events[index].change, Some(Change::Moved { .. }))) {
@@ -197,8 +262,10 @@ pub fn link_moves(events: &mut [Draft]) {
             let old = &events[*other];
             let is_same_event = old.name.includes(&new.name)
                 || new.name.includes(&old.name)
+                || (is_moved && old.sentence == new.sentence)
                 || (is_moved
-                    && (old.sentence == new.sentence || old.name.is_related(&new.name))
+                    && (new.support != Support::Own && new.sentence.abs_diff(old.sentence) <= 2
+                        || old.name.is_related(&new.name))
                     && old.is_cancelled());
             let is_candidate = old.is_cancelled()
                 || (is_moved
@@ -216,7 +283,11 @@ pub fn link_moves(events: &mut [Draft]) {
         else {
             continue;
         };
-        let named = if events[old].support > events[index].support {
+        let named = if events[old].support > events[index].support
+            || (events[old].support == Support::Own
+                && events[old].sentence == events[index].sentence
+                && events[old].is_cancelled())
+        {
             old
         } else {
             index
@@ -246,16 +317,18 @@ pub fn find_undated_cancellations(
         if sentence.role == Role::Boilerplate
             || sentence.has(Tag::DATE | Tag::STANDING)
             || !sentence.has(Tag::CANCEL)
-            || !is_cancellation(words)
+            || !is_explicit_cancellation(words)
         {
             return None;
         }
         let name = find_event_phrase(words)
             .filter(|phrase| phrase.score >= 5)?
             .to_name(&document.text, words);
-        let is_dated = get_neighbours(events, index)
-            .iter()
-            .any(|event| event.name.is_related(&name));
+        let is_dated = get_neighbours(events, index).iter().any(|event| {
+            event.name.is_related(&name)
+                || (event.change.is_some()
+                    && (event.sentence.abs_diff(index) <= 2 || sentence.role == Role::Subject))
+        });
         (!is_dated).then(|| Draft {
             change: Some(Change::Cancelled),
             support: Support::Context,

@@ -21,7 +21,7 @@ pub fn score_draft(document: &Document, draft: &Draft) -> (f32, Option<Review>) 
         draft.date.and_then(|date| date.doubt),
         draft.doubt,
         audience_doubt,
-        (draft.support == Support::Guess).then_some(ReviewReason::LowConfidence),
+        (draft.support <= Support::Likely).then_some(ReviewReason::LowConfidence),
     ];
     let review = reasons.into_iter().flatten().next().map(|reason| Review {
         reason,
@@ -39,15 +39,11 @@ pub fn score_draft(document: &Document, draft: &Draft) -> (f32, Option<Review>) 
             .label
             .clone()
             .filter(|_| audience_doubt.is_some())
-            .map(|span| {
-                document.text[span]
-                    .split_whitespace()
-                    .collect::<Vec<_>>()
-                    .join(" ")
-            }),
+            .map(|span| document.get_line(span)),
     });
     let confidence = match draft.support {
         Support::Guess => GUESS_CONFIDENCE,
+        Support::Likely => DOUBTED_CONFIDENCE,
         _ if review.is_some() => DOUBTED_CONFIDENCE,
         Support::Context => CONTEXT_NAME_CONFIDENCE,
         Support::Own => OWN_NAME_CONFIDENCE,

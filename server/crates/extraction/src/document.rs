@@ -71,6 +71,14 @@ impl<'a> Document<'a> {
         &self.text[token.span()]
     }
 
+    /// The text of the byte range `span`, without line breaks.
+    pub fn get_line(&self, span: Range<usize>) -> String {
+        self.text[span]
+            .split_whitespace()
+            .collect::<Vec<_>>()
+            .join(" ")
+    }
+
     pub fn get_date(&self, token: &Token) -> Option<ResolvedDate> {
         match token.kind {
             Kind::Date(index) => self.dates[index],
@@ -102,11 +110,11 @@ impl<'a> Document<'a> {
     ) -> impl Iterator<Item = usize> + Clone {
         (sentence.saturating_sub(limit)..sentence)
             .rev()
-            .take_while(|&index| {
+            .take_while(move |&index| {
                 !matches!(
                     self.sentences[index].role,
                     Role::Heading | Role::Subject | Role::Salutation
-                )
+                ) && self.sentences[index].heading == self.sentences[sentence].heading
             })
             .filter(|&index| self.sentences[index].role != Role::Boilerplate)
     }
@@ -118,7 +126,10 @@ impl<'a> Document<'a> {
         limit: usize,
     ) -> impl Iterator<Item = usize> + Clone {
         (sentence + 1..self.sentences.len().min(sentence + 1 + limit))
-            .take_while(|&index| self.sentences[index].role != Role::Heading)
+            .take_while(move |&index| {
+                self.sentences[index].role != Role::Heading
+                    && self.sentences[index].heading == self.sentences[sentence].heading
+            })
             .filter(|&index| self.sentences[index].role != Role::Boilerplate)
     }
 
@@ -134,6 +145,22 @@ impl<'a> Document<'a> {
             .then_some(parent)
         };
         std::iter::successors(self.sentences[sentence].heading, find_parent).take(4)
+    }
+
+    /// Whether `sentence` has several dates, or a dated row stands next to it.
+    pub fn is_in_dated_list(&self, sentence: usize) -> bool {
+        let is_dated_row = |index: usize| {
+            index != sentence
+                && self.sentences[index].role == Role::Row
+                && self.sentences[index].has(Tag::DATE)
+        };
+        (sentence.saturating_sub(2)..self.sentences.len().min(sentence + 3)).any(is_dated_row)
+            || self
+                .get_words(sentence)
+                .iter()
+                .filter(|token| token.has(Tag::DATE))
+                .count()
+                > 1
     }
 
     pub fn has_future_date(&self, sentence: usize) -> bool {

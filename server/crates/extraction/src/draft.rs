@@ -4,15 +4,21 @@ use std::ops::Range;
 
 use crate::audience::Addressees;
 use crate::calendar::ResolvedDate;
+use crate::document::Document;
 use crate::entity::Time;
 use crate::title::Name;
+use crate::vocabulary::Tag;
 use crate::{Change, ItemType, Recurrence, ReviewReason};
+
+const MAX_TITLE_GROUP_LENGTH: usize = 14;
 
 /// Where an item's name was found.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
 pub enum Support {
     /// Nothing in the text clearly names the item.
     Guess,
+    /// The text names something, but it may be about something else.
+    Likely,
     /// A heading, the subject or a nearby sentence.
     Context,
     /// The item's own clause.
@@ -62,6 +68,26 @@ impl Draft {
             change: None,
             recurrence: None,
         }
+    }
+
+    /// Returns the name, with a short group before it where it is one common word: "Year 3 trip".
+    pub fn qualify_name(&self, document: &Document) -> Name {
+        let is_common_word = self.name.word_count() == 1
+            && self.name.tags.intersects(Tag::ANY_EVENT)
+            && !self.name.tags.intersects(Tag::SCHOOL_CALENDAR);
+        let label = self.addressees.label.clone().filter(|span| {
+            self.item_type == ItemType::Event
+                && is_common_word
+                && span.len() <= MAX_TITLE_GROUP_LENGTH
+        });
+        let mut name = Name::default();
+        name.push_text(
+            &label
+                .map(|span| document.get_line(span))
+                .unwrap_or_default(),
+        );
+        name.push_name(&self.name);
+        name
     }
 
     pub fn is_cancelled(&self) -> bool {

@@ -3,16 +3,17 @@
 use chrono::Timelike;
 
 use crate::audience::{AudienceReader, Subject};
-use crate::calendar::Basis;
+use crate::calendar::{Basis, ResolvedDate, is_past_tense};
 use crate::classify::Reading;
 use crate::detail::{amount, list_passage, location, notes, recurrence, time};
 use crate::document::Document;
 use crate::draft::{Draft, Support};
 use crate::mention::Mention;
 use crate::segment::Role;
-use crate::title::{EventName, name_event};
+use crate::title::{EventName, name_event, name_term_day};
+use crate::token::Token;
 use crate::vocabulary::Tag;
-use crate::{ItemType, LetterKind, change};
+use crate::{ItemType, LetterKind, ReviewReason, change};
 
 /// The longest stay whose return day the text can give in a later clause.
 const MAX_STAY_DAYS: i64 = 21;
@@ -34,20 +35,53 @@ pub fn draft_events(
                 !events
                     .last_mut()
                     .is_some_and(|event| extend_event(document, event, mention))
-                    && mention.has(Tag::RETURN | Tag::EVENT | Tag::SHUT)
+                    && (mention.has(Tag::RETURN | Tag::EVENT | Tag::SHUT)
+                        || mention.has(Tag::END) && mention.has(Tag::TIME | Tag::WEAK_EVENT))
             }
             Reading::Deadline | Reading::None => false,
         };
         if is_event
             && !is_routine(document, mention)
-            && let Some(name) = name_event(document, mention, events.last())
+            && let Some(name) = name_event(document, mention, &events)
             && is_credible(document, mention, &name)
         {
             draft_event(document, audience, mention, name, &mut events);
         }
     }
     change::link_moves(&mut events);
-    events
+    events.into_iter().flat_map(split_term).flatten().collect()
+}
+
+/// Turns a whole term into its first day and its last day.
+fn split_term(event: Draft) -> [Option<Draft>; 2] {
+    let is_term =
+        event.name.tags.contains(Tag::TERM) && !event.name.tags.intersects(Tag::EVENT | Tag::SHUT);
+    let Some((date, end)) = event
+        .date
+        .and_then(|date| Some((date, date.end?)))
+        .filter(|(date, end)| is_term && (*end - date.start).num_days() > MAX_STAY_DAYS)
+    else {
+        return [Some(event), None];
+    };
+    let mut term = event.name.clone();
+    term.text = term
+        .text
+        .trim_end_matches(" starts")
+        .trim_end_matches(" begins")
+        .to_owned();
+    [(date.start, true), (end, false)].map(|(start, is_start)| {
+        let date = Some(ResolvedDate {
+            start,
+            end: None,
+            ..date
+        });
+        Some(Draft {
+            name: name_term_day(term.clone(), is_start),
+            date,
+            time: None,
+            ..event.clone()
+        })
+    })
 }
 
 /// Makes the date of `mention` the last day of `event`, if it can be.
@@ -57,6 +91,9 @@ fn extend_event(document: &Document, event: &mut Draft, mention: &Mention) -> bo
     };
     let length = (mention.date.start - date.start).num_days();
     let distance = mention.sentence - event.sentence;
+    if date.end == Some(mention.date.start) && !event.name.tags.intersects(Tag::SCHOOL_CALENDAR) {
+        return true;
+    }
     if length < 0 || distance > MAX_END_SENTENCE_DISTANCE {
         return false;
     }
@@ -65,7 +102,8 @@ fn extend_event(document: &Document, event: &mut Draft, mention: &Mention) -> bo
         return true;
     }
     let is_stay = event.name.tags.contains(Tag::TRIP)
-        || document.sentences[event.sentence].has(Tag::DEPARTURE | Tag::TRAVEL);
+        || document.sentences[event.sentence].has(Tag::DEPARTURE)
+        || distance == 0;
     let is_end = if mention.has(Tag::RETURN) {
         is_stay
             && !event.name.tags.intersects(Tag::SCHOOL_CALENDAR)
@@ -85,28 +123,72 @@ fn extend_event(document: &Document, event: &mut Draft, mention: &Mention) -> bo
 
 /// Whether the mention is a standing arrangement such as "PE is on Mondays" in a newsletter.
 fn is_routine(document: &Document, mention: &Mention) -> bool {
-    if !matches!(mention.date.basis, Basis::Weekly { .. }) {
-        return false;
-    }
     let sentence = &document.sentences[mention.sentence];
+    if mention.date.basis == Basis::Weekday {
+        // A timetable of weekdays, with no week to date it.
+        let is_timetable_row = |index: usize| {
+            document.sentences.get(index).is_some_and(|row| {
+                row.role == Role::Row
+                    && document
+                        .get_words(index)
+                        .iter()
+                        .any(|token| token.as_time().is_some_and(|time| time.end.is_some()))
+                    && document
+                        .get_date(&document.get_words(index)[0])
+                        .is_some_and(|date| date.basis == Basis::Weekday)
+            })
+        };
+        let index = mention.sentence;
+        return document.kind != LetterKind::Text
+            && is_timetable_row(index)
+            && (is_timetable_row(index + 1) || index > 0 && is_timetable_row(index - 1));
+    }
     let is_message = document.sentences.len() <= MAX_MESSAGE_SENTENCE_COUNT;
     let is_announced =
         sentence.has(Tag::NEW_ROUTINE) || is_message || document.kind == LetterKind::Text;
-    !is_announced || sentence.has(Tag::STANDING)
+    matches!(mention.date.basis, Basis::Weekly { .. })
+        && (!is_announced || sentence.has(Tag::STANDING))
 }
 
 /// A weekday or "today" is often said in passing, so it needs more than a guess at a name.
 fn is_credible(document: &Document, mention: &Mention, name: &EventName) -> bool {
     let is_stated = mention.has(Tag::SCHEDULE | Tag::TIME | Tag::MOVE | Tag::CANCEL | Tag::PREPARE)
-        || mention.clause.len() <= 6;
+        || mention
+            .get_lead(document)
+            .last()
+            .is_none_or(|token| token.has(Tag::AUXILIARY));
+    let is_report = || {
+        is_past_tense(
+            &document.tokens[mention.clause.clone()],
+            mention.list_start.saturating_sub(mention.clause.start),
+        )
+    };
     match mention.date.basis {
+        _ if name.support != Support::Own
+            && is_in_condition(mention.get_lead(document))
+            && !mention.has(Tag::CONTINGENCY) =>
+        {
+            false
+        }
+        Basis::Calendar
+            if name.support != Support::Own
+                && document.sentences[mention.sentence].role == Role::Prose
+                && is_report()
+                && change::read_move(document, mention).is_none() =>
+        {
+            false
+        }
         _ if document.kind == LetterKind::Text && document.sentences.len() == 1 => true,
         Basis::Weekly { .. } => name.support == Support::Own,
         Basis::Anchored => {
-            name.support == Support::Own || mention.has(Tag::TIME) && mention.has(Tag::WEAK_EVENT)
+            name.support == Support::Own
+                || name.name.tags.contains(Tag::TERM_BOUNDARY)
+                || mention.has(Tag::TIME) && mention.has(Tag::WEAK_EVENT)
         }
         Basis::Relative => {
-            name.support == Support::Own || (name.support == Support::Context && is_stated)
+            name.support == Support::Own
+                || (name.support > Support::Guess && is_stated)
+                || name.support == Support::Likely && name.source == mention.sentence
         }
         Basis::Weekday
             if name.support != Support::Own
@@ -117,7 +199,18 @@ fn is_credible(document: &Document, mention: &Mention, name: &EventName) -> bool
         {
             false
         }
-        Basis::Weekday => name.support != Support::Guess || is_stated || mention.has(Tag::GROUP),
+        Basis::Weekday
+            if document.sentences[mention.sentence].role == Role::Row
+                && name.support != Support::Own
+                && !name.name.tags.intersects(Tag::ANY_EVENT | Tag::KIT)
+                && !mention.has(Tag::GROUP) =>
+        {
+            false
+        }
+        Basis::Weekday | Basis::QualifiedWeekday => {
+            name.support != Support::Guess
+                || mention.has(Tag::GROUP | Tag::SCHEDULE | Tag::MOVE | Tag::PREPARE)
+        }
         Basis::Calendar | Basis::Week => {
             mention.date.start != document.today
                 || (name.support == Support::Own
@@ -136,7 +229,7 @@ fn draft_event(
     name: EventName,
     events: &mut Vec<Draft>,
 ) {
-    let passage = list_passage(document, mention);
+    let passage = list_passage(document, mention, name.support == Support::Own);
     let tags = name.name.tags;
     let subject = Subject {
         sentence: mention.sentence,
@@ -188,6 +281,14 @@ fn draft_event(
             addressees,
         )
     };
+    if matches!(mention.date.basis, Basis::Weekly { .. })
+        && document.sentences.len() > MAX_MESSAGE_SENTENCE_COUNT
+        || mention.has(Tag::START)
+            && mention.has(Tag::CLOSURE)
+            && matches!(mention.date.basis, Basis::Weekly { .. })
+    {
+        event.doubt = event.doubt.or(Some(ReviewReason::AmbiguousDate));
+    }
     let finishes_early = event
         .time
         .is_some_and(|time| (12..USUAL_FINISH_HOUR).contains(&time.start.hour()));
@@ -199,7 +300,7 @@ fn draft_event(
             format!("Early finish. {notes}")
         }));
     }
-    let slots = time::find_slots(document, mention, &passage);
+    let slots = time::find_slots(document, mention, &passage, tags);
     if slots.is_empty() {
         return events.push(event);
     }
@@ -211,4 +312,12 @@ fn draft_event(
         ),
         ..event.clone()
     }));
+}
+
+/// Whether the date after `lead` is inside a clause such as "if you cannot come on Monday".
+fn is_in_condition(lead: &[Token]) -> bool {
+    lead.iter()
+        .rev()
+        .take_while(|token| !token.is_symbol(',') && !token.has(Tag::REQUEST))
+        .any(|token| token.has(Tag::CONDITION))
 }

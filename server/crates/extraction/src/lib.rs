@@ -20,6 +20,7 @@ mod mention;
 mod merge;
 mod pipeline;
 mod preparation;
+mod purpose;
 mod search;
 mod segment;
 mod series;

@@ -27,6 +27,14 @@ impl Mention {
         self.tags.intersects(tags)
     }
 
+    /// Whether the clause only adds a date to the one before it: "to Monday", "or 5 May for Year 4".
+    pub fn is_bare(&self, document: &Document) -> bool {
+        document.tokens[self.clause.clone()].iter().all(|token| {
+            !token.is_word()
+                || token.has(Tag::FUNCTION_WORD | Tag::MOVE | Tag::FORMER | Tag::PERSON)
+        })
+    }
+
     /// The words of the clause before the date.
     pub fn get_lead<'a>(&self, document: &'a Document) -> &'a [Token] {
         &document.tokens[self.clause.start..self.list_start.max(self.clause.start)]
@@ -36,7 +44,11 @@ impl Mention {
 pub fn find_mentions(document: &Document) -> Vec<Mention> {
     let mut mentions = Vec::new();
     for (index, sentence) in document.sentences.iter().enumerate() {
-        if !sentence.has(Tag::DATE) || sentence.role == Role::Boilerplate {
+        if sentence.role == Role::Boilerplate {
+            continue;
+        }
+        if !sentence.has(Tag::DATE) {
+            mentions.extend(find_substitute(document, index, mentions.last()));
             continue;
         }
         let lists = find_date_lists(document, sentence.tokens.clone());
@@ -44,13 +56,20 @@ pub fn find_mentions(document: &Document) -> Vec<Mention> {
         let mut start = sentence.tokens.start;
         for (position, list) in lists.iter().enumerate() {
             let end = match lists.get(position + 1) {
-                Some(next) => {
-                    find_clause_end(&document.tokens, list.end..next.start, is_date_first)
-                }
+                Some(next) => find_clause_end(
+                    &document.tokens,
+                    list.end..next.start,
+                    is_date_first,
+                    sentence.role == Role::Prose,
+                ),
                 None => sentence.tokens.end,
             };
-            let has_entries = sentence.role == Role::Row && is_date_first;
-            for clause in split_entries(&document.tokens, start..end, has_entries) {
+            let entries = if sentence.role == Role::Row {
+                split_entries(&document.tokens, start..end, is_date_first).collect()
+            } else {
+                split_by_group(&document.tokens, start..end, list.start)
+            };
+            for clause in entries {
                 let tags = document.tokens[clause.clone()].collect_tags();
                 mentions.extend(list.clone().filter_map(|date_token| {
                     let date = document.get_date(&document.tokens[date_token])?;
@@ -123,7 +142,12 @@ fn is_date_first(tokens: &[Token], sentence: &Range<usize>, lists: &[Range<usize
 }
 
 /// Returns the index at which the next clause starts, among the tokens `between` two dates.
-fn find_clause_end(tokens: &[Token], between: Range<usize>, is_date_first: bool) -> usize {
+fn find_clause_end(
+    tokens: &[Token],
+    between: Range<usize>,
+    is_date_first: bool,
+    is_prose: bool,
+) -> usize {
     let is_deadline_next = tokens.before(between.end, 1).has(Tag::BY | Tag::DUE);
     let takes_last = is_date_first && !is_deadline_next;
     let rank_break = |index: usize| {
@@ -142,7 +166,19 @@ fn find_clause_end(tokens: &[Token], between: Range<usize>, is_date_first: bool)
             || token.has(Tag::FORMER);
         match () {
             () if token.is_any_symbol(&[';', BULLET]) => 5,
-            () if is_link && tokens[index - 1].is_symbol(',') && !takes_last => 4,
+            () if tokens[index - 1].is_symbol(')')
+                && !tokens[between.start..index]
+                    .iter()
+                    .any(|token| token.is_symbol('('))
+                && is_prose
+                && tokens.before(between.start, 2).is_word()
+                && !token.is_punctuation()
+                && !is_link =>
+            {
+                4
+            }
+            () if tokens[index - 1].has(Tag::GROUP) && next.has(Tag::GROUP) => 0,
+            () if is_link && tokens[index - 1].is_symbol(',') && (is_prose || !takes_last) => 4,
             () if token.is_symbol('(')
                 && !tokens[index..between.end]
                     .iter()
@@ -150,7 +186,16 @@ fn find_clause_end(tokens: &[Token], between: Range<usize>, is_date_first: bool)
             {
                 4
             }
-            () if takes_last && between.end - index > 3 => 0,
+            () if takes_last
+                && between.end - index > 3
+                && !(is_prose
+                    && is_link
+                    && tokens[index..between.end]
+                        .collect_tags()
+                        .intersects(Tag::CLAUSE_WORD | Tag::VERB)) =>
+            {
+                0
+            }
             () if token.is_symbol(',') && next.has(Tag::MODAL | Tag::AMOUNT | Tag::PRONOUN) => 3,
             () if is_link
                 && !(tokens[index - 1].has(Tag::TIME)
@@ -214,10 +259,12 @@ fn split_entries(
                 .find(|&next| is_separator(next))
                 .unwrap_or(clause.end);
             let tags = tokens[index..entry_end].collect_tags();
-            let is_entry =
-                tags.intersects(Tag::EVENT) || tags.contains(Tag::WEAK_EVENT | Tag::GROUP);
+            let is_entry = (tags.intersects(Tag::EVENT)
+                || tags.contains(Tag::WEAK_EVENT | Tag::GROUP))
+                && (!tags.intersects(Tag::CLAUSE_WORD) || tokens[index].is_symbol(BULLET))
+                || tokens[index].is_symbol(BULLET) && tags.intersects(Tag::GROUP | Tag::WEAK_EVENT);
             is_entry
-                && !tags.intersects(Tag::CLAUSE_WORD | Tag::DATE)
+                && !tags.intersects(Tag::DATE)
                 && tokens[start..index]
                     .collect_tags()
                     .intersects(Tag::ANY_EVENT)
@@ -227,4 +274,51 @@ fn split_entries(
             .unwrap_or(clause.end);
         Some(std::mem::replace(&mut start, end)..end)
     })
+}
+
+/// "There is no swimming on Friday. Instead we are going to a tournament" dates the tournament too.
+fn find_substitute(
+    document: &Document,
+    index: usize,
+    previous: Option<&Mention>,
+) -> Option<Mention> {
+    let previous = previous.filter(|previous| {
+        previous.sentence + 1 == index && previous.has(Tag::CANCEL | Tag::NEGATION)
+    })?;
+    let sentence = &document.sentences[index];
+    let is_substitute = sentence.has(Tag::EVENT)
+        && document
+            .get_words(index)
+            .iter()
+            .any(|token| token.is("instead"));
+    is_substitute.then(|| Mention {
+        sentence: index,
+        clause: sentence.tokens.clone(),
+        tags: sentence.tags,
+        ..previous.clone()
+    })
+}
+
+/// Splits "On 6 May, Year 3 have a workshop and Year 6 will visit the library" into its two events.
+fn split_by_group(tokens: &[Token], clause: Range<usize>, date: usize) -> Vec<Range<usize>> {
+    let is_second_subject = |index: &usize| {
+        let (link, group, verb) = (&tokens[*index], tokens.at(index + 1), tokens.at(index + 2));
+        let has_own_verb = verb.has(Tag::AUXILIARY | Tag::MODAL) && !verb.has(Tag::NEGATION);
+        let first = tokens[date + 1..*index].collect_tags();
+        (link.is_and() || link.is_any(&["while", "whilst"]))
+            && group.has(Tag::GROUP)
+            && has_own_verb
+            && first.contains(Tag::GROUP)
+            && first.intersects(Tag::CLAUSE_WORD)
+            && tokens[*index..clause.end]
+                .collect_tags()
+                .intersects(Tag::ANY_EVENT)
+    };
+    let split = (date + 1..clause.end)
+        .find(is_second_subject)
+        .unwrap_or(clause.end);
+    [clause.start..split, split..clause.end]
+        .into_iter()
+        .filter(|part| !part.is_empty())
+        .collect()
 }

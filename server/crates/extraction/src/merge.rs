@@ -1,6 +1,6 @@
 //! Merges the mentions of one item, and joins consecutive days into one event.
 
-use chrono::{Datelike, NaiveDate};
+use chrono::{Datelike, NaiveDate, Weekday};
 use rustc_hash::FxHashMap;
 
 use crate::calendar::Basis;
@@ -12,6 +12,7 @@ use crate::{ItemType, ReviewReason};
 
 /// How many items of one day a draft is compared with.
 const MAX_COMPARISON_COUNT: usize = 16;
+const MAX_RESTATEMENT_DISTANCE: usize = 24;
 
 /// Merges `drafts`, which are of one type and in the order of the text.
 pub fn merge_drafts(document: &Document, drafts: Vec<Draft>) -> Vec<Draft> {
@@ -32,7 +33,7 @@ pub fn merge_drafts(document: &Document, drafts: Vec<Draft>) -> Vec<Draft> {
     {
         if merged
             .last_mut()
-            .is_some_and(|previous| join_consecutive(previous, &draft))
+            .is_some_and(|previous| join_consecutive(document, previous, &draft))
         {
             continue;
         }
@@ -53,6 +54,7 @@ pub fn merge_drafts(document: &Document, drafts: Vec<Draft>) -> Vec<Draft> {
         }
     }
     doubt_contradicted_subject(document, &mut merged);
+    doubt_restated_dates(document, &mut merged);
     merged
 }
 
@@ -70,7 +72,10 @@ fn is_echo_of(document: &Document, draft: &Draft, other: &Draft) -> bool {
     {
         return false;
     }
-    let is_same_event = || draft.support != Support::Own || other.name.includes(&draft.name);
+    let is_same_section =
+        document.sentences[draft.sentence].heading == document.sentences[other.sentence].heading;
+    let is_same_event =
+        || (draft.support != Support::Own && is_same_section) || other.name.includes(&draft.name);
     match date.basis {
         Basis::Weekday | Basis::Weekly { .. } => {
             let mut days = other_date
@@ -78,7 +83,9 @@ fn is_echo_of(document: &Document, draft: &Draft, other: &Draft) -> bool {
                 .iter_days()
                 .take_while(|day| *day <= other_date.get_last_day())
                 .take(7);
-            days.any(|day| day.weekday() == date.start.weekday())
+            let is_settled = other.doubt.is_none() || draft.support != Support::Own;
+            is_settled
+                && days.any(|day| day.weekday() == date.start.weekday())
                 && (is_same_event() || other.name.is_related(&draft.name))
         }
         _ => {
@@ -97,24 +104,32 @@ fn is_echo_of(document: &Document, draft: &Draft, other: &Draft) -> bool {
 }
 
 /// Extends `previous` over the day of `draft` where the two are consecutive days of one event.
-fn join_consecutive(previous: &mut Draft, draft: &Draft) -> bool {
+fn join_consecutive(document: &Document, previous: &mut Draft, draft: &Draft) -> bool {
     let (Some(previous_date), Some(date)) = (&mut previous.date, draft.date) else {
         return false;
     };
     let is_closure = draft.name.tags.intersects(Tag::CLOSURE | Tag::SHUT);
     let is_one_event = is_closure
         || (previous.clause == draft.clause
-            && !draft.name.tags.contains(Tag::SITTING)
+            && (!draft.name.tags.contains(Tag::SITTING)
+                || document.tokens[draft.clause.clone()]
+                    .iter()
+                    .filter(|token| token.has(Tag::DATE))
+                    .count()
+                    > 2)
             && draft.recurrence.is_none());
     let is_alike = previous.name.text == draft.name.text
         && previous.addressees.children == draft.addressees.children
         && previous.time == draft.time
         && previous.change == draft.change;
-    if !(draft.item_type == ItemType::Event
-        && is_one_event
-        && is_alike
-        && previous_date.get_last_day().succ_opt() == Some(date.start))
-    {
+    let is_break = is_closure
+        && previous.clause == draft.clause
+        && ["weekend", "break"]
+            .iter()
+            .any(|word| draft.name.text.contains(word));
+    let gap = (date.start - previous_date.get_last_day()).num_days();
+    let is_next_day = gap == 1 || (is_break && gap == 3 && date.start.weekday() == Weekday::Mon);
+    if !(draft.item_type == ItemType::Event && is_one_event && is_alike && is_next_day) {
         return false;
     }
     previous_date.end = Some(date.get_last_day());
@@ -125,6 +140,9 @@ fn join_consecutive(previous: &mut Draft, draft: &Draft) -> bool {
 fn is_same_item(document: &Document, first: &Draft, second: &Draft) -> bool {
     let (one, other) = (&first.addressees, &second.addressees);
     let is_unscoped = one.label.is_none() != other.label.is_none()
+        && (one.children.intersects(other.children)
+            || one.children.is_empty()
+            || other.children.is_empty())
         && !(first.time.is_some() && second.time.is_some() && first.time != second.time);
     let is_same_audience = (one.children == other.children
         && (!one.children.is_empty() || first.sentence != second.sentence))
@@ -154,7 +172,7 @@ fn is_same_item(document: &Document, first: &Draft, second: &Draft) -> bool {
                 || document.sentences[first.sentence].role == Role::Subject && !is_mixed;
             first.name.is_related(&second.name)
                 || are_school_days
-                || first.support.min(second.support) != Support::Own
+                || (first.support.min(second.support) != Support::Own && !is_mixed)
                 || is_same_passage
         }
         ItemType::Deadline => {
@@ -164,14 +182,18 @@ fn is_same_item(document: &Document, first: &Draft, second: &Draft) -> bool {
                 .is_some_and(|(first, second)| first != second);
             !has_two_amounts
                 && (first.name.is_related(&second.name)
-                    || first.sentence.abs_diff(second.sentence) <= 2
+                    || (first.sentence.abs_diff(second.sentence) <= 2
+                        && second.date.is_none_or(|date| date.basis != Basis::Anchored))
                     || second.support == Support::Guess
                     || (first.name.tags & second.name.tags).intersects(Tag::FORM)
                     || document.sentences[first.sentence].role == Role::Subject)
         }
         ItemType::Todo => first.name.includes(&second.name) || second.name.includes(&first.name),
     };
-    is_same_name && is_same_audience && !are_sittings
+    let is_substitute = first.is_cancelled()
+        && !document.sentences[second.sentence].has(Tag::DATE)
+        && second.date.is_some();
+    is_same_name && is_same_audience && !are_sittings && !is_substitute
 }
 
 /// Adds what `repeat` knows to `item`.
@@ -231,5 +253,40 @@ fn doubt_contradicted_subject(document: &Document, drafts: &mut Vec<Draft>) {
         (date.doubt, date.alternative) =
             (Some(ReviewReason::AmbiguousDate), Some(subject_date.start));
         drafts.remove(0);
+    }
+}
+
+/// Doubts an event for which the reply slip gives another day.
+fn doubt_restated_dates(document: &Document, drafts: &mut [Draft]) {
+    for index in 0..drafts.len() {
+        let draft = &drafts[index];
+        let is_single = draft.item_type == ItemType::Event
+            && draft.change.is_none()
+            && draft.recurrence.is_none();
+        let Some(date) = draft.date.filter(|date| {
+            is_single
+                && date.doubt.is_none()
+                && document.sentences[draft.sentence].role == Role::Prose
+        }) else {
+            continue;
+        };
+        let restatements = (draft.sentence + 1..document.sentences.len())
+            .take(MAX_RESTATEMENT_DISTANCE)
+            .filter(|&later| {
+                let (sentence, words) = (&document.sentences[later], document.get_words(later));
+                sentence.role == Role::Boilerplate
+                    && sentence.has(Tag::DATE)
+                    && !sentence.has(Tag::BY)
+                    && draft.name.count_shared_words(&document.text, words) > 0
+            });
+        let mut days = restatements
+            .flat_map(|later| document.get_words(later))
+            .filter_map(|token| document.get_date(token))
+            .map(|other| other.start);
+        if let Some(other) = days
+            .find(|day| *day > document.today && !(date.start..=date.get_last_day()).contains(day))
+        {
+            drafts[index].date = Some(date.with_doubt(ReviewReason::AmbiguousDate, Some(other)));
+        }
     }
 }

@@ -3,8 +3,8 @@
 use uuid::Uuid;
 
 use crate::audience::{AudienceReader, Subject};
-use crate::change::find_undated_cancellations;
-use crate::classify::{Reading, classify_mention};
+use crate::change::{find_undated_cancellations, link_moves};
+use crate::classify::{Reading, classify_mentions};
 use crate::confidence::score_draft;
 use crate::deadline::draft_deadline;
 use crate::document::Document;
@@ -12,7 +12,6 @@ use crate::draft::Draft;
 use crate::event::draft_events;
 use crate::mention::find_mentions;
 use crate::merge::merge_drafts;
-use crate::title::Name;
 use crate::todo::{draft_fallback, draft_todos};
 use crate::vocabulary::Tag;
 use crate::{ExtractedItem, Household, ItemType, Letter};
@@ -21,17 +20,7 @@ use crate::{ExtractedItem, Household, ItemType, Letter};
 pub fn extract_items(letter: &Letter, household: &Household) -> Vec<ExtractedItem> {
     let document = Document::parse(letter, household);
     let audience = AudienceReader::new(&document);
-    let mentions: Vec<_> = find_mentions(&document)
-        .into_iter()
-        .filter(|mention| {
-            mention.date.get_last_day() >= document.today
-                || document.sentences[mention.sentence].has(Tag::MOVE | Tag::FORMER)
-        })
-        .map(|mention| {
-            let reading = classify_mention(&document, &mention);
-            (mention, reading)
-        })
-        .collect();
+    let mentions = classify_mentions(&document, find_mentions(&document));
 
     let events = merge_drafts(&document, draft_events(&document, &audience, &mentions));
     let deadline_mentions = mentions
@@ -39,7 +28,9 @@ pub fn extract_items(letter: &Letter, household: &Household) -> Vec<ExtractedIte
         .filter(|(_, reading)| *reading == Reading::Deadline);
     let deadlines = deadline_mentions
         .filter_map(|(mention, _)| draft_deadline(&document, &audience, mention, &events));
-    let deadlines = merge_drafts(&document, deadlines.collect());
+    let mut deadlines: Vec<_> = deadlines.collect();
+    link_moves(&mut deadlines);
+    let deadlines = merge_drafts(&document, deadlines);
     let todos = merge_drafts(
         &document,
         draft_todos(&document, &audience, &events, &deadlines),
@@ -112,7 +103,7 @@ fn finish_item(document: &Document, draft: Draft) -> ExtractedItem {
         review,
         change: draft.change,
         recurrence: draft.recurrence,
-        title: qualify_name(document, &draft).into_title(),
+        title: draft.qualify_name(document).into_title(),
         location: draft.location,
         notes: draft.notes,
     }
@@ -131,23 +122,4 @@ fn find_evidence(document: &Document, draft: &Draft) -> std::ops::Range<usize> {
     } else {
         sentence.clone()
     }
-}
-
-/// Puts the group before a name that is one common word: "Year 3 trip".
-fn qualify_name(document: &Document, draft: &Draft) -> Name {
-    let is_common_word = draft.item_type == ItemType::Event
-        && draft.name.word_count() == 1
-        && draft.name.tags.intersects(Tag::ANY_EVENT)
-        && !draft.name.tags.intersects(Tag::SCHOOL_CALENDAR);
-    let mut name = Name::default();
-    if let Some(label) = draft.addressees.label.clone().filter(|_| is_common_word) {
-        name.push_text(
-            &document.text[label]
-                .split_whitespace()
-                .collect::<Vec<_>>()
-                .join(" "),
-        );
-    }
-    name.push_name(&draft.name);
-    name
 }

@@ -54,6 +54,9 @@ pub fn needs_preparation(title: &str, notes: Option<&str>, amount_pence: Option<
     amount_pence.is_some_and(|pence| pence > 0)
         || names_closure(&title)
         || title.collect_tags().contains(Tag::PREPARATION)
+        || title
+            .windows(2)
+            .any(|pair| pair[0].is("school") && pair[1].has(Tag::CLOSE))
         || has_preparation_cue(&title)
         || notes.is_some_and(|notes| has_preparation_cue(&tokenize(notes)))
 }

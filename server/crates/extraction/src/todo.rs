@@ -108,18 +108,34 @@ fn is_errand(document: &Document, request: &Request, sentence: usize, events: &[
         .as_ref()
         .is_some_and(|object| object.tags.contains(Tag::FORM));
     match request.verb {
+        "Opt out of" => false,
+        "Top up" => true,
         _ if request.is_payment => {
             has_verb || words.collect_tags().contains(Tag::AMOUNT) && !is_for_event
         }
         "Bring in" | "Send in" | "Provide" | "Check" | "Collect" | "Choose" if is_for_event => {
             is_form
         }
-        "" | "Tell school about" | "Collect" => false,
-        "Check" => request
-            .object
-            .as_ref()
-            .is_some_and(|object| object.tags.intersects(Tag::OBJECT | Tag::KIT)),
-        _ => request.object.is_some() && (has_verb || is_form),
+        "" | "Tell school about" | "Contact school about" | "Enter" | "Collect" => false,
+        "Check" => words
+            .iter()
+            .any(|token| token.term.object_label == "Update" || token.has(Tag::FORM)),
+        "Apply for" => {
+            is_form
+                || words
+                    .windows(2)
+                    .any(|pair| pair[0].is("apply") && pair[1].has(Tag::PREPOSITION | Tag::ADVERB))
+        }
+        "Activate" => true,
+        _ => {
+            request.object.is_some()
+                && (has_verb
+                    || is_form
+                        && words.iter().any(|token| token.has(Tag::FORM))
+                        && words.iter().any(|token| {
+                            token.term.text.contains("need") || token.term.text.contains("require")
+                        }))
+        }
     }
 }
 

@@ -2,12 +2,13 @@
 
 use std::ops::Range;
 
-use super::{Addressees, ChildSet, Scope};
+use super::{Addressees, ChildSet, Scope, YearSet};
 use crate::ReviewReason;
 use crate::calendar::is_past_tense;
 use crate::document::Document;
 use crate::segment::Role;
-use crate::token::TokenSlice;
+use crate::title::find_topic;
+use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const LOOKBACK_SENTENCE_COUNT: usize = 10;
@@ -32,6 +33,8 @@ pub struct AudienceReader<'a> {
     pupils: ChildSet,
     /// The scope of the whole letter.
     letter_scope: Option<Scope>,
+    /// The letter has one topic, and every group that it names has the same children.
+    is_about_one_group: bool,
 }
 
 impl<'a> AudienceReader<'a> {
@@ -40,10 +43,20 @@ impl<'a> AudienceReader<'a> {
         let pupils = document.school.map_or(roster.get_all_children(), |school| {
             roster.schools[school].children
         });
+        let mut groups = document
+            .tokens
+            .iter()
+            .filter_map(Token::as_group)
+            .map(|group| group.children);
+        let is_about_one_group = groups
+            .next()
+            .is_some_and(|first| groups.all(|children| children == first))
+            && find_topic(document, 0).is_some();
         Self {
             document,
             pupils,
             letter_scope: read_letter_scope(document),
+            is_about_one_group,
         }
     }
 
@@ -85,13 +98,27 @@ impl<'a> AudienceReader<'a> {
             || words[0].is("all") && words.at(1).is_symbol(':');
         let inherits = !is_everyone
             && !subject.tags.intersects(Tag::SCHOOL_CALENDAR)
-            && (sentence.role == Role::Prose || !words.collect_tags().intersects(Tag::ANY_EVENT));
+            && !words[0].is_symbol(';')
+            && (sentence.role == Role::Prose && !subject.tags.contains(Tag::SCHOOL_WIDE)
+                || subject.name_source != subject.sentence
+                || subject.tags.is_empty());
         let nearest_group = || {
             lead.iter()
                 .rposition(|token| token.has(Tag::GROUP))
                 .filter(|_| inherits)
         };
-        let scope = Scope::read(words)
+        let is_for_everyone = subject.tags.intersects(Tag::SCHOOL_CALENDAR)
+            && (0..words.len()).any(|index| {
+                words[index].has(Tag::EVERYONE)
+                    && !words[index + 1..]
+                        .iter()
+                        .take(3)
+                        .any(|token| token.has(Tag::GROUP | Tag::EXCLUSION))
+            })
+            && !words.collect_tags().contains(Tag::EXCLUSION);
+        let scope = is_for_everyone
+            .then(Scope::default)
+            .or_else(|| Scope::read(words))
             .or_else(|| Scope::read(&lead[nearest_group()?.saturating_sub(4)..]))?;
         let own = self.select_children(scope);
         let letter = self
@@ -128,6 +155,11 @@ impl<'a> AudienceReader<'a> {
             .read_heading_scope(subject)
             .or_else(|| self.letter_scope.clone());
         let outer = self.select_children(outer_scope.clone().unwrap_or_default());
+        let outer = if outer_scope.is_some() {
+            outer
+        } else {
+            self.narrow_to_implied_years(subject, outer)
+        };
         let Some((scope, is_certain)) = self.read_nearby_scope(subject).filter(|(scope, _)| {
             scope.has_names() || !outer_scope.as_ref().is_some_and(Scope::has_names)
         }) else {
@@ -135,12 +167,59 @@ impl<'a> AudienceReader<'a> {
         };
         let nearby = self.select_children(scope);
         match () {
+            () if outer_scope.is_some()
+                && !outer.children.is_empty()
+                && (outer.children - nearby.children).is_empty()
+                && !self.document.sentences[subject.sentence].has(Tag::EVERYONE) =>
+            {
+                outer
+            }
             () if is_certain || nearby.children == outer.children => nearby,
+            () if outer_scope.is_none()
+                && !subject.tags.contains(Tag::SCHOOL_WIDE)
+                && self.is_about_one_group =>
+            {
+                nearby
+            }
             () if outer_scope.is_some() || subject.tags.contains(Tag::SCHOOL_WIDE) => outer,
             () => Addressees {
                 doubt: outer.doubt.or(Some(ReviewReason::UnknownChild)),
                 ..outer
             },
+        }
+    }
+
+    /// "Leavers" and "SATs" suggest the years, though the letter names none, so a member confirms them.
+    fn narrow_to_implied_years(&self, subject: &Subject, everyone: Addressees) -> Addressees {
+        let document = self.document;
+        let titles = document
+            .list_headings(subject.sentence)
+            .take(1)
+            .chain(document.get_subject())
+            .map(|index| document.get_words(index));
+        let words = [&document.tokens[subject.clause.clone()]]
+            .into_iter()
+            .chain(titles)
+            .flatten();
+        let mut implied = words
+            .filter(|token| token.has(Tag::IMPLIED_COHORT))
+            .map(|token| {
+                document
+                    .roster
+                    .find_children_in(YearSet::parse(token.term.label))
+                    & everyone.children
+            });
+        match implied.next() {
+            Some(children) if children.is_empty() => Addressees {
+                doubt: everyone.doubt.or(Some(ReviewReason::UnknownChild)),
+                ..everyone
+            },
+            Some(children) if children != everyone.children => Addressees {
+                children,
+                doubt: Some(ReviewReason::UnknownChild),
+                label: None,
+            },
+            _ => everyone,
         }
     }
 
@@ -175,34 +254,58 @@ impl<'a> AudienceReader<'a> {
             let words = document.get_words(index);
             let is_same_paragraph = document.share_paragraph(index, subject.sentence);
             let is_report = is_past_tense(words, words.len() - 1);
+            let is_introduction =
+                words[words.len() - 1].is_symbol(':') || words[0].has(Tag::OTHER_FIELD);
+            if earlier.has(Tag::EVERYONE | Tag::WHOLE_SCHOOL)
+                && !earlier.has(Tag::GROUP)
+                && self.letter_scope.is_none()
+                || (sentence.role == Role::Row
+                    && subject.name_source == subject.sentence
+                    && subject.tags.intersects(Tag::ANY_EVENT)
+                    && !is_same_paragraph
+                    && !is_introduction
+                    && !earlier.has(Tag::DATE)
+                    && !self.is_about_one_group)
+            {
+                break;
+            }
+            if sentence.role == Role::Row
+                && earlier.role == Role::Row
+                && earlier.has(Tag::DATE)
+                && !is_same_paragraph
+            {
+                continue;
+            }
             if earlier.has(Tag::DATE) && !is_same_paragraph && !(is_report || earlier.has(Tag::BY))
             {
                 break;
             }
             if let Some(scope) = read(index).filter(|_| {
-                (is_same_paragraph
-                    && !(is_report
-                        && subject.name_source == subject.sentence
-                        && subject.tags.intersects(Tag::EVENT)))
+                is_same_paragraph
                     || !(is_report || earlier.role == Role::Row && earlier.has(Tag::TIME))
             }) {
-                let is_other_event = earlier.has(Tag::DATE)
-                    && earlier.has(Tag::ANY_EVENT)
-                    && !is_report
+                let is_labelled = words[0].has(Tag::GROUP)
+                    && words
+                        .iter()
+                        .take(5)
+                        .any(|token| token.is_any_symbol(&[':', '-']));
+                let is_other_event = !is_labelled
+                    && (is_report || earlier.has(Tag::DATE))
                     && subject.name_source == subject.sentence
-                    && subject.tags.intersects(Tag::ANY_EVENT);
-                let is_introduction = !earlier.has(Tag::DATE)
+                    && (subject.tags.intersects(Tag::ANY_EVENT)
+                        || subject.tags.is_empty() && !is_report);
+                let is_about_item = !earlier.has(Tag::DATE)
                     && (earlier.tags.intersects(subject.tags & Tag::TRIP)
                         || subject.name_source != subject.sentence
                         || !subject.tags.intersects(Tag::ANY_EVENT)
-                        || words[words.len() - 1].is_symbol(':')
+                        || is_introduction
                         || !earlier.has(Tag::EVENT) && !subject.tags.contains(Tag::SCHOOL_WIDE));
                 return Some((
                     scope,
                     if is_same_paragraph {
                         !is_other_event
                     } else {
-                        is_introduction
+                        is_about_item
                     },
                 ));
             }
@@ -220,7 +323,14 @@ impl<'a> AudienceReader<'a> {
                 .windows(2)
                 .any(|pair| pair[0].is_any(&["for", "to"]) && pair[1].has(Tag::GROUP))
                 || words[0].has(Tag::OTHER_FIELD);
-            Some((read(index)?, is_open_to || read(index)?.has_names()))
+            read(index)
+                .filter(|_| !document.sentences[index].has(Tag::PAST))
+                .filter(|scope| {
+                    is_open_to
+                        || scope.has_names()
+                        || words[0].has(Tag::GROUP) && words.at(1).has(Tag::MODAL | Tag::AUXILIARY)
+                })
+                .map(|scope| (scope, is_open_to))
         })
     }
 
@@ -300,5 +410,16 @@ fn read_letter_scope(document: &Document) -> Option<Scope> {
                 .filter_map(read)
                 .next()
                 .filter(|_| !has_many_group_headings())
+        })
+        .or_else(|| {
+            // A letter on one topic names its group in its first sentence.
+            let first = sentences
+                .iter()
+                .position(|sentence| sentence.role == Role::Prose)
+                .filter(|&first| !document.has_future_date(first))?;
+            let is_only_group = sentences[first + 1..]
+                .iter()
+                .all(|sentence| !sentence.has(Tag::GROUP) || sentence.role == Role::Boilerplate);
+            read(first).filter(|_| is_only_group && find_topic(document, first).is_some())
         })
 }

@@ -119,7 +119,8 @@ impl<'a> Roster<'a> {
             let name = child.first_name.trim();
             if let Some((head, tail)) = rest.split_at_checked(name.len())
                 && !name.is_empty()
-                && head.eq_ignore_ascii_case(name)
+                && (head.eq_ignore_ascii_case(name)
+                    || (name.starts_with('I') && head.strip_prefix('l') == name.get(1..)))
                 && !tail.starts_with(char::is_alphanumeric)
             {
                 let children = found.map_or(ChildSet::default(), |(children, _)| children);
@@ -151,7 +152,14 @@ impl<'a> Roster<'a> {
         {
             end += 1;
         }
-        (end - start >= 2).then_some(end)
+        // A text message starts with a short form of its sender: "COBDEN PRI:".
+        let colon = (end..end + 2).find(|&index| {
+            word_count > 0
+                && tokens[start].starts_line()
+                && tokens.at(index).is_symbol(':')
+                && !tokens[index - 1].has(Tag::ANY_EVENT)
+        });
+        colon.or((end - start >= 2).then_some(end))
     }
 }
 
@@ -187,6 +195,10 @@ fn strip_class_word(name: &str) -> &str {
 
 /// Strips a plural or possessive ending, except from a code such as "3S".
 fn strip_ending(word: &str) -> &str {
+    let word = word
+        .strip_suffix("'s")
+        .or_else(|| word.strip_suffix("’s"))
+        .unwrap_or(word);
     if word.len() <= 3 {
         return word;
     }

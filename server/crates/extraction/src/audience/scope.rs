@@ -55,7 +55,10 @@ impl Scope {
                 scope.excluded |= group.children;
             } else if group.kind == GroupKind::Name {
                 scope.named |= group.children;
-            } else if !(is_organiser && tags.intersects(Tag::WHOLE_SCHOOL | Tag::EVERYONE)) {
+            } else if !((is_organiser && tags.contains(Tag::EVERYONE))
+                || tags.contains(Tag::WHOLE_SCHOOL | Tag::ORGANISER)
+                || is_organiser && tags.contains(Tag::WHOLE_SCHOOL))
+            {
                 let members = if group.kind == GroupKind::Years {
                     &mut scope.in_years
                 } else {
@@ -63,7 +66,7 @@ impl Scope {
                 };
                 *members = Some(members.unwrap_or_default() | group.children);
                 scope.possibly_in_classes |= group.possible_children;
-                scope.has_organiser |= is_organiser;
+                scope.has_organiser |= is_organiser || tags.contains(Tag::WHOLE_SCHOOL);
                 scope.label.get_or_insert(token.span());
             }
         }

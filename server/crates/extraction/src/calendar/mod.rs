@@ -28,6 +28,8 @@ pub enum Basis {
     Week,
     /// A weekday with no number.
     Weekday,
+    /// "This Friday", "next Friday".
+    QualifiedWeekday,
     /// "Tomorrow".
     Relative,
     /// Counted from another date of the text.
@@ -59,7 +61,7 @@ impl ResolvedDate {
         }
     }
 
-    fn with_doubt(self, reason: ReviewReason, alternative: Option<NaiveDate>) -> Self {
+    pub fn with_doubt(self, reason: ReviewReason, alternative: Option<NaiveDate>) -> Self {
         Self {
             doubt: Some(reason),
             alternative,
@@ -138,6 +140,20 @@ fn resolve_in_order(
             context.written_on = date.min(context.today);
         }
         let words = &tokens[sentence.tokens.clone()];
+        let introduces_list = sentence.role == Role::Heading
+            || words.len() <= 8
+                && words
+                    .last()
+                    .is_some_and(|token| token.is_any_symbol(&[':', '?']));
+        if let Some(week) = words
+            .iter()
+            .find(|token| introduces_list && token.is_any(&["this week", "next week"]))
+        {
+            let is_coming_week =
+                week.has(Tag::NEXT_WEEK) || context.today.weekday().number_from_monday() > 5;
+            context.week_start = find_monday(context.today)
+                .and_then(|monday| add_days(monday, if is_coming_week { 7 } else { 0 }));
+        }
         for (index, token) in words.iter().enumerate() {
             match token.kind {
                 Kind::AcademicYear(year)
@@ -152,7 +168,10 @@ fn resolve_in_order(
                         index,
                     };
                     dates[id] = context.resolve(expressions[id], &position);
-                    if let Some(date) = dates[id] {
+                    if let Some(date) = dates[id].filter(|date| {
+                        date.basis != Basis::Calendar
+                            || matches!(expressions[id], DateExpression::Calendar { .. })
+                    }) {
                         context.record(date, &position);
                     }
                 }
@@ -244,6 +263,13 @@ fn find_weekday_from(date: NaiveDate, weekday: Weekday) -> Option<NaiveDate> {
     add_days(date, weekday.days_since(date.weekday()).into())
 }
 
+/// The last day of the first `month` that has not ended before `date`.
+fn find_month_end(date: NaiveDate, month: u32) -> Option<NaiveDate> {
+    date.with_day(1)?
+        .checked_add_months(Months::new((month + 12 - date.month()) % 12 + 1))?
+        .pred_opt()
+}
+
 fn find_monday(date: NaiveDate) -> Option<NaiveDate> {
     add_days(date, -i64::from(date.weekday().num_days_from_monday()))
 }
@@ -263,7 +289,11 @@ impl Context {
     fn record(&mut self, date: ResolvedDate, position: &Position) {
         if !matches!(
             date.basis,
-            Basis::Calendar | Basis::Week | Basis::Relative | Basis::Weekday
+            Basis::Calendar
+                | Basis::Week
+                | Basis::Relative
+                | Basis::Weekday
+                | Basis::QualifiedWeekday
         ) {
             return;
         }
@@ -273,7 +303,14 @@ impl Context {
                 || date
                     .end
                     .is_some_and(|end| (4..7).contains(&(end - date.start).num_days()));
-            self.week_start = spans_week.then_some(date.start);
+            let is_last_week = position.words[..position.index]
+                .iter()
+                .rev()
+                .take(3)
+                .any(|token| token.has(Tag::END | Tag::RANGE));
+            if !is_last_week {
+                self.week_start = spans_week.then_some(date.start);
+            }
         }
         let is_deadline = position.words.before(position.index, 1).has(Tag::BY);
         if date.get_last_day() > self.today && !(is_deadline && self.anchor.is_some()) {
@@ -294,21 +331,42 @@ impl Context {
             DateExpression::FromToday(day_count) => {
                 self.resolve_relative(Basis::Relative, position, |day| add_days(day, day_count))
             }
-            DateExpression::FromAnchor(day_count) => {
-                self.resolve_anchored(|anchor| add_days(anchor, day_count))
+            DateExpression::FromAnchor(day_count @ 1..)
+                if position.words[..position.index]
+                    .collect_tags()
+                    .contains(Tag::DATE) =>
+            {
+                Some(ResolvedDate::new(
+                    add_days(self.previous?, day_count)?,
+                    Basis::Anchored,
+                ))
             }
+            DateExpression::FromAnchor(day_count) => self
+                .resolve_anchored(|anchor| add_days(anchor, day_count))
+                .map(|date| {
+                    if day_count < 0 {
+                        mark_ambiguous(date)
+                    } else {
+                        date
+                    }
+                }),
+            DateExpression::Repeated => self
+                .previous
+                .map(|date| ResolvedDate::new(date, Basis::Anchored)),
             DateExpression::WeekEnd(day_count) => self
                 .resolve_relative(Basis::Relative, position, |day| {
                     add_days(find_weekday_from(day, Weekday::Fri)?, day_count)
                 })
                 .map(mark_ambiguous),
-            DateExpression::MonthEnd => self
-                .resolve_relative(Basis::Relative, position, |day| {
-                    day.with_day(1)?
-                        .checked_add_months(Months::new(1))?
-                        .pred_opt()
+            DateExpression::MonthEnd(None) => {
+                self.resolve_relative(Basis::Relative, position, |day| {
+                    find_month_end(day, day.month())
                 })
-                .map(mark_ambiguous),
+            }
+            DateExpression::MonthEnd(Some(month)) => Some(ResolvedDate::new(
+                find_month_end(self.written_on, month)?,
+                Basis::Calendar,
+            )),
             DateExpression::WeekdayRange => None,
         }
     }
@@ -351,7 +409,7 @@ impl Context {
                 self.resolve_anchored(|anchor| find_weekday_from(add_days(anchor, -7)?, weekday))
             }
             WeekdayQualifier::AfterAnchor => self.resolve_anchored(find_next),
-            WeekdayQualifier::WithinAnchor => {
+            WeekdayQualifier::WithinAnchor if self.anchor.is_some() => {
                 self.resolve_anchored(|anchor| find_weekday_from(find_monday(anchor)?, weekday))
             }
             WeekdayQualifier::WeekAfter => {
@@ -378,10 +436,42 @@ impl Context {
                     Basis::Calendar,
                 ))
             }
+            // "Closed next Monday. Children return on Tuesday."
+            WeekdayQualifier::None
+                if position.words[..position.index]
+                    .iter()
+                    .rev()
+                    .take(3)
+                    .any(|token| token.has(Tag::RETURN))
+                    && !position.sentence.has(Tag::BY | Tag::OBJECT)
+                    && self.anchor.is_some() =>
+            {
+                let anchor = self.anchor?;
+                Some(ResolvedDate {
+                    start: find_next(anchor.get_last_day())?,
+                    end: None,
+                    basis: Basis::Weekday,
+                    ..anchor
+                })
+            }
             _ => {
-                let date = self.resolve_relative(Basis::Weekday, position, find_next)?;
+                let basis = if qualifier == WeekdayQualifier::None {
+                    Basis::Weekday
+                } else {
+                    Basis::QualifiedWeekday
+                };
+                let date = self.resolve_relative(basis, position, find_next)?;
                 Some(match qualifier {
                     _ if date.doubt.is_some() => date,
+                    // "We reopen on Tuesday 4 November, as Monday is an INSET day."
+                    WeekdayQualifier::None
+                        if let Some(day) = self
+                            .find_beside_anchor(weekday, position)
+                            .filter(|day| *day != date.start) =>
+                    {
+                        ResolvedDate { start: day, ..date }
+                            .with_doubt(ReviewReason::AmbiguousDate, Some(date.start))
+                    }
                     WeekdayQualifier::Next if date.start.iso_week() == self.today.iso_week() => {
                         date.with_doubt(ReviewReason::AmbiguousDate, add_days(date.start, 7))
                     }
@@ -392,6 +482,21 @@ impl Context {
                 })
             }
         }
+    }
+
+    /// Returns the `weekday` in the week of a calendar date that the same sentence gave before.
+    fn find_beside_anchor(&self, weekday: Weekday, position: &Position) -> Option<NaiveDate> {
+        let lead = &position.words[..position.index];
+        let is_beside = lead.collect_tags().contains(Tag::DATE)
+            && !lead
+                .iter()
+                .rev()
+                .take(3)
+                .any(|token| token.has(Tag::BY | Tag::DUE));
+        let anchor = self
+            .anchor
+            .filter(|anchor| is_beside && anchor.basis == Basis::Calendar)?;
+        find_weekday_from(find_monday(anchor.start)?, weekday).filter(|day| *day > self.today)
     }
 
     /// Applies `count_from` to the day of receipt, and doubts the result if the text is older.

@@ -31,10 +31,16 @@ fn read_tense(words: &[Token], index: usize) -> Option<bool> {
             1
         },
     );
+    if token.has(Tag::CANCEL)
+        && previous.term.tags.contains(Tag::AUXILIARY | Tag::PAST)
+        && words.at(index + 1).is("on")
+    {
+        return Some(true);
+    }
     if token.has(Tag::FORMER | Tag::CANCEL | Tag::MOVE)
         || (token.has(Tag::PAST)
             && token.has(Tag::AUXILIARY)
-            && words.at(index + 1).has(Tag::SCHEDULE | Tag::DUE))
+            && words.at(index + 1).has(Tag::SCHEDULE))
     {
         return Some(false);
     }
@@ -43,13 +49,25 @@ fn read_tense(words: &[Token], index: usize) -> Option<bool> {
         let is_participle = token.has(Tag::VERB) && previous.has(Tag::AUXILIARY | Tag::DETERMINER);
         return (!is_participle).then_some(true);
     }
+    if (token.is_past_form || token.is("sent"))
+        && previous.is_any(&["we", "i", "they", "you", "he", "she"])
+    {
+        return Some(true);
+    }
     if token.is_past_form && !token.has(Tag::SCHEDULE | Tag::SHUT | Tag::ACTION | Tag::ADJECTIVE) {
         let has_subject = previous.has(Tag::PRONOUN | Tag::PERSON | Tag::GROUP)
             || previous.is_any(&["who", "which"]);
-        return (has_subject && !previous.has(Tag::AUXILIARY | Tag::MODAL)).then_some(true);
+        let has_complement = !words.at(index + 1).is_word()
+            || words.at(index + 1).has(Tag::FUNCTION_WORD)
+            || previous.has(Tag::PRONOUN);
+        return (has_subject && has_complement && !previous.has(Tag::AUXILIARY | Tag::MODAL))
+            .then_some(true);
     }
     let is_present_verb =
         token.is_plural && token.has(Tag::START | Tag::END | Tag::RETURN | Tag::PREPARE);
+    if token.has(Tag::DUE) && previous.has(Tag::PAST) {
+        return Some(true);
+    }
     (token.has(Tag::MODAL | Tag::AUXILIARY | Tag::DUE | Tag::REQUEST | Tag::BREAK_UP)
         || is_present_verb)
         .then_some(false)

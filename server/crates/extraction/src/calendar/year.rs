@@ -48,6 +48,9 @@ pub(super) fn resolve_day(
             stated
         }
         (Some(month), None) => infer_year(day, month, is_past, context, position)?,
+        (None, _) if let Some(month) = find_named_month(position) => {
+            infer_year(day, month, is_past, context, position)?
+        }
         (None, _) => infer_month(day, is_past, context)?,
     };
     let date = ResolvedDate::new(start, Basis::Calendar);
@@ -167,4 +170,14 @@ fn sum_credits(credits: &[(bool, i64)]) -> i64 {
         .filter(|(applies, _)| *applies)
         .map(|(_, credit)| credit)
         .sum()
+}
+
+/// Returns the month of "February half term is the 15th to the 19th".
+fn find_named_month(position: &Position) -> Option<u32> {
+    let mut lead = position.words[..position.index]
+        .iter()
+        .rev()
+        .take_while(|token| !token.has(Tag::DATE));
+    lead.find(|token| token.has(Tag::MONTH) && token.is_capitalised() && !token.has(Tag::MODAL))
+        .map(|token| token.term.value.into())
 }

@@ -3,6 +3,8 @@
 use std::ops::Range;
 
 use crate::document::Document;
+use crate::segment::Role;
+use crate::title::Request;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -29,21 +31,42 @@ fn list_costs(words: &[Token]) -> impl Iterator<Item = usize> + Clone {
             .take_while(is_same_part);
         words[index].as_amount().is_some_and(|pence| pence > 0)
             && !before.chain(after).any(|token| token.has(Tag::NOT_COST))
+            && !words.before(index, 1).has(Tag::FORMER)
+            && !words.before(index, 1).is_any(&["was", "rrp"])
     })
 }
 
 /// Returns the one cost that `words` state. Of several, the one per child or the one now owed counts.
 fn choose_cost(words: &[Token]) -> Option<i32> {
     let mut costs = list_costs(words);
-    if costs.clone().count() == 1 {
-        return words[costs.next()?].as_amount();
+    let is_bracketed = |index: usize| {
+        words[..index]
+            .iter()
+            .rev()
+            .find(|token| token.is_any_symbol(&['(', ')']))
+            .is_some_and(|token| token.is_symbol('('))
+    };
+    let mut unbracketed = costs.clone().filter(|&index| !is_bracketed(index));
+    if costs.clone().count() == 1 || unbracketed.clone().count() == 1 {
+        return words[unbracketed.next().or(costs.next())?].as_amount();
     }
     let is_chosen = |index: &usize| {
         let is_per_child = words[index + 1..].iter().take(2).any(|token| {
             token.is_any(&["per child", "per pupil", "per student", "child", "children"])
         });
+        let is_owed = words[index + 1..]
+            .iter()
+            .take(3)
+            .take_while(|token| token.is_word())
+            .any(|token| {
+                token.has(Tag::DUE) || token.is_any(&["outstanding", "remaining", "owing"])
+            });
         is_per_child
+            || is_owed
             || words.before(*index, 1).is_any(&[
+                "to",
+                "just",
+                "only",
                 "so",
                 "now",
                 "total",
@@ -58,6 +81,15 @@ fn choose_cost(words: &[Token]) -> Option<i32> {
 /// Returns the amount in `clause` itself.
 pub fn find_own_amount(document: &Document, clause: Range<usize>) -> Option<i32> {
     let words = &document.tokens[clause];
+    let is_table_row = !words
+        .collect_tags()
+        .intersects(Tag::CLAUSE_WORD | Tag::CONJUNCTION)
+        && words
+            .windows(2)
+            .any(|pair| pair[0].has(Tag::AMOUNT | Tag::DATE) && pair[1].has(Tag::AMOUNT));
+    if is_table_row {
+        return words.iter().find_map(Token::as_amount);
+    }
     let is_stage = |index: &usize| {
         words[index.saturating_sub(3)..words.len().min(index + 3)]
             .collect_tags()
@@ -70,25 +102,44 @@ pub fn find_own_amount(document: &Document, clause: Range<usize>) -> Option<i32>
         .or_else(|| choose_cost(words))
 }
 
-/// Returns the price that the text around `sentence` gives. A `stage` ("deposit") must be named with it.
+/// Returns the price that the text around `sentence` gives. A deposit or a balance must be named with it,
+/// and the search stops at the paragraph of `event_sentence`, the event that the payment is for.
 pub fn find_nearby_amount(
     document: &Document,
     sentence: usize,
-    stage: Option<&str>,
+    request: &Request,
+    event_sentence: Option<usize>,
 ) -> Option<i32> {
-    let preceding = document.list_preceding(sentence, LOOKBACK_SENTENCE_COUNT);
+    let first_paragraph =
+        event_sentence.map_or(0, |event| document.sentences[event.min(sentence)].paragraph);
+    let preceding = document
+        .list_preceding(sentence, LOOKBACK_SENTENCE_COUNT)
+        .take_while(|&index| {
+            document.sentences[index].paragraph >= first_paragraph
+                || document.sentences[index].role == Role::Row
+                    && !document.sentences[index].has(Tag::DATE)
+        });
     let following = document.list_following(sentence, LOOKAHEAD_SENTENCE_COUNT);
     let is_near = |index: &usize| document.share_paragraph(*index, sentence);
     let states_price = |index: &usize| {
         let (other, words) = (&document.sentences[*index], document.get_words(*index));
-        let is_other_payment =
-            *index != sentence && other.has(Tag::BY | Tag::DUE) && document.has_future_date(*index);
-        let is_right_stage = stage.is_none_or(|stage| words.iter().any(|token| token.is(stage)));
-        list_costs(words).next().is_some()
-            && !is_other_payment
+        let deadline_count = words
+            .windows(2)
+            .filter(|pair| pair[0].has(Tag::BY | Tag::DUE) && pair[1].has(Tag::DATE))
+            .count();
+        let is_other_payment = deadline_count > usize::from(*index == sentence);
+        let is_right_stage = request
+            .payment_stage
+            .is_none_or(|stage| words.iter().any(|token| token.is(stage)));
+        let is_rate = request.is_payment
+            && words
+                .iter()
+                .any(|token| token.is_any(&["a day", "per day"]));
+        let is_history = other.has(Tag::SETTLED) || (other.has(Tag::PAST) && !other.has(Tag::COST));
+        other.has(Tag::AMOUNT)
+            && list_costs(words).next().is_some()
             && is_right_stage
-            && !other.has(Tag::SETTLED)
-            && (other.has(Tag::COST) || !other.has(Tag::PAST))
+            && !(is_other_payment || is_rate || is_history)
     };
     let nearest = [sentence]
         .into_iter()
@@ -96,17 +147,14 @@ pub fn find_nearby_amount(
         .chain(following.filter(is_near))
         .chain(preceding);
     let mut priced = nearest.filter(states_price);
+    let is_price = |index: &usize| {
+        let other = &document.sentences[*index];
+        other.has(Tag::COST) && (!other.has(Tag::ON_THE_DAY) || other.has(Tag::BOOKING))
+    };
     let index = priced
         .clone()
         .take(2)
-        .find(|index| {
-            document.sentences[*index].has(Tag::COST)
-                && !document.sentences[*index].has(Tag::ON_THE_DAY)
-                || document
-                    .get_words(*index)
-                    .iter()
-                    .any(|token| token.is("ticket"))
-        })
+        .find(is_price)
         .or_else(|| priced.next())?;
     choose_cost(document.get_words(index))
 }

@@ -18,7 +18,7 @@ const MAX_PASSAGE_SENTENCE_COUNT: usize = 10;
 
 /// Lists the undated sentences that describe the event of `mention`: those after it up to the
 /// next event, then those before it in its paragraph. A row of a list has only its own words.
-pub fn list_passage(document: &Document, mention: &Mention) -> Vec<usize> {
+pub fn list_passage(document: &Document, mention: &Mention, has_own_name: bool) -> Vec<usize> {
     let index = mention.sentence;
     let sentences = &document.sentences;
     let is_dated_row = |index: usize| {
@@ -28,35 +28,57 @@ pub fn list_passage(document: &Document, mention: &Mention) -> Vec<usize> {
     };
     let is_listed =
         is_dated_row(index) && (index > 0 && is_dated_row(index - 1) || is_dated_row(index + 1));
-    let is_undated = |index: &usize| {
-        document.get_words(*index).iter().all(|token| {
-            document.get_date(token).is_none_or(|date| {
-                matches!(date.basis, Basis::Weekly { .. })
-                    || date.start == mention.date.start
-                    || date.get_last_day() <= document.today
-            })
+    // Rows that only date one event share the sentences around their list.
+    let is_sibling = |other: &usize| is_listed && !has_own_name && is_dated_row(*other);
+    let is_undated = |other: &usize| {
+        !sentences[*other].has(Tag::DATE)
+            || document
+                .get_words(*other)
+                .iter()
+                .filter_map(|token| document.get_date(token))
+                .all(|date| {
+                    matches!(date.basis, Basis::Weekly { .. })
+                        || date.get_last_day() < document.today
+                        || (date.start == document.today
+                            && !sentences[*other].tags.contains(Tag::TIME | Tag::EVENT))
+                })
+    };
+    let is_same_day = |other: usize| {
+        document.get_words(other).iter().any(|token| {
+            document
+                .get_date(token)
+                .is_some_and(|date| date.start == mention.date.start)
         })
     };
-    let is_same_topic = |other: &usize| {
-        let sentence = &sentences[*other];
-        let is_near = document.share_paragraph(*other, index)
-            || (*other == index + 1
-                && document.get_words(*other)[0].gap == Gap::Line
-                && document.kind != LetterKind::Photo);
-        (is_near || !is_listed) && (is_undated(other) || sentence.has(Tag::BY | Tag::DUE))
+    let is_attached = |other: usize| {
+        let is_between_rows =
+            document.kind != LetterKind::Photo || (other + 1..other + 3).any(is_dated_row);
+        document.share_paragraph(other, index)
+            || (document.get_words(other)[0].gap < Gap::Paragraph && is_between_rows)
     };
     let following = (index + 1..sentences.len().min(index + 1 + MAX_PASSAGE_SENTENCE_COUNT))
+        .skip_while(is_sibling)
         .take_while(|&other| {
             let is_new_section = sentences[other].role == Role::Heading
                 && !sentences[other]
                     .has(Tag::KIT | Tag::PREPARE | Tag::FIELD | Tag::ROOM | Tag::GROUP);
-            !is_new_section && is_same_topic(&other)
+            !is_new_section
+                && (!is_listed || !has_own_name || is_attached(other))
+                && (is_undated(&other)
+                    || sentences[other].has(Tag::BY | Tag::DUE)
+                    || is_same_day(other) && !sentences[other].has(Tag::ANY_EVENT))
         });
-    let preceding = document.list_preceding(index, 3).take_while(|&other| {
-        !is_listed
-            && is_undated(&other)
-            && (document.share_paragraph(other, index) || sentences[other].role == Role::Row)
-    });
+    let preceding = document
+        .list_preceding(index, MAX_PASSAGE_SENTENCE_COUNT)
+        .skip_while(is_sibling)
+        .take(3)
+        .take_while(|&other| {
+            let is_near = document.share_paragraph(other, index)
+                || (sentences[other].role == Role::Row
+                    && document.get_words(other + 1)[0].gap < Gap::Paragraph)
+                || is_listed;
+            !(is_listed && has_own_name) && is_undated(&other) && is_near
+        });
     following
         .filter(is_undated)
         .chain(preceding)

@@ -44,6 +44,7 @@ fn read_cue(words: &[Token], index: usize) -> Cue {
     });
     match cue {
         _ if next.is("start") => Cue::Start,
+        Some(token) if token.has(Tag::RETURN) && words.before(index, 1).is("from") => Cue::None,
         _ if next.is_any(&["finish", "pick up"]) => Cue::End,
         _ if next.is("for")
             && words[index + 1..]
@@ -54,8 +55,7 @@ fn read_cue(words: &[Token], index: usize) -> Cue {
             Cue::Arrival
         }
         Some(token)
-            if token.has(Tag::END | Tag::RETURN | Tag::RANGE)
-                && !token.has(Tag::WEAK_EVENT | Tag::TERM_BOUNDARY) =>
+            if token.has(Tag::END | Tag::RETURN | Tag::RANGE) && !token.has(Tag::WEAK_EVENT) =>
         {
             Cue::End
         }
@@ -98,15 +98,27 @@ pub fn find_event_time(
             .iter()
             .take(2)
             .filter(|&&index| index > mention.sentence);
-        let mut finish_times = nearby
+        let finish_times = nearby
             .flat_map(|&index| list_times(document.get_words(index)))
             .filter(|(_, cue)| *cue == Cue::End);
         return own
             .map(|(time, _)| time)
             .next()
-            .or_else(|| finish_times.next().map(|(time, _)| time))
-            .filter(|_| !is_closed_all_day);
+            .or_else(|| finish_times.last().map(|(time, _)| time))
+            .filter(|time| {
+                !is_closed_all_day
+                    || time.end.is_some()
+                    || mention.has(Tag::START | Tag::CLOSE | Tag::END) && !mention.has(Tag::SHUT)
+            });
     }
+    // "On Tuesday (KS1) and Wednesday (KS2), both at 2pm."
+    let rest =
+        &document.tokens[mention.clause.end..document.sentences[mention.sentence].tokens.end];
+    let shared = rest
+        .iter()
+        .position(|token| token.is_any(&["both", "all", "each"]))
+        .map_or(&[][..], |start| &rest[start..rest.len().min(start + 4)]);
+    let own = own.chain(list_times(shared));
     let nearby = passage
         .iter()
         .filter(|&&index| describes_time(document, mention, index))
@@ -116,12 +128,20 @@ pub fn find_event_time(
         .chain(nearby.map(|(time, cue)| (time, cue, false)))
         .collect();
     let rank = |(_, cue, is_own): &&(Time, Cue, bool)| (*is_own && *cue >= Cue::None, *cue);
-    let (start, ..) = times
+    let best = times
         .iter()
         .rev()
         .filter(|(_, cue, _)| *cue != Cue::End)
         .max_by_key(rank)?;
-    let mut time = *start;
+    let mut time = best.0;
+    // No time is better than a guess between equals.
+    if !best.2
+        && times
+            .iter()
+            .any(|other| rank(&other) == rank(&best) && other.0.start < time.start)
+    {
+        return None;
+    }
     let is_evening = (name_tags | mention.tags).contains(Tag::EVENING)
         && time.is_half_day_assumed
         && time.start.hour() < 10;
@@ -151,12 +171,17 @@ fn describes_time(document: &Document, mention: &Mention, sentence: usize) -> bo
         .has(Tag::START | Tag::DEPARTURE | Tag::RETURN | Tag::SCHEDULE | Tag::END | Tag::ARRIVAL)
         || other.role == Role::Row;
     other.has(Tag::TIME)
-        && !other.has(Tag::STANDING | Tag::COURTESY)
+        && (other.has(Tag::DEPARTURE) || !other.has(Tag::STANDING | Tag::COURTESY))
         && (is_cued || document.share_paragraph(sentence, mention.sentence))
 }
 
 /// Returns the sittings of an event that has several on its day: "KS1 at 4pm, KS2 at 6pm", "10am and 2pm".
-pub fn find_slots(document: &Document, mention: &Mention, passage: &[usize]) -> Vec<Slot> {
+pub fn find_slots(
+    document: &Document,
+    mention: &Mention,
+    passage: &[usize],
+    name_tags: Tag,
+) -> Vec<Slot> {
     let clause = &document.tokens[mention.clause.clone()];
     let later = passage
         .iter()
@@ -164,7 +189,9 @@ pub fn find_slots(document: &Document, mention: &Mention, passage: &[usize]) -> 
     let runs = [clause]
         .into_iter()
         .chain(later.map(|&index| document.get_words(index)));
-    let slots: Vec<_> = runs.flat_map(pair_groups_with_times).collect();
+    let slots: Vec<_> = runs
+        .flat_map(|words| pair_groups_with_times(words, name_tags.intersects(Tag::SCHOOL_CALENDAR)))
+        .collect();
     if slots.len() > 1 {
         return slots;
     }
@@ -187,9 +214,12 @@ pub fn find_slots(document: &Document, mention: &Mention, passage: &[usize]) -> 
     }
 }
 
-fn pair_groups_with_times(words: &[Token]) -> Vec<Slot> {
+/// `counts_finishes` is for days on which the time that matters is when school ends.
+fn pair_groups_with_times(words: &[Token], counts_finishes: bool) -> Vec<Slot> {
     let times: Vec<_> = (0..words.len())
-        .filter(|&index| words[index].has(Tag::TIME) && (read_cue(words, index) != Cue::End))
+        .filter(|&index| {
+            words[index].has(Tag::TIME) && (counts_finishes || read_cue(words, index) != Cue::End)
+        })
         .collect();
     let Some(&first) = times.first() else {
         return Vec::new();

@@ -35,9 +35,12 @@ pub enum DateExpression {
     FromToday(i64),
     /// A number of days after the date that the text last gave.
     FromAnchor(i64),
+    /// The date that the text last gave, even a deadline: "by the same date".
+    Repeated,
     /// The Friday of the week that is a number of days from now.
     WeekEnd(i64),
-    MonthEnd,
+    /// The last day of the given month, or else of this one.
+    MonthEnd(Option<u32>),
     /// "Monday to Friday", which names no dates.
     WeekdayRange,
 }
@@ -60,6 +63,8 @@ pub fn parse_dates(tokens: &[Token], start: usize, heading_month: Option<u32>) -
         | Tag::WEEK_START
         | Tag::RELATIVE_DAY
         | Tag::ANCHORED_DAY
+        | Tag::SAME_DATE
+        | Tag::SAME_DAY
         | Tag::WEEK_END
         | Tag::MONTH_END
         | Tag::DETERMINER
@@ -222,6 +227,7 @@ fn parse_elements(
     while let [.., previous, last] = elements.as_slice() {
         let is_tight_range = last.ends_range
             && tokens[last.tokens.start].is_attached()
+            && previous.tokens.len() > 1
             && tokens[previous.tokens.end - 1].as_number().is_some();
         let is_listed_ordinal = last.is_ordinal
             && (previous.day.month.is_none()
@@ -274,12 +280,37 @@ fn share_months(elements: &mut [Element]) {
     }
 }
 
+/// Parses the "13 Tue" of a calendar's row.
+fn parse_day_then_weekday(tokens: &[Token], start: usize) -> Option<Element> {
+    let (name, next) = (tokens.at(start + 1), tokens.at(start + 2));
+    let weekday = parse_weekday(name)
+        .filter(|_| !name.starts_line() && name.is_capitalised() && !name.is_plural)?;
+    let is_row_start = tokens[start].starts_line()
+        || name.has(Tag::ABBREVIATION) && !tokens.before(start, 1).is_capitalised();
+    let day = parse_day_number(tokens, start).filter(|_| {
+        is_row_start && (next.as_number().is_none() || is_time_start(tokens, start + 2))
+    })?;
+    Some(Element {
+        day: DayReference {
+            weekday: Some(weekday),
+            day,
+            ..DayReference::default()
+        },
+        tokens: start..start + 2,
+        is_ordinal: false,
+        ends_range: false,
+    })
+}
+
 fn parse_element(
     tokens: &[Token],
     start: usize,
     heading_month: Option<u32>,
     is_cued: bool,
 ) -> Option<Element> {
+    if let Some(element) = parse_day_then_weekday(tokens, start) {
+        return Some(element);
+    }
     let weekday = parse_weekday(tokens.at(start));
     let mut index = start;
     let mut is_bracketed = false;
@@ -346,7 +377,13 @@ fn is_day_and_month(tokens: &[Token], index: usize) -> bool {
             | Tag::MERIDIEM,
     ) || previous.is_any_symbol(&['-', ':', '('])
         || tokens[index].starts_line();
-    (is_padded || is_cued) && !tokens.at(index + 3).is("of")
+    let [day, month] = [index, index + 2].map(|index| tokens[index].as_count());
+    let is_top_heavy =
+        day > month && (day, month) != (Some(24), Some(7)) && !previous.has(Tag::PAST);
+    let ends_entry = day != month
+        && !previous.has(Tag::PAST)
+        && (index + 3 == tokens.len() || is_time_start(tokens, index + 3));
+    (is_padded || is_cued || is_top_heavy || ends_entry) && !tokens.at(index + 3).is("of")
 }
 
 /// Parses "14/11", "14.11.25", "14-11-2025" and "2025-11-14".

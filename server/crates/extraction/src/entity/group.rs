@@ -192,7 +192,7 @@ fn parse_form_group(text: &str, tokens: &[Token], start: usize, roster: &Roster)
         | roster.find_children_in_class(&text[tokens[index].start..tokens[end - 1].end]);
     let is_code = !number.is_ordinal
         && suffix.span().len() <= MAX_FORM_SUFFIX_LENGTH
-        && (suffix.case == Case::Upper || (has_prefix && !suffix.is("s")));
+        && (suffix.case == Case::Upper || suffix.is_possessive || (has_prefix && !suffix.is("s")));
     let is_measure = matches!(&text[tokens[index].start..tokens[end - 1].end], "3D" | "2D")
         && roster
             .find_children_in(YearSet::from_number(number.value))
@@ -230,8 +230,7 @@ fn parse_child_name(text: &str, tokens: &[Token], start: usize, roster: &Roster)
     let is_adult = previous.has(Tag::HONORIFIC)
         || (previous.is_symbol('.') && tokens.before(start, 2).has(Tag::HONORIFIC));
     // "Summer" and "May" name a child only where a noun or a month could not stand.
-    let is_common_word = token.has(Tag::MONTH | Tag::MODAL | Tag::VERB)
-        || token.is_any(&["summer", "autumn", "winter", "easter"]);
+    let is_common_word = token.has(Tag::MONTH | Tag::MODAL | Tag::VERB | Tag::SEASON);
     let is_used_as_name = token.is_capitalised()
         && (token.is_possessive
             || next.has(Tag::AUXILIARY | Tag::MODAL | Tag::PREPARE | Tag::KIT)
@@ -277,13 +276,30 @@ fn parse_class_name(text: &str, tokens: &[Token], start: usize, roster: &Roster)
         && next.is_capitalised()
         && !next.starts_line()
         && next.has(Tag::VENUE | Tag::ROOM);
+    let previous = tokens.before(start, 1);
+    let is_in_other_name = previous.has(Tag::HONORIFIC | Tag::TRAVEL)
+        || (!first.starts_line()
+            && previous.is_word()
+            && previous.is_capitalised()
+            && previous.term.tags.is_empty());
     let is_like_own_class = first.has(Tag::CLASS_NAME)
         && roster.has_named_classes(first.is_plural)
         && !is_in_place_name
-        && !tokens.before(start, 1).has(Tag::HONORIFIC | Tag::TRAVEL);
+        && !is_in_other_name;
     let is_listed_class = first.has(Tag::CLASS_NAME)
         && (next.is_and() || next.is_symbol(','))
         && tokens.at(start + 3).has(Tag::CLASS_WORD);
+    let is_paired = |other: &Token, joint: &Token| {
+        (joint.is_and() || joint.is_symbol('/'))
+            && is_name(first)
+            && other.is_capitalised()
+            && other.has(Tag::CLASS_NAME)
+            && other.is_plural
+            && roster.has_named_classes(true)
+    };
+    let is_listed_class = is_listed_class
+        || is_paired(tokens.before(start, 2), previous)
+        || is_paired(tokens.at(start + 2), next);
     let is_named_class = has_class_word
         && is_name(first)
         && (first.has(Tag::CLASS_NAME) || next.is_capitalised() || !first.starts_line());

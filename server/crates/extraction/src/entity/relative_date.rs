@@ -7,6 +7,8 @@ use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const MAX_COUNT: u32 = 100;
+/// How many tokens before "that day" its "will close" can stand.
+const SAME_DAY_DISTANCE: usize = 7;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum WeekdayQualifier {
@@ -42,12 +44,41 @@ pub fn parse_relative_date(tokens: &[Token], start: usize) -> Parsed<DateExpress
             DateExpression::FromToday(value),
             skip_repeated_weekday(tokens, start + 1),
         ))
-    } else if token.has(Tag::ANCHORED_DAY) {
+    } else if token.has(Tag::ANCHORED_DAY) && !token.is_plural {
         Some((DateExpression::FromAnchor(value), start + 1))
+    } else if token.has(Tag::SAME_DATE) {
+        tokens
+            .before(start, 1)
+            .has(Tag::BY)
+            .then_some((DateExpression::Repeated, start + 1))
+    } else if token.has(Tag::SAME_DAY) {
+        // "That day" is an item of its own only where the school's hours change.
+        let changes_hours = tokens[start.saturating_sub(SAME_DAY_DISTANCE)..start]
+            .iter()
+            .rev()
+            .any(|token| {
+                token.has(Tag::SHUT | Tag::EARLY_FINISH)
+                    || token.is_any(&["close", "finish", "dismissed"])
+            })
+            || tokens.before(start, 1).has(Tag::MERIDIEM)
+                && tokens[start.saturating_sub(SAME_DAY_DISTANCE + 2)..start]
+                    .collect_tags()
+                    .contains(Tag::START);
+        changes_hours.then_some((DateExpression::FromAnchor(0), start + 1))
     } else if token.has(Tag::WEEK_END) {
         Some((DateExpression::WeekEnd(value), start + 1))
     } else if token.has(Tag::MONTH_END) {
-        Some((DateExpression::MonthEnd, start + 1))
+        Some((DateExpression::MonthEnd(None), start + 1))
+    } else if token.is("the")
+        && tokens.before(start, 1).has(Tag::BY)
+        && tokens.at(start + 1).is("end")
+        && tokens.at(start + 2).is("of")
+        && tokens.at(start + 3).has(Tag::MONTH)
+    {
+        Some((
+            DateExpression::MonthEnd(Some(tokens[start + 3].term.value.into())),
+            start + 4,
+        ))
     } else {
         parse_qualified_weekday(tokens, start).or_else(|| parse_counted_date(tokens, start))
     }
@@ -78,6 +109,7 @@ fn parse_qualified_weekday(tokens: &[Token], start: usize) -> Parsed<DateExpress
         "every" | "each" | "a" => (WeekdayQualifier::Every { interval_weeks: 1 }, start + 1),
         "the" if second.is("following") => (WeekdayQualifier::AfterAnchor, start + 2),
         "the" if second.is("previous") => (WeekdayQualifier::BeforeAnchor, start + 2),
+        "that" if !tokens.before(start, 1).has(Tag::PREPOSITION) => return None,
         "the" | "that" => (WeekdayQualifier::WithinAnchor, start + 1),
         _ if first.has(Tag::RECURRING) => (
             WeekdayQualifier::Every {
@@ -97,7 +129,13 @@ fn parse_qualified_weekday(tokens: &[Token], start: usize) -> Parsed<DateExpress
     let is_other_word = token.has(Tag::HOMOGRAPH)
         && !is_cued
         && (!token.is_capitalised() || (next.is_word() && !next.has(Tag::PREPOSITION)));
-    if is_other_word || (index > start && token.starts_line() && first.starts_line()) {
+    let is_modifier = first.is("the")
+        && next.is_word()
+        && !next.starts_line()
+        && !next.has(Tag::FUNCTION_WORD | Tag::DAY_PART | Tag::ANY_EVENT | Tag::VERB)
+        || tokens.before(start, 1).is("the") && !next.has(Tag::ANY_EVENT);
+    if is_other_word || is_modifier || (index > start && token.starts_line() && first.starts_line())
+    {
         return None;
     }
     if (next.is_symbol('-') || next.has(Tag::RANGE))
@@ -137,7 +175,7 @@ fn parse_counted_date(tokens: &[Token], start: usize) -> Parsed<DateExpression> 
     let unit = tokens.at(index + 1);
     let day_count = match unit.term.text {
         _ if count > MAX_COUNT => return None,
-        "hour" if count % 24 == 0 => i64::from(count / 24),
+        "hours" if count % 24 == 0 => i64::from(count / 24),
         _ if unit.has(Tag::PERIOD) => i64::from(count) * i64::from(unit.term.value),
         _ => return None,
     };
@@ -145,6 +183,12 @@ fn parse_counted_date(tokens: &[Token], start: usize) -> Parsed<DateExpression> 
     if is_forward {
         next.is("time")
             .then_some((DateExpression::FromToday(day_count), index + 3))
+    } else if next.is("later") {
+        let is_restated = tokens[index + 3..]
+            .iter()
+            .take(3)
+            .any(|token| token.has(Tag::WEEKDAY) || token.as_number().is_some());
+        (!is_restated).then_some((DateExpression::FromAnchor(day_count), index + 3))
     } else {
         next.is_any(&["before", "beforehand", "prior to", "in advance", "ahead of"])
             .then_some((DateExpression::FromAnchor(-day_count), index + 3))

@@ -62,13 +62,17 @@ pub fn parse_time(tokens: &[Token], start: usize, previous: &Token) -> Parsed<Ti
     {
         return None;
     }
+    let follows_date = previous.has(Tag::DATE)
+        || (previous.is_symbol(',') && tokens.before(start, 2).has(Tag::MONTH | Tag::WEEKDAY));
     let joint = tokens.at(first_end);
     let is_joined = (joint.is_symbol('-') && !joint.starts_line())
         || joint.has(Tag::RANGE)
         || (joint.is_and() && previous.is("between"));
     if is_joined
         && let Some((last, end)) = parse_clock(tokens, first_end + 1)
-        && (last.is_plausible() || (first.is_plausible() && !tokens.at(end).is_word()))
+        && (last.is_plausible()
+            || (follows_date && !tokens.at(end).is_word() && first.hour.max(last.hour) <= 12)
+            || (first.is_plausible() && !tokens.at(end).is_word()))
         && let Some(time) = convert_range(first, last)
     {
         return Some((time, end));
@@ -119,6 +123,9 @@ fn parse_clock(tokens: &[Token], start: usize) -> Parsed<Clock> {
     if token.has(Tag::NAMED_TIME) {
         return Some((convert_named_time(token), start + 1));
     }
+    if let Some(spoken) = parse_spoken_clock(tokens, start) {
+        return Some(spoken);
+    }
     let number = token.as_number().filter(|number| !number.is_ordinal)?;
     let mut index = start + 1;
     let mut clock = Clock {
@@ -129,7 +136,15 @@ fn parse_clock(tokens: &[Token], start: usize) -> Parsed<Clock> {
     };
     if number.digit_count > 2 {
         // "330pm" and "0900hrs" have no separator.
-        if !tokens.at(index).has(Tag::MERIDIEM | Tag::CLOCK_UNIT) {
+        let is_cued = number.digit_count == 4
+            && number.value < 1900
+            && number.value % 5 == 0
+            && tokens
+                .before(start, 1)
+                .is_any(&["at", "by", "from", "to", "until"])
+            && tokens.at(index).as_number().is_none();
+        clock.is_marked = is_cued;
+        if !is_cued && !tokens.at(index).has(Tag::MERIDIEM | Tag::CLOCK_UNIT) {
             return None;
         }
         (clock.hour, clock.minute) = (number.value / 100, Some(number.value % 100));
@@ -174,4 +189,37 @@ fn convert_named_time(token: &Token) -> Clock {
         meridiem: Some(12),
         is_marked: true,
     }
+}
+
+/// Parses "half past two", "quarter to 4" and "ten o'clock".
+fn parse_spoken_clock(tokens: &[Token], start: usize) -> Parsed<Clock> {
+    let token = tokens.at(start);
+    if !token.has(Tag::CLOCK_FRACTION | Tag::CARDINAL) {
+        return None;
+    }
+    let has_fraction = token.has(Tag::CLOCK_FRACTION);
+    let index = start + usize::from(has_fraction);
+    let hour = tokens
+        .at(index)
+        .as_count()
+        .filter(|hour| (1..=12).contains(hour))?;
+    let unit = tokens.at(index + 1);
+    let has_unit = unit.has(Tag::CLOCK_UNIT) || unit.is("pm");
+    let minute = if has_fraction {
+        token.term.value.into()
+    } else {
+        0
+    };
+    let hour = if minute > 30 {
+        (hour + 10) % 12 + 1
+    } else {
+        hour
+    };
+    let clock = Clock {
+        hour,
+        minute: Some(minute),
+        meridiem: unit.is("pm").then_some(12),
+        is_marked: true,
+    };
+    (has_fraction || has_unit).then_some((clock, index + 1 + usize::from(has_unit)))
 }

@@ -11,7 +11,9 @@ pub fn tokenize(text: &str) -> Vec<Token> {
     let mut tokens: Vec<Token> = Vec::with_capacity(text.len() / 4 + 1);
     let (mut offset, mut gap) = skip_space(text, 0, Gap::Paragraph);
     while let Some(character) = text[offset..].chars().next() {
-        let token = if let Some(token) = number::scan_number(text, offset, gap) {
+        let token = if text[offset..].starts_with("0ct") {
+            word::scan_word(text, offset, gap)
+        } else if let Some(token) = number::scan_number(text, offset, gap) {
             token
         } else if number::is_misread_pound_sign(text, offset, gap) {
             Token::new(Kind::Symbol('£'), offset..offset + 1, gap)

@@ -59,7 +59,15 @@ fn measure_digits(text: &str) -> usize {
 }
 
 pub fn scan_number(text: &str, start: usize, gap: Gap) -> Option<Token> {
-    let digit_count = measure_digits(&text[start..]);
+    let is_misread_minutes = matches!(
+        text.as_bytes()[start.saturating_sub(2)..],
+        [b'0'..=b'9', b'.' | b':', b'O', b'O', ..]
+    ) && start >= 2;
+    let digit_count = if is_misread_minutes {
+        2
+    } else {
+        measure_digits(&text[start..])
+    };
     if digit_count == 0 {
         return None;
     }

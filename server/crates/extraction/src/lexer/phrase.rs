@@ -54,7 +54,11 @@ fn match_phrase(tokens: &[Token], start: usize, phrase: &Phrase) -> Option<usize
             .as_number()
             .is_some_and(|number| number.digit_count <= 2)
         && next.gap <= Gap::Space;
-    let follows_day =
-        tokens[start].has(Tag::MONTH) && tokens.before(start, 1).as_number().is_some();
+    let follows_day = tokens[start].has(Tag::MONTH)
+        && tokens[start].gap <= Gap::Space
+        && tokens
+            .before(start, 1)
+            .as_number()
+            .is_some_and(|number| number.digit_count <= 2);
     (!takes_number && !follows_day).then_some(index)
 }

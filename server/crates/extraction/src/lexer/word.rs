@@ -9,6 +9,7 @@ const MAX_WORD_LENGTH: usize = 24;
 const ADDRESS_LOOKAHEAD: usize = 64;
 const ADDRESS_SIGNS: [&str; 8] = ["://", "@", "www.", ".org", ".com", ".uk", ".net", ".ly/"];
 
+static ADVERB_TERM: Term = Term::new("", Tag::ADVERB);
 static LINK_TERM: Term = Term::new("", Tag::LINK);
 
 pub fn scan_word(text: &str, start: usize, gap: Gap) -> Token {
@@ -25,7 +26,7 @@ pub fn scan_word(text: &str, start: usize, gap: Gap) -> Token {
     {
         token = look_up_word(text, start, start + length, gap);
     }
-    if token.is_plural && text[token.end..].starts_with(['\'', '’']) {
+    if text[..token.end].ends_with(['s', 'S']) && text[token.end..].starts_with(['\'', '’']) {
         token.end += text[token.end..].chars().next().map_or(0, char::len_utf8);
         token.is_possessive = true;
     }
@@ -46,7 +47,7 @@ pub fn is_lost_line_break(text: &str, token: &Token) -> bool {
 }
 
 fn find_word_end(text: &str, start: usize) -> usize {
-    let mut end = start;
+    let mut end = start + usize::from(text.as_bytes()[start] == b'0');
     // The bound keeps the scan linear where many words run together.
     while end - start < 4 * MAX_WORD_LENGTH {
         end += text.as_bytes()[end..]
@@ -133,15 +134,34 @@ fn look_up_word(text: &str, start: usize, end: usize, gap: Gap) -> Token {
         };
         *slot = match character {
             '’' => b'\'',
+            // Text recognition reads "Oct" as "0ct" and "close" as "cIose".
+            '0' => b'o',
+            'I' if length > 0 && token.case != Case::Upper => b'l',
             _ => u8::try_from(character).unwrap_or(b'?').to_ascii_lowercase(),
         };
         length += 1;
+    }
+    if word.starts_with('l') && word[1..].starts_with(char::is_uppercase) {
+        (buffer[0], token.case) = (b'i', Case::Upper);
     }
     let key = &buffer[..length];
     token.is_past_form =
         token.case == Case::Lower && length > 4 && key.ends_with(b"ed") && !key.ends_with(b"eed");
     token.is_ing_form = token.case == Case::Lower && length > 5 && key.ends_with(b"ing");
     let mut found = find_term(key);
+    if found.is_none()
+        && matches!(
+            word.as_bytes(),
+            [b'I', b'a' | b'e' | b'i' | b'o' | b'u', _, _, ..]
+        )
+    {
+        found = find_term(&[b"l", &key[1..]].concat());
+        token.case = if found.is_some() {
+            Case::Lower
+        } else {
+            token.case
+        };
+    }
     if let (None, Some(owner)) = (found, key.strip_suffix(b"'s")) {
         token.is_possessive = true;
         found = find_term(owner);
@@ -149,6 +169,8 @@ fn look_up_word(text: &str, start: usize, end: usize, gap: Gap) -> Token {
     if let Some((term, is_plural)) = found {
         token.term = term;
         token.is_plural = is_plural;
+    } else if token.case == Case::Lower && length > 5 && key.ends_with(b"ly") {
+        token.term = &ADVERB_TERM;
     }
     token
 }

@@ -100,6 +100,14 @@ impl Layout {
         let next_line = &tokens[index..index + next_length];
         let (tags, next_tags) = (sentence.collect_tags(), next_line.collect_tags());
         let are_both_dated = tags.contains(Tag::DATE) && next_tags.contains(Tag::DATE);
+        if next.is("all day") && !is_long
+            || last.is("all day") && line.len() == 1
+            || next.has(Tag::BY)
+                && next_line.at(next_length - 1).has(Tag::AMOUNT)
+                && !tags.intersects(Tag::CLAUSE_WORD)
+        {
+            return false;
+        }
         if is_next_lower_case {
             let are_typed_entries = are_both_dated
                 && !sentence[0].is_capitalised()
@@ -118,6 +126,14 @@ impl Layout {
         let starts_sentence = next
             .has(Tag::PRONOUN | Tag::MODAL | Tag::DETERMINER | Tag::SIGN_OFF | Tag::SALUTATION)
             && !next.is("i");
+        let starts_sentence = starts_sentence
+            || (next.has(Tag::ANY_EVENT)
+                && next_line
+                    .iter()
+                    .take(3)
+                    .any(|token| token.has(Tag::AUXILIARY))
+                && !last.is_capitalised())
+            || (next.has(Tag::DATE) && next_line.at(1).is_any_symbol(&['-', ':', '|']));
         let is_row = line[0].has(Tag::DATE) && sentence_start == line_start
             || starts_entry(line) && next_tags.contains(Tag::DATE);
         let is_dated_list =

@@ -11,6 +11,9 @@ use crate::vocabulary::Tag;
 
 /// Text with no punctuation is cut at this length, which bounds the work done per sentence.
 const MAX_SENTENCE_TOKEN_COUNT: usize = 160;
+const MAX_SALUTATION_TOKEN_COUNT: usize = 8;
+const MAX_RUN_IN_TOKEN_COUNT: usize = 6;
+const MAX_RUN_IN_LOOKAHEAD: usize = 16;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum Role {
@@ -48,7 +51,7 @@ pub fn segment(text: &str, tokens: &[Token], body_start: usize) -> Vec<Sentence>
     let mut sentences = split_tokens(text, tokens, body_start);
     role::assign_roles(tokens, &mut sentences, body_start);
     let mut sentences = table::join_cells(tokens, sentences);
-    role::link_headings(&mut sentences);
+    role::link_headings(tokens, &mut sentences);
     sentences
 }
 
@@ -66,6 +69,7 @@ fn split_tokens(text: &str, tokens: &[Token], body_start: usize) -> Vec<Sentence
             || (token.starts_line() && !layout.is_wrapped(tokens, start, line_start, index));
         if is_hard_break
             || ends_sentence(tokens, start, index)
+            || ends_run_in_heading(tokens, start, index)
             || index - start >= MAX_SENTENCE_TOKEN_COUNT
         {
             start += usize::from(matches!(tokens[start].kind, Kind::ChatHeader(_)));
@@ -109,6 +113,12 @@ fn ends_sentence(tokens: &[Token], start: usize, index: usize) -> bool {
     let word = tokens.before(index, 2);
     match symbol {
         '!' | '?' => true,
+        ',' => {
+            tokens[start].has(Tag::SALUTATION)
+                && index - start <= MAX_SALUTATION_TOKEN_COUNT
+                && (word.has(Tag::PERSON | Tag::GROUP) || word.is("all"))
+                && !next.has(Tag::PERSON)
+        }
         BULLET => index - start > 1 && next.is_capitalised() && !next.has(Tag::DATE | Tag::TIME),
         ')' | '"' | '\'' => word.is_any_symbol(&['.', '!', '?']) && next.is_capitalised(),
         '.' => {
@@ -136,4 +146,44 @@ fn ends_sentence(tokens: &[Token], start: usize, index: usize) -> bool {
         }
         _ => false,
     }
+}
+
+/// Whether the tokens from `start` to `index` are the "Book fair:" of "Book fair: we will be open on Monday."
+fn ends_run_in_heading(tokens: &[Token], start: usize, index: usize) -> bool {
+    let separator = &tokens[index - 1];
+    let is_separator =
+        separator.is_symbol(':') || (separator.is_symbol('-') && !tokens[index].is_attached());
+    let start = start
+        + usize::from(
+            tokens[start].is_any_symbol(&['-', BULLET])
+                && tokens[start].starts_line()
+                && index - start > 2,
+        );
+    let is_line_start = tokens[start].starts_line()
+        || tokens.before(start, 1).starts_line() && tokens.before(start, 1).is_punctuation();
+    if !is_separator
+        || !(2..=MAX_RUN_IN_TOKEN_COUNT).contains(&(index - start))
+        || !is_line_start
+        || !tokens[start].is_capitalised()
+    {
+        return false;
+    }
+    let label = &tokens[start..index - 1];
+    let is_field = label.len() == 1 && label[0].has(Tag::FIELD | Tag::DUE);
+    let rest = tokens[index..]
+        .iter()
+        .take(MAX_RUN_IN_LOOKAHEAD)
+        .take_while(|token| !token.starts_line() && !token.has(Tag::DATE) && !token.is_symbol('('));
+    let is_clause = rest.clone().any(|token| token.has(Tag::CLAUSE_WORD));
+    is_clause
+        && !is_field
+        && !label.collect_tags().intersects(
+            Tag::DATE
+                | Tag::TIME
+                | Tag::AMOUNT
+                | Tag::CLAUSE_WORD
+                | Tag::SALUTATION
+                | Tag::CANCEL
+                | Tag::MOVE,
+        )
 }

@@ -1,6 +1,6 @@
 //! Recognises subjects, salutations, headings, rows and boilerplate.
 
-use super::{Role, Sentence};
+use super::{MAX_RUN_IN_TOKEN_COUNT, Role, Sentence};
 use crate::token::{BULLET, Case, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -24,7 +24,12 @@ pub fn assign_roles(tokens: &[Token], sentences: &mut [Sentence], body_start: us
         };
         let is_short_line = matches!(sentence.role, Role::Heading | Role::Row)
             && !sentence.has(Tag::DATE | Tag::ANY_EVENT | Tag::LIST_HEADING);
-        if words[0].has(Tag::SIGN_OFF) && words.len() <= 3 {
+        if words[0].has(Tag::SIGN_OFF)
+            && (words.len() <= 3
+                || words.len() <= 7
+                    && words[1].is_symbol(',')
+                    && !sentence.has(Tag::DATE | Tag::CLAUSE_WORD))
+        {
             signature_line_count = MAX_SIGNATURE_LINE_COUNT;
             sentence.role = Role::Boilerplate;
         } else if is_short_line
@@ -41,12 +46,11 @@ pub fn assign_roles(tokens: &[Token], sentences: &mut [Sentence], body_start: us
 
 fn is_boilerplate(sentence: &Sentence, words: &[Token]) -> bool {
     let is_welsh = sentence.has(Tag::WELSH)
-        && !sentence.has(Tag::AUXILIARY | Tag::MODAL | Tag::EVENT | Tag::PERSON);
+        && !sentence.has(Tag::DATE | Tag::AUXILIARY | Tag::MODAL | Tag::EVENT | Tag::PERSON);
     let has_tick_box = words
         .windows(2)
         .any(|pair| pair[0].is_symbol('[') && pair[1].is_symbol(']'));
-    let is_slip_wording =
-        has_tick_box || (words[0].has(Tag::REPLY_SLIP) && !words[0].is("i would like"));
+    let is_slip_wording = has_tick_box || words[0].has(Tag::REPLY_SLIP);
     let is_address = sentence.has(Tag::ADDRESS)
         && !sentence.has(
             Tag::DATE
@@ -80,14 +84,17 @@ fn classify_sentence(sentence: &Sentence, words: &[Token], next: &Token) -> Role
     let is_bulleted = first.is_symbol('-') || (first.is_symbol(BULLET) && !is_capitals);
     let has_value = sentence.has(Tag::DATE | Tag::TIME | Tag::AMOUNT | Tag::LINK)
         || words.iter().any(|token| token.is_symbol('%'));
-    let fills_line = first.starts_line() && (next.starts_line() || is_capitals);
+    let fills_line =
+        (first.starts_line() || first.is_attached()) && (next.starts_line() || is_capitals);
     if has_label && !is_title_field && words.len() <= 2 * MAX_HEADING_TOKEN_COUNT {
         Role::Row
     } else if has_main_clause(words) || (has_full_stop && is_clause(words)) {
         Role::Prose
-    } else if has_value || is_bulleted {
+    } else if has_value || (is_bulleted && !is_run_in_heading(words, next)) {
         Role::Row
-    } else if words.len() <= MAX_HEADING_TOKEN_COUNT && fills_line && !has_full_stop {
+    } else if (words.len() <= MAX_HEADING_TOKEN_COUNT && fills_line && !has_full_stop)
+        || is_run_in_heading(words, next)
+    {
         Role::Heading
     } else {
         Role::Prose
@@ -108,7 +115,13 @@ fn has_main_clause(words: &[Token]) -> bool {
         return false;
     };
     let is_month = words[index].has(Tag::MONTH) && words[index].is_capitalised();
-    !is_month && !is_aside(words, index)
+    let is_bracketed = words[..index]
+        .iter()
+        .rev()
+        .find(|token| token.is_any_symbol(&['(', ')']))
+        .is_some_and(|token| token.is_symbol('('))
+        && !words[0].is_symbol('(');
+    !is_month && !is_aside(words, index) && !(is_bracketed && words[words.len() - 1].is_symbol(')'))
 }
 
 /// Whether a line with a full stop is a clause ("Term ends on 3 May.") and not a row or a list of rows.
@@ -137,16 +150,45 @@ fn is_aside(words: &[Token], index: usize) -> bool {
                 .iter()
                 .rev()
                 .take_while(|token| !token.has(Tag::DATE))
-                .any(|token| token.is_any_symbol(&['-', '(', '|']))
+                .any(|token| token.is_any_symbol(&['-', '(', '|', ':']))
             && !head[0].has(Tag::FUNCTION_WORD)
 }
 
-pub fn link_headings(sentences: &mut [Sentence]) {
+/// Whether `words` are a few nouns that open a paragraph: "Lego Club. An outside company will run this."
+fn is_run_in_heading(words: &[Token], next: &Token) -> bool {
+    let marker_length = words
+        .iter()
+        .take(2)
+        .take_while(|token| token.is_punctuation() || token.as_number().is_some())
+        .count();
+    let first = words.at(marker_length);
+    let is_noun = |token: &Token| {
+        !token.is_word()
+            || token.is_capitalised()
+            || !token.has(Tag::FUNCTION_WORD | Tag::VERB)
+            || token.has(Tag::ANY_EVENT)
+            || token.is_and()
+    };
+    let opens_paragraph = words[0].starts_line() && first.is_capitalised() && !next.starts_line();
+    opens_paragraph
+        && words.len() - marker_length <= MAX_RUN_IN_TOKEN_COUNT
+        && words.iter().all(is_noun)
+        && !words[words.len() - 1].is_symbol('?')
+        && !first.has(Tag::ADVERB | Tag::ADJECTIVE | Tag::SALUTATION | Tag::WELSH)
+        && !words[words.len() - 1].is_symbol('!')
+}
+
+/// Gives each sentence the heading above it. A run-in heading covers only its own paragraph.
+pub fn link_headings(tokens: &[Token], sentences: &mut [Sentence]) {
     let mut heading = None;
+    let mut run_in: Option<(usize, usize)> = None;
     for (index, sentence) in sentences.iter_mut().enumerate() {
-        sentence.heading = heading;
-        if sentence.role == Role::Heading {
-            heading = Some(index);
+        run_in = run_in.filter(|(_, paragraph)| *paragraph == sentence.paragraph);
+        sentence.heading = run_in.map(|(run_in, _)| run_in).or(heading);
+        match sentence.role {
+            Role::Heading if tokens.at(sentence.tokens.end).starts_line() => heading = Some(index),
+            Role::Heading => run_in = Some((index, sentence.paragraph)),
+            _ => {}
         }
     }
 }

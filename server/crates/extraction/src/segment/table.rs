@@ -93,6 +93,13 @@ fn classify_cell(tokens: &[Token], sentence: &Sentence) -> Cell {
     };
     match sentence.role {
         Role::Row
+            if words[0].has(Tag::DATE)
+                && sentence.has(Tag::TIME)
+                && is_only(Tag::DATE | Tag::TIME | Tag::START | Tag::END | Tag::PREPOSITION) =>
+        {
+            Cell::Date
+        }
+        Role::Row
             if sentence.has(Tag::DATE)
                 && is_only(
                     Tag::DATE
@@ -100,7 +107,8 @@ fn classify_cell(tokens: &[Token], sentence: &Sentence) -> Cell {
                         | Tag::PREPOSITION
                         | Tag::CONJUNCTION
                         | Tag::DAY_PART
-                        | Tag::TENTATIVE,
+                        | Tag::TENTATIVE
+                        | Tag::ADVERB,
                 )
                 && words[0].starts_line() =>
         {
@@ -110,6 +118,12 @@ fn classify_cell(tokens: &[Token], sentence: &Sentence) -> Cell {
             Cell::Other
         }
         Role::Row if is_only(Tag::TIME | Tag::PREPOSITION) => Cell::Time,
+        _ if words.len() == 1
+            && (words[0].has(Tag::DAY_PART | Tag::MERIDIEM | Tag::TENTATIVE)
+                || words[0].is_any(&["all day", "after school"])) =>
+        {
+            Cell::Time
+        }
         Role::Heading
             if is_only(Tag::FIELD | Tag::MONTH | Tag::TERM | Tag::HOMOGRAPH)
                 || (sentence.has(Tag::LIST_HEADING) && !sentence.has(Tag::EVENT)) =>

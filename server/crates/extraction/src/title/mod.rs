@@ -1,5 +1,6 @@
 //! Writes the titles of items from the letter's own words.
 
+mod context;
 mod event;
 mod name;
 mod phrase;
@@ -7,7 +8,11 @@ mod request;
 mod row;
 mod school_calendar;
 
-pub use event::{EventName, find_topic, name_event};
+pub use context::{find_topic, read_candidate};
+pub use event::{EventName, name_event};
 pub use name::{Name, render_text};
-pub use phrase::{find_event_phrase, find_noun_phrases, is_distinctive, is_verb};
+pub use phrase::{
+    CLEAR_SCORE, find_event_phrase, find_governor, find_noun_phrases, is_distinctive, is_verb,
+};
 pub use request::{Request, read_request};
+pub use school_calendar::{find_term_name, name_term_day};

@@ -1,6 +1,6 @@
 //! The text of a title, with the stems by which two titles are compared.
 
-use crate::token::{Case, Kind, Token};
+use crate::token::{Case, Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const STEM_LENGTH: usize = 5;
@@ -45,6 +45,12 @@ impl Name {
         self.stems.extend(&other.stems);
     }
 
+    /// Appends "for" and `purpose`.
+    pub fn push_purpose(&mut self, purpose: &Name) {
+        self.push_text("for");
+        self.push_name(purpose);
+    }
+
     pub fn push_tokens(&mut self, text: &str, tokens: &[Token]) {
         let is_capitals = tokens
             .iter()
@@ -56,8 +62,17 @@ impl Name {
             && !tokens
                 .get(1)
                 .is_some_and(|token| token.has(Tag::PREPOSITION));
-        for (index, token) in tokens.iter().enumerate() {
-            if !self.text.is_empty() && (index == 0 || !token.is_attached()) {
+        for (index, token) in tokens
+            .iter()
+            .enumerate()
+            .filter(|(_, token)| !is_quotation_mark(token))
+        {
+            let previous = tokens.before(index, 1);
+            if !self.text.is_empty()
+                && (index == 0
+                    || !token.is_attached()
+                    || (is_quotation_mark(previous) && !previous.is_attached()))
+            {
                 self.text.push(' ');
             }
             let start = self.text.len();
@@ -75,7 +90,8 @@ impl Name {
                 && !self.text[start..].chars().skip(1).any(char::is_uppercase)
                 && !token.term.text.starts_with("christ");
             if is_shouted || is_sentence_case {
-                self.text[start..].make_ascii_lowercase();
+                let word = self.text.split_off(start);
+                self.text.push_str(&word.to_lowercase());
             }
             self.tags |= token.term.tags;
             self.stems.extend(list_stems(text, token));
@@ -107,7 +123,10 @@ impl Name {
     pub fn count_shared_words(&self, text: &str, tokens: &[Token]) -> usize {
         tokens
             .iter()
-            .filter(|token| list_stems(text, token).any(|stem| self.stems.contains(&stem)))
+            .filter(|token| {
+                (self.tags.contains(Tag::TRIP) && token.is_any(&["trip", "visit"]))
+                    || list_stems(text, token).any(|stem| self.stems.contains(&stem))
+            })
             .count()
     }
 
@@ -191,4 +210,8 @@ fn pack_stem(word: &str) -> Stem {
         .fold(0, |stem, byte| {
             stem << 8 | Stem::from(byte.to_ascii_lowercase())
         })
+}
+
+fn is_quotation_mark(token: &Token) -> bool {
+    token.is_any_symbol(&['\'', '"'])
 }

@@ -19,6 +19,20 @@ const NOUN: Tag = Tag::ANY_EVENT
     .union(Tag::ROOM)
     .union(Tag::PERSON)
     .union(Tag::TERM);
+/// Words that can stand between an event's name and its date.
+const LINK_WORD: Tag = Tag::FUNCTION_WORD
+    .union(Tag::SCHEDULE)
+    .union(Tag::START)
+    .union(Tag::TIME)
+    .union(Tag::GROUP)
+    .union(Tag::ROOM)
+    .union(Tag::PERSON)
+    .union(Tag::EVERYONE)
+    .union(Tag::DAY_PART)
+    .union(Tag::ADJECTIVE)
+    .union(Tag::CANCEL)
+    .union(Tag::MOVE)
+    .union(Tag::DATE);
 /// Nouns that cannot tell one event from another.
 const EMPTY_NOUN: Tag = Tag::GENERIC
     .union(Tag::PERSON)
@@ -31,7 +45,6 @@ const EMPTY_NOUN: Tag = Tag::GENERIC
     .union(Tag::MONTH)
     .union(Tag::PERIOD)
     .union(Tag::DAY_PART)
-    .union(Tag::LIST_HEADING)
     .union(Tag::DATE_FIELD)
     .union(Tag::TIME_FIELD)
     .union(Tag::PLACE_FIELD)
@@ -86,18 +99,24 @@ pub fn is_verb(words: &[Token], index: usize) -> bool {
         let is_modifier = (previous.has(Tag::DETERMINER | Tag::GROUP) || index == 0)
             && next.has(Tag::ANY_EVENT)
             && !token.has(Tag::ACTION | Tag::PREPARE | Tag::START);
-        return !is_modifier;
+        let is_noun = previous.is_any(&["a", "an", "the", "your", "our", "their", "this"])
+            && skipped == 0
+            && !token.is_plural;
+        return !is_modifier && !is_noun;
     }
     let follows_subject = previous.has(Tag::MODAL)
         || (previous.has(Tag::PRONOUN) && !previous.has(Tag::AUXILIARY | Tag::VERB));
     let takes_object = next.has(Tag::DETERMINER | Tag::PRONOUN) && !next.starts_line();
-    let is_infinitive =
-        previous.is("to") && !token.is_capitalised() && (token.has(Tag::VERB) || takes_object);
+    let is_infinitive = (previous.is("to")
+        || previous.has(Tag::DUE) && previous.term.text.ends_with(" to"))
+        && !token.is_capitalised()
+        && (token.has(Tag::VERB) || takes_object);
     let is_participle = token.is_past_form
         && (previous.has(Tag::AUXILIARY) || !next.is_word() || next.has(Tag::FUNCTION_WORD));
     let is_bare_verb = token.has(Tag::VERB)
         && (takes_object && !next.has(Tag::PRONOUN)
-            || token.is_plural && token.has(Tag::START | Tag::END | Tag::SCHEDULE)
+            || token.is_plural
+                && (token.has(Tag::START | Tag::END | Tag::SCHEDULE) || next.has(Tag::AMOUNT))
             || (previous.is_and() && token.has(Tag::ACTION) && !token.is_plural));
     (follows_subject && !token.is_capitalised()) || is_infinitive || is_participle || is_bare_verb
 }
@@ -105,7 +124,9 @@ pub fn is_verb(words: &[Token], index: usize) -> bool {
 fn is_nominal(words: &[Token], index: usize) -> bool {
     let token = words.at(index);
     token.is_word()
-        && !token.has(Tag::FUNCTION_WORD | Tag::TENTATIVE | Tag::DUE | Tag::SHUT | Tag::FORMER)
+        && !token.has(
+            Tag::FUNCTION_WORD | Tag::TENTATIVE | Tag::DUE | Tag::SHUT | Tag::FORMER | Tag::MOVE,
+        )
         && !is_verb(words, index)
 }
 
@@ -125,7 +146,10 @@ pub fn find_noun_phrases(words: &[Token]) -> impl Iterator<Item = Range<usize>> 
         let is_padding = |token: &Token| {
             token.has(Tag::ADJECTIVE | Tag::EVERYONE | Tag::WHOLE_SCHOOL)
                 && (!token.is_capitalised() || token.has(Tag::WHOLE_SCHOOL) || token.is("annual"))
-                || (token.is("school") && !token.is_capitalised())
+                || ((token.is_any(&["school", "minute", "hour", "min"])
+                    || token.has(Tag::CARDINAL)
+                        && !words.iter().any(|other| other.start == token.end))
+                    && !token.is_capitalised())
         };
         let padding_count = words[start..position - 1]
             .iter()
@@ -192,17 +216,21 @@ fn find_phrase_end(words: &[Token], start: usize) -> usize {
 
 /// Returns the phrase of `words` that best names an event. The earlier of two equals wins.
 pub fn find_event_phrase(words: &[Token]) -> Option<Phrase> {
+    list_event_phrases(words).reduce(|best, phrase| {
+        if (phrase.score, phrase.prefix.is_empty()) > (best.score, best.prefix.is_empty()) {
+            phrase
+        } else {
+            best
+        }
+    })
+}
+
+pub fn list_event_phrases(words: &[Token]) -> impl Iterator<Item = Phrase> {
     find_noun_phrases(words)
-        .map(|tokens| score_phrase(words, tokens))
+        .map(|tokens| rate_position(words, score_phrase(words, tokens)))
         .filter(|phrase| phrase.score > 0)
         .chain(find_activity(words))
-        .reduce(|best, phrase| {
-            if (phrase.score, phrase.prefix.is_empty()) > (best.score, best.prefix.is_empty()) {
-                phrase
-            } else {
-                best
-            }
-        })
+        .chain(find_slogan_name(words))
 }
 
 fn score_phrase(words: &[Token], tokens: Range<usize>) -> Phrase {
@@ -220,48 +248,48 @@ fn score_phrase(words: &[Token], tokens: Range<usize>) -> Phrase {
     else {
         return score_headless_phrase(words, tokens, is_named);
     };
-    let has_modifier = run[..head].iter().any(|token| {
-        is_distinctive(token)
-            || token.has(Tag::PERSON) && !token.is_any(&["child", "children"])
-            || (token.is_capitalised() && token.has(Tag::ADJECTIVE | Tag::CLASS_NAME))
-    });
+    let has_modifier = run[..head]
+        .iter()
+        .any(|token| is_event_modifier(token, &run[head]));
     let is_period = run[head].has(Tag::PERIOD | Tag::DAY_PART)
-        || run[head].is_any(&[
-            "weekend",
-            "event",
-            "activity",
-            "class",
-            "experience",
-            "lunch",
-        ]);
+        || run[head].is_any(&["weekend", "event", "activity", "class", "experience"])
+        || (run[head].is("lunch") && !governor.is("for"));
     let mut score = match (run[head].has(Tag::EVENT), has_modifier) {
         (true, true) => 7,
         (true, false) => 6,
         (false, true) if is_named || run[..head].collect_tags().intersects(Tag::EVENT) => 7,
         (false, true) => 5,
         (false, false) if is_period => 0,
+        (false, false)
+            if words.before(tokens.start, 1).has(Tag::GROUP)
+                || (words.before(tokens.start, 1).is("the") && run[head].has(Tag::SITTING)) =>
+        {
+            3
+        }
         (false, false) => 2,
     };
     // In "the football team" and "trip money" the event only describes another noun.
     let trailing = &run[head + 1..];
-    let is_modifier = trailing
-        .iter()
-        .any(|token| token.has(NOUN | Tag::GENERIC) || !token.is_capitalised());
+    let is_modifier = trailing.iter().any(|token| {
+        token.has(NOUN | Tag::GENERIC | Tag::VERB)
+            || token.is_plural
+            || token.is_ing_form
+            || token.is_past_form
+    }) || (trailing.len() > 1 && !trailing[0].is_capitalised());
     let mut end = if is_modifier {
         tokens.start + head + 1
     } else {
         tokens.end
     };
     score -= 2 * i32::from(is_modifier) + 2 * i32::from(governor.is_symbol('('));
-    score -= match governor.term.text {
-        "after" | "before" | "during" | "until" | "since" | "over" | "following" | "as part of"
-        | "ahead of" | "about" => 4,
-        "for" | "of" | "with" | "from" | "in" => 1,
-        _ => 0,
+    score -= if governor.has(Tag::BACKGROUND) {
+        4
+    } else {
+        i32::from(governor.is_any(&["for", "of", "with", "from", "in", "at"]))
     };
     if let Some(complement_end) = find_complement_end(words, end).filter(|_| !is_modifier) {
         end = complement_end;
-        score += 1;
+        score = (score + 1).max(CLEAR_SCORE);
     }
     Phrase {
         prefix: "",
@@ -275,12 +303,23 @@ fn score_headless_phrase(words: &[Token], tokens: Range<usize>, is_named: bool) 
     let is_person = run[0].has(Tag::HONORIFIC) && !run[0].is_any(&["st", "saint"])
         || words.before(tokens.start, 2).has(Tag::HONORIFIC)
             && words.before(tokens.start, 1).is_symbol('.');
-    let (prefix, score) = if is_person
+    let is_venue = run.collect_tags().contains(Tag::VENUE) && is_destination(words, &tokens);
+    let (prefix, score) = if is_venue {
+        (
+            if find_governor(words, tokens.start).is("to") {
+                "trip to"
+            } else {
+                "visit to"
+            },
+            CLEAR_SCORE,
+        )
+    } else if is_person
         || (run[run.len() - 1].has(Tag::PERSON) && !is_visitor(words, tokens.end))
         || !run.iter().any(is_distinctive)
+        || run.collect_tags().contains(Tag::PAYMENT)
         || run
-            .collect_tags()
-            .intersects(Tag::PAYMENT | Tag::FORM | Tag::BOOKING)
+            .iter()
+            .all(|token| token.has(Tag::FORM | Tag::BOOKING) || !is_distinctive(token))
     {
         ("", 0)
     } else if is_destination(words, &tokens) {
@@ -292,9 +331,11 @@ fn score_headless_phrase(words: &[Token], tokens: Range<usize>, is_named: bool) 
             },
             CLEAR_SCORE,
         )
+    } else if find_governor(words, tokens.start).is_any(&["welcome", "welcoming", "joined by"]) {
+        ("visit from", CLEAR_SCORE)
     } else if is_visitor(words, tokens.end) {
         ("visit from", 4)
-    } else if run.collect_tags().intersects(Tag::KIT) {
+    } else if run[run.len() - 1].has(Tag::KIT) {
         ("", 1)
     } else if is_named && !find_governor(words, tokens.start).has(Tag::PREPOSITION) {
         ("", if run.len() > 1 { 4 } else { 2 })
@@ -319,7 +360,7 @@ fn score_headless_phrase(words: &[Token], tokens: Range<usize>, is_named: bool) 
 }
 
 /// Returns the word before the phrase at `start`, past its determiner, adjectives and group.
-fn find_governor(words: &[Token], start: usize) -> &Token {
+pub fn find_governor(words: &[Token], start: usize) -> &Token {
     words.before(start, count_determiners(words, start) + 1)
 }
 
@@ -327,7 +368,9 @@ fn count_determiners(words: &[Token], start: usize) -> usize {
     words[..start]
         .iter()
         .rev()
-        .take_while(|token| token.has(Tag::DETERMINER | Tag::ADJECTIVE | Tag::GROUP))
+        .take_while(|token| {
+            token.has(Tag::DETERMINER | Tag::ADJECTIVE | Tag::GROUP) && !token.is("welcome")
+        })
         .count()
 }
 
@@ -367,7 +410,8 @@ fn is_visitor(words: &[Token], end: usize) -> bool {
 /// Returns the end of the "to Chester Zoo" or "from the fire service" that completes an event's name.
 fn find_complement_end(words: &[Token], end: usize) -> Option<usize> {
     let (head, link) = (&words[end - 1], words.at(end));
-    let is_trip_link = head.has(Tag::TRIP) && link.is_any(&["to", "from", "at"]);
+    let is_trip_link = (head.has(Tag::TRIP) || head.is_any(&["walk", "ride", "tour"]))
+        && link.is_any(&["to", "from", "at"]);
     if !(is_trip_link || link.is_any(&["v", "vs", "against"])) {
         return None;
     }
@@ -381,9 +425,10 @@ fn find_complement_end(words: &[Token], end: usize) -> Option<usize> {
 fn find_activity(words: &[Token]) -> Option<Phrase> {
     let is_activity = |index: &usize| {
         let (token, previous) = (&words[*index], words.before(*index, 1));
-        let is_continuous = previous.has(Tag::AUXILIARY)
+        let is_continuous = (previous.has(Tag::AUXILIARY)
+            || previous.is_any(&["by", "go", "going"]))
             && token.is_ing_form
-            && (!token.has(Tag::VERB) || token.has(Tag::ACTIVITY));
+            && (!token.has(Tag::VERB | Tag::FUNCTION_WORD) || token.has(Tag::ACTIVITY));
         let is_invitation = (previous.is_and() || previous.is("to"))
             && words.before(*index, 2).is_any(&[
                 "come",
@@ -392,22 +437,148 @@ fn find_activity(words: &[Token]) -> Option<Phrase> {
                 "join us",
                 "come along",
             ]);
-        is_continuous || (token.has(Tag::ACTIVITY) && (is_invitation || previous.is("will")))
+        is_continuous
+            || (token.has(Tag::ACTIVITY) && (is_invitation || previous.is_any(&["will", "can"])))
     };
     let start = (0..words.len()).find(is_activity)?;
     let length = words[start..]
         .iter()
         .take(MAX_ACTIVITY_TOKEN_COUNT)
         .take_while(|token| {
-            token.is_word()
-                && !token.has(Tag::CONJUNCTION | Tag::CLAUSE_WORD)
-                && !token.is_any(&["on", "at", "as part of"])
+            (token.is_word() || token.has(Tag::TIME))
+                && !token.has(Tag::CONJUNCTION | Tag::CLAUSE_WORD | Tag::WHOLE_SCHOOL)
+                && !token.is_any(&["on", "as part of"])
+                && !(token.has(Tag::TIME) && words[start].is_ing_form)
         })
         .count();
     let end = (start..start + length).rfind(|&index| !words[index].has(Tag::FUNCTION_WORD))? + 1;
-    Some(Phrase {
+    (end > start + 1).then_some(Phrase {
         prefix: "",
         tokens: start..end,
-        score: 3,
+        score: 4,
+    })
+}
+
+/// Whether `modifier` makes a name of the common noun `head`: "Viking day", "information evening".
+pub fn is_event_modifier(modifier: &Token, head: &Token) -> bool {
+    let is_gathering = head.is_any(&[
+        "evening",
+        "meeting",
+        "session",
+        "morning",
+        "afternoon",
+        "talk",
+    ]);
+    let is_audience = modifier.has(Tag::PERSON) && !modifier.is_any(&["child", "children"]);
+    let is_subject =
+        modifier.has(Tag::GENERIC) && is_gathering && !modifier.is_any(&["school", "following"]);
+    let is_proper_adjective =
+        modifier.is_capitalised() && modifier.has(Tag::ADJECTIVE) && head.is_capitalised();
+    is_distinctive(modifier) || is_audience || is_subject || is_proper_adjective
+}
+
+/// Adds to the score of a phrase that the grammar ties to the date, or to a verb such as "hold".
+fn rate_position(words: &[Token], phrase: Phrase) -> Phrase {
+    let Range { start, end } = phrase.tokens;
+    let governor = find_governor(words, start);
+    let is_link = |token: &Token| {
+        token.is_any_symbol(&[',', '(', ')', '\'', '"'])
+            || (token.has(LINK_WORD) && !token.has(Tag::CONJUNCTION | Tag::EVENT))
+            || token.is("which")
+    };
+    let date = words.iter().position(|token| token.has(Tag::DATE));
+    let is_tied = match date {
+        Some(date) if date >= end => words[end..date].iter().all(is_link),
+        Some(date) if date < start => {
+            words[date + 1..start].iter().all(is_link) && !governor.has(Tag::PREPOSITION)
+        }
+        _ => false,
+    };
+    let has_event_noun =
+        !phrase.prefix.is_empty() || words[start..end].collect_tags().intersects(Tag::ANY_EVENT);
+    let is_subject = !governor.has(Tag::PREPOSITION | Tag::VERB)
+        && words[end..].iter().take(3).any(|token| {
+            token.has(Tag::AUXILIARY | Tag::SCHEDULE | Tag::START | Tag::MOVE | Tag::CANCEL)
+        });
+    let is_hosted = governor.has(Tag::SCHEDULE)
+        || (governor.is_any(&["be", "have", "having"])
+            && words.before(start, 1).has(Tag::DETERMINER));
+    let verb = words[end..]
+        .iter()
+        .find(|token| !token.has(Tag::AUXILIARY | Tag::MODAL | Tag::ADVERB));
+    let is_topic = is_subject
+        && date.is_some_and(|date| date >= end)
+        && verb.is_some_and(|verb| {
+            verb.has(Tag::SCHEDULE | Tag::MOVE | Tag::CANCEL) || verb.is("celebrated")
+        });
+    let is_dated_by_copula = verb
+        .is_some_and(|verb| verb.has(Tag::DATE | Tag::START) || verb.is_any(&["on", "at", "from"]));
+    let is_kit = words[end - 1].has(Tag::KIT) && !has_event_noun;
+    let score = match phrase.score {
+        score if score <= 0 || is_kit => score,
+        score if has_event_noun && score >= 3 => {
+            score
+                + i32::from((is_tied || is_topic) && score >= 4)
+                + i32::from(is_tied || is_hosted || is_topic)
+        }
+        score
+            if has_event_noun
+                && start > 1
+                && governor.is("for")
+                && words[start - 2].has(Tag::SCHEDULE) =>
+        {
+            score + 2
+        }
+        score if has_event_noun => score,
+        score if is_topic || is_hosted => score.max(CLEAR_SCORE),
+        score if is_tied && is_subject => {
+            score.max(if is_dated_by_copula { CLEAR_SCORE } else { 3 })
+        }
+        score if is_tied && (!governor.has(Tag::PREPOSITION) || governor.is("for")) => score.max(3),
+        score => score,
+    };
+    Phrase { score, ..phrase }
+}
+
+/// Finds the place after "to" or "at": "the Folk Park", "Fairholme care home".
+pub fn find_named_place(words: &[Token]) -> Option<&[Token]> {
+    let is_place = |phrase: &Range<usize>| {
+        let tags = words[phrase.clone()].collect_tags();
+        let is_name = words[phrase.start].case == Case::Capitalised
+            && !tags.intersects(Tag::PLATFORM | Tag::HONORIFIC | Tag::PERSON);
+        find_governor(words, phrase.start).is_any(&["to", "at"])
+            && (is_name || tags.contains(Tag::VENUE))
+    };
+    find_noun_phrases(words)
+        .find(is_place)
+        .map(|phrase| &words[phrase])
+}
+
+/// Finds a name in title case that has verbs or small words in it: "Bring Your Bear to School Day".
+fn find_slogan_name(words: &[Token]) -> Option<Phrase> {
+    let head = words.iter().position(|token| {
+        token.case == Case::Capitalised && token.is_any(&["day", "week", "night"])
+    })?;
+    let is_part = |token: &&Token| {
+        token.is_word()
+            && (token.case == Case::Capitalised
+                || token.is_any(&["to", "a", "your", "of", "to school"]))
+    };
+    let length = words[..head]
+        .iter()
+        .rev()
+        .take(MAX_PHRASE_TOKEN_COUNT)
+        .take_while(is_part)
+        .count();
+    let start = (head - length..head).find(|&index| {
+        words[index].is_capitalised()
+            && words[index].has(Tag::VERB)
+            && !words[index].has(Tag::MODAL)
+    })?;
+    let is_title_case = words[start + 1..head].iter().any(Token::is_capitalised) && start > 0;
+    is_title_case.then_some(Phrase {
+        prefix: "",
+        tokens: start..head + 1,
+        score: 10,
     })
 }

@@ -2,23 +2,35 @@
 
 use std::ops::Range;
 
-use super::phrase::{CLEAR_SCORE, Phrase, find_event_phrase, is_distinctive};
+use super::phrase::{CLEAR_SCORE, Phrase, find_event_phrase, is_distinctive, is_event_modifier};
 use crate::token::{Gap, Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const MAX_CELL_TOKEN_COUNT: usize = 8;
+const MAX_HEADING_LENGTH: usize = 48;
+/// "Meeting" says more as a heading than in a sentence.
+const LONE_NOUN_HEADING_SCORE: i32 = 4;
+/// "Clear out your wardrobes!"
+const SLOGAN_SCORE: i32 = 3;
 
 /// Returns the cell of the row `words` that best names its event.
 pub fn find_row_phrase(words: &[Token]) -> Option<Phrase> {
+    list_cell_phrases(words).reduce(keep_better)
+}
+
+fn list_cell_phrases(words: &[Token]) -> impl Iterator<Item = Phrase> {
     split_cells(words)
+        .filter(|cell| !is_place_cell(&words[cell.clone()]))
         .filter_map(|cell| score_cell(words, trim_cell(words, cell)))
-        .reduce(|best, phrase| {
-            if phrase.score > best.score && best.score < CLEAR_SCORE + 1 {
-                phrase
-            } else {
-                best
-            }
-        })
+}
+
+/// The first cell that names an event wins over later ones, which are remarks.
+fn keep_better(best: Phrase, next: Phrase) -> Phrase {
+    if next.score > best.score && best.score <= CLEAR_SCORE {
+        next
+    } else {
+        best
+    }
 }
 
 /// Splits a row at its punctuation, wide gaps and values.
@@ -66,10 +78,31 @@ fn trim_cell(words: &[Token], mut cell: Range<usize>) -> Range<usize> {
                 | Tag::WEEK_START
                 | Tag::RECURRING,
         );
-        (is_small_word && !token.has(Tag::NEGATION | Tag::EVENT))
+        (is_small_word && !token.has(Tag::EVENT))
             || token.is_punctuation()
-            || token.is_any(&["only", "reminder", "inclusive", "school office"])
+            || token.is_any(&[
+                "only",
+                "reminder",
+                "inclusive",
+                "all day",
+                "sorry",
+                "no",
+                "also",
+                "just",
+                "a reminder",
+                "just a reminder",
+                "quick reminder",
+                "don't forget",
+                "remember",
+            ])
+            || token.has(Tag::MERIDIEM)
     };
+    if words[cell.start].has(Tag::PAYMENT | Tag::FORM)
+        && let Some(link) = cell.clone().take(3).find(|&index| words[index].is("for"))
+        && !words.collect_tags().contains(Tag::DATE)
+    {
+        cell.start = link;
+    }
     let is_room = |index: usize| {
         words[index].is_any(&["in", "on", "at"])
             && words[index..cell.end]
@@ -78,15 +111,26 @@ fn trim_cell(words: &[Token], mut cell: Range<usize>) -> Range<usize> {
                 .any(|token| token.has(Tag::ROOM))
     };
     let is_predicate = |index: usize| {
-        words[index].has(Tag::SCHEDULE | Tag::AUXILIARY | Tag::MODAL)
+        (words[index].has(Tag::SCHEDULE | Tag::AUXILIARY | Tag::MODAL)
+            || words[index].has(Tag::START)
+                && !words[cell.start..index]
+                    .collect_tags()
+                    .intersects(Tag::CLOSURE | Tag::TERM)
+                && words[index - 1].has(Tag::ANY_EVENT))
             && !words[index].is_capitalised()
             && words[cell.start..index]
                 .collect_tags()
                 .intersects(Tag::ANY_EVENT)
             && (words[index].is_plural || !words[index].has(Tag::WEAK_EVENT))
     };
+    let is_duration = |index: usize| {
+        words[index].as_number().is_some()
+            && words
+                .at(index + 1)
+                .is_any(&["h", "hr", "hrs", "hours", "min", "minute"])
+    };
     cell.end = (cell.start + 1..cell.end)
-        .find(|&index| is_room(index) || is_predicate(index))
+        .find(|&index| is_room(index) || is_duration(index) || is_predicate(index))
         .unwrap_or(cell.end);
     while !cell.is_empty()
         && (is_padding(&words[cell.start])
@@ -105,6 +149,11 @@ fn trim_cell(words: &[Token], mut cell: Range<usize>) -> Range<usize> {
             "date",
             "please",
             "info",
+            "invoice",
+            "alert",
+            "process",
+            "notification",
+            "notice",
         ]) || token.has(Tag::CANCEL | Tag::MOVE)
             || token
                 .as_number()
@@ -124,7 +173,20 @@ fn score_cell(words: &[Token], cell: Range<usize>) -> Option<Phrase> {
     let is_label = tokens.len() == 1
         && tags.intersects(Tag::FIELD)
         && words.at(cell.end).is_any_symbol(&[':', '?']);
-    if tokens.is_empty() || is_label {
+    let is_people = tokens
+        .last()
+        .is_some_and(|token| token.has(Tag::PERSON) && !token.has(Tag::EVENT) && !token.is_plural)
+        && tokens.len() <= 3
+        && !tags.intersects(Tag::FUNCTION_WORD | Tag::VERB)
+        && tokens[tokens.len() - 1].is_any(&["team", "department", "office", "committee"]);
+    if tokens.is_empty()
+        || is_people
+        || is_label
+        || tags.contains(Tag::WELSH)
+        || (tokens[tokens.len() - 1].has(Tag::ROOM)
+            && tokens.len() <= 2
+            && !tags.intersects(Tag::EVENT))
+    {
         return None;
     }
     if tags.intersects(Tag::CLAUSE_WORD)
@@ -156,22 +218,13 @@ fn score_cell(words: &[Token], cell: Range<usize>) -> Option<Phrase> {
                 )
         })
         .count();
+    let is_compound = tokens
+        .windows(2)
+        .any(|pair| pair[1].has(Tag::WEAK_EVENT) && is_event_modifier(&pair[0], &pair[1]));
     let score = if tags.intersects(Tag::EVENT) {
         7
     } else if is_calendar_change
-        || (tags.intersects(Tag::WEAK_EVENT)
-            && (distinctive_count > 0
-                || tokens
-                    .iter()
-                    .filter(|token| {
-                        token.is_word()
-                            && !token.has(
-                                Tag::GENERIC | Tag::LIST_HEADING | Tag::FUNCTION_WORD | Tag::VERB,
-                            )
-                    })
-                    .count()
-                    > 1
-                    && !tags.intersects(Tag::PERIOD)))
+        || (tags.intersects(Tag::WEAK_EVENT) && (distinctive_count > 0 || is_compound))
     {
         6
     } else if distinctive_count > 0 {
@@ -195,14 +248,77 @@ fn score_cell(words: &[Token], cell: Range<usize>) -> Option<Phrase> {
 pub fn is_term_boundary(cell: &[Token]) -> bool {
     let tags = cell.collect_tags();
     let names_school_time = cell.iter().any(|token| {
-        token.has(Tag::TERM | Tag::PERSON)
-            || token.is_any(&["school", "summer", "christmas", "easter", "year"])
+        token.has(Tag::TERM | Tag::PERSON | Tag::SEASON)
+            || token.is_any(&["school", "year", "session"])
     });
     let is_change = tags.intersects(Tag::BREAK_UP | Tag::RETURN)
         || (tags.intersects(Tag::START | Tag::END) && names_school_time);
     is_change
         && !tags.intersects(Tag::SHUT | Tag::TRIP | Tag::OBJECT)
-        && cell
+        && cell.iter().all(|token| {
+            !token.has(Tag::ANY_EVENT)
+                || token.has(Tag::CLOSURE | Tag::PERIOD)
+                || (token.is("session") && !token.is_plural && cell.len() == 2)
+        })
+}
+
+/// Returns the topic of a heading or subject. One that names no event is taken with its subtitle.
+pub fn find_heading_phrase(words: &[Token]) -> Option<Phrase> {
+    let is_topic = |phrase: &Phrase| {
+        !words[phrase.tokens.clone()]
             .iter()
-            .all(|token| !token.has(Tag::ANY_EVENT) || token.has(Tag::CLOSURE | Tag::PERIOD))
+            .all(|token| token.has(Tag::SEASON | Tag::GENERIC | Tag::TERM) || !token.is_word())
+    };
+    let best = list_cell_phrases(words)
+        .filter(is_topic)
+        .reduce(keep_better)?;
+    let tags = words[best.tokens.clone()].collect_tags();
+    let last = &words[best.tokens.end - 1];
+    if tags.contains(Tag::WEAK_EVENT)
+        && !tags.contains(Tag::EVENT)
+        && (last.has(Tag::GENERIC) || last.is_past_form)
+        && !last.has(Tag::WEAK_EVENT)
+    {
+        return Some(Phrase {
+            score: LONE_NOUN_HEADING_SCORE,
+            ..best
+        });
+    }
+    if tags.intersects(Tag::ANY_EVENT) {
+        return Some(Phrase {
+            score: best.score.max(LONE_NOUN_HEADING_SCORE),
+            ..best
+        });
+    }
+    if words[0].has(Tag::ACTION | Tag::MODAL) && words.at(1).has(Tag::FUNCTION_WORD)
+        || tags.intersects(Tag::SALUTATION)
+        || words[0].is("welcome")
+    {
+        return Some(Phrase {
+            score: SLOGAN_SCORE,
+            ..best
+        });
+    }
+    let subtitle = list_cell_phrases(words)
+        .find(|cell| cell.tokens.start > best.tokens.start && cell.score >= CLEAR_SCORE);
+    let joined = subtitle
+        .map(|subtitle| best.tokens.start..subtitle.tokens.end)
+        .filter(|joined| {
+            words[joined.clone()].get_span().len() <= MAX_HEADING_LENGTH
+                && !words[joined.clone()]
+                    .collect_tags()
+                    .intersects(Tag::DATE | Tag::TIME | Tag::AMOUNT)
+                && words[best.tokens.end].is_symbol(':')
+        });
+    Some(Phrase {
+        tokens: joined.unwrap_or(best.tokens),
+        ..best
+    })
+}
+
+fn is_place_cell(cell: &[Token]) -> bool {
+    cell[0].is_any(&["in", "at"])
+        && !cell
+            .collect_tags()
+            .intersects(Tag::ANY_EVENT | Tag::CLAUSE_WORD)
 }

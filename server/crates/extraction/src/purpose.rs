@@ -1,0 +1,371 @@
+//! Finds what a request is for: an event of the letter, or else the thing that its paragraph is about.
+
+use std::ops::Range;
+
+use crate::audience::Addressees;
+use crate::document::Document;
+use crate::draft::{Draft, Support, get_neighbours};
+use crate::segment::Role;
+use crate::title::{
+    Name, Request, find_event_phrase, find_governor, find_noun_phrases, find_topic, is_distinctive,
+    read_candidate,
+};
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+const MAX_EVENT_SENTENCE_DISTANCE: usize = 14;
+const LOOKBACK_SENTENCE_COUNT: usize = 4;
+/// More rows than this make a letter a newsletter, whose requests are not about the nearest event.
+const MAX_ROW_EVENT_COUNT: usize = 2;
+
+pub struct Purpose {
+    pub name: Name,
+    /// The audience of the event, where the purpose is one.
+    pub addressees: Option<Addressees>,
+    /// The sentence that gives the event's date.
+    pub sentence: Option<usize>,
+    /// False where only the order of the text ties the request to it.
+    pub is_certain: bool,
+}
+
+/// Returns the purpose of `request`, which stands in `clause` of `sentence`.
+pub fn find_purpose(
+    document: &Document,
+    request: &Request,
+    sentence: usize,
+    clause: Range<usize>,
+    events: &[Draft],
+) -> Option<Purpose> {
+    let finder = Finder {
+        document,
+        request,
+        sentence,
+        events: get_neighbours(events, sentence),
+    };
+    let from_name = |name, is_certain| Purpose {
+        name,
+        addressees: None,
+        sentence: None,
+        is_certain,
+    };
+    finder
+        .find_named_event(document.get_words(sentence))
+        .filter(|event| !finder.is_under_other_heading(event))
+        .or_else(|| finder.find_paragraph_event())
+        .map(|event| finder.describe_event(event, true))
+        .or_else(|| finder.find_paragraph_purpose(clause))
+        .or_else(|| finder.find_section_event())
+        .or_else(|| find_topic(document, sentence).map(|name| from_name(name, true)))
+        .or_else(|| {
+            finder
+                .find_later_event()
+                .map(|event| from_name(event.name.clone(), false))
+        })
+        .or_else(|| {
+            document
+                .list_preceding(sentence, LOOKBACK_SENTENCE_COUNT)
+                .find_map(|index| finder.read_subject_matter(index))
+                .map(|name| from_name(name, false))
+        })
+}
+
+struct Finder<'a> {
+    document: &'a Document<'a>,
+    request: &'a Request,
+    sentence: usize,
+    events: &'a [Draft],
+}
+
+impl Finder<'_> {
+    /// The events that a payment or a form can be for.
+    fn list_events(&self) -> impl DoubleEndedIterator<Item = &Draft> + Clone {
+        self.events.iter().filter(|event| {
+            !event
+                .name
+                .tags
+                .intersects(Tag::SCHOOL_CALENDAR | Tag::BOOKING)
+                || event.name.tags.contains(Tag::EVENT | Tag::BOOKING)
+        })
+    }
+
+    fn describe_event(&self, event: &Draft, is_certain: bool) -> Purpose {
+        let is_row = |draft: &Draft| self.document.sentences[draft.sentence].role == Role::Row;
+        let is_sitting = |other: &&Draft| {
+            other.name.text == event.name.text
+                && (other.sentence == event.sentence || (is_row(other) && is_row(event)))
+        };
+        let children = self
+            .events
+            .iter()
+            .filter(is_sitting)
+            .fold(event.addressees.children, |children, other| {
+                children | other.addressees.children
+            });
+        let doubt = event
+            .addressees
+            .doubt
+            .filter(|_| children == event.addressees.children);
+        Purpose {
+            name: event.qualify_name(self.document),
+            addressees: Some(Addressees {
+                children,
+                doubt,
+                ..event.addressees.clone()
+            }),
+            sentence: Some(event.sentence),
+            is_certain: is_certain && event.support > Support::Guess,
+        }
+    }
+
+    /// Returns the event whose name `words` repeat most.
+    fn find_named_event(&self, words: &[Token]) -> Option<&Draft> {
+        let rank = |event: &&Draft| {
+            let shared_count = event.name.count_shared_words(&self.document.text, words);
+            (
+                shared_count,
+                !event.is_cancelled(),
+                self.document.share_paragraph(event.sentence, self.sentence),
+                !event.addressees.children.is_empty(),
+            )
+        };
+        let is_named_later = |event: &&Draft| {
+            words.iter().any(|token| {
+                !token.has(Tag::VENUE)
+                    && event
+                        .name
+                        .count_shared_words(&self.document.text, std::slice::from_ref(token))
+                        > 0
+            })
+        };
+        self.list_events()
+            .filter(|event| event.sentence <= self.sentence || is_named_later(event))
+            .rev()
+            .max_by_key(rank)
+            .filter(|event| rank(event).0 > 0)
+    }
+
+    /// Whether the request stands under a heading that names another matter than `event`.
+    fn is_under_other_heading(&self, event: &Draft) -> bool {
+        let document = self.document;
+        let heading = document.sentences[self.sentence]
+            .heading
+            .filter(|&heading| {
+                Some(heading) != document.sentences[event.sentence].heading
+                    && !self.continues_topic(heading)
+            });
+        heading
+            .and_then(|heading| read_candidate(document, heading, 0))
+            .is_some_and(|topic| {
+                topic.phrase.score > 5 && !topic.to_name(document).is_related(&event.name)
+            })
+    }
+
+    /// Returns the last event before the request in its paragraph.
+    fn find_paragraph_event(&self) -> Option<&Draft> {
+        let mut events = self.list_events().filter(|event| {
+            self.document.share_paragraph(event.sentence, self.sentence) && !event.is_cancelled()
+        });
+        let is_only_event = events.clone().count() == 1;
+        events
+            .rfind(|event| event.sentence <= self.sentence)
+            .filter(|event| {
+                !self.request.is_specific || is_only_event || event.sentence == self.sentence
+            })
+    }
+
+    /// Returns what the request's own clause, or else its paragraph, is about.
+    fn find_paragraph_purpose(&self, clause: Range<usize>) -> Option<Purpose> {
+        let document = self.document;
+        let mut paragraph = document
+            .list_preceding(self.sentence, LOOKBACK_SENTENCE_COUNT)
+            .take_while(|&index| document.share_paragraph(index, self.sentence));
+        if let Some((index, event)) = paragraph
+            .clone()
+            .find_map(|index| Some((index, self.find_named_event(document.get_words(index))?)))
+        {
+            let purpose = self.describe_event(event, true);
+            let is_other_thing = |name: &Name| {
+                name.is_related(&event.name)
+                    && !event.name.includes(name)
+                    && !name.tags.intersects(
+                        Tag::FORM | Tag::BOOKING | Tag::PAYMENT | Tag::PERSON | Tag::ANY_EVENT,
+                    )
+            };
+            let words = document.get_words(index);
+            let thing = find_noun_phrases(words)
+                .map(|phrase| Name::from_tokens(&document.text, &words[phrase]))
+                .find(is_other_thing)
+                .filter(|_| index != event.sentence);
+            return Some(Purpose {
+                name: thing.unwrap_or(purpose.name),
+                ..purpose
+            });
+        }
+        let run_in = document.sentences[self.sentence]
+            .heading
+            .filter(|&heading| {
+                document.share_paragraph(heading, self.sentence) && !self.continues_topic(heading)
+            });
+        if let Some(topic) = run_in.and_then(|heading| read_candidate(document, heading, 0)) {
+            return Some(Purpose {
+                name: topic.to_name(document),
+                addressees: None,
+                sentence: None,
+                is_certain: true,
+            });
+        }
+        let is_single_topic = self.list_events().any(|event| {
+            find_topic(document, self.sentence).is_some_and(|topic| topic.is_related(&event.name))
+                && !event.is_cancelled()
+        });
+        if is_single_topic && !self.request.is_specific {
+            // "T-shirts are separate. They cost £14."
+            let words = paragraph
+                .take(2)
+                .map(|index| document.get_words(index))
+                .find(|words| {
+                    words[0].has(Tag::KIT | Tag::OBJECT)
+                        && !words[0].has(Tag::FORM | Tag::BOOKING)
+                        && words.at(1).has(Tag::AUXILIARY | Tag::COST)
+                })?;
+            let event = self.find_section_event()?;
+            return Some(Purpose {
+                name: Name::from_tokens(&document.text, &words[..1]),
+                ..event
+            });
+        }
+        let name = self
+            .read_object_of_for(&document.tokens[clause])
+            .or_else(|| self.read_subject_matter(self.sentence))
+            .or_else(|| paragraph.find_map(|index| self.read_subject_matter(index)))?;
+        let topic = find_topic(document, self.sentence).filter(|topic| {
+            topic.includes(&name)
+                || (topic.tags.intersects(Tag::ANY_EVENT | Tag::OBJECT)
+                    && !name.tags.intersects(Tag::EVENT | Tag::PAYMENT))
+        });
+        Some(Purpose {
+            name: topic.unwrap_or(name),
+            addressees: None,
+            sentence: None,
+            is_certain: true,
+        })
+    }
+
+    /// Reads the "Formal" of "the balance for the Formal".
+    fn read_object_of_for(&self, words: &[Token]) -> Option<Name> {
+        let is_purpose = |phrase: &Range<usize>| {
+            let run = &words[phrase.clone()];
+            find_governor(words, phrase.start).is("for")
+                && run.iter().any(is_distinctive)
+                && !run
+                    .collect_tags()
+                    .intersects(Tag::SCHOOL_CALENDAR | Tag::FORM | Tag::SEASON)
+                && !run[run.len() - 1].is("replacement")
+        };
+        find_noun_phrases(words)
+            .find(is_purpose)
+            .map(|phrase| Name::from_tokens(&self.document.text, &words[phrase]))
+    }
+
+    /// Reads the event or the thing ("milk account", "reading book") that `sentence` speaks of.
+    fn read_subject_matter(&self, sentence: usize) -> Option<Name> {
+        let (document, words) = (self.document, self.document.get_words(sentence));
+        let is_over =
+            document.sentences[sentence].has(Tag::DATE) && !document.has_future_date(sentence);
+        let is_event = |phrase: &Range<usize>| {
+            let tags = words[phrase.clone()].collect_tags();
+            !is_over
+                && tags.intersects(Tag::ANY_EVENT)
+                && !tags.intersects(Tag::SCHOOL_CALENDAR | Tag::OBJECT)
+        };
+        let is_thing = |phrase: &Range<usize>| {
+            let run = &words[phrase.clone()];
+            run.collect_tags().intersects(Tag::OBJECT | Tag::PAYMENT)
+                && run.iter().any(|token| {
+                    is_distinctive(token)
+                        && !token.has(Tag::FORM | Tag::BOOKING | Tag::PAYMENT)
+                        && !token.is_any(&["replacement", "donation"])
+                })
+        };
+        let event = find_event_phrase(words)
+            .filter(|phrase| phrase.score >= 4)
+            .map(|phrase| phrase.tokens)
+            .filter(is_event);
+        let phrase = event.or_else(|| find_noun_phrases(words).find(is_thing))?;
+        Some(Name::from_tokens(&document.text, &words[phrase]))
+    }
+
+    /// Returns the first event of the request's section, which is its topic.
+    fn find_section_event(&self) -> Option<Purpose> {
+        let document = self.document;
+        let section = document.sentences[self.sentence].heading;
+        let is_newsletter = self
+            .events
+            .iter()
+            .filter(|event| {
+                document.sentences[event.sentence].role == Role::Row
+                    && event.support == Support::Own
+            })
+            .count()
+            > MAX_ROW_EVENT_COUNT;
+        if self.request.is_specific || is_newsletter {
+            return None;
+        }
+        let is_continued_section = section.is_some_and(|heading| self.continues_topic(heading));
+        let is_in_section = |event: &&Draft| {
+            let sentence = &document.sentences[event.sentence];
+            let is_before = event.sentence < self.sentence
+                && self.sentence - event.sentence <= MAX_EVENT_SENTENCE_DISTANCE;
+            is_before
+                && !event.is_cancelled()
+                && (sentence.heading == section
+                    || sentence.role == Role::Subject
+                    || is_continued_section)
+        };
+        let mut events = self.list_events().filter(is_in_section);
+        let event = events
+            .clone()
+            .find(|event| {
+                !event.addressees.children.is_empty()
+                    && events
+                        .clone()
+                        .take(1)
+                        .all(|first| first.name.text == event.name.text)
+            })
+            .or_else(|| events.next())?;
+        let is_only_event = events.all(|other| other.name.is_related(&event.name));
+        Some(
+            self.describe_event(
+                event,
+                is_only_event
+                    || find_topic(document, event.sentence)
+                        .is_some_and(|topic| topic.is_related(&event.name)),
+            ),
+        )
+    }
+
+    /// Whether `heading` only starts a part of the same letter: "Payment", "What to bring".
+    fn continues_topic(&self, heading: usize) -> bool {
+        let sentence = &self.document.sentences[heading];
+        let practical =
+            Tag::PAYMENT | Tag::FORM | Tag::BOOKING | Tag::ACTION | Tag::PREPARE | Tag::KIT;
+        let is_practical = sentence.has(practical)
+            && self
+                .document
+                .get_words(heading)
+                .iter()
+                .all(|token| !is_distinctive(token) || token.has(practical));
+        is_practical
+            || (self.events.len() == 1
+                && !self.document.share_paragraph(heading, self.sentence)
+                && !sentence.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PERSON))
+    }
+
+    fn find_later_event(&self) -> Option<&Draft> {
+        self.list_events().find(|event| {
+            event.sentence > self.sentence
+                && event.sentence - self.sentence <= LOOKBACK_SENTENCE_COUNT
+                && !event.is_cancelled()
+        })
+    }
+}

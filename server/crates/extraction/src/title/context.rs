@@ -1,0 +1,218 @@
+//! Lists the names that the text around a date offers: headings, the subject and nearby sentences.
+
+use super::Name;
+use super::phrase::{CLEAR_SCORE, Phrase, list_event_phrases};
+use super::row::find_heading_phrase;
+use crate::calendar::is_past_tense;
+use crate::document::Document;
+use crate::mention::Mention;
+use crate::segment::Role;
+use crate::token::{Gap, Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+const LOOKBACK_SENTENCE_COUNT: usize = 10;
+/// The score of a phrase in a sentence with a date of its own counts up to this much.
+const MAX_SENTENCE_SCORE: i32 = 8;
+
+/// A phrase of the sentence `source`, scored for its distance from the date.
+pub struct Candidate<'a> {
+    words: &'a [Token],
+    pub phrase: Phrase,
+    pub source: usize,
+}
+
+impl Candidate<'_> {
+    /// Whether the phrase names two things: "Cake sale and forest day".
+    fn is_list(&self) -> bool {
+        let words = &self.words[self.phrase.tokens.clone()];
+        words.iter().position(Token::is_and).is_some_and(|index| {
+            words[..index]
+                .collect_tags()
+                .intersects(Tag::ANY_EVENT | Tag::OBJECT)
+        })
+    }
+
+    pub fn to_name(&self, document: &Document) -> Name {
+        self.phrase.to_name(&document.text, self.words)
+    }
+}
+
+pub fn read_candidate<'a>(
+    document: &'a Document,
+    source: usize,
+    bonus: i32,
+) -> Option<Candidate<'a>> {
+    let words = document.get_words(source);
+    let phrase = match document.sentences[source].role {
+        Role::Heading | Role::Subject if is_masthead(document, source) => None,
+        Role::Heading | Role::Subject => find_heading_phrase(words),
+        Role::Row
+            if words[0].has(Tag::FIELD)
+                && !words[0].has(Tag::NAME_FIELD)
+                && words.at(1).is_punctuation() =>
+        {
+            None
+        }
+        _ => find_antecedent(words),
+    }?;
+    Some(Candidate {
+        words,
+        phrase: Phrase {
+            score: phrase.score.min(MAX_SENTENCE_SCORE) + bonus,
+            ..phrase
+        },
+        source,
+    })
+}
+
+/// Lists the candidates for the event of `mention`, the most trusted kinds first.
+pub fn list_candidates<'a>(
+    document: &'a Document,
+    mention: &Mention,
+) -> impl Iterator<Item = Candidate<'a>> + use<'a> {
+    let index = mention.sentence;
+    let is_row = document.sentences[index].role == Role::Row;
+    let opens_paragraph = is_row && document.tokens[mention.clause.start].gap == Gap::Paragraph;
+    let headings = document
+        .list_headings(index)
+        .zip(0..)
+        .filter_map(move |(heading, depth)| {
+            read_candidate(
+                document,
+                heading,
+                i32::from(depth == 0 && document.sentences[heading].has(Tag::ANY_EVENT)),
+            )
+        });
+    let subject = document
+        .get_subject()
+        .filter_map(move |source| read_candidate(document, source, 0))
+        .map(|mut candidate| {
+            candidate.phrase.score -= 3 * i32::from(candidate.is_list());
+            candidate
+        });
+    let same_sentence = (!is_row)
+        .then_some(index)
+        .and_then(|index| read_candidate(document, index, 1))
+        .filter(|candidate| candidate.phrase.score > CLEAR_SCORE);
+    let preceding = document
+        .list_preceding(index, LOOKBACK_SENTENCE_COUNT)
+        .zip(0..)
+        .filter_map(move |(source, distance)| {
+            read_candidate(
+                document,
+                source,
+                rate_preceding(document, index, source, distance)?,
+            )
+        });
+    let next = (index + 1..document.sentences.len())
+        .take(LOOKBACK_SENTENCE_COUNT)
+        .skip_while(move |&source| {
+            is_row
+                && document.sentences[source].role == Role::Row
+                && document.sentences[source].has(Tag::DATE)
+        })
+        .take(2)
+        .take_while(move |&source| {
+            !document.sentences[source].has(Tag::DATE)
+                && document.sentences[source].role != Role::Boilerplate
+        });
+    let following = next.filter_map(move |source| {
+        let is_below_date = opens_paragraph
+            && source == index + 1
+            && document.get_words(source)[0].gap == Gap::Line;
+        read_candidate(document, source, if is_below_date { 1 } else { -2 })
+    });
+    headings
+        .chain(subject)
+        .chain(same_sentence)
+        .chain(preceding)
+        .chain(following)
+}
+
+/// Returns the bonus for the sentence `source`, which is `distance` sentences before the one before `index`.
+fn rate_preceding(document: &Document, index: usize, source: usize, distance: i32) -> Option<i32> {
+    let (sentence, words) = (&document.sentences[source], document.get_words(source));
+    let is_row = document.sentences[index].role == Role::Row;
+    if is_row && sentence.role == Role::Row && sentence.has(Tag::DATE) {
+        return None;
+    }
+    let is_near = document.share_paragraph(source, index) || (is_row && !sentence.has(Tag::DATE));
+    let proximity = if is_near { (3 - distance).max(0) } else { -2 };
+    let penalty = if sentence.has(Tag::PAST) && is_past_tense(words, words.len() - 1) {
+        4
+    } else {
+        2 * i32::from(sentence.has(Tag::DATE))
+    };
+    Some(proximity - penalty)
+}
+
+/// Whether a heading names a newsletter, a list or the school, and not a topic.
+fn is_masthead(document: &Document, heading: usize) -> bool {
+    let (sentence, words) = (&document.sentences[heading], document.get_words(heading));
+    let names_school = words
+        .iter()
+        .any(|token| token.is_any(&["school", "primary", "academy"]));
+    let is_letterhead = sentence.role == Role::Heading
+        && document.sentences[heading..]
+            .iter()
+            .take(6)
+            .skip(2)
+            .any(|later| later.role == Role::Salutation);
+    let is_list = sentence.has(Tag::LIST_HEADING)
+        && words
+            .iter()
+            .any(|token| token.is_plural && token.is("date"))
+        && !sentence.has(Tag::EVENT);
+    is_list
+        || !sentence.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT)
+            && (names_school
+                || is_letterhead
+                || sentence.has(Tag::PUBLICATION | Tag::PERSON | Tag::HONORIFIC))
+}
+
+/// Returns what the heading above `sentence`, or else the subject, says that the text is about.
+pub fn find_topic(document: &Document, sentence: usize) -> Option<Name> {
+    let sources = document
+        .list_headings(sentence)
+        .chain(document.get_subject());
+    let candidates = sources
+        .filter_map(|source| read_candidate(document, source, 0))
+        .filter(|candidate| candidate.phrase.score >= CLEAR_SCORE && !candidate.is_list());
+    let best = candidates.reduce(|best, next| {
+        if next.phrase.score > best.phrase.score + 1 {
+            next
+        } else {
+            best
+        }
+    })?;
+    Some(best.to_name(document))
+}
+
+/// Returns the event that a later sentence can mean by "it" or "the show".
+fn find_antecedent(words: &[Token]) -> Option<Phrase> {
+    let rescore = |phrase: Phrase| {
+        let run = &words[phrase.tokens.clone()];
+        let is_known = !phrase.prefix.is_empty()
+            || run.collect_tags().intersects(Tag::ANY_EVENT)
+            || run[0].is_ing_form
+            || (phrase.tokens.start > 0 && run[0].is_capitalised());
+        let floor = if run.collect_tags().contains(Tag::EVENT)
+            && !run.collect_tags().intersects(Tag::SCHOOL_CALENDAR)
+        {
+            CLEAR_SCORE - 1
+        } else {
+            0
+        };
+        Phrase {
+            score: if is_known {
+                phrase.score.max(floor)
+            } else {
+                phrase.score.min(2)
+            },
+            ..phrase
+        }
+    };
+    list_event_phrases(words)
+        .map(rescore)
+        .reduce(|best, next| if next.score > best.score { next } else { best })
+}
