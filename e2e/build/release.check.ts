@@ -64,7 +64,6 @@ describe("expo prebuild", () => {
     for (const entry of ["app.config.ts", "package.json", "assets", "config"]) {
       cpSync(path.join(APP_DIRECTORY, entry), path.join(projectDirectory, entry), { recursive: true });
     }
-    // Above the project, as in the repository. Autolinking takes every module in a project's own node_modules.
     symlinkSync(path.join(ROOT_DIRECTORY, "node_modules"), path.join(temporaryDirectory, "node_modules"));
     // Prebuild only copies these files.
     writeFileSync(path.join(projectDirectory, "firebase.android.json"), "{}");
@@ -93,8 +92,17 @@ describe("expo prebuild", () => {
   test("iOS asks only for the permissions in use, each with the app's own wording", () => {
     const expectedKeys = ["Calendars", "CalendarsFullAccess", "Camera", "PhotoLibrary"].sort();
 
-    assert.deepEqual(findAll(readInfoPlist(), /<key>NS(\w+)UsageDescription</g), expectedKeys);
+    assert.deepEqual(
+      findAll(readInfoPlist(), /<key>NS(\w+)UsageDescription</g),
+      [...expectedKeys, "LocalNetwork"].sort(),
+    );
     assert.deepEqual(findAll(readInfoPlist(), /<key>NS(\w+)UsageDescription<\/key>\s*<string>Bookbag /g), expectedKeys);
+  });
+
+  // Prebuild applies expo-dev-client's plugin whenever the workspace has it, although the release does not link it.
+  test("a release build of iOS deletes the development client's local network permission", () => {
+    assert.match(readInfoPlist(), /NSLocalNetworkUsageDescription<\/key>\s*<string>Expo Dev Launcher/);
+    assert.match(readText("app/ios/Bookbag.xcodeproj/project.pbxproj"), /Delete :NSLocalNetworkUsageDescription/);
   });
 
   test("neither platform allows plain HTTP", () => {
