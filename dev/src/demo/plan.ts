@@ -1,40 +1,20 @@
 import type { Evidence, Holiday, PlanItem, ReviewReason } from "@bookbag/api";
 import { toItemTimes } from "@bookbag/mobile/src/features/plan/item/schedule";
-import { getItemState } from "@bookbag/mobile/src/sync/operations";
+import { getItemState, NEW_ITEM_DEFAULTS } from "@bookbag/mobile/src/sync/operations";
 
 const TIME_ZONE = "Europe/London";
 
 /** A confirmed to-do for Amy, due on the demo's today. `state` is derived from the flags. */
 export function buildItem(overrides: Partial<PlanItem> = {}): PlanItem {
   const item: PlanItem = {
+    ...NEW_ITEM_DEFAULTS,
     id: "consent-form",
-    sourceId: null,
     type: "todo",
     title: "Return flu consent form",
-    startAt: null,
-    endAt: null,
     allDay: true,
     dueAt: "2026-11-02T23:59:00.000Z",
     childIds: ["amy"],
     schoolId: "oakfield",
-    notes: null,
-    location: null,
-    amountPence: null,
-    confidence: 0.95,
-    state: "confirmed",
-    isConfirmed: true,
-    isDone: false,
-    isCancelled: false,
-    isDeleted: false,
-    externalUid: null,
-    seriesId: null,
-    assigneeId: null,
-    doneBy: null,
-    evidence: null,
-    review: null,
-    proposal: null,
-    hasOpenProposal: false,
-    reminderOffsetDays: null,
     updatedAt: "2026-10-28T16:00:00.000Z",
     updatedBy: null,
     ...overrides,

@@ -9,6 +9,33 @@ export type Operation =
   | { kind: "create"; item: PlanItem; body: NewItem }
   | { kind: "update"; item: PlanItem; body: ItemEdit; memberId: string };
 
+/** The fields of a new item that its author leaves out. */
+export const NEW_ITEM_DEFAULTS = {
+  sourceId: null,
+  startAt: null,
+  endAt: null,
+  dueAt: null,
+  schoolId: null,
+  notes: null,
+  location: null,
+  amountPence: null,
+  confidence: 1,
+  state: "confirmed",
+  isConfirmed: true,
+  isDone: false,
+  isCancelled: false,
+  isDeleted: false,
+  externalUid: null,
+  seriesId: null,
+  assigneeId: null,
+  doneBy: null,
+  evidence: null,
+  review: null,
+  proposal: null,
+  hasOpenProposal: false,
+  reminderOffsetDays: null,
+} satisfies Partial<PlanItem>;
+
 export function buildUpdate(item: PlanItem, changes: ItemChanges, memberId: string, now: Date): Operation {
   // Later than the item on screen, so that a slow clock cannot lose the edit.
   const updatedAt = new Date(Math.max(now.getTime(), Date.parse(item.updatedAt) + 1)).toISOString();
@@ -18,34 +45,7 @@ export function buildUpdate(item: PlanItem, changes: ItemChanges, memberId: stri
 
 export function buildCreate(fields: Omit<NewItem, "id">, memberId: string, now: Date): Operation {
   const body = { ...fields, id: createUuid() };
-  const item: PlanItem = {
-    sourceId: null,
-    startAt: null,
-    endAt: null,
-    dueAt: null,
-    schoolId: null,
-    notes: null,
-    location: null,
-    amountPence: null,
-    ...body,
-    confidence: 1,
-    state: "confirmed",
-    isConfirmed: true,
-    isDone: false,
-    isCancelled: false,
-    isDeleted: false,
-    externalUid: null,
-    seriesId: null,
-    assigneeId: null,
-    doneBy: null,
-    evidence: null,
-    review: null,
-    proposal: null,
-    hasOpenProposal: false,
-    reminderOffsetDays: null,
-    updatedAt: now.toISOString(),
-    updatedBy: memberId,
-  };
+  const item: PlanItem = { ...NEW_ITEM_DEFAULTS, ...body, updatedAt: now.toISOString(), updatedBy: memberId };
   return { kind: "create", item, body };
 }
 

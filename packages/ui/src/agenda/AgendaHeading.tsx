@@ -1,6 +1,7 @@
 import { View } from "react-native-css/components";
 
 import { Badge } from "../data/Badge";
+import { SectionTitle } from "../layout/Section";
 import { Text } from "../text/Text";
 
 export interface AgendaHeadingProps {
@@ -16,16 +17,7 @@ export function AgendaHeading({ title, detail, holidayName, isUrgent, emptyText 
   return (
     <View className={`gap-xs px-xs pt-lg ${emptyText ? "" : "pb-sm"}`}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-sm gap-y-xs">
-        <View className="shrink flex-row flex-wrap items-baseline gap-x-sm">
-          <Text variant="bodyStrong" tone={isUrgent ? "danger" : "default"} isHeading>
-            {title}
-          </Text>
-          {detail ? (
-            <Text variant="secondary" tone="muted">
-              {detail}
-            </Text>
-          ) : null}
-        </View>
+        <SectionTitle title={title} detail={detail} tone={isUrgent ? "danger" : "default"} />
         {holidayName ? <Badge icon="holiday" label={holidayName} /> : null}
       </View>
       {emptyText ? <Text tone="muted">{emptyText}</Text> : null}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native-css/components";
 
 import { Text } from "../text/Text";
+import type { Tone } from "../theme/tone";
 
 export interface SectionProps {
   title: string;
@@ -15,15 +16,8 @@ export interface SectionProps {
 export function Section({ title, detail, footnote, children }: SectionProps) {
   return (
     <View className="gap-sm">
-      <View className="flex-row flex-wrap items-baseline gap-x-sm px-xs">
-        <Text variant="bodyStrong" isHeading>
-          {title}
-        </Text>
-        {detail ? (
-          <Text variant="secondary" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+      <View className="px-xs">
+        <SectionTitle title={title} detail={detail} />
       </View>
       {children}
       {footnote ? (
@@ -32,6 +26,21 @@ export function Section({ title, detail, footnote, children }: SectionProps) {
             {footnote}
           </Text>
         </View>
+      ) : null}
+    </View>
+  );
+}
+
+export function SectionTitle({ title, detail, tone }: Pick<SectionProps, "title" | "detail"> & { tone?: Tone }) {
+  return (
+    <View className="shrink flex-row flex-wrap items-baseline gap-x-sm">
+      <Text variant="bodyStrong" tone={tone} isHeading>
+        {title}
+      </Text>
+      {detail ? (
+        <Text variant="secondary" tone="muted">
+          {detail}
+        </Text>
       ) : null}
     </View>
   );

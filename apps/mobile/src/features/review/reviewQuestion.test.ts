@@ -6,6 +6,7 @@ const TWO_DAYS = ["2026-11-18", "2026-11-19"];
 
 test.each([
   [buildReviewFields("weekday_mismatch", TWO_DAYS), "The 18th is a Wednesday. Which day is it?"],
+  [buildReviewFields("weekday_mismatch"), "A day and a date in the letter don’t match. Have we read it right?"],
   [buildReviewFields("to_be_confirmed"), "The school hasn’t confirmed this yet. Keep it in the plan?"],
   [buildReviewFields("stale_relative_date", TWO_DAYS), "This letter was written a while ago. Which day does it mean?"],
   [buildReviewFields("ambiguous_date"), "The date isn’t clear. Is this the right day?"],

@@ -3,10 +3,10 @@ import type { PlanItem } from "@bookbag/api";
 import { formatDate } from "../../format/dates";
 import { getSchedule } from "../plan/item/schedule";
 
-function getWeekdayQuestion(item: PlanItem, timeZone: string): string {
+function getWeekdayQuestion(item: PlanItem, timeZone: string, hasChoice: boolean): string {
   // Extraction dates the item by the day of the month that the letter gave.
   const day = getSchedule(item, timeZone)?.firstDay;
-  if (!day) return "The day and the date don’t match. Which day is it?";
+  if (!day || !hasChoice) return "A day and a date in the letter don’t match. Have we read it right?";
   return `The ${formatDate(day, "ordinalDay")} is a ${formatDate(day, "weekday")}. Which day is it?`;
 }
 
@@ -15,7 +15,7 @@ export function getReviewQuestion(item: PlanItem, timeZone: string): string {
   const hasChoice = (item.review?.candidateDates.length ?? 0) > 1;
   switch (item.review?.reason) {
     case "weekday_mismatch":
-      return getWeekdayQuestion(item, timeZone);
+      return getWeekdayQuestion(item, timeZone, hasChoice);
     case "to_be_confirmed":
       return "The school hasn’t confirmed this yet. Keep it in the plan?";
     case "stale_relative_date":
