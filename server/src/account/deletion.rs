@@ -19,32 +19,40 @@ pub async fn delete_account(app: &App, user_id: Uuid) -> ApiResult<()> {
     let transaction = app.database.begin().await?;
     lock_user(&transaction, user_id).await?;
     let Some(member) = find_membership(&transaction, user_id).await? else {
-        delete_user(&transaction, user_id).await?;
+        erase_address_copies(&transaction, user_id, None).await?;
+        app_user::Entity::delete_by_id(user_id)
+            .exec(&transaction)
+            .await?;
         return Ok(transaction.commit().await?);
     };
     let change = HouseholdChange::lock(transaction, &member).await?;
+    erase_address_copies(&change.transaction, user_id, Some(member.id)).await?;
     if count_members(&change.transaction, member.household_id).await? == 1 {
         mark_household_deleted(&change, app.now()).await?;
     } else {
         delete_member(&change, &change.caller.member).await?;
     }
-    delete_user(&change.transaction, user_id).await?;
+    app_user::Entity::delete_by_id(user_id)
+        .exec(&change.transaction)
+        .await?;
     change.commit().await?;
     Ok(())
 }
 
-/// Identities, addresses, sessions and devices cascade. The rest hold only a copy of an address.
-async fn delete_user(transaction: &DatabaseTransaction, user_id: Uuid) -> Result<(), DbErr> {
+/// Covers the rows that do not cascade from the user's. `member_id` finds the letters that were
+/// sent from an address which the user has since removed.
+async fn erase_address_copies(
+    transaction: &DatabaseTransaction,
+    user_id: Uuid,
+    member_id: Option<Uuid>,
+) -> Result<(), DbErr> {
     let addresses = list_addresses(transaction, user_id).await?;
     let statement = build_statement(
         "WITH deleted_codes AS (DELETE FROM email_code WHERE email = ANY($1)),
              deleted_invites AS (DELETE FROM invite WHERE email = ANY($1))
-         UPDATE source SET sender_address = NULL WHERE sender_address = ANY($1)",
-        [addresses.into()],
+         UPDATE source SET sender_address = NULL WHERE sender_address = ANY($1) OR member_id = $2",
+        [addresses.into(), member_id.into()],
     );
     transaction.execute_raw(statement).await?;
-    app_user::Entity::delete_by_id(user_id)
-        .exec(transaction)
-        .await?;
     Ok(())
 }

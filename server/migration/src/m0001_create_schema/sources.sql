@@ -18,6 +18,7 @@ CREATE TABLE source (
 );
 CREATE INDEX ON source (household_id, received_at DESC, id DESC);
 CREATE INDEX ON source (member_id);
+CREATE INDEX ON source (sender_address) WHERE sender_address IS NOT NULL;
 CREATE INDEX ON source (school_id) WHERE school_id IS NOT NULL;
 CREATE INDEX ON source (household_id, received_at, id) WHERE status = 'queued';
 

@@ -78,7 +78,7 @@ async fn join_household(
     let household = try_lock_household(&transaction, invite.household_id)
         .await?
         .ok_or_else(build_refusal)?;
-    // A retry after a lost response succeeds, and consumes nothing.
+    // For a member of this household, as on a retry after a lost response, nothing changes.
     if let Some(member) = find_membership(&transaction, user_id).await?
         && member.household_id == household.id
     {
