@@ -2,9 +2,13 @@
 
 mod support;
 
+mod account;
+mod api;
+mod billing;
 mod feed;
-mod household_setup;
+mod household;
 mod http;
+mod identity_sign_in;
 mod inbound_mail;
 mod live_update;
 mod plan;

@@ -1,6 +1,7 @@
 //! Signed-in users, households and letters for tests.
 
 use bookbag_server::auth::find_member;
+use bookbag_server::billing::{Grant, apply_grant};
 use bookbag_server::entity::member::{self, Role};
 use bookbag_server::entity::source::SourceKind;
 use bookbag_server::source::{build_source, store_source};
@@ -8,7 +9,7 @@ use sea_orm::{ActiveModelTrait, IntoActiveModel, TransactionTrait};
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{Client, Response, TestApp};
+use super::{Client, Response, TestApp, build_path, merge_fields};
 
 /// Amy is in Year 3 and Leo in Year 4, both at Oakfield Primary School.
 pub fn build_new_household() -> Value {
@@ -85,6 +86,20 @@ impl TestApp {
         client
     }
 
+    /// Keeps the household active for the rest of the test.
+    pub async fn subscribe_household(&self, member: &Client) {
+        self.grant_subscription(member, "2099-12-31").await;
+    }
+
+    pub async fn grant_subscription(&self, member: &Client, last_date: &str) {
+        let grant = Grant {
+            database_url: self.state.config.database_url.clone(),
+            household: member.get_inbound_address().await,
+            until: last_date.parse().unwrap(),
+        };
+        apply_grant(grant, self.state.now()).await.unwrap();
+    }
+
     /// Stores `text` as an email from `sender` without SMTP, and processes it. Returns the source id.
     pub async fn add_letter(&self, sender: &Client, text: &str) -> Uuid {
         let caller = find_member(&self.state, sender.get_user_id())
@@ -134,24 +149,20 @@ impl Client {
 
     /// Sends `fields` as a new edit. Unless they include `updatedAt`, the server clamps it to now.
     pub async fn edit_item(&self, item: &Value, fields: Value) -> Response {
-        let mut edit = json!({ "editId": Uuid::now_v7(), "updatedAt": "2099-01-01T00:00:00Z" });
-        edit.as_object_mut()
-            .unwrap()
-            .extend(fields.as_object().unwrap().clone());
-        self.patch(&format!("/items/{}", item["id"].as_str().unwrap()), edit)
+        let edit = json!({ "editId": Uuid::now_v7(), "updatedAt": "2099-01-01T00:00:00Z" });
+        self.patch(&build_path("/items", item), merge_fields(edit, fields))
             .await
     }
 
     /// Adds an item by hand. `fields` override an undated to-do for the first child.
     pub async fn add_item(&self, fields: Value) -> Value {
         let child = &self.get_household().await["children"][0];
-        let mut item = json!({
+        let item = json!({
             "id": Uuid::now_v7(), "type": "todo", "title": "Return consent form", "allDay": true,
             "childIds": [child["id"]], "schoolId": child["schoolId"],
         });
-        item.as_object_mut()
-            .unwrap()
-            .extend(fields.as_object().unwrap().clone());
-        self.post("/items", item).await.expect_success()
+        self.post("/items", merge_fields(item, fields))
+            .await
+            .expect_success()
     }
 }

@@ -89,6 +89,14 @@ impl TestApp {
             .send_message(envelope_from, envelope_to, message.as_ref())
             .await
     }
+
+    /// Sends `text` as a plain email, runs its jobs, and returns the final reply.
+    pub async fn forward_letter(&self, from: &str, to: &str, text: &str) -> String {
+        let message = format!("From: {from}\nTo: {to}\nSubject: Fwd: School news\n\n{text}\n");
+        let reply = self.send_mail(from, to, message).await;
+        self.run_jobs().await;
+        reply
+    }
 }
 
 impl Client {

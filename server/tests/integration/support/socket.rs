@@ -30,6 +30,15 @@ impl TestApp {
 }
 
 impl LiveSocket {
+    /// Skips the messages before the close frame.
+    pub async fn wait_for_close_code(&mut self) -> u64 {
+        loop {
+            if let Some(code) = self.receive_message().await["closeCode"].as_u64() {
+                return code;
+            }
+        }
+    }
+
     /// The next message, or `{ "closeCode": … }` when the server closes the socket.
     pub async fn receive_message(&mut self) -> Value {
         let frame = tokio::time::timeout(RECEIVE_TIMEOUT, self.0.next())
