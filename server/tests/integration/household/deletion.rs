@@ -87,6 +87,10 @@ async fn erasure_leaves_nothing_in_any_table_the_job_queue_or_the_object_store()
         owner, id, item_id, ..
     } = &household;
     app.subscribe_household(owner).await;
+    let child =
+        json!({ "firstName": "Zara", "colour": "#1f6f6b", "schoolId": household.school_id });
+    owner.post("/children", child).await.expect_success();
+    app.run_jobs().await;
     owner
         .edit_item(&json!({ "id": item_id }), json!({ "notes": "Blue form" }))
         .await
