@@ -28,7 +28,7 @@ export function PaywallScreen({ navigation }: StackScreenProps<"Paywall">) {
           message="Kept safe, and read as soon as you’re subscribed."
         />
       )}
-      <Stack canGrow>
+      <Stack gap="lg" justify="center" canGrow>
         <Point
           icon="mail"
           title="Every letter, read for you"

@@ -38,14 +38,7 @@ export function SetupScreen({ onCreated }: { onCreated: () => void }) {
   );
 
   return (
-    <Screen
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button label="Start 7-day free trial" isLoading={isPending} onPress={() => void submit()} />
-        </>
-      }
-    >
+    <Screen>
       <Intro title="Set up your household" message="So that each letter finds the right child." />
       <Banner icon="invite" title="I have an invite code" onPress={() => navigation.navigate("Join")} />
       <FormProvider {...form}>
@@ -70,6 +63,9 @@ export function SetupScreen({ onCreated }: { onCreated: () => void }) {
         <SchoolDrafts />
         <ChildDrafts />
       </FormProvider>
+      {/* Not in the footer, where it would make the first screenful look like the whole form. */}
+      <ErrorNotice error={error} />
+      <Button label="Start 7-day free trial" isLoading={isPending} onPress={() => void submit()} />
       <AccountFooter />
     </Screen>
   );
