@@ -2,6 +2,7 @@ import { readConfig } from "@bookbag/mobile/src/config";
 import type { Services } from "@bookbag/mobile/src/services";
 import { nativeImages } from "@bookbag/mobile/src/services/native/images";
 import type { StorageService } from "@bookbag/mobile/src/services/storage";
+import { palettes } from "@bookbag/ui/src/theme/tokens";
 
 import { createFakeServices, type FakeServices } from ".";
 import { createFakeFiles } from "./files";
@@ -20,6 +21,11 @@ const browserStorage: StorageService = {
   getAllKeys: async () => Object.keys(localStorage),
 };
 
+/** On a phone a multiline field grows with its text, and a switch keeps its `thumbColor` while it is on. */
+const PHONE_CONTROL_CSS = `
+  textarea { field-sizing: content }
+  div:has(+ input[role="switch"]) { background-color: ${palettes.light.surface} !important }`;
+
 /** The browser preview: every capability is a fake. `?api=URL` replaces the configured API address. */
 export function createDevServices(): Services {
   const services = createFakeServices({
@@ -33,8 +39,7 @@ export function createDevServices(): Services {
   // expo-image-manipulator also runs in a browser, so crop and rotation are real and the upload is a JPEG.
   const { normalize, rotateClockwise, crop } = nativeImages;
   Object.assign(services.images, { normalize, rotateClockwise, crop });
-  // A phone's multiline field grows with its text.
-  document.head.insertAdjacentHTML("beforeend", "<style>textarea { field-sizing: content }</style>");
+  document.head.insertAdjacentHTML("beforeend", `<style>${PHONE_CONTROL_CSS}</style>`);
   addEventListener("online", () => services.network.setOnline(true));
   addEventListener("offline", () => services.network.setOnline(false));
   globalThis.fakeServices = services;

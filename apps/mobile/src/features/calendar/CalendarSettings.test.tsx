@@ -76,17 +76,21 @@ test("choosing another calendar moves the events", async () => {
 });
 
 test.each([
-  { choice: "Turn off and remove events", expectedCount: 0 },
-  { choice: "Turn off and keep events", expectedCount: 1 },
-])("$choice leaves $expectedCount in the calendar", async ({ choice, expectedCount }) => {
-  const { user, services } = await turnSyncOn();
+  { shouldRemoveEvents: true, expectedCount: 0 },
+  { shouldRemoveEvents: false, expectedCount: 1 },
+])(
+  "turning off with removal $shouldRemoveEvents leaves $expectedCount events",
+  async ({ shouldRemoveEvents, expectedCount }) => {
+    const { user, services } = await turnSyncOn();
 
-  await fireEvent(await findSwitch(), "valueChange", false);
-  await user.press(await findButton(choice));
+    await fireEvent(await findSwitch(), "valueChange", false);
+    await fireEvent(await screen.findByLabelText("Also remove the events it added"), "valueChange", shouldRemoveEvents);
+    await user.press(await findButton("Turn off"));
 
-  await screen.findByText("See the plan in your own calendar");
-  expect(services.calendar.events).toHaveLength(expectedCount);
-});
+    await screen.findByText("See the plan in your own calendar");
+    expect(services.calendar.events).toHaveLength(expectedCount);
+  },
+);
 
 test("Retry writes the events that failed", async () => {
   const { user, services } = await openSettings();

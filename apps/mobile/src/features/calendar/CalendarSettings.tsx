@@ -1,7 +1,5 @@
 import {
   Banner,
-  Button,
-  ConfirmDialog,
   DetailRow,
   EmptyState,
   ErrorState,
@@ -12,8 +10,10 @@ import {
   Skeleton,
   SwitchRow,
 } from "@bookbag/ui";
+import { useState } from "react";
 
 import { formatDateFrom, formatTime, getRelativeDayName, toLocalDate, toLocalTime } from "../../format/dates";
+import { ActionDialog } from "../../forms/ActionDialog";
 import { useToday } from "../../sync";
 import { useHousehold } from "../household/useHousehold";
 import { useCalendarSettings, type CalendarSettingsState } from "./useCalendarSettings";
@@ -77,30 +77,42 @@ export function CalendarSettings() {
           onValueChange={settings.setIsOn}
         />
         {isOn && (
-          <DetailRow icon="event" label="Calendar" value={calendar?.title ?? "Choose"} onPress={settings.openChooser} />
+          <DetailRow
+            hasChevron
+            icon="event"
+            label="Calendar"
+            value={calendar?.title ?? "Choose"}
+            onPress={settings.openChooser}
+          />
         )}
       </List>
       <Sheet isOpen={settings.openDialog === "choose"} title="Which calendar?" onClose={settings.closeDialog}>
         <CalendarOptions settings={settings} />
       </Sheet>
-      <ConfirmDialog
-        isOpen={settings.openDialog === "stop"}
-        title="Turn off calendar sync?"
-        message={`You can keep the events that Bookbag added to ${calendar ? `“${calendar.title}”` : "your calendar"}, or remove them. Your own events aren’t touched.`}
-        confirmLabel="Turn off and remove events"
-        isDestructive
-        isLoading={settings.isStopping}
-        onConfirm={() => settings.stopSync(true)}
-        onCancel={settings.closeDialog}
-      >
-        <Button
-          label="Turn off and keep events"
-          variant="secondary"
-          isDisabled={settings.isStopping}
-          onPress={() => settings.stopSync(false)}
-        />
-      </ConfirmDialog>
+      {settings.openDialog === "stop" && <StopSyncDialog settings={settings} />}
     </Section>
+  );
+}
+
+function StopSyncDialog({ settings }: { settings: CalendarSettingsState }) {
+  const [shouldRemoveEvents, setShouldRemoveEvents] = useState(false);
+  return (
+    <ActionDialog
+      title="Turn off calendar sync?"
+      message="Bookbag will stop updating your calendar. Your own events aren’t touched."
+      confirmLabel="Turn off"
+      isDestructive={shouldRemoveEvents}
+      action={() => settings.stopSync(shouldRemoveEvents)}
+      onClose={settings.closeDialog}
+    >
+      <List>
+        <SwitchRow
+          title="Also remove the events it added"
+          value={shouldRemoveEvents}
+          onValueChange={setShouldRemoveEvents}
+        />
+      </List>
+    </ActionDialog>
   );
 }
 

@@ -1,5 +1,4 @@
-import { showToast } from "@bookbag/ui";
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { useServices } from "../../services/context";
@@ -31,13 +30,6 @@ export function useCalendarSettings() {
     staleTime: 0,
     meta: { persist: false },
   });
-  const stopping = useMutation({
-    mutationFn: (shouldRemoveEvents: boolean) =>
-      stopCalendarSync(services, { householdId: household.id, today, shouldRemoveEvents }),
-    onError: () =>
-      showToast({ message: "Some events couldn’t be removed, so sync is still on. Please try again.", isError: true }),
-    onSettled: () => setOpenDialog(undefined),
-  });
 
   async function startSync(): Promise<void> {
     const isGranted = (await permission.request()) === "granted";
@@ -54,12 +46,12 @@ export function useCalendarSettings() {
     isReady: isLoaded && permission.state !== undefined,
     isOn: isPermitted && calendarId !== null,
     needsPermission: !isPermitted && (wasRefused || permission.state === "denied"),
-    isStopping: stopping.isPending,
     setIsOn: (isOn: boolean) => (isOn ? void startSync() : setOpenDialog("stop")),
     openChooser: () => setOpenDialog("choose"),
     closeDialog: () => setOpenDialog(undefined),
     openSettings: () => void services.openSettings(),
-    stopSync: (shouldRemoveEvents: boolean) => stopping.mutate(shouldRemoveEvents),
+    stopSync: (shouldRemoveEvents: boolean) =>
+      stopCalendarSync(services, { householdId: household.id, today, shouldRemoveEvents }),
     retrySync,
     chooseCalendar(chosenId: string) {
       store.setState({ calendarId: chosenId });

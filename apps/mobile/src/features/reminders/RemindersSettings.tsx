@@ -42,9 +42,16 @@ export function RemindersSettings() {
       )}
       <List>
         {state === "granted" && (
-          <DetailRow icon="bell" label="Notifications" value="On" onPress={() => void services.openSettings()} />
+          <DetailRow
+            hasChevron
+            icon="bell"
+            label="Notifications"
+            value="On"
+            onPress={() => void services.openSettings()}
+          />
         )}
         <DetailRow
+          hasChevron
           icon="clock"
           label="Remind me"
           value={formatReminderOffsets(offsetDays)}

@@ -8,9 +8,10 @@ import {
   Screen,
   Stack,
   VirtualList,
+  type VirtualListRef,
 } from "@bookbag/ui";
-import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useNavigation, useScrollToTop } from "@react-navigation/native";
+import { useRef, useState } from "react";
 
 import { QueryState, StatusNotices } from "../../sync";
 import { DraftBanners } from "../capture/DraftBanners";
@@ -24,6 +25,8 @@ export function SourcesScreen() {
   const { isReadOnly } = useHousehold();
   const { query, entries, loadNextPage } = useSources();
   const [isAddOpen, setIsAddOpen] = useState(false);
+  const listRef = useRef<VirtualListRef<SourceEntry>>(null);
+  useScrollToTop(listRef);
   const hasEntries = entries.length > 0;
 
   const addButton = (
@@ -59,6 +62,7 @@ export function SourcesScreen() {
     >
       {hasEntries ? (
         <VirtualList
+          ref={listRef}
           data={entries}
           keyExtractor={({ source }) => source.id}
           renderItem={({ item }) => <SourceListEntry {...item} />}
