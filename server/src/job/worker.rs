@@ -20,14 +20,17 @@ const RESTART_DELAY: Duration = Duration::from_secs(1);
 /// apalis requeues an interrupted job without limit, so one that crashes the process needs this.
 const MAX_INTERRUPTION_COUNT: usize = 10;
 
+/// Each worker has a task of its own. A worker queries the database whenever its task is woken,
+/// so workers that shared one would wake each other without end.
 pub async fn run_workers(app: AppState, shutdown: CancellationToken) {
-    join_all(Queue::ALL.map(|queue| supervise_worker(&app, queue, &shutdown))).await;
+    let spawn_worker = |queue| tokio::spawn(supervise_worker(app.clone(), queue, shutdown.clone()));
+    join_all(Queue::ALL.map(spawn_worker)).await;
 }
 
 /// A worker returns on any database error, so it is started again under a new name.
-async fn supervise_worker(app: &AppState, queue: Queue, shutdown: &CancellationToken) {
+async fn supervise_worker(app: AppState, queue: Queue, shutdown: CancellationToken) {
     while !shutdown.is_cancelled() {
-        if let Err(error) = run_worker(app, queue, shutdown.clone()).await {
+        if let Err(error) = run_worker(&app, queue, shutdown.clone()).await {
             tracing::warn!(queue = queue.get_name(), %error, "worker stopped");
             shutdown
                 .run_until_cancelled(tokio::time::sleep(RESTART_DELAY))
