@@ -10,6 +10,7 @@ test.each([
   ["a done deadline that has passed", { ...buildDeadlineFields("2026-10-30"), isDone: true }, []],
   ["an event that has passed", buildEventFields("2026-11-01"), []],
   ["a to-do with no date", { dueAt: null }, ["undated"]],
+  ["a done to-do with no date", { dueAt: null, isDone: true }, ["undated"]],
   ["an event on the last day of week 8", buildEventFields("2026-12-27"), ["2026-12-27"]],
   ["an event after week 8", buildEventFields("2026-12-28"), ["later"]],
   ["a cancelled event", { ...buildEventFields("2026-11-04"), isCancelled: true }, ["2026-11-04"]],

@@ -50,7 +50,8 @@ export function buildAgenda({ items, today, timeZone, holidays = [], pinnedDays 
   for (const item of sortItems(items, timeZone)) {
     const schedule = getSchedule(item, timeZone);
     if (!schedule) {
-      if (!item.isDone) groups.undated.push(item);
+      // The server lists a done one until the end of the day on which it was ticked.
+      groups.undated.push(item);
     } else if (schedule.lastDay < today) {
       if (isOpenTask(item)) groups.overdue.push(item);
     } else if (schedule.firstDay > lastAgendaDay) {
