@@ -7,6 +7,7 @@ use clap::Parser;
 use ipnet::IpNet;
 use lettre::message::Mailbox;
 
+use crate::ask::language_model::LanguageModelConfig;
 use crate::inbound_mail::InboundMailConfig;
 use crate::secret::SecretKey;
 
@@ -94,6 +95,9 @@ pub struct Config {
     /// The iOS app's bundle identifier.
     #[arg(long, env, default_value = "app.bookbag")]
     pub push_apns_topic: String,
+
+    #[command(flatten)]
+    pub language_model: LanguageModelConfig,
 
     /// A tracing filter for the JSON log on stdout.
     #[arg(long, env, default_value = "warn,bookbag_server=info")]

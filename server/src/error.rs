@@ -40,6 +40,7 @@ pub enum ErrorCode {
     TextTooShort,
     InvalidInput,
     RateLimited,
+    DailyLimitReached,
     InternalError,
     Unavailable,
 }
@@ -68,7 +69,7 @@ impl ErrorCode {
             Self::PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             Self::UnsupportedFile => StatusCode::UNSUPPORTED_MEDIA_TYPE,
             Self::InvalidInput | Self::TextTooShort => StatusCode::UNPROCESSABLE_ENTITY,
-            Self::RateLimited => StatusCode::TOO_MANY_REQUESTS,
+            Self::RateLimited | Self::DailyLimitReached => StatusCode::TOO_MANY_REQUESTS,
             Self::InternalError => StatusCode::INTERNAL_SERVER_ERROR,
             Self::Unavailable => StatusCode::SERVICE_UNAVAILABLE,
         }

@@ -1,6 +1,7 @@
 //! Bookbag's server: the HTTP API, the inbound mail listener and the background jobs.
 
 pub mod account;
+pub mod ask;
 pub mod attachment;
 pub mod auth;
 pub mod billing;

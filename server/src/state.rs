@@ -7,6 +7,7 @@ use mail_auth::MessageAuthenticator;
 use object_store::ObjectStore;
 use sea_orm::DatabaseConnection;
 
+use crate::ask::language_model::LanguageModel;
 use crate::auth::access_token::AccessTokenKeys;
 use crate::auth::key_set::KeySetCache;
 use crate::clock::Clock;
@@ -35,6 +36,7 @@ pub struct App {
     pub hub: Hub,
     pub feed_client: FeedClient,
     pub push_gateway: Option<PushGateway>,
+    pub language_model: Option<LanguageModel>,
 }
 
 pub type AppState = Arc<App>;
@@ -52,6 +54,7 @@ impl App {
             hub: Hub::default(),
             feed_client: FeedClient::new(&config.feed_allowed_networks)?,
             push_gateway: PushGateway::from_config(&config)?,
+            language_model: LanguageModel::from_config(&config.language_model)?,
             config,
             database,
             services,

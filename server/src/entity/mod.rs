@@ -11,6 +11,8 @@ pub mod invite;
 pub mod member;
 pub mod plan_item;
 pub mod plan_item_source;
+pub mod question;
+pub mod question_citation;
 pub mod refresh_token;
 pub mod reminder;
 pub mod school;

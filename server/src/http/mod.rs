@@ -25,6 +25,7 @@ fn build_api_router() -> ApiRouter {
     ApiRouter::new()
         .merge(health::build_router())
         .merge(crate::account::build_router())
+        .merge(crate::ask::build_router())
         .merge(crate::auth::build_router())
         .merge(crate::billing::build_router())
         .merge(crate::feed::build_router())

@@ -11,7 +11,7 @@ pub use self::periodic::{purge_expired_rows, run_periodic_tasks};
 pub use self::queue::{JobAttempt, Queue, enqueue_job, enqueue_jobs, run_attempt};
 pub use self::worker::run_workers;
 use crate::state::App;
-use crate::{auth, feed, household, source};
+use crate::{ask, auth, feed, household, source};
 
 /// Stored as JSON: a later release must still read every variant that an earlier one wrote.
 #[derive(Debug, Clone, Serialize, Deserialize)]
@@ -33,6 +33,9 @@ pub enum Job {
     SendInvite {
         invite_id: Uuid,
     },
+    ProposeMissedItems {
+        source_id: Uuid,
+    },
 }
 
 impl Job {
@@ -42,6 +45,7 @@ impl Job {
             Self::ProcessSource { .. } => Queue::Sources,
             Self::ProcessSourceWithFiles { .. } => Queue::Attachments,
             Self::SendEmailCode { .. } | Self::SendInvite { .. } => Queue::Mail,
+            Self::ProposeMissedItems { .. } => Queue::LanguageModel,
         }
     }
 
@@ -54,6 +58,9 @@ impl Job {
             Self::ProcessSource { source_id } => source::process_source(app, source_id).await,
             Self::ProcessSourceWithFiles { source_id } => {
                 source::process_source_with_files(app, source_id).await
+            }
+            Self::ProposeMissedItems { source_id } => {
+                ask::language_model::propose_missed_items(app, source_id).await
             }
             Self::SendEmailCode { code_id } => auth::email_code::send_code(app, code_id).await,
             Self::SendInvite { invite_id } => household::invite::send_invite(app, invite_id).await,

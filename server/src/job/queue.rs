@@ -23,10 +23,17 @@ pub enum Queue {
     Attachments,
     Mail,
     Feeds,
+    LanguageModel,
 }
 
 impl Queue {
-    pub const ALL: [Self; 4] = [Self::Sources, Self::Attachments, Self::Mail, Self::Feeds];
+    pub const ALL: [Self; 5] = [
+        Self::Sources,
+        Self::Attachments,
+        Self::Mail,
+        Self::Feeds,
+        Self::LanguageModel,
+    ];
 
     pub fn get_name(self) -> &'static str {
         match self {
@@ -34,12 +41,13 @@ impl Queue {
             Self::Attachments => "attachments",
             Self::Mail => "mail",
             Self::Feeds => "feeds",
+            Self::LanguageModel => "language_model",
         }
     }
 
     pub(super) fn get_concurrency(self) -> usize {
         match self {
-            Self::Attachments => 2,
+            Self::Attachments | Self::LanguageModel => 2,
             Self::Sources | Self::Mail | Self::Feeds => 8,
         }
     }

@@ -37,6 +37,21 @@ impl<'a> EvidenceText<'a> {
         self.utf16_offsets[chunk_index] + count_utf16_units(chunk_prefix)
     }
 
+    /// The byte range that `evidence` was built from, or `None` if the text ends before it does.
+    pub fn find_span(&self, evidence: &Evidence) -> Option<Range<usize>> {
+        Some(self.to_byte_offset(evidence.start)?..self.to_byte_offset(evidence.end)?)
+    }
+
+    fn to_byte_offset(&self, utf16_offset: u32) -> Option<usize> {
+        let chunk_index = self
+            .utf16_offsets
+            .partition_point(|&offset| offset < utf16_offset)
+            .saturating_sub(1);
+        (chunk_index * INDEX_STRIDE_BYTES..=self.text.len()).find(|&offset| {
+            self.text.is_char_boundary(offset) && self.to_utf16_offset(offset) == utf16_offset
+        })
+    }
+
     /// `None` if `span` is not a range of whole characters in the text.
     pub fn build_evidence(&self, span: Range<usize>) -> Option<Evidence> {
         let quotation = self.text.get(span.clone())?.replace('\n', " ");
@@ -102,6 +117,13 @@ mod tests {
         let text = format!("{} pay £5", "🎉£".repeat(200));
         let evidence = build_for(&text, "pay £5");
         assert_eq!((evidence.start, evidence.end), (601, 607));
+    }
+
+    #[test]
+    fn evidence_converts_back_to_its_span() {
+        let text = format!("{} pay £5", "🎉£".repeat(200));
+        let span = EvidenceText::new(&text).find_span(&build_for(&text, "pay £5"));
+        assert_eq!(&text[span.unwrap()], "pay £5");
     }
 
     #[test]

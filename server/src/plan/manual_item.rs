@@ -2,7 +2,7 @@
 
 use chrono::{DateTime, Utc};
 use chrono_tz::Tz;
-use sea_orm::{ColumnTrait, DatabaseTransaction, EntityTrait, QueryFilter, Set, TransactionTrait};
+use sea_orm::{ColumnTrait, EntityTrait, QueryFilter, TransactionTrait};
 
 use super::draft::{build_blank_item, record_extracted_values};
 use super::input::{NewItem, check_time_order};
@@ -15,8 +15,7 @@ use crate::entity::source::{self, SourceKind, SourceStatus};
 use crate::error::{ApiError, ApiResult};
 use crate::household::store::lock_household;
 use crate::input::discard_blank;
-use crate::live_update::{Topic, notify_household};
-use crate::source::{build_source, store_source};
+use crate::source::{build_source, mark_empty_source_done, store_source};
 use crate::state::App;
 
 pub async fn add_item(app: &App, caller: &CurrentMember, input: NewItem) -> ApiResult<Model> {
@@ -68,22 +67,6 @@ pub async fn add_item(app: &App, caller: &CurrentMember, input: NewItem) -> ApiR
     link_to_source(&transaction, source_id, std::slice::from_ref(&item)).await?;
     transaction.commit().await?;
     Ok(item)
-}
-
-async fn mark_empty_source_done(
-    transaction: &DatabaseTransaction,
-    source: &source::Model,
-) -> ApiResult<()> {
-    source::Entity::update_many()
-        .set(source::ActiveModel {
-            status: Set(SourceStatus::Done),
-            ..Default::default()
-        })
-        .filter(source::Column::Id.eq(source.id))
-        .filter(source::Column::Status.eq(SourceStatus::Empty))
-        .exec(transaction)
-        .await?;
-    Ok(notify_household(transaction, source.household_id, &[Topic::Sources]).await?)
 }
 
 fn build_item(

@@ -16,5 +16,5 @@ pub use self::delete::remove_source;
 pub use self::intake::{NewFile, NewSource, receive_source};
 pub use self::process::{process_source, process_source_with_files};
 pub use self::routes::build_router;
-pub use self::status::{mark_source_failed, start_next_queued_source};
-pub use self::store::{build_source, store_source};
+pub use self::status::{mark_empty_source_done, mark_source_failed, start_next_queued_source};
+pub use self::store::{build_source, list_linked_items, store_source};

@@ -96,6 +96,9 @@ async fn store_result(app: &App, source_id: Uuid, contents: FileContents) -> any
     {
         learn_sender_domain(&transaction, school_id, &sender).await?;
     }
+    if app.language_model.is_some() {
+        enqueue_job(&transaction, Job::ProposeMissedItems { source_id }).await?;
+    }
     start_next_queued_source(&transaction, &household, app.now()).await?;
     Ok(transaction.commit().await?)
 }

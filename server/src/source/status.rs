@@ -71,6 +71,16 @@ pub async fn mark_source_failed(app: &App, source_id: Uuid) -> anyhow::Result<()
     Ok(transaction.commit().await?)
 }
 
+/// For a source that has gained an item since it was processed.
+pub async fn mark_empty_source_done(
+    transaction: &DatabaseTransaction,
+    source: &source::Model,
+) -> Result<(), DbErr> {
+    let update = build_transition(source.id, SourceStatus::Empty, SourceStatus::Done);
+    apply_transition(transaction, source.household_id, update).await?;
+    Ok(())
+}
+
 /// A feed's source is never read as a letter.
 async fn start_processing(
     transaction: &DatabaseTransaction,

@@ -89,7 +89,7 @@ pub(super) async fn list_files(
 }
 
 /// The items that the source mentions, deleted ones too, each with its evidence in that source.
-pub(super) async fn list_linked_items(
+pub async fn list_linked_items(
     connection: &impl ConnectionTrait,
     source_id: Uuid,
 ) -> Result<Vec<(plan_item::Model, Option<Evidence>)>, DbErr> {

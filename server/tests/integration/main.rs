@@ -4,6 +4,7 @@ mod support;
 
 mod account;
 mod api;
+mod ask;
 mod billing;
 mod feed;
 mod household;

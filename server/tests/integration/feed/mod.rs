@@ -1,5 +1,6 @@
 //! School calendar feeds, fetched from a loopback server.
 
+mod ask;
 mod cancellation;
 mod fetching;
 mod host;

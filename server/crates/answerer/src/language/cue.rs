@@ -1,0 +1,191 @@
+//! Finds the phrases of `data/cues.txt` in a question or a sentence.
+
+use std::{ops::Range, sync::LazyLock};
+
+use serde::{
+    Deserialize,
+    de::value::{Error, StrDeserializer},
+};
+
+use super::{
+    Word,
+    phrase_table::{PhraseTable, read_table},
+};
+
+/// A section of `data/cues.txt`.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Deserialize)]
+#[serde(rename_all = "snake_case")]
+pub enum Cue {
+    Neutral,
+    AsksDate,
+    AsksTime,
+    AsksDuration,
+    AsksCost,
+    AsksDebt,
+    AsksPaymentMethod,
+    AsksPlace,
+    AsksDeadline,
+    AsksKit,
+    AsksClothing,
+    AsksStatus,
+    AsksOpening,
+    AsksPerson,
+    AsksContact,
+    AsksCount,
+    AsksExplanation,
+    AsksYesOrNo,
+    AsksExistence,
+    AsksOverview,
+    AsksAgenda,
+    AsksNext,
+    Deadline,
+    Due,
+    Paying,
+    Paperwork,
+    Former,
+    NewDate,
+    TermEnd,
+    TermStart,
+    AsksTermEnd,
+    AsksTermStart,
+    HalfTerm,
+    Holiday,
+    Closure,
+    Weekly,
+    Cancelled,
+    Changed,
+    Conditional,
+    Ending,
+    Departure,
+    Arrival,
+    Beginning,
+    ContactHours,
+    EventPrice,
+    Spending,
+    Deposit,
+    Balance,
+    Total,
+    Debt,
+    Takings,
+    NoCharge,
+    PaymentMethod,
+    Kit,
+    Need,
+    NeedToAct,
+    Clothing,
+    Journey,
+    Located,
+    VenueLabel,
+    Venue,
+    Person,
+    Duration,
+    Quantity,
+    Greeting,
+    TopicShift,
+    BackReference,
+    SameDay,
+    Newsletter,
+}
+
+pub(super) const CUE_TABLE: &str = include_str!("../../data/cues.txt");
+
+static PHRASES: LazyLock<PhraseTable<Cue>> = LazyLock::new(|| {
+    let phrases = read_table(CUE_TABLE)
+        .into_iter()
+        .flat_map(|(section, line)| {
+            let cue = Cue::deserialize(StrDeserializer::<Error>::new(section))
+                .expect("each section of cues.txt names a Cue");
+            line.split(',').map(move |phrase| (phrase.trim(), cue))
+        });
+    PhraseTable::new(phrases, str::to_owned)
+});
+
+/// The cues of one text, each with its byte range.
+#[derive(Debug, Clone, Default)]
+pub struct Cues(Vec<(Cue, Range<usize>)>);
+
+impl Cues {
+    pub fn find(words: &[Word]) -> Self {
+        let texts: Vec<_> = words.iter().map(|word| word.text.as_str()).collect();
+        let matches = PHRASES.find_all(&texts);
+        let is_neutralised = |range: &Range<usize>| {
+            matches.iter().any(|(cue, outer)| match cue {
+                Cue::Neutral => outer.contains(&range.start),
+                // "Half term begins" is not a start of term.
+                Cue::HalfTerm => {
+                    outer.start < range.start && range.start < outer.end && range.end > outer.end
+                }
+                _ => false,
+            })
+        };
+        Self(
+            matches
+                .iter()
+                .filter(|(_, range)| !is_neutralised(range))
+                .map(|(cue, range)| {
+                    (
+                        *cue,
+                        words[range.start].span.start..words[range.end - 1].span.end,
+                    )
+                })
+                .collect(),
+        )
+    }
+
+    pub fn has(&self, cue: Cue) -> bool {
+        self.list_spans(cue).next().is_some()
+    }
+
+    pub fn has_any(&self, cues: &[Cue]) -> bool {
+        cues.iter().any(|cue| self.has(*cue))
+    }
+
+    pub fn list_spans(&self, cue: Cue) -> impl Iterator<Item = &Range<usize>> {
+        self.0
+            .iter()
+            .filter(move |(found, _)| *found == cue)
+            .map(|(_, span)| span)
+    }
+
+    /// Whether `cue` starts within `window`.
+    pub fn has_within(&self, cue: Cue, window: &Range<usize>) -> bool {
+        self.list_spans(cue)
+            .any(|span| window.contains(&span.start))
+    }
+
+    /// Returns the one of `cues` that ends last within `window`. The earlier of `cues` wins a tie.
+    pub fn find_last(&self, cues: &[Cue], window: &Range<usize>) -> Option<Cue> {
+        self.list_within(cues, window)
+            .into_iter()
+            .rev()
+            .max_by_key(|(_, span)| span.end)
+            .map(|(cue, _)| cue)
+    }
+
+    /// Returns the one of `cues` that starts first within `window`. The earlier of `cues` wins a tie.
+    pub fn find_first(&self, cues: &[Cue], window: &Range<usize>) -> Option<Cue> {
+        self.list_within(cues, window)
+            .into_iter()
+            .min_by_key(|(_, span)| span.start)
+            .map(|(cue, _)| cue)
+    }
+
+    fn list_within(&self, cues: &[Cue], window: &Range<usize>) -> Vec<(Cue, &Range<usize>)> {
+        cues.iter()
+            .flat_map(|cue| self.list_spans(*cue).map(|span| (*cue, span)))
+            .filter(|(_, span)| window.contains(&span.start))
+            .collect()
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::language::split_words;
+
+    #[test]
+    fn a_neutral_phrase_hides_the_cues_inside_it() {
+        assert!(Cues::find(&split_words("when does it end")).has(Cue::Ending));
+        assert!(!Cues::find(&split_words("the end of year trip")).has(Cue::Ending));
+    }
+}

@@ -1,0 +1,54 @@
+//! Reads a household's sources and items into topics: everything that was said about one event or request.
+
+mod amount;
+mod date;
+mod letter;
+mod place;
+mod plan;
+mod section;
+mod statement;
+mod theme;
+mod time;
+mod topic;
+
+pub use amount::AmountRole;
+pub use date::{DateMention, DateRole};
+pub use statement::Statement;
+pub use time::TimeRole;
+pub use topic::{Topic, read_topics};
+
+use std::ops::Range;
+
+const CLAUSE_SEPARATORS: [&str; 6] = [", ", "; ", " and ", " but ", " so ", " with "];
+
+/// Returns, for each of `spans`, the text before it and the text after it that belong to its clause.
+fn list_surroundings<'a>(
+    spans: impl Iterator<Item = &'a Range<usize>>,
+    text: &str,
+) -> Vec<(Range<usize>, Range<usize>)> {
+    let spans: Vec<_> = spans.collect();
+    let mut surroundings: Vec<_> = spans
+        .iter()
+        .map(|span| (0..span.start, span.end..text.len()))
+        .collect();
+    for (index, pair) in spans.windows(2).enumerate() {
+        let gap = pair[0].end.min(pair[1].start)..pair[1].start;
+        let separators = CLAUSE_SEPARATORS
+            .iter()
+            .filter_map(|separator| text[gap.clone()].find(separator));
+        let boundary = separators.min().map(|offset| gap.start + offset);
+        surroundings[index].1 = gap.start..boundary.unwrap_or(gap.end);
+        surroundings[index + 1].0 = boundary.unwrap_or(gap.start)..gap.end;
+    }
+    surroundings
+}
+
+/// Returns the last `byte_count` bytes of `window`.
+fn keep_end(window: &Range<usize>, byte_count: usize) -> Range<usize> {
+    window.end.saturating_sub(byte_count).max(window.start)..window.end
+}
+
+/// Returns the first `byte_count` bytes of `window`.
+fn keep_start(window: &Range<usize>, byte_count: usize) -> Range<usize> {
+    window.start..window.end.min(window.start + byte_count)
+}

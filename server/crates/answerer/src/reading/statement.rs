@@ -1,0 +1,183 @@
+//! One sentence of a source, or one plan item put into words, with the facts that it holds.
+
+use std::ops::Range;
+
+use bookbag_extraction::Audience;
+use chrono::{DateTime, NaiveDate, Utc, Weekday};
+use uuid::Uuid;
+
+use super::{
+    DateMention, DateRole,
+    amount::{AmountMention, read_amounts},
+    date::read_dates,
+    place::{find_place, has_destination},
+    theme::Theme,
+    time::{TimeMention, read_times},
+};
+use crate::{
+    Item, ItemState, Source,
+    language::{Cue, Cues, Terms, list_broader_terms, list_terms, split_words},
+    question::Term,
+};
+
+const MAX_SIGNATURE_WORD_COUNT: usize = 6;
+
+/// When a letter arrived or an item was changed.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
+pub struct Recency {
+    pub instant: DateTime<Utc>,
+    /// At one instant, the plan comes after the letters, and the letters are in the order of their ids.
+    pub is_plan: bool,
+    source_id: Uuid,
+}
+
+#[derive(Debug, Clone)]
+pub struct Statement<'a> {
+    pub source: &'a Source,
+    /// A later statement supersedes an earlier one.
+    pub stated_at: Recency,
+    pub text: String,
+    /// The byte range of `text` in the source. `None` when `text` describes a plan item.
+    pub span: Option<Range<usize>>,
+    /// The items that were extracted from it, or the one that it describes.
+    pub items: Vec<&'a Item>,
+    pub audience: Audience,
+
+    pub cues: Cues,
+    pub dates: Vec<DateMention>,
+    /// The days on which it recurs ("PE is on Thursdays").
+    pub weekdays: Vec<Weekday>,
+    pub times: Vec<TimeMention>,
+    pub amounts: Vec<AmountMention>,
+    pub place_offset: Option<usize>,
+
+    pub theme: Theme,
+    pub terms: Terms,
+    pub broader_terms: Terms,
+    /// The terms of the headings and sentences that name its section's event.
+    pub name_terms: Terms,
+    pub broader_name_terms: Terms,
+    /// The terms of its letter's title and its list's heading.
+    pub context_terms: Terms,
+}
+
+impl<'a> Statement<'a> {
+    pub fn read(
+        text: String,
+        source: &'a Source,
+        reference_date: NaiveDate,
+        household_stems: &Terms,
+    ) -> Self {
+        let words = split_words(&text);
+        let cues = Cues::find(&words);
+        let dates = read_dates(&text, &cues, reference_date);
+        let weekdays = words
+            .iter()
+            .filter(|_| cues.has(Cue::Weekly))
+            .filter_map(|word| word.text.trim_end_matches('s').parse().ok());
+        let mut broader_terms = list_broader_terms(&words);
+        broader_terms.extend(has_destination(&words, &cues).then(|| "trip".to_owned()));
+        Self {
+            source,
+            stated_at: Recency {
+                instant: source.received_at,
+                is_plan: false,
+                source_id: source.id,
+            },
+            span: None,
+            items: Vec::new(),
+            audience: Audience::default(),
+            weekdays: weekdays.collect(),
+            times: read_times(&text, &cues, &dates),
+            amounts: read_amounts(&text, &words, &cues),
+            place_offset: find_place(&text, &words, &cues),
+            theme: Theme::read(&words, household_stems),
+            terms: list_terms(&words),
+            broader_terms,
+            name_terms: Terms::new(),
+            broader_name_terms: Terms::new(),
+            context_terms: Terms::new(),
+            dates,
+            cues,
+            text,
+        }
+    }
+
+    /// Whether it says when something happens, or was to happen.
+    pub fn is_dated_event(&self) -> bool {
+        !self.weekdays.is_empty()
+            || self
+                .dates
+                .iter()
+                .any(|date| date.role != DateRole::Deadline)
+    }
+
+    /// Whether it is more than a heading or a signature.
+    pub fn is_sentence(&self) -> bool {
+        self.text.split_whitespace().count() > MAX_SIGNATURE_WORD_COUNT
+    }
+
+    /// Whether it opens with a word that points back to the sentence before it ("They cost £15").
+    pub fn is_follow_on(&self) -> bool {
+        self.cues.has_within(Cue::BackReference, &(0..1))
+    }
+
+    pub fn mentions(&self, term: &Term) -> bool {
+        term.is_in(&self.terms) || term.is_in(&self.broader_terms)
+    }
+
+    /// `label` is as somebody wrote it, so "Year 5" and "y5" are compared by their numbers.
+    pub fn is_for_other_group(&self, label: &str) -> bool {
+        let list_numbers = |text: &str| -> Vec<u8> {
+            text.split(|character: char| !character.is_ascii_digit())
+                .filter_map(|digits| digits.parse().ok())
+                .collect()
+        };
+        self.audience
+            .other_group_label
+            .as_ref()
+            .is_some_and(|own_label| {
+                own_label.eq_ignore_ascii_case(label)
+                    || list_numbers(own_label)
+                        .iter()
+                        .any(|number| list_numbers(label).contains(number))
+            })
+    }
+
+    pub fn has_date(&self, role: DateRole) -> bool {
+        self.dates.iter().any(|date| date.role == role)
+    }
+
+    pub fn is_cancellation(&self) -> bool {
+        let has_cue = self.cues.has(Cue::Cancelled) && !self.cues.has(Cue::Conditional);
+        let is_extracted =
+            self.span.is_some() && self.items.iter().any(|item| item.is_cancellation());
+        (has_cue || is_extracted) && !self.dates.iter().any(|date| date.is_replacement)
+    }
+
+    pub fn is_change(&self) -> bool {
+        self.cues.has_any(&[Cue::Changed, Cue::Cancelled]) && !self.cues.has(Cue::Conditional)
+            || self.items.iter().any(|item| item.proposal.is_some())
+    }
+
+    /// In a letter about a club or an award, a "training day" or a closed venue does not close the school.
+    pub fn discount_closure(&mut self) {
+        let is_about_school = ["school", "inset", "pupil"]
+            .iter()
+            .any(|term| self.terms.contains(*term));
+        for date in self
+            .dates
+            .iter_mut()
+            .filter(|date| date.role == DateRole::Closure && !is_about_school)
+        {
+            date.role = DateRole::Event;
+        }
+    }
+
+    pub fn list_live_items(&self) -> impl Iterator<Item = &'a Item> {
+        self.items
+            .iter()
+            .copied()
+            .filter(|item| item.state != ItemState::Deleted)
+    }
+}

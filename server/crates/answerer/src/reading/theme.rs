@@ -1,0 +1,157 @@
+//! What a stretch of text is about, and whether two stretches are about the same thing.
+
+use crate::language::{
+    Terms, Word, WordClass, classify_word, find_concepts, is_activity, is_occasion, is_season,
+    list_broader_terms,
+};
+
+#[derive(Debug, Clone, Default)]
+pub struct Theme {
+    /// Kinds of event or request: "trip", "disco", "dinner-money".
+    pub occasions: Terms,
+    broader_occasions: Terms,
+    /// The words that tell two occasions of one kind apart: "chess" in "chess club".
+    qualifiers: Terms,
+    /// Capitalised words that do not open a sentence.
+    names: Terms,
+    /// Every distinctive term, those above included.
+    pub terms: Terms,
+}
+
+impl Theme {
+    /// `household_stems` are the names of children and schools, which are in letters on every topic.
+    pub fn read(words: &[Word], household_stems: &Terms) -> Self {
+        let is_distinctive = |word: &&Word| {
+            classify_word(&word.stem) == WordClass::Distinctive
+                && !household_stems.contains(&word.stem)
+        };
+        let mut theme = Self {
+            terms: words
+                .iter()
+                .filter(is_distinctive)
+                .map(|word| word.stem.clone())
+                .collect(),
+            broader_occasions: list_broader_terms(words)
+                .into_iter()
+                .filter(|term| is_occasion(term))
+                .collect(),
+            ..Self::default()
+        };
+        let concepts = find_concepts(words);
+        for (concept, range) in concepts.iter().filter(|(concept, _)| is_occasion(concept)) {
+            let preceding = words[..range.start].last().filter(is_distinctive);
+            theme
+                .qualifiers
+                .extend(preceding.map(|word| word.stem.clone()));
+            theme.occasions.insert(concept.clone());
+            theme.terms.insert(concept.clone());
+        }
+        for (index, pair) in words.windows(2).enumerate() {
+            let is_person = matches!(pair[0].text.as_str(), "mr" | "mrs" | "miss" | "ms" | "dr");
+            let is_concept = concepts
+                .iter()
+                .any(|(concept, range)| is_occasion(concept) && range.contains(&(index + 1)));
+            if pair[1].is_capitalised
+                && is_distinctive(&&pair[1])
+                && !is_season(&pair[1].stem)
+                && !is_person
+                && !is_concept
+            {
+                theme.names.insert(pair[1].stem.clone());
+            }
+        }
+        theme
+    }
+
+    /// Counts the distinctive words of an event's title as names, capitalised or not.
+    pub fn add_title(&mut self, title: &Self) {
+        let names = title
+            .terms
+            .iter()
+            .filter(|term| !is_occasion(term) && !is_season(term) && self.terms.contains(*term));
+        self.names.extend(names.cloned().collect::<Vec<_>>());
+    }
+
+    pub fn extend(&mut self, other: &Self) {
+        self.occasions.extend(other.occasions.iter().cloned());
+        self.broader_occasions
+            .extend(other.broader_occasions.iter().cloned());
+        self.qualifiers.extend(other.qualifiers.iter().cloned());
+        self.names.extend(other.names.iter().cloned());
+        self.terms.extend(other.terms.iter().cloned());
+    }
+
+    pub fn count_shared_terms(&self, other: &Self) -> usize {
+        self.terms.intersection(&other.terms).count()
+    }
+
+    /// Whether this text mentions what `other` is about, by its name or as "the trip".
+    pub fn refers_to(&self, other: &Self) -> bool {
+        let is_without_conflict = self.occasions.is_empty()
+            || other.occasions.is_empty() && other.broader_occasions.is_empty();
+        let shares_name = !other.names.is_disjoint(&self.terms)
+            && (is_without_conflict || !self.names.is_disjoint(&other.terms));
+        (shares_name || self.shares_occasion(other)) && !self.has_other_qualifier(other)
+    }
+
+    /// Whether this text names an occasion, and it is not the one that `other` is about.
+    pub fn differs_from(&self, other: &Self) -> bool {
+        !self.occasions.is_empty() && !self.refers_to(other)
+    }
+
+    /// Whether its occasions may all be parts of a larger one, as in "the workshop costs £4".
+    pub fn has_only_activities(&self) -> bool {
+        self.qualifiers.is_empty() && self.occasions.iter().all(|occasion| is_activity(occasion))
+    }
+
+    fn shares_occasion(&self, other: &Self) -> bool {
+        // "The club" may be the breakfast club, but "chess club" is not.
+        let is_general_name = |general: &Self, specific: &Self| {
+            !general.occasions.is_disjoint(&specific.broader_occasions)
+                && (general.qualifiers.is_empty()
+                    || !general.qualifiers.is_disjoint(&specific.terms))
+        };
+        !self.occasions.is_disjoint(&other.occasions)
+            || is_general_name(self, other)
+            || is_general_name(other, self)
+    }
+
+    fn has_other_qualifier(&self, other: &Self) -> bool {
+        let is_unmatched = |left: &Self, right: &Self| {
+            !left.qualifiers.is_empty() && left.qualifiers.is_disjoint(&right.terms)
+        };
+        is_unmatched(self, other) && is_unmatched(other, self)
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::language::split_words;
+
+    fn refers_to(text: &str, other_text: &str) -> bool {
+        let read = |text: &str| Theme::read(&split_words(text), &Terms::new());
+        read(text).refers_to(&read(other_text))
+    }
+
+    #[test]
+    fn a_bare_occasion_refers_to_a_named_one() {
+        assert!(refers_to(
+            "the trip is now cheaper",
+            "our visit to the museum"
+        ));
+    }
+
+    #[test]
+    fn a_name_is_enough() {
+        assert!(refers_to(
+            "the price of Glenmore has fallen",
+            "our residential at Glenmore"
+        ));
+    }
+
+    #[test]
+    fn two_clubs_are_different() {
+        assert!(!refers_to("chess club", "drama club"));
+    }
+}

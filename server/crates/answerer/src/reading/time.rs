@@ -1,0 +1,83 @@
+//! Tells what part each time of a sentence plays.
+
+use bookbag_extraction::{TimeRange, find_times};
+
+use super::{DateMention, DateRole, keep_end, keep_start, list_surroundings};
+use crate::language::{Cue, Cues};
+
+const ROLE_CUES: [Cue; 4] = [Cue::Ending, Cue::Departure, Cue::Arrival, Cue::Beginning];
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum TimeRole {
+    Start,
+    Departure,
+    Arrival,
+    End,
+    /// Both a start and an end.
+    Range,
+    Deadline,
+}
+
+#[derive(Debug, Clone)]
+pub struct TimeMention {
+    pub times: TimeRange,
+    pub role: TimeRole,
+    pub offset: usize,
+}
+
+pub fn read_times(text: &str, cues: &Cues, dates: &[DateMention]) -> Vec<TimeMention> {
+    let mut found = find_times(text);
+    found.retain(|time| !cues.has_within(Cue::ContactHours, &(0..time.span.start)));
+    let has_only = |role: DateRole| !dates.is_empty() && dates.iter().all(|date| date.role == role);
+    let ends_term = dates.iter().any(|date| date.role == DateRole::TermEnd);
+    let surroundings = list_surroundings(found.iter().map(|time| &time.span), text);
+    let mentions = found
+        .iter()
+        .zip(surroundings)
+        .map(|(time, (before, after))| {
+            let cue = cues
+                .find_last(&ROLE_CUES, &keep_end(&before, 90))
+                .or_else(|| cues.find_first(&ROLE_CUES, &keep_start(&after, 3)));
+            let role = match cue {
+                _ if time.value.end.is_some() => TimeRole::Range,
+                _ if has_only(DateRole::Deadline) => TimeRole::Deadline,
+                _ if ends_term => TimeRole::End,
+                Some(Cue::Ending) => TimeRole::End,
+                Some(Cue::Departure) => TimeRole::Departure,
+                Some(Cue::Arrival) => TimeRole::Arrival,
+                _ => TimeRole::Start,
+            };
+            TimeMention {
+                times: time.value,
+                role,
+                offset: time.span.start,
+            }
+        });
+    mentions.collect()
+}
+
+#[cfg(test)]
+mod tests {
+    use super::{TimeRole::*, *};
+    use crate::language::split_words;
+
+    fn list_roles(text: &str) -> Vec<TimeRole> {
+        read_times(text, &Cues::find(&split_words(text)), &[])
+            .iter()
+            .map(|time| time.role)
+            .collect()
+    }
+
+    #[test]
+    fn tells_a_departure_from_a_return() {
+        assert_eq!(
+            list_roles("We leave at 8.50am and will be back at 4.15pm."),
+            [Departure, End]
+        );
+    }
+
+    #[test]
+    fn a_collection_is_an_end() {
+        assert_eq!(list_roles("Please collect from the hall at 4.15pm."), [End]);
+    }
+}

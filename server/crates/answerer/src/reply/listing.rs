@@ -1,0 +1,250 @@
+//! Words a list of plan items, each with what later letters say about it.
+
+use bookbag_extraction::ItemType;
+use chrono::NaiveDate;
+
+use super::{
+    finding::Quote,
+    wording::{cite_quote, cite_statement, name_children},
+};
+use crate::{
+    Citation, Draft, Item, ItemState, Knowledge,
+    format::{format_amount, format_dates, format_times},
+    question::{Question, Subject},
+    reading::{AmountRole, Statement, Topic},
+};
+
+/// In characters, quotations included, leaving room for the closing lines.
+const MAX_LIST_LENGTH: usize = 800;
+const MAX_QUOTATION_LENGTH: usize = 200;
+
+pub struct Entry<'a> {
+    pub item: &'a Item,
+    /// The latest statement that the item was read from.
+    statement: &'a Statement<'a>,
+    /// A later letter that gives another price, with that price.
+    revision: Option<(&'a Statement<'a>, i32)>,
+    proposal: Option<&'a Statement<'a>>,
+}
+
+impl Entry<'_> {
+    pub fn get_amount_pence(&self) -> Option<i32> {
+        self.revision
+            .map(|(_, pence)| pence)
+            .or(self.item.amount_pence)
+    }
+}
+
+/// Returns the items of the question's children that are still to happen or to be done, in date order.
+pub fn list_open_entries<'a>(question: &Question, topics: &'a [Topic<'a>]) -> Vec<Entry<'a>> {
+    let is_listed = |item: &&Item| {
+        item.is_open()
+            && !item.is_cancellation()
+            && item
+                .child_ids
+                .iter()
+                .any(|id| question.subjects.contains(&Subject::Child(*id)))
+    };
+    let mut entries: Vec<Entry> = Vec::new();
+    for topic in topics {
+        let first_index = entries.len();
+        for statement in topic.statements.iter().rev() {
+            for item in statement.items.iter().copied().filter(is_listed) {
+                match entries[first_index..]
+                    .iter()
+                    .position(|entry| is_repeat(entry, item, statement))
+                {
+                    Some(index)
+                        if item.amount_pence.is_none()
+                            || entries[first_index + index].item.amount_pence.is_some() =>
+                    {
+                        continue;
+                    }
+                    Some(index) => drop(entries.remove(first_index + index)),
+                    None => {}
+                }
+                let proposes = |other: &&Statement| {
+                    other.items.iter().any(|other| {
+                        other.is_open()
+                            && other
+                                .proposal
+                                .is_some_and(|proposal| proposal.target_id == item.id)
+                    })
+                };
+                entries.push(Entry {
+                    item,
+                    statement,
+                    revision: find_revision(item, statement, topic),
+                    proposal: topic.statements.iter().rfind(proposes),
+                });
+            }
+        }
+    }
+    entries.sort_by_key(|entry| {
+        (
+            entry.item.dates.map_or(NaiveDate::MAX, |dates| dates.start),
+            entry.item.time.map(|time| time.start),
+        )
+    });
+    entries
+}
+
+/// Two letters can give one deadline under titles that are too unlike for the plan to merge them.
+fn is_repeat(entry: &Entry, item: &Item, statement: &Statement) -> bool {
+    let listed = entry.item;
+    let is_same_day = listed.dates.map(|dates| dates.start) == item.dates.map(|dates| dates.start);
+    listed.id == item.id
+        || entry.statement.source.id != statement.source.id
+            && is_same_day
+            && listed.item_type == item.item_type
+            && item
+                .child_ids
+                .iter()
+                .all(|id| listed.child_ids.contains(id))
+            && !item.has_open_proposal
+}
+
+fn find_revision<'a>(
+    item: &Item,
+    statement: &Statement,
+    topic: &'a Topic<'a>,
+) -> Option<(&'a Statement<'a>, i32)> {
+    let amounts = topic
+        .statements
+        .iter()
+        .flat_map(|statement| &statement.amounts);
+    let own_role = amounts
+        .into_iter()
+        .find(|amount| amount.pence.is_some() && amount.pence == item.amount_pence)?
+        .role;
+    let is_price = |role: AmountRole| matches!(role, AmountRole::Price | AmountRole::Total);
+    let mut later = topic.statements.iter().rev().filter(|later| {
+        later.stated_at > statement.stated_at && later.span.is_some() && later.is_change()
+    });
+    let revision = later.find_map(|later| {
+        let amount = later.amounts.iter().find(|amount| {
+            amount.role == own_role || is_price(amount.role) && is_price(own_role)
+        })?;
+        Some((later, amount.pence?))
+    });
+    revision.filter(|(_, pence)| Some(*pence) != item.amount_pence)
+}
+
+/// Words `entries`, then quotes `statements`. Also returns whether every entry fitted.
+pub fn word_list(
+    entries: &[Entry],
+    statements: &[&Statement],
+    knowledge: &Knowledge,
+) -> Option<(Draft, bool)> {
+    let mut lines = Vec::new();
+    let mut citations = Vec::new();
+    let mut length = 0;
+    for entry in entries {
+        let line = word_entry(entry, knowledge);
+        length += line.chars().count() + 1;
+        if length <= MAX_LIST_LENGTH {
+            lines.push(line);
+            citations.push(Citation {
+                item_id: Some(entry.item.id),
+                ..cite_statement(entry.statement)
+            });
+            citations.extend(
+                entry
+                    .revision
+                    .map(|(statement, _)| statement)
+                    .into_iter()
+                    .chain(entry.proposal)
+                    .map(cite_statement),
+            );
+        }
+    }
+    let is_complete = length <= MAX_LIST_LENGTH;
+    if !is_complete {
+        lines.push("There's more in your plan.".to_owned());
+    }
+    for statement in statements {
+        let citation = cite_quote(
+            Quote {
+                statement,
+                offset: 0,
+            },
+            MAX_QUOTATION_LENGTH,
+            true,
+        );
+        length += citation
+            .quotation
+            .as_ref()
+            .map_or(0, |text| text.chars().count() + 3);
+        citations.extend((length <= MAX_LIST_LENGTH).then_some(citation));
+    }
+    if citations
+        .iter()
+        .any(|citation| citation.quotation.is_some())
+    {
+        lines.push(
+            if lines.is_empty() {
+                "Your letters say:"
+            } else {
+                "Your letters also say:"
+            }
+            .to_owned(),
+        );
+    }
+    (!citations.is_empty()).then(|| {
+        (
+            Draft {
+                summary: lines.join("\n"),
+                citations,
+            },
+            is_complete,
+        )
+    })
+}
+
+fn word_entry(entry: &Entry, knowledge: &Knowledge) -> String {
+    let item = entry.item;
+    let mut line = match (item.dates, item.item_type) {
+        (Some(dates), ItemType::Event) => format_dates(dates, knowledge.today),
+        (Some(dates), _) => format!("Due {}", format_dates(dates, knowledge.today)),
+        (None, _) => "To do".to_owned(),
+    };
+    line.extend(item.time.map(|time| format!(", {}", format_times(time))));
+    line.push_str(&format!(": {}", item.title));
+    let amount = item.amount_pence.map(|pence| format_amount(pence.into()));
+    line.extend(
+        amount
+            .filter(|amount| !item.title.contains(amount))
+            .map(|amount| format!(", {amount}")),
+    );
+    if knowledge.household.children.len() > 1 {
+        line.push_str(&format!(" ({})", name_children(&item.child_ids, knowledge)));
+    }
+    line.push('.');
+    line.extend(entry.revision.map(|(_, pence)| {
+        format!(
+            " A later letter changes this to {}.",
+            format_amount(pence.into())
+        )
+    }));
+
+    let proposal = entry.proposal.and_then(|statement| {
+        statement.items.iter().find(|other| {
+            other
+                .proposal
+                .is_some_and(|proposal| proposal.target_id == item.id)
+        })
+    });
+    match proposal.map(|proposal| proposal.dates.filter(|_| !proposal.is_cancellation())) {
+        Some(Some(dates)) => line.push_str(&format!(
+            " Please check: a later letter moves this to {}.",
+            format_dates(dates, knowledge.today)
+        )),
+        Some(None) => line.push_str(" Please check: a later letter cancels this."),
+        None if item.proposal.is_some() || item.has_open_proposal => {
+            line.push_str(" Please check: this has changed.")
+        }
+        None if item.state == ItemState::NeedsReview => line.push_str(" Not confirmed yet."),
+        None => {}
+    }
+    line
+}

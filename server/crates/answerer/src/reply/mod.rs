@@ -1,0 +1,62 @@
+//! Selects the facts that answer a question, and words them.
+
+mod agenda;
+mod fact;
+mod finding;
+mod listing;
+mod payments;
+mod ranking;
+mod schedule;
+mod term_dates;
+mod view;
+mod wording;
+
+use crate::{
+    Draft, Knowledge,
+    language::Cue,
+    question::{Intent, Period, Question},
+    reading::Topic,
+};
+
+/// How far "what's coming up?" looks ahead.
+const DEFAULT_AGENDA_DAY_COUNT: u64 = 15;
+
+pub fn draft_reply(question: &Question, topics: &[Topic], knowledge: &Knowledge) -> Option<Draft> {
+    if let Some(request) = term_dates::Request::parse(question) {
+        return wording::word_findings(
+            &request.find_answers(question, topics, knowledge.today),
+            knowledge,
+        );
+    }
+    let has_topic = question.list_required_terms().next().is_some();
+    let answer_topic = || {
+        wording::word_findings(
+            &ranking::find_answers(question, topics, knowledge.today),
+            knowledge,
+        )
+    };
+    if has_topic {
+        return answer_topic();
+    }
+
+    let period = question.period.unwrap_or(Period::from_day_count(
+        knowledge.today,
+        DEFAULT_AGENDA_DAY_COUNT,
+    ));
+    let is_open_ended = question.terms.is_empty() && !question.cues.has(Cue::AsksDate);
+    let is_listing =
+        question.period.is_some() || is_open_ended && question.cues.has(Cue::AsksAgenda);
+    match question.intent {
+        Intent::Cost if question.terms.is_empty() || question.cues.has(Cue::AsksDebt) => {
+            payments::list_payments(question, topics, knowledge).or_else(answer_topic)
+        }
+        Intent::Kit if is_listing => answer_topic().or_else(|| {
+            let asks_for_kit = question.cues.has_any(&[Cue::AsksClothing, Cue::Kit]);
+            agenda::list_entries(question, period, topics, knowledge).filter(|_| !asks_for_kit)
+        }),
+        Intent::Date | Intent::Deadline | Intent::Detail | Intent::Status if is_listing => {
+            agenda::list_entries(question, period, topics, knowledge)
+        }
+        _ => answer_topic(),
+    }
+}

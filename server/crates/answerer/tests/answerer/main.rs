@@ -1,0 +1,136 @@
+//! Tests of the public functions, on letters that go through extraction.
+
+mod answers;
+mod check;
+mod robustness;
+mod term_dates;
+
+use bookbag_answerer::{
+    Evidence, Item, ItemState, Knowledge, Source, answer_question, join_answer_text,
+};
+use bookbag_extraction::{
+    Child, DateRange, Household, Letter, LetterKind, School, TimeRange, extract_items,
+};
+use chrono::{DateTime, TimeDelta, Utc};
+use uuid::Uuid;
+
+/// Amy is in Year 3 and Leo in Year 4. `letters` arrived a day apart, and today is Monday 19 October 2026.
+fn build_knowledge(letters: &[&str]) -> Knowledge {
+    let school = School {
+        id: Uuid::new_v4(),
+        name: "Oakfield Primary School".to_owned(),
+        sender_domains: Vec::new(),
+    };
+    let build_child = |(first_name, year_group): (&str, &str)| Child {
+        id: Uuid::new_v4(),
+        first_name: first_name.to_owned(),
+        year_group: Some(year_group.to_owned()),
+        class_name: None,
+        school_id: school.id,
+    };
+    let children = [("Amy", "Year 3"), ("Leo", "Year 4")]
+        .map(build_child)
+        .into();
+    let household = Household {
+        time_zone: chrono_tz::Europe::London,
+        schools: vec![school],
+        children,
+    };
+    let mut knowledge = Knowledge {
+        household,
+        today: "2026-10-19".parse().unwrap(),
+        sources: Vec::new(),
+        items: Vec::new(),
+    };
+    let first_received_at: DateTime<Utc> = "2026-10-12T09:00:00Z".parse().unwrap();
+    for (day_count, text) in (0..).zip(letters) {
+        add_letter(
+            &mut knowledge,
+            text,
+            first_received_at + TimeDelta::days(day_count),
+        );
+    }
+    knowledge
+}
+
+fn add_letter(knowledge: &mut Knowledge, text: &str, received_at: DateTime<Utc>) {
+    let source = Source {
+        id: Uuid::new_v4(),
+        subject: None,
+        text: text.to_owned(),
+        school_id: None,
+        written_on: received_at.date_naive(),
+        received_at,
+    };
+    let letter = Letter {
+        kind: LetterKind::Email,
+        subject: None,
+        text,
+        received_at,
+        original_sender: None,
+        original_date: None,
+    };
+    let new_items = extract_items(&letter, &knowledge.household)
+        .into_iter()
+        .filter(|item| item.change.is_none());
+    knowledge.items.extend(new_items.map(|item| Item {
+        id: Uuid::new_v4(),
+        state: if item.is_confirmed() {
+            ItemState::Confirmed
+        } else {
+            ItemState::NeedsReview
+        },
+        item_type: item.item_type,
+        title: item.title,
+        dates: item.date.map(|start| DateRange {
+            start,
+            end: item.end_date,
+        }),
+        time: item.start_time.map(|start| TimeRange {
+            start,
+            end: item.end_time,
+        }),
+        child_ids: item.child_ids,
+        amount_pence: item.amount_pence,
+        location: item.location,
+        notes: item.notes,
+        proposal: None,
+        has_open_proposal: false,
+        evidence: vec![Evidence {
+            source_id: source.id,
+            span: item.evidence,
+        }],
+        edits: Vec::new(),
+        updated_at: received_at,
+    }));
+    knowledge.sources.push(source);
+}
+
+fn ask(letters: &[&str], question: &str) -> String {
+    let answer = answer_question(question, &build_knowledge(letters));
+    join_answer_text(
+        &answer.summary,
+        answer
+            .citations
+            .iter()
+            .filter_map(|citation| citation.quotation.as_deref()),
+    )
+}
+
+#[track_caller]
+fn assert_answer(letters: &[&str], question: &str, expected: &str) {
+    let answer = ask(letters, question);
+    assert!(
+        answer.contains(expected),
+        "{question:?}: expected {expected:?} in {answer:?}"
+    );
+}
+
+#[track_caller]
+fn assert_refusal(letters: &[&str], question: &str) {
+    assert_eq!(
+        ask(letters, question),
+        bookbag_answerer::NOT_FOUND_REPLY,
+        "{question:?}"
+    );
+}

@@ -1,0 +1,49 @@
+//! Questions about term dates and closures.
+
+use crate::{assert_answer, assert_refusal};
+
+const TERM_DATES: &str = "Half term: Monday 26 October to Friday 30 October\nINSET day: Monday 2 November\n\nTerm ends on Friday 18 December at 1.30pm, and we reopen on Tuesday 5 January.";
+
+#[test]
+fn tells_breaking_up_from_going_back() {
+    assert_answer(
+        &[TERM_DATES],
+        "when do they break up for xmas",
+        "Last day of school, Friday 18 December.",
+    );
+    assert_answer(
+        &[TERM_DATES],
+        "when do they go back in jan",
+        "Back to school, Tuesday 5 January.",
+    );
+}
+
+#[test]
+fn gives_the_early_finish() {
+    assert_answer(
+        &[TERM_DATES],
+        "what time is pickup on the last day of term",
+        "1.30pm",
+    );
+}
+
+#[test]
+fn refuses_a_break_that_no_letter_dates() {
+    assert_refusal(&[TERM_DATES], "when do they break up for easter");
+    assert_refusal(&[TERM_DATES], "when is february half term");
+}
+
+#[test]
+fn day_inside_a_break_has_no_school() {
+    assert_answer(&[TERM_DATES], "is there school on 28 october", "Half term");
+    assert_answer(
+        &[TERM_DATES],
+        "is school open on 4 january",
+        "There's no school.",
+    );
+}
+
+#[test]
+fn does_not_guess_that_an_unmentioned_day_is_a_school_day() {
+    assert_refusal(&[TERM_DATES], "is there school on 10 november");
+}

@@ -1,0 +1,128 @@
+//! Holds Ask to its bars on the labelled cases in `tests/fixtures/ask`.
+
+use bookbag_extraction::{find_amounts, find_dates, find_times};
+use chrono::NaiveDate;
+use serde_json::{Value, json};
+
+use super::case::{Case, Prediction};
+use crate::support::TestApp;
+
+const MIN_ANSWER_ACCURACY: f64 = 0.92;
+const MIN_REFUSAL_ACCURACY: f64 = 0.97;
+const MAX_WRONG_ANSWER_RATE: f64 = 0.02;
+
+struct Outcome {
+    id: String,
+    is_answerable: bool,
+    is_answered: bool,
+    is_correct: bool,
+}
+
+#[tokio::test]
+async fn shared_cases_meet_the_bars() {
+    assert_bars(&["shared"]).await;
+}
+
+async fn assert_bars(file_names: &[&str]) {
+    let app = TestApp::start().await;
+    let mut outcomes = Vec::new();
+    for name in file_names {
+        let text = std::fs::read_to_string(format!(
+            "{}/tests/fixtures/ask/{name}.jsonl",
+            env!("CARGO_MANIFEST_DIR")
+        ))
+        .unwrap();
+        for line in text.lines() {
+            let (case, labels): (Case, Value) = (
+                serde_json::from_str(line).unwrap(),
+                serde_json::from_str(line).unwrap(),
+            );
+            let today = case.asked_at[..10].parse().unwrap();
+            let pairs = case
+                .predict_answers(&app)
+                .await
+                .into_iter()
+                .zip(labels["questions"].as_array().unwrap());
+            outcomes.extend(
+                pairs.map(|(prediction, label)| judge_prediction(prediction, label, today)),
+            );
+        }
+    }
+    let compute_share = |is_counted: fn(&Outcome) -> bool, is_hit: fn(&Outcome) -> bool| {
+        let counted: Vec<_> = outcomes
+            .iter()
+            .filter(|outcome| is_counted(outcome))
+            .collect();
+        counted.iter().filter(|outcome| is_hit(outcome)).count() as f64 / counted.len() as f64
+    };
+    let answer_accuracy = compute_share(
+        |outcome| outcome.is_answerable,
+        |outcome| outcome.is_correct,
+    );
+    let refusal_accuracy = compute_share(
+        |outcome| !outcome.is_answerable,
+        |outcome| outcome.is_correct,
+    );
+    let wrong_answer_rate = compute_share(
+        |_| true,
+        |outcome| outcome.is_answered && !outcome.is_correct,
+    );
+    let failed_ids: Vec<_> = outcomes
+        .iter()
+        .filter(|outcome| !outcome.is_correct)
+        .map(|outcome| &outcome.id)
+        .collect();
+    assert!(
+        answer_accuracy >= MIN_ANSWER_ACCURACY
+            && refusal_accuracy >= MIN_REFUSAL_ACCURACY
+            && wrong_answer_rate <= MAX_WRONG_ANSWER_RATE,
+        "answers {answer_accuracy:.3}, refusals {refusal_accuracy:.3}, wrong {wrong_answer_rate:.3}; failed: {failed_ids:?}"
+    );
+}
+
+fn judge_prediction(prediction: Prediction, label: &Value, today: NaiveDate) -> Outcome {
+    let list = |key: &str| label[key].as_array().unwrap();
+    let is_answerable = !list("expectedSourceIds").is_empty();
+    let is_answered = prediction.answer != super::NOT_FOUND;
+    let max_length = if list("tags").contains(&json!("agenda")) {
+        900
+    } else {
+        400
+    };
+    let is_right_answer = prediction.answer.chars().count() <= max_length
+        && prediction
+            .cited_source_ids
+            .iter()
+            .any(|id| list("expectedSourceIds").contains(&json!(id)))
+        && list("expectedFacts")
+            .iter()
+            .all(|fact| states_fact(&prediction.answer, fact, today));
+    Outcome {
+        id: prediction.id,
+        is_answerable,
+        is_answered,
+        is_correct: if is_answerable {
+            is_right_answer
+        } else {
+            !is_answered
+        },
+    }
+}
+
+fn states_fact(answer: &str, fact: &Value, today: NaiveDate) -> bool {
+    let mut days = find_dates(answer, today)
+        .into_iter()
+        .flat_map(|dates| [Some(dates.value.start), dates.value.end])
+        .flatten();
+    let mut times = find_times(answer)
+        .into_iter()
+        .flat_map(|times| [Some(times.value.start), times.value.end])
+        .flatten();
+    let mut substrings = fact["anyOf"].as_array().into_iter().flatten();
+    days.any(|day| fact["date"] == day.to_string())
+        || times.any(|time| fact["time"] == time.format("%H:%M").to_string())
+        || find_amounts(answer)
+            .iter()
+            .any(|amount| fact["amountPence"] == amount.value)
+        || substrings.any(|substring| answer.to_lowercase().contains(substring.as_str().unwrap()))
+}
