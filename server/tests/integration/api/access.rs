@@ -89,6 +89,9 @@ const EXPECTED_STATUSES: &[(&str, [u16; 5])] = &[
     ("DELETE /sources/{id}",               [401, 404, 204, 204, 204]),
     ("POST /sources/{id}/retry",           [401, 404, 200, 402, 200]),
     ("GET /sources/{id}/files/{fileId}",   [401, 404, 200, 200, 200]),
+
+    ("POST /ask",                          [401, 200, 200, 402, 200]),
+    ("GET /questions",                     [401, 200, 200, 200, 200]),
 ];
 
 #[tokio::test]

@@ -95,11 +95,10 @@ async fn erasure_leaves_nothing_in_any_table_the_job_queue_or_the_object_store()
         .edit_item(&json!({ "id": item_id }), json!({ "notes": "Blue form" }))
         .await
         .expect_success();
-    let sql =
-        "INSERT INTO question SELECT id, household_id, id, 'Trip?', '', '{}', now() FROM member";
-    sea_orm::ConnectionTrait::execute_unprepared(&app.state.database, sql)
+    owner
+        .post("/ask", json!({ "text": "When is Amy's trip?" }))
         .await
-        .unwrap();
+        .expect_success();
     upload_staged_files(&app.state).await.unwrap();
     // This second upload is still staged, and its job still queued, when the household is deleted.
     let request = owner.build_request(reqwest::Method::POST, "/sources");

@@ -4,6 +4,7 @@ use bookbag_calendar_feed::{DateWindow, Occurrence, parse_feed};
 use serde_json::json;
 
 use super::{add_deadline, start_with_owner};
+use crate::support::populated::{PopulatedHousehold, TestWorld};
 use crate::support::{Client, collect_field};
 
 async fn download_calendar(member: &Client) -> String {
@@ -39,6 +40,25 @@ async fn json_holds_deleted_items() {
         .expect_success();
     let export = owner.get("/household/export").await.expect_success();
     assert_eq!(collect_field(&export["items"], "isDeleted"), [true]);
+}
+
+#[tokio::test]
+async fn json_holds_only_the_callers_own_questions() {
+    let world = TestWorld::start().await;
+    let PopulatedHousehold { owner, helper, .. } = world.create_household().await;
+    owner
+        .post("/ask", json!({ "text": "When is the trip?" }))
+        .await
+        .expect_success();
+    helper
+        .post("/ask", json!({ "text": "When is half term?" }))
+        .await
+        .expect_success();
+    let export = helper.get("/household/export").await.expect_success();
+    assert_eq!(
+        collect_field(&export["questions"], "text"),
+        ["When is half term?"]
+    );
 }
 
 #[tokio::test]
