@@ -11,6 +11,9 @@ export type SessionState =
 
 export type Session = ReturnType<typeof createSession>;
 
+/** Whose unsent edits and drafts are still on the phone after their session expired. */
+const EXPIRED_USER_KEY = "session.expiredUserId";
+
 const sessions = new WeakMap<Services, Session>();
 
 /** The screens and the background task share one session, so that they never rotate one refresh token twice. */
@@ -34,7 +37,7 @@ function createSession(services: Services) {
       getAccessToken: () => tokens?.accessToken ?? null,
       getRefreshToken: () => tokens?.refreshToken ?? null,
       save: saveTokens,
-      expire: () => endSession({ shouldKeepEdits: true }),
+      expire: expireSession,
     },
   });
 
@@ -66,6 +69,18 @@ function createSession(services: Services) {
     store.setState({ status: "signed_out", isExpired: options.shouldKeepEdits }, true);
   }
 
+  async function expireSession(): Promise<void> {
+    const state = store.getState();
+    if (state.status === "signed_in") await services.storage.setItem(EXPIRED_USER_KEY, state.userId);
+    await endSession({ shouldKeepEdits: true });
+  }
+
+  async function clearOtherUsersData(userId: string): Promise<void> {
+    const expiredUserId = await services.storage.getItem(EXPIRED_USER_KEY);
+    if (expiredUserId !== null && expiredUserId !== userId) await clearLocalData(services, { shouldKeepEdits: false });
+    await services.storage.removeItem(EXPIRED_USER_KEY);
+  }
+
   return {
     api,
     store,
@@ -74,6 +89,7 @@ function createSession(services: Services) {
     restore: (): Promise<void> => (restoration ??= loadStoredSession()),
 
     async signIn(issued: IssuedSession): Promise<void> {
+      await clearOtherUsersData(issued.userId);
       await saveTokens(issued);
       store.setState({ status: "signed_in", userId: issued.userId }, true);
     },
