@@ -1,4 +1,4 @@
-import type { Household } from "@bookbag/api";
+import type { ErrorCode, Household } from "@bookbag/api";
 
 import type { Database } from "./database";
 
@@ -20,7 +20,7 @@ export type Routes = Record<string, RouteHandler>;
 export class RouteError extends Error {
   constructor(
     readonly status: number,
-    readonly code: string,
+    readonly code: ErrorCode,
   ) {
     super(`Route failed with code ${code} and status ${status}`);
   }

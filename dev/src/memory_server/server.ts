@@ -1,4 +1,4 @@
-import type { Topic } from "@bookbag/api";
+import type { ErrorBody, ErrorCode, Topic } from "@bookbag/api";
 import { match } from "path-to-regexp";
 
 import type { Database } from "./database";
@@ -33,7 +33,7 @@ export class MemoryServer {
     return () => void (this.routes[route] = defaultHandler);
   }
 
-  failRoute(route: string, status = 500, code = "internal_error"): () => void {
+  failRoute(route: string, status = 500, code: ErrorCode = "internal_error"): () => void {
     return this.override(route, () => Promise.reject(new RouteError(status, code)));
   }
 
@@ -77,7 +77,7 @@ export class MemoryServer {
         return { status: responseBody === undefined ? 204 : 200, body: responseBody };
       } catch (error) {
         if (!(error instanceof RouteError)) throw error;
-        const errorBody = { code: error.code, message: error.message, requestId: "memory" };
+        const errorBody: ErrorBody = { code: error.code, message: error.message, requestId: "memory" };
         return { status: error.status, body: errorBody };
       }
     }

@@ -1,5 +1,5 @@
 import { createClient, type ClientOptions } from "./client";
-import type * as Schema from "./types";
+import type * as Schema from "./schema";
 
 /** Up to 10 MB on a mobile connection does not fit the default timeout. */
 const TRANSFER_TIMEOUT_MS = 120_000;

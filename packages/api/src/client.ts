@@ -1,7 +1,7 @@
 import { create, type AxiosAdapter, type AxiosRequestConfig } from "axios";
 
 import { ApiError, toApiError } from "./error";
-import type { Session } from "./types";
+import type { Session } from "./schema";
 
 const TIMEOUT_MS = 15_000;
 

@@ -1,6 +1,9 @@
 import { isAxiosError } from "axios";
 
-import type { ErrorBody } from "./types";
+import type { ErrorBody, ErrorCode } from "./schema";
+
+/** The server's codes, and two for a call that got no response. */
+export type ApiErrorCode = ErrorCode | "network_error" | "timeout";
 
 /** A failed API call. It holds no request or response content, so it is safe to log. */
 export class ApiError extends Error {
@@ -9,7 +12,7 @@ export class ApiError extends Error {
   /** @param status The HTTP status, or null when no response arrived. */
   constructor(
     readonly status: number | null,
-    readonly code: string,
+    readonly code: ApiErrorCode,
     readonly requestId?: string,
   ) {
     super(`API call failed with code ${code} and status ${status}`);
@@ -20,7 +23,7 @@ export class ApiError extends Error {
   }
 }
 
-export function hasErrorCode(error: unknown, code: string): boolean {
+export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
 

@@ -1,4 +1,4 @@
 export { createApi, type Api } from "./api";
 export type { ClientOptions, HttpAdapter, TokenStore } from "./client";
-export { ApiError, hasErrorCode } from "./error";
-export type * from "./types";
+export { ApiError, hasErrorCode, type ApiErrorCode } from "./error";
+export type * from "./schema";

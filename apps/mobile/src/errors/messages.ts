@@ -1,11 +1,11 @@
-import { ApiError } from "@bookbag/api";
+import { ApiError, type ApiErrorCode } from "@bookbag/api";
 
 const DEFAULT_MESSAGE = "Something went wrong. Please try again.";
 
-export type ErrorWording = Partial<Record<string, string>>;
+export type ErrorWording = Partial<Record<ApiErrorCode, string>>;
 
-/** The wording of the server's error codes. */
-const messages: ErrorWording = {
+/** A code that a later server adds gets the default message. */
+const messages: Record<ApiErrorCode, string> = {
   address_in_use: "That address belongs to another Bookbag account.",
   already_invited: "You’ve already invited that address. You can send the invite again from Household.",
   already_member: "That person is already in your household.",
@@ -18,6 +18,7 @@ const messages: ErrorWording = {
   invalid_invite: "That code doesn’t match an invite to that address. It may have expired, so ask for a new one.",
   invalid_transaction: "We couldn’t confirm that purchase. Try Restore purchases.",
   member_limit_reached: "A household can have up to 5 adults, including invites. Remove one to make room.",
+  method_not_allowed: DEFAULT_MESSAGE,
   network_error: "You’re offline, or Bookbag can’t be reached. Check your connection and try again.",
   no_household: "You’re no longer a member of this household.",
   not_found: "That’s no longer there. Someone in your household may have removed it.",
