@@ -8,13 +8,13 @@ import { typography } from "@bookbag/ui/src/theme/tokens";
 import type { Browser, Page } from "playwright-core";
 
 import { openPhonePage, ROOT_DIRECTORY } from "../support/browser";
+import { createControls } from "../support/controls";
 import { API_URL, connectMemoryServer } from "./connectMemoryServer";
 import type { Backend, Scenario, ScenarioContext } from "./scenario";
 
 export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots");
 
 const SETTLE_MS = 500;
-const TAPPABLE = ["button", "tab", "radio", "checkbox", "switch", "link"] as const;
 
 /** A browser ignores the phone's text size, so this applies each variant's `maxFontSizeMultiplier`. */
 const LARGE_TEXT_CSS = Object.entries(typography)
@@ -24,30 +24,9 @@ const LARGE_TEXT_CSS = Object.entries(typography)
   .join("\n");
 
 function createContext(page: Page, backend: Backend, disconnect: () => void): ScenarioContext {
-  const findText = (text: string | RegExp) => page.getByText(text).filter({ visible: true });
-
-  async function tap(...labels: (string | RegExp)[]): Promise<void> {
-    for (const label of labels) {
-      const name = typeof label === "string" ? new RegExp(`^${label.replace(/[^\w\s’]/g, "\\$&")}`) : label;
-      const controls = TAPPABLE.map((role) => page.getByRole(role, { name })).reduce((all, next) => all.or(next));
-      await controls.last().tap();
-    }
-  }
-
   return {
     ...backend,
-    page,
-    tap,
-    scrollTo: (text) =>
-      findText(text)
-        .last()
-        .evaluate((element) => {
-          element.scrollIntoView({ block: "center" });
-          // The hidden toast makes the document itself scrollable.
-          window.scrollTo(0, 0);
-        }),
-    fill: (label, text) => page.getByRole("textbox", { name: label }).last().fill(text),
-    waitForText: (text) => findText(text).first().waitFor(),
+    ...createControls(page),
     async goOffline() {
       await page.waitForTimeout(SETTLE_MS);
       disconnect();

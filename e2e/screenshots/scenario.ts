@@ -1,22 +1,15 @@
 import type { Database } from "@bookbag/dev/src/memory_server/database";
 import type { MemoryServer } from "@bookbag/dev/src/memory_server/server";
 import type { FakeServices } from "@bookbag/dev/src/services";
-import type { Page } from "playwright-core";
+
+import type { Controls } from "../support/controls";
 
 export interface Backend {
   server: MemoryServer;
   database: Database;
 }
 
-export interface ScenarioContext extends Backend {
-  page: Page;
-  /** Taps, in turn, the visible control whose label starts with each of `labels`. */
-  tap(...labels: (string | RegExp)[]): Promise<void>;
-  /** Scrolls the screen until `text` is in its middle, or as near as it goes. */
-  scrollTo(text: string | RegExp): Promise<void>;
-  /** Types into the visible field labelled `label`. */
-  fill(label: string, text: string): Promise<void>;
-  waitForText(text: string | RegExp): Promise<void>;
+export interface ScenarioContext extends Backend, Controls {
   /** Waits for pending requests, then cuts the connection. */
   goOffline(): Promise<void>;
 }

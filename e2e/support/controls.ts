@@ -30,7 +30,11 @@ export function createControls(page: Page): Controls {
     scrollTo: (text) =>
       findText(text)
         .last()
-        .evaluate((element) => element.scrollIntoView({ block: "center" })),
+        .evaluate((element) => {
+          element.scrollIntoView({ block: "center" });
+          // The hidden toast makes the document itself scrollable.
+          window.scrollTo(0, 0);
+        }),
     fill: (label, text) => page.getByRole("textbox", { name: label }).last().fill(text),
     waitForText: (text) => findText(text).first().waitFor(),
   };
