@@ -49,6 +49,10 @@ pub fn build_statement(
     Statement::from_sql_and_values(DbBackend::Postgres, sql, values)
 }
 
+pub fn list_column_names<E: EntityTrait>() -> Vec<&'static str> {
+    E::Column::iter().map(|column| column.as_str()).collect()
+}
+
 /// Inserts or replaces `rows` by primary key, in one statement whatever their number.
 pub async fn upsert_rows<E>(
     connection: &impl ConnectionTrait,
@@ -66,7 +70,7 @@ where
         .map(|key| key.as_str())
         .collect::<Vec<_>>()
         .join(", ");
-    let names: Vec<&str> = E::Column::iter().map(|column| column.as_str()).collect();
+    let names = list_column_names::<E>();
     let columns = names.join(", ");
     let new_values = names.join(", excluded.");
     let sql = format!(

@@ -1,17 +1,22 @@
 //! Extractors that identify the caller. Every query takes its household id from one of these.
 
+use std::sync::LazyLock;
+
 use axum::extract::FromRequestParts;
 use axum::http::header::AUTHORIZATION;
 use axum::http::request::Parts;
-use sea_orm::{ColumnTrait, EntityTrait, QueryFilter};
+use sea_orm::{ConnectionTrait, EntityTrait, FromQueryResult};
 use uuid::Uuid;
 
 use super::access_token::AccessClaims;
 use crate::billing::require_subscription;
+use crate::database::{build_statement, list_column_names};
 use crate::entity::member::Role;
 use crate::entity::{household, member, session};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::state::{App, AppState};
+
+const HOUSEHOLD_PREFIX: &str = "household.";
 
 /// A signed-in user, with or without a household.
 pub struct CurrentUser {
@@ -46,20 +51,32 @@ impl CurrentMember {
     }
 }
 
+/// The member and household of the user `$1`. Nearly every request runs it, so it is built once.
+pub static MEMBER_SQL: LazyLock<String> = LazyLock::new(|| {
+    let household_columns = list_column_names::<household::Entity>()
+        .iter()
+        .map(|name| format!("household.{name} AS \"{HOUSEHOLD_PREFIX}{name}\""))
+        .collect::<Vec<_>>();
+    format!(
+        "SELECT member.{}, {} FROM member JOIN household ON household.id = member.household_id
+         WHERE member.user_id = $1 AND household.deleted_at IS NULL",
+        list_column_names::<member::Entity>().join(", member."),
+        household_columns.join(", ")
+    )
+});
+
 pub async fn find_member(app: &App, user_id: Uuid) -> ApiResult<CurrentMember> {
-    let row = member::Entity::find()
-        .filter(member::Column::UserId.eq(user_id))
-        .find_also_related(household::Entity)
-        .filter(household::Column::DeletedAt.is_null())
-        .one(&app.database)
-        .await?;
-    match row {
-        Some((member, Some(household))) => Ok(CurrentMember { member, household }),
-        _ => Err(ApiError::new(
+    let statement = build_statement(&*MEMBER_SQL, [user_id.into()]);
+    let Some(row) = app.database.query_one_raw(statement).await? else {
+        return Err(ApiError::new(
             ErrorCode::NoHousehold,
             "the user is not a member of a household",
-        )),
-    }
+        ));
+    };
+    Ok(CurrentMember {
+        member: member::Model::from_query_result(&row, "")?,
+        household: household::Model::from_query_result(&row, HOUSEHOLD_PREFIX)?,
+    })
 }
 
 fn verify_bearer_token(parts: &Parts, app: &App) -> ApiResult<AccessClaims> {

@@ -11,6 +11,7 @@ pub mod session;
 pub mod user;
 
 pub use self::caller::{
-    CurrentMember, CurrentOwner, CurrentUser, WritableMember, WritableOwner, find_member,
+    CurrentMember, CurrentOwner, CurrentUser, MEMBER_SQL, WritableMember, WritableOwner,
+    find_member,
 };
 pub use self::routes::{EmailCodeInput, EmailInput, build_router};

@@ -6,6 +6,7 @@ mod edit;
 pub mod evidence;
 mod holiday;
 mod input;
+pub mod listing;
 mod manual_item;
 pub mod merge;
 mod proposal;

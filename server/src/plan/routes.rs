@@ -10,7 +10,7 @@ use uuid::Uuid;
 use super::holiday::{Holiday, list_holidays};
 use super::input::{ItemEdit, NewItem};
 use super::view::PlanItem;
-use super::{edit, manual_item, store};
+use super::{edit, listing, manual_item, store};
 use crate::auth::{CurrentMember, WritableMember};
 use crate::error::{ApiError, ApiResult};
 use crate::http::ApiRouter;
@@ -52,7 +52,7 @@ async fn get_plan(
         .unwrap_or_else(|| to_local_date(app.now(), time_zone));
     check_year(from.year())
         .map_err(|message| ApiError::invalid_input(format!("from: {message}")))?;
-    let items = store::list_plan_items(
+    let items = listing::list_plan_items(
         &app.database,
         household.id,
         to_start_of_day(from, time_zone),

@@ -1,16 +1,12 @@
 //! Reads plan items, and holds the one function through which they are written.
 
 use chrono::{DateTime, Utc};
-use sea_orm::sea_query::ExprTrait;
-use sea_orm::{
-    ColumnTrait, Condition, ConnectionTrait, DatabaseTransaction, DbErr, EntityTrait, QueryFilter,
-    QueryOrder,
-};
+use sea_orm::{ColumnTrait, ConnectionTrait, DatabaseTransaction, DbErr, EntityTrait, QueryFilter};
 use uuid::Uuid;
 
 use super::schedule::derive_due_at;
 use crate::database::{build_statement, upsert_rows};
-use crate::entity::plan_item::{Column, Entity, ItemType, Model};
+use crate::entity::plan_item::{Column, Entity, Model};
 use crate::entity::{household, plan_item_source};
 use crate::error::{ApiError, ApiResult};
 use crate::live_update::{Topic, notify_household};
@@ -105,40 +101,4 @@ pub async fn find_item(
         .one(connection)
         .await?
         .ok_or_else(|| ApiError::not_found("item"))
-}
-
-/// The items that end or are due from `from` on, are still to be done, or need review.
-pub async fn list_plan_items(
-    connection: &impl ConnectionTrait,
-    household_id: Uuid,
-    from: DateTime<Utc>,
-) -> Result<Vec<Model>, DbErr> {
-    let is_outstanding = Condition::all()
-        .add(Column::DoneAt.is_null())
-        .add(Column::CancelledAt.is_null())
-        .add(
-            Column::ItemType
-                .ne(ItemType::Event)
-                .or(Column::ConfirmedAt.is_null())
-                .or(Column::StartAt.is_null()),
-        );
-    // A to-do with no date ends when it is ticked.
-    let is_recently_done = Condition::all()
-        .add(Column::StartAt.is_null())
-        .add(Column::DueAt.is_null())
-        .add(Column::DoneAt.gte(from));
-    let is_visible = Condition::any()
-        .add(Column::StartAt.gte(from))
-        .add(Column::EndAt.gt(from))
-        .add(Column::DueAt.gte(from))
-        .add(is_outstanding)
-        .add(is_recently_done);
-    Entity::find()
-        .filter(Column::HouseholdId.eq(household_id))
-        .filter(Column::DeletedAt.is_null())
-        .filter(is_visible)
-        .order_by_asc(Column::ExtractedDate)
-        .order_by_asc(Column::Id)
-        .all(connection)
-        .await
 }

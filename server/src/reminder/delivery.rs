@@ -20,7 +20,7 @@ use crate::entity::device;
 use crate::state::{App, AppState};
 
 /// Batches in flight in one process. Each holds a database connection.
-const CONCURRENT_BATCH_COUNT: usize = 4;
+pub const CONCURRENT_BATCH_COUNT: usize = 4;
 const FIRST_RETRY_DELAY: TimeDelta = TimeDelta::seconds(5);
 /// The delay doubles this many times, to about 11 minutes.
 const MAX_RETRY_DOUBLINGS: i32 = 7;

@@ -12,8 +12,8 @@ mod upcoming;
 mod wording;
 
 pub use self::claim::build_claim_sql;
-pub use self::delivery::deliver_due_reminders;
-pub use self::gateway::PushGateway;
+pub use self::delivery::{CONCURRENT_BATCH_COUNT, deliver_due_reminders};
+pub use self::gateway::{MAX_PUSHES_PER_REQUEST, PushGateway};
 pub use self::routes::build_router;
 pub use self::schedule::{
     DEFAULT_OFFSET_DAYS, purge_old_reminders, reschedule_household, reschedule_reminders,

@@ -10,7 +10,7 @@ use super::subject::is_item_past;
 use crate::database::build_statement;
 use crate::entity::{household, member, plan_item, reminder};
 use crate::local_time::{to_instant, to_local_date, to_start_of_day};
-use crate::plan::store::list_plan_items;
+use crate::plan::listing::list_plan_items;
 use crate::state::App;
 
 pub const DEFAULT_OFFSET_DAYS: [i16; 2] = [2, 1];

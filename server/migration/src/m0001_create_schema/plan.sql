@@ -48,9 +48,25 @@ CREATE TABLE plan_item (
     created_at timestamptz NOT NULL,
     updated_at timestamptz NOT NULL,
     updated_by uuid REFERENCES member ON DELETE SET NULL,
+
+    -- The latest start of a plan that still lists the item. Its index keeps past years out of the scan.
+    listed_until timestamptz GENERATED ALWAYS AS (CASE
+        WHEN deleted_at IS NOT NULL THEN NULL
+        -- Still to be done, or needs review.
+        WHEN done_at IS NULL AND cancelled_at IS NULL
+            AND (item_type <> 'event' OR confirmed_at IS NULL OR start_at IS NULL) THEN 'infinity'
+        ELSE greatest(
+            start_at,
+            due_at,
+            -- end_at is exclusive. Arithmetic is immutable only in a fixed time zone.
+            (end_at AT TIME ZONE 'UTC' - interval '1 microsecond') AT TIME ZONE 'UTC',
+            -- A to-do with no date ends when it is ticked.
+            CASE WHEN start_at IS NULL AND due_at IS NULL THEN done_at END)
+    END) STORED,
     CHECK ((proposal_kind IS NULL) = (proposal_target_id IS NULL))
 );
 CREATE INDEX ON plan_item (household_id, extracted_date);
+CREATE INDEX ON plan_item (household_id, listed_until);
 CREATE INDEX ON plan_item (source_id);
 CREATE INDEX ON plan_item (school_id);
 CREATE INDEX ON plan_item (proposal_target_id) WHERE proposal_target_id IS NOT NULL;
