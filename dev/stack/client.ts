@@ -5,19 +5,29 @@ import { createTransport, type SendMailOptions } from "nodemailer";
 import type { Mailbox } from "./mailbox";
 import { LOOPBACK } from "./ports";
 
-export async function signInByEmail(apiUrl: string, mailbox: Mailbox, email: string): Promise<Api> {
-  let session: Session | null = null;
-  const api = createApi({
+type Tokens = Partial<Pick<Session, "accessToken" | "refreshToken">>;
+
+function createSessionApi(apiUrl: string, tokens: Tokens = {}): Api {
+  return createApi({
     baseUrl: apiUrl,
     tokens: {
-      getAccessToken: () => session?.accessToken ?? null,
-      getRefreshToken: () => session?.refreshToken ?? null,
-      save: async (newSession) => void (session = newSession),
-      expire: async () => void (session = null),
+      getAccessToken: () => tokens.accessToken ?? null,
+      getRefreshToken: () => tokens.refreshToken ?? null,
+      save: async (session) => void (tokens = session),
+      expire: async () => void (tokens = {}),
     },
   });
+}
+
+export async function signInByEmail(apiUrl: string, mailbox: Mailbox, email: string): Promise<Api> {
+  const api = createSessionApi(apiUrl);
   await api.requestSignInCode(email);
-  session = await api.verifySignInCode(email, await mailbox.takeCode(email));
+  return createSessionApi(apiUrl, await api.verifySignInCode(email, await mailbox.takeCode(email)));
+}
+
+export async function signInByRefreshToken(apiUrl: string, refreshToken: string): Promise<Api> {
+  const api = createSessionApi(apiUrl, { refreshToken });
+  await api.refreshAccessToken();
   return api;
 }
 

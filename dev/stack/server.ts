@@ -19,6 +19,8 @@ export interface ServerOptions {
   relayPort: number;
   /** Further settings, which replace the defaults here. */
   environment?: Partial<NodeJS.ProcessEnv>;
+  /** An open file for the server's log, which otherwise goes to this process's stdout. */
+  logFileDescriptor?: number;
 }
 
 /** Returns the path of the server's executable. Cargo's progress goes to stderr. */
@@ -35,8 +37,8 @@ export async function buildServer(...cargoArgs: string[]): Promise<string> {
   const artifacts = stdout
     .trim()
     .split("\n")
-    .map((line): { executable?: string | null } => JSON.parse(line));
-  const executable = artifacts.find((artifact) => artifact.executable)?.executable;
+    .map((line): { target?: { name: string }; executable?: string | null } => JSON.parse(line));
+  const executable = artifacts.find((artifact) => artifact.target?.name === "bookbag-server")?.executable;
   if (!executable) throw new Error("cargo built no executable");
   return executable;
 }
@@ -63,7 +65,7 @@ export function buildServerEnvironment(options: ServerOptions): NodeJS.ProcessEn
 export async function startServer(executable: string, options: ServerOptions): Promise<ChildProcess> {
   const child = spawn(executable, ["serve"], {
     env: buildServerEnvironment(options),
-    stdio: ["ignore", "inherit", "inherit"],
+    stdio: ["ignore", options.logFileDescriptor ?? "inherit", "inherit"],
   });
   const stopServer = () => child.kill();
   process.once("exit", stopServer);

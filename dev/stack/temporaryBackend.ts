@@ -12,7 +12,11 @@ import { startServer, type ServerOptions } from "./server";
 
 export type TemporaryBackend = Awaited<ReturnType<typeof startTemporaryBackend>>;
 
-export async function startTemporaryBackend(executable: string, environment?: ServerOptions["environment"]) {
+export async function startTemporaryBackend(
+  executable: string,
+  environment?: ServerOptions["environment"],
+  logFileDescriptor?: number,
+) {
   const database = await createTemporaryDatabase();
   const options: ServerOptions = {
     databaseUrl: database.url,
@@ -21,6 +25,7 @@ export async function startTemporaryBackend(executable: string, environment?: Se
     inboundSmtpPort: await findFreePort(),
     relayPort: await findFreePort(),
     environment,
+    logFileDescriptor,
   };
   const mailbox = await startMailbox(options.relayPort);
   const server = await startServer(executable, options);
