@@ -16,3 +16,5 @@ mod plan;
 mod reminder;
 mod sign_in;
 mod source;
+mod statement_count;
+mod transaction;

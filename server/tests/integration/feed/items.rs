@@ -1,10 +1,6 @@
 //! How a feed's events become items, and how a refetch updates them.
 
-use std::sync::Arc;
-use std::sync::atomic::{AtomicUsize, Ordering};
-
 use bookbag_server::feed::fetch_feed;
-use bookbag_server::state::App;
 use serde_json::json;
 
 use super::{CAROL_SERVICE, NON_UNIFORM_DAY, Scenario};
@@ -253,33 +249,29 @@ async fn count_import_statements(event_count: usize) -> usize {
     scenario
         .host
         .set_events(&events.iter().map(String::as_str).collect::<Vec<_>>());
-    let statement_count = Arc::new(AtomicUsize::new(0));
-    let state = &scenario.app.state;
-    let mut database = state.database.clone();
-    let counter = statement_count.clone();
-    database.set_metric_callback(move |_| {
-        counter.fetch_add(1, Ordering::Relaxed);
-    });
-    let counting_app = App::new(state.config.clone(), database, state.services.clone()).unwrap();
     let school_id = scenario.get_school().await["id"]
         .as_str()
         .unwrap()
         .parse()
         .unwrap();
 
-    fetch_feed(&counting_app, school_id, false).await.unwrap();
+    let import = async {
+        fetch_feed(&scenario.app.state, school_id, false)
+            .await
+            .unwrap()
+    };
+    let statement_count = scenario.app.count_statements(import).await;
 
     assert_eq!(
         scenario.app.count_rows("plan_item").await,
         event_count as i64
     );
-    statement_count.load(Ordering::Relaxed)
+    statement_count
 }
 
 #[tokio::test]
 async fn five_thousand_events_take_as_many_statements_as_one() {
     let statement_count = count_import_statements(1).await;
 
-    assert!(statement_count > 0);
     assert_eq!(count_import_statements(5_000).await, statement_count);
 }

@@ -2,6 +2,7 @@
 
 use std::net::SocketAddr;
 use std::sync::Arc;
+use std::sync::atomic::{AtomicUsize, Ordering};
 
 use bookbag_server::config::Config;
 use bookbag_server::database::{build_statement, connect, migrate};
@@ -31,6 +32,7 @@ pub struct TestApp {
     pub file_directory: TempDir,
     pub http_address: SocketAddr,
     pub smtp_address: SocketAddr,
+    statement_count: Arc<AtomicUsize>,
     _shutdown_guard: DropGuard,
     _database: TestDatabase,
 }
@@ -51,8 +53,13 @@ impl TestApp {
             "--mail-from=Bookbag <hello@bookbag.example>",
         ]);
         configure(&mut config);
-        let database = connect(&config.database_url, 6).await.unwrap();
+        let mut database = connect(&config.database_url, 6).await.unwrap();
         migrate(&database).await.unwrap();
+        let statement_count = Arc::new(AtomicUsize::new(0));
+        let counter = statement_count.clone();
+        database.set_metric_callback(move |_| {
+            counter.fetch_add(1, Ordering::Relaxed);
+        });
 
         let clock = Arc::new(TestClock::new(DEFAULT_NOW.parse().unwrap()));
         let mailer = Arc::new(TestMailer::default());
@@ -91,6 +98,7 @@ impl TestApp {
             file_directory,
             http_address,
             smtp_address,
+            statement_count,
             _shutdown_guard: shutdown.drop_guard(),
             _database: test_database,
         }
@@ -134,6 +142,15 @@ impl TestApp {
             .await
             .unwrap();
         true
+    }
+
+    /// The number of SQL statements that run during `action`. Fails if there is none.
+    pub async fn count_statements(&self, action: impl Future) -> usize {
+        self.statement_count.store(0, Ordering::Relaxed);
+        action.await;
+        let statement_count = self.statement_count.load(Ordering::Relaxed);
+        assert_ne!(statement_count, 0, "action ran no statement");
+        statement_count
     }
 
     /// `rows` is what follows FROM: a table name, with an optional WHERE clause.
