@@ -99,6 +99,10 @@ pub struct Config {
     #[command(flatten)]
     pub language_model: LanguageModelConfig,
 
+    /// The address on which Prometheus metrics are served. Without it, none are recorded.
+    #[arg(long, env)]
+    pub metrics_address: Option<SocketAddr>,
+
     /// A tracing filter for the JSON log on stdout.
     #[arg(long, env, default_value = "warn,bookbag_server=info")]
     pub log_filter: String,

@@ -20,6 +20,7 @@ pub mod job;
 pub mod live_update;
 pub mod local_time;
 pub mod mailer;
+pub mod monitoring;
 pub mod plan;
 pub mod rate_limit;
 pub mod reminder;

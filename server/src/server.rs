@@ -2,9 +2,11 @@
 
 use std::net::SocketAddr;
 use std::sync::Arc;
+use std::time::Duration;
 
 use anyhow::Context;
 use axum::serve::ListenerExt;
+use futures::future::join5;
 use mail_auth::MessageAuthenticator;
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
@@ -16,7 +18,11 @@ use crate::file_store::open_object_store;
 use crate::inbound_mail::SmtpListener;
 use crate::mailer::SmtpMailer;
 use crate::state::{App, AppState, Services};
-use crate::{database, http, job, live_update};
+use crate::{database, http, job, live_update, monitoring};
+
+/// Longer than a request to the push gateway or the mail relay, and shorter than the 30 seconds
+/// after which orchestrators usually send SIGKILL.
+const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(25);
 
 pub async fn serve(config: Config) -> anyhow::Result<()> {
     let services = Services {
@@ -38,20 +44,40 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
 
     let shutdown = CancellationToken::new();
     let smtp_listener = SmtpListener::new(app.clone(), shutdown.clone())?;
+    if let Some(address) = app.config.metrics_address {
+        tokio::spawn(monitoring::serve_metrics(
+            app.clone(),
+            bind_listener(address, "METRICS_ADDRESS").await?,
+            monitoring::install_recorder()?,
+            shutdown.clone(),
+        ));
+    }
     tokio::spawn(cancel_on_signal(shutdown.clone()));
     tracing::info!(http_address = %http_listener.local_addr()?, smtp_address = %smtp_socket.local_addr()?, "server started");
-    let (http_result, ..) = tokio::join!(
+    let tasks = join5(
         serve_http(app.clone(), http_listener, shutdown.clone()),
         tokio::spawn(live_update::relay_notifications(
             app.clone(),
-            shutdown.clone()
+            shutdown.clone(),
         )),
         tokio::spawn(smtp_listener.serve(smtp_socket)),
         tokio::spawn(job::run_workers(app.clone(), shutdown.clone())),
         tokio::spawn(job::run_periodic_tasks(app.clone(), shutdown.clone())),
     );
+    tokio::select! {
+        (http_result, ..) = tasks => http_result?,
+        () = wait_for_shutdown_timeout(&shutdown) => {
+            tracing::warn!("work was still in progress after {SHUTDOWN_TIMEOUT:?} of shutdown");
+        }
+    }
     tracing::info!("server stopped");
-    Ok(http_result?)
+    Ok(())
+}
+
+/// A stalled client or a long job must not keep the process alive. An interrupted job is requeued.
+async fn wait_for_shutdown_timeout(shutdown: &CancellationToken) {
+    shutdown.cancelled().await;
+    tokio::time::sleep(SHUTDOWN_TIMEOUT).await;
 }
 
 pub async fn serve_http(

@@ -33,6 +33,7 @@ pub async fn log_request(request: Request, next: Next) -> Response {
         .instrument(span.clone())
         .await;
 
+    crate::monitoring::record_request(&method, route, response.status(), started_at.elapsed());
     let status = response.status().as_u16();
     let duration_us = started_at.elapsed().as_micros() as u64;
     tracing::info!(parent: &span, %method, route, status, duration_us, "request finished");

@@ -115,6 +115,7 @@ pub async fn run_attempt(app: &AppState, attempt: JobAttempt) -> anyhow::Result<
         error = format!("{error:#}"),
         "job failed"
     );
+    metrics::counter!("job_failures_total", "queue" => job.get_queue().get_name()).increment(1);
     match RETRY_DELAYS_SECONDS.get(failure_count) {
         Some(&delay_seconds) => {
             let retry = JobAttempt {

@@ -62,6 +62,7 @@ async fn deliver_batch(app: &App) -> anyhow::Result<bool> {
             Outcome::Accepted => record_lag(&reminders, app.now()),
             Outcome::DeadToken => dead_tokens.push(push.token),
             Outcome::Failed => {
+                metrics::counter!("push_failures_total").increment(1);
                 for reminder in reminders {
                     retries
                         .entry(reminder.id)
