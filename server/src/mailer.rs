@@ -8,6 +8,7 @@ use lettre::message::Mailbox;
 use lettre::message::header::ContentType;
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 
+/// Covers the whole exchange. lettre's own timeout covers only the TCP connection.
 const SMTP_TIMEOUT: Duration = Duration::from_secs(15);
 
 /// A plain-text message.
@@ -32,7 +33,6 @@ impl SmtpMailer {
     pub fn new(smtp_url: &str, from: Mailbox) -> anyhow::Result<Self> {
         let transport = AsyncSmtpTransport::<Tokio1Executor>::from_url(smtp_url)
             .context("SMTP_URL is not a valid smtp:// or smtps:// URL")?
-            .timeout(Some(SMTP_TIMEOUT))
             .build();
         Ok(Self { transport, from })
     }
@@ -44,14 +44,15 @@ impl Mailer for SmtpMailer {
         let message = Message::builder()
             .from(self.from.clone())
             .to(Mailbox::new(None, mail.to.parse()?))
-            .subject(mail.subject)
+            // lettre leaves ASCII as it is, and a mail reader would decode `=?…?=` in a user's name.
+            .subject(mail.subject.replace("=?", "= ?"))
             .message_id(None)
             .header(ContentType::TEXT_PLAIN)
             .body(mail.body)?;
         // A relay's reply can quote the recipient, so only its status code reaches the log.
-        self.transport
-            .send(message)
+        tokio::time::timeout(SMTP_TIMEOUT, self.transport.send(message))
             .await
+            .map_err(|_| anyhow!("the SMTP relay did not answer within {SMTP_TIMEOUT:?}"))?
             .map_err(|error| match error.status() {
                 Some(status) => anyhow!("the SMTP relay replied with status {status}"),
                 None => error.into(),
