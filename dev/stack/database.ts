@@ -4,16 +4,21 @@ import { Client, escapeIdentifier, type QueryResultRow } from "pg";
 
 export const DATABASE_URL = process.env.DATABASE_URL ?? "postgres://postgres@localhost/bookbag_dev";
 
-export async function queryDatabase<Row extends QueryResultRow>(
-  url: string,
-  sql: string,
-  values: unknown[] = [],
-): Promise<Row[]> {
+export async function connectToDatabase(url: string): Promise<Client> {
   const client = new Client({ connectionString: url, connectionTimeoutMillis: 5000 });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     const cause = error.message || error.code;
     throw new Error(`cannot connect to PostgreSQL at ${new URL(url).host} (${cause}); start it or set DATABASE_URL`);
   });
+  return client;
+}
+
+export async function queryDatabase<Row extends QueryResultRow>(
+  url: string,
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row[]> {
+  const client = await connectToDatabase(url);
   try {
     return (await client.query<Row>(sql, values)).rows;
   } finally {

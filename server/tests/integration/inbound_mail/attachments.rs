@@ -56,6 +56,20 @@ async fn letter_as_an_image_yields_its_items() {
 }
 
 #[tokio::test]
+async fn file_name_is_never_an_argument_of_a_subprocess() {
+    let name = "--version; $(exit 1) `exit 1`.pdf";
+    let pdf = read_fixture("attachments/scanned-letter.pdf");
+
+    let source = Inbox::start()
+        .await
+        .forward(build_message_with_file("", name, &pdf))
+        .await;
+
+    assert_eq!(source["files"][0]["name"], name);
+    assert_eq!(source["itemCount"], 2);
+}
+
+#[tokio::test]
 async fn letter_photographed_on_its_side_yields_its_items() {
     assert_letter_is_recognised("letter-on-its-side.jpg").await;
 }

@@ -102,6 +102,20 @@ async fn push_opens_its_item_and_has_a_topic_on_ios_only() {
 }
 
 #[tokio::test]
+async fn users_text_stays_text_in_a_push() {
+    let scenario = Scenario::start().await;
+    let title = r#"<b>£5</b> %s {0} \n ", "topic": "other"#;
+    scenario
+        .owner
+        .add_item(json!({ "type": "deadline", "title": title, "dueAt": THURSDAY }))
+        .await;
+
+    let messages = scenario.deliver_at(TUESDAY_EVENING, "message").await;
+
+    assert!(messages[0].as_str().unwrap().contains(title), "{messages}");
+}
+
+#[tokio::test]
 async fn items_due_at_one_time_are_one_push_that_opens_the_first_day() {
     let scenario = Scenario::start().await;
     add_deadline(&scenario.owner, THURSDAY).await;
