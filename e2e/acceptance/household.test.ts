@@ -4,16 +4,8 @@ import { test } from "node:test";
 import { waitUntil } from "@bookbag/dev/stack/wait";
 import { format } from "date-fns";
 
-import {
-  addItem,
-  addMember,
-  createOwner,
-  endTrial,
-  forwardEmail,
-  generateEmail,
-  getDayFromToday,
-  openApp,
-} from "./stack";
+import { generateEmail } from "../support/household";
+import { addItem, addMember, createOwner, endTrial, forwardEmail, getDayFromToday, openApp } from "./stack";
 
 test("acceptance check 9: an invite beyond 4 members and 1 pending invite is refused", async () => {
   const owner = await createOwner();

@@ -4,7 +4,8 @@ import { test } from "node:test";
 import { waitUntil } from "@bookbag/dev/stack/wait";
 import { format } from "date-fns";
 
-import { createOwner, forwardEmail, generateEmail, getDayFromToday, openApp, toInstant } from "./stack";
+import { generateEmail } from "../support/household";
+import { createOwner, forwardEmail, getDayFromToday, openApp, toInstant } from "./stack";
 
 test("acceptance check 1: setup shows an 8-character alias, then the empty plan", async () => {
   const phone = await openApp(generateEmail());

@@ -12,6 +12,7 @@ import type { Browser } from "playwright-core";
 
 import { launchBrowser, openPhonePage, servePreview } from "../support/browser";
 import { createControls, type Controls } from "../support/controls";
+import { buildHousehold, generateEmail } from "../support/household";
 
 export interface Parent {
   email: string;
@@ -38,10 +39,6 @@ after(async () => {
   await backend.stop();
 });
 
-export function generateEmail(): string {
-  return `${randomUUID()}@example.com`;
-}
-
 /** A time of day in the household's zone, `dayCount` days from today. */
 export function getDayFromToday(dayCount: number, hours = 0, minutes = 0): TZDate {
   return set(addDays(TZDate.tz("Europe/London"), dayCount), { hours, minutes, seconds: 0, milliseconds: 0 });
@@ -66,12 +63,7 @@ export async function openApp(email: string): Promise<Controls> {
 export async function createOwner(calendarFeedUrl?: string): Promise<Parent> {
   const email = generateEmail();
   const api = await backend.signIn(email);
-  const household = await api.createHousehold({
-    name: "The Taylors",
-    displayName: "Sam",
-    schools: [{ name: "Oakfield Primary School", calendarFeedUrl }],
-    children: [{ firstName: "Amy", yearGroup: "Year 3", colour: "#1f6f6b", schoolIndex: 0 }],
-  });
+  const household = await api.createHousehold(buildHousehold(calendarFeedUrl));
   return { email, api, household };
 }
 

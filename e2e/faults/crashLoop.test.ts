@@ -58,7 +58,7 @@ async function sendUntilAcknowledged(firstServerIndex, send) {
 async function createFamily() {
   const owner = await createOwner(cluster);
   const deadlines = [];
-  for (const _ of listIndexes(ROUND_COUNT)) deadlines.push(await addDeadline(owner.apis[0], `Form ${randomUUID()}`));
+  while (deadlines.length < ROUND_COUNT) deadlines.push(await addDeadline(owner.apis[0], `Form ${randomUUID()}`));
   return { owner, deadlines, todo: await addTodo(owner.apis[0]), edits: [] };
 }
 
