@@ -1,10 +1,12 @@
 //! Recognises events that are moved, cancelled or not yet certain.
 
+use crate::audience::Addressees;
+use crate::classify::is_about_school;
 use crate::document::Document;
 use crate::draft::{Draft, Support, get_neighbours};
 use crate::mention::Mention;
-use crate::segment::Role;
-use crate::title::find_event_phrase;
+use crate::segment::{Role, Sentence};
+use crate::title::{CLEAR_SCORE, find_event_phrase};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 use crate::{Change, ItemType, ReviewReason};
@@ -41,7 +43,7 @@ pub fn read_move(document: &Document, mention: &Mention) -> Option<Change> {
     let near_lead = &lead[lead.len().saturating_sub(CUE_DISTANCE)..];
     let last = lead.before(
         lead.len(),
-        if lead.before(lead.len(), 1).is("on") {
+        if lead.before(lead.len(), 1).is_any(&["on", "the"]) {
             2
         } else {
             1
@@ -66,7 +68,7 @@ pub fn read_move(document: &Document, mention: &Mention) -> Option<Change> {
     let is_substitute = document.tokens[mention.clause.clone()]
         .iter()
         .any(|token| token.is("instead"))
-        && !mention.has(Tag::CANCEL);
+        && !mention.has(Tag::CANCEL | Tag::AMOUNT);
     if follows_move
         || is_substitute
         || moved.is_some_and(|index| is_move_to_date(&near_lead[index..]))
@@ -93,9 +95,13 @@ fn is_move_to_date(words: &[Token]) -> bool {
             || token.is_punctuation()
     };
     match words[0].term.text {
-        "is now" | "are now" | "it's now" | "will now" | "now on" => words[1..]
-            .iter()
-            .all(|token| is_filler(token) && !token.is("open") || token.has(Tag::TRAVEL)),
+        "is now" | "are now" | "it's now" | "will now" | "now on" => {
+            words[1..].iter().all(|token| {
+                is_filler(token) && !token.is("open")
+                    || token.has(Tag::TRAVEL)
+                    || token.is_past_form
+            })
+        }
         text if text.ends_with("date") || text == "try again" || text.starts_with("should") => true,
         _ => {
             last.is_any(&["to", "until", "till"])
@@ -125,20 +131,22 @@ fn is_cancellation(words: &[Token]) -> bool {
         .iter()
         .position(|token| token.has(Tag::CANCEL))
         .unwrap_or(0);
-    let is_hypothetical = words[cue..].collect_tags().contains(Tag::CONDITION)
-        || words[..cue]
-            .iter()
-            .skip_while(|token| token.is_any(&["as", "you", "may"]))
-            .any(|token| {
-                token.has(Tag::CONDITION)
-                    || token.is_any(&["might", "could", "insufficient", "without", "otherwise"])
-                    || token.is("may") && !token.is_capitalised()
-            })
-        || words[..cue].last().is_some_and(|token| token.is("would"))
-        || words[..cue]
-            .windows(2)
-            .any(|pair| pair[0].is("would") && !pair[1].is_any(&["like", "have"]));
-    (0..words.len()).any(is_stated) && !is_hypothetical
+    let is_hypothetical = || {
+        words[cue..].collect_tags().contains(Tag::CONDITION)
+            || words[..cue]
+                .iter()
+                .skip_while(|token| token.is_any(&["as", "you", "may"]))
+                .any(|token| {
+                    token.has(Tag::CONDITION)
+                        || token.is_any(&["might", "could", "insufficient", "without", "otherwise"])
+                        || token.is("may") && !token.is_capitalised()
+                })
+            || words[..cue].last().is_some_and(|token| token.is("would"))
+            || words[..cue]
+                .windows(2)
+                .any(|pair| pair[0].is("would") && !pair[1].is_any(&["like", "have"]))
+    };
+    (0..words.len()).any(is_stated) && !is_hypothetical()
 }
 
 /// Whether `words` cancel something in so many words, and not with "no longer" or "unable to".
@@ -154,24 +162,26 @@ fn is_explicit_cancellation(words: &[Token]) -> bool {
 
 /// Whether `words` say "there will be no swimming".
 fn is_withheld(words: &[Token]) -> bool {
-    find_event_phrase(words).is_some_and(|phrase| {
-        let is_meal = words[phrase.tokens.end - 1].is_any(&["dinner", "lunch", "meal"]);
-        let negated = words[..phrase.tokens.start]
-            .iter()
-            .rev()
-            .find(|token| !token.has(Tag::GROUP | Tag::ADVERB));
-        negated.is_some_and(|token| token.is("no"))
-            && !is_meal
-            && !words
-                .collect_tags()
-                .intersects(Tag::SCHOOL_CALENDAR | Tag::BREAK_UP)
-    })
+    words.iter().any(|token| token.is("no"))
+        && find_event_phrase(words).is_some_and(|phrase| {
+            let is_meal = words[phrase.tokens.end - 1].is_any(&["dinner", "lunch", "meal"]);
+            let negated = words[..phrase.tokens.start]
+                .iter()
+                .rev()
+                .find(|token| !token.has(Tag::GROUP | Tag::ADVERB));
+            negated.is_some_and(|token| token.is("no"))
+                && !is_meal
+                && !(words
+                    .collect_tags()
+                    .intersects(Tag::SCHOOL_CALENDAR | Tag::BREAK_UP)
+                    && is_about_school(words))
+        })
 }
 
 /// Whether the sentence `words` speaks of the event of `mention` and not of another.
 fn refers_back(document: &Document, words: &[Token], mention: &Mention) -> bool {
     find_event_phrase(words)
-        .filter(|phrase| phrase.score >= 5)
+        .filter(|phrase| phrase.score >= CLEAR_SCORE)
         .is_none_or(|phrase| {
             let name = phrase.to_name(&document.text, words);
             name.count_shared_words(&document.text, &document.tokens[mention.clause.clone()]) > 0
@@ -310,9 +320,9 @@ pub fn link_moves(events: &mut [Draft]) {
 pub fn find_undated_cancellations(
     document: &Document,
     events: &[Draft],
-    read_addressees: impl Fn(usize) -> crate::audience::Addressees,
+    read_addressees: impl Fn(usize) -> Addressees,
 ) -> Vec<Draft> {
-    let read = |(index, sentence): (usize, &crate::segment::Sentence)| {
+    let read = |(index, sentence): (usize, &Sentence)| {
         let words = document.get_words(index);
         if sentence.role == Role::Boilerplate
             || sentence.has(Tag::DATE | Tag::STANDING)
@@ -322,7 +332,7 @@ pub fn find_undated_cancellations(
             return None;
         }
         let name = find_event_phrase(words)
-            .filter(|phrase| phrase.score >= 5)?
+            .filter(|phrase| phrase.score >= CLEAR_SCORE)?
             .to_name(&document.text, words);
         let is_dated = get_neighbours(events, index).iter().any(|event| {
             event.name.is_related(&name)

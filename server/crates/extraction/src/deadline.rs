@@ -66,9 +66,8 @@ fn read_deadline_request(document: &Document, mention: &Mention) -> Request {
     if !request.is_clear() && !request.is_specific {
         let is_about_money = |index: usize| {
             document.sentences[index].has(Tag::PAYMENT)
-                || document.sentences[index]
-                    .tags
-                    .contains(Tag::AMOUNT | Tag::DUE)
+                || document.sentences[index].has(Tag::AMOUNT)
+                    && document.sentences[index].has(Tag::DUE | Tag::COST | Tag::REQUEST)
         };
         let distance = if sentence.role == Role::Row {
             BILL_SENTENCE_COUNT
@@ -124,12 +123,7 @@ pub fn draft_request(
     }) {
         name.push_purpose(&section);
     }
-    let subject = Subject {
-        sentence,
-        clause: clause.clone(),
-        name_source: sentence,
-        tags: Tag::empty(),
-    };
+    let subject = Subject::from_clause(sentence, clause.clone());
     let event_addressees = purpose
         .as_ref()
         .and_then(|purpose| purpose.addressees.clone());
@@ -143,8 +137,14 @@ pub fn draft_request(
                 .tags
                 .intersects(Tag::OBJECT | Tag::KIT | Tag::PAYMENT | Tag::ANY_EVENT)
         });
-    let is_identified =
-        request.is_specific || purpose.as_ref().is_some_and(|purpose| purpose.is_certain);
+    let lacks_object = request.object.is_none()
+        && !request.is_payment
+        && matches!(
+            request.verb,
+            "Send in" | "Hand in" | "Bring in" | "Provide" | "Collect"
+        );
+    let is_identified = request.is_specific
+        || (!lacks_object && purpose.as_ref().is_some_and(|purpose| purpose.is_certain));
     let support = match (request.is_clear(), is_known_object && is_identified) {
         (true, true) => Support::Own,
         (false, true) if tags.intersects(Tag::DUE | Tag::CLOSE) => Support::Context,

@@ -1,5 +1,6 @@
 //! A letter after the stages that need no knowledge of items: tokens, sentences, dates and school.
 
+use std::cell::OnceCell;
 use std::ops::Range;
 
 use chrono::NaiveDate;
@@ -9,6 +10,7 @@ use crate::calendar::{ResolvedDate, resolve_dates};
 use crate::entity::fold_entities;
 use crate::lexer::tokenize;
 use crate::segment::{Role, Sentence, segment};
+use crate::title::Phrase;
 use crate::token::{Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 use crate::{Household, Letter, LetterKind};
@@ -22,6 +24,8 @@ pub struct Document<'a> {
     pub tokens: Vec<Token>,
     pub sentences: Vec<Sentence>,
     dates: Vec<Option<ResolvedDate>>,
+    /// The phrase that each sentence offers as a name, found when first asked for.
+    pub phrases: Vec<OnceCell<Option<Phrase>>>,
     pub roster: Roster<'a>,
     /// An index into `Roster::schools`.
     pub school: Option<usize>,
@@ -50,7 +54,9 @@ impl<'a> Document<'a> {
             today,
             letter.original_date,
         );
+        let phrases = vec![OnceCell::new(); sentences.len()];
         Self {
+            phrases,
             text,
             body_start,
             tokens,
@@ -137,7 +143,13 @@ impl<'a> Document<'a> {
     pub fn list_headings(&self, sentence: usize) -> impl Iterator<Item = usize> + Clone {
         let find_parent = |&heading: &usize| {
             let parent = self.sentences[heading].heading?;
+            let is_in_group_list = parent > 0
+                && (parent - 1..=parent).all(|index| {
+                    self.sentences[index].role == Role::Heading
+                        && self.get_words(index)[0].has(Tag::GROUP)
+                });
             (heading - parent <= 3
+                && !is_in_group_list
                 && (parent + 1..heading).all(|index| {
                     !self.sentences[index].has(Tag::DATE)
                         && self.sentences[index].role != Role::Prose

@@ -11,7 +11,7 @@ use crate::draft::{Draft, Support};
 use crate::mention::Mention;
 use crate::segment::Role;
 use crate::title::{EventName, name_event, name_term_day};
-use crate::token::Token;
+use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 use crate::{ItemType, LetterKind, ReviewReason, change};
 
@@ -36,7 +36,9 @@ pub fn draft_events(
                     .last_mut()
                     .is_some_and(|event| extend_event(document, event, mention))
                     && (mention.has(Tag::RETURN | Tag::EVENT | Tag::SHUT)
-                        || mention.has(Tag::END) && mention.has(Tag::TIME | Tag::WEAK_EVENT))
+                        || mention.has(Tag::END)
+                            && (mention.has(Tag::TIME | Tag::WEAK_EVENT)
+                                || document.sentences[mention.sentence].role == Role::Row))
             }
             Reading::Deadline | Reading::None => false,
         };
@@ -101,9 +103,14 @@ fn extend_event(document: &Document, event: &mut Draft, mention: &Mention) -> bo
         recurrence.last_date = Some(mention.date.start);
         return true;
     }
+    let words = &document.tokens[mention.clause.clone()];
+    let is_field = words.at(1).is_symbol(':') && words[0].has(Tag::END | Tag::RANGE);
+    let is_continued = is_field
+        || (document.share_paragraph(event.sentence, mention.sentence) && !mention.has(Tag::TIME));
     let is_stay = event.name.tags.contains(Tag::TRIP)
         || document.sentences[event.sentence].has(Tag::DEPARTURE)
-        || distance == 0;
+        || distance == 0
+        || mention.date.basis == Basis::Anchored;
     let is_end = if mention.has(Tag::RETURN) {
         is_stay
             && !event.name.tags.intersects(Tag::SCHOOL_CALENDAR)
@@ -112,7 +119,8 @@ fn extend_event(document: &Document, event: &mut Draft, mention: &Mention) -> bo
                 || document.sentences[mention.sentence].role == Role::Prose
                 || !mention.has(Tag::TERM_BOUNDARY | Tag::PERSON))
     } else {
-        !event.name.tags.contains(Tag::TERM_BOUNDARY) && (distance == 0 || !mention.has(Tag::EVENT))
+        !event.name.tags.contains(Tag::TERM_BOUNDARY)
+            && (distance == 0 || (!mention.has(Tag::EVENT) && is_continued))
     };
     if is_end && length > 0 && date.end.is_none() {
         date.end = Some(mention.date.start);
@@ -125,6 +133,23 @@ fn extend_event(document: &Document, event: &mut Draft, mention: &Mention) -> bo
 fn is_routine(document: &Document, mention: &Mention) -> bool {
     let sentence = &document.sentences[mention.sentence];
     if mention.date.basis == Basis::Weekday {
+        // "PE is Monday and Thursday", in a longer letter.
+        let is_in_pair = [mention.date_token.saturating_sub(2), mention.date_token + 2]
+            .iter()
+            .any(|&other| {
+                other != mention.date_token
+                    && mention.clause.contains(&other)
+                    && document
+                        .get_date(&document.tokens[other])
+                        .is_some_and(|date| date.basis == Basis::Weekday)
+            });
+        if mention.has(Tag::STANDING) && !mention.has(Tag::ANY_EVENT)
+            || is_in_pair
+                && document.sentences.len() > MAX_MESSAGE_SENTENCE_COUNT
+                && !mention.has(Tag::MODAL | Tag::SHUT | Tag::CLOSURE)
+        {
+            return true;
+        }
         // A timetable of weekdays, with no week to date it.
         let is_timetable_row = |index: usize| {
             document.sentences.get(index).is_some_and(|row| {
@@ -163,7 +188,21 @@ fn is_credible(document: &Document, mention: &Mention, name: &EventName) -> bool
             mention.list_start.saturating_sub(mention.clause.start),
         )
     };
+    let is_age_range = mention
+        .get_lead(document)
+        .last()
+        .is_some_and(|token| token.is("between"))
+        && (mention.date.get_last_day() - mention.date.start).num_days() > 4 * MAX_STAY_DAYS;
     match mention.date.basis {
+        _ if is_age_range => false,
+        Basis::Relative
+            if mention.date.start == document.today
+                && name.support != Support::Own
+                && !mention.has(Tag::TIME | Tag::SCHEDULE | Tag::CANCEL | Tag::GROUP)
+                && !mention.get_lead(document).is_empty() =>
+        {
+            false
+        }
         _ if name.support != Support::Own
             && is_in_condition(mention.get_lead(document))
             && !mention.has(Tag::CONTINGENCY) =>
@@ -171,7 +210,12 @@ fn is_credible(document: &Document, mention: &Mention, name: &EventName) -> bool
             false
         }
         Basis::Calendar
-            if name.support != Support::Own
+            if (name.support != Support::Own
+                || mention.date.start == document.today
+                || mention
+                    .get_lead(document)
+                    .last()
+                    .is_some_and(|token| token.is("was")))
                 && document.sentences[mention.sentence].role == Role::Prose
                 && is_report()
                 && change::read_move(document, mention).is_none() =>
@@ -236,6 +280,7 @@ fn draft_event(
         clause: mention.clause.clone(),
         name_source: name.source,
         tags,
+        is_event: true,
     };
     let same_event = events.last().filter(|previous| {
         name.support != Support::Own
@@ -288,6 +333,14 @@ fn draft_event(
             && matches!(mention.date.basis, Basis::Weekly { .. })
     {
         event.doubt = event.doubt.or(Some(ReviewReason::AmbiguousDate));
+    }
+    // In a long letter a weekday alone often belongs to a rule or an example.
+    if mention.date.basis == Basis::Weekday
+        && event.time.is_none()
+        && !mention.has(Tag::MODAL)
+        && document.sentences.len() > 3 * MAX_MESSAGE_SENTENCE_COUNT
+    {
+        event.support = event.support.min(Support::Likely);
     }
     let finishes_early = event
         .time

@@ -16,12 +16,20 @@ const MAX_RESTATEMENT_DISTANCE: usize = 24;
 
 /// Merges `drafts`, which are of one type and in the order of the text.
 pub fn merge_drafts(document: &Document, drafts: Vec<Draft>) -> Vec<Draft> {
+    if drafts.len() <= 1
+        && drafts
+            .iter()
+            .all(|draft| draft.item_type != ItemType::Event)
+    {
+        return drafts;
+    }
     let is_echo: Vec<_> = drafts
         .iter()
         .map(|draft| {
-            get_neighbours(&drafts, draft.sentence)
-                .iter()
-                .any(|other| is_echo_of(document, draft, other))
+            draft.item_type == ItemType::Event
+                && get_neighbours(&drafts, draft.sentence)
+                    .iter()
+                    .any(|other| is_echo_of(document, draft, other))
         })
         .collect();
     let mut merged: Vec<Draft> = Vec::with_capacity(drafts.len());
@@ -124,9 +132,11 @@ fn join_consecutive(document: &Document, previous: &mut Draft, draft: &Draft) ->
         && previous.change == draft.change;
     let is_break = is_closure
         && previous.clause == draft.clause
-        && ["weekend", "break"]
-            .iter()
-            .any(|word| draft.name.text.contains(word));
+        && (previous_date.end.is_some()
+            || !draft.name.tags.contains(Tag::CLOSURE)
+            || ["weekend", "break"]
+                .iter()
+                .any(|word| draft.name.text.contains(word)));
     let gap = (date.start - previous_date.get_last_day()).num_days();
     let is_next_day = gap == 1 || (is_break && gap == 3 && date.start.weekday() == Weekday::Mon);
     if !(draft.item_type == ItemType::Event && is_one_event && is_alike && is_next_day) {
@@ -258,8 +268,7 @@ fn doubt_contradicted_subject(document: &Document, drafts: &mut Vec<Draft>) {
 
 /// Doubts an event for which the reply slip gives another day.
 fn doubt_restated_dates(document: &Document, drafts: &mut [Draft]) {
-    for index in 0..drafts.len() {
-        let draft = &drafts[index];
+    for draft in drafts {
         let is_single = draft.item_type == ItemType::Event
             && draft.change.is_none()
             && draft.recurrence.is_none();
@@ -286,7 +295,7 @@ fn doubt_restated_dates(document: &Document, drafts: &mut [Draft]) {
         if let Some(other) = days
             .find(|day| *day > document.today && !(date.start..=date.get_last_day()).contains(day))
         {
-            drafts[index].date = Some(date.with_doubt(ReviewReason::AmbiguousDate, Some(other)));
+            draft.date = Some(date.with_doubt(ReviewReason::AmbiguousDate, Some(other)));
         }
     }
 }

@@ -1,5 +1,7 @@
 //! Runs the stages of extraction in order.
 
+use std::ops::Range;
+
 use uuid::Uuid;
 
 use crate::audience::{AudienceReader, Subject};
@@ -36,12 +38,7 @@ pub fn extract_items(letter: &Letter, household: &Household) -> Vec<ExtractedIte
         draft_todos(&document, &audience, &events, &deadlines),
     );
     let cancellations = find_undated_cancellations(&document, &events, |sentence| {
-        let subject = Subject {
-            sentence,
-            clause: document.sentences[sentence].tokens.clone(),
-            name_source: sentence,
-            tags: Tag::empty(),
-        };
+        let subject = Subject::from_clause(sentence, document.sentences[sentence].tokens.clone());
         audience
             .read_own(&subject)
             .unwrap_or_else(|| audience.read_context(&subject))
@@ -110,7 +107,7 @@ fn finish_item(document: &Document, draft: Draft) -> ExtractedItem {
 }
 
 /// The whole sentence, unless it is a long list of which the item is one entry.
-fn find_evidence(document: &Document, draft: &Draft) -> std::ops::Range<usize> {
+fn find_evidence(document: &Document, draft: &Draft) -> Range<usize> {
     let sentence = &document.sentences[draft.sentence].tokens;
     let date_count = document
         .get_words(draft.sentence)

@@ -7,8 +7,8 @@ use crate::document::Document;
 use crate::draft::{Draft, Support, get_neighbours};
 use crate::segment::Role;
 use crate::title::{
-    Name, Request, find_event_phrase, find_governor, find_noun_phrases, find_topic, is_distinctive,
-    read_candidate,
+    CLEAR_SCORE, Name, Request, find_event_phrase, find_governor, find_noun_phrases, find_topic,
+    is_distinctive, read_candidate,
 };
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
@@ -156,7 +156,8 @@ impl Finder<'_> {
         heading
             .and_then(|heading| read_candidate(document, heading, 0))
             .is_some_and(|topic| {
-                topic.phrase.score > 5 && !topic.to_name(document).is_related(&event.name)
+                topic.phrase.score >= CLEAR_SCORE
+                    && !topic.to_name(document).is_related(&event.name)
             })
     }
 
@@ -218,7 +219,13 @@ impl Finder<'_> {
             find_topic(document, self.sentence).is_some_and(|topic| topic.is_related(&event.name))
                 && !event.is_cancelled()
         });
-        if is_single_topic && !self.request.is_specific {
+        let stated = self.read_object_of_for(&document.tokens[clause]);
+        if is_single_topic
+            && !stated
+                .as_ref()
+                .is_some_and(|name| name.tags.intersects(Tag::ANY_EVENT) && name.word_count() > 1)
+            && !self.request.is_specific
+        {
             // "T-shirts are separate. They cost £14."
             let words = paragraph
                 .take(2)
@@ -234,20 +241,28 @@ impl Finder<'_> {
                 ..event
             });
         }
-        let name = self
-            .read_object_of_for(&document.tokens[clause])
+        let is_stated_event = stated
+            .as_ref()
+            .is_some_and(|name| name.tags.intersects(Tag::ANY_EVENT));
+        let name = stated
             .or_else(|| self.read_subject_matter(self.sentence))
             .or_else(|| paragraph.find_map(|index| self.read_subject_matter(index)))?;
         let topic = find_topic(document, self.sentence).filter(|topic| {
             topic.includes(&name)
-                || (topic.tags.intersects(Tag::ANY_EVENT | Tag::OBJECT)
+                || (!is_stated_event
+                    && topic.tags.intersects(Tag::ANY_EVENT | Tag::OBJECT)
                     && !name.tags.intersects(Tag::EVENT | Tag::PAYMENT))
         });
+        let is_stray_event = topic.is_none()
+            && !is_stated_event
+            && name.word_count() == 1
+            && name.tags.contains(Tag::EVENT)
+            && !self.events.is_empty();
         Some(Purpose {
             name: topic.unwrap_or(name),
             addressees: None,
             sentence: None,
-            is_certain: true,
+            is_certain: !is_stray_event,
         })
     }
 

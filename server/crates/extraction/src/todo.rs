@@ -13,6 +13,7 @@ use crate::vocabulary::Tag;
 
 /// A message with more tokens than this says more than "follow this link".
 const MAX_LINK_MESSAGE_TOKEN_COUNT: usize = 70;
+const MAX_MESSAGE_SENTENCE_COUNT: usize = 7;
 const MAX_QUICK_ENTRY_TOKEN_COUNT: usize = 12;
 
 /// Returns the to-dos of the letter. `events` and `deadlines` already cover some requests.
@@ -39,11 +40,20 @@ pub fn draft_todos(
             sentence.tokens.clone(),
             events,
         )?;
-        let is_optional = sentence.has(Tag::CONDITION)
+        // In a longer letter, many requests are standing rules that no word marks as such.
+        let is_in_letter = document.sentences.len() > MAX_MESSAGE_SENTENCE_COUNT
+            && !(request
+                .object
+                .as_ref()
+                .is_some_and(|object| object.tags.contains(Tag::FORM))
+                && sentence.has(Tag::ACTION)
+                && !sentence.has(Tag::NEGATION));
+        let is_optional = is_in_letter
+            || sentence.has(Tag::CONDITION)
             || matches!(request.verb, "Donate" | "Book" | "Order" | "Sign up for");
         Some(if is_optional {
             Draft {
-                support: Support::Guess,
+                support: todo.support.min(Support::Likely),
                 ..todo
             }
         } else {
@@ -57,11 +67,14 @@ pub fn draft_todos(
 fn find_request_start(document: &Document, sentence: usize) -> Option<usize> {
     let words = document.get_words(sentence);
     let other = &document.sentences[sentence];
+    if !other.has(Tag::REQUEST | Tag::ACTION) {
+        return None;
+    }
+    let is_standing = other.has(Tag::COURTESY | Tag::STANDING)
+        || (other.has(Tag::RECURRING | Tag::ON_THE_DAY) && !other.has(Tag::PAYMENT | Tag::FORM));
     if document.has_future_date(sentence)
         || !matches!(other.role, Role::Prose | Role::Row | Role::Heading)
-        || other.has(Tag::STANDING | Tag::COURTESY | Tag::RECURRING | Tag::ON_THE_DAY)
-            && !other.has(Tag::PAYMENT | Tag::FORM)
-        || other.has(Tag::COURTESY | Tag::STANDING)
+        || is_standing
     {
         return None;
     }
@@ -89,7 +102,13 @@ fn find_request_start(document: &Document, sentence: usize) -> Option<usize> {
         });
     let is_passive = words[start].is_any(&["must", "need to", "have to", "has to"])
         && words.at(start + 1).is("be");
-    (!is_prohibition && !is_hypothetical).then_some(if is_passive { 0 } else { start })
+    let is_school_duty =
+        words.before(start, 1).is_any(&["we", "i"]) && !words[start].has(Tag::PRONOUN);
+    (!is_prohibition && !is_hypothetical && !is_school_duty).then_some(if is_passive {
+        0
+    } else {
+        start
+    })
 }
 
 /// Whether `request` is a task of its own, and not what to bring to an event.
@@ -116,7 +135,12 @@ fn is_errand(document: &Document, request: &Request, sentence: usize, events: &[
         "Bring in" | "Send in" | "Provide" | "Check" | "Collect" | "Choose" if is_for_event => {
             is_form
         }
-        "" | "Tell school about" | "Contact school about" | "Enter" | "Collect" => false,
+        ""
+        | "Tell school about"
+        | "Let school know about"
+        | "Contact school about"
+        | "Enter"
+        | "Collect" => false,
         "Check" => words
             .iter()
             .any(|token| token.term.object_label == "Update" || token.has(Tag::FORM)),
@@ -191,12 +215,7 @@ pub fn draft_fallback(document: &Document, audience: &AudienceReader) -> Option<
         _ => return None,
     };
     let clause = document.sentences[sentence].tokens.clone();
-    let subject = Subject {
-        sentence,
-        clause: clause.clone(),
-        name_source: sentence,
-        tags: Tag::empty(),
-    };
+    let subject = Subject::from_clause(sentence, clause.clone());
     let addressees = audience
         .read_own(&subject)
         .unwrap_or_else(|| audience.read_context(&subject));

@@ -103,12 +103,15 @@ impl Token {
     }
 
     /// Whether the token is the vocabulary term `text`, in any case or number.
+    #[inline(always)]
     pub fn is(&self, text: &str) -> bool {
         self.term.text == text
     }
 
-    pub fn is_any(&self, texts: &[&str]) -> bool {
-        texts.contains(&self.term.text)
+    // Inlined so that each comparison is with a constant of known length.
+    #[inline(always)]
+    pub fn is_any<const N: usize>(&self, texts: &[&str; N]) -> bool {
+        texts.iter().any(|text| self.is(text))
     }
 
     pub fn is_word(&self) -> bool {
@@ -119,8 +122,9 @@ impl Token {
         matches!(self.kind, Kind::Symbol(found) if found == symbol)
     }
 
-    pub fn is_any_symbol(&self, symbols: &[char]) -> bool {
-        matches!(self.kind, Kind::Symbol(found) if symbols.contains(&found))
+    #[inline(always)]
+    pub fn is_any_symbol<const N: usize>(&self, symbols: &[char; N]) -> bool {
+        symbols.iter().any(|symbol| self.is_symbol(*symbol))
     }
 
     pub fn is_punctuation(&self) -> bool {

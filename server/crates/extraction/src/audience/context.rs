@@ -8,7 +8,7 @@ use crate::calendar::is_past_tense;
 use crate::document::Document;
 use crate::segment::Role;
 use crate::title::find_topic;
-use crate::token::{Token, TokenSlice};
+use crate::token::{BULLET, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const LOOKBACK_SENTENCE_COUNT: usize = 10;
@@ -25,6 +25,20 @@ pub struct Subject {
     pub name_source: usize,
     /// The tags of its name.
     pub tags: Tag,
+    pub is_event: bool,
+}
+
+impl Subject {
+    /// The subject for a request or a notice, which has no name yet.
+    pub fn from_clause(sentence: usize, clause: Range<usize>) -> Self {
+        Self {
+            sentence,
+            clause,
+            name_source: sentence,
+            tags: Tag::empty(),
+            is_event: false,
+        }
+    }
 }
 
 pub struct AudienceReader<'a> {
@@ -101,7 +115,7 @@ impl<'a> AudienceReader<'a> {
             && !words[0].is_symbol(';')
             && (sentence.role == Role::Prose && !subject.tags.contains(Tag::SCHOOL_WIDE)
                 || subject.name_source != subject.sentence
-                || subject.tags.is_empty());
+                || !subject.is_event);
         let nearest_group = || {
             lead.iter()
                 .rposition(|token| token.has(Tag::GROUP))
@@ -120,7 +134,20 @@ impl<'a> AudienceReader<'a> {
             .then(Scope::default)
             .or_else(|| Scope::read(words))
             .or_else(|| Scope::read(&lead[nearest_group()?.saturating_sub(4)..]))?;
-        let own = self.select_children(scope);
+        let mut own = self.select_children(scope);
+        if words
+            .iter()
+            .any(|token| token.has(Tag::WHOLE_SCHOOL) && token.term.text.starts_with("all other"))
+        {
+            let earlier = document
+                .list_preceding(subject.sentence, 2)
+                .map(|index| document.get_words(index))
+                .chain([lead]);
+            own.children = earlier
+                .flatten()
+                .filter_map(Token::as_group)
+                .fold(own.children, |rest, group| rest - group.children);
+        }
         let letter = self
             .letter_scope
             .clone()
@@ -137,6 +164,15 @@ impl<'a> AudienceReader<'a> {
                 Addressees {
                     doubt: letter.doubt.or(Some(ReviewReason::UnknownChild)),
                     ..letter
+                }
+            }
+            _ if sentence.role == Role::Row
+                && is_group_in_remark(words)
+                && own.children != self.pupils =>
+            {
+                Addressees {
+                    doubt: own.doubt.or(Some(ReviewReason::UnknownChild)),
+                    ..own
                 }
             }
             _ => own,
@@ -243,9 +279,17 @@ impl<'a> AudienceReader<'a> {
         {
             return Some((scope, true));
         }
-        if sentence.has(Tag::EVERYONE)
-            && self.letter_scope.is_none()
-            && subject.tags.contains(Tag::SCHOOL_WIDE)
+        let is_for_everyone = document.get_words(subject.sentence).windows(2).any(|pair| {
+            pair[1].has(Tag::EVERYONE)
+                && (pair[0].is("for") || subject.tags.contains(Tag::SCHOOL_WIDE))
+        });
+        if (is_for_everyone && self.letter_scope.is_none())
+            || document.get_words(subject.sentence)[0].is_any(&[
+                "separately",
+                "meanwhile",
+                "finally",
+                "lastly",
+            ])
         {
             return None;
         }
@@ -261,7 +305,7 @@ impl<'a> AudienceReader<'a> {
                 && self.letter_scope.is_none()
                 || (sentence.role == Role::Row
                     && subject.name_source == subject.sentence
-                    && subject.tags.intersects(Tag::ANY_EVENT)
+                    && subject.is_event
                     && !is_same_paragraph
                     && !is_introduction
                     && !earlier.has(Tag::DATE)
@@ -269,9 +313,18 @@ impl<'a> AudienceReader<'a> {
             {
                 break;
             }
-            if sentence.role == Role::Row
-                && earlier.role == Role::Row
-                && earlier.has(Tag::DATE)
+            let are_bullets = [index, subject.sentence]
+                .iter()
+                .all(|&index| document.get_words(index)[0].is_any_symbol(&['-', BULLET]));
+            if (are_bullets
+                || earlier.role == Role::Row
+                    && words[0].has(Tag::GROUP)
+                    && subject.is_event
+                    && subject.name_source == subject.sentence
+                    && !is_introduction
+                || sentence.role == Role::Row
+                    && earlier.role == Role::Row
+                    && earlier.has(Tag::DATE))
                 && !is_same_paragraph
             {
                 continue;
@@ -292,8 +345,7 @@ impl<'a> AudienceReader<'a> {
                 let is_other_event = !is_labelled
                     && (is_report || earlier.has(Tag::DATE))
                     && subject.name_source == subject.sentence
-                    && (subject.tags.intersects(Tag::ANY_EVENT)
-                        || subject.tags.is_empty() && !is_report);
+                    && (subject.is_event || !is_report);
                 let is_about_item = !earlier.has(Tag::DATE)
                     && (earlier.tags.intersects(subject.tags & Tag::TRIP)
                         || subject.name_source != subject.sentence
@@ -422,4 +474,17 @@ fn read_letter_scope(document: &Document) -> Option<Scope> {
                 .all(|sentence| !sentence.has(Tag::GROUP) || sentence.role == Role::Boilerplate);
             read(first).filter(|_| is_only_group && find_topic(document, first).is_some())
         })
+}
+
+/// Whether a row names its first group only in a remark: "Family singing - then Year 1 stay and build".
+fn is_group_in_remark(words: &[Token]) -> bool {
+    let Some(group) = words.iter().position(|token| token.has(Tag::GROUP)) else {
+        return false;
+    };
+    words[..group].collect_tags().intersects(Tag::ANY_EVENT)
+        && words[group..]
+            .iter()
+            .skip_while(|token| token.has(Tag::GROUP) || token.is_and() || token.is_symbol(','))
+            .take(1)
+            .any(|token| token.has(Tag::VERB | Tag::CLAUSE_WORD))
 }

@@ -5,7 +5,7 @@ use uuid::Uuid;
 use super::{ChildSet, YearSet, year_group};
 use crate::lexer::tokenize;
 use crate::token::{Gap, Token, TokenSlice};
-use crate::vocabulary::{Tag, find_term};
+use crate::vocabulary::{Tag, WordKey, find_term};
 use crate::{Child, Household, School};
 
 #[derive(Default)]
@@ -18,6 +18,10 @@ pub struct Roster<'a> {
     pub schools: Vec<RosterSchool<'a>>,
     pub classless_children: ChildSet,
     pub yearless_children: ChildSet,
+    /// The first letters of all names, as bits.
+    initials: u32,
+    /// Whether a class has a name such as "Oak", and whether one has a name such as "Robins".
+    has_named_classes: [bool; 2],
 }
 
 pub struct RosterSchool<'a> {
@@ -52,9 +56,29 @@ impl<'a> Roster<'a> {
                 .skip_while(|token| token.is_any(&["the", "st", "saint", "ysgol"]))
                 .collect(),
         });
+        let schools: Vec<_> = schools.collect();
+        let school_names = schools
+            .iter()
+            .filter_map(|school| Some(&school.school.name[school.name_tokens.first()?.start..]));
+        let names = children
+            .iter()
+            .map(|child| child.first_name.trim())
+            .chain(class_names.iter().copied())
+            .chain(school_names);
+        let class_terms = || {
+            class_names
+                .iter()
+                .filter_map(|name| find_term(WordKey::from_bytes(name.bytes())))
+                .filter(|(term, _)| term.tags.contains(Tag::CLASS_NAME))
+        };
         Self {
             children,
-            schools: schools.collect(),
+            initials: names
+                .filter_map(|name| name.bytes().next())
+                .fold(0, |bits, initial| bits | compute_initial_bit(initial)),
+            has_named_classes: [false, true]
+                .map(|is_plural| class_terms().any(|form| form.1 == is_plural)),
+            schools,
             classless_children: indexes()
                 .filter(|&index| class_names[index].is_empty())
                 .collect(),
@@ -104,11 +128,12 @@ impl<'a> Roster<'a> {
 
     /// Whether a child's class has a name such as "Oak", or with `is_plural` such as "Robins".
     pub fn has_named_classes(&self, is_plural: bool) -> bool {
-        self.class_names.iter().any(|name| {
-            find_term(name.to_ascii_lowercase().as_bytes()).is_some_and(|(term, is_name_plural)| {
-                term.tags.contains(Tag::CLASS_NAME) && is_name_plural == is_plural
-            })
-        })
+        self.has_named_classes[usize::from(is_plural)]
+    }
+
+    /// Whether the name of a child, a class or a school may start with `byte`.
+    pub fn has_initial(&self, byte: u8) -> bool {
+        self.initials & compute_initial_bit(byte) != 0
     }
 
     /// Returns the children whose first name starts at `token`, and the offset at which it ends.
@@ -206,4 +231,13 @@ fn strip_ending(word: &str) -> &str {
     word.strip_suffix(['s', 'S'])
         .unwrap_or(word)
         .trim_end_matches(['\'', '’'])
+}
+
+/// Upper and lower case share a bit, and so do I and l, which text recognition confuses.
+fn compute_initial_bit(byte: u8) -> u32 {
+    1 << (if byte.eq_ignore_ascii_case(&b'l') {
+        b'i'
+    } else {
+        byte
+    } % 32)
 }

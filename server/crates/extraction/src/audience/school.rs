@@ -6,6 +6,7 @@ use crate::lexer::tokenize;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
+const MAX_NAME_WORD_COUNT: usize = 15;
 const INFANT_YEARS: &str = "N R Y1 Y2";
 const JUNIOR_YEARS: &str = "Y3 Y4 Y5 Y6";
 const PRIMARY_YEARS: &str = "N R Y1 Y2 Y3 Y4 Y5 Y6 P1 P2 P3 P4 P5 P6 P7";
@@ -79,8 +80,6 @@ fn score_name(school: &RosterSchool, text: &str, words: &[Token]) -> usize {
         });
     (words.len() - first_index) * (MAX_NAME_WORD_COUNT + 1) + best_count.min(MAX_NAME_WORD_COUNT)
 }
-
-const MAX_NAME_WORD_COUNT: usize = 15;
 
 /// Counts the leading words of the school's name that `address` holds run together.
 fn score_address(school: &RosterSchool, address: &str) -> usize {

@@ -298,7 +298,6 @@ impl Context {
             return;
         }
         if matches!(date.basis, Basis::Calendar | Basis::Week) {
-            self.previous = Some(date.start);
             let spans_week = date.basis == Basis::Week
                 || date
                     .end
@@ -308,6 +307,9 @@ impl Context {
                 .rev()
                 .take(3)
                 .any(|token| token.has(Tag::END | Tag::RANGE));
+            if !is_last_week || position.sentence.role != Role::Prose || self.previous.is_none() {
+                self.previous = Some(date.start);
+            }
             if !is_last_week {
                 self.week_start = spans_week.then_some(date.start);
             }
@@ -350,6 +352,10 @@ impl Context {
                         date
                     }
                 }),
+            DateExpression::FromWriting(day_count) => Some(ResolvedDate::new(
+                add_days(self.written_on, day_count)?,
+                Basis::Anchored,
+            )),
             DateExpression::Repeated => self
                 .previous
                 .map(|date| ResolvedDate::new(date, Basis::Anchored)),

@@ -12,6 +12,13 @@ pub fn is_past_tense(words: &[Token], index: usize) -> bool {
     {
         return false;
     }
+    // In "this morning we gathered" the date opens its own clause.
+    if words.at(index + 1).is_any(&["we", "i", "they"])
+        && let Some(is_past) =
+            (index + 2..words.len().min(index + 4)).find_map(|position| read_tense(words, position))
+    {
+        return is_past;
+    }
     let before = (index.saturating_sub(MAX_VERB_DISTANCE)..index).rev();
     let after = index + 1..words.len().min(index + MAX_VERB_DISTANCE);
     before
@@ -58,7 +65,7 @@ fn read_tense(words: &[Token], index: usize) -> Option<bool> {
         let has_subject = previous.has(Tag::PRONOUN | Tag::PERSON | Tag::GROUP)
             || previous.is_any(&["who", "which"]);
         let has_complement = !words.at(index + 1).is_word()
-            || words.at(index + 1).has(Tag::FUNCTION_WORD)
+            || words.at(index + 1).has(Tag::FUNCTION_WORD | Tag::CARDINAL)
             || previous.has(Tag::PRONOUN);
         return (has_subject && has_complement && !previous.has(Tag::AUXILIARY | Tag::MODAL))
             .then_some(true);

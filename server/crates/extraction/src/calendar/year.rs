@@ -51,7 +51,12 @@ pub(super) fn resolve_day(
         (None, _) if let Some(month) = find_named_month(position) => {
             infer_year(day, month, is_past, context, position)?
         }
-        (None, _) => infer_month(day, is_past, context)?,
+        (None, _) => infer_month(
+            day,
+            is_past,
+            position.words.before(position.index, 2).has(Tag::BY),
+            context,
+        )?,
     };
     let date = ResolvedDate::new(start, Basis::Calendar);
     Some(match day.weekday {
@@ -131,7 +136,12 @@ fn infer_year(
         .min_by_key(compute_cost)
 }
 
-fn infer_month(day: DayReference, is_past: bool, context: &Context) -> Option<NaiveDate> {
+fn infer_month(
+    day: DayReference,
+    is_past: bool,
+    is_deadline: bool,
+    context: &Context,
+) -> Option<NaiveDate> {
     let this_month = context.written_on.with_day(1)?;
     let named_month = context
         .previous
@@ -147,7 +157,9 @@ fn infer_month(day: DayReference, is_past: bool, context: &Context) -> Option<Na
     ];
     let compute_cost = |date: &NaiveDate| {
         let distance = measure_distance(*date, is_past, context);
-        let is_in_named_month = date.with_day(1) == named_month && *date >= context.today;
+        let is_in_named_month = date.with_day(1) == named_month
+            && *date >= context.today
+            && !(is_deadline && Some(*date) > context.previous);
         let credits = [
             (day.weekday == Some(date.weekday()), MONTH_WEEKDAY_CREDIT),
             (

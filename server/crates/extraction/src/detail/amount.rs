@@ -59,10 +59,17 @@ fn choose_cost(words: &[Token]) -> Option<i32> {
             .take(3)
             .take_while(|token| token.is_word())
             .any(|token| {
-                token.has(Tag::DUE) || token.is_any(&["outstanding", "remaining", "owing"])
+                token.has(Tag::DUE) || token.is_any(&["outstanding", "remaining", "owing", "left"])
             });
+        let is_asked = words.before(*index, 1).is("for")
+            && words[..*index]
+                .iter()
+                .rev()
+                .take(3)
+                .any(|token| token.has(Tag::REQUEST | Tag::COST));
         is_per_child
             || is_owed
+            || is_asked
             || words.before(*index, 1).is_any(&[
                 "to",
                 "just",
@@ -116,6 +123,8 @@ pub fn find_nearby_amount(
         .list_preceding(sentence, LOOKBACK_SENTENCE_COUNT)
         .take_while(|&index| {
             document.sentences[index].paragraph >= first_paragraph
+                || (document.sentences[index].role == Role::Prose
+                    && !document.sentences[index].has(Tag::ON_THE_DAY | Tag::DATE))
                 || document.sentences[index].role == Role::Row
                     && !document.sentences[index].has(Tag::DATE)
         });
@@ -127,7 +136,8 @@ pub fn find_nearby_amount(
             .windows(2)
             .filter(|pair| pair[0].has(Tag::BY | Tag::DUE) && pair[1].has(Tag::DATE))
             .count();
-        let is_other_payment = deadline_count > usize::from(*index == sentence);
+        let is_other_payment =
+            deadline_count > usize::from(*index == sentence) && document.has_future_date(*index);
         let is_right_stage = request
             .payment_stage
             .is_none_or(|stage| words.iter().any(|token| token.is(stage)));
@@ -135,7 +145,8 @@ pub fn find_nearby_amount(
             && words
                 .iter()
                 .any(|token| token.is_any(&["a day", "per day"]));
-        let is_history = other.has(Tag::SETTLED) || (other.has(Tag::PAST) && !other.has(Tag::COST));
+        let is_history =
+            other.has(Tag::SETTLED) || (other.has(Tag::PAST) && !other.has(Tag::COST | Tag::DUE));
         other.has(Tag::AMOUNT)
             && list_costs(words).next().is_some()
             && is_right_stage
@@ -153,7 +164,7 @@ pub fn find_nearby_amount(
     };
     let index = priced
         .clone()
-        .take(2)
+        .take(6)
         .find(is_price)
         .or_else(|| priced.next())?;
     choose_cost(document.get_words(index))

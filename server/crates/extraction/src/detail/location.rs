@@ -33,6 +33,9 @@ fn read_field(words: &[Token]) -> Option<&[Token]> {
 
 /// Finds the "main hall" of "in the main hall" and the "Ottersley Baths" of "at Ottersley Baths".
 fn find_place(words: &[Token]) -> Option<&[Token]> {
+    words
+        .iter()
+        .find(|token| token.has(Tag::ROOM | Tag::VENUE) || token.is("at"))?;
     find_noun_phrases(words).find_map(|phrase| {
         let tags = words[phrase.clone()].collect_tags();
         let lead_length = words[..phrase.start]

@@ -6,6 +6,7 @@ use crate::Recurrence;
 use crate::calendar::{Basis, ResolvedDate};
 use crate::document::Document;
 use crate::mention::Mention;
+use crate::segment::Role;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -24,7 +25,12 @@ pub fn find_series(
             .iter()
             .any(|token| token.is_any(&["from", "first"]))
         || matches!(mention.date.basis, Basis::Weekly { .. });
-    let nearby = passage.iter().copied().filter(|_| is_start);
+    let nearby = passage.iter().copied().filter(|&index| {
+        is_start
+            && (document.share_paragraph(index, mention.sentence)
+                || document.sentences[index].role == Role::Row
+                || document.sentences[index].has(Tag::RECURRING))
+    });
     let mut sentences = [mention.sentence]
         .into_iter()
         .chain(nearby)
@@ -35,7 +41,12 @@ pub fn find_series(
         .filter_map(|token| document.get_date(token))
         .find_map(|date| match date.basis {
             Basis::Weekly { interval_weeks }
-                if is_start || date.start.weekday() == mention.date.start.weekday() =>
+                if (is_start
+                    && document
+                        .get_words(mention.sentence)
+                        .iter()
+                        .any(|token| document.get_date(token) == Some(date)))
+                    || date.start.weekday() == mention.date.start.weekday() =>
             {
                 Some((interval_weeks, date.start.weekday()))
             }

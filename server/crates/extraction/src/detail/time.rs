@@ -1,6 +1,6 @@
 //! Chooses an item's own time among the times around it.
 
-use chrono::{TimeDelta, Timelike};
+use chrono::{NaiveTime, TimeDelta, Timelike};
 
 use crate::audience::Scope;
 use crate::document::Document;
@@ -38,6 +38,9 @@ fn read_cue(words: &[Token], index: usize) -> Cue {
         .skip_while(|token| token.is_punctuation())
         .take_while(|token| !token.is_symbol(','));
     let is_after_doors = lead.clone().any(|token| token.has(Tag::ARRIVAL));
+    let is_after_return = lead
+        .clone()
+        .any(|token| token.has(Tag::RETURN | Tag::END) && !token.has(Tag::WEAK_EVENT));
     let cue = lead.find(|token| {
         token.has(Tag::START | Tag::DEPARTURE | Tag::END | Tag::RETURN | Tag::ARRIVAL | Tag::BY)
             || token.is_any(&["until", "till"])
@@ -60,6 +63,7 @@ fn read_cue(words: &[Token], index: usize) -> Cue {
             Cue::End
         }
         Some(_) if is_after_doors => Cue::Arrival,
+        Some(token) if token.has(Tag::BY) && is_after_return => Cue::End,
         Some(token) if token.has(Tag::BY) => Cue::Arrival,
         Some(token) if token.has(Tag::START | Tag::DEPARTURE) => Cue::Start,
         _ => Cue::None,
@@ -146,14 +150,7 @@ pub fn find_event_time(
         && time.is_half_day_assumed
         && time.start.hour() < 10;
     if is_evening {
-        time.start += TimeDelta::hours(12);
-        time.end = time.end.map(|end| {
-            if end.hour() < 12 {
-                end + TimeDelta::hours(12)
-            } else {
-                end
-            }
-        });
+        time = shift_to_evening(time);
     }
     let stated_end = times
         .iter()
@@ -193,6 +190,16 @@ pub fn find_slots(
         .flat_map(|words| pair_groups_with_times(words, name_tags.intersects(Tag::SCHOOL_CALENDAR)))
         .collect();
     if slots.len() > 1 {
+        let mut slots = slots;
+        // "6 to 7, then 7.15 to 8.30" stays in the evening.
+        for index in 1..slots.len() {
+            if slots[index].time.is_half_day_assumed
+                && slots[index].time.start.hour() < 10
+                && slots[index - 1].time.start.hour() >= 17
+            {
+                slots[index].time = shift_to_evening(slots[index].time);
+            }
+        }
         return slots;
     }
     let times = (0..clause.len()).filter_map(|index| Some((index, clause[index].as_time()?)));
@@ -249,4 +256,19 @@ fn pair_groups_with_times(words: &[Token], counts_finishes: bool) -> Vec<Slot> {
         })
     };
     times.iter().enumerate().filter_map(read_slot).collect()
+}
+
+fn shift_to_evening(time: Time) -> Time {
+    let shift = |clock: NaiveTime| {
+        if clock.hour() < 12 {
+            clock + TimeDelta::hours(12)
+        } else {
+            clock
+        }
+    };
+    Time {
+        start: shift(time.start),
+        end: time.end.map(shift),
+        ..time
+    }
 }

@@ -10,6 +10,19 @@ use super::time::is_time_start;
 use crate::token::{Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
+/// The words that start a date whatever follows them.
+pub const FIRST_WORD: Tag = Tag::WEEKDAY
+    .union(Tag::MONTH)
+    .union(Tag::WEEK_START)
+    .union(Tag::RELATIVE_DAY)
+    .union(Tag::ANCHORED_DAY)
+    .union(Tag::SAME_DATE)
+    .union(Tag::SAME_DAY)
+    .union(Tag::FIXED_DAY)
+    .union(Tag::WEEK_END)
+    .union(Tag::MONTH_END)
+    .union(Tag::CARDINAL)
+    .union(Tag::RECURRING);
 const MAX_LIST_LENGTH: usize = 16;
 /// How many tokens before "from" a verb such as "moved" can stand.
 const MOVE_CUE_DISTANCE: usize = 8;
@@ -33,6 +46,8 @@ pub enum DateExpression {
     Weekday(Weekday, WeekdayQualifier),
     /// A number of days after the day of receipt.
     FromToday(i64),
+    /// "Within two weeks of this letter".
+    FromWriting(i64),
     /// A number of days after the date that the text last gave.
     FromAnchor(i64),
     /// The date that the text last gave, even a deadline: "by the same date".
@@ -58,22 +73,8 @@ type Dates = Vec<(DateExpression, Range<usize>)>;
 /// Parses the date, or the list of dates, that starts at `start`.
 pub fn parse_dates(tokens: &[Token], start: usize, heading_month: Option<u32>) -> Option<Dates> {
     let token = &tokens[start];
-    let can_start = Tag::WEEKDAY
-        | Tag::MONTH
-        | Tag::WEEK_START
-        | Tag::RELATIVE_DAY
-        | Tag::ANCHORED_DAY
-        | Tag::SAME_DATE
-        | Tag::SAME_DAY
-        | Tag::WEEK_END
-        | Tag::MONTH_END
-        | Tag::DETERMINER
-        | Tag::CARDINAL
-        | Tag::RECURRING;
-    if !(token.has(can_start)
-        || token.as_number().is_some()
-        || token.is_any(&["next", "last", "in"]))
-    {
+    let is_first_word = token.has(FIRST_WORD) || token.as_number().is_some();
+    if !(is_first_word || token.has(Tag::DETERMINER | Tag::PREPOSITION | Tag::ADVERB)) {
         return None;
     }
     let mut dates = parse_calendar_dates(
@@ -177,9 +178,19 @@ fn is_lone_ordinal(tokens: &[Token], element: &Element) -> bool {
         tokens.before(element.tokens.start, 1),
         tokens.at(element.tokens.end),
     );
-    let is_cued = previous.is("the") || previous.is_any(&["on", "by"]);
-    let ends_phrase =
-        !next.is_word() || next.starts_line() || (next.has(Tag::FUNCTION_WORD) && !next.is("of"));
+    let is_cued = previous.is("the")
+        || (previous.is_symbol('(') && next.is_symbol('-'))
+        || (previous.is_symbol('(')
+            && next.is_symbol(')')
+            && !tokens.before(element.tokens.start, 2).is_capitalised())
+        || previous.is_any(&["on", "by"]);
+    let ends_phrase = !next.is_word()
+        || next.starts_line()
+        || (next.has(Tag::FUNCTION_WORD)
+            && (!next.is("of")
+                || tokens
+                    .at(element.tokens.end + 1)
+                    .is_any(&["this month", "next month"])));
     element.is_ordinal && is_cued && ends_phrase
 }
 
@@ -189,16 +200,42 @@ fn parse_elements(
     heading_month: Option<u32>,
 ) -> Option<Vec<Element>> {
     let mut elements = vec![parse_element(tokens, start, heading_month, false)?];
-    let is_move = tokens.before(start, 1).is("from")
+    let preposition = tokens.before(start, 1 + usize::from(tokens.before(start, 1).is("the")));
+    let is_move = preposition.is("from")
         && (2..MOVE_CUE_DISTANCE + 2).any(|distance| tokens.before(start, distance).has(Tag::MOVE));
     while elements.len() < MAX_LIST_LENGTH {
         let mut index = elements[elements.len() - 1].tokens.end;
         let joint = tokens.at(index);
-        let is_between = joint.is_and() && tokens.before(start, 1).is("between");
+        let is_between = joint.is_and() && preposition.is("between");
         let ends_range = !is_move
             && (joint.has(Tag::RANGE)
                 || is_between
                 || (joint.is_symbol('-') && !joint.starts_line()));
+        // A term's row has a column for its first day and one for its last.
+        let is_next_column = elements.len() == 1
+            && (joint.is_symbol('|') || joint.gap == Gap::Wide)
+            && tokens[..start]
+                .iter()
+                .rev()
+                .take(4)
+                .take_while(|token| !token.has(Tag::MONTH | Tag::WEEKDAY))
+                .any(|token| token.has(Tag::TERM | Tag::CLOSURE | Tag::SEASON))
+            && !tokens[start].starts_line()
+            && !tokens.at(index + 1).starts_line();
+        if is_next_column
+            && let Some(element) = parse_element(
+                tokens,
+                index + usize::from(joint.is_symbol('|')),
+                heading_month,
+                true,
+            )
+        {
+            elements.push(Element {
+                ends_range: true,
+                ..element
+            });
+            break;
+        }
         if !(ends_range || joint.is_and() || joint.is("or") || joint.is_any_symbol(&[',', '/'])) {
             break;
         }
@@ -227,7 +264,8 @@ fn parse_elements(
     while let [.., previous, last] = elements.as_slice() {
         let is_tight_range = last.ends_range
             && tokens[last.tokens.start].is_attached()
-            && previous.tokens.len() > 1
+            && (previous.tokens.len() > 1
+                || (heading_month.is_some() && tokens[start].starts_line() && elements.len() == 2))
             && tokens[previous.tokens.end - 1].as_number().is_some();
         let is_listed_ordinal = last.is_ordinal
             && (previous.day.month.is_none()
@@ -534,7 +572,12 @@ fn parse_year(tokens: &[Token], start: usize, reference: DayReference) -> (DayRe
 /// Returns the month of a line such as "DECEMBER", "March 2026" or "March:", which governs the rows below.
 pub fn parse_month_heading(tokens: &[Token], index: usize) -> Option<u32> {
     let token = tokens.at(index);
-    if !(token.starts_line() && is_month(token) && token.is_capitalised()) {
+    let follows_translation =
+        || tokens.before(index, 1).is_symbol('/') && tokens.before(index, 2).starts_line();
+    if !(is_month(token)
+        && token.is_capitalised()
+        && (token.starts_line() || follows_translation()))
+    {
         return None;
     }
     let has_year = tokens

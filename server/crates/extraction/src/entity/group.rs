@@ -262,7 +262,9 @@ fn parse_class_name(text: &str, tokens: &[Token], start: usize, roster: &Roster)
         && next.gap == Gap::Space
         && (next.as_count().is_some_and(|count| count < 20) && !tokens.at(start + 2).is_attached()
             || next.as_count().is_some()
-                && tokens.at(start + 2).is_any_symbol(&[',', ':', '.', ')'])
+                && tokens
+                    .at(start + 2)
+                    .is_any_symbol(&[',', ':', '.', ')', '!', '?'])
                 && !is_time_start(tokens, start + 1)
             || first.is("dosbarth"))
         && !tokens.at(start + 2).has(Tag::MONTH);
@@ -297,7 +299,17 @@ fn parse_class_name(text: &str, tokens: &[Token], start: usize, roster: &Roster)
             && other.is_plural
             && roster.has_named_classes(true)
     };
+    let is_beside_own_class = |other: &Token, joint: &Token| {
+        joint.is_and()
+            && is_name(first)
+            && other.is_word()
+            && !roster
+                .find_children_in_class(&text[other.span()])
+                .is_empty()
+    };
     let is_listed_class = is_listed_class
+        || is_beside_own_class(tokens.at(start + 2), next)
+        || is_beside_own_class(tokens.before(start, 2), previous)
         || is_paired(tokens.before(start, 2), previous)
         || is_paired(tokens.at(start + 2), next);
     let is_named_class = has_class_word

@@ -35,6 +35,11 @@ pub fn fold_entities(
     let mut heading_month = None;
     let mut index = 0;
     while index < tokens.len() {
+        if !can_start_value(text, &tokens[index], tokens.at(index + 1), roster) {
+            folded.push(tokens[index]);
+            index += 1;
+            continue;
+        }
         heading_month = date::parse_month_heading(tokens, index).or(heading_month);
         if let Some((date, end)) = chat::parse_chat_header(tokens, index) {
             folded.push(join_tokens(&tokens[index..end], Kind::ChatHeader(date)));
@@ -57,6 +62,36 @@ pub fn fold_entities(
         }
     }
     (folded, expressions)
+}
+
+/// Rules out most words at once, since trying every parser on each takes most of the time.
+fn can_start_value(text: &str, token: &Token, next: &Token, roster: &Roster) -> bool {
+    let first_word = date::FIRST_WORD
+        | Tag::NAMED_TIME
+        | Tag::CLOCK_FRACTION
+        | Tag::COHORT
+        | Tag::NUMBERED_COHORT
+        | Tag::CLASS_WORD
+        | Tag::CLASS_NAME;
+    let is_date_determiner = || {
+        let is_date_word = next.has(Tag::WEEKDAY | Tag::PERIOD)
+            || next.is_any(&["coming", "following", "previous", "end"]);
+        is_date_word
+            || (token.is_any(&["in", "within"]) && (next.as_count().is_some() || next.is("a")))
+    };
+    match token.kind {
+        Kind::Symbol(symbol) => matches!(symbol, '£' | '['),
+        Kind::Word if token.has(first_word) || next.has(Tag::CLASS_WORD) || token.is("gbp") => true,
+        Kind::Word if token.has(Tag::FUNCTION_WORD) && is_date_determiner() => true,
+        Kind::Word if !token.is_capitalised() && !token.term.tags.is_empty() => false,
+        Kind::Word => {
+            roster.has_initial(text.as_bytes()[token.start])
+                || (token.is_capitalised()
+                    && token.term.tags.is_empty()
+                    && (next.is_and() || next.is_punctuation() || roster.has_named_classes(true)))
+        }
+        _ => true,
+    }
 }
 
 fn parse_value(

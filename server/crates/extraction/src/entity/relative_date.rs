@@ -2,7 +2,7 @@
 
 use chrono::Weekday;
 
-use super::{DateExpression, Parsed};
+use super::{DateExpression, DayReference, Parsed};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -39,7 +39,13 @@ pub fn parse_weekday(token: &Token) -> Option<Weekday> {
 pub fn parse_relative_date(tokens: &[Token], start: usize) -> Parsed<DateExpression> {
     let token = &tokens[start];
     let value = i64::from(token.term.value);
-    if token.has(Tag::RELATIVE_DAY) {
+    if token.has(Tag::RELATIVE_DAY)
+        && token.is_possessive
+        && value == 0
+        && tokens.at(start + 1).has(Tag::GENERIC)
+    {
+        None
+    } else if token.has(Tag::RELATIVE_DAY) {
         Some((
             DateExpression::FromToday(value),
             skip_repeated_weekday(tokens, start + 1),
@@ -65,6 +71,16 @@ pub fn parse_relative_date(tokens: &[Token], start: usize) -> Parsed<DateExpress
                     .collect_tags()
                     .contains(Tag::START);
         changes_hours.then_some((DateExpression::FromAnchor(0), start + 1))
+    } else if token.has(Tag::FIXED_DAY) {
+        let first = DayReference {
+            day: token.term.value.into(),
+            month: Some(12),
+            ..DayReference::default()
+        };
+        tokens
+            .before(start, 1)
+            .is_any(&["on", "by"])
+            .then_some((DateExpression::Calendar { first, last: None }, start + 1))
     } else if token.has(Tag::WEEK_END) {
         Some((DateExpression::WeekEnd(value), start + 1))
     } else if token.has(Tag::MONTH_END) {
@@ -134,6 +150,23 @@ fn parse_qualified_weekday(tokens: &[Token], start: usize) -> Parsed<DateExpress
         && !next.starts_line()
         && !next.has(Tag::FUNCTION_WORD | Tag::DAY_PART | Tag::ANY_EVENT | Tag::VERB)
         || tokens.before(start, 1).is("the") && !next.has(Tag::ANY_EVENT);
+    // "Tuesday's assembly" is over, unless something is said to happen to it.
+    let is_over = token.is_possessive
+        && !tokens[index..]
+            .iter()
+            .take(10)
+            .take_while(|token| !token.is_symbol('.'))
+            .any(|token| {
+                token.has(Tag::MODAL | Tag::CANCEL | Tag::MOVE | Tag::SCHEDULE | Tag::START)
+            })
+        && !tokens.before(start, 1).is_any(&["for", "at", "to"])
+        && qualifier == WeekdayQualifier::None;
+    if is_over {
+        return Some((
+            DateExpression::Weekday(weekday, WeekdayQualifier::Last),
+            index + 1,
+        ));
+    }
     if is_other_word || is_modifier || (index > start && token.starts_line() && first.starts_line())
     {
         return None;
@@ -165,7 +198,8 @@ fn parse_qualified_weekday(tokens: &[Token], start: usize) -> Parsed<DateExpress
 
 /// Parses "two weeks before", "48 hours beforehand", "the day before" and "in two weeks".
 fn parse_counted_date(tokens: &[Token], start: usize) -> Parsed<DateExpression> {
-    let is_forward = tokens[start].is("in");
+    let is_limit = tokens[start].is("within");
+    let is_forward = is_limit || tokens[start].is("in");
     let index = start + usize::from(is_forward);
     let count = if tokens.at(index).is_any(&["a", "the"]) {
         1
@@ -180,7 +214,14 @@ fn parse_counted_date(tokens: &[Token], start: usize) -> Parsed<DateExpression> 
         _ => return None,
     };
     let next = tokens.at(index + 2);
-    if is_forward {
+    if is_limit {
+        let is_from_letter = next.is("of")
+            && tokens[index + 3..]
+                .iter()
+                .take(5)
+                .any(|token| token.is_any(&["letter", "today", "email"]));
+        is_from_letter.then_some((DateExpression::FromWriting(day_count), index + 2))
+    } else if is_forward {
         next.is("time")
             .then_some((DateExpression::FromToday(day_count), index + 3))
     } else if next.is("later") {

@@ -62,7 +62,9 @@ pub fn parse_time(tokens: &[Token], start: usize, previous: &Token) -> Parsed<Ti
     {
         return None;
     }
-    let follows_date = previous.has(Tag::DATE)
+    let follows_date = previous.has(Tag::DATE | Tag::EVENT)
+        || (previous.is_any(&["from", "between"])
+            && !tokens.before(start, 2).has(Tag::PERSON | Tag::MOVE))
         || (previous.is_symbol(',') && tokens.before(start, 2).has(Tag::MONTH | Tag::WEEKDAY));
     let joint = tokens.at(first_end);
     let is_joined = (joint.is_symbol('-') && !joint.starts_line())
@@ -71,7 +73,11 @@ pub fn parse_time(tokens: &[Token], start: usize, previous: &Token) -> Parsed<Ti
     if is_joined
         && let Some((last, end)) = parse_clock(tokens, first_end + 1)
         && (last.is_plausible()
-            || (follows_date && !tokens.at(end).is_word() && first.hour.max(last.hour) <= 12)
+            || (follows_date
+                && (!tokens.at(end).is_word()
+                    || tokens.at(end).starts_line()
+                    || tokens.at(end).has(Tag::CONJUNCTION | Tag::PREPOSITION))
+                && first.hour.max(last.hour) <= 12)
             || (first.is_plausible() && !tokens.at(end).is_word()))
         && let Some(time) = convert_range(first, last)
     {
@@ -82,6 +88,7 @@ pub fn parse_time(tokens: &[Token], start: usize, previous: &Token) -> Parsed<Ti
         && first.hour <= 12
         && (next.is_any_symbol(&['.', ',', '!'])
             || next.starts_line()
+            || next.has(Tag::SAME_DAY)
             || next.is_any(&["on", "sharp"]));
     let is_cued = first.minute.is_some() && previous.has(Tag::TIME_CUE | Tag::DATE);
     if next.is_symbol('%') || !(first.is_plausible() || is_cued || is_bare_hour) {

@@ -11,7 +11,9 @@ pub fn tokenize(text: &str) -> Vec<Token> {
     let mut tokens: Vec<Token> = Vec::with_capacity(text.len() / 4 + 1);
     let (mut offset, mut gap) = skip_space(text, 0, Gap::Paragraph);
     while let Some(character) = text[offset..].chars().next() {
-        let token = if text[offset..].starts_with("0ct") {
+        let starts_word = matches!(text.as_bytes()[offset..], [b'a'..=b'z' | b'A'..=b'Z', b'a'..=b'z', b'a'..=b'z' | b' ', ..] | [b'0', b'c', b't', ..])
+            && !number::is_misread_first(&text[offset..]);
+        let token = if starts_word {
             word::scan_word(text, offset, gap)
         } else if let Some(token) = number::scan_number(text, offset, gap) {
             token
@@ -35,10 +37,12 @@ pub fn tokenize(text: &str) -> Vec<Token> {
 
 /// Skips white space, quotation marks of replies and emphasis marks. Returns the next offset and its gap.
 fn skip_space(text: &str, start: usize, mut gap: Gap) -> (usize, Gap) {
+    if let ([b' ', b'a'..=b'z' | b'A'..=b'Z', ..], Gap::None) = (&text.as_bytes()[start..], gap) {
+        return (start + 1, Gap::Space);
+    }
     for (index, character) in text[start..].char_indices() {
         let offset = start + index;
         gap = match character {
-            'a'..='z' => return (offset, gap),
             '\n' if gap >= Gap::Line => Gap::Paragraph,
             '\n' => Gap::Line,
             '\u{c}' | '\u{2029}' => Gap::Paragraph,

@@ -35,6 +35,11 @@ fn is_number_end(rest: &str) -> bool {
         || strip_any_word(rest, &["am", "pm", "p", "'h"]).is_some()
 }
 
+/// Whether `text` starts with "1st" read as letters.
+pub fn is_misread_first(text: &str) -> bool {
+    matches!(text.as_bytes(), [b'I' | b'l', b's', b't', b' ', ..])
+}
+
 /// Returns the length of the digits at the start of `text`, misread ones included.
 fn measure_digits(text: &str) -> usize {
     let bytes = text.as_bytes();
@@ -49,7 +54,7 @@ fn measure_digits(text: &str) -> usize {
     if bytes[..length].iter().any(u8::is_ascii_digit) && is_number_end(&text[length..]) {
         return length;
     }
-    if text.starts_with("Ist ") || text.starts_with("lst ") {
+    if is_misread_first(text) {
         return 1;
     }
     bytes[..length]
@@ -76,7 +81,10 @@ pub fn scan_number(text: &str, start: usize, gap: Gap) -> Option<Token> {
         .bytes()
         .filter_map(read_digit)
         .fold(0, |value, digit| value * 10 + digit);
-    let can_be_ordinal = digit_count <= 2 && !rest.starts_with([' ', '.', '/', ':']);
+    let can_be_ordinal = digit_count <= 2
+        && rest.starts_with(|character: char| {
+            character.is_alphabetic() || !character.is_ascii() || matches!(character, '\'' | '"')
+        });
     let after_suffix = can_be_ordinal
         .then(|| {
             strip_any_word(rest, &ORDINAL_SUFFIXES)

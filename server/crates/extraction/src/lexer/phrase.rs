@@ -6,27 +6,49 @@ use crate::vocabulary::{Phrase, Tag};
 pub fn join_phrases(tokens: &mut Vec<Token>) {
     let mut joined_count = 0;
     let mut index = 0;
-    while let Some(mut token) = tokens.get(index).copied() {
-        let phrases = &token.term.phrases;
-        if let Some((phrase, last_index)) = phrases
-            .iter()
-            .find_map(|phrase| Some((phrase, match_phrase(tokens, index, phrase)?)))
-        {
-            let last = &tokens[last_index];
-            token = Token {
-                end: last.end,
-                term: &phrase.term,
-                is_plural: last.is_plural,
-                is_possessive: last.is_possessive,
-                ..token
-            };
-            index = last_index;
-        }
-        tokens[joined_count] = token;
+    while index < tokens.len() {
+        tokens[joined_count] = match find_phrase(tokens, index) {
+            None => tokens[index],
+            Some((phrase, last_index)) => {
+                let (first, last) = (tokens[index], tokens[last_index]);
+                index = last_index;
+                Token {
+                    end: last.end,
+                    term: &phrase.term,
+                    is_plural: last.is_plural,
+                    is_possessive: last.is_possessive,
+                    ..first
+                }
+            }
+        };
         joined_count += 1;
         index += 1;
     }
     tokens.truncate(joined_count);
+}
+
+/// Returns the longest phrase that starts at `start`, and the index of its last word.
+fn find_phrase(tokens: &[Token], start: usize) -> Option<(&'static Phrase, usize)> {
+    let term = tokens[start].term;
+    if term.phrases.is_empty() {
+        return None;
+    }
+    let next = tokens.at(start + 1);
+    let second = if next.is_word() {
+        next
+    } else {
+        tokens.at(start + 2)
+    };
+    if !term.may_precede(second.term) && !next.is_and() {
+        return None;
+    }
+    let is_candidate = |phrase: &&Phrase| {
+        std::ptr::eq(phrase.remaining_words[0], second.term.text) || next.is_and()
+    };
+    term.phrases
+        .iter()
+        .filter(is_candidate)
+        .find_map(|phrase| Some((phrase, match_phrase(tokens, start, phrase)?)))
 }
 
 /// Returns the index of the last word of `phrase`, where it starts at `start`.
@@ -43,7 +65,10 @@ fn match_phrase(tokens: &[Token], start: usize, phrase: &Phrase) -> Option<usize
         let token = tokens.at(index);
         let is_new_line =
             token.gap == Gap::Paragraph || (token.starts_line() && token.is_capitalised());
-        if !(token.is(word) || (*word == "and" && token.is_and())) || is_new_line {
+        // Words are interned, so comparing their addresses is enough.
+        if !(std::ptr::eq(token.term.text, *word) || (token.is_and() && *word == "and"))
+            || is_new_line
+        {
             return None;
         }
     }
@@ -60,5 +85,6 @@ fn match_phrase(tokens: &[Token], start: usize, phrase: &Phrase) -> Option<usize
             .before(start, 1)
             .as_number()
             .is_some_and(|number| number.digit_count <= 2);
-    (!takes_number && !follows_day).then_some(index)
+    let is_duration = tokens[start].is_plural && phrase.term.tags.contains(Tag::WEEK_START);
+    (!takes_number && !follows_day && !is_duration).then_some(index)
 }

@@ -1,7 +1,9 @@
 //! Scans words and addresses, and looks words up in the vocabulary.
 
+use std::ops::Range;
+
 use crate::token::{Case, Gap, Kind, Token};
-use crate::vocabulary::{Tag, Term, find_term};
+use crate::vocabulary::{Tag, Term, WordKey, find_term};
 
 /// No vocabulary word is longer, in bytes.
 const MAX_WORD_LENGTH: usize = 24;
@@ -13,6 +15,44 @@ static ADVERB_TERM: Term = Term::new("", Tag::ADVERB);
 static LINK_TERM: Term = Term::new("", Tag::LINK);
 
 pub fn scan_word(text: &str, start: usize, gap: Gap) -> Token {
+    scan_plain_word(text.as_bytes(), start, gap)
+        .unwrap_or_else(|| scan_irregular_word(text, start, gap))
+}
+
+/// Scans the common case quickly: ASCII letters, lower case after the first, then a space or a comma.
+fn scan_plain_word(bytes: &[u8], start: usize, gap: Gap) -> Option<Token> {
+    let first = bytes[start];
+    let end = start
+        + 1
+        + bytes[start + 1..]
+            .iter()
+            .take(MAX_WORD_LENGTH)
+            .take_while(|byte| byte.is_ascii_lowercase())
+            .count();
+    let is_whole = matches!(
+        bytes[end..],
+        [b' ' | b',' | b'\n', ..] | [b'.' | b':', b' ' | b'\n', ..]
+    );
+    if !is_whole || !first.is_ascii_alphabetic() || first == b'I' || end == start + 1 {
+        return None;
+    }
+    let case = if first.is_ascii_lowercase() {
+        Case::Lower
+    } else {
+        Case::Capitalised
+    };
+    let key = WordKey::from_bytes(bytes[start..end].iter().copied());
+    Some(describe_word(
+        Token {
+            case,
+            ..Token::new(Kind::Word, start..end, gap)
+        },
+        key,
+        find_term(key),
+    ))
+}
+
+fn scan_irregular_word(text: &str, start: usize, gap: Gap) -> Token {
     let end = find_word_end(text, start);
     if let Some(end) = find_address_end(text, start, end) {
         return Token {
@@ -20,14 +60,17 @@ pub fn scan_word(text: &str, start: usize, gap: Gap) -> Token {
             ..Token::new(Kind::Link, start..end, gap)
         };
     }
-    let mut token = look_up_word(text, start, end, gap);
+    let mut token = look_up_word(text, start..end, gap);
     if token.term.text.is_empty()
         && let Some(length) = find_join(&text[start..end])
     {
-        token = look_up_word(text, start, start + length, gap);
+        token = look_up_word(text, start..start + length, gap);
     }
-    if text[..token.end].ends_with(['s', 'S']) && text[token.end..].starts_with(['\'', '’']) {
-        token.end += text[token.end..].chars().next().map_or(0, char::len_utf8);
+    if let Some(rest) = text[token.end..]
+        .strip_prefix(['\'', '’'])
+        .filter(|_| text[..token.end].ends_with(['s', 'S']))
+    {
+        token.end = text.len() - rest.len();
         token.is_possessive = true;
     }
     token
@@ -117,60 +160,65 @@ fn find_join(word: &str) -> Option<usize> {
         .filter(|&index| !matches!(&word[..index], "Mc" | "Mac"))
 }
 
-fn look_up_word(text: &str, start: usize, end: usize, gap: Gap) -> Token {
-    let word = &text[start..end];
+fn look_up_word(text: &str, span: Range<usize>, gap: Gap) -> Token {
+    let word = &text[span.clone()];
     let mut token = Token {
         case: detect_case(word),
-        ..Token::new(Kind::Word, start..end, gap)
+        ..Token::new(Kind::Word, span, gap)
     };
-    let mut buffer = [0; MAX_WORD_LENGTH];
-    let mut length = 0;
-    for character in word
+    let letters = word
         .chars()
-        .filter(|character| !matches!(character, '-' | '\n' | '\r' | '\u{ad}'))
-    {
-        let Some(slot) = buffer.get_mut(length) else {
-            return token;
-        };
-        *slot = match character {
-            '’' => b'\'',
-            // Text recognition reads "Oct" as "0ct" and "close" as "cIose".
-            '0' => b'o',
-            'I' if length > 0 && token.case != Case::Upper => b'l',
-            _ => u8::try_from(character).unwrap_or(b'?').to_ascii_lowercase(),
-        };
-        length += 1;
-    }
-    if word.starts_with('l') && word[1..].starts_with(char::is_uppercase) {
-        (buffer[0], token.case) = (b'i', Case::Upper);
-    }
-    let key = &buffer[..length];
-    token.is_past_form =
-        token.case == Case::Lower && length > 4 && key.ends_with(b"ed") && !key.ends_with(b"eed");
-    token.is_ing_form = token.case == Case::Lower && length > 5 && key.ends_with(b"ing");
-    let mut found = find_term(key);
-    if found.is_none()
-        && matches!(
-            word.as_bytes(),
-            [b'I', b'a' | b'e' | b'i' | b'o' | b'u', _, _, ..]
-        )
-    {
-        found = find_term(&[b"l", &key[1..]].concat());
-        token.case = if found.is_some() {
-            Case::Lower
+        .filter(|character| !matches!(character, '-' | '\n' | '\r' | '\u{ad}'));
+    let bytes = letters.map(|character| {
+        if character == '’' {
+            b'\''
         } else {
-            token.case
-        };
-    }
-    if let (None, Some(owner)) = (found, key.strip_suffix(b"'s")) {
+            u8::try_from(character).unwrap_or(b'?')
+        }
+    });
+    let key = WordKey::from_bytes(bytes.clone());
+    let mut found = find_term(key);
+    if let (None, Some(owner)) = (found, key.strip_suffix("'s")) {
         token.is_possessive = true;
         found = find_term(owner);
     }
-    if let Some((term, is_plural)) = found {
-        token.term = term;
-        token.is_plural = is_plural;
-    } else if token.case == Case::Lower && length > 5 && key.ends_with(b"ly") {
-        token.term = &ADVERB_TERM;
+    if found.is_none() && word.len() > 2 && word.contains(['I', 'l', '0']) {
+        // Text recognition confuses I with l and O with 0: "cIose", "lNSET", "0ct".
+        let is_capitals = word.contains('l')
+            && !word
+                .chars()
+                .any(|letter| letter.is_lowercase() && letter != 'l');
+        found = find_term(WordKey::from_bytes(bytes.map(|byte| match byte {
+            b'I' if !is_capitals => b'l',
+            b'l' if is_capitals => b'i',
+            b'0' => b'o',
+            _ => byte,
+        })));
+        if found.is_some() && word.starts_with(['I', 'l']) {
+            token.case = if is_capitals {
+                Case::Upper
+            } else {
+                Case::Lower
+            };
+        }
+    }
+    describe_word(token, key, found)
+}
+
+/// Gives `token` the term that was `found` for `key`, and what the word's ending says of it.
+fn describe_word(mut token: Token, key: WordKey, found: Option<(&'static Term, bool)>) -> Token {
+    let has_ending = |ending: &str| {
+        token.case == Case::Lower
+            && token.end - token.start > ending.len() + 2
+            && key.ends_with(ending)
+    };
+    let is_adverb = has_ending("ly") && token.end - token.start > 5;
+    (token.is_past_form, token.is_ing_form) =
+        (has_ending("ed") && !has_ending("eed"), has_ending("ing"));
+    match found {
+        Some((term, is_plural)) => (token.term, token.is_plural) = (term, is_plural),
+        None if is_adverb => token.term = &ADVERB_TERM,
+        None => {}
     }
     token
 }

@@ -16,7 +16,7 @@ pub struct Layout {
 
 impl Layout {
     pub fn measure(text: &str) -> Self {
-        let width = text.lines().map(str::len).max().unwrap_or(0);
+        let width = text.split('\n').map(str::len).max().unwrap_or(0);
         Self {
             full_length: (width <= MAX_WRAP_WIDTH)
                 .then_some((width * 7 / 10).max(MIN_WRAPPED_LENGTH)),

@@ -63,9 +63,19 @@ fn split_tokens(text: &str, tokens: &[Token], body_start: usize) -> Vec<Sentence
     let mut paragraph = 0;
     for index in 1..=tokens.len() {
         let token = tokens.at(index);
+        // A letter that lost its line breaks still starts at "Dear".
+        let is_salutation = token.is("dear") && token.is_capitalised();
+        if !token.starts_line()
+            && !is_salutation
+            && !tokens[index - 1].is_punctuation()
+            && index - start < MAX_SENTENCE_TOKEN_COUNT
+        {
+            continue;
+        }
         let is_body_start = tokens[index - 1].start < body_start && token.start >= body_start;
         let is_hard_break = index == tokens.len()
             || is_body_start
+            || is_salutation
             || (token.starts_line() && !layout.is_wrapped(tokens, start, line_start, index));
         if is_hard_break
             || ends_sentence(tokens, start, index)

@@ -84,13 +84,20 @@ fn classify_sentence(sentence: &Sentence, words: &[Token], next: &Token) -> Role
     let is_bulleted = first.is_symbol('-') || (first.is_symbol(BULLET) && !is_capitals);
     let has_value = sentence.has(Tag::DATE | Tag::TIME | Tag::AMOUNT | Tag::LINK)
         || words.iter().any(|token| token.is_symbol('%'));
+    let is_group_row = first.has(Tag::GROUP)
+        && words
+            .iter()
+            .position(|token| token.is_symbol(':'))
+            .is_some_and(|colon| {
+                words.at(colon + 1).has(Tag::DETERMINER) && !words[colon + 1].is_capitalised()
+            });
     let fills_line =
         (first.starts_line() || first.is_attached()) && (next.starts_line() || is_capitals);
     if has_label && !is_title_field && words.len() <= 2 * MAX_HEADING_TOKEN_COUNT {
         Role::Row
     } else if has_main_clause(words) || (has_full_stop && is_clause(words)) {
         Role::Prose
-    } else if has_value || (is_bulleted && !is_run_in_heading(words, next)) {
+    } else if has_value || is_group_row || (is_bulleted && !is_run_in_heading(words, next)) {
         Role::Row
     } else if (words.len() <= MAX_HEADING_TOKEN_COUNT && fills_line && !has_full_stop)
         || is_run_in_heading(words, next)
@@ -121,7 +128,8 @@ fn has_main_clause(words: &[Token]) -> bool {
         .find(|token| token.is_any_symbol(&['(', ')']))
         .is_some_and(|token| token.is_symbol('('))
         && !words[0].is_symbol('(');
-    !is_month && !is_aside(words, index) && !(is_bracketed && words[words.len() - 1].is_symbol(')'))
+    let is_closing_remark = is_bracketed && words[words.len() - 1].is_symbol(')');
+    !(is_month || is_closing_remark || is_aside(words, index))
 }
 
 /// Whether a line with a full stop is a clause ("Term ends on 3 May.") and not a row or a list of rows.

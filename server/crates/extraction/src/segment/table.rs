@@ -249,7 +249,7 @@ impl Table<'_> {
                 && first > 0
                 && self.is_name(first - 1)
                 && !self.is_cell(after_last, Cell::Text));
-        if !is_name_first {
+        if !is_name_first || self.has_date_column_first(first, dates[1] - first) {
             return dates
                 .iter()
                 .map(|&date| date..self.find_row_end(date, date == last, is_spaced))
@@ -267,6 +267,22 @@ impl Table<'_> {
             date - usize::from(has_name) - usize::from(has_two_names)..row_end
         };
         dates.iter().map(find_row).collect()
+    }
+
+    /// Whether the column titles above the first date, `first`, start with "Date".
+    fn has_date_column_first(&self, first: usize, column_count: usize) -> bool {
+        let Some(title) = first
+            .checked_sub(column_count)
+            .filter(|&title| self.is_cell(title, Cell::Header))
+        else {
+            return false;
+        };
+        let is_title = |index: usize| {
+            self.sentences[index].tokens.len() == 1 && self.sentences[index].role == Role::Heading
+        };
+        self.sentences[title].has(Tag::DATE_FIELD)
+            && is_title(title)
+            && !(title > 0 && is_title(title - 1) && self.sentences[title - 1].has(Tag::FIELD))
     }
 
     /// Returns the end of the row that starts with the cell `date`.

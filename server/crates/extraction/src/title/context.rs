@@ -10,6 +10,7 @@ use crate::segment::Role;
 use crate::token::{Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
+const MIN_NEWSLETTER_SECTION_COUNT: usize = 3;
 const LOOKBACK_SENTENCE_COUNT: usize = 10;
 /// The score of a phrase in a sentence with a date of its own counts up to this much.
 const MAX_SENTENCE_SCORE: i32 = 8;
@@ -43,7 +44,7 @@ pub fn read_candidate<'a>(
     bonus: i32,
 ) -> Option<Candidate<'a>> {
     let words = document.get_words(source);
-    let phrase = match document.sentences[source].role {
+    let find_phrase = || match document.sentences[source].role {
         Role::Heading | Role::Subject if is_masthead(document, source) => None,
         Role::Heading | Role::Subject => find_heading_phrase(words),
         Role::Row
@@ -54,7 +55,8 @@ pub fn read_candidate<'a>(
             None
         }
         _ => find_antecedent(words),
-    }?;
+    };
+    let phrase = document.phrases[source].get_or_init(find_phrase).clone()?;
     Some(Candidate {
         words,
         phrase: Phrase {
@@ -162,8 +164,28 @@ fn is_masthead(document: &Document, heading: usize) -> bool {
         && words
             .iter()
             .any(|token| token.is_plural && token.is("date"))
-        && !sentence.has(Tag::EVENT);
+        && !sentence.has(Tag::EVENT)
+        || words
+            .iter()
+            .any(|token| token.is_any(&["next week", "this week"]))
+            && !sentence.has(Tag::ANY_EVENT | Tag::OBJECT);
+    let count_sections = || {
+        document
+            .sentences
+            .iter()
+            .skip_while(|other| other.role != Role::Prose)
+            .filter(|other| other.role == Role::Heading)
+            .count()
+    };
+    let is_newsletter_subject = sentence.role == Role::Subject
+        && !sentence.has(Tag::EVENT | Tag::OBJECT)
+        && count_sections() >= MIN_NEWSLETTER_SECTION_COUNT;
+    let is_note = sentence.role == Role::Heading
+        && !words[0].is_capitalised()
+        && words[0].has(Tag::FUNCTION_WORD);
     is_list
+        || is_newsletter_subject
+        || is_note
         || !sentence.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT)
             && (names_school
                 || is_letterhead

@@ -4,10 +4,25 @@ use crate::token::{Case, Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const STEM_LENGTH: usize = 5;
+/// Room for the words that a title adds to a phrase, to save growing the string.
+const SPARE_LENGTH: usize = 24;
 const MAX_TITLE_LENGTH: usize = 120;
 
 /// The first letters of a word, packed into an integer.
 type Stem = u64;
+
+/// The small words inside vocabulary phrases such as "last day of term".
+const FILLER_STEMS: [Stem; 9] = [
+    0,
+    pack_stem(b"day"),
+    pack_stem(b"of"),
+    pack_stem(b"the"),
+    pack_stem(b"and"),
+    pack_stem(b"in"),
+    pack_stem(b"to"),
+    pack_stem(b"school"),
+    pack_stem(b"up"),
+];
 
 #[derive(Debug, Clone, Default)]
 pub struct Name {
@@ -22,7 +37,12 @@ impl Name {
         Self {
             text: label.to_owned(),
             tags,
-            stems: label.split(' ').take(3).map(pack_stem).collect(),
+            stems: label
+                .as_bytes()
+                .split(|byte| *byte == b' ')
+                .take(3)
+                .map(pack_stem)
+                .collect(),
         }
     }
 
@@ -52,6 +72,7 @@ impl Name {
     }
 
     pub fn push_tokens(&mut self, text: &str, tokens: &[Token]) {
+        self.text.reserve(tokens.get_span().len() + SPARE_LENGTH);
         let is_capitals = tokens
             .iter()
             .all(|token| !token.is_word() || token.case == Case::Upper);
@@ -90,8 +111,7 @@ impl Name {
                 && !self.text[start..].chars().skip(1).any(char::is_uppercase)
                 && !token.term.text.starts_with("christ");
             if is_shouted || is_sentence_case {
-                let word = self.text.split_off(start);
-                self.text.push_str(&word.to_lowercase());
+                lower_case_from(&mut self.text, start);
             }
             self.tags |= token.term.tags;
             self.stems.extend(list_stems(text, token));
@@ -99,7 +119,7 @@ impl Name {
     }
 
     pub fn word_count(&self) -> usize {
-        self.text.split(' ').count()
+        1 + self.text.bytes().filter(|byte| *byte == b' ').count()
     }
 
     /// Whether the names share a word that says what they are about.
@@ -111,7 +131,8 @@ impl Name {
     /// Whether this name has every such word of `other`.
     pub fn includes(&self, other: &Name) -> bool {
         let is_trip_word = |stem: &Stem| {
-            self.tags.contains(Tag::TRIP) && [pack_stem("trip"), pack_stem("visit")].contains(stem)
+            self.tags.contains(Tag::TRIP)
+                && [pack_stem(b"trip"), pack_stem(b"visit")].contains(stem)
         };
         other
             .stems
@@ -132,7 +153,9 @@ impl Name {
 
     pub fn into_title(self) -> String {
         let mut title = self.text;
-        if let Some((end, _)) = title.char_indices().nth(MAX_TITLE_LENGTH) {
+        if title.len() > MAX_TITLE_LENGTH
+            && let Some((end, _)) = title.char_indices().nth(MAX_TITLE_LENGTH)
+        {
             title.truncate(
                 title[..end]
                     .rfind(' ')
@@ -161,7 +184,7 @@ pub fn render_text(text: &str, tokens: &[Token]) -> String {
 
 /// Appends `word` without the line breaks that wrapping put inside it.
 fn push_word(output: &mut String, word: &str) {
-    if !word.contains('\n') {
+    if !word.bytes().any(|byte| byte == b'\n') {
         return output.push_str(word);
     }
     for line in word
@@ -190,28 +213,34 @@ fn list_stems<'a>(text: &'a str, token: &Token) -> impl Iterator<Item = Stem> + 
     } else {
         ""
     };
-    let is_filler = |word: &&str| {
-        word.is_empty()
-            || ["day", "of", "the", "and", "in", "to", "school", "up"]
-                .iter()
-                .any(|filler| word.eq_ignore_ascii_case(filler))
-    };
+    let words = words.as_bytes().split(|byte| matches!(byte, b' ' | b'-'));
     words
-        .split([' ', '-'])
-        .filter(move |word| !is_filler(word))
         .map(pack_stem)
+        .filter(|stem| !FILLER_STEMS.contains(stem))
 }
 
-fn pack_stem(word: &str) -> Stem {
-    let word = word.strip_suffix(['s', 'S']).unwrap_or(word);
-    word.bytes()
-        .filter(u8::is_ascii_alphanumeric)
-        .take(STEM_LENGTH)
-        .fold(0, |stem, byte| {
-            stem << 8 | Stem::from(byte.to_ascii_lowercase())
-        })
+const fn pack_stem(word: &[u8]) -> Stem {
+    let word = match word {
+        [stem @ .., b's' | b'S'] => stem,
+        _ => word,
+    };
+    let (mut stem, mut index) = (0, 0);
+    while index < word.len() && index < STEM_LENGTH && word[index].is_ascii_alphanumeric() {
+        stem = stem << 8 | word[index].to_ascii_lowercase() as Stem;
+        index += 1;
+    }
+    stem
 }
 
 fn is_quotation_mark(token: &Token) -> bool {
     token.is_any_symbol(&['\'', '"'])
+}
+
+fn lower_case_from(text: &mut String, start: usize) {
+    if text[start..].is_ascii() {
+        text[start..].make_ascii_lowercase();
+    } else {
+        let word = text.split_off(start);
+        text.push_str(&word.to_lowercase());
+    }
 }

@@ -182,7 +182,7 @@ fn score_cell(words: &[Token], cell: Range<usize>) -> Option<Phrase> {
     if tokens.is_empty()
         || is_people
         || is_label
-        || tags.contains(Tag::WELSH)
+        || (tags.contains(Tag::WELSH) && !tags.intersects(Tag::ANY_EVENT))
         || (tokens[tokens.len() - 1].has(Tag::ROOM)
             && tokens.len() <= 2
             && !tags.intersects(Tag::EVENT))
@@ -201,7 +201,7 @@ fn score_cell(words: &[Token], cell: Range<usize>) -> Option<Phrase> {
             ..phrase
         });
     }
-    let is_calendar_change = tags.contains(Tag::SHUT) || is_term_boundary(tokens);
+    let is_calendar_change = is_term_boundary(tokens);
     let distinctive_count = tokens
         .iter()
         .filter(|token| {
@@ -223,11 +223,18 @@ fn score_cell(words: &[Token], cell: Range<usize>) -> Option<Phrase> {
         .any(|pair| pair[1].has(Tag::WEAK_EVENT) && is_event_modifier(&pair[0], &pair[1]));
     let score = if tags.intersects(Tag::EVENT) {
         7
+    } else if tags.contains(Tag::SHUT) {
+        // A reason beside it ("INSET day") is the better name.
+        CLEAR_SCORE
     } else if is_calendar_change
         || (tags.intersects(Tag::WEAK_EVENT) && (distinctive_count > 0 || is_compound))
     {
         6
-    } else if distinctive_count > 0 {
+    } else if distinctive_count > 0
+        || (tokens.len() > 1
+            && tokens[tokens.len() - 1].has(Tag::SITTING)
+            && !tokens[0].has(Tag::FUNCTION_WORD | Tag::GENERIC))
+    {
         CLEAR_SCORE
     } else if tokens
         .iter()

@@ -34,6 +34,8 @@ pub struct Term {
     pub label: &'static str,
     /// The phrases that start with this word, longest first.
     pub phrases: Vec<Phrase>,
+    /// A Bloom filter of the second words of `phrases`, which rules most of them out at once.
+    second_words: u64,
 }
 
 #[derive(Debug)]
@@ -52,7 +54,13 @@ impl Term {
             object_label: "",
             label: "",
             phrases: Vec::new(),
+            second_words: 0,
         }
+    }
+
+    /// False where no phrase goes on from this word with `next`.
+    pub fn may_precede(&self, next: &Term) -> bool {
+        self.second_words & compute_filter_bit(next.text) != 0
     }
 
     fn add_entry(&mut self, entry: &Entry) {
@@ -66,32 +74,82 @@ impl Term {
     }
 }
 
+fn compute_filter_bit(word: &str) -> u64 {
+    match word.as_bytes() {
+        [] => 0,
+        bytes => {
+            1 << ((usize::from(bytes[0]) * 7
+                + usize::from(bytes[bytes.len() - 1]) * 3
+                + bytes.len())
+                % 64)
+        }
+    }
+}
+
 pub static UNKNOWN_TERM: Term = Term::new("", Tag::empty());
 
-type TermMap = FxHashMap<&'static [u8], Term>;
+type TermMap = FxHashMap<&'static str, Term>;
+
+/// The lower-case bytes of a word, packed so that hashing and comparing it take a few instructions.
+#[derive(Debug, Clone, Copy, Default, PartialEq, Eq, Hash)]
+pub struct WordKey(u128);
+
+impl WordKey {
+    /// No vocabulary word is this long, so a longer word may lose its first bytes.
+    const CAPACITY: usize = size_of::<u128>();
+
+    pub fn from_bytes(bytes: impl IntoIterator<Item = u8>) -> Self {
+        Self(bytes.into_iter().fold(0, |key, byte| {
+            key << 8 | u128::from(byte.to_ascii_lowercase())
+        }))
+    }
+
+    pub fn ends_with(self, suffix: &str) -> bool {
+        self.0 & ((1 << (8 * suffix.len())) - 1) == Self::from_bytes(suffix.bytes()).0
+    }
+
+    pub fn strip_suffix(self, suffix: &str) -> Option<Self> {
+        self.ends_with(suffix)
+            .then_some(Self(self.0 >> (8 * suffix.len())))
+    }
+}
 
 static TERMS: LazyLock<TermMap> = LazyLock::new(load_terms);
 
-/// Returns the term for the lower-case `word`, and whether `word` is its plural.
-pub fn find_term(word: &[u8]) -> Option<(&'static Term, bool)> {
-    find_in(&TERMS, word)
+/// Every word and its plural, with whether it is the plural.
+static WORD_FORMS: LazyLock<FxHashMap<WordKey, (&'static Term, bool)>> = LazyLock::new(|| {
+    let plurals = TERMS
+        .values()
+        .flat_map(|term| list_plurals(term.text).map(move |plural| (plural, (term, true))));
+    let singulars = TERMS
+        .values()
+        .map(|term| (term.text.to_owned(), (term, false)));
+    // A word with an entry of its own ("news") replaces the plural of another ("new").
+    let forms = plurals
+        .chain(singulars)
+        .filter(|(word, _)| word.len() < WordKey::CAPACITY);
+    forms
+        .map(|(word, form)| (WordKey::from_bytes(word.bytes()), form))
+        .collect()
+});
+
+/// Returns the term for a word, and whether the word is its plural.
+pub fn find_term(key: WordKey) -> Option<(&'static Term, bool)> {
+    WORD_FORMS.get(&key).copied()
 }
 
-fn find_in<'a>(terms: &'a TermMap, word: &[u8]) -> Option<(&'a Term, bool)> {
-    if let Some(term) = terms.get(word) {
-        return Some((term, false));
-    }
-    let singular = match word {
-        [stem @ .., b'i', b'e', b's'] => terms
-            .get(&word[..word.len() - 1])
-            .or_else(|| terms.get([stem, b"y"].concat().as_slice())),
-        [.., b'h' | b'x' | b's' | b'o', b'e', b's'] => terms
-            .get(&word[..word.len() - 1])
-            .or_else(|| terms.get(&word[..word.len() - 2])),
-        [stem @ .., b's'] if stem.len() > 1 => terms.get(stem),
-        _ => None,
-    };
-    singular.map(|term| (term, true))
+fn list_plurals(word: &str) -> impl Iterator<Item = String> {
+    let regular = (word.len() > 1).then(|| format!("{word}s"));
+    let after_sibilant = word
+        .ends_with(['h', 'x', 's', 'o'])
+        .then(|| format!("{word}es"));
+    [
+        regular,
+        after_sibilant,
+        word.strip_suffix('y').map(|stem| format!("{stem}ies")),
+    ]
+    .into_iter()
+    .flatten()
 }
 
 struct Entry {
@@ -142,7 +200,9 @@ fn load_terms() -> TermMap {
             .split([' ', '/'])
             .map(|word| intern_word(&mut terms, word))
             .collect();
-        let phrases = &mut insert_word(&mut terms, words.remove(0)).phrases;
+        let first = insert_word(&mut terms, words.remove(0));
+        first.second_words |= compute_filter_bit(words[0]);
+        let phrases = &mut first.phrases;
         match phrases
             .iter_mut()
             .find(|phrase| phrase.remaining_words == words)
@@ -164,14 +224,22 @@ fn load_terms() -> TermMap {
 
 fn insert_word<'a>(terms: &'a mut TermMap, word: &'static str) -> &'a mut Term {
     terms
-        .entry(word.as_bytes())
+        .entry(word)
         .or_insert_with(|| Term::new(word, Tag::empty()))
 }
 
 /// Returns the `Term::text` that the lexer will find for `word`.
 fn intern_word(terms: &mut TermMap, word: &'static str) -> &'static str {
-    match find_in(terms, word.as_bytes()) {
-        Some((term, _)) => term.text,
+    let singulars = [("s", ""), ("es", ""), ("ies", "y")]
+        .into_iter()
+        .filter_map(|(plural, singular)| Some(format!("{}{singular}", word.strip_suffix(plural)?)));
+    let mut singulars =
+        singulars.filter(|singular| list_plurals(singular).any(|plural| plural == word));
+    match terms
+        .get(word)
+        .or_else(|| singulars.find_map(|singular| terms.get(singular.as_str())))
+    {
+        Some(term) => term.text,
         None => insert_word(terms, word).text,
     }
 }
@@ -187,15 +255,23 @@ mod tests {
             ("parties", "party"),
             ("matches", "match"),
         ] {
-            let (term, is_plural) = find_term(plural.as_bytes()).unwrap();
+            let (term, is_plural) = find_term(WordKey::from_bytes(plural.bytes())).unwrap();
             assert_eq!((term.text, is_plural), (singular, true));
         }
     }
 
     #[test]
     fn a_term_has_the_tags_of_all_its_headings() {
-        let (term, _) = find_term(b"may").unwrap();
+        let (term, _) = find_term(WordKey::from_bytes(*b"may")).unwrap();
         assert!(term.tags.contains(Tag::MONTH | Tag::MODAL));
+    }
+
+    #[test]
+    fn every_word_fits_a_key() {
+        assert_eq!(
+            TERMS.keys().find(|word| word.len() >= WordKey::CAPACITY),
+            None
+        );
     }
 
     #[test]

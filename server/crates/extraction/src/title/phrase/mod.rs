@@ -1,10 +1,13 @@
 //! Finds the noun phrases of a clause and scores each as the name of an event.
 
+mod score;
+
 use std::ops::Range;
 
 use super::Name;
-use crate::token::{Case, Gap, Kind, Token, TokenSlice};
+use crate::token::{Case, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
+use score::{rate_position, score_phrase};
 
 /// From this score a phrase names an event without help from its context.
 pub const CLEAR_SCORE: i32 = 5;
@@ -19,20 +22,6 @@ const NOUN: Tag = Tag::ANY_EVENT
     .union(Tag::ROOM)
     .union(Tag::PERSON)
     .union(Tag::TERM);
-/// Words that can stand between an event's name and its date.
-const LINK_WORD: Tag = Tag::FUNCTION_WORD
-    .union(Tag::SCHEDULE)
-    .union(Tag::START)
-    .union(Tag::TIME)
-    .union(Tag::GROUP)
-    .union(Tag::ROOM)
-    .union(Tag::PERSON)
-    .union(Tag::EVERYONE)
-    .union(Tag::DAY_PART)
-    .union(Tag::ADJECTIVE)
-    .union(Tag::CANCEL)
-    .union(Tag::MOVE)
-    .union(Tag::DATE);
 /// Nouns that cannot tell one event from another.
 const EMPTY_NOUN: Tag = Tag::GENERIC
     .union(Tag::PERSON)
@@ -216,7 +205,11 @@ fn find_phrase_end(words: &[Token], start: usize) -> usize {
 
 /// Returns the phrase of `words` that best names an event. The earlier of two equals wins.
 pub fn find_event_phrase(words: &[Token]) -> Option<Phrase> {
-    list_event_phrases(words).reduce(|best, phrase| {
+    choose_best(list_event_phrases(words))
+}
+
+pub fn choose_best(phrases: impl Iterator<Item = Phrase>) -> Option<Phrase> {
+    phrases.reduce(|best, phrase| {
         if (phrase.score, phrase.prefix.is_empty()) > (best.score, best.prefix.is_empty()) {
             phrase
         } else {
@@ -233,132 +226,6 @@ pub fn list_event_phrases(words: &[Token]) -> impl Iterator<Item = Phrase> {
         .chain(find_slogan_name(words))
 }
 
-fn score_phrase(words: &[Token], tokens: Range<usize>) -> Phrase {
-    let run = &words[tokens.clone()];
-    let governor = find_governor(words, tokens.start);
-    let is_named = run
-        .iter()
-        .filter(|token| token.case == Case::Capitalised)
-        .count()
-        > usize::from(tokens.start == 0);
-    let Some(head) = run
-        .iter()
-        .rposition(|token| token.has(Tag::ANY_EVENT))
-        .filter(|_| !is_destination(words, &tokens))
-    else {
-        return score_headless_phrase(words, tokens, is_named);
-    };
-    let has_modifier = run[..head]
-        .iter()
-        .any(|token| is_event_modifier(token, &run[head]));
-    let is_period = run[head].has(Tag::PERIOD | Tag::DAY_PART)
-        || run[head].is_any(&["weekend", "event", "activity", "class", "experience"])
-        || (run[head].is("lunch") && !governor.is("for"));
-    let mut score = match (run[head].has(Tag::EVENT), has_modifier) {
-        (true, true) => 7,
-        (true, false) => 6,
-        (false, true) if is_named || run[..head].collect_tags().intersects(Tag::EVENT) => 7,
-        (false, true) => 5,
-        (false, false) if is_period => 0,
-        (false, false)
-            if words.before(tokens.start, 1).has(Tag::GROUP)
-                || (words.before(tokens.start, 1).is("the") && run[head].has(Tag::SITTING)) =>
-        {
-            3
-        }
-        (false, false) => 2,
-    };
-    // In "the football team" and "trip money" the event only describes another noun.
-    let trailing = &run[head + 1..];
-    let is_modifier = trailing.iter().any(|token| {
-        token.has(NOUN | Tag::GENERIC | Tag::VERB)
-            || token.is_plural
-            || token.is_ing_form
-            || token.is_past_form
-    }) || (trailing.len() > 1 && !trailing[0].is_capitalised());
-    let mut end = if is_modifier {
-        tokens.start + head + 1
-    } else {
-        tokens.end
-    };
-    score -= 2 * i32::from(is_modifier) + 2 * i32::from(governor.is_symbol('('));
-    score -= if governor.has(Tag::BACKGROUND) {
-        4
-    } else {
-        i32::from(governor.is_any(&["for", "of", "with", "from", "in", "at"]))
-    };
-    if let Some(complement_end) = find_complement_end(words, end).filter(|_| !is_modifier) {
-        end = complement_end;
-        score = (score + 1).max(CLEAR_SCORE);
-    }
-    Phrase {
-        prefix: "",
-        tokens: tokens.start..end,
-        score,
-    }
-}
-
-fn score_headless_phrase(words: &[Token], tokens: Range<usize>, is_named: bool) -> Phrase {
-    let run = &words[tokens.clone()];
-    let is_person = run[0].has(Tag::HONORIFIC) && !run[0].is_any(&["st", "saint"])
-        || words.before(tokens.start, 2).has(Tag::HONORIFIC)
-            && words.before(tokens.start, 1).is_symbol('.');
-    let is_venue = run.collect_tags().contains(Tag::VENUE) && is_destination(words, &tokens);
-    let (prefix, score) = if is_venue {
-        (
-            if find_governor(words, tokens.start).is("to") {
-                "trip to"
-            } else {
-                "visit to"
-            },
-            CLEAR_SCORE,
-        )
-    } else if is_person
-        || (run[run.len() - 1].has(Tag::PERSON) && !is_visitor(words, tokens.end))
-        || !run.iter().any(is_distinctive)
-        || run.collect_tags().contains(Tag::PAYMENT)
-        || run
-            .iter()
-            .all(|token| token.has(Tag::FORM | Tag::BOOKING) || !is_distinctive(token))
-    {
-        ("", 0)
-    } else if is_destination(words, &tokens) {
-        (
-            if find_governor(words, tokens.start).is("to") {
-                "trip to"
-            } else {
-                "visit to"
-            },
-            CLEAR_SCORE,
-        )
-    } else if find_governor(words, tokens.start).is_any(&["welcome", "welcoming", "joined by"]) {
-        ("visit from", CLEAR_SCORE)
-    } else if is_visitor(words, tokens.end) {
-        ("visit from", 4)
-    } else if run[run.len() - 1].has(Tag::KIT) {
-        ("", 1)
-    } else if is_named && !find_governor(words, tokens.start).has(Tag::PREPOSITION) {
-        ("", if run.len() > 1 { 4 } else { 2 })
-    } else {
-        (
-            "",
-            if words
-                .at(tokens.end)
-                .has(Tag::AUXILIARY | Tag::START | Tag::SCHEDULE)
-            {
-                2
-            } else {
-                1
-            },
-        )
-    };
-    Phrase {
-        prefix,
-        tokens,
-        score,
-    }
-}
-
 /// Returns the word before the phrase at `start`, past its determiner, adjectives and group.
 pub fn find_governor(words: &[Token], start: usize) -> &Token {
     words.before(start, count_determiners(words, start) + 1)
@@ -372,53 +239,6 @@ fn count_determiners(words: &[Token], start: usize) -> usize {
             token.has(Tag::DETERMINER | Tag::ADJECTIVE | Tag::GROUP) && !token.is("welcome")
         })
         .count()
-}
-
-/// Whether the phrase is the place in "going to the farm" or "visiting Caldwick Villa".
-fn is_destination(words: &[Token], tokens: &Range<usize>) -> bool {
-    let run = &words[tokens.clone()];
-    let Some(governor) = tokens
-        .start
-        .checked_sub(count_determiners(words, tokens.start) + 1)
-    else {
-        return false;
-    };
-    let is_place = run.collect_tags().intersects(Tag::VENUE)
-        || (run[0].case == Case::Capitalised
-            && !run
-                .collect_tags()
-                .intersects(Tag::ANY_EVENT | Tag::PLATFORM | Tag::PERSON));
-    let is_travel = |index: usize| {
-        words[index].has(Tag::TRAVEL)
-            && (words[index].has(Tag::ADVERB | Tag::PREPOSITION) || is_verb(words, index))
-    };
-    let follows_travel =
-        words[governor].is("to") && (governor.saturating_sub(4)..governor).any(is_travel);
-    is_place
-        && (follows_travel
-            || (words[governor].is_any(&["visit", "visiting"]) && is_verb(words, governor)))
-}
-
-/// Whether the phrase that ends at `end` is the subject of "will be visiting".
-fn is_visitor(words: &[Token], end: usize) -> bool {
-    let verb = words[end..]
-        .iter()
-        .find(|token| !token.has(Tag::AUXILIARY | Tag::MODAL | Tag::ADVERB));
-    verb.is_some_and(|verb| verb.has(Tag::VISITOR))
-}
-
-/// Returns the end of the "to Chester Zoo" or "from the fire service" that completes an event's name.
-fn find_complement_end(words: &[Token], end: usize) -> Option<usize> {
-    let (head, link) = (&words[end - 1], words.at(end));
-    let is_trip_link = (head.has(Tag::TRIP) || head.is_any(&["walk", "ride", "tour"]))
-        && link.is_any(&["to", "from", "at"]);
-    if !(is_trip_link || link.is_any(&["v", "vs", "against"])) {
-        return None;
-    }
-    let start = end + 1 + usize::from(words.at(end + 1).is_any(&["the", "a", "an", "our"]));
-    let is_place = words.at(start).kind == Kind::School
-        || (is_nominal(words, start) && !words[start].has(Tag::GENERIC | Tag::PERSON));
-    is_place.then(|| find_phrase_end(words, start))
 }
 
 /// Finds what the children do, where no noun names it: "planting the raised beds", "read with your child".
@@ -475,69 +295,6 @@ pub fn is_event_modifier(modifier: &Token, head: &Token) -> bool {
     let is_proper_adjective =
         modifier.is_capitalised() && modifier.has(Tag::ADJECTIVE) && head.is_capitalised();
     is_distinctive(modifier) || is_audience || is_subject || is_proper_adjective
-}
-
-/// Adds to the score of a phrase that the grammar ties to the date, or to a verb such as "hold".
-fn rate_position(words: &[Token], phrase: Phrase) -> Phrase {
-    let Range { start, end } = phrase.tokens;
-    let governor = find_governor(words, start);
-    let is_link = |token: &Token| {
-        token.is_any_symbol(&[',', '(', ')', '\'', '"'])
-            || (token.has(LINK_WORD) && !token.has(Tag::CONJUNCTION | Tag::EVENT))
-            || token.is("which")
-    };
-    let date = words.iter().position(|token| token.has(Tag::DATE));
-    let is_tied = match date {
-        Some(date) if date >= end => words[end..date].iter().all(is_link),
-        Some(date) if date < start => {
-            words[date + 1..start].iter().all(is_link) && !governor.has(Tag::PREPOSITION)
-        }
-        _ => false,
-    };
-    let has_event_noun =
-        !phrase.prefix.is_empty() || words[start..end].collect_tags().intersects(Tag::ANY_EVENT);
-    let is_subject = !governor.has(Tag::PREPOSITION | Tag::VERB)
-        && words[end..].iter().take(3).any(|token| {
-            token.has(Tag::AUXILIARY | Tag::SCHEDULE | Tag::START | Tag::MOVE | Tag::CANCEL)
-        });
-    let is_hosted = governor.has(Tag::SCHEDULE)
-        || (governor.is_any(&["be", "have", "having"])
-            && words.before(start, 1).has(Tag::DETERMINER));
-    let verb = words[end..]
-        .iter()
-        .find(|token| !token.has(Tag::AUXILIARY | Tag::MODAL | Tag::ADVERB));
-    let is_topic = is_subject
-        && date.is_some_and(|date| date >= end)
-        && verb.is_some_and(|verb| {
-            verb.has(Tag::SCHEDULE | Tag::MOVE | Tag::CANCEL) || verb.is("celebrated")
-        });
-    let is_dated_by_copula = verb
-        .is_some_and(|verb| verb.has(Tag::DATE | Tag::START) || verb.is_any(&["on", "at", "from"]));
-    let is_kit = words[end - 1].has(Tag::KIT) && !has_event_noun;
-    let score = match phrase.score {
-        score if score <= 0 || is_kit => score,
-        score if has_event_noun && score >= 3 => {
-            score
-                + i32::from((is_tied || is_topic) && score >= 4)
-                + i32::from(is_tied || is_hosted || is_topic)
-        }
-        score
-            if has_event_noun
-                && start > 1
-                && governor.is("for")
-                && words[start - 2].has(Tag::SCHEDULE) =>
-        {
-            score + 2
-        }
-        score if has_event_noun => score,
-        score if is_topic || is_hosted => score.max(CLEAR_SCORE),
-        score if is_tied && is_subject => {
-            score.max(if is_dated_by_copula { CLEAR_SCORE } else { 3 })
-        }
-        score if is_tied && (!governor.has(Tag::PREPOSITION) || governor.is("for")) => score.max(3),
-        score => score,
-    };
-    Phrase { score, ..phrase }
 }
 
 /// Finds the place after "to" or "at": "the Folk Park", "Fairholme care home".

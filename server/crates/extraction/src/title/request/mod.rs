@@ -1,5 +1,8 @@
 //! Reads what a deadline or to-do asks a parent to do, and words it as a title.
 
+mod object;
+mod wording;
+
 use std::ops::Range;
 
 use super::Name;
@@ -7,11 +10,11 @@ use super::phrase::{find_noun_phrases, is_distinctive, is_verb};
 use crate::document::Document;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
+use object::find_object;
 
 const PAY: &str = "Pay";
 const OPT_OUT: &str = "Opt out of";
 const LOOKBACK_SENTENCE_COUNT: usize = 3;
-const MAX_OBJECT_LENGTH: usize = 36;
 /// The score that a phrase of another sentence needs to be the "it" of a request.
 const ANTECEDENT_SCORE: i32 = 4;
 /// Objects that need a topic to mean anything: "the form", "tickets".
@@ -121,14 +124,8 @@ pub fn read_request(document: &Document, sentence: usize, clause: Range<usize>) 
         || (is_priced
             && !is_delivery
             && !is_order
-            && !matches!(verb, "Book" | "Order" | "Buy" | "Top up"));
-    if object.is_none()
-        && !is_payment
-        && !matches!(
-            verb,
-            "Sign up for" | "Tell school about" | "Contact school about"
-        )
-    {
+            && !matches!(verb, "Book" | "Order" | "Buy" | "Top up" | "Sign up for"));
+    if object.is_none() && !is_payment && !takes_topic(verb) {
         let earlier = document
             .list_preceding(sentence, LOOKBACK_SENTENCE_COUNT)
             .filter(|&index| {
@@ -292,7 +289,7 @@ fn find_action(words: &[Token]) -> Option<usize> {
     let mut actions = (0..words.len()).filter(is_action);
     let first = actions.next()?;
     let is_preparatory = matches!(words[first].term.label, "Complete" | "Sign" | "Check" | PAY)
-        && words.at(first + 1).is_and();
+        && (words.at(first + 1).is_and() || words.at(first + 1).is("it"));
     Some(if is_preparatory {
         actions.next().unwrap_or(first)
     } else {
@@ -300,236 +297,10 @@ fn find_action(words: &[Token]) -> Option<usize> {
     })
 }
 
-/// Returns the noun phrase that the request is about.
-fn find_object(words: &[Token], verb: Option<usize>, min_score: i32) -> Option<&[Token]> {
-    let score = |phrase: &Range<usize>| {
-        let run = &words[phrase.clone()];
-        let tags = run.collect_tags();
-        let gap = words[..phrase.start]
-            .iter()
-            .rev()
-            .take_while(|token| {
-                token.has(Tag::DETERMINER | Tag::ADJECTIVE | Tag::GROUP | Tag::ADVERB | Tag::PERSON)
-                    || token.as_number().is_some()
-                    || token.is_any(&["in", "out"])
-            })
-            .count();
-        let governor = words.before(phrase.start, gap + 1);
-        let is_direct_object = verb
-            .is_some_and(|verb| phrase.start > verb && phrase.start - gap <= verb + 1)
-            || governor.has(Tag::PREPARE | Tag::REQUEST);
-        let is_passive_subject = words
-            .at(phrase.end)
-            .has(Tag::MODAL | Tag::AUXILIARY | Tag::DUE)
-            && !governor.has(Tag::PREPOSITION);
-        let is_meaningful = run.iter().any(|token| {
-            is_distinctive(token)
-                && !token.has(Tag::HONORIFIC | Tag::PAYMENT)
-                && !(token.has(Tag::VERB | Tag::WEAK_EVENT)
-                    && run.len() == 1
-                    && (!is_direct_object || token.has(Tag::VERB)))
-        }) && !run[0].has(Tag::HONORIFIC);
-        match () {
-            () if tags.contains(Tag::OBJECT) && !tags.contains(Tag::PLATFORM) => {
-                4 + i32::from(is_direct_object || is_passive_subject) * 2 + i32::from(run.len() > 1)
-                    - i32::from(governor.has(Tag::PREPOSITION))
-            }
-            () if tags.contains(Tag::KIT) && !governor.is_any(&["in", "on", "with"]) => {
-                4 + i32::from(is_direct_object || is_passive_subject)
-            }
-            () if !is_meaningful
-                || (!is_direct_object
-                    && verb.is_some_and(|verb| {
-                        words.at(verb + 1).is_any(&["it", "them", "this", "these"])
-                    })) =>
-            {
-                0
-            }
-            () if is_direct_object => 5,
-            () if governor.is_any(&["for", "towards", "about"]) => 2,
-            () if governor.has(Tag::PREPOSITION)
-                || verb.is_some_and(|verb| verb < phrase.start) =>
-            {
-                0
-            }
-            () => 3,
-        }
-    };
-    let (_, mut phrase) = find_noun_phrases(words)
-        .map(|phrase| {
-            if Some(phrase.start) == verb {
-                phrase.start + 1..phrase.end
-            } else {
-                phrase
-            }
-        })
-        .filter(|phrase| !phrase.is_empty())
-        .map(|phrase| (score(&phrase), phrase))
-        .filter(|(score, _)| *score >= min_score)
-        .reduce(|best, next| if next.0 > best.0 { next } else { best })?;
-    while phrase.len() > 1
-        && words[phrase.start].has(Tag::PERSON)
-        && words[phrase.start].is_possessive
-        && !words[phrase.start].is_plural
-    {
-        phrase.start += 1;
-    }
-    if phrase.len() > 1
-        && words[phrase.end - 1].is_any(&["sale", "deadline", "date", "system", "window"])
-    {
-        phrase.end -= 1;
-    }
-    let is_first_conjunct = |first: &Range<usize>| {
-        first.end + 1 == phrase.start
-            && words[first.end].is_and()
-            && words[first.clone()].collect_tags().contains(Tag::OBJECT)
-    };
-    phrase.start = find_noun_phrases(words)
-        .find(is_first_conjunct)
-        .map_or(phrase.start, |first| first.start);
-    // "A white or silver top and leggings".
-    let first_start = phrase.start;
-    for next in find_noun_phrases(words)
-        .filter(|next| next.start > first_start)
-        .take(2)
-    {
-        let joint = &words[phrase.end.min(next.start)..next.start];
-        let is_joined = joint.len() <= 2
-            && (joint.at(0).is_and() || joint.at(0).is_any(&["or", "of"]))
-            && joint[1..].iter().all(|token| token.has(Tag::DETERMINER));
-        let is_other_request = words[next.clone()]
-            .collect_tags()
-            .intersects(Tag::PAYMENT | Tag::PERSON | Tag::PLATFORM | Tag::RETURN)
-            || words[phrase.clone()].collect_tags().contains(Tag::FORM) && !joint.at(0).is_and();
-        if is_joined
-            && !is_other_request
-            && words[phrase.start..next.end].get_span().len() <= MAX_OBJECT_LENGTH
-        {
-            phrase.end = next.end;
-        }
-    }
-    Some(&words[phrase])
-}
-
-impl Request {
-    /// Whether the request says anything about what to do.
-    pub fn is_clear(&self) -> bool {
-        self.is_payment || !self.verb.is_empty()
-    }
-
-    /// Whether the request can have a price.
-    pub fn is_purchase(&self) -> bool {
-        self.is_payment || matches!(self.verb, "Buy" | "Order" | "Book" | "Top up")
-    }
-
-    /// Words the request. `topic` is the event or subject that it belongs to.
-    pub fn to_name(&self, amount_pence: Option<i32>, topic: Option<&Name>) -> Option<Name> {
-        if self.is_payment {
-            return Some(self.name_payment(amount_pence, topic));
-        }
-        // With no verb, a noun that is no known object may be anything: "the printers have given us until".
-        let is_better_topic = !self.is_clear()
-            && topic.is_some_and(|topic| topic.tags.intersects(Tag::OBJECT | Tag::EVENT));
-        let object = self
-            .object
-            .as_ref()
-            .filter(|object| !is_better_topic || object.tags.intersects(Tag::KIT | Tag::EVENT));
-        let mut name = Name::default();
-        name.push_text(self.verb);
-        match (
-            object,
-            topic.filter(|_| !self.is_specific || object.is_none()),
-        ) {
-            (Some(object), Some(topic)) if topic.includes(object) => name.push_name(topic),
-            (Some(object), Some(topic)) => {
-                name.push_name(object);
-                name.push_purpose(topic);
-            }
-            (Some(object), None) => name.push_name(object),
-            (None, Some(topic))
-                if matches!(self.verb, "Return" | "Complete" | "Sign" | "Submit")
-                    && !topic.tags.contains(Tag::OBJECT) =>
-            {
-                name.push_text("form");
-                name.push_purpose(topic);
-            }
-            (None, Some(topic))
-                if matches!(self.verb, "Send in" | "Hand in" | "Bring in" | "Provide")
-                    && !topic.tags.intersects(Tag::OBJECT | Tag::KIT) =>
-            {
-                name.push_text("items");
-                name.push_purpose(topic);
-            }
-            (None, Some(topic)) => name.push_name(topic),
-            (None, None) if self.is_clear() => {
-                name.text = self
-                    .verb
-                    .trim_end_matches(" about")
-                    .trim_end_matches(" for")
-                    .trim_end_matches(" of")
-                    .to_owned()
-            }
-            (None, None) => return None,
-        }
-        if !self.is_clear() {
-            name.push_text("deadline");
-        }
-        Some(name)
-    }
-
-    /// "Pay £50 deposit for residential", "Pay £9.50 and return slip for farm trip", "Pay £91 dinner money".
-    fn name_payment(&self, amount_pence: Option<i32>, topic: Option<&Name>) -> Name {
-        let mut name = Name::from_label(PAY, Tag::PAYMENT);
-        name.push_text(&amount_pence.map(format_amount).unwrap_or_default());
-        let is_form = |object: &&Name| {
-            ["form", "slip", "consent", "permission"]
-                .iter()
-                .any(|word| object.text.to_ascii_lowercase().contains(word))
-        };
-        let form = self.object.as_ref().filter(is_form);
-        let is_better_than_topic = |object: &&Name| {
-            let is_thing = object
-                .tags
-                .intersects(Tag::PAYMENT | Tag::OBJECT | Tag::KIT)
-                && !object.text.contains("cost");
-            topic.is_none_or(|topic| self.is_specific && is_thing && !topic.is_related(object))
-        };
-        let purpose = self
-            .object
-            .as_ref()
-            .filter(|_| form.is_none())
-            .filter(is_better_than_topic)
-            .or(topic);
-        name.push_text(
-            self.payment_stage
-                .filter(|stage| !purpose.is_some_and(|purpose| purpose.text.contains(stage)))
-                .unwrap_or_default(),
-        );
-        if let Some(form) = form {
-            name.push_text("and return");
-            name.push_name(form);
-        }
-        match purpose {
-            Some(purpose)
-                if purpose.tags.contains(Tag::PAYMENT)
-                    && form.is_none()
-                    && self
-                        .payment_stage
-                        .is_none_or(|stage| purpose.text.contains(stage)) =>
-            {
-                name.push_name(purpose)
-            }
-            Some(purpose) => name.push_purpose(purpose),
-            None => {}
-        }
-        name
-    }
-}
-
-fn format_amount(pence: i32) -> String {
-    match (pence / 100, pence % 100) {
-        (0, pence) => format!("{pence}p"),
-        (pounds, 0) => format!("£{pounds}"),
-        (pounds, pence) => format!("£{pounds}.{pence:02}"),
-    }
+/// Whether the title's `verb` is completed by the letter's topic and not by an object.
+fn takes_topic(verb: &str) -> bool {
+    matches!(
+        verb,
+        "Sign up for" | "Tell school about" | "Let school know about" | "Contact school about"
+    )
 }

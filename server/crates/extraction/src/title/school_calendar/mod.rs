@@ -1,19 +1,34 @@
 //! Titles for sentences about the school's own days: closures, early finishes and the ends of terms.
 
-use std::ops::Range;
+mod term;
 
 use super::{Name, find_noun_phrases};
 use crate::classify::is_about_school;
-use crate::document::Document;
-use crate::mention::Mention;
-use crate::segment::Role;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
+use term::{name_term_boundary, name_term_edge};
+
+pub use term::{find_term_name, name_term, name_term_day};
+
+const CALENDAR_WORD: Tag = Tag::SCHOOL_CALENDAR
+    .union(Tag::TERM)
+    .union(Tag::START)
+    .union(Tag::END)
+    .union(Tag::CLOSE)
+    .union(Tag::RETURN)
+    .union(Tag::BREAK_UP);
 
 /// Names the change to the school's days that the clause `words` of `sentence` states, if any.
 pub fn name_school_calendar_event(text: &str, words: &[Token], sentence: &[Token]) -> Option<Name> {
     let words = skip_opening_clause(words);
     let tags = words.collect_tags();
+    if !tags.intersects(CALENDAR_WORD)
+        && !words
+            .iter()
+            .any(|token| token.is_any(&["day", "training", "train"]) || token.has(Tag::DUE))
+    {
+        return None;
+    }
     if let Some(change) = words
         .iter()
         .position(|token| token.term.tags.contains(Tag::EARLY_FINISH | Tag::EVENT))
@@ -27,7 +42,9 @@ pub fn name_school_calendar_event(text: &str, words: &[Token], sentence: &[Token
         .iter()
         .take(3)
         .any(|token| token.is_any(&["staff", "teacher"]))
-        && words.iter().any(|token| token.is("training"))
+        && words
+            .iter()
+            .any(|token| token.is_any(&["training", "train"]))
         && !tags.contains(Tag::SHUT)
     {
         return Some(Name::from_label(
@@ -64,7 +81,10 @@ pub fn name_school_calendar_event(text: &str, words: &[Token], sentence: &[Token
             pair[0].is_any(&["last day for", "final day for"])
                 && pair[1].has(Tag::GROUP | Tag::PERSON)
         });
-    if is_last_day && !tags.intersects(Tag::TRIP | Tag::OBJECT) {
+    let is_when = words
+        .windows(3)
+        .any(|run| run[0].is("on") && run[2].is_any(&["last", "final"]));
+    if is_last_day && !is_when && !tags.intersects(Tag::TRIP | Tag::OBJECT) {
         return Some(Name::from_label("Last day of term", Tag::TERM_BOUNDARY));
     }
     if tags.contains(Tag::BREAK_UP) {
@@ -88,7 +108,18 @@ pub fn name_school_calendar_event(text: &str, words: &[Token], sentence: &[Token
                     .iter()
                     .any(|token| token.has(Tag::SEASON) || token.is_any(&["holiday", "half term"]))
         });
-        return match (tags.contains(Tag::SHUT), is_for_holiday, is_early) {
+        return match (
+            tags.contains(Tag::SHUT)
+                && !words.windows(3).any(|run| {
+                    run[0].has(Tag::SHUT) && run[1].is_any(&["at", "from"]) && run[2].has(Tag::TIME)
+                }),
+            is_for_holiday,
+            is_early,
+        ) {
+            (false, false, true) if tags.contains(Tag::TERM) => Some(Name::from_label(
+                "End of term (early finish)",
+                Tag::TERM_BOUNDARY,
+            )),
             (false, true, _) => Some(Name::from_label(
                 "School closes (end of term)",
                 Tag::TERM_BOUNDARY,
@@ -100,7 +131,10 @@ pub fn name_school_calendar_event(text: &str, words: &[Token], sentence: &[Token
                 Some(Name::from_label("School closes early", Tag::EARLY_FINISH))
             }
             (false, _, true) => Some(Name::from_label("School finishes early", Tag::EARLY_FINISH)),
-            (false, _, false) if !tags.contains(Tag::CLOSE) => None,
+            (false, _, false) if !tags.contains(Tag::CLOSE) => words
+                .windows(2)
+                .any(|pair| pair[0].is("finish") && !pair[1].has(Tag::DETERMINER))
+                .then(|| Name::from_label("School finishes (end of term)", Tag::TERM_BOUNDARY)),
             (false, _, false)
                 if !tags.contains(Tag::CLOSURE)
                     && words
@@ -134,39 +168,6 @@ fn name_closure(text: &str, words: &[Token]) -> Name {
     name
 }
 
-/// "Lent Term begins" gives "Lent Term starts".
-fn name_term_boundary(text: &str, words: &[Token], sentence: &[Token]) -> Option<Name> {
-    let verb = words
-        .iter()
-        .position(|token| token.has(Tag::START | Tag::END) && !token.has(Tag::WEAK_EVENT))?;
-    let subject = find_noun_phrases(&words[..verb]).last();
-    let (tokens, subject) = match subject {
-        Some(subject) => (words, subject),
-        None if words[..verb]
-            .iter()
-            .all(|token| token.is_punctuation() || token.is_and()) =>
-        {
-            (sentence, find_noun_phrases(sentence).next()?)
-        }
-        None => return None,
-    };
-    let is_governed = tokens[..subject.start]
-        .iter()
-        .rev()
-        .find(|token| !token.has(Tag::DETERMINER | Tag::ADJECTIVE))
-        .is_some_and(|token| token.has(Tag::PREPOSITION));
-    if !tokens[subject.end - 1].has(Tag::TERM) || is_governed {
-        return None;
-    }
-    let mut name = Name::from_tokens(text, &tokens[subject]);
-    let is_start = words[verb].has(Tag::START);
-    name.push_name(&Name::from_label(
-        if is_start { "starts" } else { "ends" },
-        Tag::TERM_BOUNDARY,
-    ));
-    Some(name)
-}
-
 /// Names "the children return on Monday", where nothing else is returned and nobody is on a trip.
 fn name_return(words: &[Token], sentence: &[Token]) -> Option<Name> {
     let is_reopening = |index: usize| {
@@ -182,6 +183,26 @@ fn name_return(words: &[Token], sentence: &[Token]) -> Option<Name> {
     let tags = words.collect_tags();
     if (0..words.len()).any(is_reopening) && !tags.contains(Tag::EVENT) {
         return Some(Name::from_label("School starts", Tag::TERM_BOUNDARY));
+    }
+    let is_resuming = |index: usize| {
+        words[index].is("resume")
+            && (words
+                .before(index, 1)
+                .is_any(&["we", "lesson", "class", "and"])
+                && !words[..index].collect_tags().contains(Tag::EVENT))
+            && words[..index]
+                .iter()
+                .filter(|token| token.is_word())
+                .count()
+                <= 2
+    };
+    if (0..words.len()).any(is_resuming)
+        && !sentence.collect_tags().intersects(Tag::TRIP | Tag::KIT)
+    {
+        return Some(Name::from_label(
+            "Back to school (lessons resume)",
+            Tag::TERM_BOUNDARY,
+        ));
     }
     let is_joining = |index: usize| {
         words[index].is_any(&["start", "begin"])
@@ -211,7 +232,7 @@ fn name_return(words: &[Token], sentence: &[Token]) -> Option<Name> {
                 | Tag::TERM,
         ) || noun.is_any(&[
             "child", "children", "pupil", "student", "class", "staff", "boy", "girl", "learner",
-            "family",
+            "family", "door", "boarder",
         ])
     };
     let has_other_subject = find_noun_phrases(&words[..verb])
@@ -232,100 +253,6 @@ fn name_return(words: &[Token], sentence: &[Token]) -> Option<Name> {
             .intersects(Tag::TRIP | Tag::DEPARTURE);
     (!has_other_subject && !is_trip)
         .then(|| Name::from_label(words[verb].term.label, Tag::TERM_BOUNDARY))
-}
-
-/// Names a whole term, or a row such as "Opens" or "Last day" after the term in the heading above it.
-pub fn name_term(document: &Document, mention: &Mention, words: &[Token]) -> Option<Name> {
-    if let Some(term) = find_term_name(words).filter(|_| mention.date.end.is_some()) {
-        let mut name = Name::from_tokens(&document.text, &words[term]);
-        name.tags |= Tag::TERM;
-        return Some(name);
-    }
-    let is_bare = words.iter().all(|token| {
-        !token.is_word()
-            || token.has(Tag::FUNCTION_WORD | Tag::START | Tag::END | Tag::FIELD | Tag::PERSON)
-            || token.is_any(&["term", "from"])
-    });
-    if document.sentences[mention.sentence].role != Role::Row || !is_bare {
-        return None;
-    }
-    let term = document
-        .list_headings(mention.sentence)
-        .take(1)
-        .map(|heading| document.get_words(heading))
-        .find_map(|heading| find_term_name(heading).map(|range| &heading[range]))?;
-    let mut name = Name::from_tokens(&document.text, term);
-    name.tags |= Tag::TERM;
-    if mention.date.end.is_none() {
-        let is_start =
-            mention.has(Tag::START) || words.iter().any(|token| token.is_any(&["first", "from"]));
-        let is_end =
-            mention.has(Tag::END) || words.iter().any(|token| token.is_any(&["last", "to"]));
-        name = (is_start || is_end).then(|| name_term_day(name, is_start))?;
-    }
-    Some(name)
-}
-
-/// Finds "Autumn Term", "Term 2" or "Spring 1" where it is all that `words` name.
-pub fn find_term_name(words: &[Token]) -> Option<Range<usize>> {
-    let start = words.iter().position(Token::is_word)?;
-    let is_part = |token: &&Token| {
-        token.is_any(&[
-            "term",
-            "autumn",
-            "spring",
-            "summer",
-            "michaelmas",
-            "lent",
-            "trinity",
-            "first",
-            "second",
-            "third",
-            "winter",
-        ]) || token.as_count().is_some_and(|count| count <= 6)
-    };
-    let end = start + words[start..].iter().take_while(is_part).count();
-    let is_whole = words[end..].iter().all(|token| {
-        !token.is_word() || token.has(Tag::FUNCTION_WORD | Tag::SCHEDULE) || token.is("date")
-    });
-    (is_whole
-        && words[start..end].iter().any(|token| {
-            !token.has(Tag::CARDINAL | Tag::ADVERB | Tag::ADJECTIVE) && token.is_word()
-        }))
-    .then_some(start..end)
-}
-
-/// Names the first or the last day of `term`.
-pub fn name_term_day(mut term: Name, is_start: bool) -> Name {
-    if !term.text.to_ascii_lowercase().contains("term") {
-        term.push_text("term");
-    }
-    term.push_name(&Name::from_label(
-        if is_start { "starts" } else { "ends" },
-        Tag::TERM_BOUNDARY,
-    ));
-    term
-}
-
-/// "The first day of the spring term" gives "Spring term starts".
-fn name_term_edge(text: &str, words: &[Token]) -> Option<Name> {
-    let term = find_noun_phrases(words).find(|phrase| words[phrase.end - 1].has(Tag::TERM))?;
-    let mut lead = words[..term.start]
-        .iter()
-        .rev()
-        .skip_while(|token| token.has(Tag::DETERMINER | Tag::ADJECTIVE));
-    lead.next().filter(|token| token.is("of"))?;
-    let mut lead = lead.skip_while(|token| token.is("day"));
-    let edge = lead
-        .next()
-        .filter(|token| token.is_any(&["first", "last", "final", "start", "end", "beginning"]))?;
-    let is_time_reference = lead.take(2).any(|token| token.has(Tag::PREPOSITION));
-    (!is_time_reference).then(|| {
-        name_term_day(
-            Name::from_tokens(text, &words[term]),
-            edge.is("first") || edge.has(Tag::START),
-        )
-    })
 }
 
 /// Whether `words` lead to their date, or to their end, without naming anything but the school.

@@ -1,0 +1,231 @@
+//! The ways in which a letter states a deadline.
+
+use super::is_about_school;
+use crate::calendar::Basis;
+use crate::document::Document;
+use crate::mention::Mention;
+use crate::segment::Role;
+use crate::title::is_verb;
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+const OBJECT_OR_MONEY: Tag = Tag::OBJECT.union(Tag::PAYMENT).union(Tag::AMOUNT);
+const PAYMENT_SENTENCE_DISTANCE: usize = 6;
+const MAX_LIST_LENGTH: usize = 12;
+
+/// Whether `mention`, whose date follows `preposition`, asks a parent to act by that date.
+pub fn is_deadline(document: &Document, mention: &Mention, preposition: &Token) -> bool {
+    let words = &document.tokens[mention.clause.clone()];
+    if preposition.has(Tag::BY) {
+        // "Be at school by 8am on Monday" gives an event's time.
+        let is_arrival = mention.has(Tag::TIME)
+            && mention
+                .get_lead(document)
+                .collect_tags()
+                .intersects(Tag::ARRIVAL | Tag::RETURN | Tag::END);
+        return !is_arrival || mention.has(OBJECT_OR_MONEY);
+    }
+    let is_opening = mention.has(Tag::START) || preposition.is("from");
+    is_due(words)
+        || is_closing(document, mention)
+        || is_open_until(document, mention, preposition)
+        || is_counted_request(document, mention)
+        || is_in_deadline_list(document, mention)
+        || is_payment_row(document, mention)
+        || (!is_opening
+            && (is_errand(document, mention, preposition) || is_instalment(document, mention)))
+}
+
+fn has_action(words: &[Token]) -> bool {
+    (0..words.len())
+        .any(|index| words[index].has(Tag::ACTION) && (index == 0 || is_verb(words, index)))
+}
+
+/// "Is due on", "the closing date is", but not "the last day for Year 6" or "payable on the day".
+fn is_due(words: &[Token]) -> bool {
+    (0..words.len())
+        .filter(|&index| words[index].has(Tag::DUE))
+        .any(|index| {
+            let (token, next) = (&words[index], words.at(index + 1));
+            let is_last_school_day =
+                token.term.text.ends_with("day for") && next.has(Tag::GROUP | Tag::PERSON);
+            let is_homecoming =
+                token.is("due back") && words.before(index, 2).has(Tag::PERSON | Tag::GROUP);
+            !(is_last_school_day || is_homecoming || next.has(Tag::ON_THE_DAY))
+        })
+}
+
+/// "Bookings close on", "sales end on".
+fn is_closing(document: &Document, mention: &Mention) -> bool {
+    let words = &document.tokens[mention.clause.clone()];
+    let is_sale_end = words.windows(2).any(|pair| {
+        (pair[0].has(Tag::BOOKING) || (pair[0].is("sale") && pair[0].is_plural))
+            && pair[1].has(Tag::END)
+    });
+    let is_holiday = mention.has(Tag::CLOSURE) && !mention.has(Tag::BOOKING);
+    let takes_responses = || {
+        document.sentences[mention.sentence]
+            .has(Tag::OBJECT | Tag::PLATFORM | Tag::PAYMENT | Tag::ACTION)
+            || words.iter().any(|token| {
+                token.is_any(&[
+                    "sale",
+                    "selling",
+                    "shop",
+                    "list",
+                    "window",
+                    "link",
+                    "website",
+                    "consultation",
+                    "competition",
+                    "vote",
+                    "ballot",
+                ])
+            })
+    };
+    (mention.has(Tag::CLOSE) || is_sale_end)
+        && !is_holiday
+        && !is_about_school(words)
+        && takes_responses()
+}
+
+/// "Guides can be ordered until".
+fn is_open_until(document: &Document, mention: &Mention, preposition: &Token) -> bool {
+    let words = &document.tokens[mention.clause.clone()];
+    let is_offer = || {
+        has_action(words)
+            || mention.has(Tag::PAYMENT)
+            || mention.tags.contains(Tag::OBJECT | Tag::MODAL)
+            || words
+                .iter()
+                .any(|token| token.is_any(&["can", "may", "have"]))
+            || document.sentences[mention.sentence].has(Tag::BOOKING | Tag::FORM | Tag::PLATFORM)
+    };
+    preposition.has(Tag::RANGE) && !preposition.is("to") && is_offer()
+}
+
+/// "Pay a week before", "within two weeks of this letter", "so please pay by then".
+fn is_counted_request(document: &Document, mention: &Mention) -> bool {
+    let words = &document.tokens[mention.clause.clone()];
+    if words
+        .windows(2)
+        .any(|pair| pair[0].has(Tag::BY) && pair[1].is("then"))
+    {
+        return has_action(words) || mention.has(OBJECT_OR_MONEY);
+    }
+    if mention.date.basis != Basis::Anchored {
+        return false;
+    }
+    let is_request = (has_action(words) && !mention.has(Tag::NOTICE))
+        || (mention.has(OBJECT_OR_MONEY) && mention.has(Tag::MODAL));
+    document
+        .get_text(&document.tokens[mention.date_token])
+        .starts_with("within")
+        || (is_request && !mention.has(Tag::SCHEDULE | Tag::END))
+}
+
+/// "Deposit £40 10 October".
+fn is_payment_row(document: &Document, mention: &Mention) -> bool {
+    let names_payment = document.tokens[mention.clause.clone()]
+        .iter()
+        .any(|token| token.is("payment"))
+        && !mention.has(Tag::EVENT);
+    document.sentences[mention.sentence].role == Role::Row
+        && (mention.has(Tag::PAYMENT_STAGE) || names_payment)
+}
+
+/// "£50 on 1 December", after a sentence about paying.
+fn is_instalment(document: &Document, mention: &Mention) -> bool {
+    let is_money_word = |token: &Token| {
+        !token.is_word() || token.has(Tag::FUNCTION_WORD | Tag::PAYMENT | Tag::ADJECTIVE)
+    };
+    let mut nearby = document
+        .list_preceding(mention.sentence, PAYMENT_SENTENCE_DISTANCE)
+        .chain([mention.sentence]);
+    mention.has(Tag::AMOUNT)
+        && !mention.has(Tag::TIME)
+        && document.tokens[mention.clause.clone()]
+            .iter()
+            .all(is_money_word)
+        && nearby.any(|index| document.sentences[index].has(Tag::PAYMENT))
+}
+
+/// Something to do on the day itself: "hand it in on Monday", "a shoebox for Thursday".
+fn is_errand(document: &Document, mention: &Mention, preposition: &Token) -> bool {
+    let (words, lead) = (
+        &document.tokens[mention.clause.clone()],
+        mention.get_lead(document),
+    );
+    let is_requested = |is_verb_next: fn(&Token) -> bool| {
+        words
+            .windows(2)
+            .any(|pair| pair[0].has(Tag::REQUEST) && is_verb_next(&pair[1]))
+    };
+    let is_task = is_requested(|verb| verb.has(Tag::ACTION) && !verb.has(Tag::PREPARE))
+        && !mention.has(Tag::EVENT | Tag::SHUT);
+    let is_expected_in = is_requested(|verb| verb.is("be in")) && !mention.has(Tag::PERSON);
+    let is_needed_for = preposition.is("for")
+        && mention.has(Tag::PREPARE | Tag::ACTION | Tag::OBJECT)
+        && !mention.has(Tag::BOOKING | Tag::EVENT | Tag::SCHEDULE | Tag::MOVE);
+    let has_own_lead = lead
+        .iter()
+        .any(|token| token.is_word() && !token.has(Tag::FUNCTION_WORD));
+    let is_delivery = mention.date.end.is_none()
+        && (is_needed_for || is_hand_in(if has_own_lead { lead } else { words }));
+    is_delivery || ((is_task || is_expected_in) && !mention.has(Tag::KIT | Tag::TIME))
+}
+
+/// Whether `words` ask for something to be returned, paid or handed in, and name no event for it.
+fn is_hand_in(words: &[Token]) -> bool {
+    let is_handing = |index: usize| {
+        let token = &words[index];
+        let is_return = token.has(Tag::RETURN)
+            && words
+                .iter()
+                .any(|token| token.has(Tag::OBJECT) && !token.has(Tag::BOOKING));
+        is_return
+            || (token.has(Tag::ACTION)
+                && (index == 0 || is_verb(words, index))
+                && matches!(
+                    token.term.label,
+                    "Pay" | "Return" | "Hand in" | "Submit" | "Send in" | "Bring in" | "Complete"
+                ))
+    };
+    let tags = words.collect_tags();
+    let is_delivery_only = words
+        .iter()
+        .any(|token| matches!(token.term.label, "Return" | "Hand in" | "Submit"));
+    let is_bring_row = words
+        .iter()
+        .find(|token| token.is_word())
+        .is_some_and(|token| token.is("bring"))
+        && !tags.intersects(Tag::ANY_EVENT);
+    is_bring_row
+        || (0..words.len()).any(is_handing)
+            && !tags.intersects(Tag::NOTICE)
+            && (is_delivery_only
+                || !tags.intersects(Tag::EVENT | Tag::KIT)
+                    && !tags.contains(Tag::ON_THE_DAY | Tag::AMOUNT)
+                    && tags.intersects(Tag::OBJECT | Tag::PAYMENT | Tag::AMOUNT))
+}
+
+/// Whether the mention is a row under a line such as "Payment dates" or "Deadlines:".
+fn is_in_deadline_list(document: &Document, mention: &Mention) -> bool {
+    let sentences = &document.sentences;
+    if sentences[mention.sentence].role != Role::Row
+        || mention.has(Tag::ANY_EVENT | Tag::START | Tag::DATE_FIELD | Tag::SCHOOL_CALENDAR)
+        || mention.date.end.is_some()
+    {
+        return false;
+    }
+    let introduction = (mention.sentence.saturating_sub(MAX_LIST_LENGTH)..mention.sentence)
+        .rfind(|&index| sentences[index].role != Role::Row);
+    introduction.is_some_and(|index| {
+        let is_list_start = sentences[index].role == Role::Heading
+            || document.tokens[sentences[index].tokens.end - 1].is_symbol(':');
+        let says_pay = document
+            .get_words(index)
+            .iter()
+            .any(|token| token.is_any(&["payment", "pay", "paid"]));
+        is_list_start && (says_pay || sentences[index].has(Tag::DUE | Tag::PAYMENT_STAGE))
+    })
+}

@@ -1,0 +1,258 @@
+//! Decides what the date of a mention is: an event's, a deadline, the end of something, or no item.
+
+mod deadline;
+
+use crate::LetterKind;
+use crate::calendar::Basis;
+use crate::document::Document;
+use crate::mention::Mention;
+use crate::segment::Role;
+use crate::title::find_term_name;
+use crate::token::{Case, Kind, Token, TokenSlice};
+use crate::vocabulary::Tag;
+use deadline::is_deadline;
+
+const MIN_ROUTINE_WEEKDAY_COUNT: usize = 5;
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum Reading {
+    Event,
+    Deadline,
+    /// The last day of the event before it, if there is one: "until 12 May", "returning on Friday".
+    End,
+    None,
+}
+
+/// Reads each mention that is not past. The old date of a move is kept even so.
+pub fn classify_mentions(document: &Document, mentions: Vec<Mention>) -> Vec<(Mention, Reading)> {
+    let mut classified: Vec<(Mention, Reading)> = Vec::with_capacity(mentions.len());
+    for mention in mentions {
+        let follows_deadline = classified.last().is_some_and(|(previous, reading)| {
+            previous.sentence == mention.sentence && *reading == Reading::Deadline
+        });
+        let reading = if follows_deadline && mention.is_bare(document) {
+            Reading::Deadline
+        } else {
+            classify_mention(document, &mention)
+        };
+        classified.push((mention, reading));
+    }
+    if describes_weekly_routine(document, &classified) {
+        classified.retain(|(mention, _)| mention.date.basis != Basis::Weekday);
+    }
+    classified.retain(|(mention, _)| {
+        mention.date.get_last_day() >= document.today
+            || document.sentences[mention.sentence].has(Tag::MOVE | Tag::FORMER)
+    });
+    classified
+}
+
+fn classify_mention(document: &Document, mention: &Mention) -> Reading {
+    let preposition = find_preposition(mention.get_lead(document));
+    if is_said_in_passing(document, mention, preposition) {
+        Reading::None
+    } else if is_deadline(document, mention, preposition) {
+        let is_weekly = matches!(mention.date.basis, Basis::Weekly { .. });
+        if is_weekly || is_task_of_school(document, mention, preposition) {
+            Reading::None
+        } else {
+            Reading::Deadline
+        }
+    } else if is_end(document, mention, preposition) {
+        Reading::End
+    } else if document.sentences[mention.sentence].role == Role::Prose
+        && is_notice(document, mention)
+    {
+        Reading::None
+    } else {
+        Reading::Event
+    }
+}
+
+/// Whether the date is in a question, a book's title, a reference or a line of a bill.
+fn is_said_in_passing(document: &Document, mention: &Mention, preposition: &Token) -> bool {
+    let words = &document.tokens[mention.clause.clone()];
+    let sentence = &document.sentences[mention.sentence];
+    let is_proposal = sentence.has(Tag::REQUEST)
+        || (mention.date.basis == Basis::Calendar && mention.has(Tag::TIME));
+    let is_question = document.tokens[sentence.tokens.end - 1].is_symbol('?') && !is_proposal;
+    let is_in_title = preposition.has(Tag::RANGE)
+        && preposition.case == Case::Capitalised
+        && !preposition.starts_line()
+        && mention.date.basis == Basis::Weekday;
+    let is_reference =
+        preposition.is_any(&["since", "after", "dated", "as of"]) && !mention.has(Tag::REQUEST);
+    let is_undecided = words.iter().any(|token| token.is("decision"))
+        && mention.has(Tag::MODAL)
+        && !mention.has(Tag::REQUEST | Tag::SHUT | Tag::CLOSE | Tag::EVENT);
+    let is_billed_period = mention.date.end.is_some()
+        && mention.has(Tag::WEAK_EVENT)
+        && words[0].is_plural
+        && words[words.len() - 1].has(Tag::AMOUNT);
+    let is_bill_line = sentence.role == Role::Row
+        && !mention.has(Tag::EVENT)
+        && (is_billed_period || mention.tags.contains(Tag::SETTLED | Tag::AMOUNT));
+    is_question || is_in_title || is_reference || is_undecided || is_bill_line
+}
+
+/// Whether it is the school that must act by the date: "We'll write by Friday."
+fn is_task_of_school(document: &Document, mention: &Mention, preposition: &Token) -> bool {
+    let words = &document.tokens[mention.clause.clone()];
+    let is_promise =
+        words.iter().any(|token| token.is_any(&["we'll", "i'll"])) && !mention.has(Tag::PREPARE);
+    let is_own_duty = words
+        .windows(2)
+        .any(|pair| pair[0].is("we") && pair[1].is("have to"))
+        && !preposition.has(Tag::BY);
+    is_promise
+        || is_own_duty
+        || (mention.has(Tag::NOTICE)
+            && !mention.has(Tag::REQUEST | Tag::PAYMENT | Tag::FORM | Tag::BOOKING))
+}
+
+/// Returns the word that governs a date after `lead`: the "by" of "by 9am on the morning of".
+fn find_preposition(lead: &[Token]) -> &Token {
+    let is_filler = |token: &Token| {
+        token.has(Tag::TIME | Tag::DAY_PART | Tag::ADVERB | Tag::DATE)
+            || token.is_any(&["on", "the", "of", "this", "at", "end"])
+            || token.is_any_symbol(&[',', ':', '(', '-'])
+    };
+    let filler_count = lead
+        .iter()
+        .rev()
+        .take_while(|token| is_filler(token))
+        .count();
+    lead.before(lead.len(), filler_count + 1)
+}
+
+/// Whether the subject of the first verb of closing in `words` is the school.
+pub fn is_about_school(words: &[Token]) -> bool {
+    let verb = words
+        .iter()
+        .position(|token| token.has(Tag::CLOSE | Tag::END | Tag::SHUT | Tag::EARLY_FINISH))
+        .unwrap_or(words.len());
+    let is_noun = |token: &&Token| {
+        (token.is_word() && !token.has(Tag::FUNCTION_WORD | Tag::VERB | Tag::ADJECTIVE))
+            || token.kind == Kind::School
+            || token.is_any(&["we", "we're", "we'll"])
+            || token.has(Tag::GROUP)
+    };
+    // In "School is a polling station and will be closed" the subject is that of the first verb.
+    let is_conjoined = words[..verb]
+        .iter()
+        .rev()
+        .find(|token| {
+            !token.has(Tag::AUXILIARY | Tag::MODAL | Tag::ADVERB) && !token.is("therefore")
+                || token.has(Tag::PRONOUN)
+        })
+        .is_some_and(Token::is_and);
+    let mut nouns = words[..verb].iter().filter(is_noun);
+    match if is_conjoined {
+        nouns.next()
+    } else {
+        nouns.next_back()
+    } {
+        Some(noun) => {
+            noun.kind == Kind::School
+                || (noun.has(Tag::GROUP)
+                    && !words
+                        .collect_tags()
+                        .intersects(Tag::ANY_EVENT | Tag::OBJECT))
+                || noun.has(Tag::SCHOOL_TYPE | Tag::TERM)
+                || (noun.has(Tag::PERSON | Tag::EVERYONE)
+                    && words.at(verb).is_any(&["dismissed", "finish", "go home"]))
+                || (noun.is_any(&["we", "we're", "we'll"])
+                    && !words.collect_tags().intersects(Tag::OBJECT)
+                    && !words.at(verb).is("stop"))
+                || noun.is_any(&["site", "building"])
+                || (noun.is("lesson")
+                    && noun.is_plural
+                    && words.collect_tags().contains(Tag::TIME)
+                    && !words.collect_tags().contains(Tag::EVENT))
+                || (noun.is_capitalised()
+                    && noun.term.tags.is_empty()
+                    && words.at(verb).has(Tag::SHUT))
+        }
+        None => words.iter().any(|token| {
+            token.has(Tag::PERSON | Tag::CLOSURE | Tag::EVERYONE) || token.is("finish")
+        }),
+    }
+}
+
+fn is_end(document: &Document, mention: &Mention, preposition: &Token) -> bool {
+    let words = &document.tokens[mention.clause.clone()];
+    let sentence = &document.sentences[mention.sentence];
+    if sentence.has(Tag::MOVE)
+        || mention.has(Tag::TERM_BOUNDARY)
+        || (sentence.has(Tag::TERM) && mention.has(Tag::END) && !preposition.has(Tag::RANGE))
+        || mention.date.end.is_some()
+    {
+        return false;
+    }
+    let is_last_session = words.windows(2).any(|pair| {
+        pair[0].is_any(&["last", "final"])
+            && pair[1].is_any(&["one", "session", "lesson", "week", "class"])
+    });
+    let is_under_term = sentence
+        .heading
+        .is_some_and(|heading| find_term_name(document.get_words(heading)).is_some());
+    let is_name = |token: &Token| {
+        token.is_word() && !token.has(Tag::FUNCTION_WORD | Tag::END | Tag::RETURN | Tag::FIELD)
+    };
+    let is_named_row = sentence.role == Role::Row && (is_under_term || words.iter().any(is_name));
+    let is_ending =
+        mention.has(Tag::END) && !mention.has(Tag::EVENT | Tag::SHUT) && !is_about_school(words);
+    preposition.has(Tag::RANGE)
+        || is_last_session
+        || (!is_named_row && (mention.has(Tag::RETURN) || is_ending))
+}
+
+/// Whether the date is when the school will write or decide, and not that of what it announces.
+fn is_notice(document: &Document, mention: &Mention) -> bool {
+    let Some(cue) = mention.clause.clone().find(|&index| {
+        document.tokens[index].has(Tag::NOTICE)
+            && !document.tokens.before(index, 1).is_any(&["has", "have"])
+    }) else {
+        return false;
+    };
+    let between = &document.tokens[cue.min(mention.date_token) + 1
+        ..cue
+            .max(mention.date_token)
+            .min(mention.clause.end)
+            .max(cue.min(mention.date_token) + 1)];
+    let is_other_clause = |token: &Token| {
+        token.is_symbol(';') || token.has(Tag::EVENT | Tag::CONJUNCTION) || token.is("that")
+    };
+    let introduces_news = between.iter().any(|token| {
+        is_other_clause(token) || (cue < mention.date_token && token.has(Tag::CLAUSE_WORD))
+    }) || mention
+        .get_lead(document)
+        .collect_tags()
+        .contains(Tag::EVENT | Tag::AUXILIARY)
+        && cue > mention.date_token;
+    let heading = document.sentences[mention.sentence]
+        .heading
+        .map_or(&[][..], |heading| document.get_words(heading));
+    let is_school_report = document.tokens[mention.clause.clone()]
+        .iter()
+        .chain(heading)
+        .any(|token| token.is("report") && token.is_plural || token.is("results"));
+    !introduces_news
+        && !is_school_report
+        && !mention.has(Tag::TIME | Tag::SHUT | Tag::SCHEDULE | Tag::CLOSURE)
+}
+
+/// Whether the letter's bare weekdays set out an ordinary week: it says "Wednesdays" too, and has many.
+fn describes_weekly_routine(document: &Document, mentions: &[(Mention, Reading)]) -> bool {
+    let count = |is_counted: fn(Basis) -> bool| {
+        mentions
+            .iter()
+            .filter(|(mention, _)| is_counted(mention.date.basis))
+            .count()
+    };
+    let weekday_count = count(|basis| basis == Basis::Weekday);
+    document.kind != LetterKind::Text
+        && weekday_count >= MIN_ROUTINE_WEEKDAY_COUNT
+        && count(|basis| matches!(basis, Basis::Weekly { .. })) > 0
+        && count(|basis| basis == Basis::Calendar) < weekday_count / 2
+}

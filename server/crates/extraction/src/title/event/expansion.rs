@@ -1,0 +1,92 @@
+//! Lengthens a one-word name ("the trip") with what the context knows of it.
+
+use super::{EventName, MAX_JOINED_LENGTH, Namer};
+use crate::draft::Support;
+use crate::segment::Role;
+use crate::title::Name;
+use crate::title::context::{Candidate, find_topic, list_candidates};
+use crate::title::phrase::{CLEAR_SCORE, find_named_place};
+use crate::vocabulary::Tag;
+
+impl Namer<'_> {
+    /// Replaces "the trip" with the fuller name that the context has for it.
+    pub(super) fn expand(&self, own: EventName) -> EventName {
+        let document = self.document;
+        if own.name.word_count() > 1
+            || own.name.tags.intersects(Tag::SCHOOL_CALENDAR)
+            || (self.is_row && own.support == Support::Own)
+        {
+            return own;
+        }
+        let is_undated = |candidate: &Candidate| {
+            document.sentences[candidate.source].role == Role::Subject
+                || !document.sentences[candidate.source].has(Tag::DATE)
+        };
+        let candidates = list_candidates(document, self.mention)
+            .filter(|candidate| candidate.phrase.score >= CLEAR_SCORE && is_undated(candidate));
+        let mut names = candidates.map(|candidate| (candidate.to_name(document), candidate.source));
+        if let Some((name, source)) = names.find(|(name, _)| {
+            name.word_count() > 1
+                && name.includes(&own.name)
+                && !name.tags.contains(Tag::CONJUNCTION)
+        }) {
+            let source = if document.sentences[source].has(Tag::GROUP) {
+                source
+            } else {
+                own.source
+            };
+            return EventName {
+                name,
+                source,
+                ..own
+            };
+        }
+        if let Some(place) = find_named_place(self.words)
+            .filter(|_| own.support == Support::Own && own.name.tags.contains(Tag::TRIP))
+        {
+            let mut name = own.name;
+            name.push_text("to");
+            name.push_tokens(&document.text, place);
+            return EventName { name, ..own };
+        }
+        if let Some(mut name) = self
+            .find_host()
+            .filter(|_| own.name.tags.intersects(Tag::ANY_EVENT))
+        {
+            name.push_name(&own.name);
+            return EventName { name, ..own };
+        }
+        // "The visit" under the heading "An Inspector Calls".
+        let is_vague = own.name.tags.intersects(Tag::TRIP | Tag::SITTING)
+            && self
+                .earlier
+                .iter()
+                .all(|event| event.name.text != own.name.text);
+        match find_topic(document, self.mention.sentence).filter(|topic| {
+            is_vague
+                && !topic.includes(&own.name)
+                && topic.text.len() < MAX_JOINED_LENGTH - own.name.text.len()
+                && !topic
+                    .tags
+                    .intersects(Tag::CONJUNCTION | Tag::SCHOOL_CALENDAR)
+                && (self.earlier.is_empty() || !topic.tags.intersects(Tag::ANY_EVENT))
+        }) {
+            Some(mut name) => {
+                name.push_name(&own.name);
+                EventName { name, ..own }
+            }
+            None => own,
+        }
+    }
+
+    /// Returns the "PTFA" or "Governors" of the heading above, whose meeting or sale the event is.
+    pub(super) fn find_host(&self) -> Option<Name> {
+        let words = self
+            .document
+            .get_words(self.document.sentences[self.mention.sentence].heading?);
+        let host = words.iter().position(|token| {
+            token.is_any(&["pta", "ptfa", "psa", "governor", "friend", "school council"])
+        })?;
+        Some(Name::from_tokens(&self.document.text, &words[host..=host]))
+    }
+}

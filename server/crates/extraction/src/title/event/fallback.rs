@@ -1,0 +1,277 @@
+//! Names an event whose own clause does not: from the event before it, or from its context.
+
+use super::{EventName, MAX_JOINED_LENGTH, Namer};
+use crate::calendar::Basis;
+use crate::draft::Support;
+use crate::segment::Role;
+use crate::title::Name;
+use crate::title::context::{Candidate, find_topic, list_candidates, read_candidate};
+use crate::title::phrase::{CLEAR_SCORE, Phrase, find_noun_phrases, is_distinctive};
+use crate::title::school_calendar::name_school_calendar_event;
+use crate::token::TokenSlice;
+use crate::vocabulary::Tag;
+
+/// From this score a phrase says what happens, though it is no known kind of event.
+const DESCRIPTIVE_SCORE: i32 = 3;
+
+/// Below this score a name from the context is a guess.
+const CONTEXT_SCORE: i32 = 4;
+
+/// A row this many sentences from an introduction can still be in its list.
+const LIST_LENGTH: usize = 4;
+
+impl Namer<'_> {
+    /// Names a clause that continues the previous event, or whose point comes in the next sentence.
+    pub(super) fn name_from_neighbours(&self, own: Option<&Phrase>) -> Option<EventName> {
+        let (document, index) = (self.document, self.mention.sentence);
+        let own_score = own.map_or(0, |phrase| phrase.score);
+        let previous = self.earlier.last();
+        let follows_break = previous.is_some_and(|previous| {
+            previous.name.tags.intersects(Tag::SCHOOL_CALENDAR) && index - previous.sentence <= 2
+        });
+        if follows_break
+            && self.words.iter().any(|token| {
+                token.is_any(&[
+                    "see you",
+                    "see",
+                    "seeing",
+                    "welcome",
+                    "welcoming",
+                    "join us",
+                    "start",
+                ])
+            })
+        {
+            return Some(self.accept(
+                Name::from_label("Back to school", Tag::TERM_BOUNDARY),
+                Support::Context,
+            ));
+        }
+        let is_welcome = self.words.windows(3).any(|run| {
+            run[0].is_any(&["welcome", "welcoming"])
+                && run[1..]
+                    .iter()
+                    .any(|token| token.has(Tag::PERSON | Tag::GROUP))
+        }) && !self.mention.has(Tag::RETURN | Tag::ANY_EVENT)
+            && self
+                .words
+                .iter()
+                .any(|token| token.is_any(&["look forward", "looking forward"]));
+        if is_welcome
+            && find_topic(document, index)
+                .is_none_or(|topic| !topic.tags.intersects(Tag::ANY_EVENT))
+        {
+            return Some(self.accept(
+                Name::from_label("First day at school", Tag::EVENT),
+                Support::Likely,
+            ));
+        }
+        if let Some(previous) = previous.filter(|previous| {
+            (previous.sentence == index && own_score < 2)
+                || (index - previous.sentence <= 4
+                    && document.sentences[previous.sentence].heading
+                        == document.sentences[index].heading
+                    && self.mention.has(Tag::RESERVE | Tag::MOVE))
+        }) {
+            let is_bare = !self
+                .words
+                .iter()
+                .any(|token| token.has(Tag::VERB | Tag::AUXILIARY))
+                || self
+                    .mention
+                    .has(Tag::MOVE | Tag::SCHEDULE | Tag::FORMER | Tag::CANCEL);
+            let support = if is_bare && !self.has_other_content(&previous.name) {
+                Support::Context
+            } else {
+                Support::Likely
+            };
+            return Some(self.accept(previous.name.clone(), previous.support.min(support)));
+        }
+        let is_consequence = |next: &usize| {
+            document.sentences[*next].role == Role::Prose
+                && !document.has_future_date(*next)
+                && own_score < CONTEXT_SCORE
+        };
+        let mut names = document
+            .list_following(index, 2)
+            .take_while(is_consequence)
+            .filter_map(|next| {
+                name_school_calendar_event(
+                    &document.text,
+                    document.get_words(next),
+                    document.get_words(next),
+                )
+            });
+        names
+            .find(|name| name.tags.contains(Tag::SHUT))
+            .map(|name| self.accept(name, Support::Context))
+    }
+
+    /// Whether the clause speaks of something that `name` does not explain, other than a place or kit.
+    pub(super) fn has_other_content(&self, name: &Name) -> bool {
+        find_noun_phrases(self.words)
+            .map(|phrase| &self.words[phrase])
+            .any(|phrase| {
+                let is_detail = phrase.collect_tags().intersects(
+                    Tag::VENUE
+                        | Tag::ROOM
+                        | Tag::KIT
+                        | Tag::WEAK_EVENT
+                        | Tag::HONORIFIC
+                        | Tag::PLATFORM
+                        | Tag::MOVE
+                        | Tag::RESERVE,
+                );
+                !is_detail
+                    && phrase.iter().any(is_distinctive)
+                    && name.count_shared_words(&self.document.text, phrase) == 0
+            })
+    }
+
+    /// Whether an event on another day already has `name`.
+    pub(super) fn is_taken(&self, name: &Name) -> bool {
+        self.earlier.iter().rev().take(4).any(|event| {
+            event.name.includes(name)
+                && event
+                    .date
+                    .is_some_and(|date| date.start != self.mention.date.start)
+                && !event.is_cancelled()
+        })
+    }
+
+    pub(super) fn name_from_context(&self, own: Option<Phrase>) -> Option<EventName> {
+        let (document, mention) = (self.document, self.mention);
+        let own_score = own.as_ref().map_or(0, |phrase| phrase.score);
+        let is_description = own.as_ref().is_some_and(|phrase| {
+            phrase.score >= CONTEXT_SCORE
+                || (phrase.score == DESCRIPTIVE_SCORE
+                    && (phrase.tokens.len() > 1
+                        || self.words[phrase.tokens.start].is_capitalised()))
+        });
+        let own = own.map(|phrase| phrase.to_name(&document.text, self.words));
+        let is_scheduled = mention.has(Tag::TIME | Tag::SCHEDULE);
+        let Some((mut name, best)) = self.choose_candidate() else {
+            let is_event_noun = own
+                .as_ref()
+                .is_some_and(|own| own.tags.intersects(Tag::ANY_EVENT))
+                && (own_score >= CONTEXT_SCORE || mention.has(Tag::TIME));
+            let support = if is_event_noun {
+                Support::Context
+            } else if own_score >= CONTEXT_SCORE
+                || own_score >= DESCRIPTIVE_SCORE && (is_scheduled || mention.has(Tag::GROUP))
+            {
+                Support::Likely
+            } else {
+                Support::Guess
+            };
+            return Some(self.expand(self.accept(own?, support)));
+        };
+        // A poster's title runs over several lines.
+        if let Some(line) = document.sentences[mention.sentence]
+            .heading
+            .filter(|&line| {
+                line == best.source + 1 && document.sentences[best.source].role == Role::Heading
+            })
+            .and_then(|line| read_candidate(document, line, 0))
+            .filter(|line| line.phrase.score >= CLEAR_SCORE && line.phrase.tokens.len() <= 4)
+        {
+            name.push_name(&line.to_name(document));
+        }
+        let is_taken = self.is_taken(&name);
+        let is_stated = self.is_row
+            || is_scheduled
+            || mention.has(Tag::GROUP | Tag::MOVE | Tag::CANCEL | Tag::RESERVE);
+        let is_sure = best.phrase.score >= CONTEXT_SCORE && (!is_taken || is_stated);
+        let is_anaphoric = !self.has_other_content(&name);
+        match own.filter(|own| {
+            !name.is_related(own) && !name.includes(own) && !own.tags.intersects(Tag::ADDRESS)
+        }) {
+            // "Performance" under the heading "Nativity" is a "Nativity performance".
+            Some(own) if own.tags.contains(Tag::WEAK_EVENT) && own.word_count() == 1 => {
+                name.push_name(&own)
+            }
+            Some(own)
+                if is_description
+                    && (is_taken
+                        || !is_sure
+                        || name.text.len() + own.text.len() > MAX_JOINED_LENGTH) =>
+            {
+                return Some(self.accept(
+                    own,
+                    if is_stated || own_score >= CONTEXT_SCORE {
+                        Support::Likely
+                    } else {
+                        Support::Guess
+                    },
+                ));
+            }
+            Some(own) if is_description => {
+                name.text.push(':');
+                name.push_name(&own);
+            }
+            _ => {}
+        }
+        let is_known_kind = name.tags.intersects(Tag::ANY_EVENT)
+            || (document.sentences[best.source].role != Role::Prose
+                && is_anaphoric
+                && (self.is_row || mention.has(Tag::SCHEDULE))
+                && mention.date.basis == Basis::Calendar);
+        let source = &document.sentences[best.source];
+        let is_remote = source.role == Role::Prose
+            && !document.share_paragraph(best.source, mention.sentence)
+            && !(self.is_row && mention.sentence.abs_diff(best.source) <= LIST_LENGTH);
+        let support = match (
+            is_sure,
+            is_known_kind
+                && !is_remote
+                && (is_anaphoric || (!is_taken && self.earlier.is_empty() && is_scheduled)),
+        ) {
+            (true, true) => Support::Context,
+            (true, false) => Support::Likely,
+            (false, _) => Support::Guess,
+        };
+        Some(self.expand(EventName {
+            name,
+            support,
+            source: best.source,
+        }))
+    }
+
+    /// Returns the best name that the context offers. One that an earlier event has counts for less.
+    pub(super) fn choose_candidate(&self) -> Option<(Name, Candidate<'_>)> {
+        let candidates = list_candidates(self.document, self.mention)
+            .filter(|candidate| candidate.phrase.score >= DESCRIPTIVE_SCORE);
+        let named = candidates.map(|candidate| (candidate.to_name(self.document), candidate));
+        let rank = |(name, candidate): &(Name, Candidate)| {
+            let is_title = matches!(
+                self.document.sentences[candidate.source].role,
+                Role::Heading | Role::Subject
+            ) && candidate.phrase.score > CLEAR_SCORE
+                && !self
+                    .earlier
+                    .iter()
+                    .rev()
+                    .take(4)
+                    .any(|event| event.name.is_related(name));
+            let is_gathering = name.tags.contains(Tag::SITTING)
+                && !is_title
+                && self
+                    .document
+                    .share_paragraph(candidate.source, self.mention.sentence);
+            // The first date under a title is the title's own, unless a meeting about it comes first.
+            candidate.phrase.score
+                + if self.is_taken(name) {
+                    -2 * i32::from(!self.is_row)
+                } else {
+                    3 * i32::from(is_title || is_gathering)
+                }
+        };
+        named.reduce(|best, next| {
+            if rank(&next) > rank(&best) {
+                next
+            } else {
+                best
+            }
+        })
+    }
+}

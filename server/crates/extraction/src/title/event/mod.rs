@@ -1,0 +1,295 @@
+//! Names an event: from its own clause, or else from the heading, the subject or a nearby sentence.
+
+mod expansion;
+mod fallback;
+
+use super::Name;
+use super::context::{find_topic, read_candidate};
+use super::phrase::{CLEAR_SCORE, Phrase, choose_best, list_event_phrases};
+use super::row::{find_row_phrase, is_term_boundary};
+use super::school_calendar::{name_school_calendar_event, name_term};
+use crate::document::Document;
+use crate::draft::{Draft, Support};
+use crate::mention::Mention;
+use crate::segment::Role;
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+use crate::{LetterKind, is_closure};
+
+/// From this score a phrase is plainly what the date is for, whatever else the clause says.
+const DOMINANT_SCORE: i32 = 8;
+/// A topic and a detail are joined into one title up to this many bytes.
+const MAX_JOINED_LENGTH: usize = 56;
+
+pub struct EventName {
+    pub name: Name,
+    pub support: Support,
+    /// The sentence that gave the name.
+    pub source: usize,
+}
+
+/// Names the event of `mention`. `earlier` are the events that the text gave before it.
+pub fn name_event(document: &Document, mention: &Mention, earlier: &[Draft]) -> Option<EventName> {
+    let sentence = &document.sentences[mention.sentence];
+    let words = sentence
+        .name_cell
+        .map_or(&document.tokens[mention.clause.clone()], |cell| {
+            document.get_words(cell)
+        });
+    let namer = Namer {
+        document,
+        mention,
+        words,
+        earlier,
+        is_row: sentence.role != Role::Prose,
+    };
+    let mut found = namer.find_name()?;
+    // A "holiday club" is no closure.
+    if found.name.tags.contains(Tag::CLOSURE) && !is_closure(&found.name.text) {
+        found.name.tags.remove(Tag::CLOSURE);
+    }
+    Some(found)
+}
+
+struct Namer<'a> {
+    document: &'a Document<'a>,
+    mention: &'a Mention,
+    words: &'a [Token],
+    earlier: &'a [Draft],
+    is_row: bool,
+}
+
+impl Namer<'_> {
+    fn accept(&self, name: Name, support: Support) -> EventName {
+        EventName {
+            name,
+            support,
+            source: self.mention.sentence,
+        }
+    }
+
+    fn find_name(&self) -> Option<EventName> {
+        let phrase = if self.is_row {
+            self.choose_cell()
+        } else {
+            self.choose_phrase()
+        };
+        if let Some(name) = self.name_by_rule(phrase.as_ref()) {
+            return Some(self.accept(name, Support::Own));
+        }
+        match phrase {
+            Some(phrase)
+                if !phrase.prefix.is_empty()
+                    && let Some(name) = self.find_section_event() =>
+            {
+                Some(name)
+            }
+            Some(phrase) if phrase.score >= CLEAR_SCORE => {
+                Some(self.expand(self.name_from_phrase(&phrase)))
+            }
+            None if self.is_list_title()
+                || (self.is_row && self.words.iter().any(|token| token.is("nothing"))) =>
+            {
+                None
+            }
+            phrase => self
+                .name_from_neighbours(phrase.as_ref())
+                .or_else(|| self.name_from_context(phrase)),
+        }
+    }
+
+    /// Returns the event of the heading above, for which "we walk to the church" is only the journey.
+    fn find_section_event(&self) -> Option<EventName> {
+        let source = self.document.sentences[self.mention.sentence].heading?;
+        let name = read_candidate(self.document, source, 0)?.to_name(self.document);
+        let is_occasion = name.tags.contains(Tag::EVENT)
+            && !name.tags.intersects(Tag::TRIP | Tag::SCHOOL_CALENDAR)
+            && !self.is_taken(&name);
+        is_occasion.then_some(EventName {
+            name,
+            support: Support::Context,
+            source,
+        })
+    }
+
+    /// Returns the best cell of the row. Outside a list, one with no known event in it is only a remark.
+    fn choose_cell(&self) -> Option<Phrase> {
+        let cell = find_row_phrase(self.words)?;
+        let is_listed = self.document.kind == LetterKind::Text
+            || self.document.is_in_dated_list(self.mention.sentence);
+        let is_remark = cell.score == CLEAR_SCORE
+            && !is_listed
+            && !self.words[cell.tokens.start].is_capitalised();
+        Some(if is_remark {
+            Phrase { score: 1, ..cell }
+        } else {
+            cell
+        })
+    }
+
+    /// Returns the best phrase of the clause. Of several good ones, one that the topic repeats wins.
+    fn choose_phrase(&self) -> Option<Phrase> {
+        let phrases: Vec<_> = list_event_phrases(self.words).collect();
+        let best = choose_best(phrases.iter().cloned())?;
+        let is_rival = |phrase: &Phrase| {
+            phrase.tokens != best.tokens
+                && phrase.score >= CLEAR_SCORE
+                && phrase.score + 2 >= best.score
+        };
+        let mut rivals = phrases.into_iter().filter(is_rival).peekable();
+        let Some(topic) = rivals
+            .peek()
+            .and_then(|_| find_topic(self.document, self.mention.sentence))
+        else {
+            return Some(best);
+        };
+        let is_topical = |phrase: &Phrase| {
+            topic.count_shared_words(&self.document.text, &self.words[phrase.tokens.clone()]) > 0
+        };
+        let is_gathering = self.words[best.tokens.clone()]
+            .collect_tags()
+            .contains(Tag::SITTING);
+        if is_topical(&best) || is_gathering {
+            Some(best)
+        } else {
+            rivals.find(is_topical).or(Some(best.clone()))
+        }
+    }
+
+    /// Names the events that have set titles: term dates, closures and the opening of bookings.
+    fn name_by_rule(&self, phrase: Option<&Phrase>) -> Option<Name> {
+        let (document, words) = (self.document, self.words);
+        let is_lone_verb = |phrase: &Phrase| matches!(&words[phrase.tokens.clone()], [verb] if verb.has(Tag::RETURN | Tag::BREAK_UP | Tag::CLOSE));
+        let is_dominant = phrase.is_some_and(|phrase| phrase.score >= DOMINANT_SCORE)
+            && !words
+                .collect_tags()
+                .intersects(Tag::SHUT | Tag::CLOSE | Tag::BREAK_UP | Tag::EARLY_FINISH);
+        let is_named_row = self.is_row && !phrase.is_none_or(is_lone_verb);
+        let follows_activity = self.earlier.last().is_some_and(|event| {
+            document.share_paragraph(event.sentence, self.mention.sentence)
+                && !event.name.tags.intersects(Tag::SCHOOL_CALENDAR)
+        });
+        let opens_booking = words
+            .iter()
+            .any(|token| token.has(Tag::PLATFORM) || token.is_any(&["booking", "ticket"]))
+            && !is_dominant
+            && (0..words.len()).any(|index| {
+                words[index].is_any(&["open", "go live", "goes live", "on sale"])
+                    && !words.before(index, 1).is_any(&["now", "is now", "are now"])
+            });
+        let opens_booking = opens_booking
+            || (self
+                .mention
+                .get_lead(document)
+                .windows(2)
+                .any(|pair| pair[0].is("from") || pair[1].is("from"))
+                && words
+                    .iter()
+                    .any(|token| token.is_any(&["booked", "book"]) && token.has(Tag::ACTION))
+                && words
+                    .collect_tags()
+                    .intersects(Tag::BOOKING | Tag::PLATFORM));
+        name_term(document, self.mention, words)
+            .or_else(|| {
+                name_school_calendar_event(
+                    &document.text,
+                    words,
+                    document.get_words(self.mention.sentence),
+                )
+                .filter(|name| {
+                    !is_named_row
+                        && !is_dominant
+                        && !(follows_activity
+                            && (name.text.starts_with("Start")
+                                || name.text.starts_with("School finishes (")))
+                })
+            })
+            .or_else(|| opens_booking.then(|| self.name_booking_opening()))
+    }
+
+    fn name_booking_opening(&self) -> Name {
+        let is_sale = self.words.iter().any(|token| token.is("ticket"));
+        Name::from_label(
+            if is_sale {
+                "Tickets go on sale"
+            } else {
+                "Booking opens"
+            },
+            Tag::BOOKING,
+        )
+    }
+
+    fn name_from_phrase(&self, phrase: &Phrase) -> EventName {
+        let words = self.words;
+        let mut name = phrase.to_name(&self.document.text, words);
+        if self.is_row && is_term_boundary(&words[phrase.tokens.clone()]) {
+            name.tags |= Tag::TERM_BOUNDARY;
+        }
+        if words.before(phrase.tokens.start, 1).is("no")
+            && words[phrase.tokens.end - 1].is_any(&["dinner", "lunch", "meal"])
+        {
+            name.text.insert_str(0, "no ");
+        }
+        let is_long = self
+            .mention
+            .date
+            .end
+            .is_some_and(|end| (end - self.mention.date.start).num_days() >= 3);
+        if is_long
+            && words[phrase.tokens.clone()]
+                .iter()
+                .all(|token| token.has(Tag::SEASON | Tag::MONTH) || token.is_and())
+        {
+            name.push_name(&Name::from_label("holiday", Tag::EVENT | Tag::CLOSURE));
+        }
+        if self.is_row
+            && words.collect_tags().contains(Tag::SHUT)
+            && !name.tags.intersects(Tag::SHUT | Tag::CLOSURE)
+        {
+            name.push_name(&Name::from_label("(school closed)", Tag::SHUT));
+        }
+        let is_known = name.tags.intersects(Tag::ANY_EVENT | Tag::SCHOOL_CALENDAR)
+            || (self.is_row && self.document.kind == LetterKind::Text);
+        let is_diary_entry = self.is_row
+            && self.document.is_in_dated_list(self.mention.sentence)
+            && !self.is_among_classes(phrase);
+        let is_date_first =
+            self.document.sentences[self.mention.sentence].tokens.start == self.mention.list_start;
+        let is_clear = is_known || (is_diary_entry && is_date_first && phrase.tokens.len() > 1);
+        self.accept(
+            name,
+            if is_clear {
+                Support::Own
+            } else {
+                Support::Likely
+            },
+        )
+    }
+
+    /// Whether the row's one word stands where the rows beside it name a class, and so may be another class.
+    fn is_among_classes(&self, phrase: &Phrase) -> bool {
+        let index = self.mention.sentence;
+        let is_class_row = |other: usize| {
+            self.document.sentences.get(other).is_some_and(|row| {
+                row.tags.contains(Tag::GROUP | Tag::DATE)
+                    && self
+                        .document
+                        .get_words(other)
+                        .iter()
+                        .all(|token| !token.is_word() || token.is_and())
+            })
+        };
+        phrase.tokens.len() <= 3
+            && (is_class_row(index + 1) || (index > 0 && is_class_row(index - 1)))
+    }
+
+    /// Whether the date only heads a list: "The week ahead: 19-23 October".
+    fn is_list_title(&self) -> bool {
+        let mention = self.mention;
+        let is_heading = self.is_row
+            && mention.has(Tag::LIST_HEADING | Tag::PUBLICATION)
+            && !mention.has(Tag::DATE_FIELD | Tag::MOVE | Tag::RESERVE)
+            && !self.words[0].is("reminder");
+        is_heading || self.document.sentences[mention.sentence].role == Role::Subject
+    }
+}
