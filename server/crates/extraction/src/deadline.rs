@@ -10,13 +10,12 @@ use crate::draft::{Draft, Support};
 use crate::mention::Mention;
 use crate::purpose::find_purpose;
 use crate::segment::Role;
-use crate::title::{CLEAR_SCORE, Name, Request, read_candidate, read_request};
+use crate::title::{CLEAR_SCORE, Name, Request, find_topic, read_candidate, read_request};
 use crate::token::TokenSlice;
 use crate::vocabulary::Tag;
 use crate::{Change, ItemType, ReviewReason, change};
 
 const MAX_SECTION_SENTENCE_COUNT: usize = 5;
-const MAX_JOINED_LENGTH: usize = 50;
 const BILL_SENTENCE_COUNT: usize = 6;
 const CANCELLATION_SENTENCE_COUNT: usize = 3;
 
@@ -118,9 +117,9 @@ pub fn draft_request(
         })?
     });
     let mut name = request.to_name(amount_pence, purpose.as_ref().map(|purpose| &purpose.name))?;
-    if let Some(section) = find_section_name(document, sentence).filter(|section| {
-        !name.is_related(section) && name.text.len() + section.text.len() <= MAX_JOINED_LENGTH
-    }) {
+    if let Some(section) = find_section_name(document, sentence)
+        .filter(|section| !name.is_related(section) && name.has_room_for(section))
+    {
         name.push_purpose(&section);
     }
     let subject = Subject::from_clause(sentence, clause.clone());
@@ -151,6 +150,12 @@ pub fn draft_request(
         (true, false) => Support::Likely,
         (false, _) => Support::Guess,
     };
+    // A request that is unclear says at least which letter it came from.
+    if let Some(topic) = find_topic(document, sentence).filter(|topic| {
+        support <= Support::Likely && !name.is_related(topic) && name.has_room_for(topic)
+    }) {
+        name.push_text(&format!("({})", topic.text));
+    }
     Some(Draft {
         amount_pence,
         support,

@@ -113,7 +113,7 @@ impl Finder<'_> {
                 ..event.addressees.clone()
             }),
             sentence: Some(event.sentence),
-            is_certain: is_certain && event.support > Support::Guess,
+            is_certain: is_certain && event.support > Support::Likely,
         }
     }
 

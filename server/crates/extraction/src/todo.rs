@@ -48,7 +48,11 @@ pub fn draft_todos(
                 .is_some_and(|object| object.tags.contains(Tag::FORM))
                 && sentence.has(Tag::ACTION)
                 && !sentence.has(Tag::NEGATION));
+        let is_direct = document.get_words(index).iter().any(|token| {
+            token.has(Tag::REQUEST) && !token.is_any(&["must", "have to", "has to", "need to"])
+        }) || !sentence.has(Tag::REQUEST);
         let is_optional = is_in_letter
+            || !is_direct
             || sentence.has(Tag::CONDITION)
             || matches!(request.verb, "Donate" | "Book" | "Order" | "Sign up for");
         Some(if is_optional {

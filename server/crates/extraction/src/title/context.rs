@@ -183,7 +183,17 @@ fn is_masthead(document: &Document, heading: usize) -> bool {
     let is_note = sentence.role == Role::Heading
         && !words[0].is_capitalised()
         && words[0].has(Tag::FUNCTION_WORD);
+    let is_column_titles = words[0].is("date")
+        && words.len() > 2
+        && words
+            .iter()
+            .all(|token| token.is_word() && token.is_capitalised());
+    let is_list_title = words
+        .iter()
+        .all(|token| token.has(Tag::LIST_HEADING | Tag::FUNCTION_WORD) || !token.is_word());
     is_list
+        || is_column_titles
+        || is_list_title
         || is_newsletter_subject
         || is_note
         || !sentence.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT)

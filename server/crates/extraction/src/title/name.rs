@@ -6,6 +6,8 @@ use crate::vocabulary::Tag;
 const STEM_LENGTH: usize = 5;
 /// Room for the words that a title adds to a phrase, to save growing the string.
 const SPARE_LENGTH: usize = 24;
+/// Two names are joined into one title up to this many bytes.
+const MAX_JOINED_LENGTH: usize = 54;
 const MAX_TITLE_LENGTH: usize = 120;
 
 /// The first letters of a word, packed into an integer.
@@ -63,6 +65,17 @@ impl Name {
         self.push_text(&other.text);
         self.tags |= other.tags;
         self.stems.extend(&other.stems);
+    }
+
+    /// Whether the title would still be short with `other` joined to it.
+    pub fn has_room_for(&self, other: &Name) -> bool {
+        self.text.len() + other.text.len() <= MAX_JOINED_LENGTH
+    }
+
+    /// Appends a colon and `detail`.
+    pub fn push_detail(&mut self, detail: &Name) {
+        self.text.push(':');
+        self.push_name(detail);
     }
 
     /// Appends "for" and `purpose`.

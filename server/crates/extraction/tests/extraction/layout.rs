@@ -119,3 +119,19 @@ fn text_addressed_to_software_adds_no_item() {
         []
     );
 }
+
+#[test]
+fn an_unfamiliar_name_is_joined_to_its_heading() {
+    assert_eq!(
+        summarise_items("Spring exams\nBiology 5 Nov\nHistory 7 Nov")[0],
+        "2025-11-05 Spring exams: Biology"
+    );
+}
+
+#[test]
+fn a_later_sentence_on_another_matter_keeps_its_own_name() {
+    let items = extract_all(
+        "The netball match is on 5 November. Year 6 reports will be published on 7 November.",
+    );
+    assert_eq!(items[1].title, "Year 6 reports");
+}

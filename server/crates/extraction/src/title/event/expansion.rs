@@ -1,6 +1,6 @@
 //! Lengthens a one-word name ("the trip") with what the context knows of it.
 
-use super::{EventName, MAX_JOINED_LENGTH, Namer};
+use super::{EventName, Namer};
 use crate::draft::Support;
 use crate::segment::Role;
 use crate::title::Name;
@@ -65,7 +65,7 @@ impl Namer<'_> {
         match find_topic(document, self.mention.sentence).filter(|topic| {
             is_vague
                 && !topic.includes(&own.name)
-                && topic.text.len() < MAX_JOINED_LENGTH - own.name.text.len()
+                && topic.has_room_for(&own.name)
                 && !topic
                     .tags
                     .intersects(Tag::CONJUNCTION | Tag::SCHOOL_CALENDAR)

@@ -1,6 +1,6 @@
 //! Names an event whose own clause does not: from the event before it, or from its context.
 
-use super::{EventName, MAX_JOINED_LENGTH, Namer};
+use super::{EventName, Namer};
 use crate::calendar::Basis;
 use crate::draft::Support;
 use crate::segment::Role;
@@ -11,6 +11,7 @@ use crate::title::school_calendar::name_school_calendar_event;
 use crate::token::TokenSlice;
 use crate::vocabulary::Tag;
 
+const MAX_TITLE_LINE_TOKEN_COUNT: usize = 4;
 /// From this score a phrase says what happens, though it is no known kind of event.
 const DESCRIPTIVE_SCORE: i32 = 3;
 
@@ -139,102 +140,115 @@ impl Namer<'_> {
         })
     }
 
+    /// Names the event from its context. `own` is the best that its own clause offers.
     pub(super) fn name_from_context(&self, own: Option<Phrase>) -> Option<EventName> {
-        let (document, mention) = (self.document, self.mention);
-        let own_score = own.as_ref().map_or(0, |phrase| phrase.score);
-        let is_description = own.as_ref().is_some_and(|phrase| {
-            phrase.score >= CONTEXT_SCORE
-                || (phrase.score == DESCRIPTIVE_SCORE
-                    && (phrase.tokens.len() > 1
-                        || self.words[phrase.tokens.start].is_capitalised()))
-        });
-        let own = own.map(|phrase| phrase.to_name(&document.text, self.words));
-        let is_scheduled = mention.has(Tag::TIME | Tag::SCHEDULE);
+        let own = own.map(|phrase| (phrase.to_name(&self.document.text, self.words), phrase));
         let Some((mut name, best)) = self.choose_candidate() else {
-            let is_event_noun = own
-                .as_ref()
-                .is_some_and(|own| own.tags.intersects(Tag::ANY_EVENT))
-                && (own_score >= CONTEXT_SCORE || mention.has(Tag::TIME));
-            let support = if is_event_noun {
-                Support::Context
-            } else if own_score >= CONTEXT_SCORE
-                || own_score >= DESCRIPTIVE_SCORE && (is_scheduled || mention.has(Tag::GROUP))
-            {
-                Support::Likely
-            } else {
-                Support::Guess
-            };
-            return Some(self.expand(self.accept(own?, support)));
+            let (own, phrase) = own?;
+            let support = self.rate_own_name(&own, &phrase);
+            return Some(self.expand(self.accept(own, support)));
         };
-        // A poster's title runs over several lines.
-        if let Some(line) = document.sentences[mention.sentence]
-            .heading
-            .filter(|&line| {
-                line == best.source + 1 && document.sentences[best.source].role == Role::Heading
-            })
-            .and_then(|line| read_candidate(document, line, 0))
-            .filter(|line| line.phrase.score >= CLEAR_SCORE && line.phrase.tokens.len() <= 4)
-        {
-            name.push_name(&line.to_name(document));
+        if let Some(line) = self.find_next_title_line(&best) {
+            name.push_name(&line);
         }
-        let is_taken = self.is_taken(&name);
-        let is_stated = self.is_row
-            || is_scheduled
-            || mention.has(Tag::GROUP | Tag::MOVE | Tag::CANCEL | Tag::RESERVE);
-        let is_sure = best.phrase.score >= CONTEXT_SCORE && (!is_taken || is_stated);
-        let is_anaphoric = !self.has_other_content(&name);
-        match own.filter(|own| {
-            !name.is_related(own) && !name.includes(own) && !own.tags.intersects(Tag::ADDRESS)
-        }) {
-            // "Performance" under the heading "Nativity" is a "Nativity performance".
-            Some(own) if own.tags.contains(Tag::WEAK_EVENT) && own.word_count() == 1 => {
-                name.push_name(&own)
-            }
-            Some(own)
-                if is_description
-                    && (is_taken
-                        || !is_sure
-                        || name.text.len() + own.text.len() > MAX_JOINED_LENGTH) =>
-            {
-                return Some(self.accept(
-                    own,
-                    if is_stated || own_score >= CONTEXT_SCORE {
-                        Support::Likely
-                    } else {
-                        Support::Guess
-                    },
-                ));
-            }
-            Some(own) if is_description => {
-                name.text.push(':');
+        let mut support = self.rate_borrowed_name(&name, &best);
+        let is_title = self.document.sentences[best.source].role != Role::Prose;
+        let is_new = |(own, _): &(Name, Phrase)| {
+            !name.is_related(own) && !name.includes(own) && !own.tags.contains(Tag::ADDRESS)
+        };
+        if let Some((own, phrase)) = own.filter(is_new) {
+            let is_occasion = own.tags.contains(Tag::WEAK_EVENT) && own.word_count() == 1;
+            let is_other_topic = !is_title
+                && (support == Support::Guess
+                    || self.is_taken(&name)
+                    || !name.tags.intersects(Tag::ANY_EVENT));
+            if is_occasion && !is_other_topic {
+                // "Performance" under the heading "Nativity" is a "Nativity performance".
                 name.push_name(&own);
+                support = support.max(Support::Likely);
+            } else if (is_occasion || self.is_description(&phrase))
+                && (is_other_topic || !name.has_room_for(&own))
+            {
+                return Some(self.accept(own, Support::Likely));
+            } else if self.is_description(&phrase) {
+                name.push_detail(&own);
+                support = support.max(Support::Likely);
             }
-            _ => {}
         }
-        let is_known_kind = name.tags.intersects(Tag::ANY_EVENT)
-            || (document.sentences[best.source].role != Role::Prose
-                && is_anaphoric
-                && (self.is_row || mention.has(Tag::SCHEDULE))
-                && mention.date.basis == Basis::Calendar);
-        let source = &document.sentences[best.source];
-        let is_remote = source.role == Role::Prose
-            && !document.share_paragraph(best.source, mention.sentence)
-            && !(self.is_row && mention.sentence.abs_diff(best.source) <= LIST_LENGTH);
-        let support = match (
-            is_sure,
-            is_known_kind
-                && !is_remote
-                && (is_anaphoric || (!is_taken && self.earlier.is_empty() && is_scheduled)),
-        ) {
-            (true, true) => Support::Context,
-            (true, false) => Support::Likely,
-            (false, _) => Support::Guess,
-        };
         Some(self.expand(EventName {
             name,
             support,
             source: best.source,
         }))
+    }
+
+    /// Whether `phrase` says what happens: "making lanterns", "Mother Goose".
+    fn is_description(&self, phrase: &Phrase) -> bool {
+        let is_name = phrase.tokens.len() > 1 || self.words[phrase.tokens.start].is_capitalised();
+        phrase.score >= CONTEXT_SCORE || (phrase.score == DESCRIPTIVE_SCORE && is_name)
+    }
+
+    /// Rates a weak name from the clause itself, where the context has none.
+    fn rate_own_name(&self, name: &Name, phrase: &Phrase) -> Support {
+        let mention = self.mention;
+        let is_good = phrase.score >= CONTEXT_SCORE;
+        if name.tags.intersects(Tag::ANY_EVENT) && (is_good || mention.has(Tag::TIME)) {
+            Support::Context
+        } else if is_good
+            || (phrase.score >= DESCRIPTIVE_SCORE
+                && mention.has(Tag::TIME | Tag::SCHEDULE | Tag::GROUP))
+        {
+            Support::Likely
+        } else {
+            Support::Guess
+        }
+    }
+
+    /// Rates `name`, which is that of `candidate`, as the name of this event.
+    fn rate_borrowed_name(&self, name: &Name, candidate: &Candidate) -> Support {
+        let (document, mention) = (self.document, self.mention);
+        let is_taken = self.is_taken(name);
+        let is_scheduled = mention.has(Tag::TIME | Tag::SCHEDULE);
+        let is_stated = self.is_row
+            || is_scheduled
+            || mention.has(Tag::GROUP | Tag::MOVE | Tag::CANCEL | Tag::RESERVE);
+        if candidate.phrase.score < CONTEXT_SCORE || (is_taken && !is_stated) {
+            return Support::Guess;
+        }
+        let is_anaphoric = !self.has_other_content(name);
+        let is_from_prose = document.sentences[candidate.source].role == Role::Prose;
+        let is_dated_title = !is_from_prose
+            && is_anaphoric
+            && mention.date.basis == Basis::Calendar
+            && (self.is_row || mention.has(Tag::SCHEDULE));
+        let is_near = document.share_paragraph(candidate.source, mention.sentence)
+            || (self.is_row && mention.sentence.abs_diff(candidate.source) <= LIST_LENGTH);
+        let is_main_event = self.earlier.is_empty() && is_scheduled;
+        let is_certain = (name.tags.intersects(Tag::ANY_EVENT) || is_dated_title)
+            && (is_near || !is_from_prose)
+            && (is_anaphoric || is_main_event);
+        if is_certain {
+            Support::Context
+        } else {
+            Support::Likely
+        }
+    }
+
+    /// Returns the second line of a poster's title, whose first line is `first`.
+    fn find_next_title_line(&self, first: &Candidate) -> Option<Name> {
+        let document = self.document;
+        let is_next_line = |line: &usize| {
+            *line == first.source + 1 && document.sentences[first.source].role == Role::Heading
+        };
+        let line = read_candidate(
+            document,
+            document.sentences[self.mention.sentence]
+                .heading
+                .filter(is_next_line)?,
+            0,
+        )?;
+        (line.phrase.score >= CLEAR_SCORE && line.phrase.tokens.len() <= MAX_TITLE_LINE_TOKEN_COUNT)
+            .then(|| line.to_name(document))
     }
 
     /// Returns the best name that the context offers. One that an earlier event has counts for less.

@@ -18,8 +18,6 @@ use crate::{LetterKind, is_closure};
 
 /// From this score a phrase is plainly what the date is for, whatever else the clause says.
 const DOMINANT_SCORE: i32 = 8;
-/// A topic and a detail are joined into one title up to this many bytes.
-const MAX_JOINED_LENGTH: usize = 56;
 
 pub struct EventName {
     pub name: Name,
@@ -219,6 +217,7 @@ impl Namer<'_> {
         )
     }
 
+    /// Names the event from a clear `phrase` of its own clause.
     fn name_from_phrase(&self, phrase: &Phrase) -> EventName {
         let words = self.words;
         let mut name = phrase.to_name(&self.document.text, words);
@@ -256,14 +255,22 @@ impl Namer<'_> {
         let is_date_first =
             self.document.sentences[self.mention.sentence].tokens.start == self.mention.list_start;
         let is_clear = is_known || (is_diary_entry && is_date_first && phrase.tokens.len() > 1);
-        self.accept(
-            name,
-            if is_clear {
-                Support::Own
-            } else {
-                Support::Likely
-            },
-        )
+        if is_clear {
+            return self.accept(name, Support::Own);
+        }
+        // A name such as "Whitby" means little without the topic that it stands under.
+        let topic = find_topic(self.document, self.mention.sentence).filter(|topic| {
+            !topic.is_related(&name)
+                && topic.has_room_for(&name)
+                && !topic.tags.intersects(Tag::SCHOOL_CALENDAR)
+        });
+        match topic {
+            Some(mut topic) => {
+                topic.push_detail(&name);
+                self.accept(topic, Support::Likely)
+            }
+            None => self.accept(name, Support::Likely),
+        }
     }
 
     /// Whether the row's one word stands where the rows beside it name a class, and so may be another class.

@@ -118,7 +118,9 @@ pub fn read_request(document: &Document, sentence: usize, clause: Range<usize>) 
                 .any(|index| document.sentences[index].has(Tag::AMOUNT)));
     object = object.filter(|object| !(is_priced && is_money(object)));
     let is_order = verb.is_empty()
-        && core.collect_tags().contains(Tag::BOOKING)
+        && core
+            .iter()
+            .any(|token| matches!(token.term.object_label, "Order" | "Book" | "Buy"))
         && object.is_some_and(|object| object[object.len() - 1].has(Tag::BOOKING));
     let is_payment = has_pay_verb
         || (is_priced
