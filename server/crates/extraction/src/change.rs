@@ -293,6 +293,9 @@ pub fn link_moves(events: &mut [Draft]) {
         else {
             continue;
         };
+        if !is_moved && events[index].support == Support::Guess {
+            continue;
+        }
         let named = if events[old].support > events[index].support
             || (events[old].support == Support::Own
                 && events[old].sentence == events[index].sentence

@@ -131,7 +131,7 @@ fn is_errand(document: &Document, request: &Request, sentence: usize, events: &[
         .as_ref()
         .is_some_and(|object| object.tags.contains(Tag::FORM));
     match request.verb {
-        "Opt out of" => false,
+        "Opt out of" | "Withdraw from" => false,
         "Top up" => true,
         _ if request.is_payment => {
             has_verb || words.collect_tags().contains(Tag::AMOUNT) && !is_for_event

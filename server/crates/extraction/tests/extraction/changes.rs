@@ -87,3 +87,21 @@ fn no_swimming_because_the_pool_is_closed_is_a_cancellation() {
         ("Year 3 swimming", Some(Change::Cancelled))
     );
 }
+
+#[test]
+fn a_closure_that_is_not_yet_decided_is_not_confirmed() {
+    let text = "A union has called action for 5 November. We don't yet know whether we will close.";
+    assert!(!extract_one(text).is_confirmed());
+}
+
+#[test]
+fn another_date_after_a_cancellation_is_not_a_confirmed_new_date() {
+    let items = extract_all(
+        "Sports day on 5 November is cancelled.\n\nThe ice lollies will be sold on 7 November, at 50p.",
+    );
+    assert!(
+        items
+            .iter()
+            .all(|item| item.change == Some(Change::Cancelled) || !item.is_confirmed())
+    );
+}

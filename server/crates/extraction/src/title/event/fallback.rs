@@ -105,7 +105,7 @@ impl Namer<'_> {
             });
         names
             .find(|name| name.tags.contains(Tag::SHUT))
-            .map(|name| self.accept(name, Support::Context))
+            .map(|name| self.accept(name, Support::Likely))
     }
 
     /// Whether the clause speaks of something that `name` does not explain, other than a place or kit.
@@ -215,12 +215,22 @@ impl Namer<'_> {
         if candidate.phrase.score < CONTEXT_SCORE || (is_taken && !is_stated) {
             return Support::Guess;
         }
+        // Only a stated move gives a cancelled event a new date.
+        let is_cancelled = self
+            .earlier
+            .last()
+            .is_some_and(|event| event.is_cancelled() && event.name.is_related(name));
+        if is_cancelled
+            && !mention.has(Tag::MOVE | Tag::SCHEDULE | Tag::START | Tag::CANCEL | Tag::FORMER)
+        {
+            return Support::Guess;
+        }
         let is_anaphoric = !self.has_other_content(name);
         let is_from_prose = document.sentences[candidate.source].role == Role::Prose;
         let is_dated_title = !is_from_prose
             && is_anaphoric
             && mention.date.basis == Basis::Calendar
-            && (self.is_row || mention.has(Tag::SCHEDULE));
+            && mention.has(Tag::SCHEDULE | Tag::GROUP | Tag::DATE_FIELD);
         let is_near = document.share_paragraph(candidate.source, mention.sentence)
             || (self.is_row && mention.sentence.abs_diff(candidate.source) <= LIST_LENGTH);
         let is_main_event = self.earlier.is_empty() && is_scheduled;

@@ -3,9 +3,12 @@
 mod expansion;
 mod fallback;
 
+use std::ops::Range;
+
 use super::Name;
 use super::context::{find_topic, read_candidate};
 use super::phrase::{CLEAR_SCORE, Phrase, choose_best, list_event_phrases};
+use super::phrase::{find_noun_phrases, is_distinctive};
 use super::row::{find_row_phrase, is_term_boundary};
 use super::school_calendar::{name_school_calendar_event, name_term};
 use crate::document::Document;
@@ -134,24 +137,18 @@ impl Namer<'_> {
                 && phrase.score >= CLEAR_SCORE
                 && phrase.score + 2 >= best.score
         };
-        let mut rivals = phrases.into_iter().filter(is_rival).peekable();
-        let Some(topic) = rivals
-            .peek()
-            .and_then(|_| find_topic(self.document, self.mention.sentence))
-        else {
-            return Some(best);
-        };
-        let is_topical = |phrase: &Phrase| {
-            topic.count_shared_words(&self.document.text, &self.words[phrase.tokens.clone()]) > 0
-        };
         let is_gathering = self.words[best.tokens.clone()]
             .collect_tags()
             .contains(Tag::SITTING);
-        if is_topical(&best) || is_gathering {
-            Some(best)
-        } else {
-            rivals.find(is_topical).or(Some(best.clone()))
-        }
+        let rival = phrases
+            .into_iter()
+            .filter(is_rival)
+            .find(|rival| self.is_topic(rival));
+        Some(
+            rival
+                .filter(|_| !is_gathering && !self.is_topic(&best))
+                .unwrap_or(best),
+        )
     }
 
     /// Names the events that have set titles: term dates, closures and the opening of bookings.
@@ -255,6 +252,9 @@ impl Namer<'_> {
         let is_date_first =
             self.document.sentences[self.mention.sentence].tokens.start == self.mention.list_start;
         let is_clear = is_known || (is_diary_entry && is_date_first && phrase.tokens.len() > 1);
+        if is_clear && self.is_in_other_clause(phrase) {
+            return self.accept(name, Support::Likely);
+        }
         if is_clear {
             return self.accept(name, Support::Own);
         }
@@ -288,6 +288,43 @@ impl Namer<'_> {
         };
         phrase.tokens.len() <= 3
             && (is_class_row(index + 1) || (index > 0 && is_class_row(index - 1)))
+    }
+
+    /// Whether a new clause with nouns of its own starts between `phrase` and the date.
+    fn is_in_other_clause(&self, phrase: &Phrase) -> bool {
+        let Some(date) = self
+            .mention
+            .list_start
+            .checked_sub(self.mention.clause.start)
+            .filter(|_| !self.is_row)
+        else {
+            return false;
+        };
+        let between = if date >= phrase.tokens.end {
+            phrase.tokens.end..date
+        } else {
+            date..phrase.tokens.start
+        };
+        let Some(between) = self.words.get(between) else {
+            return false;
+        };
+        let has_link = between
+            .iter()
+            .any(|token| token.has(Tag::CONJUNCTION) || token.is_symbol(';'));
+        let is_other_noun = |noun: Range<usize>| {
+            between[noun]
+                .iter()
+                .any(|token| is_distinctive(token) && !token.has(Tag::VENUE | Tag::KIT))
+        };
+        has_link && find_noun_phrases(between).any(is_other_noun) && !self.is_topic(phrase)
+    }
+
+    /// Whether the heading or the subject repeats a word of `phrase`.
+    fn is_topic(&self, phrase: &Phrase) -> bool {
+        let topic = find_topic(self.document, self.mention.sentence);
+        topic.is_some_and(|topic| {
+            topic.count_shared_words(&self.document.text, &self.words[phrase.tokens.clone()]) > 0
+        })
     }
 
     /// Whether the date only heads a list: "The week ahead: 19-23 October".

@@ -13,7 +13,7 @@ use crate::vocabulary::Tag;
 use object::find_object;
 
 const PAY: &str = "Pay";
-const OPT_OUT: &str = "Opt out of";
+const REFUSALS: [&str; 2] = ["Opt out of", "Withdraw from"];
 const LOOKBACK_SENTENCE_COUNT: usize = 3;
 /// The score that a phrase of another sentence needs to be the "it" of a request.
 const ANTECEDENT_SCORE: i32 = 4;
@@ -82,15 +82,20 @@ pub fn read_request(document: &Document, sentence: usize, clause: Range<usize>) 
     if is_message {
         verb = "Contact school about";
     }
-    if whole.iter().any(|token| token.term.label == OPT_OUT)
+    if let Some(refusal) = whole
+        .iter()
+        .find(|token| REFUSALS.contains(&token.term.label))
         && !core.collect_tags().contains(Tag::FORM)
     {
         return Request {
-            verb: OPT_OUT,
+            verb: refusal.term.label,
             ..Request::default()
         };
     }
     let is_priced = words.collect_tags().intersects(Tag::AMOUNT | Tag::PAYMENT)
+        && !words
+            .iter()
+            .any(|token| token.is_any(&["token", "voucher"]))
         && !words
             .iter()
             .any(|token| token.has(Tag::SETTLED) && !token.is("received"));
