@@ -12,6 +12,7 @@ use crate::{ItemType, ReviewReason};
 
 /// How many items of one day a draft is compared with.
 const MAX_COMPARISON_COUNT: usize = 16;
+const CLOSE_SENTENCE_DISTANCE: usize = 2;
 const MAX_RESTATEMENT_DISTANCE: usize = 24;
 
 /// Merges `drafts`, which are of one type and in the order of the text.
@@ -147,63 +148,91 @@ fn join_consecutive(document: &Document, previous: &mut Draft, draft: &Draft) ->
     true
 }
 
+/// Whether `second`, which is later in the text and on the same day, repeats `first`.
 fn is_same_item(document: &Document, first: &Draft, second: &Draft) -> bool {
-    let (one, other) = (&first.addressees, &second.addressees);
-    let is_unscoped = one.label.is_none() != other.label.is_none()
-        && (one.children.intersects(other.children)
-            || one.children.is_empty()
-            || other.children.is_empty())
-        && !(first.time.is_some() && second.time.is_some() && first.time != second.time);
-    let is_same_audience = (one.children == other.children
-        && (!one.children.is_empty() || first.sentence != second.sentence))
-        || is_unscoped;
-    let are_sittings = first
-        .time
-        .zip(second.time)
-        .is_some_and(|(first_time, second_time)| first_time.start != second_time.start)
-        && (first.sentence == second.sentence
-            || first.support == second.support
-                && document.sentences[second.sentence].role == Role::Row
-            || !first.name.includes(&second.name));
-    let are_separate_rows = [first, second].iter().all(|draft| {
+    let is_named_row = |draft: &Draft| {
         document.sentences[draft.sentence].role == Role::Row && draft.support == Support::Own
-    }) && first.sentence.abs_diff(second.sentence) <= 2;
+    };
     let is_same_name = match first.item_type {
-        _ if are_separate_rows => first.name.text == second.name.text,
-        ItemType::Event => {
-            let are_school_days = first.name.tags.intersects(Tag::SCHOOL_CALENDAR)
-                && second.name.tags.intersects(Tag::SCHOOL_CALENDAR);
-            let is_mixed = !are_school_days
-                && (first.name.tags | second.name.tags).intersects(Tag::SCHOOL_CALENDAR);
-            let is_same_passage = first.sentence.abs_diff(second.sentence) <= 2
-                && first.sentence != second.sentence
-                && second.time.is_none()
-                && !is_mixed
-                || document.sentences[first.sentence].role == Role::Subject && !is_mixed;
-            first.name.is_related(&second.name)
-                || are_school_days
-                || (first.support.min(second.support) != Support::Own && !is_mixed)
-                || is_same_passage
+        _ if is_named_row(first) && is_named_row(second) && are_close(first, second) => {
+            first.name.text == second.name.text
         }
-        ItemType::Deadline => {
-            let has_two_amounts = first
-                .amount_pence
-                .zip(second.amount_pence)
-                .is_some_and(|(first, second)| first != second);
-            !has_two_amounts
-                && (first.name.is_related(&second.name)
-                    || (first.sentence.abs_diff(second.sentence) <= 2
-                        && second.date.is_none_or(|date| date.basis != Basis::Anchored))
-                    || second.support == Support::Guess
-                    || (first.name.tags & second.name.tags).intersects(Tag::FORM)
-                    || document.sentences[first.sentence].role == Role::Subject)
-        }
+        ItemType::Event => is_same_event(document, first, second),
+        ItemType::Deadline => is_same_deadline(document, first, second),
         ItemType::Todo => first.name.includes(&second.name) || second.name.includes(&first.name),
     };
+    // "There is no swimming on Friday. Instead we have a tournament."
     let is_substitute = first.is_cancelled()
-        && !document.sentences[second.sentence].has(Tag::DATE)
-        && second.date.is_some();
-    is_same_name && is_same_audience && !are_sittings && !is_substitute
+        && second.date.is_some()
+        && !document.sentences[second.sentence].has(Tag::DATE);
+    is_same_name
+        && is_same_audience(first, second)
+        && !are_sittings(document, first, second)
+        && !is_substitute
+}
+
+fn are_close(first: &Draft, second: &Draft) -> bool {
+    first.sentence.abs_diff(second.sentence) <= CLOSE_SENTENCE_DISTANCE
+}
+
+/// The same children, or a group in one mention and none in the other.
+fn is_same_audience(first: &Draft, second: &Draft) -> bool {
+    let (one, other) = (&first.addressees, &second.addressees);
+    let are_other_groups = one.children.is_empty() && first.sentence == second.sentence;
+    let may_overlap = one.children.intersects(other.children)
+        || one.children.is_empty()
+        || other.children.is_empty();
+    let have_two_times = first
+        .time
+        .zip(second.time)
+        .is_some_and(|(first, second)| first != second);
+    (one.children == other.children && !are_other_groups)
+        || (one.label.is_none() != other.label.is_none() && may_overlap && !have_two_times)
+}
+
+/// Whether two different times are two occasions, and not a start and an arrival time.
+fn are_sittings(document: &Document, first: &Draft, second: &Draft) -> bool {
+    let have_two_starts = first
+        .time
+        .zip(second.time)
+        .is_some_and(|(first, second)| first.start != second.start);
+    let is_next_row =
+        first.support == second.support && document.sentences[second.sentence].role == Role::Row;
+    have_two_starts
+        && (first.sentence == second.sentence || is_next_row || !first.name.includes(&second.name))
+}
+
+fn is_same_event(document: &Document, first: &Draft, second: &Draft) -> bool {
+    if first.name.is_related(&second.name) {
+        return true;
+    }
+    match [first, second].map(|draft| draft.name.tags.intersects(Tag::SCHOOL_CALENDAR)) {
+        [true, true] => true,
+        [false, false] => {
+            let is_afterthought = are_close(first, second)
+                && first.sentence != second.sentence
+                && second.time.is_none();
+            is_afterthought
+                || first.support.min(second.support) != Support::Own
+                || document.sentences[first.sentence].role == Role::Subject
+        }
+        _ => false,
+    }
+}
+
+fn is_same_deadline(document: &Document, first: &Draft, second: &Draft) -> bool {
+    let have_two_amounts = first
+        .amount_pence
+        .zip(second.amount_pence)
+        .is_some_and(|(first, second)| first != second);
+    // "We also need the form by the same date" is a request of its own.
+    let is_afterthought =
+        are_close(first, second) && second.date.is_none_or(|date| date.basis != Basis::Anchored);
+    let is_repeat = first.name.is_related(&second.name)
+        || (first.name.tags & second.name.tags).contains(Tag::FORM)
+        || second.support == Support::Guess
+        || document.sentences[first.sentence].role == Role::Subject;
+    !have_two_amounts && (is_afterthought || is_repeat)
 }
 
 /// Adds what `repeat` knows to `item`.

@@ -1,9 +1,11 @@
 //! Builds the drafts of events from their mentions.
 
+mod credibility;
+
 use chrono::Timelike;
 
 use crate::audience::{AudienceReader, Subject};
-use crate::calendar::{Basis, ResolvedDate, is_past_tense};
+use crate::calendar::{Basis, ResolvedDate};
 use crate::classify::Reading;
 use crate::detail::{amount, list_passage, location, notes, recurrence, time};
 use crate::document::Document;
@@ -11,9 +13,10 @@ use crate::draft::{Draft, Support};
 use crate::mention::Mention;
 use crate::segment::Role;
 use crate::title::{EventName, name_event, name_term_day};
-use crate::token::{Token, TokenSlice};
+use crate::token::TokenSlice;
 use crate::vocabulary::Tag;
-use crate::{ItemType, LetterKind, ReviewReason, change};
+use crate::{ItemType, ReviewReason, change};
+use credibility::{is_credible, is_routine};
 
 /// The longest stay whose return day the text can give in a later clause.
 const MAX_STAY_DAYS: i64 = 21;
@@ -129,143 +132,6 @@ fn extend_event(document: &Document, event: &mut Draft, mention: &Mention) -> bo
     is_end
 }
 
-/// Whether the mention is a standing arrangement such as "PE is on Mondays" in a newsletter.
-fn is_routine(document: &Document, mention: &Mention) -> bool {
-    let sentence = &document.sentences[mention.sentence];
-    if mention.date.basis == Basis::Weekday {
-        // "PE is Monday and Thursday", in a longer letter.
-        let is_in_pair = [mention.date_token.saturating_sub(2), mention.date_token + 2]
-            .iter()
-            .any(|&other| {
-                other != mention.date_token
-                    && mention.clause.contains(&other)
-                    && document
-                        .get_date(&document.tokens[other])
-                        .is_some_and(|date| date.basis == Basis::Weekday)
-            });
-        if mention.has(Tag::STANDING) && !mention.has(Tag::ANY_EVENT)
-            || is_in_pair
-                && document.sentences.len() > MAX_MESSAGE_SENTENCE_COUNT
-                && !mention.has(Tag::MODAL | Tag::SHUT | Tag::CLOSURE)
-        {
-            return true;
-        }
-        // A timetable of weekdays, with no week to date it.
-        let is_timetable_row = |index: usize| {
-            document.sentences.get(index).is_some_and(|row| {
-                row.role == Role::Row
-                    && document
-                        .get_words(index)
-                        .iter()
-                        .any(|token| token.as_time().is_some_and(|time| time.end.is_some()))
-                    && document
-                        .get_date(&document.get_words(index)[0])
-                        .is_some_and(|date| date.basis == Basis::Weekday)
-            })
-        };
-        let index = mention.sentence;
-        return document.kind != LetterKind::Text
-            && is_timetable_row(index)
-            && (is_timetable_row(index + 1) || index > 0 && is_timetable_row(index - 1));
-    }
-    let is_message = document.sentences.len() <= MAX_MESSAGE_SENTENCE_COUNT;
-    let is_announced =
-        sentence.has(Tag::NEW_ROUTINE) || is_message || document.kind == LetterKind::Text;
-    matches!(mention.date.basis, Basis::Weekly { .. })
-        && (!is_announced || sentence.has(Tag::STANDING))
-}
-
-/// A weekday or "today" is often said in passing, so it needs more than a guess at a name.
-fn is_credible(document: &Document, mention: &Mention, name: &EventName) -> bool {
-    let is_stated = mention.has(Tag::SCHEDULE | Tag::TIME | Tag::MOVE | Tag::CANCEL | Tag::PREPARE)
-        || mention
-            .get_lead(document)
-            .last()
-            .is_none_or(|token| token.has(Tag::AUXILIARY));
-    let is_report = || {
-        is_past_tense(
-            &document.tokens[mention.clause.clone()],
-            mention.list_start.saturating_sub(mention.clause.start),
-        )
-    };
-    let is_age_range = mention
-        .get_lead(document)
-        .last()
-        .is_some_and(|token| token.is("between"))
-        && (mention.date.get_last_day() - mention.date.start).num_days() > 4 * MAX_STAY_DAYS;
-    match mention.date.basis {
-        _ if is_age_range => false,
-        Basis::Relative
-            if mention.date.start == document.today
-                && name.support != Support::Own
-                && !mention.has(Tag::TIME | Tag::SCHEDULE | Tag::CANCEL | Tag::GROUP)
-                && !mention.get_lead(document).is_empty() =>
-        {
-            false
-        }
-        _ if name.support != Support::Own
-            && is_in_condition(mention.get_lead(document))
-            && !mention.has(Tag::CONTINGENCY) =>
-        {
-            false
-        }
-        Basis::Calendar
-            if (name.support != Support::Own
-                || mention.date.start == document.today
-                || mention
-                    .get_lead(document)
-                    .last()
-                    .is_some_and(|token| token.is("was")))
-                && document.sentences[mention.sentence].role == Role::Prose
-                && is_report()
-                && change::read_move(document, mention).is_none() =>
-        {
-            false
-        }
-        _ if document.kind == LetterKind::Text && document.sentences.len() == 1 => true,
-        Basis::Weekly { .. } => name.support == Support::Own,
-        Basis::Anchored => {
-            name.support == Support::Own
-                || name.name.tags.contains(Tag::TERM_BOUNDARY)
-                || mention.has(Tag::TIME) && mention.has(Tag::WEAK_EVENT)
-        }
-        Basis::Relative => {
-            name.support == Support::Own
-                || (name.support > Support::Guess && is_stated)
-                || name.support == Support::Likely && name.source == mention.sentence
-        }
-        Basis::Weekday
-            if name.support != Support::Own
-                && document
-                    .get_words(mention.sentence)
-                    .iter()
-                    .any(|token| token.has(Tag::DATE) && document.get_date(token).is_none()) =>
-        {
-            false
-        }
-        Basis::Weekday
-            if document.sentences[mention.sentence].role == Role::Row
-                && name.support != Support::Own
-                && !name.name.tags.intersects(Tag::ANY_EVENT | Tag::KIT)
-                && !mention.has(Tag::GROUP) =>
-        {
-            false
-        }
-        Basis::Weekday | Basis::QualifiedWeekday => {
-            name.support != Support::Guess
-                || mention.has(Tag::GROUP | Tag::SCHEDULE | Tag::MOVE | Tag::PREPARE)
-        }
-        Basis::Calendar | Basis::Week => {
-            mention.date.start != document.today
-                || (name.support == Support::Own
-                    && name
-                        .name
-                        .tags
-                        .intersects(Tag::ANY_EVENT | Tag::SCHOOL_CALENDAR))
-        }
-    }
-}
-
 fn draft_event(
     document: &Document,
     audience: &AudienceReader,
@@ -365,12 +231,4 @@ fn draft_event(
         ),
         ..event.clone()
     }));
-}
-
-/// Whether the date after `lead` is inside a clause such as "if you cannot come on Monday".
-fn is_in_condition(lead: &[Token]) -> bool {
-    lead.iter()
-        .rev()
-        .take_while(|token| !token.is_symbol(',') && !token.has(Tag::REQUEST))
-        .any(|token| token.has(Tag::CONDITION))
 }

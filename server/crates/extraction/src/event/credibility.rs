@@ -1,0 +1,156 @@
+//! Tells a date that announces an event from one that a letter gives in passing or as routine.
+
+use super::MAX_MESSAGE_SENTENCE_COUNT;
+use crate::calendar::{Basis, is_past_tense};
+use crate::document::Document;
+use crate::draft::Support;
+use crate::mention::Mention;
+use crate::segment::Role;
+use crate::title::EventName;
+use crate::token::Token;
+use crate::vocabulary::Tag;
+use crate::{LetterKind, change};
+
+const MIN_AGE_RANGE_DAYS: i64 = 84;
+
+/// Whether the mention is a standing arrangement such as "PE is on Mondays" in a newsletter.
+pub(super) fn is_routine(document: &Document, mention: &Mention) -> bool {
+    let sentence = &document.sentences[mention.sentence];
+    if mention.date.basis == Basis::Weekday {
+        // "PE is Monday and Thursday", in a longer letter.
+        let is_in_pair = [mention.date_token.saturating_sub(2), mention.date_token + 2]
+            .iter()
+            .any(|&other| {
+                other != mention.date_token
+                    && mention.clause.contains(&other)
+                    && document
+                        .get_date(&document.tokens[other])
+                        .is_some_and(|date| date.basis == Basis::Weekday)
+            });
+        if mention.has(Tag::STANDING) && !mention.has(Tag::ANY_EVENT)
+            || is_in_pair
+                && document.sentences.len() > MAX_MESSAGE_SENTENCE_COUNT
+                && !mention.has(Tag::MODAL | Tag::SHUT | Tag::CLOSURE)
+        {
+            return true;
+        }
+        // A timetable of weekdays, with no week to date it.
+        let is_timetable_row = |index: usize| {
+            document.sentences.get(index).is_some_and(|row| {
+                row.role == Role::Row
+                    && document
+                        .get_words(index)
+                        .iter()
+                        .any(|token| token.as_time().is_some_and(|time| time.end.is_some()))
+                    && document
+                        .get_date(&document.get_words(index)[0])
+                        .is_some_and(|date| date.basis == Basis::Weekday)
+            })
+        };
+        let index = mention.sentence;
+        return document.kind != LetterKind::Text
+            && is_timetable_row(index)
+            && (is_timetable_row(index + 1) || index > 0 && is_timetable_row(index - 1));
+    }
+    let is_message = document.sentences.len() <= MAX_MESSAGE_SENTENCE_COUNT;
+    let is_announced =
+        sentence.has(Tag::NEW_ROUTINE) || is_message || document.kind == LetterKind::Text;
+    matches!(mention.date.basis, Basis::Weekly { .. })
+        && (!is_announced || sentence.has(Tag::STANDING))
+}
+
+/// A weekday or "today" is often said in passing, so it needs more than a guess at a name.
+pub(super) fn is_credible(document: &Document, mention: &Mention, name: &EventName) -> bool {
+    if is_age_range(document, mention) {
+        return false;
+    }
+    if document.kind == LetterKind::Text && document.sentences.len() == 1 {
+        return true;
+    }
+    let is_own = name.support == Support::Own;
+    if !is_own && is_in_condition(mention.get_lead(document)) && !mention.has(Tag::CONTINGENCY) {
+        return false;
+    }
+    match mention.date.basis {
+        Basis::Calendar if is_reported(document, mention, is_own) => false,
+        Basis::Calendar | Basis::Week => {
+            mention.date.start != document.today
+                || (is_own
+                    && name
+                        .name
+                        .tags
+                        .intersects(Tag::ANY_EVENT | Tag::SCHOOL_CALENDAR))
+        }
+        Basis::Weekly { .. } => is_own,
+        Basis::Anchored => {
+            is_own
+                || name.name.tags.contains(Tag::TERM_BOUNDARY)
+                || mention.tags.contains(Tag::TIME | Tag::WEAK_EVENT)
+        }
+        Basis::Relative => is_own || is_relative_day_stated(document, mention, name),
+        Basis::Weekday | Basis::QualifiedWeekday => {
+            is_own || is_weekday_stated(document, mention, name)
+        }
+    }
+}
+
+/// "Children born between 1 April and 31 August".
+fn is_age_range(document: &Document, mention: &Mention) -> bool {
+    let length = (mention.date.get_last_day() - mention.date.start).num_days();
+    length > MIN_AGE_RANGE_DAYS
+        && mention
+            .get_lead(document)
+            .last()
+            .is_some_and(|token| token.is("between"))
+}
+
+/// Whether a date that has not passed is spoken of as past: "last year's group left on 20 March".
+fn is_reported(document: &Document, mention: &Mention, has_own_name: bool) -> bool {
+    let lead = mention.get_lead(document);
+    let is_doubtful = !has_own_name
+        || mention.date.start == document.today
+        || lead.last().is_some_and(|token| token.is("was"));
+    is_doubtful
+        && document.sentences[mention.sentence].role == Role::Prose
+        && is_past_tense(&document.tokens[mention.clause.clone()], lead.len())
+        && change::read_move(document, mention).is_none()
+}
+
+/// Whether "today" or "tomorrow" dates the event that `name` takes from the context.
+fn is_relative_day_stated(document: &Document, mention: &Mention, name: &EventName) -> bool {
+    let lead = mention.get_lead(document);
+    if mention.date.start == document.today
+        && !lead.is_empty()
+        && !mention.has(Tag::TIME | Tag::SCHEDULE | Tag::CANCEL | Tag::GROUP)
+    {
+        return false;
+    }
+    let is_stated = mention.has(Tag::SCHEDULE | Tag::TIME | Tag::MOVE | Tag::CANCEL | Tag::PREPARE)
+        || lead.last().is_none_or(|token| token.has(Tag::AUXILIARY));
+    (name.support > Support::Guess && is_stated)
+        || (name.support == Support::Likely && name.source == mention.sentence)
+}
+
+/// Whether a weekday dates the event that `name` takes from the context.
+fn is_weekday_stated(document: &Document, mention: &Mention, name: &EventName) -> bool {
+    // "Monday to Thursday, and until 3.30 on Friday" gives opening hours.
+    let is_beside_undated = document
+        .get_words(mention.sentence)
+        .iter()
+        .any(|token| token.has(Tag::DATE) && document.get_date(token).is_none());
+    let is_vague_row = document.sentences[mention.sentence].role == Role::Row
+        && !name.name.tags.intersects(Tag::ANY_EVENT | Tag::KIT)
+        && !mention.has(Tag::GROUP);
+    let is_passing = mention.date.basis == Basis::Weekday && (is_beside_undated || is_vague_row);
+    !is_passing
+        && (name.support != Support::Guess
+            || mention.has(Tag::GROUP | Tag::SCHEDULE | Tag::MOVE | Tag::PREPARE))
+}
+
+/// Whether the date after `lead` is inside a clause such as "if you cannot come on Monday".
+fn is_in_condition(lead: &[Token]) -> bool {
+    lead.iter()
+        .rev()
+        .take_while(|token| !token.is_symbol(',') && !token.has(Tag::REQUEST))
+        .any(|token| token.has(Tag::CONDITION))
+}
