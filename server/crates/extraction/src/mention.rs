@@ -1,5 +1,6 @@
 //! Splits each sentence that has dates into clauses, so that every date gets the words about it.
 
+use std::cmp::Reverse;
 use std::ops::Range;
 
 use crate::calendar::{Basis, ResolvedDate};
@@ -7,6 +8,9 @@ use crate::document::Document;
 use crate::segment::Role;
 use crate::token::{BULLET, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
+
+/// How many tokens of its clause ("and on") can stand before a date that comes first.
+const MAX_DATE_LEAD_TOKEN_COUNT: usize = 3;
 
 /// A date and the clause that speaks of it. Token indexes are into `Document::tokens`.
 #[derive(Debug, Clone)]
@@ -149,10 +153,63 @@ fn find_clause_end(
     is_prose: bool,
 ) -> usize {
     let is_deadline_next = tokens.before(between.end, 1).has(Tag::BY | Tag::DUE);
-    let takes_last = is_date_first && !is_deadline_next;
-    let rank_break = |index: usize| {
-        let (token, next) = (&tokens[index], tokens.at(index + 1));
+    let gap = DateGap {
+        tokens,
+        between: between.clone(),
+        is_prose,
+        ends_at_date: is_date_first && !is_deadline_next,
+    };
+    let breaks = between
+        .clone()
+        .filter_map(|index| Some((gap.classify_break(index)?, index)));
+    let best = if gap.ends_at_date {
+        breaks.max()
+    } else {
+        breaks.min_by_key(|(kind, _)| Reverse(*kind))
+    };
+    let is_part_of_date = |index: usize| {
+        tokens[index].has(Tag::TIME)
+            || tokens[index].is_punctuation()
+            || (tokens[index].is("at") && tokens.at(index + 1).has(Tag::TIME))
+    };
+    match best {
+        Some((_, index)) => index,
+        None if gap.ends_at_date => between.end - usize::from(tokens[between.end - 1].is("on")),
+        None => between
+            .clone()
+            .find(|&index| !is_part_of_date(index))
+            .unwrap_or(between.end),
+    }
+}
+
+/// The places at which a clause can end, weakest first.
+#[derive(Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
+enum Break {
+    Subordinator,
+    Comma,
+    Conjunction,
+    /// A comma with a conjunction, or a bracket around a date.
+    Clause,
+    Semicolon,
+}
+
+/// The tokens between two dates of a sentence.
+struct DateGap<'a> {
+    tokens: &'a [Token],
+    between: Range<usize>,
+    is_prose: bool,
+    /// Each date comes before its words, so a clause runs up to the next date.
+    ends_at_date: bool,
+}
+
+impl DateGap<'_> {
+    fn classify_break(&self, index: usize) -> Option<Break> {
+        let (tokens, Range { start, end }) = (self.tokens, self.between.clone());
+        let (previous, token, next) = (&tokens[index - 1], &tokens[index], tokens.at(index + 1));
+        let has_symbol =
+            |range: Range<usize>, symbol| tokens[range].iter().any(|token| token.is_symbol(symbol));
         let is_link = token.is_and()
+            || token.has(Tag::FORMER)
             || token.is_any(&[
                 "but",
                 "or",
@@ -162,78 +219,51 @@ fn find_clause_end(
                 "whilst",
                 "followed by",
                 "not",
-            ])
-            || token.has(Tag::FORMER);
-        match () {
-            () if token.is_any_symbol(&[';', BULLET]) => 5,
-            () if tokens[index - 1].is_symbol(')')
-                && !tokens[between.start..index]
-                    .iter()
-                    .any(|token| token.is_symbol('('))
-                && is_prose
-                && tokens.before(between.start, 2).is_word()
-                && !token.is_punctuation()
-                && !is_link =>
-            {
-                4
-            }
-            () if tokens[index - 1].has(Tag::GROUP) && next.has(Tag::GROUP) => 0,
-            () if is_link && tokens[index - 1].is_symbol(',') && (is_prose || !takes_last) => 4,
-            () if token.is_symbol('(')
-                && !tokens[index..between.end]
-                    .iter()
-                    .any(|token| token.is_symbol(')')) =>
-            {
-                4
-            }
-            () if takes_last
-                && between.end - index > 3
-                && !(is_prose
-                    && is_link
-                    && tokens[index..between.end]
-                        .collect_tags()
-                        .intersects(Tag::CLAUSE_WORD | Tag::VERB)) =>
-            {
-                0
-            }
-            () if token.is_symbol(',') && next.has(Tag::MODAL | Tag::AMOUNT | Tag::PRONOUN) => 3,
-            () if is_link
-                && !(tokens[index - 1].has(Tag::TIME)
-                    && next.has(Tag::TIME)
-                    && tokens.at(index + 2).is_punctuation()) =>
-            {
-                3
-            }
-            () if token.is_any_symbol(&[',', '|', '-'])
-                && !next.has(Tag::TIME)
-                && (token.is_symbol(',') || index + 1 < between.end) =>
-            {
-                2
-            }
-            () if token.is_any(&["with", "when", "which"]) => 1,
-            () => 0,
+            ]);
+        if token.is_any_symbol(&[';', BULLET]) {
+            return Some(Break::Semicolon);
         }
-    };
-    let breaks = between
-        .clone()
-        .map(|index| (rank_break(index), index))
-        .filter(|(rank, _)| *rank > 0);
-    let best = if takes_last {
-        breaks.max()
-    } else {
-        breaks.min_by_key(|(rank, _)| -rank)
-    };
-    match best {
-        Some((_, index)) => index,
-        None if takes_last => between.end - usize::from(tokens[between.end - 1].is("on")),
-        None => between
-            .clone()
-            .find(|&index| {
-                !(tokens[index].has(Tag::TIME)
-                    || tokens[index].is_punctuation()
-                    || tokens.at(index + 1).has(Tag::TIME) && tokens[index].is("at"))
-            })
-            .unwrap_or(between.end),
+        let follows_aside = self.is_prose
+            && previous.is_symbol(')')
+            && !has_symbol(start..index, '(')
+            && tokens.before(start, 2).is_word();
+        if follows_aside && !token.is_punctuation() && !is_link {
+            return Some(Break::Clause);
+        }
+        if previous.has(Tag::GROUP) && next.has(Tag::GROUP) {
+            return None;
+        }
+        let opens_aside = token.is_symbol('(') && !has_symbol(index..end, ')');
+        if opens_aside
+            || (is_link && previous.is_symbol(',') && (self.is_prose || !self.ends_at_date))
+        {
+            return Some(Break::Clause);
+        }
+        let starts_clause = || {
+            self.is_prose
+                && is_link
+                && tokens[index..end]
+                    .collect_tags()
+                    .intersects(Tag::CLAUSE_WORD | Tag::VERB)
+        };
+        if self.ends_at_date && end - index > MAX_DATE_LEAD_TOKEN_COUNT && !starts_clause() {
+            return None;
+        }
+        let joins_times =
+            previous.has(Tag::TIME) && next.has(Tag::TIME) && tokens.at(index + 2).is_punctuation();
+        let is_separator =
+            token.is_symbol(',') || (token.is_any_symbol(&['|', '-']) && index + 1 < end);
+        if (is_link && !joins_times)
+            || (token.is_symbol(',') && next.has(Tag::MODAL | Tag::AMOUNT | Tag::PRONOUN))
+        {
+            Some(Break::Conjunction)
+        } else if is_separator && !next.has(Tag::TIME) {
+            Some(Break::Comma)
+        } else {
+            token
+                .is_any(&["with", "when", "which"])
+                .then_some(Break::Subordinator)
+        }
     }
 }
 

@@ -222,34 +222,16 @@ impl Table<'_> {
             .or_else(|| candidates.find(is_column))
     }
 
+    /// Returns the sentences of each row of the table whose date cells are `dates`.
     fn find_rows(&self, dates: &[usize]) -> Vec<Range<usize>> {
-        let skip_times = |start: usize| {
-            (start..)
-                .find(|&index| !self.is_cell(index, Cell::Time))
-                .unwrap_or(start)
-        };
         let (first, last) = (dates[0], dates[dates.len() - 1]);
         if last - first + 1 == dates.len() {
             return Vec::new();
         }
-        let after_last = skip_times(last + 1);
-        let has_name_before =
-            first > 0 && self.is_cell(first - 1, Cell::Text) && !self.starts_paragraph(first);
-        let has_name_after = self.is_name(after_last) && !self.starts_paragraph(after_last);
         let is_spaced = dates
             .iter()
             .all(|&date| self.starts_paragraph(date) && self.starts_paragraph(date + 1));
-        let is_name_first = (has_name_before && self.is_name(first - 1) && !has_name_after)
-            || (has_name_before && !self.is_cell(after_last, Cell::Text))
-            || (has_name_before
-                && dates[1..]
-                    .iter()
-                    .all(|&date| self.starts_paragraph(date - 1)))
-            || (is_spaced
-                && first > 0
-                && self.is_name(first - 1)
-                && !self.is_cell(after_last, Cell::Text));
-        if !is_name_first || self.has_date_column_first(first, dates[1] - first) {
+        if !self.is_name_first(dates, is_spaced) {
             return dates
                 .iter()
                 .map(|&date| date..self.find_row_end(date, date == last, is_spaced))
@@ -263,10 +245,39 @@ impl Table<'_> {
                 && date != first
                 && self.is_name(date - 2)
                 && !self.starts_paragraph(date - 1);
-            row_end = skip_times(date + 1);
+            row_end = self.skip_times(date + 1);
             date - usize::from(has_name) - usize::from(has_two_names)..row_end
         };
         dates.iter().map(find_row).collect()
+    }
+
+    fn skip_times(&self, start: usize) -> usize {
+        (start..)
+            .find(|&index| !self.is_cell(index, Cell::Time))
+            .unwrap_or(start)
+    }
+
+    /// Whether names stand above their dates. The lines at the two ends of the table tell.
+    fn is_name_first(&self, dates: &[usize], is_spaced: bool) -> bool {
+        let Some(above) = dates[0]
+            .checked_sub(1)
+            .filter(|&above| self.is_cell(above, Cell::Text))
+        else {
+            return false;
+        };
+        if self.has_date_column_first(dates[0], dates[1] - dates[0]) {
+            return false;
+        }
+        let below = self.skip_times(dates[dates.len() - 1] + 1);
+        let ends_with_date = !self.is_cell(below, Cell::Text);
+        if self.starts_paragraph(dates[0]) {
+            return is_spaced && ends_with_date && self.is_name(above);
+        }
+        let has_name_below = self.is_name(below) && !self.starts_paragraph(below);
+        let names_open_paragraphs = dates[1..]
+            .iter()
+            .all(|&date| self.starts_paragraph(date - 1));
+        ends_with_date || names_open_paragraphs || (self.is_name(above) && !has_name_below)
     }
 
     /// Whether the column titles above the first date, `first`, start with "Date".
