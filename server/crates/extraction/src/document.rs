@@ -175,6 +175,24 @@ impl<'a> Document<'a> {
                 > 1
     }
 
+    /// The words of `clause`, or of all of `sentence` where its clauses only repeat one day.
+    pub fn widen_clause(&self, sentence: usize, clause: Range<usize>) -> &[Token] {
+        let words = self.get_words(sentence);
+        let mut days = words
+            .iter()
+            .filter(|token| token.has(Tag::DATE))
+            .map(|token| self.get_date(token).map(|date| (date.start, date.basis)));
+        let is_repeated = matches!((days.next(), days.next(), days.next()), (Some(Some(first)), Some(Some(second)), None) if first == second);
+        let has_details = self.tokens[clause.clone()]
+            .collect_tags()
+            .intersects(Tag::GROUP | Tag::TIME);
+        if is_repeated && !has_details {
+            words
+        } else {
+            &self.tokens[clause]
+        }
+    }
+
     pub fn has_future_date(&self, sentence: usize) -> bool {
         self.sentences[sentence].has(Tag::DATE)
             && self.get_words(sentence).iter().any(|token| {

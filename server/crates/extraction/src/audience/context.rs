@@ -2,16 +2,20 @@
 
 use std::ops::Range;
 
+use super::relevance::is_absent;
 use super::{Addressees, ChildSet, Scope, YearSet};
 use crate::ReviewReason;
 use crate::calendar::is_past_tense;
 use crate::document::Document;
+use crate::entity::GroupKind;
 use crate::segment::Role;
 use crate::title::find_topic;
 use crate::token::{BULLET, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const LOOKBACK_SENTENCE_COUNT: usize = 10;
+/// How many sentences apart the rows of one rota, or a group and "all other classes", can stand.
+const MAX_SIBLING_DISTANCE: usize = 4;
 /// The salutation and the letter's title stand among this many sentences at its top.
 const OPENING_SENTENCE_COUNT: usize = 16;
 /// A letter with more sentences than this is a newsletter, in which a child's name is only news.
@@ -102,11 +106,10 @@ impl<'a> AudienceReader<'a> {
     pub fn read_own(&self, subject: &Subject) -> Option<Addressees> {
         let document = self.document;
         let sentence = &document.sentences[subject.sentence];
-        let words = sentence
-            .name_cell
-            .map_or(&document.tokens[subject.clause.clone()], |cell| {
-                document.get_words(cell)
-            });
+        let words = sentence.name_cell.map_or(
+            document.widen_clause(subject.sentence, subject.clause.clone()),
+            |cell| document.get_words(cell),
+        );
         let lead = &document.tokens[sentence.tokens.start..subject.clause.start];
         let is_everyone = words.collect_tags().contains(Tag::EVERYONE)
             || words[0].is("all") && words.at(1).is_symbol(':');
@@ -134,20 +137,7 @@ impl<'a> AudienceReader<'a> {
             .then(Scope::default)
             .or_else(|| Scope::read(words))
             .or_else(|| Scope::read(&lead[nearest_group()?.saturating_sub(4)..]))?;
-        let mut own = self.select_children(scope);
-        if words
-            .iter()
-            .any(|token| token.has(Tag::WHOLE_SCHOOL) && token.term.text.starts_with("all other"))
-        {
-            let earlier = document
-                .list_preceding(subject.sentence, 2)
-                .map(|index| document.get_words(index))
-                .chain([lead]);
-            own.children = earlier
-                .flatten()
-                .filter_map(Token::as_group)
-                .fold(own.children, |rest, group| rest - group.children);
-        }
+        let own = self.select_children(self.complete_scope(subject, words, scope));
         let letter = self
             .letter_scope
             .clone()
@@ -161,45 +151,141 @@ impl<'a> AudienceReader<'a> {
                         pair[0].has(Tag::GROUP) && pair[1].has(Tag::SITTING | Tag::EVENT)
                     }) =>
             {
-                Addressees {
-                    doubt: letter.doubt.or(Some(ReviewReason::UnknownChild)),
-                    ..letter
-                }
+                letter.with_doubt()
             }
             _ if sentence.role == Role::Row
                 && is_group_in_remark(words)
                 && own.children != self.pupils =>
             {
-                Addressees {
-                    doubt: own.doubt.or(Some(ReviewReason::UnknownChild)),
-                    ..own
-                }
+                own.with_doubt()
             }
             _ => own,
         })
     }
 
+    /// Resolves a scope that `words` state as a complement: "all other classes", or a closure's "open to Year 11".
+    fn complete_scope(&self, subject: &Subject, words: &[Token], scope: Scope) -> Scope {
+        let document = self.document;
+        if scope.is_remainder {
+            let earlier = document
+                .list_preceding(subject.sentence, MAX_SIBLING_DISTANCE)
+                .map(|index| document.get_words(index));
+            let lead = &document.tokens
+                [document.sentences[subject.sentence].tokens.start..subject.clause.start];
+            let groups = [lead]
+                .into_iter()
+                .chain(earlier)
+                .map(Scope::read)
+                .skip_while(Option::is_none)
+                .map_while(|scope| scope);
+            return Scope::from_excluded(groups.fold(ChildSet::default(), |excluded, group| {
+                excluded | group.get_members()
+            }));
+        }
+        let is_open_to_group = words.windows(3).any(|run| {
+            run[0].is("open") && run[1].is_any(&["to", "for"]) && run[2].has(Tag::GROUP)
+        });
+        if is_open_to_group
+            && subject.tags.intersects(Tag::CLOSURE | Tag::SHUT)
+            && !words.collect_tags().intersects(Tag::SHUT | Tag::NEGATION)
+        {
+            return Scope::from_excluded(scope.get_members());
+        }
+        scope
+    }
+
+    /// Returns the audience of a closure or a term date: the whole school, unless the next sentences send only some home.
+    fn read_calendar_context(&self, subject: &Subject) -> Addressees {
+        let document = self.document;
+        if document.sentences[subject.sentence].role == Role::Row {
+            return self.select_children(self.read_heading_scope(subject).unwrap_or_default());
+        }
+        let everyone = self.select_children(Scope::default());
+        let following = document
+            .list_following(subject.sentence, MAX_SIBLING_DISTANCE)
+            .take_while(|&index| !document.sentences[index].has(Tag::DATE));
+        let stays_home = |words: &&[Token]| {
+            subject.tags.intersects(Tag::CLOSURE | Tag::SHUT)
+                && words
+                    .iter()
+                    .any(|token| token.has(Tag::SHUT) || token.is("at home"))
+        };
+        match following
+            .map(|index| document.get_words(index))
+            .filter(stays_home)
+            .find_map(Scope::read)
+            .map(|scope| self.select_children(scope))
+        {
+            Some(some) if some.children != everyone.children => some.with_doubt(),
+            _ => everyone,
+        }
+    }
+
+    /// Whether the row lists only other classes or pupils, in a rota whose other rows name the household's.
+    fn is_other_rota_row(&self, sentence: usize) -> bool {
+        let document = self.document;
+        let is_rota_row = |index: usize| {
+            let row = &document.sentences[index];
+            let is_name = |token: &Token| token.is_capitalised() || token.is_and();
+            let names_thing = row.has(
+                Tag::ANY_EVENT
+                    | Tag::SCHOOL_CALENDAR
+                    | Tag::OBJECT
+                    | Tag::PAYMENT
+                    | Tag::KIT
+                    | Tag::GENERIC
+                    | Tag::VERB,
+            );
+            let mut words = document
+                .get_words(index)
+                .iter()
+                .filter(|token| token.is_word() || token.has(Tag::GROUP))
+                .peekable();
+            row.role == Role::Row
+                && row.has(Tag::DATE)
+                && !names_thing
+                && words.peek().is_some()
+                && words.all(is_name)
+        };
+        let names_member = |index: usize| {
+            document
+                .get_words(index)
+                .iter()
+                .filter_map(Token::as_group)
+                .any(|group| group.kind != GroupKind::Years && !group.children.is_empty())
+        };
+        let mut siblings = document
+            .list_preceding(sentence, MAX_SIBLING_DISTANCE)
+            .chain(document.list_following(sentence, MAX_SIBLING_DISTANCE));
+        is_rota_row(sentence) && siblings.any(|index| is_rota_row(index) && names_member(index))
+    }
+
     /// Returns the audience that the text around the item names, or else the whole school.
     pub fn read_context(&self, subject: &Subject) -> Addressees {
         if subject.tags.intersects(Tag::SCHOOL_CALENDAR) {
-            let heading_scope = self
-                .read_heading_scope(subject)
-                .filter(|_| self.document.sentences[subject.sentence].role == Role::Row);
-            return self.select_children(heading_scope.unwrap_or_default());
+            return self.read_calendar_context(subject);
+        }
+        if self.is_other_rota_row(subject.sentence) {
+            return Addressees::default().with_doubt();
         }
         let outer_scope = self
             .read_heading_scope(subject)
             .or_else(|| self.letter_scope.clone());
         let outer = self.select_children(outer_scope.clone().unwrap_or_default());
-        let outer = if outer_scope.is_some() {
-            outer
-        } else {
-            self.narrow_to_implied_years(subject, outer)
+        let outer = match outer_scope {
+            Some(_) if self.is_school_wide_aside(subject) && outer.children != self.pupils => {
+                outer.with_doubt()
+            }
+            Some(_) => outer,
+            None => self.narrow_to_implied_years(subject, outer),
         };
         let Some((scope, is_certain)) = self.read_nearby_scope(subject).filter(|(scope, _)| {
             scope.has_names() || !outer_scope.as_ref().is_some_and(Scope::has_names)
         }) else {
-            return outer;
+            return self
+                .find_only_group(subject)
+                .filter(|group| outer_scope.is_none() && group.children != outer.children)
+                .unwrap_or(outer);
         };
         let nearby = self.select_children(scope);
         match () {
@@ -210,6 +296,13 @@ impl<'a> AudienceReader<'a> {
             {
                 outer
             }
+            () if outer.label.is_some()
+                && nearby.label.is_some()
+                && outer.children.is_empty()
+                && !nearby.children.is_empty() =>
+            {
+                nearby.with_doubt()
+            }
             () if is_certain || nearby.children == outer.children => nearby,
             () if outer_scope.is_none()
                 && !subject.tags.contains(Tag::SCHOOL_WIDE)
@@ -218,11 +311,57 @@ impl<'a> AudienceReader<'a> {
                 nearby
             }
             () if outer_scope.is_some() || subject.tags.contains(Tag::SCHOOL_WIDE) => outer,
-            () => Addressees {
-                doubt: outer.doubt.or(Some(ReviewReason::UnknownChild)),
-                ..outer
-            },
+            () => outer.with_doubt(),
         }
+    }
+
+    /// Whether text for one group goes on, after its own event, to one that is usually for everyone.
+    fn is_school_wide_aside(&self, subject: &Subject) -> bool {
+        let document = self.document;
+        let is_by_parents = document
+            .get_words(subject.sentence)
+            .iter()
+            .any(|token| token.is_any(&["pta", "ptfa", "psa"]));
+        let is_school_wide = is_by_parents
+            || (subject.tags.contains(Tag::SCHOOL_WIDE) && !subject.tags.contains(Tag::SITTING));
+        let is_other_event = |index: usize| {
+            document.has_future_date(index)
+                && !document.sentences[index].has(Tag::SCHOOL_WIDE | Tag::BY)
+        };
+        subject.is_event
+            && is_school_wide
+            && subject.name_source == subject.sentence
+            && document
+                .list_preceding(subject.sentence, LOOKBACK_SENTENCE_COUNT)
+                .any(is_other_event)
+    }
+
+    /// Returns, for review, the one group that a letter without headings names long before the item.
+    fn find_only_group(&self, subject: &Subject) -> Option<Addressees> {
+        let document = self.document;
+        if (subject.is_event && !self.is_about_one_group)
+            || subject.tags.contains(Tag::SCHOOL_WIDE)
+            || changes_topic(document, subject.sentence)
+            || document.sentences.len() > MAX_PERSONAL_SENTENCE_COUNT
+            || document
+                .sentences
+                .iter()
+                .any(|sentence| sentence.has(Tag::EVERYONE | Tag::WHOLE_SCHOOL))
+        {
+            return None;
+        }
+        let mut prose = document
+            .list_preceding(subject.sentence, MAX_PERSONAL_SENTENCE_COUNT)
+            .filter(|&index| document.sentences[index].role == Role::Prose);
+        let first = prose
+            .by_ref()
+            .find(|&index| document.sentences[index].has(Tag::GROUP))?;
+        let words = document.get_words(first);
+        let scope = Scope::read(words).filter(|_| {
+            (self.is_about_one_group || prose.next().is_none())
+                && !is_past_tense(words, words.len() - 1)
+        })?;
+        Some(self.select_children(scope).with_doubt())
     }
 
     /// "Leavers" and "SATs" suggest the years, though the letter names none, so a member confirms them.
@@ -246,10 +385,7 @@ impl<'a> AudienceReader<'a> {
                     & everyone.children
             });
         match implied.next() {
-            Some(children) if children.is_empty() => Addressees {
-                doubt: everyone.doubt.or(Some(ReviewReason::UnknownChild)),
-                ..everyone
-            },
+            Some(children) if children.is_empty() => everyone.with_doubt(),
             Some(children) if children != everyone.children => Addressees {
                 children,
                 doubt: Some(ReviewReason::UnknownChild),
@@ -260,8 +396,15 @@ impl<'a> AudienceReader<'a> {
     }
 
     fn read_heading_scope(&self, subject: &Subject) -> Option<Scope> {
-        self.document
+        let document = self.document;
+        // The last line of a list of awards ("Year 3 Marcus") looks like a heading above the next one.
+        let is_list_entry = |heading: usize| {
+            Some(heading) != document.sentences[subject.sentence].heading
+                && continues_group_list(document, heading)
+        };
+        document
             .list_headings(subject.sentence)
+            .filter(|&heading| !is_list_entry(heading) && !is_past_news(document, heading))
             .find_map(|heading| {
                 let is_everyone = self.document.sentences[heading].has(Tag::EVERYONE);
                 Scope::read(self.document.get_words(heading))
@@ -284,18 +427,19 @@ impl<'a> AudienceReader<'a> {
                 && (pair[0].is("for") || subject.tags.contains(Tag::SCHOOL_WIDE))
         });
         if (is_for_everyone && self.letter_scope.is_none())
-            || document.get_words(subject.sentence)[0].is_any(&[
-                "separately",
-                "meanwhile",
-                "finally",
-                "lastly",
-            ])
+            || changes_topic(document, subject.sentence)
         {
             return None;
         }
         for index in document.list_preceding(subject.sentence, LOOKBACK_SENTENCE_COUNT) {
             let earlier = &document.sentences[index];
             let words = document.get_words(index);
+            if subject.is_event
+                && subject.name_source == subject.sentence
+                && continues_group_list(document, index)
+            {
+                break;
+            }
             let is_same_paragraph = document.share_paragraph(index, subject.sentence);
             let is_report = is_past_tense(words, words.len() - 1);
             let is_introduction =
@@ -313,9 +457,8 @@ impl<'a> AudienceReader<'a> {
             {
                 break;
             }
-            let are_bullets = [index, subject.sentence]
-                .iter()
-                .all(|&index| document.get_words(index)[0].is_any_symbol(&['-', BULLET]));
+            let are_bullets =
+                is_bulleted(document, index) && is_bulleted(document, subject.sentence);
             if (are_bullets
                 || earlier.role == Role::Row
                     && words[0].has(Tag::GROUP)
@@ -337,6 +480,14 @@ impl<'a> AudienceReader<'a> {
                 is_same_paragraph
                     || !(is_report || earlier.role == Role::Row && earlier.has(Tag::TIME))
             }) {
+                // "Year 11 come in as usual" names those whom the letter does not concern.
+                if scope.is_doubtful
+                    || words
+                        .iter()
+                        .any(|token| token.is_any(&["as usual", "as normal"]))
+                {
+                    return Some((scope, false));
+                }
                 let is_labelled = words[0].has(Tag::GROUP)
                     && words
                         .iter()
@@ -352,12 +503,17 @@ impl<'a> AudienceReader<'a> {
                         || !subject.tags.intersects(Tag::ANY_EVENT)
                         || is_introduction
                         || !earlier.has(Tag::EVENT) && !subject.tags.contains(Tag::SCHOOL_WIDE));
+                let is_linked = subject.name_source != subject.sentence
+                    || is_introduction
+                    || sentence.heading.is_some()
+                    || earlier.has(Tag::ANY_EVENT | Tag::TRAVEL | Tag::OBJECT | Tag::PAYMENT)
+                    || find_topic(document, subject.sentence).is_some();
                 return Some((
                     scope,
                     if is_same_paragraph {
                         !is_other_event
                     } else {
-                        is_about_item
+                        is_about_item && is_linked
                     },
                 ));
             }
@@ -365,10 +521,13 @@ impl<'a> AudienceReader<'a> {
         let following = document
             .list_following(subject.sentence, 2)
             .take_while(|&index| !document.sentences[index].has(Tag::DATE));
-        let mut following = following.filter(|&index| {
-            document.share_paragraph(index, subject.sentence)
-                || document.get_words(index)[0].has(Tag::OTHER_FIELD)
-        });
+        let mut following = following
+            .filter(|&index| {
+                document.share_paragraph(index, subject.sentence)
+                    || document.get_words(index)[0].has(Tag::OTHER_FIELD)
+                    || has_restriction(document.get_words(index))
+            })
+            .filter(|&index| self.read_absentees(index).is_empty());
         following.find_map(|index| {
             let words = document.get_words(index);
             let is_open_to = words
@@ -389,28 +548,8 @@ impl<'a> AudienceReader<'a> {
     /// Returns the children whom a later sentence leaves out: "Reception will not be taking part."
     pub fn read_absentees(&self, sentence: usize) -> ChildSet {
         let words = self.document.get_words(sentence);
-        let is_absent = |index: &usize| {
-            let mut verbs = words[index + 1..].iter().skip_while(|token| {
-                token.has(Tag::PERSON | Tag::AUXILIARY | Tag::MODAL) && !token.has(Tag::NEGATION)
-            });
-            verbs.next().is_some_and(|token| token.has(Tag::NEGATION))
-                && verbs.take(3).any(|token| {
-                    token.is_any(&[
-                        "attend",
-                        "attending",
-                        "take part",
-                        "taking part",
-                        "going",
-                        "joining",
-                        "involved",
-                        "included",
-                        "coming",
-                    ])
-                })
-        };
         (0..words.len())
-            .filter(|&index| words[index].has(Tag::GROUP))
-            .filter(is_absent)
+            .filter(|&index| words[index].has(Tag::GROUP) && is_absent(words, index))
             .filter_map(|index| words[index].as_group())
             .fold(ChildSet::default(), |set, group| set | group.children)
     }
@@ -422,7 +561,9 @@ fn read_letter_scope(document: &Document) -> Option<Scope> {
     let read = |index: usize| Scope::read(document.get_words(index));
     if sentences.len() <= MAX_PERSONAL_SENTENCE_COUNT {
         let mut scopes = (0..sentences.len())
-            .filter(|&index| sentences[index].role != Role::Boilerplate)
+            .filter(|&index| {
+                sentences[index].role != Role::Boilerplate && !is_praise(document.get_words(index))
+            })
             .filter_map(|index| Some((index, read(index)?)));
         if let Some((index, scope)) = scopes.find(|(_, scope)| scope.has_names())
             && sentences[..index]
@@ -440,7 +581,13 @@ fn read_letter_scope(document: &Document) -> Option<Scope> {
             .clone()
             .filter(move |&index| sentences[index].role == role)
     };
-    let salutation = with_role(Role::Salutation).next();
+    let greets_group = |index: &usize| {
+        document.get_words(*index)[0].is_any(&["hello", "hi", "good morning", "good afternoon"])
+            && document.get_words(*index).at(1).has(Tag::GROUP)
+    };
+    let salutation = with_role(Role::Salutation)
+        .next()
+        .or_else(|| opening.clone().take(3).find(greets_group));
     let has_many_group_headings = || {
         sentences
             .iter()
@@ -448,7 +595,8 @@ fn read_letter_scope(document: &Document) -> Option<Scope> {
             .any(|sentence| sentence.role == Role::Heading && sentence.has(Tag::GROUP))
     };
     let titles = with_role(Role::Heading).filter(|&index| {
-        salutation.is_none_or(|salutation| index <= salutation + 1)
+        !is_past_news(document, index)
+            && salutation.is_none_or(|salutation| index <= salutation + 1)
             && sentences[..index]
                 .iter()
                 .all(|sentence| sentence.role != Role::Prose)
@@ -487,4 +635,58 @@ fn is_group_in_remark(words: &[Token]) -> bool {
             .skip_while(|token| token.has(Tag::GROUP) || token.is_and() || token.is_symbol(','))
             .take(1)
             .any(|token| token.has(Tag::VERB | Tag::CLAUSE_WORD))
+}
+
+/// Whether `words` praise a pupil to other readers: "Congratulations to Amy".
+fn is_praise(words: &[Token]) -> bool {
+    words
+        .windows(2)
+        .any(|pair| pair[0].is_any(&["well done", "congratulations"]) && pair[1].is("to"))
+}
+
+/// Whether `words` limit what the text has just announced: "This is for KS2 only".
+fn has_restriction(words: &[Token]) -> bool {
+    let refers_back = words.windows(2).any(|pair| {
+        pair[0].is_any(&["this", "it"])
+            && (pair[1].has(Tag::AUXILIARY | Tag::PARTICIPATION | Tag::ANY_EVENT))
+    });
+    refers_back && words.iter().any(|token| token.is("only"))
+}
+
+fn is_bulleted(document: &Document, sentence: usize) -> bool {
+    let start = document.sentences[sentence].tokens.start;
+    [document.tokens.before(start, 1), &document.tokens[start]]
+        .iter()
+        .any(|token| token.starts_line() && token.is_any_symbol(&[BULLET, '-', '*']))
+}
+
+/// Whether a heading reports what a group did: "Year 2 won the attendance cup".
+fn is_past_news(document: &Document, heading: usize) -> bool {
+    document
+        .get_words(heading)
+        .windows(2)
+        .any(|pair| pair[0].has(Tag::GROUP) && pair[1].term.tags.contains(Tag::VERB | Tag::PAST))
+}
+
+/// Whether `sentence` and the line above it each start with a group, as in a list with a line for each year.
+fn continues_group_list(document: &Document, sentence: usize) -> bool {
+    let is_entry = |index: usize| {
+        let line = &document.sentences[index];
+        !matches!(line.role, Role::Prose | Role::Subject)
+            && !line.has(Tag::DATE)
+            && document.get_words(index)[0].has(Tag::GROUP)
+    };
+    sentence > 0 && is_entry(sentence - 1) && is_entry(sentence)
+}
+
+fn changes_topic(document: &Document, sentence: usize) -> bool {
+    document.get_words(sentence)[0].is_any(&[
+        "separately",
+        "meanwhile",
+        "finally",
+        "lastly",
+        "on another note",
+        "on a separate note",
+        "in other news",
+    ])
 }

@@ -1,6 +1,7 @@
 //! Works out which children, and which school, a text concerns.
 
 mod context;
+mod relevance;
 mod roster;
 mod school;
 mod scope;

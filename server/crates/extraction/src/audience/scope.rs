@@ -2,6 +2,7 @@
 
 use std::ops::Range;
 
+use super::relevance::{Relevance, is_organiser, rate_relevance};
 use super::{ChildSet, Roster};
 use crate::ReviewReason;
 use crate::entity::GroupKind;
@@ -17,6 +18,16 @@ pub struct Addressees {
     pub doubt: Option<ReviewReason>,
 }
 
+impl Addressees {
+    /// Asks a member to confirm the children, unless another doubt already does.
+    pub fn with_doubt(self) -> Self {
+        Self {
+            doubt: self.doubt.or(Some(ReviewReason::UnknownChild)),
+            ..self
+        }
+    }
+}
+
 /// The default is the whole school.
 #[derive(Debug, Clone, Default)]
 pub struct Scope {
@@ -26,8 +37,10 @@ pub struct Scope {
     possibly_in_classes: ChildSet,
     pub excluded: ChildSet,
     label: Option<Range<usize>>,
-    /// The only group may be running the event for others.
-    has_organiser: bool,
+    /// The group may be running the event for others, or may only describe a room or a teacher.
+    pub is_doubtful: bool,
+    /// It is "all other year groups", so the groups before it are to be excluded.
+    pub is_remainder: bool,
 }
 
 impl Scope {
@@ -37,7 +50,18 @@ impl Scope {
         if !tags.intersects(Tag::GROUP | Tag::WHOLE_SCHOOL) {
             return None;
         }
-        let mut scope = Self::default();
+        let groups = (0..words.len()).filter(|&index| words[index].has(Tag::GROUP));
+        let best_relevance = groups
+            .map(|index| rate_relevance(words, index))
+            .max()
+            .filter(|relevance| *relevance > Relevance::None);
+        if best_relevance.is_none() && !tags.contains(Tag::WHOLE_SCHOOL) {
+            return None;
+        }
+        let mut scope = Self {
+            is_remainder: tags.contains(Tag::REMAINDER) && best_relevance.is_none(),
+            ..Self::default()
+        };
         let mut is_excluding = false;
         for (index, token) in words.iter().enumerate() {
             let Some(group) = token.as_group() else {
@@ -53,6 +77,8 @@ impl Scope {
             let is_organiser = group.kind != GroupKind::Name && is_organiser(words, index);
             if is_excluding {
                 scope.excluded |= group.children;
+            } else if Some(rate_relevance(words, index)) != best_relevance {
+                continue;
             } else if group.kind == GroupKind::Name {
                 scope.named |= group.children;
             } else if !((is_organiser && tags.contains(Tag::EVERYONE))
@@ -66,11 +92,26 @@ impl Scope {
                 };
                 *members = Some(members.unwrap_or_default() | group.children);
                 scope.possibly_in_classes |= group.possible_children;
-                scope.has_organiser |= is_organiser || tags.contains(Tag::WHOLE_SCHOOL);
+                scope.is_doubtful |= is_organiser
+                    || tags.contains(Tag::WHOLE_SCHOOL)
+                    || best_relevance == Some(Relevance::Weak);
                 scope.label.get_or_insert(token.span());
             }
         }
         Some(scope)
+    }
+
+    /// The whole school without `excluded`.
+    pub fn from_excluded(excluded: ChildSet) -> Self {
+        Self {
+            excluded,
+            ..Self::default()
+        }
+    }
+
+    /// The children in the groups that this scope names.
+    pub fn get_members(&self) -> ChildSet {
+        self.named | self.in_years.unwrap_or_default() | self.in_classes.unwrap_or_default()
     }
 
     pub fn is_whole_school(&self) -> bool {
@@ -101,7 +142,7 @@ impl Scope {
         let (children, doubt) = match members & pupils {
             children if !children.is_empty() => (
                 children,
-                (self.has_organiser && children != pupils).then_some(ReviewReason::UnknownChild),
+                (self.is_doubtful && children != pupils).then_some(ReviewReason::UnknownChild),
             ),
             _ if !possible.is_empty() => (possible, Some(ReviewReason::UnknownChild)),
             none if self.label.is_some() || !self.excluded.is_empty() => {
@@ -115,21 +156,4 @@ impl Scope {
             doubt,
         }
     }
-}
-
-/// Whether the group at `index` runs the event: "led by Year 6", "Year 6 are organising".
-fn is_organiser(words: &[Token], index: usize) -> bool {
-    let verb = words[index + 1..]
-        .iter()
-        .take(5)
-        .find(|token| !token.has(Tag::AUXILIARY | Tag::MODAL | Tag::PERSON | Tag::ADVERB));
-    let agent_marker = words.before(
-        index,
-        if words.before(index, 1).has(Tag::DETERMINER) {
-            2
-        } else {
-            1
-        },
-    );
-    agent_marker.is("by") || verb.is_some_and(|verb| verb.has(Tag::ORGANISER))
 }

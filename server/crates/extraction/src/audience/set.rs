@@ -105,6 +105,23 @@ impl YearSet {
         )
     }
 
+    /// The years from which children move up into these.
+    pub fn to_previous_years(self) -> Self {
+        let p1_bit = 1 << (BEFORE_P1_BIT + 1);
+        Self((self.0 & !p1_bit) >> 1 | u32::from(self.0 & p1_bit != 0))
+    }
+
+    /// These years and the later ones of the same system.
+    pub fn extend_upwards(self) -> Self {
+        let is_scottish = self.0.trailing_zeros() > BEFORE_P1_BIT;
+        self.extend_to(Self::parse(if is_scottish { "S6" } else { "Y14" }))
+    }
+
+    /// These years and the earlier ones of the same system.
+    pub fn extend_downwards(self) -> Self {
+        Self::parse("N").extend_to(self)
+    }
+
     /// Both sets and every year between their first years.
     pub fn extend_to(self, last: Self) -> Self {
         let (low, high) = (self.0.trailing_zeros(), last.0.trailing_zeros());

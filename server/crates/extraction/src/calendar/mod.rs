@@ -96,6 +96,34 @@ struct Position<'a> {
     index: usize,
 }
 
+impl Position<'_> {
+    /// Whether the text gives the date as an estimate or a guess between two: "on or around 3 May", "3 or 4 May".
+    fn is_approximate(&self) -> bool {
+        let (previous, next) = (
+            self.words.before(self.index, 1),
+            self.words.at(self.index + 1),
+        );
+        let has_alternative = (previous.is("or")
+            && self.words.before(self.index, 2).has(Tag::DATE))
+            || (next.is("or") && self.words.at(self.index + 2).has(Tag::DATE));
+        let is_choice = self
+            .sentence
+            .has(Tag::SITTING | Tag::BOOKING | Tag::PRONOUN | Tag::ACTION | Tag::TIME);
+        previous.is_any(&["around", "approx", "approximately"]) || (has_alternative && !is_choice)
+    }
+
+    /// Counts the days after the date that "for three days" or "for two nights" adds, up to a school week.
+    fn count_extra_days(&self) -> Option<i64> {
+        let count =
+            self.words.at(self.index + 2).as_count().filter(|count| {
+                self.words.at(self.index + 1).is("for") && (2..=5).contains(count)
+            })?;
+        let unit = self.words.at(self.index + 3);
+        (unit.is_plural && unit.is_any(&["day", "night"]))
+            .then(|| i64::from(count) - i64::from(unit.is("day")))
+    }
+}
+
 /// Resolves each of `expressions`. The letter's own date, and an expression that names no day, give `None`.
 pub fn resolve_dates(
     tokens: &[Token],
@@ -270,6 +298,22 @@ fn find_month_end(date: NaiveDate, month: u32) -> Option<NaiveDate> {
         .pred_opt()
 }
 
+/// The `ordinal`th `weekday`, or else the last, of the first `month` that has not ended before `date`.
+fn find_weekday_of_month(
+    date: NaiveDate,
+    weekday: Weekday,
+    ordinal: Option<u8>,
+    month: u32,
+) -> Option<NaiveDate> {
+    let month_end = find_month_end(date, month)?;
+    match ordinal {
+        Some(ordinal) => {
+            NaiveDate::from_weekday_of_month_opt(month_end.year(), month, weekday, ordinal)
+        }
+        None => find_weekday_from(add_days(month_end, -6)?, weekday),
+    }
+}
+
 fn find_monday(date: NaiveDate) -> Option<NaiveDate> {
     add_days(date, -i64::from(date.weekday().num_days_from_monday()))
 }
@@ -373,6 +417,26 @@ impl Context {
                 find_month_end(self.written_on, month)?,
                 Basis::Calendar,
             )),
+            DateExpression::DayOfMonth { day, months_ahead } => Some(ResolvedDate::new(
+                self.written_on
+                    .with_day(1)?
+                    .checked_add_months(Months::new(months_ahead))?
+                    .with_day(day)?,
+                Basis::Calendar,
+            )),
+            DateExpression::WeekdayOfMonth { .. }
+                if is_past_tense(position.words, position.index) =>
+            {
+                None
+            }
+            DateExpression::WeekdayOfMonth {
+                weekday,
+                ordinal,
+                month,
+            } => Some(mark_ambiguous(ResolvedDate::new(
+                find_weekday_of_month(self.today, weekday, ordinal, month)?,
+                Basis::Anchored,
+            ))),
             DateExpression::WeekdayRange => None,
         }
     }
@@ -385,7 +449,17 @@ impl Context {
     ) -> Option<ResolvedDate> {
         let date = year::resolve_day(first, self, position)?;
         let Some(last) = last else {
-            return Some(date);
+            let date = ResolvedDate {
+                end: position
+                    .count_extra_days()
+                    .and_then(|day_count| add_days(date.start, day_count)),
+                ..date
+            };
+            return Some(if position.is_approximate() && date.doubt.is_none() {
+                date.with_doubt(ReviewReason::ToBeConfirmed, None)
+            } else {
+                date
+            });
         };
         let end = year::find_day_after(last, date.start)
             .filter(|end| (1..=MAX_RANGE_DAYS).contains(&(*end - date.start).num_days()));
@@ -410,16 +484,20 @@ impl Context {
             |day: NaiveDate| find_weekday_from(add_days(find_monday(day)?, 7)?, weekday);
         let heads_row = position.index == 0 || position.sentence.role == Role::Row;
         match qualifier {
-            WeekdayQualifier::Last => None,
+            WeekdayQualifier::Last | WeekdayQualifier::Unresolvable => None,
             WeekdayQualifier::BeforeAnchor => {
                 self.resolve_anchored(|anchor| find_weekday_from(add_days(anchor, -7)?, weekday))
             }
-            WeekdayQualifier::AfterAnchor => self.resolve_anchored(find_next),
+            WeekdayQualifier::AfterAnchor => {
+                self.resolve_anchored(|_| find_next(self.anchor?.get_last_day()))
+            }
             WeekdayQualifier::WithinAnchor if self.anchor.is_some() => {
                 self.resolve_anchored(|anchor| find_weekday_from(find_monday(anchor)?, weekday))
             }
-            WeekdayQualifier::WeekAfter => {
-                self.resolve_relative(Basis::Weekday, position, |day| add_days(find_next(day)?, 7))
+            WeekdayQualifier::WeeksAfter(week_count) => {
+                self.resolve_relative(Basis::Weekday, position, |day| {
+                    add_days(find_next(day)?, 7 * i64::from(week_count))
+                })
             }
             WeekdayQualifier::Every { interval_weeks } => {
                 let start = if position.sentence.has(Tag::NEXT_WEEK) {

@@ -11,6 +11,10 @@ use crate::vocabulary::Tag;
 const LOOKBACK_SENTENCE_COUNT: usize = 12;
 const LOOKAHEAD_SENTENCE_COUNT: usize = 3;
 const CUE_DISTANCE: usize = 4;
+/// How many priced lines can stand between a price per child and the request to pay it.
+const MAX_BREAKDOWN_LENGTH: usize = 5;
+const SUPPLIER_DISTANCE: usize = 7;
+const MIN_GROUP_TOTAL_PENCE: i32 = 10_000;
 
 /// Lists the indexes of the amounts in `words` that are not spending money, prizes or sums raised.
 fn list_costs(words: &[Token]) -> impl Iterator<Item = usize> + Clone {
@@ -31,29 +35,122 @@ fn list_costs(words: &[Token]) -> impl Iterator<Item = usize> + Clone {
             .take_while(is_same_part);
         words[index].as_amount().is_some_and(|pence| pence > 0)
             && !before.chain(after).any(|token| token.has(Tag::NOT_COST))
-            && !words.before(index, 1).has(Tag::FORMER)
-            && !words.before(index, 1).is_any(&["was", "rrp"])
+            && !is_former(words, index)
+            && !is_group_total(words, index)
+            && !is_in_price_range(words, index)
+            && !words.at(index + 1).is("buy")
     })
+}
+
+/// Whether the amount at `index` no longer holds or is taken off: "reduced from £16", "less £50".
+fn is_former(words: &[Token], index: usize) -> bool {
+    let previous = words.before(index, 1);
+    previous.has(Tag::FORMER)
+        || previous.is_any(&["was", "rrp", "less", "minus", "not"])
+        || (previous.is("from") && words.before(index, 2).is_any(&["down", "reduced", "up"]))
+}
+
+/// Whether the amount at `index` is for the whole group: "the coach costs £400".
+fn is_group_total(words: &[Token], index: usize) -> bool {
+    let lead = words[..index]
+        .iter()
+        .rev()
+        .take(SUPPLIER_DISTANCE)
+        .take_while(|token| token.is_word());
+    words[index]
+        .as_amount()
+        .is_some_and(|pence| pence >= MIN_GROUP_TOTAL_PENCE)
+        && !is_per_child(words, index)
+        && lead.into_iter().any(|token| token.has(Tag::SUPPLIER))
+}
+
+/// Whether the amount at `index` is an end of a range of prices: "packs start from £12", "from £12 to £40".
+fn is_in_price_range(words: &[Token], index: usize) -> bool {
+    let opens_range = |first: usize| {
+        words.before(first, 1).is("between")
+            || (words.before(first, 1).is("from")
+                && !words
+                    .before(first, 2)
+                    .has(Tag::MOVE | Tag::NOTICE | Tag::PREPOSITION)
+                && words
+                    .at(first + 2)
+                    .as_amount()
+                    .is_none_or(|last| Some(last) > words[first].as_amount()))
+    };
+    opens_range(index) || (words.before(index, 2).has(Tag::AMOUNT) && opens_range(index - 2))
+}
+
+fn is_per_child(words: &[Token], index: usize) -> bool {
+    words[index + 1..]
+        .iter()
+        .take(3)
+        .take_while(|token| token.is_word())
+        .any(|token| {
+            token.is_any(&[
+                "per child",
+                "per pupil",
+                "per student",
+                "per head",
+                "child",
+                "children",
+                "pupil",
+            ])
+        })
+}
+
+/// Whether the amount at `index` is the one that the school asks for: "we ask you for £9".
+fn is_asked_for(words: &[Token], index: usize) -> bool {
+    words[..index]
+        .iter()
+        .rev()
+        .take(CUE_DISTANCE)
+        .take_while(|token| token.is_word())
+        .any(|token| token.is_any(&["ask", "asking", "we ask", "we would ask"]))
+}
+
+/// Whether the amount at `index` is for one of several occasions: "£4 per session", "£4 a week".
+fn is_rate(words: &[Token], index: usize) -> bool {
+    let (next, unit) = (words.at(index + 1), words.at(index + 2));
+    next.is_any(&["a day", "per day", "each week"])
+        || (next.is_any(&["a", "per", "each"]) && unit.is_any(&["week", "session", "lesson"]))
+}
+
+/// Whether `words` ask for a part of a price: "the rest", "the first payment", "what you still owe".
+fn asks_for_part(words: &[Token]) -> bool {
+    let is_part = |pair: &[Token]| {
+        let is_numbered = pair[0].is_any(&[
+            "first",
+            "second",
+            "third",
+            "next",
+            "final",
+            "last",
+            "remaining",
+        ]) && pair[1].has(Tag::PAYMENT);
+        is_numbered
+            || (pair[0].is("the") && pair[1].is_any(&["rest", "remainder"]))
+            || (pair[0].is("still") && pair[1].is_any(&["owe", "owing"]))
+    };
+    words.windows(2).any(is_part)
+}
+
+fn is_bracketed(words: &[Token], index: usize) -> bool {
+    words[..index]
+        .iter()
+        .rev()
+        .find(|token| token.is_any_symbol(&['(', ')']))
+        .is_some_and(|token| token.is_symbol('('))
 }
 
 /// Returns the one cost that `words` state. Of several, the one per child or the one now owed counts.
 fn choose_cost(words: &[Token]) -> Option<i32> {
-    let mut costs = list_costs(words);
-    let is_bracketed = |index: usize| {
-        words[..index]
-            .iter()
-            .rev()
-            .find(|token| token.is_any_symbol(&['(', ')']))
-            .is_some_and(|token| token.is_symbol('('))
-    };
-    let mut unbracketed = costs.clone().filter(|&index| !is_bracketed(index));
+    let has_total = list_costs(words).any(|index| !is_rate(words, index));
+    let mut costs = list_costs(words).filter(move |&index| !(has_total && is_rate(words, index)));
+    let mut unbracketed = costs.clone().filter(|&index| !is_bracketed(words, index));
     if costs.clone().count() == 1 || unbracketed.clone().count() == 1 {
         return words[unbracketed.next().or(costs.next())?].as_amount();
     }
     let is_chosen = |index: &usize| {
-        let is_per_child = words[index + 1..].iter().take(2).any(|token| {
-            token.is_any(&["per child", "per pupil", "per student", "child", "children"])
-        });
         let is_owed = words[index + 1..]
             .iter()
             .take(3)
@@ -61,15 +158,9 @@ fn choose_cost(words: &[Token]) -> Option<i32> {
             .any(|token| {
                 token.has(Tag::DUE) || token.is_any(&["outstanding", "remaining", "owing", "left"])
             });
-        let is_asked = words.before(*index, 1).is("for")
-            && words[..*index]
-                .iter()
-                .rev()
-                .take(3)
-                .any(|token| token.has(Tag::REQUEST | Tag::COST));
-        is_per_child
+        is_per_child(words, *index)
+            || is_asked_for(words, *index)
             || is_owed
-            || is_asked
             || words.before(*index, 1).is_any(&[
                 "to",
                 "just",
@@ -104,7 +195,7 @@ pub fn find_own_amount(document: &Document, clause: Range<usize>) -> Option<i32>
     };
     list_costs(words)
         .filter(is_stage)
-        .last()
+        .max_by_key(|&index| !is_bracketed(words, index))
         .and_then(|index| words[index].as_amount())
         .or_else(|| choose_cost(words))
 }
@@ -130,6 +221,7 @@ pub fn find_nearby_amount(
         });
     let following = document.list_following(sentence, LOOKAHEAD_SENTENCE_COUNT);
     let is_near = |index: &usize| document.share_paragraph(*index, sentence);
+    let is_part = asks_for_part(document.get_words(sentence));
     let states_price = |index: &usize| {
         let (other, words) = (&document.sentences[*index], document.get_words(*index));
         let deadline_count = words
@@ -141,16 +233,17 @@ pub fn find_nearby_amount(
         let is_right_stage = request
             .payment_stage
             .is_none_or(|stage| words.iter().any(|token| token.is(stage)));
-        let is_rate = request.is_payment
-            && words
-                .iter()
-                .any(|token| token.is_any(&["a day", "per day"]));
+        let is_rate = request.is_payment && list_costs(words).all(|cost| is_rate(words, cost));
+        let is_whole_price = is_part
+            && request.payment_stage.is_none()
+            && !asks_for_part(words)
+            && !other.has(Tag::DUE);
         let is_history =
             other.has(Tag::SETTLED) || (other.has(Tag::PAST) && !other.has(Tag::COST | Tag::DUE));
         other.has(Tag::AMOUNT)
             && list_costs(words).next().is_some()
             && is_right_stage
-            && !(is_other_payment || is_rate || is_history)
+            && !(is_other_payment || is_rate || is_whole_price || is_history)
     };
     let nearest = [sentence]
         .into_iter()
@@ -162,10 +255,20 @@ pub fn find_nearby_amount(
         let other = &document.sentences[*index];
         other.has(Tag::COST) && (!other.has(Tag::ON_THE_DAY) || other.has(Tag::BOOKING))
     };
+    let states_share = |index: &usize| {
+        let words = document.get_words(*index);
+        let is_debt = words
+            .iter()
+            .any(|token| token.is_any(&["owe", "owing", "arrears", "overdrawn"]));
+        (is_debt
+            || list_costs(words).any(|cost| is_asked_for(words, cost) || is_per_child(words, cost)))
+            && is_price(index)
+    };
     let index = priced
         .clone()
-        .take(6)
-        .find(is_price)
+        .take(MAX_BREAKDOWN_LENGTH)
+        .find(states_share)
+        .or_else(|| priced.clone().take(MAX_BREAKDOWN_LENGTH).find(is_price))
         .or_else(|| priced.next())?;
     choose_cost(document.get_words(index))
 }
@@ -186,10 +289,16 @@ pub fn find_amount_on_the_day(
             || (name_tags.contains(Tag::PREPARATION | Tag::SCHOOL_WIDE)
                 && !tags.intersects(Tag::BY))
     };
+    let is_for_sale = |words: &&[Token]| {
+        words
+            .iter()
+            .any(|token| token.is_any(&["on sale", "sell", "selling", "sold"]))
+    };
     let nearby = passage
         .iter()
         .take(4)
-        .map(|&index| document.get_words(index));
+        .map(|&index| document.get_words(index))
+        .filter(|words| !is_for_sale(words));
     let is_row_price = !clause
         .collect_tags()
         .intersects(Tag::CLAUSE_WORD | Tag::TRIP);

@@ -1,8 +1,10 @@
 //! Chooses an item's own time among the times around it.
 
-use chrono::{NaiveTime, TimeDelta, Timelike};
+use std::ops::RangeInclusive;
 
-use crate::audience::Scope;
+use chrono::{TimeDelta, Timelike};
+
+use crate::audience::{ChildSet, Scope};
 use crate::document::Document;
 use crate::entity::Time;
 use crate::mention::Mention;
@@ -11,6 +13,10 @@ use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const CUE_DISTANCE: usize = 6;
+/// Without am or pm, a coach that leaves in these hours may leave at dawn or at dusk.
+const AMBIGUOUS_DEPARTURE_HOURS: RangeInclusive<u32> = 17..=18;
+/// Without am or pm, only a journey or a breakfast club starts in this hour of the morning.
+const BEFORE_SCHOOL_HOUR: u32 = 7;
 
 /// What the words before a time say that it is, from the least to the most like an event's start.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
@@ -47,6 +53,7 @@ fn read_cue(words: &[Token], index: usize) -> Cue {
     });
     match cue {
         _ if next.is("start") => Cue::Start,
+        _ if is_conclusion(words, index) => Cue::End,
         Some(token) if token.has(Tag::RETURN) && words.before(index, 1).is("from") => Cue::None,
         _ if next.is_any(&["finish", "pick up"]) => Cue::End,
         _ if next.is("for")
@@ -62,6 +69,18 @@ fn read_cue(words: &[Token], index: usize) -> Cue {
         {
             Cue::End
         }
+        _ if words.before(index, 1).is("for")
+            && (words.before(index, 2).is_any(&[
+                "in",
+                "here",
+                "there",
+                "in school",
+                "at school",
+                "to school",
+            ]) || words.before(index, 2).has(Tag::ROOM)) =>
+        {
+            Cue::Arrival
+        }
         Some(_) if is_after_doors => Cue::Arrival,
         Some(token) if token.has(Tag::BY) && is_after_return => Cue::End,
         Some(token) if token.has(Tag::BY) => Cue::Arrival,
@@ -70,17 +89,63 @@ fn read_cue(words: &[Token], index: usize) -> Cue {
     }
 }
 
-fn list_times(words: &[Token]) -> impl Iterator<Item = (Time, Cue)> {
-    (0..words.len()).filter_map(|index| Some((words[index].as_time()?, read_cue(words, index))))
+/// Whether the time at `index` ends an outing or a session: "we leave the zoo at 2pm", "it is over by 5pm".
+fn is_conclusion(words: &[Token], index: usize) -> bool {
+    let lead = &words[index.saturating_sub(CUE_DISTANCE)..index];
+    let leaves_venue = lead
+        .windows(3)
+        .any(|run| run[0].has(Tag::DEPARTURE) && run[1].is("the") && run[2].has(Tag::VENUE));
+    leaves_venue
+        || lead.windows(3).any(|run| {
+            run[0].has(Tag::AUXILIARY)
+                && run[1].is_any(&["over", "done", "finished"])
+                && run[2].is_any(&["at", "by"])
+        })
 }
 
-/// Returns the time of a deadline: the one beside its date.
+/// Whether the time at `index` no longer holds: "instead of the usual 3.15pm", "moved from 6pm".
+fn is_former(words: &[Token], index: usize) -> bool {
+    let mut lead = words[..index].iter().rev().skip_while(|token| {
+        token.has(Tag::DETERMINER | Tag::ADJECTIVE) || token.is_any(&["at", "time", "of"])
+    });
+    let is_replaced = words[index + 1..].collect_tags().contains(Tag::TIME);
+    lead.next().is_some_and(|token| {
+        token.is_any(&["not", "instead of", "rather than"])
+            || is_replaced
+                && (token.has(Tag::FORMER)
+                    || token.is("from") && words.before(index, 2).has(Tag::MOVE))
+    })
+}
+
+/// Whether the text leaves the half of the day of a departure open: "the coach leaves at 6.30".
+fn is_ambiguous_departure(words: &[Token], time: Time) -> bool {
+    time.is_half_day_assumed
+        && AMBIGUOUS_DEPARTURE_HOURS.contains(&time.start.hour())
+        && words.collect_tags().contains(Tag::DEPARTURE)
+        && !words.collect_tags().contains(Tag::EVENING)
+}
+
+fn list_times(words: &[Token]) -> impl Iterator<Item = (Time, Cue)> {
+    let times = (0..words.len()).filter_map(|index| Some((index, words[index].as_time()?)));
+    times
+        .filter(|&(index, time)| !is_former(words, index) && !is_ambiguous_departure(words, time))
+        .map(|(index, time)| (time, read_cue(words, index)))
+}
+
+/// Returns the time of a deadline: the one beside its date, or that of "closes at".
 pub fn find_deadline_time(document: &Document, mention: &Mention) -> Option<Time> {
     let distance = |index: &usize| index.abs_diff(mention.date_token);
+    let is_closing_time = |index: usize| {
+        document.tokens.before(index, 1).is("at")
+            && document.tokens.before(index, 2).has(Tag::CLOSE | Tag::DUE)
+    };
     let index = mention
         .clause
         .clone()
-        .filter(|index| document.tokens[*index].has(Tag::TIME) && distance(index) <= 3)
+        .filter(|index| {
+            document.tokens[*index].has(Tag::TIME)
+                && (distance(index) <= 3 || is_closing_time(*index))
+        })
         .min_by_key(distance)?;
     document.tokens[index]
         .as_time()
@@ -94,21 +159,41 @@ pub fn find_event_time(
     passage: &[usize],
     name_tags: Tag,
 ) -> Option<Time> {
-    let own = list_times(&document.tokens[mention.clause.clone()]);
+    let own = list_times(document.widen_clause(mention.sentence, mention.clause.clone()));
     if name_tags.intersects(Tag::SCHOOL_CALENDAR) {
-        let is_closed_all_day = name_tags.intersects(Tag::CLOSURE | Tag::SHUT)
+        let closes_at_time = document.tokens[mention.clause.clone()]
+            .windows(3)
+            .any(|run| {
+                run[0].has(Tag::SHUT) && run[1].is_any(&["at", "from"]) && run[2].has(Tag::TIME)
+            });
+        let is_closed_all_day = !closes_at_time
+            && name_tags.intersects(Tag::CLOSURE | Tag::SHUT)
             && !name_tags.contains(Tag::TERM_BOUNDARY);
-        let nearby = passage
-            .iter()
-            .take(2)
-            .filter(|&&index| index > mention.sentence);
-        let finish_times = nearby
+        let is_late_start = document.tokens[mention.clause.clone()].iter().any(|token| {
+            token.is_any(&[
+                "late start",
+                "later start",
+                "delayed start",
+                "late opening",
+                "open late",
+            ])
+        });
+        let nearby = passage.iter().take(2).filter(|&&index| {
+            index > mention.sentence && !is_about_other_matter(document, mention, index)
+        });
+        let changed_times = nearby
             .flat_map(|&index| list_times(document.get_words(index)))
-            .filter(|(_, cue)| *cue == Cue::End);
+            .filter(|(_, cue)| {
+                if is_late_start {
+                    matches!(cue, Cue::Arrival | Cue::Start)
+                } else {
+                    *cue == Cue::End
+                }
+            });
         return own
             .map(|(time, _)| time)
             .next()
-            .or_else(|| finish_times.last().map(|(time, _)| time))
+            .or_else(|| changed_times.last().map(|(time, _)| time))
             .filter(|time| {
                 !is_closed_all_day
                     || time.end.is_some()
@@ -137,21 +222,15 @@ pub fn find_event_time(
         .rev()
         .filter(|(_, cue, _)| *cue != Cue::End)
         .max_by_key(rank)?;
-    let mut time = best.0;
     // No time is better than a guess between equals.
     if !best.2
         && times
             .iter()
-            .any(|other| rank(&other) == rank(&best) && other.0.start < time.start)
+            .any(|other| rank(&other) == rank(&best) && other.0.start < best.0.start)
     {
         return None;
     }
-    let is_evening = (name_tags | mention.tags).contains(Tag::EVENING)
-        && time.is_half_day_assumed
-        && time.start.hour() < 10;
-    if is_evening {
-        time = shift_to_evening(time);
-    }
+    let time = move_to_evening(best.0, name_tags | mention.tags);
     let stated_end = times
         .iter()
         .find(|(end, cue, _)| *cue == Cue::End && end.start > time.start);
@@ -161,14 +240,72 @@ pub fn find_event_time(
     })
 }
 
+/// Moves a `time` without am or pm to the evening, where the event with `tags` is not one for the morning.
+fn move_to_evening(time: Time, tags: Tag) -> Time {
+    let is_before_school = time.start.hour() == BEFORE_SCHOOL_HOUR
+        && tags.intersects(Tag::EVENT | Tag::SITTING)
+        && !tags.intersects(
+            Tag::TRIP
+                | Tag::DEPARTURE
+                | Tag::ARRIVAL
+                | Tag::TRAVEL
+                | Tag::SIDE_ACTIVITY
+                | Tag::DAY_PART,
+        );
+    if !(time.is_half_day_assumed
+        && time.start.hour() < 10
+        && (tags.contains(Tag::EVENING) || is_before_school))
+    {
+        return time;
+    }
+    let end = time.end.map(|end| {
+        if end.hour() < 12 {
+            end + TimeDelta::hours(12)
+        } else {
+            end
+        }
+    });
+    Time {
+        start: time.start + TimeDelta::hours(12),
+        end,
+        ..time
+    }
+}
+
+/// Whether `sentence` is about a side activity ("Lunch is at 12.30"), or about today and not the event's day.
+fn is_about_other_matter(document: &Document, mention: &Mention, sentence: usize) -> bool {
+    let (clause, words) = (
+        &document.tokens[mention.clause.clone()],
+        document.get_words(sentence),
+    );
+    let subject = words
+        .iter()
+        .take_while(|token| !token.has(Tag::TIME | Tag::CLAUSE_WORD | Tag::VERB));
+    let is_side_activity = subject
+        .filter(|token| token.has(Tag::SIDE_ACTIVITY))
+        .any(|activity| !clause.iter().any(|token| token.is(activity.term.text)));
+    is_side_activity
+        || words
+            .iter()
+            .filter_map(|token| document.get_date(token))
+            .any(|date| date.start == document.today && date.start != mention.date.start)
+}
+
 /// Whether the times in the undated `sentence` are those of the event and not of the school's routine.
 fn describes_time(document: &Document, mention: &Mention, sentence: usize) -> bool {
     let other = &document.sentences[sentence];
     let is_cued = other
         .has(Tag::START | Tag::DEPARTURE | Tag::RETURN | Tag::SCHEDULE | Tag::END | Tag::ARRIVAL)
         || other.role == Role::Row;
+    let is_daily_session = mention.date.end.is_some() && other.role != Role::Prose;
+    let is_routine = (other.has(Tag::STANDING | Tag::COURTESY) && !is_daily_session)
+        || document
+            .get_words(sentence)
+            .iter()
+            .any(|token| token.is_any(&["as normal", "as usual"]));
     other.has(Tag::TIME)
-        && (other.has(Tag::DEPARTURE) || !other.has(Tag::STANDING | Tag::COURTESY))
+        && !is_about_other_matter(document, mention, sentence)
+        && (other.has(Tag::DEPARTURE) || !is_routine)
         && (is_cued || document.share_paragraph(sentence, mention.sentence))
 }
 
@@ -186,19 +323,26 @@ pub fn find_slots(
     let runs = [clause]
         .into_iter()
         .chain(later.map(|&index| document.get_words(index)));
-    let slots: Vec<_> = runs
+    let mut slots: Vec<_> = runs
         .flat_map(|words| pair_groups_with_times(words, name_tags.intersects(Tag::SCHOOL_CALENDAR)))
+        .map(|slot| Slot {
+            time: move_to_evening(slot.time, name_tags | mention.tags),
+            ..slot
+        })
         .collect();
     if slots.len() > 1 {
-        let mut slots = slots;
-        // "6 to 7, then 7.15 to 8.30" stays in the evening.
-        for index in 1..slots.len() {
-            if slots[index].time.is_half_day_assumed
-                && slots[index].time.start.hour() < 10
-                && slots[index - 1].time.start.hour() >= 17
-            {
-                slots[index].time = shift_to_evening(slots[index].time);
-            }
+        let named = slots
+            .iter()
+            .filter_map(|slot| slot.scope.as_ref())
+            .fold(ChildSet::default(), |named, scope| {
+                named | scope.get_members()
+            });
+        for scope in slots
+            .iter_mut()
+            .filter_map(|slot| slot.scope.as_mut())
+            .filter(|scope| scope.is_remainder)
+        {
+            *scope = Scope::from_excluded(named);
         }
         return slots;
     }
@@ -231,6 +375,30 @@ fn pair_groups_with_times(words: &[Token], counts_finishes: bool) -> Vec<Slot> {
     let Some(&first) = times.first() else {
         return Vec::new();
     };
+    // "School closes at 1.30pm (Nursery at 11.30am)."
+    if let [usual, exception] = times[..]
+        && let Some(bracket) = (usual..exception)
+            .find(|&index| words[index].is_symbol('(') && words[index + 1].has(Tag::GROUP))
+        && !words[bracket..exception]
+            .iter()
+            .any(|token| token.is_symbol(')'))
+        && Scope::read(&words[..bracket]).is_none()
+        && let Some(group) = Scope::read(&words[bracket..exception])
+    {
+        let slots = [
+            (usual, Scope::from_excluded(group.get_members())),
+            (exception, group),
+        ];
+        return slots
+            .into_iter()
+            .filter_map(|(index, scope)| {
+                Some(Slot {
+                    time: words[index].as_time()?,
+                    scope: Some(scope),
+                })
+            })
+            .collect();
+    }
     let is_time_first = Scope::read(&words[..first]).is_none()
         || Scope::read(&words[times[times.len() - 1]..]).is_some()
             && words[first..]
@@ -256,19 +424,4 @@ fn pair_groups_with_times(words: &[Token], counts_finishes: bool) -> Vec<Slot> {
         })
     };
     times.iter().enumerate().filter_map(read_slot).collect()
-}
-
-fn shift_to_evening(time: Time) -> Time {
-    let shift = |clock: NaiveTime| {
-        if clock.hour() < 12 {
-            clock + TimeDelta::hours(12)
-        } else {
-            clock
-        }
-    };
-    Time {
-        start: shift(time.start),
-        end: time.end.map(shift),
-        ..time
-    }
 }

@@ -18,11 +18,11 @@ pub const FIRST_WORD: Tag = Tag::WEEKDAY
     .union(Tag::ANCHORED_DAY)
     .union(Tag::SAME_DATE)
     .union(Tag::SAME_DAY)
-    .union(Tag::FIXED_DAY)
     .union(Tag::WEEK_END)
     .union(Tag::MONTH_END)
     .union(Tag::CARDINAL)
-    .union(Tag::RECURRING);
+    .union(Tag::RECURRING)
+    .union(Tag::NAMED_DAY);
 const MAX_LIST_LENGTH: usize = 16;
 /// How many tokens before "from" a verb such as "moved" can stand.
 const MOVE_CUE_DISTANCE: usize = 8;
@@ -56,6 +56,17 @@ pub enum DateExpression {
     WeekEnd(i64),
     /// The last day of the given month, or else of this one.
     MonthEnd(Option<u32>),
+    /// "The 28th of this month", "the 3rd of next month".
+    DayOfMonth {
+        day: u32,
+        months_ahead: u32,
+    },
+    /// "The first Monday in April". An `ordinal` of `None` is the last.
+    WeekdayOfMonth {
+        weekday: Weekday,
+        ordinal: Option<u8>,
+        month: u32,
+    },
     /// "Monday to Friday", which names no dates.
     WeekdayRange,
 }
@@ -74,18 +85,25 @@ type Dates = Vec<(DateExpression, Range<usize>)>;
 pub fn parse_dates(tokens: &[Token], start: usize, heading_month: Option<u32>) -> Option<Dates> {
     let token = &tokens[start];
     let is_first_word = token.has(FIRST_WORD) || token.as_number().is_some();
-    if !(is_first_word || token.has(Tag::DETERMINER | Tag::PREPOSITION | Tag::ADVERB)) {
+    if !(is_first_word
+        || token.has(Tag::DETERMINER | Tag::PREPOSITION | Tag::ADVERB | Tag::ADJECTIVE)
+        || token.is("end"))
+    {
         return None;
     }
-    let mut dates = parse_calendar_dates(
-        tokens,
-        skip_date_prefix(tokens, start),
-        heading_month,
-        token.has(Tag::WEEK_START),
-    )
-    .or_else(|| {
-        parse_relative_date(tokens, start).map(|(expression, end)| vec![(expression, start..end)])
-    })?;
+    let mut dates = parse_weekday_pair(tokens, start)
+        .or_else(|| {
+            parse_calendar_dates(
+                tokens,
+                skip_date_prefix(tokens, start),
+                heading_month,
+                token.has(Tag::WEEK_START),
+            )
+        })
+        .or_else(|| {
+            parse_relative_date(tokens, start)
+                .map(|(expression, end)| vec![(expression, start..end)])
+        })?;
     dates[0].1.start = start;
     Some(dates)
 }
@@ -130,6 +148,38 @@ fn parse_calendar_dates(
             element.day.month = heading_month;
         }
     }
+    Some(join_elements(elements, is_week))
+}
+
+/// Parses two weekdays that precede their numbers: "Tuesday to Thursday (10th-12th)", "Mon and Tue 3 and 4 May".
+fn parse_weekday_pair(tokens: &[Token], start: usize) -> Option<Dates> {
+    let joint = tokens.at(start + 1);
+    let weekdays = [
+        parse_weekday(&tokens[start])?,
+        parse_weekday(tokens.at(start + 2))?,
+    ];
+    if !(joint.has(Tag::RANGE) || joint.is_and() || joint.is_any_symbol(&['-', '/']))
+        || tokens[start].is_plural
+    {
+        return None;
+    }
+    let is_bracketed = tokens.at(start + 3).is_symbol('(');
+    let index = start + 3 + usize::from(is_bracketed || tokens.at(start + 3).is_symbol(','));
+    let mut elements = parse_elements(tokens, index, None)
+        .filter(|elements| elements.len() == 2 && !tokens[index].starts_line())?;
+    share_months(&mut elements);
+    for (element, weekday) in elements.iter_mut().zip(weekdays) {
+        if element.day.weekday.replace(weekday).is_some() {
+            return None;
+        }
+    }
+    let end = &mut elements[1].tokens.end;
+    *end += usize::from(is_bracketed && tokens.at(*end).is_symbol(')'));
+    Some(join_elements(elements, false))
+}
+
+/// Joins each element that ends a range to the one before it.
+fn join_elements(elements: Vec<Element>, is_week: bool) -> Dates {
     let mut dates = Dates::new();
     for Element {
         day,
@@ -159,7 +209,7 @@ fn parse_calendar_dates(
             )),
         }
     }
-    Some(dates)
+    dates
 }
 
 fn is_row_start(tokens: &[Token], index: usize) -> bool {
@@ -178,19 +228,14 @@ fn is_lone_ordinal(tokens: &[Token], element: &Element) -> bool {
         tokens.before(element.tokens.start, 1),
         tokens.at(element.tokens.end),
     );
-    let is_cued = previous.is("the")
-        || (previous.is_symbol('(') && next.is_symbol('-'))
-        || (previous.is_symbol('(')
-            && next.is_symbol(')')
-            && !tokens.before(element.tokens.start, 2).is_capitalised())
-        || previous.is_any(&["on", "by"]);
-    let ends_phrase = !next.is_word()
-        || next.starts_line()
-        || (next.has(Tag::FUNCTION_WORD)
-            && (!next.is("of")
-                || tokens
-                    .at(element.tokens.end + 1)
-                    .is_any(&["this month", "next month"])));
+    let period = tokens.before(element.tokens.start, 2);
+    let is_gloss = previous.is_symbol('(')
+        && next.is_symbol(')')
+        && (period.has(Tag::PERIOD | Tag::DAY_PART | Tag::NEXT_WEEK)
+            || period.is_any(&["later", "this month", "next month"]));
+    let is_cued = previous.is_any(&["the", "on", "by"]) || is_gloss;
+    let ends_phrase =
+        !next.is_word() || next.starts_line() || (next.has(Tag::FUNCTION_WORD) && !next.is("of"));
     element.is_ordinal && is_cued && ends_phrase
 }
 
@@ -200,13 +245,13 @@ fn parse_elements(
     heading_month: Option<u32>,
 ) -> Option<Vec<Element>> {
     let mut elements = vec![parse_element(tokens, start, heading_month, false)?];
-    let preposition = tokens.before(start, 1 + usize::from(tokens.before(start, 1).is("the")));
-    let is_move = preposition.is("from")
+    let opener = tokens.before(start, 1 + usize::from(tokens.before(start, 1).is("the")));
+    let is_move = opener.is("from")
         && (2..MOVE_CUE_DISTANCE + 2).any(|distance| tokens.before(start, distance).has(Tag::MOVE));
     while elements.len() < MAX_LIST_LENGTH {
         let mut index = elements[elements.len() - 1].tokens.end;
         let joint = tokens.at(index);
-        let is_between = joint.is_and() && preposition.is("between");
+        let is_between = joint.is_and() && opener.is("between");
         let ends_range = !is_move
             && (joint.has(Tag::RANGE)
                 || is_between
@@ -260,12 +305,12 @@ fn parse_elements(
     {
         elements.truncate(1);
     }
-    // A bare number at the end is not a day, except in "March 3-5" and "Mon 3-5".
+    let is_under_heading = heading_month.is_some() && is_row_start(tokens, start);
+    // A bare number at the end is not a day, except in "March 3-5", "Mon 3-5" and a month's row "3-5".
     while let [.., previous, last] = elements.as_slice() {
         let is_tight_range = last.ends_range
             && tokens[last.tokens.start].is_attached()
-            && (previous.tokens.len() > 1
-                || (heading_month.is_some() && tokens[start].starts_line() && elements.len() == 2))
+            && (previous.tokens.len() > 1 || is_under_heading)
             && tokens[previous.tokens.end - 1].as_number().is_some();
         let is_listed_ordinal = last.is_ordinal
             && (previous.day.month.is_none()
@@ -318,6 +363,34 @@ fn share_months(elements: &mut [Element]) {
     }
 }
 
+/// Parses the "Christmas Eve" of "we close on Christmas Eve", but not of "Christmas Eve boxes".
+fn parse_named_day(tokens: &[Token], start: usize) -> Option<Element> {
+    let (token, previous) = (tokens.at(start), tokens.before(start, 1));
+    let is_restated = tokens
+        .iter()
+        .skip(start + 1)
+        .take(3)
+        .any(|token| token.has(Tag::WEEKDAY | Tag::MONTH));
+    if !token.has(Tag::NAMED_DAY)
+        || !(previous.is_any(&["on", "from"]) || previous.has(Tag::RANGE))
+        || is_restated
+    {
+        return None;
+    }
+    let (day, month) = token.term.label.split_once('/')?;
+    let day = DayReference {
+        day: day.parse().ok()?,
+        month: month.parse().ok(),
+        ..DayReference::default()
+    };
+    Some(Element {
+        day,
+        tokens: start..start + 1,
+        is_ordinal: false,
+        ends_range: false,
+    })
+}
+
 /// Parses the "13 Tue" of a calendar's row.
 fn parse_day_then_weekday(tokens: &[Token], start: usize) -> Option<Element> {
     let (name, next) = (tokens.at(start + 1), tokens.at(start + 2));
@@ -346,7 +419,9 @@ fn parse_element(
     heading_month: Option<u32>,
     is_cued: bool,
 ) -> Option<Element> {
-    if let Some(element) = parse_day_then_weekday(tokens, start) {
+    if let Some(element) =
+        parse_day_then_weekday(tokens, start).or_else(|| parse_named_day(tokens, start))
+    {
         return Some(element);
     }
     let weekday = parse_weekday(tokens.at(start));
@@ -572,11 +647,12 @@ fn parse_year(tokens: &[Token], start: usize, reference: DayReference) -> (DayRe
 /// Returns the month of a line such as "DECEMBER", "March 2026" or "March:", which governs the rows below.
 pub fn parse_month_heading(tokens: &[Token], index: usize) -> Option<u32> {
     let token = tokens.at(index);
-    let follows_translation =
-        || tokens.before(index, 1).is_symbol('/') && tokens.before(index, 2).starts_line();
-    if !(is_month(token)
-        && token.is_capitalised()
-        && (token.starts_line() || follows_translation()))
+    // "HYDREF / OCTOBER".
+    let follows_translation = tokens.before(index, 1).is_symbol('/')
+        && tokens.before(index, 2).is_word()
+        && tokens.before(index, 2).starts_line()
+        && !is_month(tokens.before(index, 2));
+    if !((token.starts_line() || follows_translation) && is_month(token) && token.is_capitalised())
     {
         return None;
     }

@@ -7,6 +7,8 @@ use crate::token::{Case, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const MAX_FORM_SUFFIX_LENGTH: usize = 3;
+/// How many tokens before "Reception" the form that is handed in there can stand.
+const MAX_RECIPIENT_DISTANCE: usize = 5;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum GroupKind {
@@ -42,6 +44,12 @@ pub fn parse_group(text: &str, tokens: &[Token], start: usize, roster: &Roster) 
     parse_form_group(text, tokens, start, roster)
         .or_else(|| {
             let (years, end) = parse_years(tokens, start)?;
+            let (years, end) = extend_open_range(tokens, start, years, end);
+            let years = if is_next_school_year(tokens, start) {
+                years.to_previous_years()
+            } else {
+                years
+            };
             Some((
                 Group {
                     years,
@@ -54,6 +62,42 @@ pub fn parse_group(text: &str, tokens: &[Token], start: usize, roster: &Roster) 
         .or_else(|| parse_class_name(text, tokens, start, roster))
 }
 
+/// Extends the `years` between `start` and `end` for "Year 3 and above" and "children up to Year 4".
+fn extend_open_range(
+    tokens: &[Token],
+    start: usize,
+    years: YearSet,
+    end: usize,
+) -> (YearSet, usize) {
+    let has_link = tokens.at(end).is_and() || tokens.at(end).is("or");
+    let bound = tokens.at(end + usize::from(has_link));
+    let is_bound_last = !tokens.at(end + 2).has(Tag::PERSON | Tag::DETERMINER);
+    if bound.is_any(&["upwards", "onwards"])
+        || (has_link && is_bound_last && bound.is_any(&["above", "up", "over", "older"]))
+    {
+        (years.extend_upwards(), end + 1 + usize::from(has_link))
+    } else if has_link && is_bound_last && bound.is_any(&["below", "under", "younger"]) {
+        (years.extend_downwards(), end + 2)
+    } else if tokens.before(start, 1).is("up to")
+        && tokens
+            .before(start, 2)
+            .has(Tag::PERSON | Tag::EVERYONE | Tag::CLASS_WORD)
+    {
+        (years.extend_downwards(), end)
+    } else {
+        (years, end)
+    }
+}
+
+/// Whether the year at `start` is the one that its children enter next: "next year's Year 6".
+fn is_next_school_year(tokens: &[Token], start: usize) -> bool {
+    let (previous, earlier) = (tokens.before(start, 1), tokens.before(start, 2));
+    let is_moving_up = previous.is("into")
+        && earlier.is_any(&["going", "moving", "moving up"])
+        && tokens.before(start, 3).has(Tag::PERSON);
+    is_moving_up || (previous.is_possessive && (previous.is("next year") || earlier.is("next")))
+}
+
 /// Parses "Year 3", "Y3/4", "Years 7-9", "KS1", "P1 to P3" and "Reception to Year 6".
 pub fn parse_years(tokens: &[Token], start: usize) -> Parsed<YearSet> {
     let (mut years, mut end) = parse_cohort(tokens, start)?;
@@ -61,6 +105,13 @@ pub fn parse_years(tokens: &[Token], start: usize) -> Parsed<YearSet> {
     let mut last = years;
     loop {
         let joint = tokens.at(end);
+        // "Years 7, 8, 9 10" has lost a comma.
+        if let Some(next) = parse_further_number(tokens, end, prefix).filter(|next| {
+            end > start + 2 && joint.gap == Gap::Space && next.to_previous_years() == last
+        }) {
+            (last, years, end) = (next, years | next, end + 1);
+            continue;
+        }
         let is_range = joint.has(Tag::RANGE) || joint.is_symbol('-');
         if joint.starts_line() && !joint.is_word()
             || !(is_range || joint.is_and() || joint.is("or") || joint.is_any_symbol(&[',', '/']))
@@ -98,7 +149,15 @@ fn parse_cohort(tokens: &[Token], start: usize) -> Parsed<YearSet> {
     }
     let index = start
         + 1
-        + usize::from(token.has(Tag::ABBREVIATION) && tokens.at(start + 1).is_symbol('.'));
+        + usize::from(
+            tokens.before(start, 1).is_symbol('(')
+                && tokens.at(start + 1).is_symbol(')')
+                && token.is("year")
+                || token.has(Tag::ABBREVIATION) && tokens.at(start + 1).is_symbol('.')
+                || token.is("year")
+                    && tokens.at(start + 1).is_symbol('-')
+                    && tokens[start + 1].is_attached(),
+        );
     let number = tokens.at(index);
     let is_initial = token.term.text.len() == 1;
     if number.gap > Gap::Line
@@ -129,10 +188,19 @@ fn is_other_sense(tokens: &[Token], index: usize) -> bool {
         && !token.starts_line()
         && previous.is_word();
     let ends_phrase = !next.is_word() || next.has(Tag::FUNCTION_WORD);
+    let is_recipient = previous.is_any(&["to", "into"])
+        && tokens[index.saturating_sub(MAX_RECIPIENT_DISTANCE)..index]
+            .collect_tags()
+            .contains(Tag::OBJECT);
+    let is_signature = tokens.before(index, 2).has(Tag::SIGN_OFF) && !next.is_word();
     match token.term.text {
+        "reception" | "rec" if ends_phrase && (is_recipient || is_signature) => true,
         "reception" | "rec" => {
             ends_phrase
-                && previous.is_any(&["the", "at", "main", "school", "from", "via", "contact"])
+                && previous.is_any(&[
+                    "the", "at", "main", "school", "from", "via", "contact", "outside", "near",
+                    "ring", "phone", "call",
+                ])
                 && !next.has(Tag::RANGE)
                 || (previous.is("to") && !token.is_capitalised())
                 || next.is_any(&["desk", "area"])
@@ -229,6 +297,18 @@ fn parse_child_name(text: &str, tokens: &[Token], start: usize, roster: &Roster)
     let (previous, next) = (tokens.before(start, 1), tokens.at(end));
     let is_adult = previous.has(Tag::HONORIFIC)
         || (previous.is_symbol('.') && tokens.before(start, 2).has(Tag::HONORIFIC));
+    // "The author Ben Miller", "contact Ben on 07700 900123".
+    let has_surname =
+        next.is_word() && next.is_capitalised() && !next.starts_line() && next.term.tags.is_empty();
+    let follows_occupation = previous.is_word()
+        && !previous.is_capitalised()
+        && !previous.is_past_form
+        && !token.starts_line()
+        && (previous.term.tags.is_empty() || previous.has(Tag::SUPPLIER));
+    let is_contact = previous.is_any(&["contact", "call", "ring", "phone", "email"])
+        && !token.is_possessive
+        && !token.starts_line();
+    let is_adult = is_adult || is_contact || (has_surname && follows_occupation);
     // "Summer" and "May" name a child only where a noun or a month could not stand.
     let is_common_word = token.has(Tag::MONTH | Tag::MODAL | Tag::VERB | Tag::SEASON);
     let is_used_as_name = token.is_capitalised()
@@ -279,6 +359,9 @@ fn parse_class_name(text: &str, tokens: &[Token], start: usize, roster: &Roster)
         && !next.starts_line()
         && next.has(Tag::VENUE | Tag::ROOM);
     let previous = tokens.before(start, 1);
+    let is_destination = previous.is_any(&["visit", "visiting"]) && !previous.is_capitalised()
+        || (previous.is("to") && tokens.before(start, 2).has(Tag::TRIP));
+    let is_in_place_name = is_in_place_name || (is_destination && !has_class_word);
     let is_in_other_name = previous.has(Tag::HONORIFIC | Tag::TRAVEL)
         || (!first.starts_line()
             && previous.is_word()

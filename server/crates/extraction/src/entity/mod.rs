@@ -75,14 +75,23 @@ fn can_start_value(text: &str, token: &Token, next: &Token, roster: &Roster) -> 
         | Tag::CLASS_NAME;
     let is_date_determiner = || {
         let is_date_word = next.has(Tag::WEEKDAY | Tag::PERIOD)
-            || next.is_any(&["coming", "following", "previous", "end"]);
+            || next.is_any(&["coming", "following", "previous", "preceding", "end"]);
         is_date_word
             || (token.is_any(&["in", "within"]) && (next.as_count().is_some() || next.is("a")))
     };
     match token.kind {
         Kind::Symbol(symbol) => matches!(symbol, '£' | '['),
-        Kind::Word if token.has(first_word) || next.has(Tag::CLASS_WORD) || token.is("gbp") => true,
-        Kind::Word if token.has(Tag::FUNCTION_WORD) && is_date_determiner() => true,
+        Kind::Word
+            if token.has(first_word)
+                || next.has(Tag::CLASS_WORD)
+                || token.is("gbp")
+                || (token.is("end") && next.is("of")) =>
+        {
+            true
+        }
+        Kind::Word if token.has(Tag::FUNCTION_WORD | Tag::ADJECTIVE) && is_date_determiner() => {
+            true
+        }
         Kind::Word if !token.is_capitalised() && !token.term.tags.is_empty() => false,
         Kind::Word => {
             roster.has_initial(text.as_bytes()[token.start])

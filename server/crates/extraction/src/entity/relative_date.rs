@@ -2,7 +2,7 @@
 
 use chrono::Weekday;
 
-use super::{DateExpression, DayReference, Parsed};
+use super::{DateExpression, Parsed};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -16,8 +16,10 @@ pub enum WeekdayQualifier {
     This,
     Next,
     Last,
-    /// "A week on Friday".
-    WeekAfter,
+    /// "A week on Friday", "two weeks on Friday".
+    WeeksAfter(u32),
+    /// "The first Friday back", "Friday after Easter": it counts from a day that the text does not give.
+    Unresolvable,
     /// "Fridays", "every Friday", "every other Friday".
     Every {
         interval_weeks: u8,
@@ -71,33 +73,76 @@ pub fn parse_relative_date(tokens: &[Token], start: usize) -> Parsed<DateExpress
                     .collect_tags()
                     .contains(Tag::START);
         changes_hours.then_some((DateExpression::FromAnchor(0), start + 1))
-    } else if token.has(Tag::FIXED_DAY) {
-        let first = DayReference {
-            day: token.term.value.into(),
-            month: Some(12),
-            ..DayReference::default()
-        };
-        tokens
-            .before(start, 1)
-            .is_any(&["on", "by"])
-            .then_some((DateExpression::Calendar { first, last: None }, start + 1))
     } else if token.has(Tag::WEEK_END) {
         Some((DateExpression::WeekEnd(value), start + 1))
     } else if token.has(Tag::MONTH_END) {
         Some((DateExpression::MonthEnd(None), start + 1))
-    } else if token.is("the")
-        && tokens.before(start, 1).has(Tag::BY)
-        && tokens.at(start + 1).is("end")
-        && tokens.at(start + 2).is("of")
-        && tokens.at(start + 3).has(Tag::MONTH)
-    {
-        Some((
-            DateExpression::MonthEnd(Some(tokens[start + 3].term.value.into())),
-            start + 4,
-        ))
     } else {
-        parse_qualified_weekday(tokens, start).or_else(|| parse_counted_date(tokens, start))
+        parse_month_end(tokens, start)
+            .or_else(|| parse_day_of_month(tokens, start))
+            .or_else(|| parse_ordinal_weekday(tokens, start))
+            .or_else(|| parse_qualified_weekday(tokens, start))
+            .or_else(|| parse_counted_date(tokens, start))
     }
+}
+
+/// Parses the "the end of March" of a deadline.
+fn parse_month_end(tokens: &[Token], start: usize) -> Parsed<DateExpression> {
+    let index = start + usize::from(tokens[start].is("the"));
+    let month = tokens.at(index + 2);
+    let is_month_end = tokens.before(start, 1).has(Tag::BY)
+        && tokens.at(index).is("end")
+        && tokens.at(index + 1).is("of")
+        && month.has(Tag::MONTH);
+    is_month_end.then(|| {
+        (
+            DateExpression::MonthEnd(Some(month.term.value.into())),
+            index + 3,
+        )
+    })
+}
+
+/// Parses "28th of this month" and "3rd of next month".
+fn parse_day_of_month(tokens: &[Token], start: usize) -> Parsed<DateExpression> {
+    let day = tokens[start]
+        .as_number()
+        .filter(|number| number.is_ordinal && tokens.at(start + 1).is("of"))?
+        .value;
+    let month = tokens.at(start + 2);
+    month.is_any(&["this month", "next month"]).then(|| {
+        (
+            DateExpression::DayOfMonth {
+                day,
+                months_ahead: month.is("next month").into(),
+            },
+            start + 3,
+        )
+    })
+}
+
+/// Parses "first Monday in April" and "the last Friday of March".
+fn parse_ordinal_weekday(tokens: &[Token], start: usize) -> Parsed<DateExpression> {
+    let weekday = parse_weekday(tokens.at(start + 1))?;
+    let position = ["last", "first", "second", "third", "fourth"]
+        .iter()
+        .position(|word| tokens[start].is(word))?;
+    let (link, month) = (tokens.at(start + 2), tokens.at(start + 3));
+    let is_within = link.is_any(&["in", "of"]);
+    if is_within && month.has(Tag::MONTH) {
+        let ordinal = (position > 0).then_some(position as u8);
+        return Some((
+            DateExpression::WeekdayOfMonth {
+                weekday,
+                ordinal,
+                month: month.term.value.into(),
+            },
+            start + 4,
+        ));
+    }
+    (is_within || link.is_any(&["back", "after", "before"])).then_some((
+        DateExpression::Weekday(weekday, WeekdayQualifier::Unresolvable),
+        start + 2,
+    ))
 }
 
 /// Skips the weekday of "tomorrow (Friday)".
@@ -119,12 +164,15 @@ fn parse_qualified_weekday(tokens: &[Token], start: usize) -> Parsed<DateExpress
         ),
         "next" => (WeekdayQualifier::Next, start + 1),
         "last" => (WeekdayQualifier::Last, start + 1),
-        "a" if second.is("week") && tokens.at(start + 2).is("on") => {
-            (WeekdayQualifier::WeekAfter, start + 3)
-        }
+        "a" | "one" | "two" | "three" if second.is("week") && tokens.at(start + 2).is("on") => (
+            WeekdayQualifier::WeeksAfter(first.as_count().unwrap_or(1)),
+            start + 3,
+        ),
         "every" | "each" | "a" => (WeekdayQualifier::Every { interval_weeks: 1 }, start + 1),
         "the" if second.is("following") => (WeekdayQualifier::AfterAnchor, start + 2),
-        "the" if second.is("previous") => (WeekdayQualifier::BeforeAnchor, start + 2),
+        "the" if second.is_any(&["previous", "preceding"]) => {
+            (WeekdayQualifier::BeforeAnchor, start + 2)
+        }
         "that" if !tokens.before(start, 1).has(Tag::PREPOSITION) => return None,
         "the" | "that" => (WeekdayQualifier::WithinAnchor, start + 1),
         _ if first.has(Tag::RECURRING) => (
@@ -184,6 +232,28 @@ fn parse_qualified_weekday(tokens: &[Token], start: usize) -> Parsed<DateExpress
         if next.is_plural {
             qualifier = WeekdayQualifier::Every { interval_weeks: 1 };
         }
+    }
+    let object = tokens.at(index + 2);
+    let is_week_later = (next.is("week")
+        && !next.is_capitalised()
+        && (object.is_punctuation() || object.has(Tag::PREPOSITION)))
+        || (next.is("after") && object.is("next"));
+    if is_week_later
+        && matches!(
+            qualifier,
+            WeekdayQualifier::None | WeekdayQualifier::WithinAnchor
+        )
+    {
+        return Some((
+            DateExpression::Weekday(weekday, WeekdayQualifier::WeeksAfter(1)),
+            end + 1 + usize::from(next.is("after")),
+        ));
+    }
+    if qualifier == WeekdayQualifier::None
+        && next.is("after")
+        && object.has(Tag::CLOSURE | Tag::SEASON)
+    {
+        qualifier = WeekdayQualifier::Unresolvable;
     }
     if qualifier == WeekdayQualifier::WithinAnchor && next.is_any(&["before", "after"]) {
         qualifier = if next.is("before") {

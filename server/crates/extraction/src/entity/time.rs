@@ -8,6 +8,7 @@ use crate::vocabulary::Tag;
 
 /// Without am or pm, a school means the afternoon by any hour up to this one.
 const LAST_AFTERNOON_HOUR: u32 = 6;
+const FIRST_MORNING_HOUR: u32 = 9;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub struct Time {
@@ -62,36 +63,45 @@ pub fn parse_time(tokens: &[Token], start: usize, previous: &Token) -> Parsed<Ti
     {
         return None;
     }
-    let follows_date = previous.has(Tag::DATE | Tag::EVENT)
-        || (previous.is_any(&["from", "between"])
-            && !tokens.before(start, 2).has(Tag::PERSON | Tag::MOVE))
-        || (previous.is_symbol(',') && tokens.before(start, 2).has(Tag::MONTH | Tag::WEEKDAY));
+    let earlier = tokens.before(start, 2);
+    let is_date_end = earlier.has(Tag::MONTH | Tag::WEEKDAY)
+        || earlier.as_number().is_some_and(|number| number.is_ordinal);
+    let follows_date = previous.has(Tag::DATE)
+        || ((previous.is_symbol(',') || previous.is("from")) && is_date_end);
+    let is_move = previous.is("from")
+        && tokens.before(start, 2).has(Tag::MOVE)
+        && !tokens
+            .before(start, 2)
+            .is_any(&["will now", "is now", "are now", "it's now", "now on"]);
     let joint = tokens.at(first_end);
     let is_joined = (joint.is_symbol('-') && !joint.starts_line())
         || joint.has(Tag::RANGE)
         || (joint.is_and() && previous.is("between"));
     if is_joined
+        && !is_move
         && let Some((last, end)) = parse_clock(tokens, first_end + 1)
         && (last.is_plausible()
-            || (follows_date
+            || (is_bare_range(first, last, follows_date, previous, earlier)
                 && (!tokens.at(end).is_word()
                     || tokens.at(end).starts_line()
-                    || tokens.at(end).has(Tag::CONJUNCTION | Tag::PREPOSITION))
-                && first.hour.max(last.hour) <= 12)
+                    || tokens.at(end).is_and()))
             || (first.is_plausible() && !tokens.at(end).is_word()))
         && let Some(time) = convert_range(first, last)
     {
         return Some((time, end));
     }
     let next = tokens.at(first_end);
-    let is_bare_hour = previous.is("at")
+    let is_bare_hour = (previous.is("at") || previous.is_symbol('@'))
         && first.hour <= 12
         && (next.is_any_symbol(&['.', ',', '!'])
             || next.starts_line()
-            || next.has(Tag::SAME_DAY)
-            || next.is_any(&["on", "sharp"]));
+            || next.is_any(&["on", "sharp", "instead of"])
+            || next.has(Tag::SAME_DAY | Tag::RELATIVE_DAY));
     let is_cued = first.minute.is_some() && previous.has(Tag::TIME_CUE | Tag::DATE);
-    if next.is_symbol('%') || !(first.is_plausible() || is_cued || is_bare_hour) {
+    let is_measure = !first.is_marked
+        && (next.is_any(&["hour", "mile", "km", "each"]) && !is_cued
+            || previous.is_any(&["room", "cost", "pay"]));
+    if is_measure || next.is_symbol('%') || !(first.is_plausible() || is_cued || is_bare_hour) {
         return None;
     }
     let is_half_day_assumed = first.meridiem.is_none() && first.hour <= 12;
@@ -103,6 +113,21 @@ pub fn parse_time(tokens: &[Token], start: usize, previous: &Token) -> Parsed<Ti
         },
         first_end,
     ))
+}
+
+/// Whether two plain numbers are hours: "Friday, 6-7", "the fair 11-2", "the party is from 6 to 7".
+fn is_bare_range(
+    first: Clock,
+    last: Clock,
+    follows_date: bool,
+    previous: &Token,
+    earlier: &Token,
+) -> bool {
+    let spans_noon =
+        first.hour > last.hour && first.hour >= FIRST_MORNING_HOUR && previous.has(Tag::EVENT);
+    let is_scheduled =
+        previous.is("from") && earlier.has(Tag::AUXILIARY | Tag::SCHEDULE | Tag::EVENT);
+    first.hour.max(last.hour) <= 12 && (follows_date || spans_noon || is_scheduled)
 }
 
 fn convert_range(first: Clock, last: Clock) -> Option<Time> {
@@ -157,13 +182,27 @@ fn parse_clock(tokens: &[Token], start: usize) -> Parsed<Clock> {
         (clock.hour, clock.minute) = (number.value / 100, Some(number.value % 100));
     } else if let Some(minute) = tokens.at(index + 1).as_number()
         && minute.digit_count == 2
-        && tokens[index].is_any_symbol(&['.', ':'])
+        && (tokens[index].is_any_symbol(&['.', ':'])
+            || tokens[index].is("h")
+            || (tokens[index].is_symbol(';') || tokens[index].is_symbol(',') && minute.value > 12)
+                && tokens.at(index + 2).has(Tag::MERIDIEM))
         && tokens[index].is_attached()
         && tokens[index + 1].is_attached()
     {
         clock.minute = Some(minute.value);
-        clock.is_marked = tokens[index].is_symbol(':');
+        clock.is_marked = !tokens[index].is_symbol('.');
         index += 2;
+    } else if let Some(minute) = tokens.at(index).as_number()
+        && minute.value > 12
+        && clock.hour <= 12
+        && minute.value < 60
+        && tokens[index].gap == Gap::Space
+        && tokens.at(index + 1).has(Tag::MERIDIEM)
+        && tokens.before(start, 1).has(Tag::TIME_CUE)
+    {
+        // "At 2 15pm" has lost its separator.
+        clock.minute = Some(minute.value);
+        index += 1;
     }
     if number.digit_count % 2 == 0 && clock.hour < 10 && clock.minute.is_some() {
         clock.meridiem = Some(0);
@@ -180,7 +219,21 @@ fn parse_clock(tokens: &[Token], start: usize) -> Parsed<Clock> {
         clock.is_marked = true;
         index += 1;
     }
+    if let Some(meridiem) = parse_day_part(tokens, index).filter(|_| {
+        clock.minute.is_some() || clock.is_marked || tokens.before(start, 1).has(Tag::TIME_CUE)
+    }) {
+        (clock.meridiem, clock.is_marked) = (clock.meridiem.or(Some(meridiem)), true);
+    }
     (clock.hour < 24 && clock.minute.unwrap_or(0) < 60).then_some((clock, index))
+}
+
+/// Parses "in the morning" and "in the evening". Returns the hours to add to a 12-hour time.
+fn parse_day_part(tokens: &[Token], start: usize) -> Option<u32> {
+    let part = tokens.at(start + 2);
+    let is_day_part = tokens.at(start).is("in")
+        && tokens.at(start + 1).is("the")
+        && part.is_any(&["morning", "afternoon", "evening"]);
+    is_day_part.then_some(if part.is("morning") { 0 } else { 12 })
 }
 
 /// Midnight is the last minute of the stated day, as a deadline means it.
@@ -198,7 +251,7 @@ fn convert_named_time(token: &Token) -> Clock {
     }
 }
 
-/// Parses "half past two", "quarter to 4" and "ten o'clock".
+/// Parses "half past two", "quarter to 4", "ten o'clock" and "at ten".
 fn parse_spoken_clock(tokens: &[Token], start: usize) -> Parsed<Clock> {
     let token = tokens.at(start);
     if !token.has(Tag::CLOCK_FRACTION | Tag::CARDINAL) {
@@ -225,8 +278,13 @@ fn parse_spoken_clock(tokens: &[Token], start: usize) -> Parsed<Clock> {
     let clock = Clock {
         hour,
         minute: Some(minute),
-        meridiem: unit.is("pm").then_some(12),
+        meridiem: unit
+            .is("pm")
+            .then_some(12)
+            .or(parse_day_part(tokens, index + 1 + usize::from(has_unit))),
         is_marked: true,
     };
-    (has_fraction || has_unit).then_some((clock, index + 1 + usize::from(has_unit)))
+    let ends_phrase = tokens.before(start, 1).is("at")
+        && (unit.is_any_symbol(&['.', ',']) || parse_day_part(tokens, index + 1).is_some());
+    (has_fraction || has_unit || ends_phrase).then_some((clock, index + 1 + usize::from(has_unit)))
 }

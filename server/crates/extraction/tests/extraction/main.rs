@@ -1,11 +1,14 @@
 //! Tests of the crate's public functions.
 
+mod amounts;
 mod audience;
 mod case;
 mod changes;
 mod corpus;
+mod date_forms;
 mod dates;
 mod details;
+mod group_roles;
 mod layout;
 mod preparation;
 mod properties;
@@ -13,3 +16,4 @@ mod requests;
 mod search;
 mod series;
 mod support;
+mod times;

@@ -1,0 +1,170 @@
+//! Tells a group that an item is for from one that its sentence only mentions.
+
+use crate::entity::GroupKind;
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+/// How many tokens can stand between a group and a word that says what it does.
+const MAX_VERB_DISTANCE: usize = 5;
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
+pub enum Relevance {
+    /// A beneficiary, an opponent or a comparison: "in aid of the Year 6 trip".
+    None,
+    /// It describes a room, a teacher or one entry of a list, so it only suggests the audience.
+    Weak,
+    /// It is the topic or the background: "about the Year 6 trip". Any other group outranks it.
+    Topic,
+    Strong,
+}
+
+/// Rates the group at `index`.
+pub fn rate_relevance(words: &[Token], index: usize) -> Relevance {
+    let (previous, next) = (words.before(index, 1), words.at(index + 1));
+    let is_modifier = |token: &&Token| {
+        token.has(Tag::DETERMINER | Tag::ADJECTIVE | Tag::GROUP)
+            || token.is_and()
+            || (token.is_possessive && !token.has(Tag::BYSTANDER_CUE))
+            || token.has(Tag::HONORIFIC)
+    };
+    let governor = words[..index]
+        .iter()
+        .rev()
+        .take(MAX_VERB_DISTANCE)
+        .find(|token| !is_modifier(token));
+    let is_name = words[index]
+        .as_group()
+        .is_some_and(|group| group.kind == GroupKind::Name);
+    let has_other_topic = || {
+        words[..index]
+            .collect_tags()
+            .intersects(Tag::ANY_EVENT | Tag::GROUP | Tag::CLAUSE_WORD)
+    };
+    let is_listed_thing = (previous.is_and() || previous.is("or"))
+        && words.before(index, 2).has(Tag::ANY_EVENT)
+        && next.has(Tag::ANY_EVENT)
+        && !words[..index].collect_tags().contains(Tag::GROUP);
+    match governor {
+        _ if is_name => {
+            if is_namesake(words, index) {
+                Relevance::None
+            } else {
+                Relevance::Strong
+            }
+        }
+        Some(token)
+            if token.has(Tag::BYSTANDER_CUE)
+                && (token.has(Tag::PREPOSITION) || token.is_possessive)
+                && (has_other_topic() || token.is_possessive) =>
+        {
+            Relevance::None
+        }
+        _ if next.has(Tag::ROOM)
+            && !next.is_plural
+            && governor.is_some_and(|token| token.has(Tag::PREPOSITION)) =>
+        {
+            Relevance::Weak
+        }
+        _ if next.is("teacher")
+            && !next.is_plural
+            && words.before(index, 2).is_any_symbol(&[',', '(']) =>
+        {
+            Relevance::Weak
+        }
+        Some(token)
+            if token.is("including")
+                && words[..index]
+                    .collect_tags()
+                    .intersects(Tag::EVERYONE | Tag::WHOLE_SCHOOL) =>
+        {
+            Relevance::None
+        }
+        _ if is_listed_thing || (previous.is("with") && words.before(index, 2).has(Tag::START)) => {
+            Relevance::Weak
+        }
+        _ if is_in_background(words, index) => Relevance::Topic,
+        Some(token)
+            if token.is_any(&[
+                "about",
+                "ahead of",
+                "in preparation for",
+                "in readiness for",
+            ]) =>
+        {
+            Relevance::Topic
+        }
+        _ => Relevance::Strong,
+    }
+}
+
+/// Whether the group at `index` is in a clause of reason or time: "following the Year 5 trip".
+fn is_in_background(words: &[Token], index: usize) -> bool {
+    let mut clause = words[..index]
+        .iter()
+        .rev()
+        .take(MAX_VERB_DISTANCE + 2)
+        .take_while(|token| {
+            !token.is_punctuation() && !token.has(Tag::DATE | Tag::TIME | Tag::CLAUSE_WORD)
+        });
+    clause.any(|token| token.is_any(&["following", "because", "although"]))
+        || words.before(index, 1).is("as")
+}
+
+/// Whether the first name at `index` is that of a pupil in another year: "Ben in Year 3".
+fn is_namesake(words: &[Token], index: usize) -> bool {
+    let link = words.at(index + 1);
+    let groups = words[index].as_group().zip(words.at(index + 2).as_group());
+    (link.is_any(&["in", "from"]) || link.is_symbol('('))
+        && groups.is_some_and(|(name, year)| {
+            year.kind == GroupKind::Years && !name.children.intersects(year.children)
+        })
+}
+
+/// Whether the group at `index` runs the event: "led by Year 6", "Year 6 are organising".
+pub fn is_organiser(words: &[Token], index: usize) -> bool {
+    let verb = words[index + 1..]
+        .iter()
+        .take(MAX_VERB_DISTANCE)
+        .find(|token| !token.has(Tag::AUXILIARY | Tag::MODAL | Tag::PERSON | Tag::ADVERB));
+    let agent_marker = words.before(
+        index,
+        if words.before(index, 1).has(Tag::DETERMINER) {
+            2
+        } else {
+            1
+        },
+    );
+    let invites_everyone = verb.is_some_and(|verb| verb.is_any(&["invite", "inviting"]))
+        && words[index..]
+            .iter()
+            .take(MAX_VERB_DISTANCE)
+            .any(|token| token.has(Tag::EVERYONE));
+    agent_marker.is("by")
+        || invites_everyone
+        || words.at(index + 1).has(Tag::ORGANISER)
+        || verb.is_some_and(|verb| verb.has(Tag::ORGANISER))
+}
+
+/// Whether the group at `index` is left out: "Year 2 are not affected", "it does not apply to Year 2".
+pub fn is_absent(words: &[Token], index: usize) -> bool {
+    let is_filler = |token: &&Token| {
+        (token.has(Tag::PERSON | Tag::AUXILIARY | Tag::MODAL | Tag::GROUP) || token.is_and())
+            && !token.has(Tag::NEGATION)
+    };
+    let mut after = words[index + 1..]
+        .iter()
+        .take(2 * MAX_VERB_DISTANCE)
+        .skip_while(is_filler);
+    let is_subject = after.next().is_some_and(|token| token.has(Tag::NEGATION))
+        && after.take(3).any(|token| token.has(Tag::PARTICIPATION));
+    let mut before = words[..index]
+        .iter()
+        .rev()
+        .take(2 * MAX_VERB_DISTANCE)
+        .skip_while(|token| is_filler(token) || token.is_any(&["to", "in"]));
+    is_subject
+        || (before
+            .next()
+            .is_some_and(|token| token.has(Tag::PARTICIPATION))
+            && before.next().is_some_and(|token| token.has(Tag::NEGATION)))
+}

@@ -1,0 +1,96 @@
+//! The choice of the amount to pay among a letter's sums of money.
+
+use crate::support::extract_one;
+
+#[track_caller]
+fn assert_amount(text: &str, expected_pence: Option<i32>) {
+    assert_eq!(extract_one(text).amount_pence, expected_pence, "{text}");
+}
+
+#[test]
+fn the_bill_for_the_whole_group_is_not_the_amount() {
+    assert_amount(
+        "The company charges £480, which works out at £8 each. Please pay by 14 November.",
+        Some(800),
+    );
+}
+
+#[test]
+fn the_sum_asked_for_outranks_the_full_cost() {
+    assert_amount(
+        "We meet half of the £18 cost, and so we ask you for £9. Please pay by 14 November.",
+        Some(900),
+    );
+}
+
+#[test]
+fn a_former_price_is_ignored() {
+    assert_amount(
+        "Please pay £12 for the trip, reduced from £16, by 14 November.",
+        Some(1200),
+    );
+}
+
+#[test]
+fn a_total_outranks_a_rate() {
+    assert_amount(
+        "The club is £4 per session (£24 in all). Please pay by 14 November.",
+        Some(2400),
+    );
+}
+
+#[test]
+fn a_rate_alone_gives_no_amount() {
+    assert_amount(
+        "The club is £4 a week. Please pay for the whole term by 14 November.",
+        None,
+    );
+}
+
+#[test]
+fn a_part_payment_does_not_take_the_whole_price() {
+    assert_amount(
+        "The residential costs £250. The first payment is due by 14 November.",
+        None,
+    );
+}
+
+#[test]
+fn the_working_in_brackets_is_not_the_balance() {
+    assert_amount(
+        "Please pay the trip balance of £90 (£140 less £50 deposit) by 14 November.",
+        Some(9000),
+    );
+}
+
+#[test]
+fn a_range_of_prices_gives_no_amount() {
+    assert_amount(
+        "Please order photos by 14 November. Prices range from £12 to £40.",
+        None,
+    );
+}
+
+#[test]
+fn a_penalty_is_not_the_amount() {
+    assert_amount(
+        "Please pay for the trip by 14 November or a £5 late fee will be added.",
+        None,
+    );
+}
+
+#[test]
+fn a_debt_outranks_a_price() {
+    assert_amount(
+        "You owe £13. Dinners cost £2.60. Please pay by 14 November.",
+        Some(1300),
+    );
+}
+
+#[test]
+fn the_price_per_child_outranks_its_breakdown() {
+    assert_amount(
+        "The total is £22 per child.\nCoach £14\nBadge £3\nInstructor £5\nPlease pay by 14 November.",
+        Some(2200),
+    );
+}
