@@ -239,3 +239,8 @@ fn a_group_that_carries_on_as_usual_does_not_confirm_a_request() {
         "Year 6 should come in as usual. Please return the key worker form by 14 November.",
     );
 }
+
+#[test]
+fn a_3g_pitch_is_no_class() {
+    assert_confirmed_for("Sports day is on 14 November on the 3G pitch.", &[AMY, LEO]);
+}

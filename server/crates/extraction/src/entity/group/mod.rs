@@ -1,14 +1,17 @@
 //! Parses references to children: first names, year groups in every UK form, classes and form groups.
 
+mod years;
+
+use self::years::{extend_open_range, find_numbered_years, is_next_school_year};
 use super::Parsed;
 use super::time::is_time_start;
 use crate::audience::{ChildSet, Roster, YearSet};
 use crate::token::{Case, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
+pub use years::parse_years;
+
 const MAX_FORM_SUFFIX_LENGTH: usize = 3;
-/// How many tokens before "Reception" the form that is handed in there can stand.
-const MAX_RECIPIENT_DISTANCE: usize = 5;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum GroupKind {
@@ -62,182 +65,6 @@ pub fn parse_group(text: &str, tokens: &[Token], start: usize, roster: &Roster) 
         .or_else(|| parse_class_name(text, tokens, start, roster))
 }
 
-/// Extends the `years` between `start` and `end` for "Year 3 and above" and "children up to Year 4".
-fn extend_open_range(
-    tokens: &[Token],
-    start: usize,
-    years: YearSet,
-    end: usize,
-) -> (YearSet, usize) {
-    let has_link = tokens.at(end).is_and() || tokens.at(end).is("or");
-    let bound = tokens.at(end + usize::from(has_link));
-    let is_bound_last = !tokens.at(end + 2).has(Tag::PERSON | Tag::DETERMINER);
-    if bound.is_any(&["upwards", "onwards"])
-        || (has_link && is_bound_last && bound.is_any(&["above", "up", "over", "older"]))
-    {
-        (years.extend_upwards(), end + 1 + usize::from(has_link))
-    } else if has_link && is_bound_last && bound.is_any(&["below", "under", "younger"]) {
-        (years.extend_downwards(), end + 2)
-    } else if tokens.before(start, 1).is("up to")
-        && tokens
-            .before(start, 2)
-            .has(Tag::PERSON | Tag::EVERYONE | Tag::CLASS_WORD)
-    {
-        (years.extend_downwards(), end)
-    } else {
-        (years, end)
-    }
-}
-
-/// Whether the year at `start` is the one that its children enter next: "next year's Year 6".
-fn is_next_school_year(tokens: &[Token], start: usize) -> bool {
-    let (previous, earlier) = (tokens.before(start, 1), tokens.before(start, 2));
-    let is_moving_up = previous.is("into")
-        && earlier.is_any(&["going", "moving", "moving up"])
-        && tokens.before(start, 3).has(Tag::PERSON);
-    is_moving_up || (previous.is_possessive && (previous.is("next year") || earlier.is("next")))
-}
-
-/// Parses "Year 3", "Y3/4", "Years 7-9", "KS1", "P1 to P3" and "Reception to Year 6".
-pub fn parse_years(tokens: &[Token], start: usize) -> Parsed<YearSet> {
-    let (mut years, mut end) = parse_cohort(tokens, start)?;
-    let mut prefix = &tokens[start];
-    let mut last = years;
-    loop {
-        let joint = tokens.at(end);
-        // "Years 7, 8, 9 10" has lost a comma.
-        if let Some(next) = parse_further_number(tokens, end, prefix).filter(|next| {
-            end > start + 2 && joint.gap == Gap::Space && next.to_previous_years() == last
-        }) {
-            (last, years, end) = (next, years | next, end + 1);
-            continue;
-        }
-        let is_range = joint.has(Tag::RANGE) || joint.is_symbol('-');
-        if joint.starts_line() && !joint.is_word()
-            || !(is_range || joint.is_and() || joint.is("or") || joint.is_any_symbol(&[',', '/']))
-        {
-            break;
-        }
-        let index = end + 1 + usize::from(joint.is_symbol(',') && tokens.at(end + 1).is_and());
-        if let Some((next, next_end)) = parse_cohort(tokens, index).filter(|_| is_range) {
-            prefix = &tokens[index];
-            (last, end) = (last.extend_to(next), next_end);
-        } else if let Some(next) = parse_further_number(tokens, index, prefix) {
-            (last, end) = (
-                if is_range { last.extend_to(next) } else { next },
-                index + 1,
-            );
-        } else {
-            break;
-        }
-        years |= last;
-    }
-    Some((years, end))
-}
-
-fn parse_cohort(tokens: &[Token], start: usize) -> Parsed<YearSet> {
-    let token = tokens.at(start);
-    if token.has(Tag::COHORT) {
-        return (!is_other_sense(tokens, start))
-            .then(|| (YearSet::parse(token.term.label), start + 1));
-    }
-    if !token.has(Tag::NUMBERED_COHORT) {
-        return None;
-    }
-    if token.is("yr") && token.case == Case::Upper && tokens.at(start + 1).as_count().is_none() {
-        return Some((YearSet::parse("R"), start + 1));
-    }
-    let index = start
-        + 1
-        + usize::from(
-            tokens.before(start, 1).is_symbol('(')
-                && tokens.at(start + 1).is_symbol(')')
-                && token.is("year")
-                || token.has(Tag::ABBREVIATION) && tokens.at(start + 1).is_symbol('.')
-                || token.is("year")
-                    && tokens.at(start + 1).is_symbol('-')
-                    && tokens[start + 1].is_attached(),
-        );
-    let number = tokens.at(index);
-    let is_initial = token.term.text.len() == 1;
-    if number.gap > Gap::Line
-        || (is_initial && !number.is_attached())
-        || (token.is("primary") && tokens.at(index + 1).has(Tag::MONTH))
-    {
-        return None;
-    }
-    let is_plural = tokens.at(index + 1).is("s") && tokens.at(index + 1).is_attached();
-    Some((
-        find_numbered_years(token, number)?,
-        index + 1 + usize::from(is_plural),
-    ))
-}
-
-/// Whether the word is "reception" the front desk, "foundation" the charity, and so on.
-fn is_other_sense(tokens: &[Token], index: usize) -> bool {
-    let (previous, token, next) = (
-        tokens.before(index, 1),
-        &tokens[index],
-        tokens.at(index + 1),
-    );
-    if !token.has(Tag::HOMOGRAPH) || next.has(Tag::PERSON | Tag::CLASS_WORD) {
-        return false;
-    }
-    let is_in_name = previous.is_capitalised()
-        && previous.term.tags.is_empty()
-        && !token.starts_line()
-        && previous.is_word();
-    let ends_phrase = !next.is_word() || next.has(Tag::FUNCTION_WORD);
-    let is_recipient = previous.is_any(&["to", "into"])
-        && tokens[index.saturating_sub(MAX_RECIPIENT_DISTANCE)..index]
-            .collect_tags()
-            .contains(Tag::OBJECT);
-    let is_signature = tokens.before(index, 2).has(Tag::SIGN_OFF) && !next.is_word();
-    match token.term.text {
-        "reception" | "rec" if ends_phrase && (is_recipient || is_signature) => true,
-        "reception" | "rec" => {
-            ends_phrase
-                && previous.is_any(&[
-                    "the", "at", "main", "school", "from", "via", "contact", "outside", "near",
-                    "ring", "phone", "call",
-                ])
-                && !next.has(Tag::RANGE)
-                || (previous.is("to") && !token.is_capitalised())
-                || next.is_any(&["desk", "area"])
-        }
-        "foundation" => {
-            is_in_name
-                || !token.is_capitalised()
-                || (previous.is_capitalised() && previous.is_word() && !token.starts_line())
-                || next.is("trust")
-        }
-        _ => is_in_name || next.is_any(&["school", "rhyme"]) || next.has(Tag::ROOM),
-    }
-}
-
-fn find_numbered_years(prefix: &Token, number: &Token) -> Option<YearSet> {
-    let index = usize::try_from(number.as_count()?).ok()?.checked_sub(1)?;
-    prefix.term.label.split('/').nth(index).map(YearSet::parse)
-}
-
-/// Parses the "4" of "Years 3 and 4", but not that of "Year 3, 4 March" or "Year 3 - 4pm".
-fn parse_further_number(tokens: &[Token], index: usize, prefix: &Token) -> Option<YearSet> {
-    let (token, next) = (tokens.at(index), tokens.at(index + 1));
-    let is_month = next.has(Tag::MONTH)
-        && !next.starts_line()
-        && !token.is_attached()
-        && !tokens[index - 1].is_and();
-    let is_numeric_date = next.is_symbol('/') && !token.is_attached();
-    if !prefix.has(Tag::NUMBERED_COHORT)
-        || is_month
-        || is_numeric_date
-        || is_time_start(tokens, index)
-    {
-        return None;
-    }
-    find_numbered_years(prefix, token)
-}
-
 /// Parses "5R", "8JK", "Y5R" and "P4a".
 fn parse_form_group(text: &str, tokens: &[Token], start: usize, roster: &Roster) -> Parsed<Group> {
     let first = &tokens[start];
@@ -264,7 +91,8 @@ fn parse_form_group(text: &str, tokens: &[Token], start: usize, roster: &Roster)
     let is_measure = matches!(&text[tokens[index].start..tokens[end - 1].end], "3D" | "2D")
         && roster
             .find_children_in(YearSet::from_number(number.value))
-            .is_empty();
+            .is_empty()
+        || tokens.at(end).is_any(&["pitch", "astro", "astroturf"]);
     if children.is_empty() && (!is_code || is_measure) {
         return None;
     }

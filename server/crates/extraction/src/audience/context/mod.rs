@@ -1,0 +1,355 @@
+//! Finds the audience of an item whose own clause may name none: the nearest scope that covers it wins.
+
+mod letter;
+mod nearby;
+mod own;
+
+use std::ops::Range;
+
+use self::letter::read_letter_scope;
+use super::{Addressees, ChildSet, Scope, YearSet};
+use crate::ReviewReason;
+use crate::calendar::is_past_tense;
+use crate::document::Document;
+use crate::entity::GroupKind;
+use crate::segment::Role;
+use crate::title::find_topic;
+use crate::token::{BULLET, Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+const LOOKBACK_SENTENCE_COUNT: usize = 10;
+/// How many sentences apart the rows of one rota, or a group and "all other classes", can stand.
+const MAX_SIBLING_DISTANCE: usize = 4;
+/// A letter with more sentences than this is a newsletter, in which a child's name is only news.
+const MAX_PERSONAL_SENTENCE_COUNT: usize = 24;
+
+/// The item whose audience is sought.
+pub struct Subject {
+    pub sentence: usize,
+    pub clause: Range<usize>,
+    /// The sentence that gave the item its name.
+    pub name_source: usize,
+    /// The tags of its name.
+    pub tags: Tag,
+    pub is_event: bool,
+}
+
+impl Subject {
+    /// The subject for a request or a notice, which has no name yet.
+    pub fn from_clause(sentence: usize, clause: Range<usize>) -> Self {
+        Self {
+            sentence,
+            clause,
+            name_source: sentence,
+            tags: Tag::empty(),
+            is_event: false,
+        }
+    }
+}
+
+pub struct AudienceReader<'a> {
+    document: &'a Document<'a>,
+    /// The children at the letter's school, or all of them where it is unknown.
+    pupils: ChildSet,
+    /// The scope of the whole letter.
+    letter_scope: Option<Scope>,
+    /// The letter has one topic, and every group that it names has the same children.
+    is_about_one_group: bool,
+}
+
+impl<'a> AudienceReader<'a> {
+    pub fn new(document: &'a Document) -> Self {
+        let roster = &document.roster;
+        let pupils = document.school.map_or(roster.get_all_children(), |school| {
+            roster.schools[school].children
+        });
+        let mut groups = document
+            .tokens
+            .iter()
+            .filter_map(Token::as_group)
+            .map(|group| group.children);
+        let is_about_one_group = groups
+            .next()
+            .is_some_and(|first| groups.all(|children| children == first))
+            && find_topic(document, 0).is_some();
+        Self {
+            document,
+            pupils,
+            letter_scope: read_letter_scope(document),
+            is_about_one_group,
+        }
+    }
+
+    pub fn select_children(&self, scope: Scope) -> Addressees {
+        if self.document.school.is_none() && scope.is_whole_school() {
+            return Addressees {
+                doubt: Some(ReviewReason::UnknownSchool),
+                ..Addressees::default()
+            };
+        }
+        let addressees = scope.select_children(&self.document.roster, self.pupils);
+        let spans_schools = self.document.school.is_none()
+            && addressees.label.is_some()
+            && !addressees.children.is_empty()
+            && self
+                .document
+                .roster
+                .find_shared_school(addressees.children)
+                .is_none();
+        Addressees {
+            doubt: spans_schools
+                .then_some(ReviewReason::UnknownSchool)
+                .or(addressees.doubt),
+            ..addressees
+        }
+    }
+
+    /// Returns the audience of a closure or a term date: the whole school, unless the next sentences send only some home.
+    fn read_calendar_context(&self, subject: &Subject) -> Addressees {
+        let document = self.document;
+        if document.sentences[subject.sentence].role == Role::Row {
+            return self.select_children(self.read_heading_scope(subject).unwrap_or_default());
+        }
+        let everyone = self.select_children(Scope::default());
+        let following = document
+            .list_following(subject.sentence, MAX_SIBLING_DISTANCE)
+            .take_while(|&index| !document.sentences[index].has(Tag::DATE));
+        let stays_home = |words: &&[Token]| {
+            subject.tags.intersects(Tag::CLOSURE | Tag::SHUT)
+                && words
+                    .iter()
+                    .any(|token| token.has(Tag::SHUT) || token.is("at home"))
+        };
+        match following
+            .map(|index| document.get_words(index))
+            .filter(stays_home)
+            .find_map(Scope::read)
+            .map(|scope| self.select_children(scope))
+        {
+            Some(some) if some.children != everyone.children => some.with_doubt(),
+            _ => everyone,
+        }
+    }
+
+    /// Whether the row lists only other classes or pupils, in a rota whose other rows name the household's.
+    fn is_other_rota_row(&self, sentence: usize) -> bool {
+        let document = self.document;
+        let is_rota_row = |index: usize| {
+            let row = &document.sentences[index];
+            let is_name = |token: &Token| token.is_capitalised() || token.is_and();
+            let names_thing = row.has(
+                Tag::ANY_EVENT
+                    | Tag::SCHOOL_CALENDAR
+                    | Tag::OBJECT
+                    | Tag::PAYMENT
+                    | Tag::KIT
+                    | Tag::GENERIC
+                    | Tag::VERB,
+            );
+            let mut words = document
+                .get_words(index)
+                .iter()
+                .filter(|token| token.is_word() || token.has(Tag::GROUP))
+                .peekable();
+            row.role == Role::Row
+                && row.has(Tag::DATE)
+                && !names_thing
+                && words.peek().is_some()
+                && words.all(is_name)
+        };
+        let names_member = |index: usize| {
+            document
+                .get_words(index)
+                .iter()
+                .filter_map(Token::as_group)
+                .any(|group| group.kind != GroupKind::Years && !group.children.is_empty())
+        };
+        let mut siblings = document
+            .list_preceding(sentence, MAX_SIBLING_DISTANCE)
+            .chain(document.list_following(sentence, MAX_SIBLING_DISTANCE));
+        is_rota_row(sentence) && siblings.any(|index| is_rota_row(index) && names_member(index))
+    }
+
+    /// Returns the audience that the text around the item names, or else the whole school.
+    pub fn read_context(&self, subject: &Subject) -> Addressees {
+        if subject.tags.intersects(Tag::SCHOOL_CALENDAR) {
+            return self.read_calendar_context(subject);
+        }
+        if self.is_other_rota_row(subject.sentence) {
+            return Addressees::default().with_doubt();
+        }
+        let outer_scope = self
+            .read_heading_scope(subject)
+            .or_else(|| self.letter_scope.clone());
+        let outer = self.select_children(outer_scope.clone().unwrap_or_default());
+        let outer = match outer_scope {
+            Some(_) if self.is_school_wide_aside(subject) && outer.children != self.pupils => {
+                outer.with_doubt()
+            }
+            Some(_) => outer,
+            None => self.narrow_to_implied_years(subject, outer),
+        };
+        let Some((scope, is_certain)) = self.read_nearby_scope(subject).filter(|(scope, _)| {
+            scope.has_names() || !outer_scope.as_ref().is_some_and(Scope::has_names)
+        }) else {
+            return self
+                .find_only_group(subject)
+                .filter(|group| outer_scope.is_none() && group.children != outer.children)
+                .unwrap_or(outer);
+        };
+        let nearby = self.select_children(scope);
+        match () {
+            () if outer_scope.is_some()
+                && !outer.children.is_empty()
+                && (outer.children - nearby.children).is_empty()
+                && !self.document.sentences[subject.sentence].has(Tag::EVERYONE) =>
+            {
+                outer
+            }
+            () if outer.label.is_some()
+                && nearby.label.is_some()
+                && outer.children.is_empty()
+                && !nearby.children.is_empty() =>
+            {
+                nearby.with_doubt()
+            }
+            () if is_certain || nearby.children == outer.children => nearby,
+            () if outer_scope.is_none()
+                && !subject.tags.contains(Tag::SCHOOL_WIDE)
+                && self.is_about_one_group =>
+            {
+                nearby
+            }
+            () if outer_scope.is_some() || subject.tags.contains(Tag::SCHOOL_WIDE) => outer,
+            () => outer.with_doubt(),
+        }
+    }
+
+    /// Whether text for one group goes on, after its own event, to one that is usually for everyone.
+    fn is_school_wide_aside(&self, subject: &Subject) -> bool {
+        let document = self.document;
+        let is_by_parents = document
+            .get_words(subject.sentence)
+            .iter()
+            .any(|token| token.is_any(&["pta", "ptfa", "psa"]));
+        let is_school_wide = is_by_parents
+            || (subject.tags.contains(Tag::SCHOOL_WIDE) && !subject.tags.contains(Tag::SITTING));
+        let is_other_event = |index: usize| {
+            document.has_future_date(index)
+                && !document.sentences[index].has(Tag::SCHOOL_WIDE | Tag::BY)
+        };
+        subject.is_event
+            && is_school_wide
+            && subject.name_source == subject.sentence
+            && document
+                .list_preceding(subject.sentence, LOOKBACK_SENTENCE_COUNT)
+                .any(is_other_event)
+    }
+
+    /// Returns, for review, the one group that a letter without headings names long before the item.
+    fn find_only_group(&self, subject: &Subject) -> Option<Addressees> {
+        let document = self.document;
+        if (subject.is_event && !self.is_about_one_group)
+            || subject.tags.contains(Tag::SCHOOL_WIDE)
+            || changes_topic(document, subject.sentence)
+            || document.sentences.len() > MAX_PERSONAL_SENTENCE_COUNT
+            || document
+                .sentences
+                .iter()
+                .any(|sentence| sentence.has(Tag::EVERYONE | Tag::WHOLE_SCHOOL))
+        {
+            return None;
+        }
+        let mut prose = document
+            .list_preceding(subject.sentence, MAX_PERSONAL_SENTENCE_COUNT)
+            .filter(|&index| document.sentences[index].role == Role::Prose);
+        let first = prose
+            .by_ref()
+            .find(|&index| document.sentences[index].has(Tag::GROUP))?;
+        let words = document.get_words(first);
+        let scope = Scope::read(words).filter(|_| {
+            (self.is_about_one_group || prose.next().is_none())
+                && !is_past_tense(words, words.len() - 1)
+        })?;
+        Some(self.select_children(scope).with_doubt())
+    }
+
+    /// "Leavers" and "SATs" suggest the years, though the letter names none, so a member confirms them.
+    fn narrow_to_implied_years(&self, subject: &Subject, everyone: Addressees) -> Addressees {
+        let document = self.document;
+        let titles = document
+            .list_headings(subject.sentence)
+            .take(1)
+            .chain(document.get_subject())
+            .map(|index| document.get_words(index));
+        let words = [&document.tokens[subject.clause.clone()]]
+            .into_iter()
+            .chain(titles)
+            .flatten();
+        let mut implied = words
+            .filter(|token| token.has(Tag::IMPLIED_COHORT))
+            .map(|token| {
+                document
+                    .roster
+                    .find_children_in(YearSet::parse(token.term.label))
+                    & everyone.children
+            });
+        match implied.next() {
+            Some(children) if children.is_empty() => everyone.with_doubt(),
+            Some(children) if children != everyone.children => Addressees {
+                children,
+                doubt: Some(ReviewReason::UnknownChild),
+                label: None,
+            },
+            _ => everyone,
+        }
+    }
+
+    fn read_heading_scope(&self, subject: &Subject) -> Option<Scope> {
+        let document = self.document;
+        // The last line of a list of awards ("Year 3 Marcus") looks like a heading above the next one.
+        let is_list_entry = |heading: usize| {
+            Some(heading) != document.sentences[subject.sentence].heading
+                && continues_group_list(document, heading)
+        };
+        document
+            .list_headings(subject.sentence)
+            .filter(|&heading| !is_list_entry(heading) && !is_past_news(document, heading))
+            .find_map(|heading| {
+                let is_everyone = self.document.sentences[heading].has(Tag::EVERYONE);
+                Scope::read(self.document.get_words(heading))
+                    .or_else(|| is_everyone.then(Scope::default))
+            })
+    }
+}
+
+/// Whether a heading reports what a group did: "Year 2 won the attendance cup".
+fn is_past_news(document: &Document, heading: usize) -> bool {
+    document
+        .get_words(heading)
+        .windows(2)
+        .any(|pair| pair[0].has(Tag::GROUP) && pair[1].term.tags.contains(Tag::VERB | Tag::PAST))
+}
+
+/// Whether `sentence` and the line above it each start with a group, as in a list with a line for each year.
+fn continues_group_list(document: &Document, sentence: usize) -> bool {
+    let is_entry = |index: usize| {
+        let line = &document.sentences[index];
+        !matches!(line.role, Role::Prose | Role::Subject)
+            && !line.has(Tag::DATE)
+            && document.get_words(index)[0].has(Tag::GROUP)
+    };
+    sentence > 0 && is_entry(sentence - 1) && is_entry(sentence)
+}
+
+fn changes_topic(document: &Document, sentence: usize) -> bool {
+    document.get_words(sentence)[0].is_any(&[
+        "separately",
+        "meanwhile",
+        "finally",
+        "lastly",
+        "on another note",
+        "on a separate note",
+        "in other news",
+    ])
+}

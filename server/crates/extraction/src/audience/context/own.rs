@@ -1,0 +1,115 @@
+//! Reads the audience that an item's own clause names.
+
+use super::{AudienceReader, MAX_SIBLING_DISTANCE, Subject};
+use crate::audience::{Addressees, ChildSet, Scope};
+use crate::document::Document;
+use crate::segment::Role;
+use crate::token::{BULLET, Case, Gap, Kind, Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+impl AudienceReader<'_> {
+    /// Returns the audience that the item's own clause, or its sentence, names.
+    pub fn read_own(&self, subject: &Subject) -> Option<Addressees> {
+        let document = self.document;
+        let sentence = &document.sentences[subject.sentence];
+        let words = sentence.name_cell.map_or(
+            document.widen_clause(subject.sentence, subject.clause.clone()),
+            |cell| document.get_words(cell),
+        );
+        let lead = &document.tokens[sentence.tokens.start..subject.clause.start];
+        let is_everyone = words.collect_tags().contains(Tag::EVERYONE)
+            || words[0].is("all") && words.at(1).is_symbol(':');
+        let inherits = !is_everyone
+            && !subject.tags.intersects(Tag::SCHOOL_CALENDAR)
+            && !words[0].is_symbol(';')
+            && (sentence.role == Role::Prose && !subject.tags.contains(Tag::SCHOOL_WIDE)
+                || subject.name_source != subject.sentence
+                || !subject.is_event);
+        let nearest_group = || {
+            lead.iter()
+                .rposition(|token| token.has(Tag::GROUP))
+                .filter(|_| inherits)
+        };
+        let is_for_everyone = subject.tags.intersects(Tag::SCHOOL_CALENDAR)
+            && (0..words.len()).any(|index| {
+                words[index].has(Tag::EVERYONE)
+                    && !words[index + 1..]
+                        .iter()
+                        .take(3)
+                        .any(|token| token.has(Tag::GROUP | Tag::EXCLUSION))
+            })
+            && !words.collect_tags().contains(Tag::EXCLUSION);
+        let scope = is_for_everyone
+            .then(Scope::default)
+            .or_else(|| Scope::read(words))
+            .or_else(|| Scope::read(&lead[nearest_group()?.saturating_sub(4)..]))?;
+        let own = self.select_children(self.complete_scope(subject, words, scope));
+        let letter = self
+            .letter_scope
+            .clone()
+            .filter(|scope| !scope.is_whole_school() && sentence.role == Role::Prose)
+            .map(|scope| self.select_children(scope));
+        Some(match letter {
+            // A letter to Year 11 about the "Sixth Form Open Evening" is for Year 11.
+            Some(letter)
+                if own.children.is_empty()
+                    && words.windows(2).any(|pair| {
+                        pair[0].has(Tag::GROUP) && pair[1].has(Tag::SITTING | Tag::EVENT)
+                    }) =>
+            {
+                letter.with_doubt()
+            }
+            _ if sentence.role == Role::Row
+                && is_group_in_remark(words)
+                && own.children != self.pupils =>
+            {
+                own.with_doubt()
+            }
+            _ => own,
+        })
+    }
+
+    /// Resolves a scope that `words` state as a complement: "all other classes", or a closure's "open to Year 11".
+    fn complete_scope(&self, subject: &Subject, words: &[Token], scope: Scope) -> Scope {
+        let document = self.document;
+        if scope.is_remainder {
+            let earlier = document
+                .list_preceding(subject.sentence, MAX_SIBLING_DISTANCE)
+                .map(|index| document.get_words(index));
+            let lead = &document.tokens
+                [document.sentences[subject.sentence].tokens.start..subject.clause.start];
+            let groups = [lead]
+                .into_iter()
+                .chain(earlier)
+                .map(Scope::read)
+                .skip_while(Option::is_none)
+                .map_while(|scope| scope);
+            return Scope::from_excluded(groups.fold(ChildSet::default(), |excluded, group| {
+                excluded | group.get_members()
+            }));
+        }
+        let is_open_to_group = words.windows(3).any(|run| {
+            run[0].is("open") && run[1].is_any(&["to", "for"]) && run[2].has(Tag::GROUP)
+        });
+        if is_open_to_group
+            && subject.tags.intersects(Tag::CLOSURE | Tag::SHUT)
+            && !words.collect_tags().intersects(Tag::SHUT | Tag::NEGATION)
+        {
+            return Scope::from_excluded(scope.get_members());
+        }
+        scope
+    }
+}
+
+/// Whether a row names its first group only in a remark: "Family singing - then Year 1 stay and build".
+fn is_group_in_remark(words: &[Token]) -> bool {
+    let Some(group) = words.iter().position(|token| token.has(Tag::GROUP)) else {
+        return false;
+    };
+    words[..group].collect_tags().intersects(Tag::ANY_EVENT)
+        && words[group..]
+            .iter()
+            .skip_while(|token| token.has(Tag::GROUP) || token.is_and() || token.is_symbol(','))
+            .take(1)
+            .any(|token| token.has(Tag::VERB | Tag::CLAUSE_WORD))
+}

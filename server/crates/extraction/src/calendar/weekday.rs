@@ -1,0 +1,125 @@
+//! Resolves a weekday that has no day number.
+
+use chrono::{Datelike, NaiveDate, Weekday};
+
+use super::{
+    Basis, Context, Position, ResolvedDate, add_days, find_monday, find_weekday_from,
+    is_past_tense, mark_ambiguous,
+};
+use crate::ReviewReason;
+use crate::entity::WeekdayQualifier;
+use crate::segment::Role;
+use crate::token::{BULLET, Case, Gap, Kind, Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+impl Context {
+    pub(super) fn resolve_weekday(
+        &self,
+        weekday: Weekday,
+        qualifier: WeekdayQualifier,
+        position: &Position,
+    ) -> Option<ResolvedDate> {
+        let find_next = |day: NaiveDate| find_weekday_from(day.succ_opt()?, weekday);
+        let find_in_next_week =
+            |day: NaiveDate| find_weekday_from(add_days(find_monday(day)?, 7)?, weekday);
+        let heads_row = position.index == 0 || position.sentence.role == Role::Row;
+        match qualifier {
+            WeekdayQualifier::Last | WeekdayQualifier::Unresolvable => None,
+            WeekdayQualifier::BeforeAnchor => {
+                self.resolve_anchored(|anchor| find_weekday_from(add_days(anchor, -7)?, weekday))
+            }
+            WeekdayQualifier::AfterAnchor => {
+                self.resolve_anchored(|_| find_next(self.anchor?.get_last_day()))
+            }
+            WeekdayQualifier::WithinAnchor if self.anchor.is_some() => {
+                self.resolve_anchored(|anchor| find_weekday_from(find_monday(anchor)?, weekday))
+            }
+            WeekdayQualifier::WeeksAfter(week_count) => {
+                self.resolve_relative(Basis::Weekday, position, |day| {
+                    add_days(find_next(day)?, 7 * i64::from(week_count))
+                })
+            }
+            WeekdayQualifier::Every { interval_weeks } => {
+                let start = if position.sentence.has(Tag::NEXT_WEEK) {
+                    find_in_next_week(self.today)
+                } else {
+                    find_next(self.today)
+                };
+                Some(ResolvedDate::new(start?, Basis::Weekly { interval_weeks }))
+            }
+            _ if position.sentence.has(Tag::NEXT_WEEK) => {
+                self.resolve_relative(Basis::Weekday, position, find_in_next_week)
+            }
+            WeekdayQualifier::None
+                if let Some(week_start) = self
+                    .week_start
+                    .filter(|start| heads_row && (self.today - *start).num_days() < 5) =>
+            {
+                Some(ResolvedDate::new(
+                    find_weekday_from(week_start, weekday)?,
+                    Basis::Calendar,
+                ))
+            }
+            // "Closed next Monday. Children return on Tuesday."
+            WeekdayQualifier::None
+                if position.words[..position.index]
+                    .iter()
+                    .rev()
+                    .take(3)
+                    .any(|token| token.has(Tag::RETURN))
+                    && !position.sentence.has(Tag::BY | Tag::OBJECT)
+                    && self.anchor.is_some() =>
+            {
+                let anchor = self.anchor?;
+                Some(ResolvedDate {
+                    start: find_next(anchor.get_last_day())?,
+                    end: None,
+                    basis: Basis::Weekday,
+                    ..anchor
+                })
+            }
+            _ => {
+                let basis = if qualifier == WeekdayQualifier::None {
+                    Basis::Weekday
+                } else {
+                    Basis::QualifiedWeekday
+                };
+                let date = self.resolve_relative(basis, position, find_next)?;
+                Some(match qualifier {
+                    _ if date.doubt.is_some() => date,
+                    // "We reopen on Tuesday 4 November, as Monday is an INSET day."
+                    WeekdayQualifier::None
+                        if let Some(day) = self
+                            .find_beside_anchor(weekday, position)
+                            .filter(|day| *day != date.start) =>
+                    {
+                        ResolvedDate { start: day, ..date }
+                            .with_doubt(ReviewReason::AmbiguousDate, Some(date.start))
+                    }
+                    WeekdayQualifier::Next if date.start.iso_week() == self.today.iso_week() => {
+                        date.with_doubt(ReviewReason::AmbiguousDate, add_days(date.start, 7))
+                    }
+                    WeekdayQualifier::This if weekday == self.today.weekday() => {
+                        date.with_doubt(ReviewReason::AmbiguousDate, Some(self.today))
+                    }
+                    _ => date,
+                })
+            }
+        }
+    }
+
+    /// Returns the `weekday` in the week of a calendar date that the same sentence gave before.
+    fn find_beside_anchor(&self, weekday: Weekday, position: &Position) -> Option<NaiveDate> {
+        let lead = &position.words[..position.index];
+        let is_beside = lead.collect_tags().contains(Tag::DATE)
+            && !lead
+                .iter()
+                .rev()
+                .take(3)
+                .any(|token| token.has(Tag::BY | Tag::DUE));
+        let anchor = self
+            .anchor
+            .filter(|anchor| is_beside && anchor.basis == Basis::Calendar)?;
+        find_weekday_from(find_monday(anchor.start)?, weekday).filter(|day| *day > self.today)
+    }
+}

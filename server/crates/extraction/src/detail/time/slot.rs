@@ -1,0 +1,132 @@
+//! Finds the sittings of an event that has several times on its day.
+
+use super::{Cue, move_to_evening, read_cue};
+use crate::audience::{ChildSet, Scope};
+use crate::document::Document;
+use crate::entity::Time;
+use crate::mention::Mention;
+use crate::token::{BULLET, Case, Gap, Kind, Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+/// One sitting of an event, for a group or for the event's whole audience.
+pub struct Slot {
+    pub time: Time,
+    pub scope: Option<Scope>,
+}
+
+/// Returns the sittings of an event that has several on its day: "KS1 at 4pm, KS2 at 6pm", "10am and 2pm".
+pub fn find_slots(
+    document: &Document,
+    mention: &Mention,
+    passage: &[usize],
+    name_tags: Tag,
+) -> Vec<Slot> {
+    let clause = &document.tokens[mention.clause.clone()];
+    let later = passage
+        .iter()
+        .filter(|&&index| index > mention.sentence && document.sentences[index].has(Tag::TIME));
+    let runs = [clause]
+        .into_iter()
+        .chain(later.map(|&index| document.get_words(index)));
+    let mut slots: Vec<_> = runs
+        .flat_map(|words| pair_groups_with_times(words, name_tags.intersects(Tag::SCHOOL_CALENDAR)))
+        .map(|slot| Slot {
+            time: move_to_evening(slot.time, name_tags | mention.tags),
+            ..slot
+        })
+        .collect();
+    if slots.len() > 1 {
+        let named = slots
+            .iter()
+            .filter_map(|slot| slot.scope.as_ref())
+            .fold(ChildSet::default(), |named, scope| {
+                named | scope.get_members()
+            });
+        for scope in slots
+            .iter_mut()
+            .filter_map(|slot| slot.scope.as_mut())
+            .filter(|scope| scope.is_remainder)
+        {
+            *scope = Scope::from_excluded(named);
+        }
+        return slots;
+    }
+    let times = (0..clause.len()).filter_map(|index| Some((index, clause[index].as_time()?)));
+    let is_repeat = |between: &[Token]| {
+        between.iter().any(|token| token.is_and() || token.is("or"))
+            && between
+                .iter()
+                .all(|token| token.is_and() || token.is_any(&["or", "at", "again", "from"]))
+    };
+    match times
+        .clone()
+        .zip(times.skip(1))
+        .find(|((first, _), (second, _))| is_repeat(&clause[first + 1..*second]))
+    {
+        Some(((_, first), (_, second))) => [first, second]
+            .map(|time| Slot { time, scope: None })
+            .into(),
+        None => Vec::new(),
+    }
+}
+
+/// `counts_finishes` is for days on which the time that matters is when school ends.
+fn pair_groups_with_times(words: &[Token], counts_finishes: bool) -> Vec<Slot> {
+    let times: Vec<_> = (0..words.len())
+        .filter(|&index| {
+            words[index].has(Tag::TIME) && (counts_finishes || read_cue(words, index) != Cue::End)
+        })
+        .collect();
+    let Some(&first) = times.first() else {
+        return Vec::new();
+    };
+    // "School closes at 1.30pm (Nursery at 11.30am)."
+    if let [usual, exception] = times[..]
+        && let Some(bracket) = (usual..exception)
+            .find(|&index| words[index].is_symbol('(') && words[index + 1].has(Tag::GROUP))
+        && !words[bracket..exception]
+            .iter()
+            .any(|token| token.is_symbol(')'))
+        && Scope::read(&words[..bracket]).is_none()
+        && let Some(group) = Scope::read(&words[bracket..exception])
+    {
+        let slots = [
+            (usual, Scope::from_excluded(group.get_members())),
+            (exception, group),
+        ];
+        return slots
+            .into_iter()
+            .filter_map(|(index, scope)| {
+                Some(Slot {
+                    time: words[index].as_time()?,
+                    scope: Some(scope),
+                })
+            })
+            .collect();
+    }
+    let is_time_first = Scope::read(&words[..first]).is_none()
+        || Scope::read(&words[times[times.len() - 1]..]).is_some()
+            && words[first..]
+                .iter()
+                .take(4)
+                .any(|token| token.is("for") || token.is_symbol('('));
+    let read_slot = |(position, &index): (usize, &usize)| {
+        let range = if is_time_first {
+            index..times.get(position + 1).copied().unwrap_or(words.len())
+        } else {
+            let start = position
+                .checked_sub(1)
+                .map_or(0, |previous| times[previous]);
+            (start..index)
+                .rfind(|&at| {
+                    words[at].is_symbol(':') && words[at..index].collect_tags().contains(Tag::GROUP)
+                })
+                .unwrap_or(start)..index
+        };
+        Some(Slot {
+            time: words[index].as_time()?,
+            scope: Some(Scope::read(&words[range])?),
+        })
+    };
+    times.iter().enumerate().filter_map(read_slot).collect()
+}

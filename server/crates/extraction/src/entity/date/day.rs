@@ -1,0 +1,321 @@
+//! Parses one day of a date, a range or a list, and the headings that give it a month or a year.
+
+use super::{DayReference, Element};
+use crate::entity::Parsed;
+use crate::entity::relative_date::parse_weekday;
+use crate::entity::time::is_time_start;
+use crate::token::{BULLET, Case, Gap, Kind, Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+pub(super) fn parse_element(
+    tokens: &[Token],
+    start: usize,
+    heading_month: Option<u32>,
+    is_cued: bool,
+) -> Option<Element> {
+    if let Some(element) =
+        parse_day_then_weekday(tokens, start).or_else(|| parse_named_day(tokens, start))
+    {
+        return Some(element);
+    }
+    let weekday = parse_weekday(tokens.at(start));
+    let mut index = start;
+    let mut is_bracketed = false;
+    if weekday.is_some() {
+        index += 1;
+        index +=
+            usize::from(tokens.at(index).has(Tag::DAY_PART) && !tokens.at(index).starts_line());
+        is_bracketed = tokens.at(index).is_symbol('(');
+        index += usize::from(tokens.at(index).is_any_symbol(&[',', '.', '(', '-', '|']));
+        index += usize::from(tokens.at(index).is("the"));
+        if tokens.at(index).gap == Gap::Paragraph {
+            return None;
+        }
+    }
+    let is_ordinal = tokens
+        .at(index)
+        .as_number()
+        .is_some_and(|number| number.is_ordinal);
+    let (mut day, mut end) = parse_numeric_date(tokens, index)
+        .filter(|(day, _)| {
+            day.year.is_some() || weekday.is_some() || is_cued || is_day_and_month(tokens, index)
+        })
+        .or_else(|| parse_day_first(tokens, index, weekday.is_some(), heading_month))
+        .or_else(|| parse_month_first(tokens, index))?;
+    if weekday.is_some() && day.month.is_none() && !is_ordinal {
+        let next = tokens.at(end);
+        let is_count = (next.is_word()
+            && !next.is_capitalised()
+            && !next.starts_line()
+            && !next.has(Tag::FUNCTION_WORD))
+            || (next.is_word() && next.is_attached());
+        if is_count || (index > start + 1 && !is_bracketed) {
+            return None;
+        }
+    }
+    end += usize::from(is_bracketed && tokens.at(end).is_symbol(')'));
+    day.weekday = weekday;
+    if weekday.is_none() && tokens.at(end).is_symbol('(') && tokens.at(end + 2).is_symbol(')') {
+        day.weekday = parse_weekday(&tokens[end + 1]);
+        end += if day.weekday.is_some() { 3 } else { 0 };
+    }
+    Some(Element {
+        day,
+        tokens: start..end,
+        is_ordinal,
+        ends_range: false,
+    })
+}
+
+/// Parses the "Christmas Eve" of "we close on Christmas Eve", but not of "Christmas Eve boxes".
+fn parse_named_day(tokens: &[Token], start: usize) -> Option<Element> {
+    let (token, previous) = (tokens.at(start), tokens.before(start, 1));
+    let is_restated = tokens
+        .iter()
+        .skip(start + 1)
+        .take(3)
+        .any(|token| token.has(Tag::WEEKDAY | Tag::MONTH));
+    if !token.has(Tag::NAMED_DAY)
+        || !(previous.is_any(&["on", "from"]) || previous.has(Tag::RANGE))
+        || is_restated
+    {
+        return None;
+    }
+    let (day, month) = token.term.label.split_once('/')?;
+    let day = DayReference {
+        day: day.parse().ok()?,
+        month: month.parse().ok(),
+        ..DayReference::default()
+    };
+    Some(Element {
+        day,
+        tokens: start..start + 1,
+        is_ordinal: false,
+        ends_range: false,
+    })
+}
+
+/// Parses the "13 Tue" of a calendar's row.
+fn parse_day_then_weekday(tokens: &[Token], start: usize) -> Option<Element> {
+    let (name, next) = (tokens.at(start + 1), tokens.at(start + 2));
+    let weekday = parse_weekday(name)
+        .filter(|_| !name.starts_line() && name.is_capitalised() && !name.is_plural)?;
+    let is_row_start = tokens[start].starts_line()
+        || name.has(Tag::ABBREVIATION) && !tokens.before(start, 1).is_capitalised();
+    let day = parse_day_number(tokens, start).filter(|_| {
+        is_row_start && (next.as_number().is_none() || is_time_start(tokens, start + 2))
+    })?;
+    Some(Element {
+        day: DayReference {
+            weekday: Some(weekday),
+            day,
+            ..DayReference::default()
+        },
+        tokens: start..start + 2,
+        is_ordinal: false,
+        ends_range: false,
+    })
+}
+
+/// Whether the "5/10" at `index` is a date and not a score or a fraction.
+fn is_day_and_month(tokens: &[Token], index: usize) -> bool {
+    let previous = tokens.before(index, 1);
+    let is_padded = [index, index + 2]
+        .iter()
+        .filter_map(|index| tokens[*index].as_number())
+        .any(|number| number.digit_count == 2 && number.value < 10);
+    let is_cued = previous.has(
+        Tag::DATE_CUE
+            | Tag::WEEK_START
+            | Tag::BY
+            | Tag::DUE
+            | Tag::ANY_EVENT
+            | Tag::KIT
+            | Tag::MERIDIEM,
+    ) || previous.is_any_symbol(&['-', ':', '('])
+        || tokens[index].starts_line();
+    let [day, month] = [index, index + 2].map(|index| tokens[index].as_count());
+    let is_top_heavy =
+        day > month && (day, month) != (Some(24), Some(7)) && !previous.has(Tag::PAST);
+    let ends_entry = day != month
+        && !previous.has(Tag::PAST)
+        && (index + 3 == tokens.len() || is_time_start(tokens, index + 3));
+    (is_padded || is_cued || is_top_heavy || ends_entry) && !tokens.at(index + 3).is("of")
+}
+
+/// Parses "14/11", "14.11.25", "14-11-2025" and "2025-11-14".
+pub fn parse_numeric_date(tokens: &[Token], start: usize) -> Parsed<DayReference> {
+    let first = tokens
+        .at(start)
+        .as_number()
+        .filter(|number| !number.is_ordinal)?;
+    let separator = ['/', '.', '-']
+        .into_iter()
+        .find(|symbol| tokens.at(start + 1).is_symbol(*symbol))?;
+    let parse_part = |index: usize| {
+        let is_joined = tokens.at(index).is_symbol(separator)
+            && tokens[index].is_attached()
+            && tokens.at(index + 1).is_attached();
+        tokens
+            .at(index + 1)
+            .as_number()
+            .filter(|number| is_joined && !number.is_ordinal)
+    };
+    let month = parse_part(start + 1)?.value;
+    let (day, year, end) = match parse_part(start + 3) {
+        Some(third) if first.digit_count == 4 => (third.value, Some(first.value), start + 5),
+        Some(third) if third.digit_count == 4 => (first.value, Some(third.value), start + 5),
+        Some(third) if third.digit_count == 2 => (first.value, Some(2000 + third.value), start + 5),
+        None if separator == '/' && !tokens.at(start + 3).has(Tag::MONTH) => {
+            (first.value, None, start + 3)
+        }
+        _ => return None,
+    };
+    let reference = DayReference {
+        weekday: None,
+        day,
+        month: Some(month),
+        year: year.map(|year| year as i32),
+    };
+    ((1..=31).contains(&day) && (1..=12).contains(&month)).then_some((reference, end))
+}
+
+fn parse_day_number(tokens: &[Token], index: usize) -> Option<u32> {
+    let number = tokens.at(index).as_number()?;
+    (number.digit_count <= 2 && (1..=31).contains(&number.value) && !is_time_start(tokens, index))
+        .then_some(number.value)
+}
+
+/// Parses "14th", "14 Nov" and "14th of November 2025".
+fn parse_day_first(
+    tokens: &[Token],
+    start: usize,
+    has_weekday: bool,
+    heading_month: Option<u32>,
+) -> Parsed<DayReference> {
+    let mut reference = DayReference {
+        day: parse_day_number(tokens, start)?,
+        ..DayReference::default()
+    };
+    let mut index = start + 1;
+    // A PDF's superscript suffix often comes out as a word of its own.
+    index += usize::from(
+        tokens.at(index).is_any(&["th", "st", "nd", "rd"]) && tokens.at(index + 1).has(Tag::MONTH),
+    );
+    let joint = tokens.at(index);
+    index +=
+        usize::from(joint.is("of") || (joint.is_any_symbol(&['-', '/']) && joint.is_attached()));
+    let token = tokens.at(index);
+    let is_day_certain = has_weekday
+        || tokens[start]
+            .as_number()
+            .is_some_and(|number| number.is_ordinal);
+    let is_heading = parse_month_heading(tokens, index).is_some()
+        && (heading_month.is_some() || !is_day_certain);
+    let is_other_word = token.has(Tag::HOMOGRAPH)
+        && !token.is_capitalised()
+        && !is_day_certain
+        && tokens
+            .at(index + 1)
+            .has(Tag::VERB | Tag::AUXILIARY | Tag::NEGATION);
+    let is_street =
+        tokens.at(index + 1).has(Tag::ADDRESS) && token.has(Tag::HOMOGRAPH) && !is_day_certain;
+    if !is_month(token) || token.gap == Gap::Paragraph || is_heading || is_other_word || is_street {
+        return Some((reference, start + 1));
+    }
+    reference.month = Some(token.term.value.into());
+    Some(parse_year(tokens, index + 1, reference))
+}
+
+/// Parses "November 14th" and "Nov 14, 2025".
+fn parse_month_first(tokens: &[Token], start: usize) -> Parsed<DayReference> {
+    let token = tokens.at(start);
+    if !is_month(token) || (token.has(Tag::HOMOGRAPH) && !token.is_capitalised()) {
+        return None;
+    }
+    let index = start + 1 + usize::from(tokens.at(start + 1).is("the"));
+    let day = parse_day_number(tokens, index)?;
+    if parse_month_heading(tokens, start).is_some()
+        || tokens[index].gap == Gap::Paragraph
+        || is_month(tokens.at(index + 1))
+    {
+        return None;
+    }
+    Some(parse_year(
+        tokens,
+        index + 1,
+        DayReference {
+            day,
+            month: Some(token.term.value.into()),
+            ..DayReference::default()
+        },
+    ))
+}
+
+fn is_month(token: &Token) -> bool {
+    token.has(Tag::MONTH) && !token.is_plural
+}
+
+/// Adds the year at `start`, if there is one, to `reference`. Returns it with the index after the date.
+fn parse_year(tokens: &[Token], start: usize, reference: DayReference) -> (DayReference, usize) {
+    let joint = tokens.at(start);
+    let is_tight = joint.is_any_symbol(&['-', '/']) && joint.is_attached();
+    let index = start + usize::from(joint.is_symbol(',') || is_tight);
+    let year = match tokens.at(index).as_number() {
+        _ if tokens.at(index).gap == Gap::Paragraph || is_time_start(tokens, index) => None,
+        Some(number) if number.digit_count == 4 && (1000..2100).contains(&number.value) => {
+            Some(number.value)
+        }
+        Some(number)
+            if is_tight
+                && tokens[start - 1].is_attached()
+                && number.digit_count == 2
+                && !number.is_ordinal =>
+        {
+            Some(2000 + number.value)
+        }
+        _ => None,
+    };
+    match year {
+        Some(year) => (
+            DayReference {
+                year: Some(year as i32),
+                ..reference
+            },
+            index + 1,
+        ),
+        None => (reference, start),
+    }
+}
+
+/// Returns the month of a line such as "DECEMBER", "March 2026" or "March:", which governs the rows below.
+pub fn parse_month_heading(tokens: &[Token], index: usize) -> Option<u32> {
+    let token = tokens.at(index);
+    // "HYDREF / OCTOBER".
+    let follows_translation = tokens.before(index, 1).is_symbol('/')
+        && tokens.before(index, 2).is_word()
+        && tokens.before(index, 2).starts_line()
+        && !is_month(tokens.before(index, 2));
+    if !((token.starts_line() || follows_translation) && is_month(token) && token.is_capitalised())
+    {
+        return None;
+    }
+    let has_year = tokens
+        .at(index + 1)
+        .as_number()
+        .is_some_and(|number| number.digit_count == 4);
+    let next = tokens.at(index + 1 + usize::from(has_year));
+    (next.starts_line() || next.is_symbol(':') || next.has(Tag::LIST_HEADING))
+        .then_some(token.term.value.into())
+}
+
+/// Parses "2025/26" and "2025-2026". Returns the first year.
+pub fn parse_academic_year(tokens: &[Token], start: usize) -> Parsed<i32> {
+    let first = tokens[start]
+        .as_number()
+        .filter(|number| (2000..2100).contains(&number.value))?
+        .value;
+    let second = tokens.at(start + 2).as_number()?.value;
+    (tokens[start + 1].is_any_symbol(&['/', '-']) && second % 100 == (first + 1) % 100)
+        .then_some((first as i32, start + 3))
+}
