@@ -5,7 +5,7 @@ use chrono::NaiveDate;
 use super::{Context, Position, year};
 use crate::entity::DateExpression;
 use crate::segment::{Role, Sentence};
-use crate::token::{BULLET, Case, Gap, Kind, Token, TokenSlice};
+use crate::token::{Kind, Token};
 use crate::vocabulary::Tag;
 
 /// A letter's own date stands among this many sentences at its top or bottom.

@@ -7,7 +7,7 @@ mod tense;
 mod weekday;
 mod year;
 
-use chrono::{Datelike, Months, NaiveDate, TimeDelta, Weekday};
+use chrono::{Datelike, Months, NaiveDate, Weekday};
 
 use self::arithmetic::{
     add_days, find_monday, find_month_end, find_weekday_from, find_weekday_of_month,
@@ -15,7 +15,7 @@ use self::arithmetic::{
 use self::letter_date::find_letter_dates;
 use self::position::Position;
 use crate::ReviewReason;
-use crate::entity::{DateExpression, DayReference, WeekdayQualifier};
+use crate::entity::{DateExpression, DayReference};
 use crate::segment::{Role, Sentence};
 use crate::token::{Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;

@@ -38,4 +38,3 @@ impl Position<'_> {
             .then(|| i64::from(count) - i64::from(unit.is("day")))
     }
 }
-

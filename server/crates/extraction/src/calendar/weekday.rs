@@ -2,14 +2,11 @@
 
 use chrono::{Datelike, NaiveDate, Weekday};
 
-use super::{
-    Basis, Context, Position, ResolvedDate, add_days, find_monday, find_weekday_from,
-    is_past_tense, mark_ambiguous,
-};
+use super::{Basis, Context, Position, ResolvedDate, add_days, find_monday, find_weekday_from};
 use crate::ReviewReason;
 use crate::entity::WeekdayQualifier;
 use crate::segment::Role;
-use crate::token::{BULLET, Case, Gap, Kind, Token, TokenSlice};
+use crate::token::TokenSlice;
 use crate::vocabulary::Tag;
 
 impl Context {

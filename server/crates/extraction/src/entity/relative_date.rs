@@ -47,7 +47,7 @@ pub fn parse_relative_date(tokens: &[Token], start: usize) -> Parsed<DateExpress
         && tokens.at(start + 1).has(Tag::GENERIC)
     {
         None
-    } else if token.has(Tag::RELATIVE_DAY) {
+    } else if token.has(Tag::RELATIVE_DAY) && !token.is_plural {
         Some((
             DateExpression::FromToday(value),
             skip_repeated_weekday(tokens, start + 1),

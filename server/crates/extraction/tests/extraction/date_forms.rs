@@ -117,3 +117,8 @@ fn a_bilingual_month_heading_governs_its_rows() {
         None,
     );
 }
+
+#[test]
+fn the_name_tomos_is_not_tomorrow() {
+    assert_days("Tomos has a concert on 14 November.", "2025-11-14", None);
+}

@@ -5,7 +5,7 @@ use crate::audience::Scope;
 use crate::document::Document;
 use crate::segment::Role;
 use crate::title::find_topic;
-use crate::token::{BULLET, Case, Gap, Kind, Token, TokenSlice};
+use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// The salutation and the letter's title stand among this many sentences at its top.

@@ -14,7 +14,7 @@ use crate::document::Document;
 use crate::entity::GroupKind;
 use crate::segment::Role;
 use crate::title::find_topic;
-use crate::token::{BULLET, Token, TokenSlice};
+use crate::token::Token;
 use crate::vocabulary::Tag;
 
 const LOOKBACK_SENTENCE_COUNT: usize = 10;

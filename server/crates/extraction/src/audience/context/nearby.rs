@@ -9,7 +9,7 @@ use crate::calendar::is_past_tense;
 use crate::document::Document;
 use crate::segment::Role;
 use crate::title::find_topic;
-use crate::token::{BULLET, Case, Gap, Kind, Token, TokenSlice};
+use crate::token::{BULLET, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 impl AudienceReader<'_> {

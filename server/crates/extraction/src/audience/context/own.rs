@@ -2,9 +2,8 @@
 
 use super::{AudienceReader, MAX_SIBLING_DISTANCE, Subject};
 use crate::audience::{Addressees, ChildSet, Scope};
-use crate::document::Document;
 use crate::segment::Role;
-use crate::token::{BULLET, Case, Gap, Kind, Token, TokenSlice};
+use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 impl AudienceReader<'_> {

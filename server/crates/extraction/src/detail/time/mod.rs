@@ -6,7 +6,6 @@ use std::ops::RangeInclusive;
 
 use chrono::{TimeDelta, Timelike};
 
-use crate::audience::{ChildSet, Scope};
 use crate::document::Document;
 use crate::entity::Time;
 use crate::mention::Mention;

@@ -5,7 +5,7 @@ use crate::audience::{ChildSet, Scope};
 use crate::document::Document;
 use crate::entity::Time;
 use crate::mention::Mention;
-use crate::token::{BULLET, Case, Gap, Kind, Token, TokenSlice};
+use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// One sitting of an event, for a group or for the event's whole audience.

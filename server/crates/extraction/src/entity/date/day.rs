@@ -4,7 +4,7 @@ use super::{DayReference, Element};
 use crate::entity::Parsed;
 use crate::entity::relative_date::parse_weekday;
 use crate::entity::time::is_time_start;
-use crate::token::{BULLET, Case, Gap, Kind, Token, TokenSlice};
+use crate::token::{Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 pub(super) fn parse_element(

@@ -8,7 +8,6 @@ use chrono::Weekday;
 
 use self::day::parse_element;
 use super::relative_date::{WeekdayQualifier, parse_relative_date, parse_weekday};
-use super::time::is_time_start;
 use crate::token::{Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 

@@ -3,7 +3,7 @@
 use crate::audience::YearSet;
 use crate::entity::Parsed;
 use crate::entity::time::is_time_start;
-use crate::token::{BULLET, Case, Gap, Kind, Token, TokenSlice};
+use crate::token::{Case, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// How many tokens before "Reception" the form that is handed in there can stand.
