@@ -2,13 +2,14 @@
 
 use std::{collections::BTreeSet, ops::Range};
 
-use bookbag_extraction::{
-    DateRange, TimeRange, find_amounts, find_dates, find_times, split_sentences,
-};
+use bookbag_extraction::{DateRange, TimeRange, find_amounts, find_times, split_sentences};
 use chrono::{NaiveDate, NaiveTime};
 use uuid::Uuid;
 
-use crate::{Knowledge, language::collapse_whitespace};
+use crate::{
+    Knowledge,
+    language::{Terms, collapse_whitespace, find_dates_except_names},
+};
 
 pub const NOT_FOUND_REPLY: &str = "I can't find that in your school updates.";
 
@@ -107,7 +108,10 @@ fn is_citation_valid(citation: &Citation, knowledge: &Knowledge) -> bool {
 
 fn are_facts_supported(draft: &Draft, knowledge: &Knowledge) -> bool {
     let cited = collect_cited_facts(draft, knowledge);
-    let mut stated = Facts::default();
+    let mut stated = Facts {
+        name_stems: knowledge.list_name_stems(),
+        ..Facts::default()
+    };
     stated.add_text(&draft.summary, knowledge.today);
 
     let mut stated_days = stated
@@ -185,6 +189,7 @@ fn is_total_of(total: i64, addends: &[i64], child_count: usize) -> bool {
 
 #[derive(Default)]
 struct Facts {
+    name_stems: Terms,
     dates: Vec<DateRange>,
     times: Vec<NaiveTime>,
     amounts: Vec<i64>,
@@ -194,7 +199,7 @@ impl Facts {
     fn add_text(&mut self, text: &str, reference_date: NaiveDate) {
         for sentence in split_sentences(text).into_iter().map(|span| &text[span]) {
             self.dates.extend(
-                find_dates(sentence, reference_date)
+                find_dates_except_names(sentence, reference_date, &self.name_stems)
                     .into_iter()
                     .map(|dates| dates.value),
             );

@@ -6,6 +6,8 @@ use bookbag_extraction::{DateRange, Household, ItemType, TimeRange};
 use chrono::{DateTime, NaiveDate, Utc};
 use uuid::Uuid;
 
+use crate::language::{Terms, split_words};
+
 #[derive(Debug, Clone)]
 pub struct Knowledge {
     pub household: Household,
@@ -16,6 +18,20 @@ pub struct Knowledge {
 }
 
 impl Knowledge {
+    /// The stems of the children's and schools' names, which are in letters on every topic.
+    pub(crate) fn list_name_stems(&self) -> Terms {
+        let first_names = self
+            .household
+            .children
+            .iter()
+            .map(|child| &child.first_name);
+        let names = first_names.chain(self.household.schools.iter().map(|school| &school.name));
+        names
+            .flat_map(|name| split_words(name))
+            .map(|word| word.stem)
+            .collect()
+    }
+
     pub fn find_source(&self, source_id: Uuid) -> Option<&Source> {
         self.sources.iter().find(|source| source.id == source_id)
     }

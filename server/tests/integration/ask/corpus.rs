@@ -23,6 +23,11 @@ async fn shared_cases_meet_the_bars() {
     assert_bars(&["shared"]).await;
 }
 
+#[tokio::test]
+async fn studied_rounds_meet_the_bars() {
+    assert_bars(&["round_1", "round_2", "round_3", "round_4"]).await;
+}
+
 async fn assert_bars(file_names: &[&str]) {
     let app = TestApp::start().await;
     let mut outcomes = Vec::new();

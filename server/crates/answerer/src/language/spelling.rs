@@ -9,7 +9,7 @@ use super::{
     Word, WordClass, classify_word,
     cue::CUE_TABLE,
     phrase_table::{read_entry, read_table},
-    split_words,
+    split_words, stem_word,
     vocabulary::{BROADER_TERM_TABLE, IGNORED_WORD_TABLE, OPTIONAL_WORD_TABLE, SYNONYM_TABLE},
 };
 
@@ -47,20 +47,66 @@ pub fn is_table_word(word: &Word) -> bool {
 }
 
 /// Returns the word that was meant, which may be one of the words of the household's own letters.
-pub fn correct_word<'a>(word: &'a Word, household_words: &'a BTreeSet<String>) -> &'a str {
+/// `household_words` also holds each pair of adjacent words, joined by a space.
+pub fn correct_word(
+    word: &Word,
+    previous_word: &str,
+    household_words: &BTreeSet<String>,
+) -> String {
     if let Some(expansion) = ABBREVIATIONS.get(word.text.as_str()) {
-        return expansion;
+        return (*expansion).to_owned();
     }
-    if is_table_word(word) || household_words.contains(&word.text) {
-        return &word.text;
-    }
-    TABLE_WORDS
+    if is_table_word(word)
+        || [
+            word.text.clone(),
+            format!("{}s", word.text),
+            word.stem.clone(),
+        ]
         .iter()
-        .map(|candidate| &candidate.text)
-        .chain(household_words)
-        .filter(|candidate| is_typo_of(&word.text, candidate))
-        .min_by_key(|candidate| strsim::osa_distance(&word.text, candidate))
-        .unwrap_or(&word.text)
+        .any(|form| household_words.contains(form))
+    {
+        return word.text.clone();
+    }
+    let typed = word.text.as_str();
+    let candidates = TABLE_WORDS.iter().map(|candidate| &candidate.text).chain(
+        household_words
+            .iter()
+            .filter(|candidate| !candidate.contains(' ')),
+    );
+    let correction = candidates
+        .filter(|candidate| is_typo_of(typed, candidate))
+        .min_by_key(|candidate| strsim::osa_distance(typed, candidate));
+    let is_shortened = |candidate: &&String| {
+        typed.len() >= 3
+            && candidate.len() >= typed.len() + 3
+            && candidate.starts_with(typed)
+            && !candidate.contains(' ')
+    };
+    // The word before settles a slip that is too small to correct on its own: "half tern".
+    let typed_pair = format!("{previous_word} {typed}");
+    let is_content_pair = classify_word(&stem_word(previous_word)) != WordClass::Ignored;
+    let pair = household_words.iter().find(|pair| {
+        is_content_pair
+            && pair.starts_with(&typed_pair[..=previous_word.len()])
+            && strsim::osa_distance(pair, &typed_pair) == 1
+    });
+    split_compound(typed, household_words)
+        .or_else(|| pair.map(|pair| pair[previous_word.len() + 1..].to_owned()))
+        .or_else(|| {
+            correction
+                .or_else(|| household_words.iter().find(is_shortened))
+                .cloned()
+        })
+        .unwrap_or_else(|| typed.to_owned())
+}
+
+/// Splits "kickabout" where the letters write "kick-about".
+fn split_compound(typed: &str, household_words: &BTreeSet<String>) -> Option<String> {
+    let halves =
+        (3..typed.len().saturating_sub(1)).filter_map(|index| typed.split_at_checked(index));
+    halves
+        .map(|(left, right)| format!("{left} {right}"))
+        .find(|pair| household_words.contains(pair))
 }
 
 /// A short word with one letter replaced is usually another word ("fees", "feet"), so it is left alone.
@@ -94,8 +140,12 @@ mod tests {
     use super::*;
 
     fn correct(typed: &str) -> String {
-        let household_words = BTreeSet::from(["flintbarrow".to_owned(), "cards".to_owned()]);
-        correct_word(&split_words(typed)[0], &household_words).to_owned()
+        let household_words = BTreeSet::from([
+            "flintbarrow".to_owned(),
+            "cards".to_owned(),
+            "kick about".to_owned(),
+        ]);
+        correct_word(&split_words(typed)[0], "the", &household_words)
     }
 
     #[test]
@@ -107,6 +157,14 @@ mod tests {
     fn corrects_towards_the_tables_and_the_letters() {
         assert_eq!(correct("libary"), "library");
         assert_eq!(correct("flintbarow"), "flintbarrow");
+    }
+
+    #[test]
+    fn completes_a_shortened_word_and_splits_a_compound() {
+        assert_eq!(
+            [correct("flint"), correct("kickabout")],
+            ["flintbarrow", "kick about"]
+        );
     }
 
     #[test]

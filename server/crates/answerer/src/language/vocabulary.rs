@@ -25,7 +25,7 @@ pub type Terms = BTreeSet<String>;
 pub enum WordClass {
     Ignored,
     Optional,
-    /// Required in a question, but too common in letters to identify a topic.
+    /// Too common in letters to identify a topic.
     Common,
     Distinctive,
 }
@@ -94,6 +94,14 @@ pub fn is_occasion(term: &str) -> bool {
     SECTIONS_BY_TERM.get(term) == Some(&"occasions") || is_activity(term)
 }
 
+/// Whether `term` is an occasion that is usually held for the sake of another.
+pub fn is_preparation(term: &str) -> bool {
+    ["meeting", "rehearsal", "audition"]
+        .map(stem_word)
+        .iter()
+        .any(|stem| stem == term)
+}
+
 pub fn is_activity(term: &str) -> bool {
     SECTIONS_BY_TERM.get(term) == Some(&"activities")
 }
@@ -101,7 +109,8 @@ pub fn is_activity(term: &str) -> bool {
 /// Returns the synonym table's terms in `words`, with their word indexes. The longest phrase wins.
 pub fn find_concepts(words: &[Word]) -> Vec<(String, Range<usize>)> {
     let stems: Vec<_> = words.iter().map(|word| word.stem.as_str()).collect();
-    let matches = SYNONYMS.find_all(&stems);
+    let mut matches = SYNONYMS.find_all(&stems);
+    matches.dedup();
     let is_inside_longer_match = |range: &Range<usize>| {
         matches.iter().any(|(_, other)| {
             other != range && other.start <= range.start && range.end <= other.end
@@ -174,6 +183,18 @@ mod tests {
                 "{text}"
             );
         }
+    }
+
+    #[test]
+    fn no_ignored_word_is_also_a_synonym() {
+        let ignored_words = read_table(IGNORED_WORD_TABLE)
+            .into_iter()
+            .flat_map(|(_, line)| split_words(line));
+        let clashes: Vec<_> = ignored_words
+            .filter(|word| !find_concepts(std::slice::from_ref(word)).is_empty())
+            .map(|word| word.text)
+            .collect();
+        assert_eq!(clashes, [""; 0]);
     }
 
     #[test]

@@ -18,6 +18,7 @@ pub enum Intent {
     /// A phone number or an email address.
     Contact,
     Count,
+    Reason,
     /// Anything else, which only a sentence with the question's own terms can answer.
     Detail,
 }
@@ -32,6 +33,7 @@ pub fn classify_intent(words: &[Word], cues: &Cues) -> Intent {
     let asks_deadline = cues.has(Cue::AsksDeadline);
     let rules = [
         (cues.has(Cue::AsksPaymentMethod), Intent::PaymentMethod),
+        (cues.has(Cue::AsksReason), Intent::Reason),
         (cues.has(Cue::AsksContact), Intent::Contact),
         (cues.has(Cue::AsksTime), Intent::Time),
         (
@@ -58,7 +60,11 @@ pub fn classify_intent(words: &[Word], cues: &Cues) -> Intent {
             Intent::Kit,
         ),
         (cues.has(Cue::AsksStatus), Intent::Status),
-        (cues.has(Cue::AsksExistence), Intent::Date),
+        (
+            cues.has(Cue::AsksExistence)
+                && (!starts_with(Cue::AsksExplanation) || cues.has(Cue::AsksAgenda)),
+            Intent::Date,
+        ),
         (
             starts_with(Cue::AsksYesOrNo) && cues.has(Cue::Ending),
             Intent::Time,

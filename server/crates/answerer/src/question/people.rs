@@ -33,6 +33,8 @@ pub fn match_first_name<'a>(
     household_words: &BTreeSet<String>,
 ) -> Option<&'a str> {
     let typed = word.text.strip_suffix('s').unwrap_or(&word.text);
+    // "Liv" is inside Olivia, and "Lottie" inside Charlotte.
+    let core = typed.trim_end_matches("ie").trim_end_matches('y');
     let is_other_word = is_table_word(word) || household_words.contains(&word.text);
     let find_name = |is_match: &dyn Fn(&str) -> bool| {
         let mut names = household
@@ -54,7 +56,7 @@ pub fn match_first_name<'a>(
             let is_misspelling =
                 typed.len() >= 4 && shared_count >= 1 && strsim::osa_distance(name, typed) == 1;
             !is_other_word
-                && (is_nickname || is_misspelling || typed.len() >= 3 && name.starts_with(typed))
+                && (is_nickname || is_misspelling || core.len() >= 3 && name.contains(core))
         })
     })
 }

@@ -1,9 +1,9 @@
 //! Finds the days that a question names.
 
-use bookbag_extraction::{DateRange, find_dates};
+use bookbag_extraction::DateRange;
 use chrono::{Datelike, Days, Month, Months, NaiveDate, Weekday};
 
-use crate::language::Word;
+use crate::language::{Terms, Word, find_dates_except_names};
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub struct Period {
@@ -30,8 +30,17 @@ impl Period {
     }
 }
 
-pub fn find_period(text: &str, words: &[Word], today: NaiveDate) -> Option<Period> {
-    let texts: Vec<_> = words.iter().map(|word| word.text.as_str()).collect();
+pub fn find_period(
+    text: &str,
+    words: &[Word],
+    today: NaiveDate,
+    name_stems: &Terms,
+) -> Option<Period> {
+    let texts: Vec<_> = words
+        .iter()
+        .filter(|word| !(word.is_capitalised && name_stems.contains(&word.stem)))
+        .map(|word| word.text.as_str())
+        .collect();
     let weekday = texts
         .iter()
         .filter(|text| text.ends_with("day"))
@@ -42,7 +51,7 @@ pub fn find_period(text: &str, words: &[Word], today: NaiveDate) -> Option<Perio
             Period::from_day_count(span.list_days().find(|day| day.weekday() == weekday)?, 1)
         }
         (Some(span), None) => span,
-        (None, _) => find_days(text, today)
+        (None, _) => find_days(text, today, name_stems)
             .or_else(|| find_bare_day(&texts, weekday, today))
             .or_else(|| find_month(&texts, today))?,
     };
@@ -101,8 +110,9 @@ fn read_span(words: &[&str], today: NaiveDate) -> Option<Period> {
     })
 }
 
-fn find_days(text: &str, today: NaiveDate) -> Option<Period> {
-    let dates = find_dates(text, today);
+fn find_days(text: &str, today: NaiveDate, name_stems: &Terms) -> Option<Period> {
+    // The date parser takes a lower-case "may" for the verb.
+    let dates = find_dates_except_names(&text.replace(" may ", " May "), today, name_stems);
     let (first, last) = (dates.first()?.value, dates.last()?.value);
     if text.contains("week of")
         || text.contains("week beginning")
@@ -170,7 +180,13 @@ mod tests {
     use crate::language::split_words;
 
     fn find(text: &str, today: &str) -> String {
-        let period = find_period(text, &split_words(text), today.parse().unwrap()).unwrap();
+        let period = find_period(
+            text,
+            &split_words(text),
+            today.parse().unwrap(),
+            &Terms::new(),
+        )
+        .unwrap();
         format!("{} {}", period.first_day, period.last_day)
     }
 

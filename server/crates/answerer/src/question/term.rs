@@ -73,7 +73,7 @@ pub fn list_question_terms(
             None => Term {
                 text: word.stem.clone(),
                 stems: Vec::new(),
-                is_required: class != WordClass::Optional
+                is_required: class == WordClass::Distinctive
                     && (!is_preamble(index) || known_stems.contains(&word.stem)),
             },
         };

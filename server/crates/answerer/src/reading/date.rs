@@ -2,12 +2,12 @@
 
 use std::ops::Range;
 
-use bookbag_extraction::{DateRange, find_dates};
+use bookbag_extraction::DateRange;
 use chrono::NaiveDate;
 use uuid::Uuid;
 
 use super::{keep_end, keep_start, list_surroundings};
-use crate::language::{Cue, Cues};
+use crate::language::{Cue, Cues, Terms, find_dates_except_names};
 
 const TERM_DATE_CUES: [Cue; 5] = [
     Cue::TermEnd,
@@ -59,15 +59,25 @@ impl DateMention {
     }
 }
 
-pub fn read_dates(text: &str, cues: &Cues, reference_date: NaiveDate) -> Vec<DateMention> {
+pub fn read_dates(
+    text: &str,
+    cues: &Cues,
+    reference_date: NaiveDate,
+    household_stems: &Terms,
+) -> Vec<DateMention> {
     let is_relative = |span: &Range<usize>| {
         !text[span.clone()].contains(|character: char| character.is_ascii_digit())
     };
-    let mut found = find_dates(text, reference_date);
+    let refers_back = |span: &Range<usize>| {
+        text[..span.start].ends_with("the ")
+            || text[span.clone()]
+                .split(' ')
+                .any(|word| matches!(word, "the" | "that"))
+    };
+    let mut found = find_dates_except_names(text, reference_date, household_stems);
     // "Every Friday" and "on the Friday" are not the Friday after the letter.
     found.retain(|date| {
-        !is_relative(&date.span)
-            || !(cues.has(Cue::Weekly) || text[..date.span.start].ends_with("the "))
+        !is_relative(&date.span) || !(cues.has(Cue::Weekly) || refers_back(&date.span))
     });
 
     let surroundings = list_surroundings(found.iter().map(|date| &date.span), text);
@@ -89,9 +99,15 @@ pub fn read_dates(text: &str, cues: &Cues, reference_date: NaiveDate) -> Vec<Dat
             .last()
             .filter(|_| before.len() <= " and on ".len())
             .map(|previous| previous.role);
+        let follows_break = mentions.last().is_some_and(|previous| {
+            previous.is_term_date() && previous.role != DateRole::TermStart
+        });
         let role = match previous_role {
             _ if is_former => DateRole::Former,
             Some(role) if role != DateRole::Former => role,
+            _ if follows_break && cues.has_within(Cue::AsksTermStart, &keep_end(before, 20)) => {
+                DateRole::TermStart
+            }
             _ => classify_date(cues, before, after),
         };
         mentions.push(DateMention {
@@ -149,6 +165,7 @@ fn classify_date(cues: &Cues, before: &Range<usize>, after: &Range<usize>) -> Da
         Some(Cue::TermEnd) => DateRole::TermEnd,
         Some(Cue::TermStart) => DateRole::TermStart,
         Some(Cue::HalfTerm) => DateRole::HalfTerm,
+        Some(Cue::Closure) if cues.has(Cue::PartialDay) => DateRole::Event,
         Some(Cue::Closure) => DateRole::Closure,
         Some(_) => DateRole::Holiday,
         None => DateRole::Event,
@@ -174,6 +191,7 @@ mod tests {
             text,
             &Cues::find(&split_words(text)),
             "2026-10-01".parse().unwrap(),
+            &Terms::new(),
         );
         dates.iter().map(|date| date.role).collect()
     }

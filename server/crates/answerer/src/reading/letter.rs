@@ -81,11 +81,20 @@ pub fn read_lines<'a>(
 
     let mut lines: Vec<Line> = Vec::new();
     let mut is_in_list = false;
-    for span in split_sentences(text)
+    let read_events = |span: Range<usize>| {
+        let line = read(span);
+        let clauses = split_events(&line.statement);
+        if clauses.len() > 1 {
+            clauses.into_iter().map(read).collect()
+        } else {
+            vec![line]
+        }
+    };
+    for line in split_whole_sentences(text)
         .into_iter()
-        .flat_map(|span| split_events(&read(span).statement))
+        .flat_map(read_events)
     {
-        let line = read(span.clone());
+        let span = line.statement.span.clone().unwrap_or_default();
         let is_entry = line.is_row
             && line.statement.dates.is_empty()
             && line.statement.times.is_empty()
@@ -119,6 +128,23 @@ pub fn read_lines<'a>(
         attach_item(item, &mut lines, household_stems);
     }
     lines
+}
+
+/// Extraction splits a sentence after a label or a clause. A quotation needs all of it.
+fn split_whole_sentences(text: &str) -> Vec<Range<usize>> {
+    let mut sentences: Vec<Range<usize>> = Vec::new();
+    for span in split_sentences(text) {
+        match sentences.last_mut() {
+            Some(previous)
+                if text[previous.clone()].ends_with([',', ':'])
+                    && text.get(previous.end..span.start) == Some(" ") =>
+            {
+                previous.end = span.end
+            }
+            _ => sentences.push(span),
+        }
+    }
+    sentences
 }
 
 /// Returns the spans of the clauses of a sentence that gives several events, or else its own span.

@@ -1,6 +1,7 @@
 //! Reads a household's sources and items into topics: everything that was said about one event or request.
 
 mod amount;
+mod boundary;
 mod date;
 mod letter;
 mod place;

@@ -8,6 +8,8 @@ const PREPOSITIONS: [&str; 12] = [
     "at", "in", "to", "on", "from", "outside", "visit", "visiting", "via", "by", "into", "explore",
 ];
 
+const PLACE_SUFFIXES: [&str; 4] = ["room", "yard", "house", "field"];
+
 /// Returns the byte offset of the first place in a sentence.
 pub fn find_place(text: &str, words: &[Word], cues: &Cues) -> Option<usize> {
     let labelled = cues
@@ -36,7 +38,11 @@ pub fn has_destination(words: &[Word], cues: &Cues) -> bool {
 fn is_place(text: &str, words: &[Word], index: usize, cues: &Cues) -> bool {
     let word = &words[index];
     let preceding = &words[index.saturating_sub(4)..index];
-    if cues.has_within(Cue::Venue, &word.span) {
+    if cues.has_within(Cue::Venue, &word.span)
+        || PLACE_SUFFIXES
+            .iter()
+            .any(|suffix| word.text.ends_with(suffix))
+    {
         // "The library fund" and "garden club" are not places.
         let following = words.get(index + 1).filter(|next| {
             text[word.span.end..next.span.start]
@@ -44,16 +50,19 @@ fn is_place(text: &str, words: &[Word], index: usize, cues: &Cues) -> bool {
                 .is_empty()
         });
         let is_modifier = following.is_some_and(|next| {
-            classify_word(&next.stem) == WordClass::Distinctive && !next.is_capitalised
+            classify_word(&next.stem) == WordClass::Distinctive
+                && !next.is_capitalised
+                && !word.is_capitalised
         });
         let is_name = word.is_capitalised
             && preceding
                 .last()
                 .is_some_and(|previous| previous.is_capitalised);
         let is_listed = following.is_none()
-            && preceding
-                .iter()
-                .any(|previous| text[previous.span.end..].starts_with(','));
+            && (words.len() <= preceding.len() + 1
+                || preceding
+                    .iter()
+                    .any(|previous| text[previous.span.end..].starts_with(',')));
         let is_introduced = preceding
             .iter()
             .any(|previous| PREPOSITIONS.contains(&previous.text.as_str()));

@@ -1,10 +1,11 @@
 //! Divides a letter into sections, one for each event or request, so that a price or a time is never
 //! taken from the event next to it.
 
-use bookbag_extraction::{Audience, ItemType, resolve_audience};
+use bookbag_extraction::{Audience, resolve_audience};
 
 use super::{
-    DateMention, DateRole, Statement,
+    Statement,
+    boundary::choose_section,
     letter::{Line, read_lines},
     theme::Theme,
 };
@@ -23,7 +24,8 @@ pub struct Section<'a> {
     pub theme: Theme,
     /// How many of the leading statements name it: all up to the first dated one, or the first sentence.
     name_count: usize,
-    has_sentence: bool,
+    /// Whether it holds more than headings.
+    pub has_sentence: bool,
     /// The heading of the list or paragraph that holds it.
     heading: Option<Statement<'a>>,
     /// The parts of the letter's title that name it.
@@ -43,7 +45,11 @@ impl<'a> Section<'a> {
     }
 
     fn push(&mut self, mut statement: Statement<'a>, is_heading: bool) {
-        if let Some(previous) = self.statements.last().filter(|_| statement.is_follow_on()) {
+        if let Some(previous) = self
+            .statements
+            .last()
+            .filter(|previous| statement.continues(previous))
+        {
             statement.terms.extend(previous.theme.terms.iter().cloned());
         }
         let is_naming = !self.is_dated()
@@ -98,9 +104,18 @@ impl<'a> Section<'a> {
             .iter()
             .rev()
             .chain(&self.heading);
+        // A greeting to one class does not make the rest of its paragraph that class's.
+        let has_subject = self.is_dated()
+            || !self.theme.occasions.is_empty()
+            || !self.titles.is_empty()
+            || self.heading.is_some()
+            || self
+                .statements
+                .iter()
+                .any(|statement| !statement.amounts.is_empty() || !statement.dates.is_empty());
         let named = naming
             .map(|statement| &statement.audience)
-            .find(|audience| audience.is_named);
+            .find(|audience| audience.is_named && has_subject);
         let audience = named.unwrap_or(letter_audience).clone();
         for statement in self
             .statements
@@ -198,7 +213,7 @@ pub fn read_sections<'a>(
 }
 
 /// Returns the section that `title` names: the first dated one that shares a term, else the first that does.
-fn find_main_section(sections: &[Section], title: &Theme) -> Option<usize> {
+pub fn find_main_section(sections: &[Section], title: &Theme) -> Option<usize> {
     let is_named = |section: &Section| {
         section.theme.count_shared_terms(title) > 0 || title.refers_to(&section.theme)
     };
@@ -239,130 +254,4 @@ fn divide_lines<'a>(lines: Vec<Line<'a>>, title: Option<&Theme>) -> Vec<Section<
         current_index = Some(index);
     }
     sections
-}
-
-/// Returns the section that `line` continues, or `None` where it starts another.
-fn choose_section(
-    line: &Line,
-    sections: &[Section],
-    current_index: usize,
-    title: Option<&Theme>,
-) -> Option<usize> {
-    let current = &sections[current_index];
-    let statement = &line.statement;
-    if !current.has_sentence {
-        return Some(current_index);
-    }
-    if statement.is_dated_event() {
-        return continues_with_date(line, current, title).then_some(current_index);
-    }
-
-    let theme = &statement.theme;
-    if theme.refers_to(&current.theme) || statement.cues.has(Cue::SameDay) && !line.starts_paragraph
-    {
-        return Some(current_index);
-    }
-    let is_referred_to = |section: &Section| theme.refers_to(&section.theme);
-    if let Some(index) = sections.iter().position(is_referred_to) {
-        return Some(index);
-    }
-    let main_index = title.map(|title| find_main_section(sections, title).unwrap_or(0));
-    let names_other_occasion =
-        !theme.occasions.is_empty() && !title.is_some_and(|title| theme.refers_to(title));
-    let has_own_facts = !statement.dates.is_empty()
-        || !statement.amounts.is_empty()
-        || !statement.times.is_empty()
-        || statement.is_cancellation();
-    let is_unnamed = current.theme.terms.is_empty() && !line.starts_paragraph;
-    let is_new = if is_unnamed || theme.terms.is_empty() {
-        false
-    } else if statement.cues.has(Cue::TopicShift) {
-        true
-    } else if line.starts_paragraph {
-        main_index.is_none() && !statement.is_follow_on()
-            || names_other_occasion
-                && (has_own_facts && !theme.has_only_activities() || line.is_heading())
-    } else if line.is_row && main_index.is_none() {
-        names_other_occasion || !statement.dates.is_empty()
-    } else {
-        names_other_occasion
-            && has_own_facts
-            && !statement.is_follow_on()
-            && (!theme.has_only_activities()
-                || statement.is_cancellation()
-                || !statement.dates.is_empty() && title.is_none())
-    };
-    match main_index {
-        _ if is_new => None,
-        Some(index) if line.starts_paragraph && !theme.terms.is_empty() => Some(index),
-        _ => Some(current_index),
-    }
-}
-
-fn continues_with_date(line: &Line, current: &Section, title: Option<&Theme>) -> bool {
-    let statement = &line.statement;
-    let theme = &statement.theme;
-    let is_other_occasion =
-        theme.differs_from(&current.theme) && !current.theme.occasions.is_empty();
-    if !current.is_dated() {
-        let has_facts = current
-            .statements
-            .iter()
-            .any(|earlier| !earlier.dates.is_empty() || !earlier.amounts.is_empty());
-        let is_settled =
-            current.statements.iter().any(Statement::is_cancellation) && !statement.is_change();
-        let is_apart = title.is_none() && (line.starts_paragraph || line.is_row && has_facts)
-            || is_settled
-            || statement.cues.has(Cue::TopicShift);
-        return theme.terms.is_empty() && !is_term_date(statement)
-            || theme.refers_to(&current.theme)
-            || !is_apart && !is_other_occasion;
-    }
-    if is_other_occasion || is_term_date(statement) || current.statements.iter().any(is_term_date) {
-        return false;
-    }
-    let has_own_event = statement
-        .items
-        .iter()
-        .any(|item| item.item_type == ItemType::Event)
-        && !statement.is_change();
-    if has_own_event
-        && !theme.terms.is_empty()
-        && theme.count_shared_terms(&current.theme) == 0
-        && !title.is_some_and(|title| theme.refers_to(title))
-    {
-        return false;
-    }
-    let earlier_dates = || current.statements.iter().flat_map(|earlier| &earlier.dates);
-    let repeats_date = statement.dates.iter().any(|date| {
-        earlier_dates()
-            .any(|earlier| (earlier.dates.start..=earlier.last_day()).contains(&date.dates.start))
-    });
-    let is_unnamed = theme.terms.is_empty()
-        && !(line.is_row && line.starts_paragraph && !statement.audience.is_named);
-    if line.is_row {
-        return is_unnamed;
-    }
-    let completes_move = current
-        .statements
-        .iter()
-        .any(|earlier| earlier.has_date(DateRole::Former))
-        && !theme.differs_from(&current.theme);
-    let is_replacement = statement.is_change()
-        && (theme.refers_to(&current.theme)
-            || !line.starts_paragraph && theme.occasions.is_empty());
-    let is_aside = !line.starts_paragraph
-        && theme.occasions.is_empty()
-        && !statement.dates.is_empty()
-        && statement.dates.iter().all(|date| date.is_relative);
-    is_unnamed
-        || repeats_date && !theme.differs_from(&current.theme)
-        || completes_move && !statement.is_cancellation()
-        || is_replacement
-        || is_aside
-        || statement.is_follow_on() && !line.starts_paragraph
-}
-
-fn is_term_date(statement: &Statement) -> bool {
-    statement.dates.iter().any(DateMention::is_term_date)
 }

@@ -16,7 +16,7 @@ use super::{
 };
 use crate::{
     Item, ItemState, Source,
-    language::{Cue, Cues, Terms, list_broader_terms, list_terms, split_words},
+    language::{Cue, Cues, Terms, Word, list_broader_terms, list_terms, split_words, stem_word},
     question::Term,
 };
 
@@ -70,13 +70,13 @@ impl<'a> Statement<'a> {
     ) -> Self {
         let words = split_words(&text);
         let cues = Cues::find(&words);
-        let dates = read_dates(&text, &cues, reference_date);
+        let dates = read_dates(&text, &cues, reference_date, household_stems);
         let weekdays = words
             .iter()
             .filter(|_| cues.has(Cue::Weekly))
             .filter_map(|word| word.text.trim_end_matches('s').parse().ok());
-        let mut broader_terms = list_broader_terms(&words);
-        broader_terms.extend(has_destination(&words, &cues).then(|| "trip".to_owned()));
+        let broader_terms = &list_broader_terms(&words)
+            | &list_implied_terms(&words, &cues, !dates.is_empty(), household_stems);
         Self {
             source,
             stated_at: Recency {
@@ -120,6 +120,17 @@ impl<'a> Statement<'a> {
     /// Whether it opens with a word that points back to the sentence before it ("They cost £15").
     pub fn is_follow_on(&self) -> bool {
         self.cues.has_within(Cue::BackReference, &(0..1))
+    }
+
+    /// Whether it is about the thing that `previous` introduces, without naming it again.
+    pub fn continues(&self, previous: &Self) -> bool {
+        let is_introduction = !previous.theme.occasions.is_empty()
+            && previous.dates.is_empty()
+            && previous.amounts.is_empty();
+        self.is_follow_on()
+            || is_introduction
+                && self.has_date(DateRole::Deadline)
+                && self.theme.occasions.is_empty()
     }
 
     pub fn mentions(&self, term: &Term) -> bool {
@@ -180,4 +191,35 @@ impl<'a> Statement<'a> {
             .copied()
             .filter(|item| item.state != ItemState::Deleted)
     }
+}
+
+/// Returns the terms that a sentence implies by its form, and not by any one word.
+fn list_implied_terms(
+    words: &[Word],
+    cues: &Cues,
+    is_dated: bool,
+    household_stems: &Terms,
+) -> Terms {
+    let gives_role = words.windows(2).any(|pair| {
+        household_stems.contains(&pair[0].stem) && cues.has_within(Cue::StageRole, &pair[1].span)
+    });
+    let is_cast = gives_role
+        && words.windows(2).any(|pair| {
+            matches!(pair[0].text.as_str(), "playing" | "plays" | "as")
+                && (pair[1].is_capitalised || matches!(pair[1].text.as_str(), "a" | "an" | "the"))
+        });
+    let implications = [
+        (is_dated && has_destination(words, cues), "trip".to_owned()),
+        (
+            cues.has(Cue::Clothing) && cues.has(Cue::Need),
+            stem_word("costume"),
+        ),
+        (gives_role, "stage-role".to_owned()),
+        (is_cast, stem_word("production")),
+    ];
+    implications
+        .into_iter()
+        .filter(|(is_implied, _)| *is_implied)
+        .map(|(_, term)| term)
+        .collect()
 }

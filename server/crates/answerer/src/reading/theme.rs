@@ -39,7 +39,9 @@ impl Theme {
         };
         let concepts = find_concepts(words);
         for (concept, range) in concepts.iter().filter(|(concept, _)| is_occasion(concept)) {
-            let preceding = words[..range.start].last().filter(is_distinctive);
+            let preceding = words[..range.start].last().filter(|word| {
+                is_distinctive(word) && word.span.end + 1 == words[range.start].span.start
+            });
             theme
                 .qualifiers
                 .extend(preceding.map(|word| word.stem.clone()));

@@ -1,6 +1,6 @@
 //! Joins the sections of different sources that are about the same event or request.
 
-use chrono::TimeDelta;
+use chrono::{Datelike, TimeDelta};
 use uuid::Uuid;
 
 use super::{
@@ -9,10 +9,7 @@ use super::{
     section::{Section, read_sections},
     theme::Theme,
 };
-use crate::{
-    Item, Knowledge,
-    language::{Terms, split_words},
-};
+use crate::{Item, Knowledge};
 
 /// A letter that comes this long after the last word on a topic is about another occurrence.
 const MAX_SILENCE: TimeDelta = TimeDelta::days(200);
@@ -23,19 +20,18 @@ pub struct Topic<'a> {
     theme: Theme,
 }
 
+/// The fields are in order of weight.
+#[derive(Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
+struct LinkStrength {
+    shares_item: bool,
+    shares_date: bool,
+    is_dated: bool,
+    shared_term_count: usize,
+}
+
 /// Returns the topics in the order in which they were first mentioned.
 pub fn read_topics(knowledge: &Knowledge) -> Vec<Topic<'_>> {
-    let household = &knowledge.household;
-    let names = household
-        .children
-        .iter()
-        .map(|child| &child.first_name)
-        .chain(household.schools.iter().map(|school| &school.name));
-    let household_stems: Terms = names
-        .flat_map(|name| split_words(name))
-        .map(|word| word.stem)
-        .collect();
-
+    let household_stems = knowledge.list_name_stems();
     let letter_sections = knowledge
         .sources
         .iter()
@@ -71,7 +67,7 @@ pub fn read_topics(knowledge: &Knowledge) -> Vec<Topic<'_>> {
 }
 
 /// Returns how strongly `section` continues `topic`, or `None` if it does not.
-fn rate_link(section: &Section, topic: &Topic) -> Option<(bool, bool, usize)> {
+fn rate_link(section: &Section, topic: &Topic) -> Option<LinkStrength> {
     let first = &section.statements[0];
     let last = topic.statements.last()?;
     let pairs = || {
@@ -80,6 +76,7 @@ fn rate_link(section: &Section, topic: &Topic) -> Option<(bool, bool, usize)> {
             .iter()
             .flat_map(|later| topic.statements.iter().map(move |earlier| (later, earlier)))
     };
+    let is_dated = topic.statements.iter().any(Statement::is_dated_event);
     let shared_term_count = section.theme.count_shared_terms(&topic.theme);
 
     if pairs().any(|(later, earlier)| {
@@ -88,7 +85,12 @@ fn rate_link(section: &Section, topic: &Topic) -> Option<(bool, bool, usize)> {
             .iter()
             .any(|item| earlier.items.iter().any(|other| is_same_item(item, other)))
     }) {
-        return Some((true, true, shared_term_count));
+        return Some(LinkStrength {
+            shares_item: true,
+            shares_date: true,
+            is_dated,
+            shared_term_count,
+        });
     }
     let is_same_source = first.source.id == last.source.id;
     if first.stated_at.instant - last.stated_at.instant > MAX_SILENCE
@@ -104,10 +106,11 @@ fn rate_link(section: &Section, topic: &Topic) -> Option<(bool, bool, usize)> {
                 .dates
                 .iter()
                 .any(|other| other.dates.start == date.dates.start)
+                || date.role == DateRole::Former
+                    && earlier.weekdays.contains(&date.dates.start.weekday())
         })
     });
-    let has_other_date =
-        section.is_dated() && topic.statements.iter().any(Statement::is_dated_event);
+    let has_other_date = section.is_dated() && is_dated;
     let is_change = section.statements.iter().any(|statement| {
         statement.is_change()
             && !statement.has_date(DateRole::Former)
@@ -115,12 +118,22 @@ fn rate_link(section: &Section, topic: &Topic) -> Option<(bool, bool, usize)> {
     });
     let is_linked = if shares_date {
         refers_to_topic
+            || section.theme.occasions.is_empty()
+                && section
+                    .statements
+                    .iter()
+                    .any(|statement| statement.theme.refers_to(&topic.theme))
             || shared_term_count > 0
                 && (section.theme.occasions.is_empty() || topic.theme.occasions.is_empty())
     } else {
         refers_to_topic && (!has_other_date || is_change)
     };
-    is_linked.then_some((false, shares_date, shared_term_count))
+    is_linked.then_some(LinkStrength {
+        shares_item: false,
+        shares_date,
+        is_dated,
+        shared_term_count,
+    })
 }
 
 /// A follow-up that names nobody is for the children whom the topic concerns.

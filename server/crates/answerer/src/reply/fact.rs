@@ -1,40 +1,77 @@
 //! Finds the fact that a question asks for within one topic.
 
-use std::cmp::Reverse;
-
 use chrono::NaiveDate;
 
 use super::{
+    candidate::{Fit, list_candidates, list_details, quote_best},
+    cost::fit_amount,
     finding::{Finding, Note, Quote},
     ranking::{Presence, find_presence},
     schedule,
     view::View,
 };
 use crate::{
-    language::{
-        Cue, WordClass, classify_word, is_season, list_broader_terms, list_terms, split_words,
-    },
-    question::{Intent, Question, Term},
-    reading::{AmountRole, Statement, TimeRole},
+    language::Cue,
+    question::{Intent, Question},
+    reading::{Statement, TimeRole},
 };
 
 const PHONE_NUMBER_LENGTH: usize = 11;
-
-/// How well a statement's fact fits the question (lower is better), and its byte offset.
-pub type Fit = Option<(usize, usize)>;
 
 pub fn find_fact<'a>(
     question: &Question,
     view: &View<'a>,
     today: NaiveDate,
 ) -> Option<Finding<'a>> {
+    if let Some(finding) = find_cancellation(question, view) {
+        return Some(finding);
+    }
+    let find_cue = |cue: Cue| {
+        move |statement: &Statement| Some((0, statement.cues.list_spans(cue).next()?.start))
+    };
+    match question.intent {
+        Intent::Date | Intent::Status => schedule::find_date(question, view, today).or_else(|| {
+            find_detail(question, view, today)
+                .filter(|_| question.is_yes_or_no() && !question.cues.has(Cue::AsksDate))
+        }),
+        Intent::Deadline => {
+            schedule::find_deadline(question, view, today).or_else(|| find_request(question, view))
+        }
+        Intent::Contact => quote_best(question, view, &fit_contact),
+        Intent::Time => schedule::find_time(question, view),
+        Intent::Duration => schedule::find_duration(question, view),
+        Intent::Cost => quote_best(question, view, &|statement| {
+            fit_amount(question, view, statement)
+        }),
+        Intent::PaymentMethod => quote_best(question, view, &find_cue(Cue::PaymentMethod)),
+        Intent::Place => quote_best(question, view, &|statement| fit_place(question, statement)),
+        Intent::Kit => find_kit(question, view),
+        Intent::Reason => quote_best(question, view, &find_cue(Cue::Reason)),
+        Intent::Person => quote_best(question, view, &|statement| {
+            find_cue(Cue::Person)(statement).filter(|_| statement.is_sentence())
+        }),
+        Intent::Count => quote_best(question, view, &|statement| {
+            let quantity = find_cue(Cue::Quantity)(statement)
+                .filter(|_| mentions_extra_term(question, view, statement));
+            quantity.or_else(|| {
+                find_cue(Cue::Limit)(statement).filter(|_| {
+                    statement.amounts.is_empty() || mentions_extra_term(question, view, statement)
+                })
+            })
+        }),
+        Intent::Detail => find_detail(question, view, today),
+    }
+}
+
+/// A cancelled event answers any question about it. One cancelled session answers only "is it on?".
+fn find_cancellation<'a>(question: &Question, view: &View<'a>) -> Option<Finding<'a>> {
     let cancellation = if question.intent == Intent::Status || question.is_yes_or_no() {
         view.find_cancellation()
     } else {
         view.find_full_cancellation()
     };
     let details = list_details(question, view);
-    let cancellation = cancellation.filter(|statement| {
+    let statement = cancellation.filter(|statement| {
         let is_other_session = question.period.is_some_and(|period| {
             view.is_weekly()
                 && !statement
@@ -42,205 +79,27 @@ pub fn find_fact<'a>(
                     .iter()
                     .any(|date| period.overlaps(date.dates))
         });
-        !is_other_session && details.iter().all(|term| statement.mentions(term))
-    });
-    if let Some(statement) = cancellation {
-        let finding = Finding::about_event(
-            view,
-            vec![Quote {
-                statement,
-                offset: 0,
-            }],
-        );
-        let note = view.find_full_cancellation().map(|_| Note::Cancelled);
-        return Some(
-            Finding {
-                timing: None,
-                ..finding
-            }
-            .with_note(note),
-        );
-    }
-    let find_cue = |cue: Cue| {
-        move |statement: &Statement| Some((0, statement.cues.list_spans(cue).next()?.start))
-    };
-    match question.intent {
-        Intent::Date | Intent::Status => schedule::find_date(question, view, today),
-        Intent::Deadline => {
-            schedule::find_deadline(question, view, today).or_else(|| find_request(question, view))
-        }
-        Intent::Contact => quote_best(question, view, &fit_contact),
-        Intent::Time => schedule::find_time(question, view),
-        Intent::Duration => schedule::find_duration(question, view),
-        Intent::Cost => quote_best(question, view, &|statement| fit_amount(question, statement)),
-        Intent::PaymentMethod => quote_best(question, view, &find_cue(Cue::PaymentMethod)),
-        Intent::Place => quote_best(question, view, &|statement| fit_place(question, statement)),
-        Intent::Kit => find_kit(question, view),
-        Intent::Person => quote_best(question, view, &|statement| {
-            find_cue(Cue::Person)(statement).filter(|_| statement.is_sentence())
-        }),
-        Intent::Count => quote_best(question, view, &|statement| {
-            find_cue(Cue::Quantity)(statement)
-                .filter(|_| mentions_extra_term(question, view, statement))
-        }),
-        Intent::Detail => find_detail(question, view, today),
-    }
-}
-
-/// Returns the question's terms that name a part of the topic ("deposit", "passport"), and not the topic.
-pub fn list_details<'q>(question: &'q Question, view: &View) -> Vec<&'q Term> {
-    question
-        .list_required_terms()
-        .filter(|term| find_presence(term, view) == Presence::Body)
-        .collect()
-}
-
-/// Returns the statements that hold a fitting fact and the question's details, best and latest first.
-pub fn list_candidates<'a>(
-    question: &Question,
-    view: &View<'a>,
-    fit: &dyn Fn(&'a Statement<'a>) -> Fit,
-) -> Vec<Quote<'a>> {
-    let details = list_details(question, view);
-    let fitting = view
-        .statements
-        .iter()
-        .filter(|statement| details.iter().all(|term| statement.mentions(term)));
-    let mut candidates: Vec<_> = fitting
-        .filter_map(|statement| {
-            fit(statement).map(|(rank, offset)| (rank, Quote { statement, offset }))
-        })
-        .collect();
-    candidates.sort_by_key(|(rank, Quote { statement, .. })| {
-        let own_terms = || {
-            question
-                .terms
-                .iter()
-                .filter(|term| statement.mentions(term))
-        };
-        let is_in_period = question.period.is_some_and(|period| {
-            statement
-                .dates
-                .iter()
-                .any(|date| period.overlaps(date.dates))
-        });
-        let is_revision = statement.is_change() || statement.span.is_none();
-        let extra_count = own_terms()
-            .filter(|term| !term.is_in(&statement.name_terms))
-            .count()
-            + usize::from(is_in_period);
-        (
-            *rank,
-            Reverse((
-                is_revision.then_some(statement.stated_at),
-                extra_count,
-                statement.stated_at,
-                own_terms().count(),
-            )),
-        )
-    });
-    candidates.into_iter().map(|(_, quote)| quote).collect()
-}
-
-/// Quotes the best candidate, and a second one from the same letter.
-pub fn quote_best<'a>(
-    question: &Question,
-    view: &View<'a>,
-    fit: &dyn Fn(&'a Statement<'a>) -> Fit,
-) -> Option<Finding<'a>> {
-    let candidates = list_candidates(question, view, fit);
-    let best_quote = *candidates.first()?;
-    let best = best_quote.statement;
-    let earlier = candidates
-        .iter()
-        .find(|quote| quote.statement.stated_at < best.stated_at);
-    let is_changed = earlier.is_some_and(|earlier| best_quote.supersedes(earlier));
-    let quotes = candidates
-        .into_iter()
-        .filter(|quote| quote.statement.stated_at == best.stated_at)
-        .take(2)
-        .collect();
-    let mut finding = Finding::about_event(view, quotes);
-    let later_change = view.statements.iter().rfind(|later| {
-        later.stated_at > best.stated_at && (later.is_change() || later.span.is_none())
-    });
-    let note = match later_change {
-        Some(_) => Some(Note::ChangedLater),
-        None => is_changed.then_some(Note::Changed),
-    };
-    finding.supports.extend(later_change);
-    finding.value = best_quote.word_value().filter(|_| {
-        finding.quotes.len() == 1 && matches!(question.intent, Intent::Time | Intent::Cost)
-    });
-    Some(finding.with_note(note))
-}
-
-/// Returns the index in `roles` of the best of `mentions`, and that mention's offset.
-pub fn fit_role<Role: PartialEq>(
-    roles: &[&[Role]],
-    mentions: impl Iterator<Item = (Role, usize)>,
-) -> Fit {
-    mentions
-        .filter_map(|(role, offset)| {
-            Some((
-                roles.iter().position(|group| group.contains(&role))?,
-                offset,
-            ))
-        })
-        .min()
-}
-
-fn fit_amount(question: &Question, statement: &Statement) -> Fit {
-    use AmountRole::*;
-    let cues = &question.cues;
-    let roles: &[&[AmountRole]] = if cues.has(Cue::Spending) {
-        &[&[Spending]]
-    } else if cues.has(Cue::Deposit) {
-        &[&[Deposit]]
-    } else if cues.has(Cue::Balance) {
-        &[&[Balance, Debt]]
-    } else if cues.has(Cue::Total) {
-        &[&[Total], &[Price]]
-    } else if cues.has(Cue::AsksDebt) {
-        &[&[Debt], &[Balance, Deposit, Price, Total]]
-    } else if cues.has(Cue::AsksKit) {
-        &[&[Price, Total, Debt], &[Spending, Balance, Deposit]]
-    } else {
-        &[&[Price, Total], &[Debt]]
-    };
-    let amounts = statement.amounts.iter().filter(|amount| {
-        amount.role != Price || !is_price_of_extra(question, statement, amount.offset)
-    });
-    fit_role(roles, amounts.map(|amount| (amount.role, amount.offset)))
-}
-
-/// Whether the clause before `offset` prices something ("sweets are 50p") that is neither the topic nor in the question.
-fn is_price_of_extra(question: &Question, statement: &Statement, offset: usize) -> bool {
-    let words = split_words(
-        statement.text[..offset]
-            .rsplit([',', ';'])
-            .next()
-            .unwrap_or_default(),
+        let is_asked_about = view.find_full_cancellation().is_some()
+            || question
+                .list_required_terms()
+                .any(|term| statement.mentions(term));
+        is_asked_about && !is_other_session && details.iter().all(|term| statement.mentions(term))
+    })?;
+    let finding = Finding::about_event(
+        view,
+        vec![Quote {
+            statement,
+            offset: 0,
+        }],
     );
-    let clause_terms = &list_terms(&words) | &list_broader_terms(&words);
-    let names_topic = |term: &String| {
-        statement.name_terms.contains(term)
-            && classify_word(term) == WordClass::Distinctive
-            && !is_season(term)
-    };
-    let is_topic_price = statement.is_dated_event()
-        || statement.is_follow_on()
-        || statement.cues.has(Cue::EventPrice)
-        || statement
-            .items
-            .iter()
-            .any(|item| item.amount_pence.is_some())
-        || clause_terms.iter().any(names_topic);
-    !is_topic_price
-        && !clause_terms.is_disjoint(&statement.theme.terms)
-        && !question
-            .list_required_terms()
-            .any(|term| term.is_in(&clause_terms))
+    let note = view.find_full_cancellation().map(|_| Note::Cancelled);
+    Some(
+        Finding {
+            timing: None,
+            ..finding
+        }
+        .with_note(note),
+    )
 }
 
 fn fit_place(question: &Question, statement: &Statement) -> Fit {
@@ -328,11 +187,21 @@ fn find_detail<'a>(question: &Question, view: &View<'a>, today: NaiveDate) -> Op
             Presence::Name | Presence::Context
         )
     });
-    if !names_topic && !question.is_yes_or_no() {
+    if !names_topic && !question.is_yes_or_no() && !question.names_subject {
         return None;
     }
     let quoted = quote_best(question, view, &|statement| {
-        mentions_extra_term(question, view, statement).then_some((0, 0))
+        let required_count = question.list_required_terms().count();
+        let has_all_terms = question
+            .list_required_terms()
+            .all(|term| statement.mentions(term));
+        let is_enough = if question.is_yes_or_no() {
+            required_count > 0 && statement.cues.has(Cue::Rule) && !statement.is_dated_event()
+        } else {
+            required_count > 1
+        };
+        (mentions_extra_term(question, view, statement) || has_all_terms && is_enough)
+            .then_some((0, 0))
     });
     let is_all_name = question.terms.iter().all(|term| {
         matches!(

@@ -10,6 +10,7 @@ use super::{
 use crate::{
     Citation, Draft, Item, ItemState, Knowledge,
     format::{format_amount, format_dates, format_times},
+    language::{WordClass, classify_word, list_terms, split_words},
     question::{Question, Subject},
     reading::{AmountRole, Statement, Topic},
 };
@@ -25,6 +26,8 @@ pub struct Entry<'a> {
     /// A later letter that gives another price, with that price.
     revision: Option<(&'a Statement<'a>, i32)>,
     proposal: Option<&'a Statement<'a>>,
+    /// The event that a deadline is for, where its own title does not say.
+    event: Option<(&'a Statement<'a>, &'a Item)>,
 }
 
 impl Entry<'_> {
@@ -75,6 +78,7 @@ pub fn list_open_entries<'a>(question: &Question, topics: &'a [Topic<'a>]) -> Ve
                     item,
                     statement,
                     revision: find_revision(item, statement, topic),
+                    event: find_unnamed_event(item, topic),
                     proposal: topic.statements.iter().rfind(proposes),
                 });
             }
@@ -102,6 +106,26 @@ fn is_repeat(entry: &Entry, item: &Item, statement: &Statement) -> bool {
                 .iter()
                 .all(|id| listed.child_ids.contains(id))
             && !item.has_open_proposal
+}
+
+fn find_unnamed_event<'a>(
+    item: &Item,
+    topic: &'a Topic<'a>,
+) -> Option<(&'a Statement<'a>, &'a Item)> {
+    let mut items = topic.statements.iter().flat_map(|statement| {
+        statement
+            .list_live_items()
+            .map(move |item| (statement, item))
+    });
+    let title_terms = list_terms(&split_words(&item.title));
+    let is_unnamed = |event: &Item| {
+        !list_terms(&split_words(&event.title))
+            .iter()
+            .any(|term| title_terms.contains(term) && classify_word(term) == WordClass::Distinctive)
+    };
+    items
+        .find(|(_, event)| event.item_type == ItemType::Event)
+        .filter(|(_, event)| item.item_type != ItemType::Event && is_unnamed(event))
 }
 
 fn find_revision<'a>(
@@ -154,6 +178,12 @@ pub fn word_list(
                     .map(|(statement, _)| statement)
                     .into_iter()
                     .chain(entry.proposal)
+                    .chain(
+                        entry
+                            .event
+                            .map(|(statement, _)| statement)
+                            .filter(|statement| statement.source.id != entry.statement.source.id),
+                    )
                     .map(cite_statement),
             );
         }
@@ -210,6 +240,7 @@ fn word_entry(entry: &Entry, knowledge: &Knowledge) -> String {
     };
     line.extend(item.time.map(|time| format!(", {}", format_times(time))));
     line.push_str(&format!(": {}", item.title));
+    line.extend(entry.event.map(|(_, event)| format!(" – {}", event.title)));
     let amount = item.amount_pence.map(|pence| format_amount(pence.into()));
     line.extend(
         amount

@@ -1,6 +1,8 @@
 //! Selects the facts that answer a question, and words them.
 
 mod agenda;
+mod candidate;
+mod cost;
 mod fact;
 mod finding;
 mod listing;
@@ -43,7 +45,12 @@ pub fn draft_reply(question: &Question, topics: &[Topic], knowledge: &Knowledge)
         knowledge.today,
         DEFAULT_AGENDA_DAY_COUNT,
     ));
-    let is_open_ended = question.terms.is_empty() && !question.cues.has(Cue::AsksDate);
+    let asks_for_any = question.intent == Intent::Deadline
+        && question
+            .cues
+            .has_any(&[Cue::AsksExistence, Cue::AsksExplanation]);
+    let is_open_ended =
+        (question.terms.is_empty() || asks_for_any) && !question.cues.has(Cue::AsksDate);
     let is_listing =
         question.period.is_some() || is_open_ended && question.cues.has(Cue::AsksAgenda);
     match question.intent {

@@ -3,7 +3,7 @@
 use chrono::NaiveDate;
 
 use super::{
-    fact::{Fit, fit_role, list_candidates, list_details, quote_best},
+    candidate::{Fit, fit_role, list_candidates, list_details, quote_best},
     finding::{Finding, Note, Quote, Timing},
     view::View,
 };
@@ -28,6 +28,10 @@ pub fn find_date<'a>(
         if !has_last_day {
             return find_time(question, view)
                 .or_else(|| find_last_day(question, view))
+                .or_else(|| {
+                    find_occurrence(question, view, today)
+                        .filter(|_| view.is_weekly() && question.has_word("back"))
+                })
                 .or_else(|| {
                     find_deadline(question, view, today).filter(|_| {
                         view.occurrence.is_none() || !list_details(question, view).is_empty()
@@ -132,8 +136,10 @@ pub fn find_deadline<'a>(
     today: NaiveDate,
 ) -> Option<Finding<'a>> {
     let find_due_date = |statement: &'a Statement<'a>| {
-        let is_request =
-            statement.cues.has_any(&[Cue::Paperwork, Cue::Due]) || !statement.is_dated_event();
+        let is_request = statement.cues.has_any(&[Cue::Paperwork, Cue::Due])
+            || question.terms.iter().any(|term| {
+                !term.is_required && statement.mentions(term) && !term.is_in(&statement.name_terms)
+            });
         let dates = view.list_dates(statement).filter(|date| {
             date.role == DateRole::Deadline
                 || date.role == DateRole::Event
@@ -164,6 +170,11 @@ pub fn find_deadline<'a>(
     });
     let best = candidates.first()?.statement;
     let date = find_due_date(best)?;
+    let timing = if date.role == DateRole::Deadline {
+        Timing::Due(date.dates)
+    } else {
+        Timing::On(date.dates)
+    };
     let is_changed = best.is_change()
         && candidates.iter().all(|quote| {
             quote.statement.stated_at == best.stated_at
@@ -178,10 +189,7 @@ pub fn find_deadline<'a>(
         .filter(|quote| quote.statement.stated_at == best.stated_at)
         .take(2)
         .collect();
-    Some(
-        Finding::about_date(view, Timing::Due(date.dates), quotes)
-            .with_note(is_changed.then_some(Note::Changed)),
-    )
+    Some(Finding::about_date(view, timing, quotes).with_note(is_changed.then_some(Note::Changed)))
 }
 
 /// Ranks a deadline by whether it is for what was asked. A payment's deadline is not a form's.

@@ -18,7 +18,9 @@ const SAME_BREAK_DAY_COUNT: i64 = 10;
 const MAX_HOLIDAY_DAY_COUNT: i64 = 65;
 
 /// A season's months for: the end of its term, the start of its term, and its half term.
-const SEASON_MONTHS: [(&str, [&[u32]; 3]); 7] = [
+const SEASON_MONTHS: [(&str, [&[u32]; 3]); 9] = [
+    ("tattie", [&[10], &[10], &[10]]),
+    ("halloween", [&[10], &[10, 11], &[10, 11]]),
     ("christmas", [&[12], &[1], &[]]),
     ("winter", [&[12], &[1], &[2]]),
     ("easter", [&[3, 4], &[3, 4], &[]]),
@@ -151,10 +153,12 @@ impl Request {
             .filter(|(rank, entry)| rank == best_rank && is_same_break(entry))
             .map(|(_, entry)| *entry)
             .collect();
-        let latest = same_break
-            .iter()
-            .rev()
-            .max_by_key(|entry| entry.statement.stated_at)?;
+        let latest = same_break.iter().rev().max_by_key(|entry| {
+            (
+                self == Self::Holiday && entry.date.role == DateRole::Holiday,
+                entry.statement.stated_at,
+            )
+        })?;
         let is_changed =
             latest.statement.is_change() && latest.date.dates.start != next.date.dates.start;
 
@@ -241,8 +245,7 @@ impl Request {
         let Some((season, [end, start, half_term])) =
             SEASON_MONTHS.iter().find(|(season, _)| has_term(season))
         else {
-            let is_end_of_year =
-                self == Self::TermEnd && question.has_word("year") && !question.names_subject;
+            let is_end_of_year = self == Self::TermEnd && question.cues.has(Cue::SchoolYear);
             return is_end_of_year.then(|| vec![6, 7]);
         };
         Some(match self {

@@ -5,6 +5,7 @@ use chrono::{Datelike, NaiveDate};
 
 use crate::{
     Item,
+    language::Cue,
     question::{Period, Subject},
     reading::{DateMention, DateRole, Statement, Topic},
 };
@@ -43,6 +44,17 @@ impl<'a> View<'a> {
         };
         view.occurrence = view.find_occurrence(today);
         (!view.statements.is_empty()).then_some(view)
+    }
+
+    /// Adds the statements of `other` that are later than all of these.
+    pub fn append_later(&mut self, other: &Self) {
+        let latest = self.statements.last().map(|statement| statement.stated_at);
+        self.statements.extend(
+            other
+                .statements
+                .iter()
+                .filter(|statement| Some(statement.stated_at) > latest),
+        );
     }
 
     /// Returns the dates of `statement` that concern the subject.
@@ -152,8 +164,9 @@ impl<'a> View<'a> {
             // An undated "will not run" in the letter that announces an event is about some part of it.
             let is_aside = self.occurrence.is_some_and(|occurrence| {
                 occurrence.origin.stated_at == cancellation.stated_at
-                    && !cancellation.theme.refers_to(&occurrence.origin.theme)
-                    && !cancellation.is_follow_on()
+                    && (cancellation.cues.has(Cue::SameDay)
+                        || !cancellation.theme.refers_to(&occurrence.origin.theme)
+                            && !cancellation.is_follow_on())
             }) && cancellation.items.is_empty();
             has_event
                 && !self.is_weekly()

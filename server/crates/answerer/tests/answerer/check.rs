@@ -81,6 +81,28 @@ fn rejects_a_date_from_a_source_that_is_not_cited() {
 }
 
 #[test]
+fn childs_name_is_not_taken_for_a_date() {
+    let mut knowledge = build_knowledge(&[TRIP]);
+    knowledge.household.children[0].first_name = "Tomos".to_owned();
+    let citations = vec![Citation {
+        source_id: knowledge.sources[0].id,
+        quotation: None,
+        span: None,
+        item_id: None,
+    }];
+    assert!(
+        check_answer(
+            Draft {
+                summary: "Tomos: Friday 13 November.".to_owned(),
+                citations
+            },
+            &knowledge
+        )
+        .is_found()
+    );
+}
+
+#[test]
 fn accepts_only_a_true_total() {
     assert!(is_accepted("£12.50 and £2 make £14.50."));
     assert!(!is_accepted("£12.50 and £2 make £15.50."));

@@ -1,0 +1,156 @@
+//! Decides whether a line of a letter continues a section or starts another.
+
+use bookbag_extraction::ItemType;
+
+use super::{
+    DateMention, DateRole, Statement,
+    letter::Line,
+    section::{Section, find_main_section},
+    theme::Theme,
+};
+use crate::language::{Cue, is_preparation};
+
+/// Returns the section that `line` continues, or `None` where it starts another.
+pub fn choose_section(
+    line: &Line,
+    sections: &[Section],
+    current_index: usize,
+    title: Option<&Theme>,
+) -> Option<usize> {
+    let current = &sections[current_index];
+    let statement = &line.statement;
+    if !current.has_sentence {
+        return Some(current_index);
+    }
+    if statement.is_dated_event() {
+        return continues_with_date(line, current, title).then_some(current_index);
+    }
+
+    let theme = &statement.theme;
+    if theme.refers_to(&current.theme) || statement.cues.has(Cue::SameDay) && !line.starts_paragraph
+    {
+        return Some(current_index);
+    }
+    let is_referred_to = |section: &Section| theme.refers_to(&section.theme);
+    if let Some(index) = sections.iter().position(is_referred_to) {
+        return Some(index);
+    }
+    let main_index = title.map(|title| find_main_section(sections, title).unwrap_or(0));
+    // After an aside on a meeting or a rehearsal, a letter on one subject returns to that subject.
+    let is_about_aside =
+        statement.is_follow_on() || !statement.times.is_empty() || statement.place_offset.is_some();
+    if current
+        .theme
+        .occasions
+        .iter()
+        .any(|occasion| is_preparation(occasion))
+        && !is_about_aside
+        && !theme.terms.is_empty()
+        && main_index.is_some()
+        && theme.has_only_activities()
+    {
+        return main_index;
+    }
+    let names_other_occasion =
+        !theme.occasions.is_empty() && !title.is_some_and(|title| theme.refers_to(title));
+    let has_own_facts = !statement.dates.is_empty()
+        || !statement.amounts.is_empty()
+        || !statement.times.is_empty()
+        || statement.is_cancellation();
+    let is_unnamed = current.theme.terms.is_empty() && !line.starts_paragraph;
+    let is_new = if is_unnamed || theme.terms.is_empty() {
+        false
+    } else if statement.cues.has(Cue::TopicShift) {
+        true
+    } else if line.starts_paragraph {
+        main_index.is_none() && !statement.is_follow_on()
+            || names_other_occasion
+                && (has_own_facts && !theme.has_only_activities() || line.is_heading())
+    } else if line.is_row && main_index.is_none() {
+        names_other_occasion || !statement.dates.is_empty()
+    } else {
+        names_other_occasion
+            && has_own_facts
+            && !statement.is_follow_on()
+            && (!theme.has_only_activities()
+                || statement.is_cancellation()
+                || !statement.dates.is_empty() && title.is_none())
+    };
+    match main_index {
+        _ if is_new => None,
+        Some(index) if line.starts_paragraph && !theme.terms.is_empty() => Some(index),
+        _ => Some(current_index),
+    }
+}
+
+fn continues_with_date(line: &Line, current: &Section, title: Option<&Theme>) -> bool {
+    let statement = &line.statement;
+    let theme = &statement.theme;
+    let is_other_occasion =
+        theme.differs_from(&current.theme) && !current.theme.occasions.is_empty();
+    if !current.is_dated() {
+        let has_facts = current.statements.iter().any(|earlier| {
+            !earlier.dates.is_empty() || !earlier.amounts.is_empty() || !earlier.times.is_empty()
+        });
+        let is_settled =
+            current.statements.iter().any(Statement::is_cancellation) && !statement.is_change();
+        let is_apart = title.is_none()
+            && (line.starts_paragraph
+                || has_facts && theme.count_shared_terms(&current.theme) == 0)
+            || is_settled
+            || statement.cues.has(Cue::TopicShift);
+        return theme.terms.is_empty() && !is_term_date(statement)
+            || theme.refers_to(&current.theme)
+            || !is_apart && !is_other_occasion;
+    }
+    if is_other_occasion || is_term_date(statement) || current.statements.iter().any(is_term_date) {
+        return false;
+    }
+    let has_own_event = statement
+        .items
+        .iter()
+        .any(|item| item.item_type == ItemType::Event)
+        && !statement.is_change();
+    if has_own_event
+        && !theme.terms.is_empty()
+        && theme.count_shared_terms(&current.theme) == 0
+        && !title.is_some_and(|title| theme.refers_to(title))
+    {
+        return false;
+    }
+    let earlier_dates = || current.statements.iter().flat_map(|earlier| &earlier.dates);
+    let repeats_date = statement.dates.iter().any(|date| {
+        earlier_dates()
+            .any(|earlier| (earlier.dates.start..=earlier.last_day()).contains(&date.dates.start))
+    });
+    let is_unnamed = theme.terms.is_empty()
+        && !(line.is_row && line.starts_paragraph && !statement.audience.is_named);
+    if line.is_row {
+        let starts_series = earlier_dates().next().is_none()
+            && statement.weekdays.is_empty()
+            && theme.count_shared_terms(&current.theme) > 0;
+        return is_unnamed || starts_series;
+    }
+    let completes_move = current
+        .statements
+        .iter()
+        .any(|earlier| earlier.has_date(DateRole::Former))
+        && !theme.differs_from(&current.theme);
+    let is_replacement = statement.is_change()
+        && (theme.refers_to(&current.theme)
+            || !line.starts_paragraph && theme.occasions.is_empty());
+    let is_aside = !line.starts_paragraph
+        && theme.occasions.is_empty()
+        && !statement.dates.is_empty()
+        && statement.dates.iter().all(|date| date.is_relative);
+    is_unnamed
+        || repeats_date && !theme.differs_from(&current.theme)
+        || completes_move && !statement.is_cancellation()
+        || is_replacement
+        || is_aside
+        || statement.is_follow_on() && !line.starts_paragraph
+}
+
+fn is_term_date(statement: &Statement) -> bool {
+    statement.dates.iter().any(DateMention::is_term_date)
+}

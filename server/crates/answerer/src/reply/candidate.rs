@@ -1,0 +1,119 @@
+//! Ranks the statements of one topic that hold the kind of fact that was asked for.
+
+use std::cmp::Reverse;
+
+use super::{
+    finding::{Finding, Note, Quote},
+    ranking::{Presence, find_presence},
+    view::View,
+};
+use crate::{
+    question::{Intent, Question, Term},
+    reading::Statement,
+};
+
+/// How well a statement's fact fits the question (lower is better), and its byte offset.
+pub type Fit = Option<(usize, usize)>;
+
+/// Returns the question's terms that name a part of the topic ("deposit", "passport"), and not the topic.
+pub fn list_details<'q>(question: &'q Question, view: &View) -> Vec<&'q Term> {
+    question
+        .list_required_terms()
+        .filter(|term| find_presence(term, view) == Presence::Body)
+        .collect()
+}
+
+/// Returns the statements that hold a fitting fact and the question's details, best and latest first.
+pub fn list_candidates<'a>(
+    question: &Question,
+    view: &View<'a>,
+    fit: &dyn Fn(&'a Statement<'a>) -> Fit,
+) -> Vec<Quote<'a>> {
+    let details = list_details(question, view);
+    let fitting = view
+        .statements
+        .iter()
+        .filter(|statement| details.iter().all(|term| statement.mentions(term)));
+    let mut candidates: Vec<_> = fitting
+        .filter_map(|statement| {
+            fit(statement).map(|(rank, offset)| (rank, Quote { statement, offset }))
+        })
+        .collect();
+    candidates.sort_by_key(|(rank, Quote { statement, .. })| {
+        let own_terms = || {
+            question
+                .terms
+                .iter()
+                .filter(|term| statement.mentions(term))
+        };
+        let is_in_period = question.period.is_some_and(|period| {
+            statement
+                .dates
+                .iter()
+                .any(|date| period.overlaps(date.dates))
+        });
+        let is_revision = statement.is_change() || statement.span.is_none();
+        let extra_count = own_terms()
+            .filter(|term| find_presence(term, view) != Presence::Name)
+            .count()
+            + usize::from(is_in_period);
+        (
+            *rank,
+            Reverse((
+                is_revision.then_some(statement.stated_at),
+                extra_count,
+                statement.stated_at,
+                own_terms().count(),
+            )),
+        )
+    });
+    candidates.into_iter().map(|(_, quote)| quote).collect()
+}
+
+/// Quotes the best candidate, and a second one from the same letter.
+pub fn quote_best<'a>(
+    question: &Question,
+    view: &View<'a>,
+    fit: &dyn Fn(&'a Statement<'a>) -> Fit,
+) -> Option<Finding<'a>> {
+    let candidates = list_candidates(question, view, fit);
+    let best_quote = *candidates.first()?;
+    let best = best_quote.statement;
+    let earlier = candidates
+        .iter()
+        .find(|quote| quote.statement.stated_at < best.stated_at);
+    let is_changed = earlier.is_some_and(|earlier| best_quote.supersedes(earlier));
+    let quotes = candidates
+        .into_iter()
+        .filter(|quote| quote.statement.stated_at == best.stated_at)
+        .take(2)
+        .collect();
+    let mut finding = Finding::about_event(view, quotes);
+    let later_change = view.statements.iter().rfind(|later| {
+        later.stated_at > best.stated_at && (later.is_change() || later.span.is_none())
+    });
+    let note = match later_change {
+        Some(_) => Some(Note::ChangedLater),
+        None => is_changed.then_some(Note::Changed),
+    };
+    finding.supports.extend(later_change);
+    finding.value = best_quote.word_value().filter(|_| {
+        finding.quotes.len() == 1 && matches!(question.intent, Intent::Time | Intent::Cost)
+    });
+    Some(finding.with_note(note))
+}
+
+/// Returns the index in `roles` of the best of `mentions`, and that mention's offset.
+pub fn fit_role<Role: PartialEq>(
+    roles: &[&[Role]],
+    mentions: impl Iterator<Item = (Role, usize)>,
+) -> Fit {
+    mentions
+        .filter_map(|(role, offset)| {
+            Some((
+                roles.iter().position(|group| group.contains(&role))?,
+                offset,
+            ))
+        })
+        .min()
+}

@@ -1,0 +1,74 @@
+//! Tells whether a sum of money is the one that a question asks for.
+
+use super::{
+    candidate::{Fit, fit_role},
+    view::View,
+};
+use crate::{
+    language::{
+        Cue, WordClass, classify_word, is_season, list_broader_terms, list_terms, split_words,
+    },
+    question::Question,
+    reading::{AmountRole, Statement},
+};
+
+pub fn fit_amount(question: &Question, view: &View, statement: &Statement) -> Fit {
+    use AmountRole::*;
+    let cues = &question.cues;
+    let roles: &[&[AmountRole]] = if cues.has(Cue::Spending) {
+        &[&[Spending]]
+    } else if cues.has(Cue::Deposit) {
+        &[&[Deposit]]
+    } else if cues.has(Cue::Balance) {
+        &[&[Balance, Debt]]
+    } else if cues.has(Cue::Total) {
+        &[&[Total], &[Price]]
+    } else if cues.has(Cue::AsksDebt)
+        && !question.list_required_terms().all(|term| {
+            term.is_in(&statement.name_terms) || term.is_in(&statement.broader_name_terms)
+        })
+    {
+        &[&[Debt]]
+    } else if cues.has(Cue::AsksDebt) {
+        &[&[Debt], &[Balance, Deposit, Price, Total]]
+    } else if cues.has(Cue::AsksKit) {
+        &[&[Price, Total, Debt], &[Spending, Balance, Deposit]]
+    } else {
+        &[&[Price, Total], &[Debt]]
+    };
+    let amounts = statement.amounts.iter().filter(|amount| {
+        amount.role != Price
+            || view.occurrence.is_none()
+            || !is_price_of_extra(question, statement, amount.offset)
+    });
+    fit_role(roles, amounts.map(|amount| (amount.role, amount.offset)))
+}
+
+/// Whether the clause before `offset` prices something ("sweets are 50p") that is neither the topic nor in the question.
+fn is_price_of_extra(question: &Question, statement: &Statement, offset: usize) -> bool {
+    let words = split_words(
+        statement.text[..offset]
+            .rsplit([',', ';'])
+            .next()
+            .unwrap_or_default(),
+    );
+    let clause_terms = &list_terms(&words) | &list_broader_terms(&words);
+    let names_topic = |term: &String| {
+        statement.name_terms.contains(term)
+            && classify_word(term) == WordClass::Distinctive
+            && !is_season(term)
+    };
+    let is_topic_price = statement.is_dated_event()
+        || statement.is_follow_on()
+        || statement.cues.has(Cue::EventPrice)
+        || statement
+            .items
+            .iter()
+            .any(|item| item.amount_pence.is_some())
+        || clause_terms.iter().any(names_topic);
+    !is_topic_price
+        && !clause_terms.is_disjoint(&statement.theme.terms)
+        && !question
+            .list_required_terms()
+            .any(|term| term.is_in(&clause_terms))
+}
