@@ -2,11 +2,12 @@
  * Dates as a parent reads them. An `Instant` becomes a `LocalDate` in the household's time zone,
  * never the phone's. From there on, arithmetic and formatting involve no zone.
  */
-import { TZDate } from "@date-fns/tz";
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
+
+import { fromWallClockMs, toWallClockMs } from "./timeZone";
 
 /** RFC 3339. */
 export type Instant = string;
@@ -15,19 +16,21 @@ export type LocalDate = string;
 /** HH:mm. Sorts as text. */
 export type LocalTime = string;
 
+/** An ISO 8601 string whose date and time are local to `timeZone`. */
+function formatWallClock(instant: Instant | Date | number, timeZone: string): string {
+  return new Date(toWallClockMs(new Date(instant).getTime(), timeZone)).toISOString();
+}
+
 export function toLocalDate(instant: Instant | Date | number, timeZone: string): LocalDate {
-  return format(new TZDate(new Date(instant), timeZone), "yyyy-MM-dd");
+  return formatWallClock(instant, timeZone).slice(0, 10);
 }
 
 export function toLocalTime(instant: Instant, timeZone: string): LocalTime {
-  return format(new TZDate(new Date(instant), timeZone), "HH:mm");
+  return formatWallClock(instant, timeZone).slice(11, 16);
 }
 
 export function toInstant(date: LocalDate, time: LocalTime, timeZone: string): Instant {
-  const day = parseISO(date);
-  const [hours = 0, minutes = 0] = time.split(":").map(Number);
-  const zoned = new TZDate(day.getFullYear(), day.getMonth(), day.getDate(), hours, minutes, timeZone);
-  return new Date(zoned.getTime()).toISOString();
+  return new Date(fromWallClockMs(Date.parse(`${date}T${time}:00Z`), timeZone)).toISOString();
 }
 
 /** For a `Date` that stands for a calendar day, such as a date picker's. */

@@ -15,7 +15,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
   ItemDetail: { itemId: string };
-  ItemEditor: { itemId?: string; sourceId?: string; date?: string } | undefined;
+  ItemEditor: { itemId?: string; sourceId?: string; date?: string; childId?: string } | undefined;
   ReviewQueue: { itemId: string } | undefined;
   Payments: { childId?: string } | undefined;
 

@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from "react";
 import { View } from "react-native-css/components";
 import Swipeable, { SwipeDirection, type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 
 import { Icon } from "../data/Icon";
 import type { IconName } from "../data/icons";
@@ -32,8 +33,10 @@ export function SwipeActions({ children, leadingAction, trailingAction }: SwipeA
       rightThreshold={TRIGGER_DISTANCE}
       overshootLeft={false}
       overshootRight={false}
-      renderLeftActions={leadingAction && (() => <ActionPanel action={leadingAction} />)}
-      renderRightActions={trailingAction && (() => <ActionPanel action={trailingAction} isDestructive />)}
+      renderLeftActions={leadingAction && ((progress) => <ActionPanel action={leadingAction} progress={progress} />)}
+      renderRightActions={
+        trailingAction && ((progress) => <ActionPanel action={trailingAction} progress={progress} isDestructive />)
+      }
       onSwipeableWillOpen={(direction) => {
         if (direction === SwipeDirection.RIGHT) {
           swipeable.current?.close();
@@ -50,17 +53,28 @@ export function SwipeActions({ children, leadingAction, trailingAction }: SwipeA
   );
 }
 
-function ActionPanel({ action, isDestructive }: { action: SwipeAction; isDestructive?: boolean }) {
+interface ActionPanelProps {
+  action: SwipeAction;
+  /** 0 while the row is at rest. */
+  progress: SharedValue<number>;
+  isDestructive?: boolean;
+}
+
+function ActionPanel({ action, progress, isDestructive }: ActionPanelProps) {
+  // At rest the panel would show through the antialiased edge of a rounded corner.
+  const style = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
   const tone = isDestructive ? "onDanger" : "onPrimary";
   return (
-    <View
-      aria-hidden
-      className={`w-[112px] items-center justify-center gap-[2px] ${isDestructive ? "bg-danger" : "bg-primary"}`}
-    >
-      <Icon name={action.icon} tone={tone} />
-      <Text variant="caption" tone={tone}>
-        {action.label}
-      </Text>
-    </View>
+    <Animated.View style={style}>
+      <View
+        aria-hidden
+        className={`flex-1 w-[112px] items-center justify-center gap-[2px] ${isDestructive ? "bg-danger" : "bg-primary"}`}
+      >
+        <Icon name={action.icon} tone={tone} />
+        <Text variant="caption" tone={tone}>
+          {action.label}
+        </Text>
+      </View>
+    </Animated.View>
   );
 }

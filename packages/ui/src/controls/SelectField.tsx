@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Keyboard } from "react-native";
 import { View } from "react-native-css/components";
 
 import { Icon } from "../data/Icon";
@@ -32,13 +33,20 @@ export function PickerField({
 }: PickerFieldProps) {
   const borderClass = fieldProps.error ? "border-danger" : "border-border";
   const canClear = onClear !== undefined && valueText !== undefined;
+
+  function openPicker() {
+    // Otherwise the keyboard of the last text field returns when the picker closes.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Field {...fieldProps}>
       <View className={`flex-row items-center rounded-field border bg-surface ${borderClass}`}>
         <Touchable
           label={`${fieldProps.label}: ${valueText ?? placeholder}`}
           isDisabled={isDisabled}
-          onPress={onPress}
+          onPress={openPicker}
           className={`min-h-[48px] flex-1 flex-row items-center gap-sm py-[10px] pl-[14px] ${canClear ? "" : "pr-[14px]"}`}
         >
           <View className="flex-1">

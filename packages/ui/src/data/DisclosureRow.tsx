@@ -22,7 +22,7 @@ export function DisclosureRow({ title, subtitle, isExpanded, action, onToggle }:
         label={`${title}, ${subtitle}`}
         isExpanded={isExpanded}
         onPress={onToggle}
-        className="shrink justify-center"
+        className="shrink grow basis-[180px] justify-center"
       >
         <View className="flex-row items-center gap-xs">
           <Text variant="bodyStrong">{title}</Text>

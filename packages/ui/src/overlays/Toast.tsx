@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 import { Text as StyledText, View } from "react-native-css/components";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
@@ -6,6 +6,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-to
 import { Touchable } from "../controls/Touchable";
 import { Icon } from "../data/Icon";
 import { Text } from "../text/Text";
+import { spacing } from "../theme/tokens";
 
 export interface ToastOptions {
   message: string;
@@ -19,7 +20,9 @@ const BOTTOM_OFFSET = 80;
 
 export function showToast(options: ToastOptions): void {
   const visibilityTime = options.action || options.isError ? 6000 : 3000;
-  Toast.show({ type: "message", props: options, visibilityTime });
+  // The library lifts a toast over the keyboard on iOS only, and there it would cover the screen's footer.
+  const position = Keyboard.isVisible() ? "top" : "bottom";
+  Toast.show({ type: "message", props: options, visibilityTime, position });
   AccessibilityInfo.announceForAccessibility(options.message);
 }
 
@@ -64,5 +67,5 @@ const config: ToastConfig = {
 /** Mounted once, after the navigator. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={config} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />;
+  return <Toast config={config} topOffset={insets.top + spacing.sm} bottomOffset={insets.bottom + BOTTOM_OFFSET} />;
 }

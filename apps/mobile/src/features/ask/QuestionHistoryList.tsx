@@ -6,8 +6,8 @@ import { Fragment, memo } from "react";
 import { formatDateFrom, getRelativeDayName, toLocalDate } from "../../format/dates";
 import { useToday } from "../../sync";
 import { useHousehold } from "../household/useHousehold";
-import { sourceKinds } from "../sources/describeSource";
-import { splitLead } from "./splitLead";
+import { formatSubject, sourceKinds } from "../sources/describeSource";
+import { splitSummary } from "./splitSummary";
 
 /** Memoised, because the screen renders again on each keystroke. */
 export const QuestionHistoryList = memo(function QuestionHistoryList({ questions }: { questions: Question[] }) {
@@ -32,7 +32,6 @@ export const QuestionHistoryList = memo(function QuestionHistoryList({ questions
 });
 
 function Answer({ question: { summary, citations } }: { question: Question }) {
-  const { lead, rest } = splitLead(summary);
   const quotations = new Set(citations.flatMap(({ quotation }) => quotation ?? []));
   // One chip for each source, which opens at its first cited passage.
   const chipCitations = citations.filter(
@@ -40,10 +39,12 @@ function Answer({ question: { summary, citations } }: { question: Question }) {
   );
   return (
     <AnswerBubble>
-      <Text tone={citations.length > 0 ? "default" : "muted"} isSelectable>
-        {lead ? <Span isStrong>{lead}</Span> : null}
-        {rest}
-      </Text>
+      {splitSummary(summary).map(({ lead, rest }, index) => (
+        <Text key={index} tone={citations.length > 0 ? "default" : "muted"} isSelectable>
+          {lead ? <Span isStrong>{lead}</Span> : null}
+          {rest}
+        </Text>
+      ))}
       {[...quotations].map((quotation) => (
         <Quotation key={quotation} before={quotation} />
       ))}
@@ -63,7 +64,7 @@ function CitationChip({ citation: { sourceId, sourceKind, subject, receivedAt, s
   const today = useToday();
   const { timeZone } = useHousehold();
   const { icon, name } = sourceKinds[sourceKind];
-  const label = `${subject?.trim() || name} · ${formatDateFrom(toLocalDate(receivedAt, timeZone), today, "dayMonth")}`;
+  const label = `${formatSubject(subject) || name} · ${formatDateFrom(toLocalDate(receivedAt, timeZone), today, "dayMonth")}`;
   const highlight = start !== null && end !== null ? { start, end } : undefined;
   return (
     <Chip

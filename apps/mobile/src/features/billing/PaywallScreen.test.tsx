@@ -1,4 +1,5 @@
-import { buildHousehold, fill, press, renderApp } from "@bookbag/dev/testing";
+import { buildItem } from "@bookbag/dev/src/demo/plan";
+import { buildHousehold, buildSource, fill, press, renderApp } from "@bookbag/dev/testing";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 function renderExpired({ arrange, ...overrides } = {}) {
@@ -107,4 +108,24 @@ test("a member who is not the owner is told who can subscribe", async () => {
   await renderExpired({ memberId: "priya" });
 
   expect(await screen.findByText("Sam manages the subscription")).toBeOnTheScreen();
+});
+
+test.each([
+  [{ trialEndsAt: "2026-11-04T18:00:00Z" }, "Free trial. 2 days left"],
+  [{ subscriptionState: "grace" }, "There’s a payment problem"],
+])("with %o the plan warns the owner, and leads to the Paywall", async (overrides, notice) => {
+  await renderApp({ database: { household: buildHousehold(overrides), items: [buildItem()] } });
+
+  await press(notice);
+
+  expect(await screen.findByText("Every letter, read for you")).toBeOnTheScreen();
+});
+
+test("a read-only household can still delete a letter", async () => {
+  const household = buildHousehold({ subscriptionState: "expired" });
+  await renderApp({ database: { household, sources: [buildSource()] } });
+
+  await press("Just read my plan", "Sources", "Year 3 museum visit");
+
+  expect(await screen.findByRole("button", { name: "Delete letter" })).toBeEnabled();
 });

@@ -6,11 +6,15 @@ import type { BillingPlan } from "../../services/billing";
 
 export const planLabels: Record<BillingPlan, string> = { monthly: "Monthly", yearly: "Yearly" };
 
+export function countTrialDaysLeft({ trialEndsAt, timeZone }: Household, today: LocalDate): number {
+  return countDaysBetween(today, toLocalDate(trialEndsAt, timeZone));
+}
+
 export function describeSubscription(household: Household, today: LocalDate): { title: string; detail: string } {
-  const { subscriptionPlan, subscriptionEndsAt, trialEndsAt, timeZone } = household;
+  const { subscriptionPlan, subscriptionEndsAt, timeZone } = household;
   switch (household.subscriptionState) {
     case "trial": {
-      const dayCount = countDaysBetween(today, toLocalDate(trialEndsAt, timeZone));
+      const dayCount = countTrialDaysLeft(household, today);
       return { title: "Free trial", detail: dayCount > 0 ? `${formatCount(dayCount, "day")} left` : "Ends today" };
     }
     case "active":

@@ -1,6 +1,5 @@
 import { Button, Chip, ChipGroup, PickerField, Section, Sheet } from "@bookbag/ui";
 import { useState } from "react";
-import { Keyboard } from "react-native";
 
 const createSeries = (prefix: string, count: number) =>
   Array.from({ length: count }, (_, index) => `${prefix}${index + 1}`);
@@ -14,11 +13,6 @@ const SYSTEMS = [
 export function YearGroupField({ value, onChange }: { value: string; onChange: (value: string) => void }) {
   const [isOpen, setIsOpen] = useState(false);
 
-  function open(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function choose(yearGroup: string): void {
     onChange(yearGroup);
     setIsOpen(false);
@@ -26,7 +20,7 @@ export function YearGroupField({ value, onChange }: { value: string; onChange: (
 
   return (
     <>
-      <PickerField label="Year group" valueText={value || undefined} onPress={open} />
+      <PickerField label="Year group" valueText={value || undefined} onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} title="Year group" onClose={() => setIsOpen(false)}>
         {SYSTEMS.map(({ title, yearGroups }) => (
           <Section key={title} title={title}>

@@ -24,7 +24,7 @@ export function ForwardingAddressScreen({ navigation, route }: StackScreenProps<
     >
       <Intro title="Your forwarding address" message="School emails sent here become your plan." />
       <Card>
-        <Text variant="headline" align="center" isSelectable>
+        <Text variant="bodyStrong" align="center" isSelectable>
           {household.inboundAddress}
         </Text>
         <Button

@@ -98,3 +98,13 @@ test.each([
     expected.map((isDeleted) => ({ isDeleted })),
   );
 });
+
+test("an event that needs no preparation can be given a reminder", async () => {
+  const { user, database } = await openItem(buildItem({ title: "Concert", ...buildEventFields("2026-11-10") }));
+
+  await user.press(await findButton("Remind me: Off"));
+  await user.press(await screen.findByRole("checkbox", { name: "1 day before" }));
+  await user.press(await findButton("Save"));
+
+  await waitForItems(database, [{ reminderOffsetDays: [1] }]);
+});

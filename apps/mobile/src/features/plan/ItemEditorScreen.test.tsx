@@ -101,3 +101,13 @@ test("a new time for a whole series keeps each item's day", async () => {
     ]),
   );
 });
+
+test("a new item starts with the child that the plan is filtered by", async () => {
+  const { user } = await renderApp({ database: { items: [buildItem()] } });
+  await user.press(await screen.findByRole("radio", { name: "Leo" }));
+
+  await user.press(await findButton("Add"));
+  await user.press(await findButton(/^Add by hand/));
+
+  expect(await screen.findByRole("checkbox", { name: "Leo" })).toBeChecked();
+});

@@ -12,8 +12,8 @@ import { isAwaitingReview } from "./item/itemRules";
 import { SeriesSheet } from "./item/SeriesSheet";
 
 export function ItemEditorScreen({ route }: StackScreenProps<"ItemEditor">) {
-  const { itemId, sourceId, date } = route.params ?? {};
-  return itemId ? <ExistingItemEditor itemId={itemId} /> : <ItemEditor sourceId={sourceId} date={date} />;
+  const { itemId, ...newItemOptions } = route.params ?? {};
+  return itemId ? <ExistingItemEditor itemId={itemId} /> : <ItemEditor {...newItemOptions} />;
 }
 
 function ExistingItemEditor({ itemId }: { itemId: string }) {

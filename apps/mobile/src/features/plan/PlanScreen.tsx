@@ -59,7 +59,12 @@ export function PlanScreen(props: TabScreenProps<"Plan">) {
           )}
         </QueryState>
       )}
-      <AddSheet day={agenda.selectedDay} isOpen={isAddOpen} onClose={() => setIsAddOpen(false)} />
+      <AddSheet
+        day={agenda.selectedDay}
+        childId={agenda.childId}
+        isOpen={isAddOpen}
+        onClose={() => setIsAddOpen(false)}
+      />
     </Screen>
   );
 }

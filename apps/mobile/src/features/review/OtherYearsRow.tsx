@@ -1,24 +1,26 @@
-import type { PlanItem } from "@bookbag/api";
 import { Button, DisclosureRow } from "@bookbag/ui";
 
 import { formatCount, formatList } from "../../format/text";
 import { useHousehold } from "../household/useHousehold";
 import { useItemActions } from "../plan/item/useItemActions";
+import type { ReviewEntry } from "./buildReviewQueue";
 
 export interface OtherYearsRowProps {
-  items: readonly PlanItem[];
+  entries: readonly ReviewEntry[];
   isExpanded: boolean;
   onToggle: () => void;
 }
 
-export function OtherYearsRow({ items, isExpanded, onToggle }: OtherYearsRowProps) {
+export function OtherYearsRow({ entries, isExpanded, onToggle }: OtherYearsRowProps) {
   const { isReadOnly } = useHousehold();
   const { deleteItems } = useItemActions();
-  const audiences = formatList([...new Set(items.flatMap(({ review }) => review?.audienceLabel ?? []))].sort());
+  const items = entries.flatMap(({ seriesItems }) => seriesItems);
+  const audienceLabels = [...new Set(items.flatMap(({ review }) => review?.audienceLabel ?? []))];
+  const audiences = formatList(audienceLabels.sort(new Intl.Collator("en-GB", { numeric: true }).compare));
   return (
     <DisclosureRow
       title="Other year groups"
-      subtitle={`${formatCount(items.length, "item")}${audiences && ` for ${audiences}`}`}
+      subtitle={`${formatCount(entries.length, "item")}${audiences && ` for ${audiences}`}`}
       isExpanded={isExpanded}
       onToggle={onToggle}
       action={

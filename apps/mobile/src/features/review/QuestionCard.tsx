@@ -3,18 +3,28 @@ import { Chip, ChipGroup, Icon, Inline, Stack, Text } from "@bookbag/ui";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { formatDateFrom } from "../../format/dates";
-import { formatCount, formatItemsName } from "../../format/text";
+import { formatDateFrom, type LocalDate } from "../../format/dates";
+import { formatItemsName } from "../../format/text";
 import { useServices } from "../../services/context";
 import { useToday, type ItemChanges } from "../../sync";
 import { useHousehold } from "../household/useHousehold";
 import { ChildChips } from "../plan/item/ChildChips";
 import { getSharedSchoolId } from "../plan/item/getSharedSchoolId";
+import { getCostText } from "../plan/item/itemDetails";
 import { formatSchedule, getSchedule, moveSchedule, toItemTimes } from "../plan/item/schedule";
 import { useItemActions } from "../plan/item/useItemActions";
 import type { ReviewEntry } from "./buildReviewQueue";
 import { ReviewCardFrame } from "./ReviewCardFrame";
 import { getReviewQuestion } from "./reviewQuestion";
+
+/** "Friday 6 November" for one item, "5 dates, from Tue 3 Nov until Tue 1 Dec" for a series in date order. */
+function formatDates(items: readonly PlanItem[], timeZone: string, today: LocalDate): string {
+  const [first = null, ...others] = items.map((item) => getSchedule(item, timeZone));
+  const last = others.at(-1);
+  if (!last) return formatSchedule(first, today, "long");
+  const lastDayText = formatDateFrom(last.lastDay, today, "short");
+  return `${items.length} dates, from ${formatSchedule(first, today, "short")} until ${lastDayText}`;
+}
 
 export function QuestionCard({ item, seriesItems }: ReviewEntry) {
   const navigation = useNavigation();
@@ -60,10 +70,9 @@ export function QuestionCard({ item, seriesItems }: ReviewEntry) {
     >
       {!hasDayChoice && (
         <Inline>
-          <Icon name={item.type} size="sm" tone="muted" />
+          <Icon name={seriesItems.length > 1 ? "repeat" : item.type} size="sm" tone="muted" />
           <Text tone="muted">
-            {formatSchedule(schedule, today, "long")}
-            {seriesItems.length > 1 && `, and ${formatCount(seriesItems.length - 1, "more date")}`}
+            {[formatDates(seriesItems, household.timeZone, today), getCostText(item)].filter(Boolean).join(" · ")}
           </Text>
         </Inline>
       )}

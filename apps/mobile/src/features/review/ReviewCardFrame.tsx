@@ -1,10 +1,11 @@
 import type { PlanItem } from "@bookbag/api";
-import { Button, ButtonRow, Card, Stack, Text } from "@bookbag/ui";
+import { Button, ButtonRow, Card, IconButton, Inline, Stack, Text } from "@bookbag/ui";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { useHousehold } from "../household/useHousehold";
 import { DetailSpans } from "../plan/item/DetailSpans";
-import { EvidenceQuotation } from "../plan/item/EvidenceQuotation";
+import { EvidenceQuotation, getHighlight } from "../plan/item/EvidenceQuotation";
 import { getItemChildren, getSchoolLabel } from "../plan/item/itemDetails";
 
 export interface ReviewCardFrameProps {
@@ -20,7 +21,7 @@ export interface ReviewCardFrameProps {
   onAccept: () => void;
 }
 
-/** What every review card shares: whose item it is, the quotation and the three buttons. */
+/** What every review card shares: whose item it is, its source, the quotation and the three buttons. */
 export function ReviewCardFrame({
   item,
   title,
@@ -29,6 +30,8 @@ export function ReviewCardFrame({
   canAccept = true,
   ...props
 }: ReviewCardFrameProps) {
+  const navigation = useNavigation();
+  const { sourceId, evidence } = item;
   const { household, isReadOnly } = useHousehold();
   const itemChildren = getItemChildren(item, household);
   const school = getSchoolLabel(item.schoolId, household);
@@ -36,15 +39,25 @@ export function ReviewCardFrame({
 
   return (
     <Card>
-      <Stack gap="none">
-        {(itemChildren.length > 0 || school) && (
-          <Text variant="secondary" tone="muted">
-            <DetailSpans itemChildren={itemChildren} details={school ? [{ text: school }] : []} />
-          </Text>
+      <Inline>
+        <Stack gap="none" isFlexible>
+          {(itemChildren.length > 0 || school) && (
+            <Text variant="secondary" tone="muted">
+              <DetailSpans itemChildren={itemChildren} details={school ? [{ text: school }] : []} />
+            </Text>
+          )}
+          <Text variant="title">{title}</Text>
+        </Stack>
+        {sourceId && (
+          <IconButton
+            icon="file"
+            variant="plain"
+            label={`View source: ${title}`}
+            onPress={() => navigation.navigate("SourceViewer", { sourceId, highlight: getHighlight(evidence) })}
+          />
         )}
-        <Text variant="title">{title}</Text>
-      </Stack>
-      {item.evidence && <EvidenceQuotation evidence={item.evidence} />}
+      </Inline>
+      {evidence && <EvidenceQuotation evidence={evidence} />}
       {children}
       <ButtonRow>
         <Button

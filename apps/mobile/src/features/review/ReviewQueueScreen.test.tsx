@@ -1,5 +1,5 @@
 import { buildDemoPlan, buildEventFields, buildItem, buildReviewFields } from "@bookbag/dev/src/demo/plan";
-import { findButton, renderApp } from "@bookbag/dev/testing";
+import { buildSource, findButton, renderApp } from "@bookbag/dev/testing";
 import { screen, waitFor } from "@testing-library/react-native";
 
 const buildUnsureItem = (id, overrides = {}) =>
@@ -109,4 +109,49 @@ test("saving an edit also accepts the item", async () => {
   await user.press(await findButton("Save and accept"));
 
   await waitForItem("Disco", { state: "confirmed", title: "Winter disco" });
+});
+
+test("a series counts once on the banner", async () => {
+  const lessons = ["First", "Second"].map((id) => buildUnsureItem(id, { seriesId: "swimming" }));
+
+  await renderApp({ database: { items: [...lessons, buildUnsureItem("Disco")] } });
+
+  expect(await findButton("Needs review · 2")).toBeVisible();
+});
+
+test("a series' card gives its first and last dates", async () => {
+  const days = ["2026-11-10", "2026-11-17", "2026-11-24"];
+
+  await openQueue(days.map((day) => buildUnsureItem(day, { seriesId: "swimming", ...buildEventFields(day) })));
+
+  expect(await screen.findByText("3 dates, from Tue 10 Nov until Tue 24 Nov")).toBeVisible();
+});
+
+test("saving a series unchanged accepts every date", async () => {
+  const lessons = ["First", "Second"].map((id) => buildUnsureItem(id, { title: "Swimming", seriesId: "swimming" }));
+  const { user, waitForItem } = await openQueue(lessons);
+  await user.press(await findButton("Edit: Swimming"));
+
+  await user.press(await findButton("Save and accept"));
+
+  for (const { id } of lessons) await waitForItem(id, { state: "confirmed" });
+});
+
+test("year groups are listed in numeric order", async () => {
+  const labels = ["Year 11", "Year 5"];
+
+  await openQueue(labels.map((label) => buildUnsureItem(label, buildReviewFields("other_year_group", [], label))));
+
+  expect(await screen.findByText("2 items for Year 5 and Year 11")).toBeVisible();
+});
+
+test("a card opens its letter", async () => {
+  const source = buildSource();
+  const items = [buildUnsureItem("Disco", { sourceId: source.id })];
+  const { user } = await renderApp({ database: { items, sources: [source] } });
+  await user.press(await findButton(/^Needs review/));
+
+  await user.press(await findButton("View source: Disco"));
+
+  expect(await screen.findByText("Dear parents and carers,")).toBeVisible();
 });

@@ -17,14 +17,13 @@ export function ReviewQueueScreen({ navigation, route }: StackScreenProps<"Revie
   const [isExpanded, setIsExpanded] = useState(false);
 
   const { entries, otherYearEntries } = buildReviewQueue(items, timeZone, route.params?.itemId);
-  const otherYearItems = otherYearEntries.flatMap(({ seriesItems }) => seriesItems);
   const rows: Row[] =
-    otherYearItems.length > 0 ? [...entries, "otherYears", ...(isExpanded ? otherYearEntries : [])] : entries;
+    otherYearEntries.length > 0 ? [...entries, "otherYears", ...(isExpanded ? otherYearEntries : [])] : entries;
 
   function renderRow(row: Row) {
     if (row === "otherYears") {
       return (
-        <OtherYearsRow items={otherYearItems} isExpanded={isExpanded} onToggle={() => setIsExpanded(!isExpanded)} />
+        <OtherYearsRow entries={otherYearEntries} isExpanded={isExpanded} onToggle={() => setIsExpanded(!isExpanded)} />
       );
     }
     const { item } = row;

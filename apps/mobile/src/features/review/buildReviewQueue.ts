@@ -20,6 +20,11 @@ function getGroupKey({ id, seriesId, review, proposal }: PlanItem): string {
   return seriesId && !hasOwnQuestion ? `${seriesId}/${review?.reason}` : id;
 }
 
+/** A series that one answer settles counts once. */
+export function countReviewEntries(items: readonly PlanItem[]): number {
+  return new Set(items.filter(isAwaitingReview).map(getGroupKey)).size;
+}
+
 /** Soonest first, except that the card for `focusedItemId` leads. */
 export function buildReviewQueue(items: readonly PlanItem[], timeZone: string, focusedItemId?: string): ReviewQueue {
   const entriesByKey = new Map<string, ReviewEntry>();

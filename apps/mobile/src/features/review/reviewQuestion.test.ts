@@ -10,6 +10,10 @@ test.each([
   [buildReviewFields("to_be_confirmed"), "The school hasn’t confirmed this yet. Keep it in the plan?"],
   [buildReviewFields("stale_relative_date", TWO_DAYS), "This letter was written a while ago. Which day does it mean?"],
   [buildReviewFields("ambiguous_date"), "The date isn’t clear. Is this the right day?"],
+  [
+    { ...buildReviewFields("ambiguous_date"), seriesId: "swimming" },
+    "The letter doesn’t give exact dates. Keep all of these?",
+  ],
   [buildReviewFields("other_year_group", [], "Year 6"), "This is for Year 6. Is it for one of yours?"],
   [buildReviewFields("unknown_school"), "We couldn’t tell which school sent this. Who is it for?"],
   [{ ...buildReviewFields("unknown_child"), childIds: [] }, "Who is this for?"],

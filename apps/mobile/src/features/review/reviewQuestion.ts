@@ -21,6 +21,7 @@ export function getReviewQuestion(item: PlanItem, timeZone: string): string {
     case "stale_relative_date":
       return `This letter was written a while ago. ${hasChoice ? "Which day does it mean?" : "Is this the right day?"}`;
     case "ambiguous_date":
+      if (item.seriesId && !hasChoice) return "The letter doesn’t give exact dates. Keep all of these?";
       return `The date isn’t clear. ${hasChoice ? "Which day is it?" : "Is this the right day?"}`;
     case "other_year_group":
       return `This is for ${item.review.audienceLabel ?? "another year group"}. Is it for one of yours?`;

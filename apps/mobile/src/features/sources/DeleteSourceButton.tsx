@@ -8,16 +8,17 @@ import { ActionDialog } from "../../forms/ActionDialog";
 import { useServices } from "../../services/context";
 import { useApi } from "../../session/context";
 import { planKeys } from "../../sync";
-import { useHousehold } from "../household/useHousehold";
+import { formatSubject } from "./describeSource";
 import { deleteCachedSource } from "./sourceCache";
 import { sourceKeys } from "./sourceKeys";
 import { useCurrentItems } from "./useCurrentItems";
 
+/** Enabled in a read-only household too: erasing a letter never needs a subscription. */
 export function DeleteSourceButton({ source, onDeleted }: { source: SourceDetail; onDeleted: () => void }) {
   const api = useApi();
   const { files } = useServices();
   const queryClient = useQueryClient();
-  const { isReadOnly } = useHousehold();
+  const subject = formatSubject(source.subject);
   const itemCount = useCurrentItems(source).length;
   const [isConfirming, setIsConfirming] = useState(false);
   const [shouldDeleteItems, setShouldDeleteItems] = useState(false);
@@ -33,10 +34,10 @@ export function DeleteSourceButton({ source, onDeleted }: { source: SourceDetail
 
   return (
     <>
-      <IconButton icon="delete" label="Delete letter" isDisabled={isReadOnly} onPress={() => setIsConfirming(true)} />
+      <IconButton icon="delete" label="Delete letter" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ActionDialog
-          title={source.subject ? `Delete “${source.subject}”?` : "Delete this letter?"}
+          title={subject ? `Delete “${subject}”?` : "Delete this letter?"}
           message="Its text and files go for everyone in your household, and Ask can no longer use it."
           confirmLabel="Delete"
           action={deleteSource}

@@ -6,7 +6,7 @@ import type { StackScreenProps } from "../../navigation/types";
 import { QueryState, StatusNotices, useToday } from "../../sync";
 import { useHousehold } from "../household/useHousehold";
 import { DeleteSourceButton } from "./DeleteSourceButton";
-import { describeOrigin, sourceKinds } from "./describeSource";
+import { describeOrigin, formatSubject, sourceKinds } from "./describeSource";
 import { SourceFiles } from "./SourceFiles";
 import { SourceItems } from "./SourceItems";
 import { useSourceDetail } from "./useSourceDetail";
@@ -63,10 +63,13 @@ function SourceHeading({ source }: { source: SourceDetail }) {
   const { household, timeZone } = useHousehold();
   const today = useToday();
   const { icon, name } = sourceKinds[source.kind];
-  const title = source.subject?.trim() || (isSharedDocument(source) ? "Shared PDF" : name);
+  const title = formatSubject(source.subject) || (isSharedDocument(source) ? "Shared PDF" : name);
   const receivedOn = formatDateFrom(toLocalDate(source.receivedAt, timeZone), today, "dayMonth");
   const sentOn = source.originalDate && formatDateFrom(source.originalDate, today, "dayMonth");
-  const original = [source.originalSender && `From ${source.originalSender}`, sentOn && `Sent ${sentOn}`]
+  const original = [
+    source.originalSender && `From ${source.originalSender}`,
+    sentOn && sentOn !== receivedOn && `Sent ${sentOn}`,
+  ]
     .filter(Boolean)
     .join(" · ");
   return (

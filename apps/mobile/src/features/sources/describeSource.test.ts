@@ -17,6 +17,9 @@ test.each([
     preview: "Cake sale Friday. Oh dear me, I forgot",
     expected: "Cake sale Friday. Oh dear me, I forgot",
   },
+  { kind: "email", subject: "Fwd: FW: Sports day", preview: "", expected: "Sports day" },
+  { kind: "email", subject: "Fwd:", preview: "Tins please", expected: "Tins please" },
+  { kind: "text", subject: null, preview: "[02/11/2026, 14:02] Kate: PE kit", expected: "Kate: PE kit" },
   { kind: "feed", subject: null, preview: "INSET day 16 November", expected: "School calendar" },
   { kind: "email", subject: " ", preview: "", expected: "Email" },
 ] as const)("a $kind source is titled $expected", ({ expected, ...fields }) => {

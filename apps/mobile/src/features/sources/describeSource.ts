@@ -13,9 +13,20 @@ export const sourceKinds: Record<SourceKind, { icon: IconName; name: string; ver
 /** A letterhead and its salutation, which would give every letter from one school the same title. */
 const LETTER_OPENING = /^.*?\bDear (?:parent|carer|famil|guardian)[^,.]{0,30},\s*/i;
 
+/** What WhatsApp puts before a copied message, such as "[02/11/2026, 14:02]". */
+const CHAT_TIMESTAMPS = /\[[\d/., ]*\d:\d\d[\d/.,:apm\s]*\]\s*/gi;
+
+/** What mail apps put before the subject of a forward. */
+const FORWARD_PREFIXES = /^(?:\s*fwd?\s*:)+/i;
+
+/** Empty when there is no subject. */
+export function formatSubject(subject: string | null): string {
+  return (subject ?? "").replace(FORWARD_PREFIXES, "").trim();
+}
+
 export function getSourceTitle({ subject, preview, kind }: Source): string {
-  const text = kind === "feed" ? "" : preview.trim();
-  return subject?.trim() || text.replace(LETTER_OPENING, "") || text || sourceKinds[kind].name;
+  const text = kind === "feed" ? "" : preview.replace(CHAT_TIMESTAMPS, "").trim();
+  return formatSubject(subject) || text.replace(LETTER_OPENING, "") || text || sourceKinds[kind].name;
 }
 
 /** "Forwarded by Sam", or the school's name for its calendar. */

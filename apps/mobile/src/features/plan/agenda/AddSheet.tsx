@@ -14,16 +14,18 @@ export interface AddSheetProps {
   isOpen: boolean;
   /** The day that an item added by hand starts with. */
   day?: LocalDate;
+  /** The child that an item added by hand starts with. */
+  childId?: string;
   onClose: () => void;
 }
 
-export function AddSheet({ isOpen, day, onClose }: AddSheetProps) {
+export function AddSheet({ isOpen, day, childId, onClose }: AddSheetProps) {
   const navigation = useNavigation();
   const { inboundAddress } = useHousehold().household;
 
   function openRoute(route: (typeof OPTIONS)[number]["route"] | "ForwardingAddress") {
     onClose();
-    if (route === "ItemEditor") navigation.navigate(route, { date: day });
+    if (route === "ItemEditor") navigation.navigate(route, { date: day, childId });
     else navigation.navigate(route);
   }
 

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { formatPence } from "../../../format/money";
 import { StatusNotices } from "../../../sync";
+import { SubscriptionNotice } from "../../billing/SubscriptionNotice";
 import type { Agenda } from "./useAgenda";
 
 /** What needs attention, above the first day. */
@@ -26,6 +27,7 @@ export function PlanSummary({ agenda }: { agenda: Agenda }) {
   return (
     <Stack gap="sm" paddingTop="xs">
       <StatusNotices query={agenda.query} />
+      <SubscriptionNotice />
       <ShortcutRow shortcuts={shortcuts} />
     </Stack>
   );

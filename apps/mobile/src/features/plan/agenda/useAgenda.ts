@@ -3,7 +3,8 @@ import { useCallback, useMemo, useState } from "react";
 import type { LocalDate } from "../../../format/dates";
 import { usePlan, useToday } from "../../../sync";
 import { useHousehold } from "../../household/useHousehold";
-import { isAwaitingReview, isInAgenda, isOpenPayment, sumPence } from "../item/itemRules";
+import { countReviewEntries } from "../../review/buildReviewQueue";
+import { isInAgenda, isOpenPayment, sumPence } from "../item/itemRules";
 import { buildAgenda } from "./buildAgenda";
 import { buildWeeks } from "./buildWeeks";
 import { searchItems } from "./searchItems";
@@ -51,7 +52,7 @@ export function useAgenda() {
     sections,
     weeks,
     isPlanEmpty: items.length === 0,
-    reviewCount: items.filter(isAwaitingReview).length,
+    reviewCount: countReviewEntries(items),
     toPayPence: sumPence(visibleItems.filter(isOpenPayment)),
     undatedCount: sections.find(({ kind }) => kind === "undated")?.items.length ?? 0,
     childId,

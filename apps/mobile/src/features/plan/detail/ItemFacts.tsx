@@ -46,7 +46,7 @@ export function ItemFacts({ item, seriesCount }: { item: PlanItem; seriesCount: 
       {school && <DetailRow icon="school" label="School" value={school.name} onPress={onPress} />}
       {item.location ? <DetailRow icon="location" label="Where" value={item.location} onPress={onPress} /> : null}
       {cost ? <DetailRow icon="money" label="Cost" value={cost} onPress={onPress} /> : null}
-      {isOpen && item.dueAt && <ReminderRow item={item} />}
+      {isOpen && schedule && <ReminderRow item={item} />}
       {isOpen && <AssigneeRow item={item} />}
     </List>
   );

@@ -7,7 +7,7 @@ import { useToday } from "../../../sync";
 import { useHousehold } from "../../household/useHousehold";
 import { describeOrigin } from "../../sources/describeSource";
 import { useSourceDetail } from "../../sources/useSourceDetail";
-import { EvidenceQuotation } from "../item/EvidenceQuotation";
+import { EvidenceQuotation, getHighlight } from "../item/EvidenceQuotation";
 
 const TITLES: Record<SourceKind, string> = {
   email: "From the letter",
@@ -24,8 +24,7 @@ export function ItemSource({ sourceId, evidence }: { sourceId: string; evidence:
 
   const receivedOn = source && formatDateFrom(toLocalDate(source.receivedAt, timeZone), today, "dayMonth");
   const origin = source ? `${describeOrigin(source, household)} · ${receivedOn}` : undefined;
-  const highlight = evidence ? { start: evidence.start, end: evidence.end } : undefined;
-  const openSource = () => navigation.navigate("SourceViewer", { sourceId, highlight });
+  const openSource = () => navigation.navigate("SourceViewer", { sourceId, highlight: getHighlight(evidence) });
 
   if (!evidence) {
     return (

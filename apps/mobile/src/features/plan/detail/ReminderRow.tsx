@@ -11,7 +11,8 @@ export function ReminderRow({ item }: { item: PlanItem }) {
   const { member, isReadOnly } = useHousehold();
   const { updateItems } = usePlanEdits();
   const [isOpen, setIsOpen] = useState(false);
-  const offsets = item.reminderOffsetDays ?? member.reminderOffsetDays;
+  // An event that needs no preparation has no `dueAt`, and reminds only a member who asks.
+  const offsets = item.reminderOffsetDays ?? (item.dueAt ? member.reminderOffsetDays : []);
 
   function save(reminderOffsetDays: number[] | null) {
     setIsOpen(false);
@@ -32,7 +33,7 @@ export function ReminderRow({ item }: { item: PlanItem }) {
           initialOffsets={offsets}
           message="Just for you, and just for this item."
           onSave={save}
-          onReset={item.reminderOffsetDays ? () => save(null) : undefined}
+          onReset={item.reminderOffsetDays && item.dueAt ? () => save(null) : undefined}
           onClose={() => setIsOpen(false)}
         />
       )}

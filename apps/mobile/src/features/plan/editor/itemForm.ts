@@ -53,8 +53,9 @@ export const itemFormSchema = fieldsSchema.superRefine((values, context) => {
     addIssue("endTime", "It can’t end before it starts.");
 });
 
-export function getNewFormValues(household: Household, firstDay: LocalDate): ItemFormValues {
-  const childIds = household.children.length === 1 ? household.children.map(({ id }) => id) : [];
+export function getNewFormValues(household: Household, firstDay: LocalDate, childId?: string): ItemFormValues {
+  const isOnlyChild = household.children.length === 1;
+  const childIds = household.children.map(({ id }) => id).filter((id) => isOnlyChild || id === childId);
   const schoolId = getSharedSchoolId(childIds, household);
   return {
     type: "event",

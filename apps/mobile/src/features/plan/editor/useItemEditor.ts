@@ -23,9 +23,10 @@ export interface ItemEditorOptions {
   item?: PlanItem;
   sourceId?: string;
   date?: string;
+  childId?: string;
 }
 
-export function useItemEditor({ item, sourceId, date }: ItemEditorOptions) {
+export function useItemEditor({ item, sourceId, date, childId }: ItemEditorOptions) {
   const { household } = useHousehold();
   const today = useToday();
   const { items } = usePlan();
@@ -33,9 +34,11 @@ export function useItemEditor({ item, sourceId, date }: ItemEditorOptions) {
   const { timeZone } = household;
 
   // A live update while the form is open must neither replace what was typed nor count as a change.
-  const [initial] = useState(() => (item ? toFormValues(item, timeZone) : getNewFormValues(household, date ?? today)));
+  const [initial] = useState(() =>
+    item ? toFormValues(item, timeZone) : getNewFormValues(household, date ?? today, childId),
+  );
   const form = useForm<ItemFormValues>({ resolver: zodResolver(itemFormSchema), defaultValues: initial });
-  const seriesItems = item && !item.proposal ? getSeriesItems(item, items) : [];
+  const seriesItems = item ? getSeriesItems(item, items) : [];
   const [seriesValues, setSeriesValues] = useState<ItemFormValues>();
   const [isSaved, setIsSaved] = useState(false);
   const discardDialog = useDiscardGuard({ isDirty: form.formState.isDirty, isFinished: isSaved });
@@ -60,7 +63,8 @@ export function useItemEditor({ item, sourceId, date }: ItemEditorOptions) {
     } else if (seriesItems.length > 1 && form.formState.isDirty) {
       setSeriesValues(values);
     } else {
-      saveItems([item], values);
+      // Accepting one date of a series unchanged accepts them all, as the review card does.
+      saveItems(isAwaitingReview(item) ? seriesItems : [item], values);
     }
   }
 

@@ -32,7 +32,7 @@ export const PlanItemRow = memo(function PlanItemRow({ item, day }: PlanItemRowP
   const startTime = schedule?.startTime && startsHere ? formatTime(schedule.startTime) : undefined;
   const endTime =
     schedule?.endTime && schedule.firstDay === schedule.lastDay ? formatTime(schedule.endTime) : undefined;
-  const hasCheckbox = isTask(item) && !item.isCancelled;
+  const hasCheckbox = isTask(item) && !item.isCancelled && !item.proposal;
   const names = formatList(itemChildren.map(({ firstName }) => firstName));
   const spokenParts = [item.title, ITEM_TYPE_LABELS[item.type], startTime, names, ...details.map(({ text }) => text)];
 
@@ -58,7 +58,7 @@ export const PlanItemRow = memo(function PlanItemRow({ item, day }: PlanItemRowP
       trailingAction={
         isReadOnly ? undefined : { label: "Delete", icon: "delete", onTrigger: () => deleteItems([item]) }
       }
-      onPress={() => navigation.navigate("ItemDetail", { itemId: item.id })}
+      onPress={() => navigation.navigate(item.proposal ? "ReviewQueue" : "ItemDetail", { itemId: item.id })}
     />
   );
 });

@@ -17,6 +17,12 @@ test.each([
   ["a cancellation", { isCancelled: true }, "Cancelled"],
   ["an unreviewed item", { isConfirmed: false }, "Please check"],
   ["an open proposal", { hasOpenProposal: true }, "Please check"],
+  ["a proposed cancellation", { proposal: { kind: "cancel", targetItemId: "disco" } }, "Called off, please check"],
+  [
+    "an overnight event's last day",
+    buildEventFields("2026-11-01", { lastDay: TODAY, startTime: "18:00", endTime: "08:00" }),
+    "Ends at 8am",
+  ],
   ["a running event", buildEventFields("2026-11-01", { lastDay: "2026-11-04" }), "Until Wed 4 Nov"],
 ])("the row of %s says so", (_description, overrides, expected) => {
   const details = getRowDetails(buildItem(overrides), buildHousehold(), TODAY, TODAY);

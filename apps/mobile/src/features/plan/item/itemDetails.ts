@@ -2,7 +2,7 @@
 import type { Child, Household, PlanItem } from "@bookbag/api";
 import type { Tone } from "@bookbag/ui";
 
-import { countDaysBetween, formatDateFrom, type LocalDate } from "../../../format/dates";
+import { countDaysBetween, formatDateFrom, formatTime, type LocalDate } from "../../../format/dates";
 import { formatPence, parsePence } from "../../../format/money";
 import { formatCount } from "../../../format/text";
 import { isOpenTask, isUncertain } from "./itemRules";
@@ -59,6 +59,9 @@ export function getStatus(item: PlanItem, household: Household): Detail | undefi
     const name = getMemberName(item.doneBy, household);
     return { text: name ? `Done by ${name}` : "Done" };
   }
+  if (item.proposal) {
+    return { text: `${item.proposal.kind === "move" ? "New date" : "Called off"}, please check`, tone: "primary" };
+  }
   return isUncertain(item) ? { text: "Please check", tone: "primary" } : undefined;
 }
 
@@ -84,7 +87,8 @@ function getDateText(
   if (!schedule) return undefined;
   if (!day) return formatSchedule({ ...schedule, startTime: null, endTime: null }, today, "short");
   if (schedule.firstDay === schedule.lastDay) return undefined;
-  return day === schedule.lastDay ? "Last day" : `Until ${formatDateFrom(schedule.lastDay, today, "short")}`;
+  if (day !== schedule.lastDay) return `Until ${formatDateFrom(schedule.lastDay, today, "short")}`;
+  return schedule.endTime ? `Ends at ${formatTime(schedule.endTime)}` : "Last day";
 }
 
 /** What follows the children's names. `day` is the day that the row is listed under, if any. */

@@ -23,8 +23,9 @@ export const isOpenPayment = (item: PlanItem): boolean =>
 export const sumPence = (items: readonly PlanItem[]): number =>
   items.reduce((total, item) => total + (item.amountPence ?? 0), 0);
 
-/** `item` and the other items of its series. */
+/** `item` and the other items of its series. A proposal stands alone. */
 export function getSeriesItems(item: PlanItem, items: readonly PlanItem[]): PlanItem[] {
-  const isSibling = ({ id, seriesId }: PlanItem) => id !== item.id && seriesId !== null && seriesId === item.seriesId;
+  if (item.seriesId === null || item.proposal) return [item];
+  const isSibling = ({ id, seriesId, proposal }: PlanItem) => id !== item.id && seriesId === item.seriesId && !proposal;
   return [item, ...items.filter(isSibling)];
 }
