@@ -54,6 +54,7 @@ pub enum Cue {
     Holiday,
     Closure,
     PartialDay,
+    OpenAsUsual,
     Weekly,
     Cancelled,
     Changed,

@@ -111,7 +111,9 @@ impl Request {
         let find_answer = |subject: &'a Subject| {
             let entries = list_entries(topics, subject, today);
             match self {
-                Self::IsOpen(period) => find_opening(&entries, period),
+                Self::IsOpen(period) => find_opening(&entries, period).map(|closure| {
+                    find_reopening(&closure, topics, period, today).unwrap_or(closure)
+                }),
                 _ => self.find_date(question, &entries, today),
             }
         };
@@ -351,6 +353,39 @@ fn find_opening<'a>(entries: &[Entry<'a>], period: Period) -> Option<Finding<'a>
                     ..finding
                 }
                 .with_note(Some(Note::NoSchool))
+            })
+        })
+}
+
+/// Finds a later letter that takes `closure` back.
+fn find_reopening<'a>(
+    closure: &Finding<'a>,
+    topics: &'a [Topic<'a>],
+    period: Period,
+    today: NaiveDate,
+) -> Option<Finding<'a>> {
+    topics
+        .iter()
+        .filter_map(|topic| View::new(topic, closure.subject, today))
+        .find_map(|view| {
+            let (statement, date) = view.list_all_dates().rfind(|(statement, date)| {
+                statement.cues.has(Cue::OpenAsUsual)
+                    && statement.stated_at > closure.quotes[0].statement.stated_at
+                    && statement.dates.len() == 1
+                    && period.overlaps(date.dates)
+            })?;
+            let finding = Finding::about_date(
+                &view,
+                Timing::On(date.dates),
+                vec![Quote {
+                    statement,
+                    offset: date.offset,
+                }],
+            );
+            Some(Finding {
+                title: None,
+                notes: vec![Note::Changed],
+                ..finding
             })
         })
 }

@@ -47,3 +47,16 @@ fn day_inside_a_break_has_no_school() {
 fn does_not_guess_that_an_unmentioned_day_is_a_school_day() {
     assert_refusal(&[TERM_DATES], "is there school on 10 november");
 }
+
+#[test]
+fn later_letter_takes_a_closure_back() {
+    let letters = [
+        TERM_DATES,
+        "School will be open as usual on Monday 2 November.",
+    ];
+    assert_answer(
+        &letters,
+        "is school closed on 2 november",
+        "This has changed.",
+    );
+}
