@@ -4,6 +4,7 @@ use chrono::TimeDelta;
 use chrono_tz::Tz;
 
 use super::schedule::{LocalSchedule, get_schedule, is_schedule_edited, set_schedule};
+use super::title::{compute_similarity, is_short_form};
 use crate::entity::plan_item::{Field, Model};
 
 const MIN_TITLE_SIMILARITY: f64 = 0.9;
@@ -18,8 +19,20 @@ pub fn is_duplicate(stored: &Model, draft: &Model) -> bool {
         && has_common_child(stored, draft)
         && !is_conflicting(&stored.extracted_time, &draft.extracted_time)
         && (draft.extracted_date.is_some() || is_same_undated_request(stored, draft))
-        && compute_title_similarity(&stored.extracted_title, &draft.extracted_title)
-            >= MIN_TITLE_SIMILARITY
+        && has_same_title(stored, draft)
+}
+
+/// A reminder often shortens the title. Within one letter, or with another amount, it is another item.
+fn has_same_title(stored: &Model, draft: &Model) -> bool {
+    let (stored_title, draft_title) = (&stored.extracted_title, &draft.extracted_title);
+    let is_other_amount = is_conflicting(&stored.amount_pence, &draft.amount_pence);
+    if stored.source_id == draft.source_id && is_other_amount {
+        return false;
+    }
+    compute_similarity(stored_title, draft_title) >= MIN_TITLE_SIMILARITY
+        || (stored.source_id != draft.source_id
+            && !is_other_amount
+            && is_short_form(stored_title, draft_title))
 }
 
 fn has_common_child(stored: &Model, draft: &Model) -> bool {
@@ -40,15 +53,6 @@ fn is_same_undated_request(stored: &Model, draft: &Model) -> bool {
     (stored.is_open() || is_recent) && !has_other_notes
 }
 
-fn compute_title_similarity(left: &str, right: &str) -> f64 {
-    let normalise = |title: &str| {
-        title
-            .to_lowercase()
-            .replace(|character: char| !character.is_alphanumeric(), "")
-    };
-    strsim::normalized_levenshtein(&normalise(left), &normalise(right))
-}
-
 /// Takes what `draft` adds. The done state, a discard and every field that a member edited stay.
 pub fn update_from_duplicate(stored: &mut Model, draft: &Model, time_zone: Tz) {
     // A doubtful mention must not put a guessed value on a confirmed item.
@@ -67,7 +71,10 @@ pub fn update_from_duplicate(stored: &mut Model, draft: &Model, time_zone: Tz) {
 }
 
 fn update_details(stored: &mut Model, draft: &Model) {
-    if !stored.is_edited(Field::Title) {
+    // A title can hold the amount, so it follows a new one. Otherwise the fuller title stays.
+    let is_better_title = draft.title.len() > stored.title.len()
+        || is_conflicting(&stored.amount_pence, &draft.amount_pence);
+    if !stored.is_edited(Field::Title) && is_better_title {
         stored.title = draft.title.clone();
     }
     if !stored.is_edited(Field::Notes) && draft.notes.is_some() {

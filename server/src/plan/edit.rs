@@ -183,6 +183,9 @@ impl Editor<'_> {
             self.item.done_at = is_done.then_some(self.now);
             self.item.done_by = is_done.then_some(self.member_id);
         }
+        if let Some(is_cancelled) = self.claim_field(Field::IsCancelled, edit.is_cancelled) {
+            self.item.cancelled_at = is_cancelled.then_some(self.now);
+        }
         if let Some(is_deleted) = self.claim_field(Field::IsDeleted, edit.is_deleted) {
             self.item.deleted_at = is_deleted.then_some(self.now);
         }

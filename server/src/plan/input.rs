@@ -84,6 +84,9 @@ pub struct ItemEdit {
     pub is_confirmed: Option<bool>,
     #[schema(nullable = false)]
     pub is_done: Option<bool>,
+    /// False restores a cancelled item.
+    #[schema(nullable = false)]
+    pub is_cancelled: Option<bool>,
     #[schema(nullable = false)]
     pub is_deleted: Option<bool>,
 }

@@ -15,6 +15,7 @@ mod routes;
 pub mod schedule;
 mod series;
 pub mod store;
+mod title;
 pub mod view;
 
 pub use self::routes::build_router;

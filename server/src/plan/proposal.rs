@@ -8,13 +8,9 @@ use chrono_tz::Tz;
 
 use super::duplicate::is_duplicate;
 use super::schedule::{LocalSchedule, get_schedule, set_schedule};
+use super::title::compute_topic_overlap;
 use crate::entity::plan_item::{EditVersion, Field, Model, ProposalKind};
 
-/// Words that two titles can share without being about the same thing.
-const GENERIC_WORDS: [&str; 14] = [
-    "and", "class", "club", "day", "evening", "for", "morning", "pay", "return", "school", "the",
-    "week", "with", "year",
-];
 /// With no date to go by, this share of the longer title's topic words must match.
 const MIN_UNDATED_OVERLAP: f64 = 0.5;
 
@@ -56,27 +52,6 @@ fn can_be_target(item: &Model, draft: &Model) -> bool {
         && item.item_type == draft.item_type
         && has_common_audience
         && !is_from_same_letter
-}
-
-fn compute_topic_overlap(left: &str, right: &str) -> f64 {
-    if left.eq_ignore_ascii_case(right) {
-        return 1.0;
-    }
-    let (left_words, right_words) = (list_topic_words(left), list_topic_words(right));
-    let common_count = left_words
-        .iter()
-        .filter(|word| right_words.contains(word))
-        .count();
-    common_count as f64 / left_words.len().max(right_words.len()).max(1) as f64
-}
-
-fn list_topic_words(title: &str) -> Vec<String> {
-    title
-        .to_lowercase()
-        .split(|character: char| !character.is_alphabetic())
-        .filter(|word| word.len() >= 2 && !GENERIC_WORDS.contains(word))
-        .map(|word| word.trim_end_matches('s').to_owned())
-        .collect()
 }
 
 /// The duplicate rule, extended to proposals. A later letter may call a moved item by the title

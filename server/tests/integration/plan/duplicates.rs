@@ -132,3 +132,34 @@ async fn undated_to_do_that_was_done_long_ago_does_not_hide_a_new_one() {
     plan.merge_letter([to_do]).await;
     assert_eq!(plan.get_only_item().await["state"], "confirmed");
 }
+
+#[tokio::test]
+async fn reminder_in_fewer_words_does_not_double_the_payment() {
+    let plan = Fixture::start().await;
+    for title in [
+        "Pay £12.50 for visit to City Museum",
+        "Pay £12.50 for museum trip",
+    ] {
+        plan.merge_letter([ExtractedItem {
+            amount_pence: Some(1250),
+            ..plan.build_deadline(title, DATE)
+        }])
+        .await;
+    }
+    assert_eq!(
+        plan.get_only_item().await["title"],
+        "Pay £12.50 for visit to City Museum"
+    );
+}
+
+#[tokio::test]
+async fn two_amounts_in_one_letter_are_two_payments() {
+    let plan = Fixture::start().await;
+    let build_payment = |pounds: i32| ExtractedItem {
+        amount_pence: Some(pounds * 100),
+        ..plan.build_deadline(&format!("Pay £{pounds} for residential"), DATE)
+    };
+    plan.merge_letter([build_payment(40), build_payment(10)])
+        .await;
+    assert_eq!(plan.list_values("amountPence").await, [4000, 1000]);
+}

@@ -159,3 +159,15 @@ async fn original_letter_that_arrives_after_its_move_stays_cancelled() {
         .await;
     assert_eq!(plan.list_values("state").await, ["cancelled", "confirmed"]);
 }
+
+#[tokio::test]
+async fn cancelled_item_can_be_restored() {
+    let plan = start_with_assembly().await;
+    plan.merge_letter([build_cancellation(&plan)]).await;
+    decide_proposal(&plan, json!({ "isConfirmed": true })).await;
+    let response = plan
+        .owner
+        .edit_item(&plan.get_only_item().await, json!({ "isCancelled": false }))
+        .await;
+    assert_eq!(response.expect_success()["state"], "confirmed");
+}
