@@ -5,6 +5,8 @@ use std::time::Duration;
 use anyhow::anyhow;
 use apalis_postgres::PostgresStorage;
 use bookbag_migration::{Migrator, MigratorTrait};
+use sea_orm::sqlx::Connection;
+use sea_orm::sqlx::postgres::PgPoolOptions;
 use sea_orm::{
     ConnectOptions, ConnectionTrait, Database, DatabaseConnection, DatabaseTransaction, DbBackend,
     DbErr, EntityTrait, IdenStatic, Iterable, Statement, TransactionTrait, Value,
@@ -22,10 +24,19 @@ pub async fn connect(database_url: &str, pool_size: u32) -> anyhow::Result<Datab
         .max_connections(pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
         .test_before_acquire_if_idle_for(IDLE_PING_THRESHOLD)
+        .map_sqlx_postgres_pool_opts(shrink_buffers_on_release)
         .sqlx_logging(false);
     Database::connect(options).await.map_err(|error| {
         let cause = error.to_string().replace(database_url, "DATABASE_URL");
         anyhow!("cannot connect to PostgreSQL; start it or correct DATABASE_URL ({cause})")
+    })
+}
+
+/// Otherwise each connection would keep buffers the size of the largest file that passed through it.
+fn shrink_buffers_on_release(options: PgPoolOptions) -> PgPoolOptions {
+    options.after_release(|connection, _| {
+        connection.shrink_buffers();
+        Box::pin(async { Ok(true) })
     })
 }
 

@@ -1,5 +1,6 @@
 //! Background jobs. Each is idempotent, and its payload holds ids only, never personal content.
 
+mod notification_strategy;
 mod periodic;
 mod queue;
 mod worker;

@@ -3,11 +3,12 @@
 use std::time::Duration;
 
 use apalis::prelude::*;
-use apalis_postgres::{Config, PostgresStorage};
+use apalis_postgres::{Config, PostgresStorage, Pubsub};
 use futures::future::join_all;
 use tokio_util::sync::CancellationToken;
 use uuid::Uuid;
 
+use super::notification_strategy::NotificationStrategy;
 use super::{JobAttempt, Queue, run_attempt};
 use crate::state::AppState;
 
@@ -49,9 +50,11 @@ async fn run_worker(
         .batch_size(queue.get_concurrency())
         .heartbeat_interval(HEARTBEAT_INTERVAL)
         .missed_heartbeats(MISSED_HEARTBEAT_LIMIT);
-    let backend = PostgresStorage::<JobAttempt>::new(app.database.get_postgres_connection_pool())
+    let pool = app.database.get_postgres_connection_pool();
+    let notifications = Pubsub::new(pool.clone(), queue.get_name().to_owned());
+    let backend = PostgresStorage::<JobAttempt>::new(pool)
         .with_config(config)
-        .with_pubsub()
+        .poll_with_strategy(NotificationStrategy::new(notifications))
         .poll_with_interval(POLL_INTERVAL);
     WorkerBuilder::new(format!("{}-{}", queue.get_name(), Uuid::now_v7()))
         .backend(backend)
