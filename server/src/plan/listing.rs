@@ -4,7 +4,11 @@
 use std::sync::LazyLock;
 
 use chrono::{DateTime, Utc};
+use sea_orm::sqlx::postgres::PgRow;
+use sea_orm::sqlx::types::Json;
+use sea_orm::sqlx::{Decode, Postgres, Row};
 use sea_orm::{ConnectionTrait, DbErr, QueryResult, TryGetable};
+use serde::de::DeserializeOwned;
 use uuid::Uuid;
 
 use crate::database::{build_statement, list_column_names};
@@ -30,11 +34,12 @@ pub async fn list_plan_items(
     rows.iter().map(decode_item).collect()
 }
 
-fn decode_item(row: &QueryResult) -> Result<Model, DbErr> {
+fn decode_item(result: &QueryResult) -> Result<Model, DbErr> {
+    let row = result.try_as_pg_row().expect("the database is PostgreSQL");
     Ok(Model {
         id: decode_column(row, Column::Id)?,
         household_id: decode_column(row, Column::HouseholdId)?,
-        item_type: decode_column(row, Column::ItemType)?,
+        item_type: decode_enum(result, Column::ItemType)?,
         title: decode_column(row, Column::Title)?,
         start_at: decode_column(row, Column::StartAt)?,
         end_at: decode_column(row, Column::EndAt)?,
@@ -46,23 +51,23 @@ fn decode_item(row: &QueryResult) -> Result<Model, DbErr> {
         location: decode_column(row, Column::Location)?,
         amount_pence: decode_column(row, Column::AmountPence)?,
         confidence: decode_column(row, Column::Confidence)?,
-        review: decode_column(row, Column::Review)?,
+        review: decode_optional_json(row, Column::Review)?,
         external_uid: decode_column(row, Column::ExternalUid)?,
         series_id: decode_column(row, Column::SeriesId)?,
         assignee_id: decode_column(row, Column::AssigneeId)?,
-        reminder_offsets: decode_column(row, Column::ReminderOffsets)?,
+        reminder_offsets: decode_json(row, Column::ReminderOffsets)?,
         source_id: decode_column(row, Column::SourceId)?,
-        evidence: decode_column(row, Column::Evidence)?,
-        proposal_kind: decode_column(row, Column::ProposalKind)?,
+        evidence: decode_optional_json(row, Column::Evidence)?,
+        proposal_kind: decode_enum(result, Column::ProposalKind)?,
         proposal_target_id: decode_column(row, Column::ProposalTargetId)?,
         has_open_proposal: decode_column(row, Column::HasOpenProposal)?,
-        extracted_type: decode_column(row, Column::ExtractedType)?,
+        extracted_type: decode_enum(result, Column::ExtractedType)?,
         extracted_title: decode_column(row, Column::ExtractedTitle)?,
         extracted_date: decode_column(row, Column::ExtractedDate)?,
         extracted_time: decode_column(row, Column::ExtractedTime)?,
         extracted_school_id: decode_column(row, Column::ExtractedSchoolId)?,
         extracted_child_ids: decode_column(row, Column::ExtractedChildIds)?,
-        field_edits: decode_column(row, Column::FieldEdits)?,
+        field_edits: decode_json(row, Column::FieldEdits)?,
         confirmed_at: decode_column(row, Column::ConfirmedAt)?,
         done_at: decode_column(row, Column::DoneAt)?,
         done_by: decode_column(row, Column::DoneBy)?,
@@ -74,7 +79,24 @@ fn decode_item(row: &QueryResult) -> Result<Model, DbErr> {
     })
 }
 
-/// `PLAN_SQL` selects the columns in the order of `Column`'s variants.
-fn decode_column<T: TryGetable>(row: &QueryResult, column: Column) -> Result<T, DbErr> {
-    row.try_get_by_index(column as usize)
+/// `PLAN_SQL` selects the columns in the order of `Column`'s variants. This calls sqlx, because
+/// SeaORM formats an error message for each NULL and compares each value's type.
+fn decode_column<'r, T: Decode<'r, Postgres>>(row: &'r PgRow, column: Column) -> Result<T, DbErr> {
+    row.try_get_unchecked(column as usize)
+        .map_err(|error| DbErr::Type(error.to_string()))
+}
+
+fn decode_json<T: DeserializeOwned + 'static>(row: &PgRow, column: Column) -> Result<T, DbErr> {
+    Ok(decode_column::<Json<T>>(row, column)?.0)
+}
+
+fn decode_optional_json<T: DeserializeOwned + 'static>(
+    row: &PgRow,
+    column: Column,
+) -> Result<Option<T>, DbErr> {
+    Ok(decode_column::<Option<Json<T>>>(row, column)?.map(|json| json.0))
+}
+
+fn decode_enum<T: TryGetable>(result: &QueryResult, column: Column) -> Result<T, DbErr> {
+    result.try_get_by_index(column as usize)
 }

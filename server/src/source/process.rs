@@ -76,15 +76,18 @@ async fn store_result(app: &App, source_id: Uuid, contents: FileContents) -> any
         mut source,
         files,
     ) = spawn_blocking(read).await?;
-    source.body_text = text;
     let status = if items.is_empty() {
         SourceStatus::Empty
     } else {
         SourceStatus::Done
     };
-    let update = build_transition(source_id, SourceStatus::Processing, status)
-        .col_expr(Column::BodyText, Expr::value(&source.body_text))
+    let mut update = build_transition(source_id, SourceStatus::Processing, status)
         .col_expr(Column::SchoolId, Expr::value(school_id));
+    // Writing the text makes PostgreSQL compute its search words again.
+    if text != source.body_text {
+        update = update.col_expr(Column::BodyText, Expr::value(&text));
+        source.body_text = text;
+    }
     if !apply_transition(&transaction, household.id, update).await? {
         return Ok(());
     }
