@@ -108,3 +108,11 @@ test("an event that needs no preparation can be given a reminder", async () => {
 
   await waitForItems(database, [{ reminderOffsetDays: [1] }]);
 });
+
+test("a cancelled item can be put back on", async () => {
+  const { user, database } = await openItem({ ...payment, isCancelled: true, state: "cancelled" });
+
+  await user.press(await findButton("It’s back on"));
+
+  await waitForItems(database, [{ state: "confirmed" }]);
+});

@@ -55,10 +55,7 @@ function ItemDetail({ item, planItems }: { item: PlanItem; planItems: readonly P
   );
 
   return (
-    <Screen
-      header={<BackHeader onBack={navigation.goBack} actions={actions} />}
-      footer={!item.isCancelled && <ItemFooter item={item} />}
-    >
+    <Screen header={<BackHeader onBack={navigation.goBack} actions={actions} />} footer={<ItemFooter item={item} />}>
       <StatusNotices />
       <ItemHeading item={item} />
       <ItemReview item={item} planItems={planItems} />

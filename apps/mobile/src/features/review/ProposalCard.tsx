@@ -5,7 +5,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useServices } from "../../services/context";
 import { usePlanEdits, usePlanItem, useToday } from "../../sync";
 import { useHousehold } from "../household/useHousehold";
-import { formatSchedule, getSchedule } from "../plan/item/schedule";
+import { formatSchedule, getSchedule, toItemTimes } from "../plan/item/schedule";
 import { useItemActions } from "../plan/item/useItemActions";
 import { ReviewCardFrame } from "./ReviewCardFrame";
 
@@ -26,7 +26,18 @@ export function ProposalCard({ item, proposal }: { item: PlanItem; proposal: Pro
   function accept() {
     haptics.playSuccess();
     updateItems([{ item, changes: { isConfirmed: true } }]);
-    showToast({ message: isMove ? `Moved “${name}” to ${formatWhen(item)}` : `Marked “${name}” as cancelled` });
+    showToast({
+      message: isMove ? `Moved “${name}” to ${formatWhen(item)}` : `Marked “${name}” as cancelled`,
+      action: target && { label: "Undo", onPress: () => restoreTarget(target) },
+    });
+  }
+
+  /** An accepted proposal is gone, so Undo edits its target back to `previous`. */
+  function restoreTarget(previous: PlanItem) {
+    const changes = isMove
+      ? toItemTimes(previous.type, getSchedule(previous, timeZone), timeZone)
+      : { isCancelled: false };
+    updateItems([{ item: previous, changes }]);
   }
 
   return (

@@ -155,3 +155,13 @@ test("a card opens its letter", async () => {
 
   expect(await screen.findByText("Dear parents and carers,")).toBeVisible();
 });
+
+test("Undo returns a moved item to its old date", async () => {
+  const { user, waitForItem } = await openQueue(buildDemoPlan());
+  await user.press(await findButton("Move it: Class assembly has moved"));
+  await waitForItem("assembly", { startAt: "2026-11-27T09:15:00.000Z" });
+
+  await user.press(await findButton("Undo"));
+
+  await waitForItem("assembly", { startAt: "2026-11-20T00:00:00.000Z" });
+});

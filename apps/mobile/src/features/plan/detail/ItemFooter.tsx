@@ -12,6 +12,10 @@ export function ItemFooter({ item }: { item: PlanItem }) {
   const { isReadOnly: isDisabled } = useHousehold();
   const { toggleDone, updateWithUndo } = useItemActions();
 
+  if (item.isCancelled) {
+    const restore = () => updateWithUndo([{ item, changes: { isCancelled: false } }], `“${item.title}” is back on`);
+    return <Button icon="undo" label="It’s back on" variant="secondary" isDisabled={isDisabled} onPress={restore} />;
+  }
   if (!isInAgenda(item)) {
     return (
       <Button icon="review" label="Review" onPress={() => navigation.navigate("ReviewQueue", { itemId: item.id })} />
