@@ -60,3 +60,13 @@ fn later_letter_takes_a_closure_back() {
         "This has changed.",
     );
 }
+
+#[test]
+fn holiday_activity_is_not_a_term_date() {
+    for letter in [
+        "Holiday football camp is on Tuesday 22 December, 9am-3pm.",
+        "Holiday club runs from 21 to 23 December.",
+    ] {
+        assert_refusal(&[letter], "When does term end?");
+    }
+}
