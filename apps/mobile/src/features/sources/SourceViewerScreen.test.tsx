@@ -2,6 +2,8 @@ import { buildDemoItems } from "@bookbag/dev/src/demo/plan";
 import { buildSource, buildSourceFile, linkMuseumItems, renderApp } from "@bookbag/dev/testing";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { getChunkedStorage } from "../../sync/chunkedStorage";
+
 import { getSession } from "../../session/session";
 
 const findButton = (name) => screen.findByRole("button", { name });
@@ -70,7 +72,9 @@ test("opens an attachment in the system's viewer", async () => {
 test("a photo that has been seen opens offline after a restart", async () => {
   const { user, services, relaunch } = await openSource({ kind: "photo", files: [buildSourceFile()] });
   await waitFor(() => expect(services.files.listPaths()).toContain("sources/museum-letter/page-1.svg"));
-  await waitFor(async () => expect(await services.storage.getItem("cache.user-sam")).not.toBeNull());
+  await waitFor(async () =>
+    expect(await getChunkedStorage(services.storage).getItem("cache.user-sam")).toContain("Year 3 museum visit"),
+  );
   await act(() => services.network.setOnline(false));
   await relaunch();
 
