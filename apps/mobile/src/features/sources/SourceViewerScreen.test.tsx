@@ -2,9 +2,8 @@ import { buildDemoItems } from "@bookbag/dev/src/demo/plan";
 import { buildSource, buildSourceFile, linkMuseumItems, renderApp } from "@bookbag/dev/testing";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { getChunkedStorage } from "../../sync/chunkedStorage";
-
 import { getSession } from "../../session/session";
+import { getChunkedStorage } from "../../sync/chunkedStorage";
 
 const findButton = (name) => screen.findByRole("button", { name });
 const pdf = buildSourceFile({ id: "itinerary", name: "Itinerary.pdf", contentType: "application/pdf" });
