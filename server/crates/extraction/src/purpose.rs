@@ -193,12 +193,12 @@ impl Finder<'_> {
                     )
             };
             let words = document.get_words(index);
-            let thing = find_noun_phrases(words)
+            let object_phrase = find_noun_phrases(words)
                 .map(|phrase| Name::from_tokens(&document.text, &words[phrase]))
                 .find(is_other_thing)
                 .filter(|_| index != event.sentence);
             return Some(Purpose {
-                name: thing.unwrap_or(purpose.name),
+                name: object_phrase.unwrap_or(purpose.name),
                 ..purpose
             });
         }

@@ -12,9 +12,10 @@ pub fn find_location(document: &Document, mention: &Mention, passage: &[usize]) 
     let field = passage
         .iter()
         .find_map(|&index| read_field(document.get_words(index)));
-    let place = field.or_else(|| find_place(&document.tokens[mention.clause.clone()]))?;
+    let location_tokens =
+        field.or_else(|| find_location_tokens(&document.tokens[mention.clause.clone()]))?;
     let mut location = Name::default();
-    location.push_text(&render_text(&document.text, place));
+    location.push_text(&render_text(&document.text, location_tokens));
     Some(location.into_title())
 }
 
@@ -32,7 +33,7 @@ fn read_field(words: &[Token]) -> Option<&[Token]> {
 }
 
 /// Finds the "main hall" of "in the main hall" and the "Ottersley Baths" of "at Ottersley Baths".
-fn find_place(words: &[Token]) -> Option<&[Token]> {
+fn find_location_tokens(words: &[Token]) -> Option<&[Token]> {
     words
         .iter()
         .find(|token| token.has(Tag::ROOM | Tag::VENUE) || token.is("at"))?;
