@@ -151,9 +151,11 @@ pub fn draft_request(
         (false, _) => Support::Guess,
     };
     // A request that is unclear says at least which letter it came from.
-    if let Some(topic) = find_topic(document, sentence).filter(|topic| {
-        support <= Support::Likely && !name.is_related(topic) && name.has_room_for(topic)
-    }) {
+    if support <= Support::Likely
+        && let Some(topic) = find_topic(document, sentence)
+        && !name.is_related(&topic)
+        && name.has_room_for(&topic)
+    {
         name.push_text(&format!("({})", topic.text));
     }
     Some(Draft {

@@ -72,20 +72,21 @@ impl Draft {
 
     /// Returns the name, with a short group before it where it is one common word: "Year 3 trip".
     pub fn qualify_name(&self, document: &Document) -> Name {
-        let is_common_word = self.name.word_count() == 1
-            && self.name.tags.intersects(Tag::ANY_EVENT)
-            && !self.name.tags.intersects(Tag::SCHOOL_CALENDAR);
+        let is_common_word = || {
+            self.name.word_count() == 1
+                && self.name.tags.intersects(Tag::ANY_EVENT)
+                && !self.name.tags.intersects(Tag::SCHOOL_CALENDAR)
+        };
         let label = self.addressees.label.clone().filter(|span| {
             self.item_type == ItemType::Event
-                && is_common_word
+                && is_common_word()
                 && span.len() <= MAX_TITLE_GROUP_LENGTH
         });
+        let Some(label) = label else {
+            return self.name.clone();
+        };
         let mut name = Name::default();
-        name.push_text(
-            &label
-                .map(|span| document.get_line(span))
-                .unwrap_or_default(),
-        );
+        name.push_text(&document.get_line(label));
         name.push_name(&self.name);
         name
     }

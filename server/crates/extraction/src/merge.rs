@@ -1,7 +1,8 @@
 //! Merges the mentions of one item, and joins consecutive days into one event.
 
 use chrono::{Datelike, NaiveDate, Weekday};
-use rustc_hash::FxHashMap;
+use rustc_hash::{FxBuildHasher, FxHashMap};
+use smallvec::SmallVec;
 
 use crate::calendar::Basis;
 use crate::document::Document;
@@ -16,12 +17,9 @@ const CLOSE_SENTENCE_DISTANCE: usize = 2;
 const MAX_RESTATEMENT_DISTANCE: usize = 24;
 
 /// Merges `drafts`, which are of one type and in the order of the text.
-pub fn merge_drafts(document: &Document, drafts: Vec<Draft>) -> Vec<Draft> {
-    if drafts.len() <= 1
-        && drafts
-            .iter()
-            .all(|draft| draft.item_type != ItemType::Event)
-    {
+pub fn merge_drafts(document: &Document, mut drafts: Vec<Draft>) -> Vec<Draft> {
+    if drafts.len() <= 1 {
+        doubt_restated_dates(document, &mut drafts);
         return drafts;
     }
     let is_echo: Vec<_> = drafts
@@ -34,7 +32,8 @@ pub fn merge_drafts(document: &Document, drafts: Vec<Draft>) -> Vec<Draft> {
         })
         .collect();
     let mut merged: Vec<Draft> = Vec::with_capacity(drafts.len());
-    let mut indexes_by_date: FxHashMap<Option<NaiveDate>, Vec<usize>> = FxHashMap::default();
+    let mut indexes_by_date: FxHashMap<Option<NaiveDate>, SmallVec<[usize; 2]>> =
+        FxHashMap::with_capacity_and_hasher(drafts.len(), FxBuildHasher);
     for (draft, _) in drafts
         .into_iter()
         .zip(is_echo)

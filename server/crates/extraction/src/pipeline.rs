@@ -44,15 +44,10 @@ pub fn extract_items(letter: &Letter, household: &Household) -> Vec<ExtractedIte
             .unwrap_or_else(|| audience.read_context(&subject))
     });
 
-    let mut drafts: Vec<_> = [
-        events,
-        deadlines,
-        todos,
-        merge_drafts(&document, cancellations),
-    ]
-    .into_iter()
-    .flatten()
-    .collect();
+    let mut drafts = events;
+    drafts.extend(deadlines);
+    drafts.extend(todos);
+    drafts.extend(merge_drafts(&document, cancellations));
     drafts.retain(|draft| {
         draft.is_cancelled()
             || draft

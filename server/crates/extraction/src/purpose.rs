@@ -119,16 +119,15 @@ impl Finder<'_> {
 
     /// Returns the event whose name `words` repeat most.
     fn find_named_event(&self, words: &[Token]) -> Option<&Draft> {
-        let rank = |event: &&Draft| {
-            let shared_count = event.name.count_shared_words(&self.document.text, words);
+        let rank = |(event, shared_count): &(&Draft, usize)| {
             (
-                shared_count,
+                *shared_count,
                 !event.is_cancelled(),
                 self.document.share_paragraph(event.sentence, self.sentence),
                 !event.addressees.children.is_empty(),
             )
         };
-        let is_named_later = |event: &&Draft| {
+        let is_named_later = |event: &Draft| {
             words.iter().any(|token| {
                 !token.has(Tag::VENUE)
                     && event
@@ -138,10 +137,18 @@ impl Finder<'_> {
             })
         };
         self.list_events()
-            .filter(|event| event.sentence <= self.sentence || is_named_later(event))
+            .map(|event| {
+                (
+                    event,
+                    event.name.count_shared_words(&self.document.text, words),
+                )
+            })
+            .filter(|(event, shared_count)| {
+                *shared_count > 0 && (event.sentence <= self.sentence || is_named_later(event))
+            })
             .rev()
             .max_by_key(rank)
-            .filter(|event| rank(event).0 > 0)
+            .map(|(event, _)| event)
     }
 
     /// Whether the request stands under a heading that names another matter than `event`.

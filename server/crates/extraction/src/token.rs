@@ -35,6 +35,8 @@ pub struct Number {
     pub is_ordinal: bool,
 }
 
+// With a discriminant of its own, a test for a variant is one comparison.
+#[repr(u8)]
 #[derive(Debug, Clone, Copy, PartialEq)]
 pub enum Kind {
     Word,

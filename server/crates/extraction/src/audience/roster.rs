@@ -11,10 +11,8 @@ use crate::{Child, Household, School};
 #[derive(Default)]
 pub struct Roster<'a> {
     children: &'a [Child],
-    /// Each child's year, empty where it is not known.
-    years: Vec<YearSet>,
-    /// Each child's class without the word "class", empty where it is not known.
-    class_names: Vec<&'a str>,
+    /// One for each of `children`.
+    members: Vec<Member<'a>>,
     pub schools: Vec<RosterSchool<'a>>,
     pub classless_children: ChildSet,
     pub yearless_children: ChildSet,
@@ -22,6 +20,33 @@ pub struct Roster<'a> {
     initials: u32,
     /// Whether a class has a name such as "Oak", and whether one has a name such as "Robins".
     has_named_classes: [bool; 2],
+}
+
+/// What a letter can call a child by.
+struct Member<'a> {
+    first_name: &'a str,
+    /// Empty where the year is not known.
+    years: YearSet,
+    /// The class without the word "class" and without its ending, empty where it is not known.
+    class_stem: &'a str,
+    /// The class without the word "class".
+    class_name: &'a str,
+}
+
+impl<'a> Member<'a> {
+    fn new(child: &'a Child) -> Self {
+        let class_name = child.class_name.as_deref().map_or("", strip_class_word);
+        Self {
+            first_name: child.first_name.trim(),
+            years: child
+                .year_group
+                .as_deref()
+                .map(year_group::parse_year_group)
+                .unwrap_or_default(),
+            class_stem: strip_ending(class_name),
+            class_name,
+        }
+    }
 }
 
 pub struct RosterSchool<'a> {
@@ -34,16 +59,7 @@ pub struct RosterSchool<'a> {
 impl<'a> Roster<'a> {
     pub fn new(household: &'a Household) -> Self {
         let children = household.children.as_slice();
-        let years: Vec<_> = children
-            .iter()
-            .map(|child| {
-                year_group::parse_year_group(child.year_group.as_deref().unwrap_or_default())
-            })
-            .collect();
-        let class_names: Vec<_> = children
-            .iter()
-            .map(|child| strip_class_word(child.class_name.as_deref().unwrap_or_default()))
-            .collect();
+        let members: Vec<_> = children.iter().map(Member::new).collect();
         let indexes = || 0..children.len();
         let schools = household.schools.iter().map(|school| RosterSchool {
             school,
@@ -60,31 +76,32 @@ impl<'a> Roster<'a> {
         let school_names = schools
             .iter()
             .filter_map(|school| Some(&school.school.name[school.name_tokens.first()?.start..]));
-        let names = children
+        let names = members
             .iter()
-            .map(|child| child.first_name.trim())
-            .chain(class_names.iter().copied())
+            .flat_map(|member| [member.first_name, member.class_name])
             .chain(school_names);
-        let class_terms = || {
-            class_names
-                .iter()
-                .filter_map(|name| find_term(WordKey::from_bytes(name.bytes())))
-                .filter(|(term, _)| term.tags.contains(Tag::CLASS_NAME))
-        };
+        let mut has_named_classes = [false; 2];
+        for member in &members {
+            if let Some((term, is_plural)) =
+                find_term(WordKey::from_bytes(member.class_name.bytes()))
+            {
+                has_named_classes[usize::from(is_plural)] |= term.tags.contains(Tag::CLASS_NAME);
+            }
+        }
         Self {
             children,
             initials: names
                 .filter_map(|name| name.bytes().next())
                 .fold(0, |bits, initial| bits | compute_initial_bit(initial)),
-            has_named_classes: [false, true]
-                .map(|is_plural| class_terms().any(|form| form.1 == is_plural)),
+            has_named_classes,
             schools,
             classless_children: indexes()
-                .filter(|&index| class_names[index].is_empty())
+                .filter(|&index| members[index].class_name.is_empty())
                 .collect(),
-            yearless_children: indexes().filter(|&index| years[index].is_empty()).collect(),
-            years,
-            class_names,
+            yearless_children: indexes()
+                .filter(|&index| members[index].years.is_empty())
+                .collect(),
+            members,
         }
     }
 
@@ -111,18 +128,18 @@ impl<'a> Roster<'a> {
     }
 
     pub fn find_children_in(&self, years: YearSet) -> ChildSet {
-        (0..self.years.len())
-            .filter(|&index| self.years[index].intersects(years))
+        (0..self.members.len())
+            .filter(|&index| self.members[index].years.intersects(years))
             .collect()
     }
 
     pub fn find_children_in_class(&self, name: &str) -> ChildSet {
-        let is_match = |class_name: &str| {
-            !class_name.is_empty()
-                && strip_ending(class_name).eq_ignore_ascii_case(strip_ending(name))
+        let stem = strip_ending(name);
+        let is_match = |member: &Member| {
+            !member.class_name.is_empty() && member.class_stem.eq_ignore_ascii_case(stem)
         };
-        (0..self.class_names.len())
-            .filter(|&index| is_match(self.class_names[index]))
+        (0..self.members.len())
+            .filter(|&index| is_match(&self.members[index]))
             .collect()
     }
 
@@ -140,8 +157,11 @@ impl<'a> Roster<'a> {
     pub fn match_child_name(&self, text: &str, token: &Token) -> Option<(ChildSet, usize)> {
         let rest = &text[token.start..];
         let mut found: Option<(ChildSet, usize)> = None;
-        for (index, child) in self.children.iter().enumerate() {
-            let name = child.first_name.trim();
+        if !self.has_initial(*rest.as_bytes().first()?) {
+            return None;
+        }
+        for (index, member) in self.members.iter().enumerate() {
+            let name = member.first_name;
             if let Some((head, tail)) = rest.split_at_checked(name.len())
                 && !name.is_empty()
                 && (head.eq_ignore_ascii_case(name)
@@ -166,6 +186,7 @@ impl<'a> Roster<'a> {
         let word_count = self
             .schools
             .iter()
+            .filter(|school| school.may_start_name(&tokens[start]))
             .map(|school| school.count_name_words(text, tokens, start))
             .max()?;
         let mut end = start + word_count;
@@ -189,6 +210,13 @@ impl<'a> Roster<'a> {
 }
 
 impl RosterSchool<'_> {
+    /// False where `token` cannot be the first word of this school's name. It is quicker than counting.
+    pub fn may_start_name(&self, token: &Token) -> bool {
+        self.name_tokens
+            .first()
+            .is_some_and(|first| std::ptr::eq(first.term, token.term))
+    }
+
     /// Counts the words of this school's name that `tokens` repeat from `start`.
     pub fn count_name_words(&self, text: &str, tokens: &[Token], start: usize) -> usize {
         let is_same = |(offset, expected): &(usize, &Token)| {
@@ -211,7 +239,7 @@ fn strip_class_word(name: &str) -> &str {
     let is_class_word =
         |word: &str| word.eq_ignore_ascii_case("class") || word.eq_ignore_ascii_case("dosbarth");
     let name = name.trim();
-    match (name.split_once(' '), name.rsplit_once(' ')) {
+    match (name.split_once([' ']), name.rsplit_once([' '])) {
         (Some((first, rest)), _) if is_class_word(first) => rest,
         (_, Some((rest, last))) if is_class_word(last) => rest,
         _ => name,

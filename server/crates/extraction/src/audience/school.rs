@@ -1,5 +1,7 @@
 //! Decides which of the household's schools sent a letter.
 
+use smallvec::SmallVec;
+
 use super::roster::RosterSchool;
 use super::{Roster, YearSet};
 use crate::lexer::tokenize;
@@ -50,7 +52,7 @@ pub fn find_school(
 
 /// Returns the school with the highest score, unless it is 0 or shared.
 fn find_best(roster: &Roster, score: impl Fn(&RosterSchool) -> usize) -> Option<usize> {
-    let scores: Vec<_> = roster.schools.iter().map(score).collect();
+    let scores: SmallVec<[usize; 4]> = roster.schools.iter().map(score).collect();
     let best = scores.iter().copied().max().filter(|best| *best > 0)?;
     let mut indexes = (0..scores.len()).filter(|&index| scores[index] == best);
     indexes.next().filter(|_| indexes.next().is_none())
@@ -65,7 +67,9 @@ fn score_name(school: &RosterSchool, text: &str, words: &[Token]) -> usize {
         .filter(|token| !token.has(Tag::SCHOOL_TYPE))
         .count();
     let is_rare_word = school.name_tokens.at(0).term.tags.is_empty();
-    let matches = (0..words.len()).filter_map(|index| {
+    let starts = (0..words.len())
+        .filter(|&index| words[index].is_word() && school.may_start_name(&words[index]));
+    let matches = starts.filter_map(|index| {
         let count = school.count_name_words(text, words, index);
         let is_named = count >= distinctive_count.clamp(1, 2) && (count > 1 || is_rare_word)
             || (count == 1

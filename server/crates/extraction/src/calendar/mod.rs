@@ -151,6 +151,9 @@ fn resolve_in_order(
             context.week_start = find_monday(context.today)
                 .and_then(|monday| add_days(monday, if is_coming_week { 7 } else { 0 }));
         }
+        if sentence.role == Role::Prose && !sentence.has(Tag::DATE | Tag::LIST_HEADING) {
+            continue;
+        }
         for (index, token) in words.iter().enumerate() {
             match token.kind {
                 Kind::AcademicYear(year)

@@ -4,6 +4,20 @@ use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const MAX_VERB_DISTANCE: usize = 24;
+/// The tags of the words that `read_tense` can give a tense.
+const TENSE_WORD: Tag = Tag::CANCEL
+    .union(Tag::FORMER)
+    .union(Tag::MOVE)
+    .union(Tag::PAST)
+    .union(Tag::START)
+    .union(Tag::END)
+    .union(Tag::RETURN)
+    .union(Tag::PREPARE)
+    .union(Tag::DUE)
+    .union(Tag::MODAL)
+    .union(Tag::AUXILIARY)
+    .union(Tag::REQUEST)
+    .union(Tag::BREAK_UP);
 
 /// Whether the verb nearest before the token at `index`, or else nearest after it, is in the past tense.
 pub fn is_past_tense(words: &[Token], index: usize) -> bool {
@@ -30,6 +44,9 @@ pub fn is_past_tense(words: &[Token], index: usize) -> bool {
 /// Returns whether the word at `index` marks the past, or `None` if it marks no tense.
 fn read_tense(words: &[Token], index: usize) -> Option<bool> {
     let token = &words[index];
+    if !token.has(TENSE_WORD) && !token.is_past_form && !token.is("sent") {
+        return None;
+    }
     let previous = words.before(
         index,
         if words.before(index, 1).has(Tag::ADVERB) {

@@ -95,8 +95,9 @@ fn correct_year(
         .then_some(intended)
 }
 
-fn measure_distance(date: NaiveDate, is_past: bool, context: &Context) -> i64 {
-    match (date - context.written_on).num_days() {
+/// Returns the cost of a date that is `day_count` days after the day of writing.
+fn measure_distance(day_count: i64, is_past: bool) -> i64 {
+    match day_count {
         day_count if day_count < 0 && is_past => -day_count / PAST_TENSE_DIVISOR,
         day_count if day_count < 0 => -day_count * PAST_COST_FACTOR,
         day_count if day_count > 365 => day_count + SECOND_YEAR_COST,
@@ -113,12 +114,17 @@ fn infer_year(
 ) -> Option<NaiveDate> {
     let is_listed = position.sentence.role != Role::Prose
         || position.words.before(position.index, 2).has(Tag::DATE);
+    let written_on = context.written_on.num_days_from_ce();
+    let count_days = |date: NaiveDate| i64::from(date.num_days_from_ce() - written_on);
+    let previous_day_count = context
+        .previous
+        .filter(|previous| *previous > context.today)
+        .map(count_days);
     let compute_cost = |date: &NaiveDate| {
         let academic_year = date.year() - i32::from(month < 8);
-        let continues_list = context.previous.is_some_and(|previous| {
-            previous > context.today
-                && (0..=MAX_SEQUENCE_STEP_DAYS).contains(&(*date - previous).num_days())
-        });
+        let day_count = count_days(*date);
+        let continues_list = previous_day_count
+            .is_some_and(|previous| (0..=MAX_SEQUENCE_STEP_DAYS).contains(&(day_count - previous)));
         let credits = [
             (day.weekday == Some(date.weekday()), WEEKDAY_CREDIT),
             (
@@ -127,7 +133,7 @@ fn infer_year(
             ),
             (is_listed && continues_list, SEQUENCE_CREDIT),
         ];
-        measure_distance(*date, is_past, context) - sum_credits(&credits)
+        measure_distance(day_count, is_past) - sum_credits(&credits)
     };
     (-1..=2)
         .filter_map(|shift| {
@@ -156,7 +162,7 @@ fn infer_month(
         named_month.and_then(|month| month.checked_add_months(Months::new(1))),
     ];
     let compute_cost = |date: &NaiveDate| {
-        let distance = measure_distance(*date, is_past, context);
+        let distance = measure_distance((*date - context.written_on).num_days(), is_past);
         let is_in_named_month = date.with_day(1) == named_month
             && *date >= context.today
             && !(is_deadline && Some(*date) > context.previous);

@@ -2,6 +2,8 @@
 
 use std::ops::Range;
 
+use smallvec::SmallVec;
+
 use crate::document::Document;
 use crate::segment::Role;
 use crate::title::Request;
@@ -18,7 +20,11 @@ const MIN_GROUP_TOTAL_PENCE: i32 = 10_000;
 
 /// Lists the indexes of the amounts in `words` that are not spending money, prizes or sums raised.
 fn list_costs(words: &[Token]) -> impl Iterator<Item = usize> + Clone {
-    (0..words.len()).filter(|&index| {
+    let amounts = words
+        .iter()
+        .enumerate()
+        .filter(|(_, token)| token.as_amount().is_some_and(|pence| pence > 0));
+    amounts.map(|(index, _)| index).filter(|&index| {
         let is_same_part = |token: &&Token| {
             !token.has(Tag::AMOUNT)
                 && !token.is_any_symbol(&[',', ';', '(', ')'])
@@ -33,8 +39,7 @@ fn list_costs(words: &[Token]) -> impl Iterator<Item = usize> + Clone {
             .iter()
             .take(CUE_DISTANCE - 1)
             .take_while(is_same_part);
-        words[index].as_amount().is_some_and(|pence| pence > 0)
-            && !before.chain(after).any(|token| token.has(Tag::NOT_COST))
+        !before.chain(after).any(|token| token.has(Tag::NOT_COST))
             && !is_former(words, index)
             && !is_group_total(words, index)
             && !is_in_price_range(words, index)
@@ -144,11 +149,16 @@ fn is_bracketed(words: &[Token], index: usize) -> bool {
 
 /// Returns the one cost that `words` state. Of several, the one per child or the one now owed counts.
 fn choose_cost(words: &[Token]) -> Option<i32> {
-    let has_total = list_costs(words).any(|index| !is_rate(words, index));
-    let mut costs = list_costs(words).filter(move |&index| !(has_total && is_rate(words, index)));
-    let mut unbracketed = costs.clone().filter(|&index| !is_bracketed(words, index));
-    if costs.clone().count() == 1 || unbracketed.clone().count() == 1 {
-        return words[unbracketed.next().or(costs.next())?].as_amount();
+    let mut costs: SmallVec<[usize; 4]> = list_costs(words).collect();
+    if costs.iter().any(|&index| !is_rate(words, index)) {
+        costs.retain(|index| !is_rate(words, *index));
+    }
+    if costs.len() <= 1 {
+        return words[*costs.first()?].as_amount();
+    }
+    let mut unbracketed = costs.iter().filter(|&&index| !is_bracketed(words, index));
+    if let (Some(&only), None) = (unbracketed.next(), unbracketed.next()) {
+        return words[only].as_amount();
     }
     let is_chosen = |index: &usize| {
         let is_owed = words[index + 1..]
@@ -173,12 +183,13 @@ fn choose_cost(words: &[Token]) -> Option<i32> {
                 "remaining",
             ])
     };
-    words[costs.find(is_chosen)?].as_amount()
+    words[costs.into_iter().find(is_chosen)?].as_amount()
 }
 
 /// Returns the amount in `clause` itself.
 pub fn find_own_amount(document: &Document, clause: Range<usize>) -> Option<i32> {
     let words = &document.tokens[clause];
+    words.iter().find_map(Token::as_amount)?;
     let is_table_row = !words
         .collect_tags()
         .intersects(Tag::CLAUSE_WORD | Tag::CONJUNCTION)
@@ -297,16 +308,15 @@ pub fn find_amount_on_the_day(
     let nearby = passage
         .iter()
         .take(4)
+        .filter(|&&index| document.sentences[index].has(Tag::AMOUNT))
         .map(|&index| document.get_words(index))
         .filter(|words| !is_for_sale(words));
-    let is_row_price = !clause
-        .collect_tags()
-        .intersects(Tag::CLAUSE_WORD | Tag::TRIP);
-    choose_cost(clause).filter(|_| is_row_price).or_else(|| {
-        [clause]
-            .into_iter()
-            .chain(nearby)
-            .filter(is_collected)
-            .find_map(choose_cost)
-    })
+    let is_row_price = || {
+        !clause
+            .collect_tags()
+            .intersects(Tag::CLAUSE_WORD | Tag::TRIP)
+    };
+    choose_cost(clause)
+        .filter(|_| is_row_price() || is_collected(&clause))
+        .or_else(|| nearby.filter(is_collected).find_map(choose_cost))
 }

@@ -15,7 +15,7 @@ pub fn find_location(document: &Document, mention: &Mention, passage: &[usize]) 
     let location_tokens =
         field.or_else(|| find_location_tokens(&document.tokens[mention.clause.clone()]))?;
     let mut location = Name::default();
-    location.push_text(&render_text(&document.text, location_tokens));
+    location.text = render_text(&document.text, location_tokens);
     Some(location.into_title())
 }
 

@@ -34,12 +34,9 @@ pub fn fold_entities(
     let mut expressions = Vec::new();
     let mut heading_month = None;
     let mut index = 0;
-    while index < tokens.len() {
-        if !can_start_value(text, &tokens[index], tokens.at(index + 1), roster) {
-            folded.push(tokens[index]);
-            index += 1;
-            continue;
-        }
+    while let Some(start) = find_value_start(text, tokens, index, roster) {
+        folded.extend_from_slice(&tokens[index..start]);
+        index = start;
         heading_month = date::parse_month_heading(tokens, index).or(heading_month);
         if let Some((date, end)) = chat::parse_chat_header(tokens, index) {
             folded.push(join_tokens(&tokens[index..end], Kind::ChatHeader(date)));
@@ -61,7 +58,14 @@ pub fn fold_entities(
             index += 1;
         }
     }
+    folded.extend_from_slice(&tokens[index..]);
     (folded, expressions)
+}
+
+/// Returns the first index from `start` at which a value may start.
+fn find_value_start(text: &str, tokens: &[Token], start: usize, roster: &Roster) -> Option<usize> {
+    (start..tokens.len())
+        .find(|&index| can_start_value(text, &tokens[index], tokens.at(index + 1), roster))
 }
 
 /// Rules out most words at once, since trying every parser on each takes most of the time.
@@ -110,6 +114,20 @@ fn parse_value(
     previous: &Token,
     roster: &Roster,
 ) -> Parsed<Kind> {
+    let token = &tokens[index];
+    let is_numeric = !token.is_word()
+        || token.has(Tag::NAMED_TIME | Tag::CLOCK_FRACTION | Tag::CARDINAL)
+        || token.is("gbp");
+    if is_numeric && let Some(value) = parse_numeric_value(tokens, index, previous) {
+        return Some(value);
+    }
+    if let Some(end) = roster.match_school_name(text, tokens, index) {
+        return Some((Kind::School, end));
+    }
+    group::parse_group(text, tokens, index, roster).map(|(group, end)| (Kind::Group(group), end))
+}
+
+fn parse_numeric_value(tokens: &[Token], index: usize, previous: &Token) -> Parsed<Kind> {
     amount::parse_amount(tokens, index)
         .map(|(pence, end)| (Kind::Amount(pence), end))
         .or_else(|| {
@@ -118,15 +136,6 @@ fn parse_value(
         })
         .or_else(|| {
             time::parse_time(tokens, index, previous).map(|(time, end)| (Kind::Time(time), end))
-        })
-        .or_else(|| {
-            roster
-                .match_school_name(text, tokens, index)
-                .map(|end| (Kind::School, end))
-        })
-        .or_else(|| {
-            group::parse_group(text, tokens, index, roster)
-                .map(|(group, end)| (Kind::Group(group), end))
         })
 }
 

@@ -54,6 +54,12 @@ pub fn draft_events(
         }
     }
     change::link_moves(&mut events);
+    if !events
+        .iter()
+        .any(|event| event.name.tags.contains(Tag::TERM))
+    {
+        return events;
+    }
     events.into_iter().flat_map(split_term).flatten().collect()
 }
 

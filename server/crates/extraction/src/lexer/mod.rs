@@ -8,38 +8,58 @@ mod word;
 use crate::token::{BULLET, Gap, Kind, Token};
 
 pub fn tokenize(text: &str) -> Vec<Token> {
-    let mut tokens: Vec<Token> = Vec::with_capacity(text.len() / 4 + 1);
+    let mut tokens: Vec<Token> = Vec::with_capacity(text.len() / 4 + 2);
     let (mut offset, mut gap) = skip_space(text, 0, Gap::Paragraph);
-    while let Some(character) = text[offset..].chars().next() {
-        let starts_word = matches!(text.as_bytes()[offset..], [b'a'..=b'z' | b'A'..=b'Z', b'a'..=b'z', b'a'..=b'z' | b' ', ..] | [b'0', b'c', b't', ..])
-            && !number::is_misread_first(&text[offset..]);
-        let token = if starts_word {
-            word::scan_word(text, offset, gap)
-        } else if let Some(token) = number::scan_number(text, offset, gap) {
-            token
-        } else if number::is_misread_pound_sign(text, offset, gap) {
-            Token::new(Kind::Symbol('£'), offset..offset + 1, gap)
-        } else if character.is_alphabetic() {
-            word::scan_word(text, offset, gap)
-        } else {
-            let span = offset..offset + character.len_utf8();
-            Token::new(Kind::Symbol(normalise_symbol(character)), span, gap)
-        };
-        (offset, gap) = skip_space(text, token.end, Gap::None);
+    while offset < text.len() {
+        if let Some(word) = word::scan_plain_word(text.as_bytes(), offset, gap) {
+            tokens.push(word);
+            (offset, gap) = skip_gap(text, word.end);
+            continue;
+        }
+        let token = scan_token(text, offset, gap);
+        tokens.push(token);
+        (offset, gap) = skip_gap(text, token.end);
         if gap == Gap::None && word::is_lost_line_break(text, &token) {
             gap = Gap::Line;
         }
-        tokens.push(token);
     }
     phrase::join_phrases(&mut tokens);
     tokens
 }
 
+/// Scans the token at `start`, which is before the end of `text`.
+fn scan_token(text: &str, start: usize, gap: Gap) -> Token {
+    let rest = &text[start..];
+    let character = rest.chars().next().unwrap_or_default();
+    if !character.is_ascii_digit() && !character.is_alphabetic() {
+        let span = start..start + character.len_utf8();
+        return Token::new(Kind::Symbol(normalise_symbol(character)), span, gap);
+    }
+    let starts_word = matches!(rest.as_bytes(), [b'a'..=b'z' | b'A'..=b'Z', b'a'..=b'z', b'a'..=b'z' | b' ', ..] | [b'0', b'c', b't', ..])
+        && !number::is_misread_first(rest);
+    if starts_word {
+        word::scan_word(text, start, gap)
+    } else if let Some(token) = number::scan_number(text, start, gap) {
+        token
+    } else if number::is_misread_pound_sign(text, start, gap) {
+        Token::new(Kind::Symbol('£'), start..start + 1, gap)
+    } else {
+        word::scan_word(text, start, gap)
+    }
+}
+
+/// Returns the offset and the gap of the token that follows one that ends at `end`.
+#[inline(always)]
+fn skip_gap(text: &str, end: usize) -> (usize, Gap) {
+    match text.as_bytes()[end..] {
+        [b' ', b'a'..=b'z' | b'A'..=b'Z' | b'0'..=b'9', ..] => (end + 1, Gap::Space),
+        [b','..=b';' | b'a'..=b'z', ..] | [] => (end, Gap::None),
+        _ => skip_space(text, end, Gap::None),
+    }
+}
+
 /// Skips white space, quotation marks of replies and emphasis marks. Returns the next offset and its gap.
 fn skip_space(text: &str, start: usize, mut gap: Gap) -> (usize, Gap) {
-    if let ([b' ', b'a'..=b'z' | b'A'..=b'Z', ..], Gap::None) = (&text.as_bytes()[start..], gap) {
-        return (start + 1, Gap::Space);
-    }
     for (index, character) in text[start..].char_indices() {
         let offset = start + index;
         gap = match character {

@@ -20,12 +20,17 @@ fn read_digit(byte: u8) -> Option<u32> {
 
 fn strip_word<'a>(text: &'a str, word: &str) -> Option<&'a str> {
     let (head, rest) = text.split_at_checked(word.len())?;
-    let is_whole = !rest.starts_with(|character: char| character.is_lowercase());
-    (head.eq_ignore_ascii_case(word) && is_whole).then_some(rest)
+    (head.eq_ignore_ascii_case(word) && !rest.starts_with(char::is_lowercase)).then_some(rest)
 }
 
+/// Strips the first of the lower-case `words` that `text` starts with.
+#[inline(always)]
 fn strip_any_word<'a>(text: &'a str, words: &[&str]) -> Option<&'a str> {
-    words.iter().find_map(|word| strip_word(text, word))
+    let initial = text.as_bytes().first()?.to_ascii_lowercase();
+    words
+        .iter()
+        .filter(|word| word.as_bytes()[0] == initial)
+        .find_map(|word| strip_word(text, word))
 }
 
 /// Whether a number can end before `rest`.
@@ -48,8 +53,8 @@ fn measure_digits(text: &str) -> usize {
         .take(MAX_DIGIT_COUNT)
         .take_while(|byte| read_digit(**byte).is_some())
         .count();
-    if length == 0 {
-        return 0;
+    if bytes[..length].iter().all(u8::is_ascii_digit) {
+        return length;
     }
     if bytes[..length].iter().any(u8::is_ascii_digit) && is_number_end(&text[length..]) {
         return length;

@@ -1,54 +1,52 @@
 //! Joins the words of each vocabulary phrase ("half term", "no later than") into one token.
 
 use crate::token::{Gap, Token, TokenSlice};
-use crate::vocabulary::{Phrase, Tag};
+use crate::vocabulary::{Phrase, Tag, compute_filter_bit};
+
+const AND_FILTER_BIT: u64 = compute_filter_bit("and");
 
 pub fn join_phrases(tokens: &mut Vec<Token>) {
     let mut joined_count = 0;
-    let mut index = 0;
-    while index < tokens.len() {
-        tokens[joined_count] = match find_phrase(tokens, index) {
-            None => tokens[index],
-            Some((phrase, last_index)) => {
-                let (first, last) = (tokens[index], tokens[last_index]);
-                index = last_index;
-                Token {
-                    end: last.end,
-                    term: &phrase.term,
-                    is_plural: last.is_plural,
-                    is_possessive: last.is_possessive,
-                    ..first
-                }
-            }
+    let mut start = 0;
+    while let Some((phrase, first_index, last_index)) = find_next_phrase(tokens, start) {
+        let (first, last) = (tokens[first_index], tokens[last_index]);
+        tokens.copy_within(start..first_index, joined_count);
+        joined_count += first_index - start;
+        tokens[joined_count] = Token {
+            end: last.end,
+            term: &phrase.term,
+            is_plural: last.is_plural,
+            is_possessive: last.is_possessive,
+            ..first
         };
         joined_count += 1;
-        index += 1;
+        start = last_index + 1;
     }
-    tokens.truncate(joined_count);
+    tokens.drain(joined_count..start);
 }
 
-/// Returns the longest phrase that starts at `start`, and the index of its last word.
-fn find_phrase(tokens: &[Token], start: usize) -> Option<(&'static Phrase, usize)> {
-    let term = tokens[start].term;
-    if term.phrases.is_empty() {
-        return None;
-    }
-    let next = tokens.at(start + 1);
-    let second = if next.is_word() {
-        next
-    } else {
-        tokens.at(start + 2)
-    };
-    if !term.may_precede(second.term) && !next.is_and() {
-        return None;
-    }
-    let is_candidate = |phrase: &&Phrase| {
-        std::ptr::eq(phrase.remaining_words[0], second.term.text) || next.is_and()
-    };
-    term.phrases
-        .iter()
-        .filter(is_candidate)
-        .find_map(|phrase| Some((phrase, match_phrase(tokens, start, phrase)?)))
+/// Returns the first phrase from `start`, with the indexes of its first and last words.
+fn find_next_phrase(tokens: &[Token], start: usize) -> Option<(&'static Phrase, usize, usize)> {
+    tokens[start..]
+        .windows(2)
+        .zip(start..)
+        .find_map(|(pair, index)| {
+            let (term, next) = (pair[0].term, &pair[1]);
+            let second_word_bit = if next.is_word() {
+                next.term.filter_bit
+            } else if next.is_and() {
+                AND_FILTER_BIT
+            } else {
+                tokens.at(index + 2).term.filter_bit
+            };
+            if !term.may_precede(second_word_bit) {
+                return None;
+            }
+            term.phrases
+                .iter()
+                .filter(|phrase| phrase.second_word_bit == second_word_bit)
+                .find_map(|phrase| Some((phrase, index, match_phrase(tokens, index, phrase)?)))
+        })
 }
 
 /// Returns the index of the last word of `phrase`, where it starts at `start`.

@@ -14,45 +14,55 @@ const ADDRESS_SIGNS: [&str; 8] = ["://", "@", "www.", ".org", ".com", ".uk", ".n
 static ADVERB_TERM: Term = Term::new("", Tag::ADVERB);
 static LINK_TERM: Term = Term::new("", Tag::LINK);
 
-pub fn scan_word(text: &str, start: usize, gap: Gap) -> Token {
-    scan_plain_word(text.as_bytes(), start, gap)
-        .unwrap_or_else(|| scan_irregular_word(text, start, gap))
-}
-
-/// Scans the common case quickly: ASCII letters, lower case after the first, then a space or a comma.
-fn scan_plain_word(bytes: &[u8], start: usize, gap: Gap) -> Option<Token> {
+/// Scans the common case quickly: ASCII letters, lower case after the first, then a space or punctuation.
+#[inline(always)]
+pub fn scan_plain_word(bytes: &[u8], start: usize, gap: Gap) -> Option<Token> {
     let first = bytes[start];
-    let end = start
-        + 1
-        + bytes[start + 1..]
-            .iter()
-            .take(MAX_WORD_LENGTH)
-            .take_while(|byte| byte.is_ascii_lowercase())
-            .count();
-    let is_whole = matches!(
-        bytes[end..],
-        [b' ' | b',' | b'\n', ..] | [b'.' | b':', b' ' | b'\n', ..]
-    );
-    if !is_whole || !first.is_ascii_alphabetic() || first == b'I' || end == start + 1 {
+    if !first.is_ascii_alphabetic() {
         return None;
     }
-    let case = if first.is_ascii_lowercase() {
-        Case::Lower
-    } else {
-        Case::Capitalised
+    let window = read_window(&bytes[start..]);
+    let length = 1 + window[1..]
+        .iter()
+        .position(|byte| !byte.is_ascii_lowercase())?;
+    let is_whole = window[length] == b' '
+        || matches!(
+            window[length..],
+            [b',' | b'\n' | b')' | b'!' | b'?' | b';', ..] | [b'.' | b':', b' ' | b'\n', ..]
+        );
+    if !is_whole {
+        return None;
+    }
+    let key = WordKey::from_letters(&window, length);
+    let found = find_term(key);
+    // Text recognition confuses I, l and 1, which `scan_word` and `scan_number` repair.
+    if found.is_none() && matches!(first, b'I' | b'l') {
+        return None;
+    }
+    let case = match length {
+        _ if first.is_ascii_lowercase() => Case::Lower,
+        1 => Case::Upper,
+        _ => Case::Capitalised,
     };
-    let key = WordKey::from_bytes(bytes[start..end].iter().copied());
-    Some(describe_word(
-        Token {
-            case,
-            ..Token::new(Kind::Word, start..end, gap)
-        },
-        key,
-        find_term(key),
-    ))
+    let token = Token {
+        case,
+        ..Token::new(Kind::Word, start..start + length, gap)
+    };
+    Some(describe_word(token, key, found))
 }
 
-fn scan_irregular_word(text: &str, start: usize, gap: Gap) -> Token {
+/// Returns the first bytes of `bytes`, padded with spaces.
+#[inline(always)]
+fn read_window(bytes: &[u8]) -> [u8; WordKey::CAPACITY] {
+    bytes.first_chunk().copied().unwrap_or_else(|| {
+        let mut window = [b' '; WordKey::CAPACITY];
+        window[..bytes.len()].copy_from_slice(bytes);
+        window
+    })
+}
+
+/// Scans any word or address.
+pub fn scan_word(text: &str, start: usize, gap: Gap) -> Token {
     let end = find_word_end(text, start);
     if let Some(end) = find_address_end(text, start, end) {
         return Token {
@@ -206,18 +216,16 @@ fn look_up_word(text: &str, span: Range<usize>, gap: Gap) -> Token {
 }
 
 /// Gives `token` the term that was `found` for `key`, and what the word's ending says of it.
+#[inline(always)]
 fn describe_word(mut token: Token, key: WordKey, found: Option<(&'static Term, bool)>) -> Token {
-    let has_ending = |ending: &str| {
-        token.case == Case::Lower
-            && token.end - token.start > ending.len() + 2
-            && key.ends_with(ending)
-    };
-    let is_adverb = has_ending("ly") && token.end - token.start > 5;
-    (token.is_past_form, token.is_ing_form) =
-        (has_ending("ed") && !has_ending("eed"), has_ending("ing"));
+    let length = token.end - token.start;
+    let is_inflectable = token.case == Case::Lower && length > 4;
+    token.is_past_form =
+        is_inflectable && key.ends_with("ed") && !(length > 5 && key.ends_with("eed"));
+    token.is_ing_form = is_inflectable && length > 5 && key.ends_with("ing");
     match found {
         Some((term, is_plural)) => (token.term, token.is_plural) = (term, is_plural),
-        None if is_adverb => token.term = &ADVERB_TERM,
+        None if is_inflectable && length > 5 && key.ends_with("ly") => token.term = &ADVERB_TERM,
         None => {}
     }
     token

@@ -17,7 +17,12 @@ pub struct Layout {
 
 impl Layout {
     pub fn measure(text: &str) -> Self {
-        let width = text.split('\n').map(str::len).max().unwrap_or(0);
+        let mut line_start = 0;
+        let mut width = 0;
+        for line_end in memchr::memchr_iter(b'\n', text.as_bytes()).chain([text.len()]) {
+            width = width.max(line_end - line_start);
+            line_start = line_end + 1;
+        }
         Self {
             full_length: (width <= MAX_WRAP_WIDTH)
                 .then_some((width * 7 / 10).max(MIN_WRAPPED_LENGTH)),

@@ -61,7 +61,7 @@ fn split_tokens(text: &str, tokens: &[Token], body_start: usize) -> Vec<Sentence
     let mut start = 0;
     let mut line_start = 0;
     let mut paragraph = 0;
-    for index in 1..=tokens.len() {
+    for index in 1..tokens.len() + 1 {
         let token = tokens.at(index);
         // A letter that lost its line breaks still starts at "Dear".
         let is_salutation = token.is("dear") && token.is_capitalised();

@@ -77,6 +77,14 @@ fn classify_sentence(sentence: &Sentence, words: &[Token], next: &Token) -> Role
     let has_label = first.has(Tag::FIELD)
         && (words.iter().take(4).any(|token| token.is_symbol(':')) || words.at(1).is_symbol('?'));
     let is_title_field = first.has(Tag::NAME_FIELD) && !sentence.has(Tag::DATE);
+    let is_labelled_row =
+        has_label && !is_title_field && words.len() <= 2 * MAX_HEADING_TOKEN_COUNT;
+    if is_labelled_row {
+        return Role::Row;
+    }
+    if sentence.has(Tag::CLAUSE_WORD) && has_main_clause(words) {
+        return Role::Prose;
+    }
     let is_capitals = words
         .iter()
         .all(|token| !token.is_word() || token.case == Case::Upper);
@@ -93,9 +101,7 @@ fn classify_sentence(sentence: &Sentence, words: &[Token], next: &Token) -> Role
             });
     let fills_line =
         (first.starts_line() || first.is_attached()) && (next.starts_line() || is_capitals);
-    if has_label && !is_title_field && words.len() <= 2 * MAX_HEADING_TOKEN_COUNT {
-        Role::Row
-    } else if has_main_clause(words) || (has_full_stop && is_clause(words)) {
+    if has_full_stop && is_clause(words) {
         Role::Prose
     } else if has_value || is_group_row || (is_bulleted && !is_run_in_heading(words, next)) {
         Role::Row

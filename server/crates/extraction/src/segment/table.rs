@@ -25,6 +25,12 @@ enum Cell {
 }
 
 pub fn join_cells(tokens: &[Token], mut sentences: Vec<Sentence>) -> Vec<Sentence> {
+    let dated_rows = sentences
+        .iter()
+        .filter(|sentence| sentence.role == Role::Row && sentence.has(Tag::DATE));
+    if dated_rows.count() < 2 {
+        return sentences;
+    }
     let cells: Vec<_> = sentences
         .iter()
         .map(|sentence| classify_cell(tokens, sentence))
@@ -45,6 +51,9 @@ pub fn join_cells(tokens: &[Token], mut sentences: Vec<Sentence>) -> Vec<Sentenc
         }
         table_end =
             (dates[dates.len() - 1] + 1).max(rows.last().map_or(0, |row: &Range<usize>| row.end));
+    }
+    if rows.is_empty() && columns.is_empty() {
+        return sentences;
     }
     for &(_, name) in &columns {
         sentences[name].role = Role::Row;

@@ -1,6 +1,8 @@
 //! The text of a title, with the stems by which two titles are compared.
 
-use crate::token::{Case, Kind, Token, TokenSlice};
+use smallvec::SmallVec;
+
+use crate::token::{Case, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const STEM_LENGTH: usize = 5;
@@ -31,7 +33,7 @@ pub struct Name {
     /// As it would stand inside a sentence.
     pub text: String,
     pub tags: Tag,
-    stems: Vec<Stem>,
+    stems: SmallVec<[Stem; 4]>,
 }
 
 impl Name {
@@ -64,7 +66,7 @@ impl Name {
     pub fn push_name(&mut self, other: &Name) {
         self.push_text(&other.text);
         self.tags |= other.tags;
-        self.stems.extend(&other.stems);
+        self.stems.extend_from_slice(&other.stems);
     }
 
     /// Whether the title would still be short with `other` joined to it.
@@ -127,7 +129,11 @@ impl Name {
                 lower_case_from(&mut self.text, start);
             }
             self.tags |= token.term.tags;
-            self.stems.extend(list_stems(text, token));
+            if is_content_word(token) {
+                for stem in list_stems(text, token) {
+                    self.stems.push(stem);
+                }
+            }
         }
     }
 
@@ -159,7 +165,8 @@ impl Name {
             .iter()
             .filter(|token| {
                 (self.tags.contains(Tag::TRIP) && token.is_any(&["trip", "visit"]))
-                    || list_stems(text, token).any(|stem| self.stems.contains(&stem))
+                    || (is_content_word(token)
+                        && list_stems(text, token).any(|stem| self.stems.contains(&stem)))
             })
             .count()
     }
@@ -185,7 +192,7 @@ impl Name {
 
 /// Returns the text of `tokens` on one line.
 pub fn render_text(text: &str, tokens: &[Token]) -> String {
-    let mut rendered = String::new();
+    let mut rendered = String::with_capacity(tokens.get_span().len());
     for token in tokens {
         if !rendered.is_empty() && !token.is_attached() {
             rendered.push(' ');
@@ -212,22 +219,21 @@ fn push_word(output: &mut String, word: &str) {
     output.truncate(output.trim_end().len());
 }
 
+/// Whether `token` says what a name is about.
+fn is_content_word(token: &Token) -> bool {
+    let empty_word = Tag::FUNCTION_WORD
+        | Tag::GENERIC
+        | Tag::PERSON
+        | Tag::ADJECTIVE
+        | Tag::PERIOD
+        | Tag::DAY_PART;
+    token.is_word() && (!token.has(empty_word) || token.has(Tag::EVENT))
+}
+
 fn list_stems<'a>(text: &'a str, token: &Token) -> impl Iterator<Item = Stem> + use<'a> {
-    let is_empty_word = token.has(
-        Tag::FUNCTION_WORD
-            | Tag::GENERIC
-            | Tag::PERSON
-            | Tag::ADJECTIVE
-            | Tag::PERIOD
-            | Tag::DAY_PART,
-    ) && !token.has(Tag::EVENT);
-    let words = if token.kind == Kind::Word && !is_empty_word {
-        &text[token.span()]
-    } else {
-        ""
-    };
-    let words = words.as_bytes().split(|byte| matches!(byte, b' ' | b'-'));
-    words
+    let max_word_count = if token.term.is_phrase { usize::MAX } else { 1 };
+    text.as_bytes()[token.span()]
+        .splitn(max_word_count, |byte| matches!(byte, b' ' | b'-'))
         .map(pack_stem)
         .filter(|stem| !FILLER_STEMS.contains(stem))
 }

@@ -36,12 +36,18 @@ pub struct Term {
     pub phrases: Vec<Phrase>,
     /// A Bloom filter of the second words of `phrases`, which rules most of them out at once.
     second_words: u64,
+    /// The bit that stands for this word in such a filter.
+    pub filter_bit: u64,
+    /// Whether `text` has several words.
+    pub is_phrase: bool,
 }
 
 #[derive(Debug)]
 pub struct Phrase {
     /// The words after the first, as their `Term::text`.
     pub remaining_words: Vec<&'static str>,
+    /// The `Term::filter_bit` of the second word.
+    pub second_word_bit: u64,
     pub term: Term,
 }
 
@@ -55,12 +61,14 @@ impl Term {
             label: "",
             phrases: Vec::new(),
             second_words: 0,
+            filter_bit: compute_filter_bit(text),
+            is_phrase: false,
         }
     }
 
-    /// False where no phrase goes on from this word with `next`.
-    pub fn may_precede(&self, next: &Term) -> bool {
-        self.second_words & compute_filter_bit(next.text) != 0
+    /// False where no phrase goes on from this word with a word whose filter bit is `filter_bit`.
+    pub fn may_precede(&self, filter_bit: u64) -> bool {
+        self.second_words & filter_bit != 0
     }
 
     fn add_entry(&mut self, entry: &Entry) {
@@ -74,14 +82,11 @@ impl Term {
     }
 }
 
-fn compute_filter_bit(word: &str) -> u64 {
+pub const fn compute_filter_bit(word: &str) -> u64 {
     match word.as_bytes() {
         [] => 0,
         bytes => {
-            1 << ((usize::from(bytes[0]) * 7
-                + usize::from(bytes[bytes.len() - 1]) * 3
-                + bytes.len())
-                % 64)
+            1 << ((bytes[0] as usize * 7 + bytes[bytes.len() - 1] as usize * 3 + bytes.len()) % 64)
         }
     }
 }
@@ -96,12 +101,18 @@ pub struct WordKey(u128);
 
 impl WordKey {
     /// No vocabulary word is this long, so a longer word may lose its first bytes.
-    const CAPACITY: usize = size_of::<u128>();
+    pub const CAPACITY: usize = size_of::<u128>();
 
     pub fn from_bytes(bytes: impl IntoIterator<Item = u8>) -> Self {
         Self(bytes.into_iter().fold(0, |key, byte| {
             key << 8 | u128::from(byte.to_ascii_lowercase())
         }))
+    }
+
+    /// The key of the first `length` bytes of `window`, which are one or more ASCII letters.
+    pub fn from_letters(window: &[u8; Self::CAPACITY], length: usize) -> Self {
+        const LOWER_CASE_BITS: u128 = u128::from_be_bytes([0x20; WordKey::CAPACITY]);
+        Self((u128::from_be_bytes(*window) | LOWER_CASE_BITS) >> (8 * (Self::CAPACITY - length)))
     }
 
     pub fn ends_with(self, suffix: &str) -> bool {
@@ -134,6 +145,7 @@ static WORD_FORMS: LazyLock<FxHashMap<WordKey, (&'static Term, bool)>> = LazyLoc
 });
 
 /// Returns the term for a word, and whether the word is its plural.
+#[inline]
 pub fn find_term(key: WordKey) -> Option<(&'static Term, bool)> {
     WORD_FORMS.get(&key).copied()
 }
@@ -168,7 +180,7 @@ fn parse_entries() -> Vec<Entry> {
                 .trim_end_matches(']')
                 .split(' ')
                 .map(|name| Tag::from_name(name).unwrap_or_else(|| panic!("unknown tag {name}")))
-                .collect();
+                .fold(Tag::empty(), Tag::union);
             continue;
         }
         for definition in line.split(", ") {
@@ -210,8 +222,10 @@ fn load_terms() -> TermMap {
             Some(phrase) => phrase.term.add_entry(&entry),
             None => {
                 let mut term = Term::new(entry.spelling, Tag::empty());
+                term.is_phrase = true;
                 term.add_entry(&entry);
                 phrases.push(Phrase {
+                    second_word_bit: compute_filter_bit(words[0]),
                     remaining_words: words,
                     term,
                 });

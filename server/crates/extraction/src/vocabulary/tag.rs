@@ -1,14 +1,24 @@
 //! The classes of vocabulary terms. The files in `vocabulary/` list the members of each.
 
+use std::ops::{BitAnd, BitOr, BitOrAssign};
+
+/// A set of up to 192 tags. A test against a constant reads only the 64-bit words that hold its tags.
+#[derive(Debug, Clone, Copy, Default, PartialEq, Eq)]
+pub struct Tag([u64; 3]);
+
 macro_rules! define_tags {
     ($($name:ident)*) => {
         #[allow(non_camel_case_types, clippy::upper_case_acronyms)]
         enum BitIndex { $($name),* }
 
-        bitflags::bitflags! {
-            #[derive(Debug, Clone, Copy, Default, PartialEq, Eq)]
-            pub struct Tag: u128 {
-                $(const $name = 1 << BitIndex::$name as u32;)*
+        impl Tag {
+            $(pub const $name: Tag = Tag::from_bit_index(BitIndex::$name as usize);)*
+
+            pub fn from_name(name: &str) -> Option<Tag> {
+                match name {
+                    $(stringify!($name) => Some(Tag::$name),)*
+                    _ => None,
+                }
             }
         }
     };
@@ -60,4 +70,97 @@ impl Tag {
         .union(Tag::PLACE_FIELD)
         .union(Tag::NAME_FIELD)
         .union(Tag::OTHER_FIELD);
+}
+
+impl Tag {
+    pub const fn empty() -> Tag {
+        Tag([0; 3])
+    }
+
+    const fn from_bit_index(index: usize) -> Tag {
+        let mut words = [0; 3];
+        words[index / 64] = 1 << (index % 64);
+        Tag(words)
+    }
+
+    #[inline]
+    pub const fn union(self, Tag(other): Tag) -> Tag {
+        let Tag(own) = self;
+        Tag([own[0] | other[0], own[1] | other[1], own[2] | other[2]])
+    }
+
+    #[inline]
+    fn subtract(self, Tag(other): Tag) -> Tag {
+        let Tag(own) = self;
+        Tag([own[0] & !other[0], own[1] & !other[1], own[2] & !other[2]])
+    }
+
+    #[inline]
+    pub fn is_empty(self) -> bool {
+        (self.0[0] | self.0[1] | self.0[2]) == 0
+    }
+
+    /// Whether this set has any tag of `other`.
+    #[inline]
+    pub fn intersects(self, other: Tag) -> bool {
+        !(self & other).is_empty()
+    }
+
+    /// Whether this set has every tag of `other`.
+    #[inline]
+    pub fn contains(self, other: Tag) -> bool {
+        other.subtract(self).is_empty()
+    }
+
+    pub fn remove(&mut self, other: Tag) {
+        *self = self.subtract(other);
+    }
+}
+
+impl BitOr for Tag {
+    type Output = Tag;
+
+    #[inline]
+    fn bitor(self, other: Tag) -> Tag {
+        self.union(other)
+    }
+}
+
+impl BitOrAssign for Tag {
+    #[inline]
+    fn bitor_assign(&mut self, other: Tag) {
+        *self = self.union(other);
+    }
+}
+
+impl BitAnd for Tag {
+    type Output = Tag;
+
+    #[inline]
+    fn bitand(self, Tag(other): Tag) -> Tag {
+        let Tag(own) = self;
+        Tag([own[0] & other[0], own[1] & other[1], own[2] & other[2]])
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn every_bit_index_is_a_distinct_tag() {
+        let mut tags = Tag::empty();
+        for tag in (0..192).map(Tag::from_bit_index) {
+            assert!(!tags.intersects(tag));
+            tags |= tag;
+            assert!(tags.contains(tag));
+        }
+    }
+
+    #[test]
+    fn remove_keeps_the_other_tags() {
+        let mut tags = Tag::DETERMINER | Tag::DATE;
+        tags.remove(Tag::DATE | Tag::TIME);
+        assert_eq!(tags, Tag::DETERMINER);
+    }
 }

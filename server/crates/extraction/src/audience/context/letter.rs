@@ -3,6 +3,7 @@
 use super::{MAX_PERSONAL_SENTENCE_COUNT, is_past_news};
 use crate::audience::Scope;
 use crate::document::Document;
+use crate::entity::GroupKind;
 use crate::segment::Role;
 use crate::title::find_topic;
 use crate::token::{Token, TokenSlice};
@@ -14,11 +15,25 @@ const OPENING_SENTENCE_COUNT: usize = 16;
 /// Reads the scope of the salutation, the subject or the title, or the child of a personal letter.
 pub(super) fn read_letter_scope(document: &Document) -> Option<Scope> {
     let sentences = &document.sentences;
-    let read = |index: usize| Scope::read(document.get_words(index));
+    let read = |index: usize| {
+        sentences[index]
+            .has(Tag::GROUP | Tag::WHOLE_SCHOOL)
+            .then(|| Scope::read(document.get_words(index)))?
+    };
+    let names_child = |index: usize| {
+        sentences[index].has(Tag::GROUP)
+            && document
+                .get_words(index)
+                .iter()
+                .filter_map(Token::as_group)
+                .any(|group| group.kind == GroupKind::Name)
+    };
     if sentences.len() <= MAX_PERSONAL_SENTENCE_COUNT {
         let mut scopes = (0..sentences.len())
             .filter(|&index| {
-                sentences[index].role != Role::Boilerplate && !is_praise(document.get_words(index))
+                names_child(index)
+                    && sentences[index].role != Role::Boilerplate
+                    && !is_praise(document.get_words(index))
             })
             .filter_map(|index| Some((index, read(index)?)));
         if let Some((index, scope)) = scopes.find(|(_, scope)| scope.has_names())

@@ -13,6 +13,10 @@ pub(super) fn parse_element(
     heading_month: Option<u32>,
     is_cued: bool,
 ) -> Option<Element> {
+    let first = tokens.at(start);
+    if first.as_number().is_none() && !first.has(Tag::WEEKDAY | Tag::MONTH | Tag::NAMED_DAY) {
+        return None;
+    }
     if let Some(element) =
         parse_day_then_weekday(tokens, start).or_else(|| parse_named_day(tokens, start))
     {
@@ -70,14 +74,16 @@ pub(super) fn parse_element(
 /// Parses the "Christmas Eve" of "we close on Christmas Eve", but not of "Christmas Eve boxes".
 fn parse_named_day(tokens: &[Token], start: usize) -> Option<Element> {
     let (token, previous) = (tokens.at(start), tokens.before(start, 1));
-    let is_restated = tokens
-        .iter()
-        .skip(start + 1)
-        .take(3)
-        .any(|token| token.has(Tag::WEEKDAY | Tag::MONTH));
+    let is_restated = || {
+        tokens
+            .iter()
+            .skip(start + 1)
+            .take(3)
+            .any(|token| token.has(Tag::WEEKDAY | Tag::MONTH))
+    };
     if !token.has(Tag::NAMED_DAY)
         || !(previous.is_any(&["on", "from"]) || previous.has(Tag::RANGE))
-        || is_restated
+        || is_restated()
     {
         return None;
     }

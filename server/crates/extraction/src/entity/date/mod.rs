@@ -5,6 +5,7 @@ mod day;
 use std::ops::Range;
 
 use chrono::Weekday;
+use smallvec::{SmallVec, smallvec};
 
 use self::day::parse_element;
 use super::relative_date::{WeekdayQualifier, parse_relative_date, parse_weekday};
@@ -82,7 +83,8 @@ struct Element {
     ends_range: bool,
 }
 
-type Dates = Vec<(DateExpression, Range<usize>)>;
+type Elements = SmallVec<[Element; 2]>;
+type Dates = SmallVec<[(DateExpression, Range<usize>); 1]>;
 
 /// Parses the date, or the list of dates, that starts at `start`.
 pub fn parse_dates(tokens: &[Token], start: usize, heading_month: Option<u32>) -> Option<Dates> {
@@ -105,7 +107,7 @@ pub fn parse_dates(tokens: &[Token], start: usize, heading_month: Option<u32>) -
         })
         .or_else(|| {
             parse_relative_date(tokens, start)
-                .map(|(expression, end)| vec![(expression, start..end)])
+                .map(|(expression, end)| smallvec![(expression, start..end)])
         })?;
     dates[0].1.start = start;
     Some(dates)
@@ -182,7 +184,7 @@ fn parse_weekday_pair(tokens: &[Token], start: usize) -> Option<Dates> {
 }
 
 /// Joins each element that ends a range to the one before it.
-fn join_elements(elements: Vec<Element>, is_week: bool) -> Dates {
+fn join_elements(elements: Elements, is_week: bool) -> Dates {
     let mut dates = Dates::new();
     for Element {
         day,
@@ -242,12 +244,8 @@ fn is_lone_ordinal(tokens: &[Token], element: &Element) -> bool {
     element.is_ordinal && is_cued && ends_phrase
 }
 
-fn parse_elements(
-    tokens: &[Token],
-    start: usize,
-    heading_month: Option<u32>,
-) -> Option<Vec<Element>> {
-    let mut elements = vec![parse_element(tokens, start, heading_month, false)?];
+fn parse_elements(tokens: &[Token], start: usize, heading_month: Option<u32>) -> Option<Elements> {
+    let mut elements: Elements = smallvec![parse_element(tokens, start, heading_month, false)?];
     let opener = tokens.before(start, 1 + usize::from(tokens.before(start, 1).is("the")));
     let is_move = opener.is("from")
         && (2..MOVE_CUE_DISTANCE + 2).any(|distance| tokens.before(start, distance).has(Tag::MOVE));

@@ -164,7 +164,12 @@ fn is_other_sense(tokens: &[Token], index: usize) -> bool {
 
 pub(super) fn find_numbered_years(prefix: &Token, number: &Token) -> Option<YearSet> {
     let index = usize::try_from(number.as_count()?).ok()?.checked_sub(1)?;
-    prefix.term.label.split('/').nth(index).map(YearSet::parse)
+    prefix
+        .term
+        .label
+        .split(['/'])
+        .nth(index)
+        .map(YearSet::parse)
 }
 
 /// Parses the "4" of "Years 3 and 4", but not that of "Year 3, 4 March" or "Year 3 - 4pm".

@@ -245,6 +245,9 @@ fn count_determiners(words: &[Token], start: usize) -> usize {
 fn find_activity(words: &[Token]) -> Option<Phrase> {
     let is_activity = |index: &usize| {
         let (token, previous) = (&words[*index], words.before(*index, 1));
+        if !token.is_ing_form && !token.has(Tag::ACTIVITY) {
+            return false;
+        }
         let is_continuous = (previous.has(Tag::AUXILIARY)
             || previous.is_any(&["by", "go", "going"]))
             && token.is_ing_form
