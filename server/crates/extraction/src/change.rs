@@ -16,7 +16,9 @@ const CUE_DISTANCE: usize = 7;
 
 /// Returns what the words of `mention`, and the sentences after it, say has happened to its event.
 pub fn read_change(document: &Document, mention: &Mention, passage: &[usize]) -> Option<Change> {
-    if is_conditional(document.get_words(mention.sentence)) {
+    if document.sentences[mention.sentence].has(Tag::CONDITION)
+        && is_conditional(document.get_words(mention.sentence))
+    {
         return None;
     }
     let words = &document.tokens[mention.clause.clone()];
@@ -24,7 +26,9 @@ pub fn read_change(document: &Document, mention: &Mention, passage: &[usize]) ->
     let mut later_sentences = passage
         .iter()
         .take(3)
-        .filter(|&&index| is_prose && index > mention.sentence)
+        .filter(|&&index| {
+            is_prose && index > mention.sentence && document.sentences[index].has(Tag::CANCEL)
+        })
         .map(|&index| document.get_words(index));
     let is_cancelled = is_cancellation(words)
         || is_withheld(words)
@@ -77,6 +81,9 @@ pub fn read_move(document: &Document, mention: &Mention) -> Option<Change> {
             previous_date: None,
         });
     }
+    if !sentence.has(Tag::MOVE) {
+        return None;
+    }
     let rest = &document.tokens[mention.date_token + 1..sentence.tokens.end];
     let move_verb = rest
         .iter()
@@ -127,26 +134,27 @@ fn is_cancellation(words: &[Token]) -> bool {
                 token.has(Tag::NEGATION | Tag::TENTATIVE) && !token.has(Tag::DETERMINER)
             })
     };
+    if !(0..words.len()).any(is_stated) {
+        return false;
+    }
     let cue = words
         .iter()
         .position(|token| token.has(Tag::CANCEL))
         .unwrap_or(0);
-    let is_hypothetical = || {
-        words[cue..].collect_tags().contains(Tag::CONDITION)
-            || words[..cue]
-                .iter()
-                .skip_while(|token| token.is_any(&["as", "you", "may"]))
-                .any(|token| {
-                    token.has(Tag::CONDITION)
-                        || token.is_any(&["might", "could", "insufficient", "without", "otherwise"])
-                        || token.is("may") && !token.is_capitalised()
-                })
-            || words[..cue].last().is_some_and(|token| token.is("would"))
-            || words[..cue]
-                .windows(2)
-                .any(|pair| pair[0].is("would") && !pair[1].is_any(&["like", "have"]))
-    };
-    (0..words.len()).any(is_stated) && !is_hypothetical()
+    let is_hypothetical = words[cue..].collect_tags().contains(Tag::CONDITION)
+        || words[..cue]
+            .iter()
+            .skip_while(|token| token.is_any(&["as", "you", "may"]))
+            .any(|token| {
+                token.has(Tag::CONDITION)
+                    || token.is_any(&["might", "could", "insufficient", "without", "otherwise"])
+                    || token.is("may") && !token.is_capitalised()
+            })
+        || words[..cue].last().is_some_and(|token| token.is("would"))
+        || words[..cue]
+            .windows(2)
+            .any(|pair| pair[0].is("would") && !pair[1].is_any(&["like", "have"]));
+    !is_hypothetical
 }
 
 /// Whether `words` cancel something in so many words, and not with "no longer" or "unable to".
@@ -218,15 +226,18 @@ pub fn read_doubt(
                 token.has(Tag::TIME_FIELD | Tag::PLACE_FIELD | Tag::COST) || token.is("detail")
             })
     };
-    let is_tentative = (0..clause.len()).any(|index| {
-        clause[index].has(Tag::RESERVE)
-            || clause[index].has(Tag::TENTATIVE) && !is_about_other_detail(clause, index)
-    });
-    let is_under_condition = is_conditional(
-        &document.tokens[document.sentences[mention.sentence].tokens.start..mention.clause.end],
-    ) && (words[0].has(Tag::CONDITION)
-        || mention.has(Tag::CLOSE | Tag::SHUT | Tag::MOVE | Tag::RESERVE)
-        || mention.clause.start > document.sentences[mention.sentence].tokens.start);
+    let is_tentative = mention.has(Tag::RESERVE | Tag::TENTATIVE)
+        && (0..clause.len()).any(|index| {
+            clause[index].has(Tag::RESERVE)
+                || clause[index].has(Tag::TENTATIVE) && !is_about_other_detail(clause, index)
+        });
+    let is_under_condition = document.sentences[mention.sentence].has(Tag::CONDITION)
+        && is_conditional(
+            &document.tokens[document.sentences[mention.sentence].tokens.start..mention.clause.end],
+        )
+        && (words[0].has(Tag::CONDITION)
+            || mention.has(Tag::CLOSE | Tag::SHUT | Tag::MOVE | Tag::RESERVE)
+            || mention.clause.start > document.sentences[mention.sentence].tokens.start);
     let is_qualified_later = passage.iter().take(2).any(|&index| {
         let words = document.get_words(index);
         document.sentences[index].has(Tag::TENTATIVE)

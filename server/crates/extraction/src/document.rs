@@ -178,6 +178,9 @@ impl<'a> Document<'a> {
     /// The words of `clause`, or of all of `sentence` where its clauses only repeat one day.
     pub fn widen_clause(&self, sentence: usize, clause: Range<usize>) -> &[Token] {
         let words = self.get_words(sentence);
+        if clause.len() == words.len() {
+            return words;
+        }
         let mut days = words
             .iter()
             .filter(|token| token.has(Tag::DATE))

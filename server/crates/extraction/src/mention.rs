@@ -1,7 +1,10 @@
 //! Splits each sentence that has dates into clauses, so that every date gets the words about it.
 
+use std::cell::LazyCell;
 use std::cmp::Reverse;
 use std::ops::Range;
+
+use smallvec::SmallVec;
 
 use crate::calendar::{Basis, ResolvedDate};
 use crate::document::Document;
@@ -11,6 +14,8 @@ use crate::vocabulary::Tag;
 
 /// How many tokens of its clause ("and on") can stand before a date that comes first.
 const MAX_DATE_LEAD_TOKEN_COUNT: usize = 3;
+
+type TokenRanges = SmallVec<[Range<usize>; 4]>;
 
 /// A date and the clause that speaks of it. Token indexes are into `Document::tokens`.
 #[derive(Debug, Clone)]
@@ -95,18 +100,21 @@ pub fn find_mentions(document: &Document) -> Vec<Mention> {
 
 /// Returns the token ranges of the sentence's dates, with "3, 10 and 17 March" as one range.
 /// "Thursdays" beside a calendar date only says that it repeats, so it is left out.
-fn find_date_lists(document: &Document, sentence: Range<usize>) -> Vec<Range<usize>> {
+fn find_date_lists(document: &Document, sentence: Range<usize>) -> TokenRanges {
     let tokens = &document.tokens;
     let get_basis = |index: usize| document.get_date(&tokens[index]).map(|date| date.basis);
     let is_weekly = |index: usize| matches!(get_basis(index), Some(Basis::Weekly { .. }));
-    let has_start_date = sentence.clone().any(|index| {
-        get_basis(index).is_some()
-            && !is_weekly(index)
-            && !tokens.before(index, 1).has(Tag::BY | Tag::RANGE)
+    let has_start_date = LazyCell::new(|| {
+        sentence.clone().any(|index| {
+            get_basis(index).is_some()
+                && !is_weekly(index)
+                && !tokens.before(index, 1).has(Tag::BY | Tag::RANGE)
+        })
     });
-    let mut lists: Vec<Range<usize>> = Vec::new();
+    let mut lists = TokenRanges::new();
     for index in sentence
-        .filter(|&index| tokens[index].has(Tag::DATE) && !(has_start_date && is_weekly(index)))
+        .clone()
+        .filter(|&index| tokens[index].has(Tag::DATE) && !(is_weekly(index) && *has_start_date))
     {
         let is_joint = |token: &Token| {
             token.is_and()
@@ -330,7 +338,7 @@ fn find_substitute(
 }
 
 /// Splits "On 6 May, Year 3 have a workshop and Year 6 will visit the library" into its two events.
-fn split_by_group(tokens: &[Token], clause: Range<usize>, date: usize) -> Vec<Range<usize>> {
+fn split_by_group(tokens: &[Token], clause: Range<usize>, date: usize) -> TokenRanges {
     let is_second_subject = |index: &usize| {
         let (link, group, verb) = (&tokens[*index], tokens.at(index + 1), tokens.at(index + 2));
         let has_own_verb = verb.has(Tag::AUXILIARY | Tag::MODAL) && !verb.has(Tag::NEGATION);

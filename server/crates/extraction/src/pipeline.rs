@@ -95,7 +95,10 @@ fn finish_item(document: &Document, draft: Draft) -> ExtractedItem {
         review,
         change: draft.change,
         recurrence: draft.recurrence,
-        title: draft.qualify_name(document).into_title(),
+        title: draft
+            .prefix_group(document)
+            .unwrap_or(draft.name)
+            .into_title(),
         location: draft.location,
         notes: draft.notes,
     }

@@ -222,8 +222,11 @@ impl Finder<'_> {
                 is_certain: true,
             });
         }
+        let topic = find_topic(document, self.sentence);
         let is_single_topic = self.list_events().any(|event| {
-            find_topic(document, self.sentence).is_some_and(|topic| topic.is_related(&event.name))
+            topic
+                .as_ref()
+                .is_some_and(|topic| topic.is_related(&event.name))
                 && !event.is_cancelled()
         });
         let stated = self.read_object_of_for(&document.tokens[clause]);
@@ -254,7 +257,7 @@ impl Finder<'_> {
         let name = stated
             .or_else(|| self.read_subject_matter(self.sentence))
             .or_else(|| paragraph.find_map(|index| self.read_subject_matter(index)))?;
-        let topic = find_topic(document, self.sentence).filter(|topic| {
+        let topic = topic.filter(|topic| {
             topic.includes(&name)
                 || (!is_stated_event
                     && topic.tags.intersects(Tag::ANY_EVENT | Tag::OBJECT)
@@ -275,6 +278,7 @@ impl Finder<'_> {
 
     /// Reads the "Formal" of "the balance for the Formal".
     fn read_object_of_for(&self, words: &[Token]) -> Option<Name> {
+        words.iter().find(|token| token.is("for"))?;
         let is_purpose = |phrase: &Range<usize>| {
             let run = &words[phrase.clone()];
             find_governor(words, phrase.start).is("for")
@@ -309,6 +313,9 @@ impl Finder<'_> {
                         && !token.is_any(&["replacement", "donation"])
                 })
         };
+        if !document.sentences[sentence].has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT) {
+            return None;
+        }
         let event = find_event_phrase(words)
             .filter(|phrase| phrase.score >= 4)
             .map(|phrase| phrase.tokens)

@@ -16,8 +16,8 @@ pub struct Roster<'a> {
     pub schools: Vec<RosterSchool<'a>>,
     pub classless_children: ChildSet,
     pub yearless_children: ChildSet,
-    /// The first letters of all names, as bits.
-    initials: u32,
+    /// A Bloom filter of the first two letters of all names.
+    name_prefixes: u128,
     /// Whether a class has a name such as "Oak", and whether one has a name such as "Robins".
     has_named_classes: [bool; 2],
 }
@@ -90,9 +90,7 @@ impl<'a> Roster<'a> {
         }
         Self {
             children,
-            initials: names
-                .filter_map(|name| name.bytes().next())
-                .fold(0, |bits, initial| bits | compute_initial_bit(initial)),
+            name_prefixes: names.fold(0, |bits, name| bits | compute_prefix_bit(name.as_bytes())),
             has_named_classes,
             schools,
             classless_children: indexes()
@@ -148,16 +146,16 @@ impl<'a> Roster<'a> {
         self.has_named_classes[usize::from(is_plural)]
     }
 
-    /// Whether the name of a child, a class or a school may start with `byte`.
-    pub fn has_initial(&self, byte: u8) -> bool {
-        self.initials & compute_initial_bit(byte) != 0
+    /// False where `text` does not start with the name of a child, a class or a school.
+    pub fn may_start_name(&self, text: &[u8]) -> bool {
+        self.name_prefixes & compute_prefix_bit(text) != 0
     }
 
     /// Returns the children whose first name starts at `token`, and the offset at which it ends.
     pub fn match_child_name(&self, text: &str, token: &Token) -> Option<(ChildSet, usize)> {
         let rest = &text[token.start..];
         let mut found: Option<(ChildSet, usize)> = None;
-        if !self.has_initial(*rest.as_bytes().first()?) {
+        if !self.may_start_name(rest.as_bytes()) {
             return None;
         }
         for (index, member) in self.members.iter().enumerate() {
@@ -180,13 +178,14 @@ impl<'a> Roster<'a> {
 
     /// Returns the index after a school's name at `start`, where two or more of its words stand there.
     pub fn match_school_name(&self, text: &str, tokens: &[Token], start: usize) -> Option<usize> {
-        if !tokens[start].is_capitalised() {
+        if !tokens[start].is_capitalised()
+            || !self.may_start_name(&text.as_bytes()[tokens[start].start..])
+        {
             return None;
         }
         let word_count = self
             .schools
             .iter()
-            .filter(|school| school.may_start_name(&tokens[start]))
             .map(|school| school.count_name_words(text, tokens, start))
             .max()?;
         let mut end = start + word_count;
@@ -211,10 +210,13 @@ impl<'a> Roster<'a> {
 
 impl RosterSchool<'_> {
     /// False where `token` cannot be the first word of this school's name. It is quicker than counting.
-    pub fn may_start_name(&self, token: &Token) -> bool {
-        self.name_tokens
-            .first()
-            .is_some_and(|first| std::ptr::eq(first.term, token.term))
+    pub fn may_start_name(&self, text: &str, token: &Token) -> bool {
+        self.name_tokens.first().is_some_and(|first| {
+            std::ptr::eq(first.term, token.term)
+                && (!first.term.text.is_empty()
+                    || text.as_bytes()[token.start]
+                        .eq_ignore_ascii_case(&self.school.name.as_bytes()[first.start]))
+        })
     }
 
     /// Counts the words of this school's name that `tokens` repeat from `start`.
@@ -262,10 +264,11 @@ fn strip_ending(word: &str) -> &str {
 }
 
 /// Upper and lower case share a bit, and so do I and l, which text recognition confuses.
-fn compute_initial_bit(byte: u8) -> u32 {
-    1 << (if byte.eq_ignore_ascii_case(&b'l') {
-        b'i'
-    } else {
-        byte
-    } % 32)
+fn compute_prefix_bit(text: &[u8]) -> u128 {
+    let read_letter = |index: usize| match text.get(index).map(u8::to_ascii_lowercase) {
+        Some(b'l') => u32::from(b'i'),
+        Some(letter @ b'a'..=b'z') => u32::from(letter),
+        _ => 0,
+    };
+    1 << ((read_letter(0) * 29 + read_letter(1)) % u128::BITS)
 }

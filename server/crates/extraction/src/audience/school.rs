@@ -67,8 +67,7 @@ fn score_name(school: &RosterSchool, text: &str, words: &[Token]) -> usize {
         .filter(|token| !token.has(Tag::SCHOOL_TYPE))
         .count();
     let is_rare_word = school.name_tokens.at(0).term.tags.is_empty();
-    let starts = (0..words.len())
-        .filter(|&index| words[index].is_word() && school.may_start_name(&words[index]));
+    let starts = (0..words.len()).filter(|&index| school.may_start_name(text, &words[index]));
     let matches = starts.filter_map(|index| {
         let count = school.count_name_words(text, words, index);
         let is_named = count >= distinctive_count.clamp(1, 2) && (count > 1 || is_rare_word)
@@ -87,6 +86,9 @@ fn score_name(school: &RosterSchool, text: &str, words: &[Token]) -> usize {
 
 /// Counts the leading words of the school's name that `address` holds run together.
 fn score_address(school: &RosterSchool, address: &str) -> usize {
+    if address.is_empty() {
+        return 0;
+    }
     let letters: String = address.chars().filter(char::is_ascii_alphabetic).collect();
     let mut name = String::new();
     let words = school

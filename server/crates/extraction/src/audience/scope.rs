@@ -5,6 +5,7 @@ use std::ops::Range;
 use super::relevance::{Relevance, is_organiser, rate_relevance};
 use super::{ChildSet, Roster};
 use crate::ReviewReason;
+use crate::document::Document;
 use crate::entity::GroupKind;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
@@ -44,6 +45,13 @@ pub struct Scope {
 }
 
 impl Scope {
+    /// Reads the sentence at `index`, where its tags show that it can name someone.
+    pub fn read_sentence(document: &Document, index: usize) -> Option<Self> {
+        document.sentences[index]
+            .has(Tag::GROUP | Tag::WHOLE_SCHOOL)
+            .then(|| Self::read(document.get_words(index)))?
+    }
+
     /// Returns `None` where `words` name no child and no group.
     pub fn read(words: &[Token]) -> Option<Self> {
         let tags = words.collect_tags();

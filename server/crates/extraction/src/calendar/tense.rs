@@ -37,16 +37,19 @@ pub fn is_past_tense(words: &[Token], index: usize) -> bool {
     let after = index + 1..words.len().min(index + MAX_VERB_DISTANCE);
     before
         .chain(after)
+        .filter(|&position| may_mark_tense(&words[position]))
         .find_map(|position| read_tense(words, position))
         .unwrap_or(false)
+}
+
+/// False for the words to which `read_tense` gives no tense in any position.
+fn may_mark_tense(token: &Token) -> bool {
+    token.has(TENSE_WORD) || token.is_past_form || token.is("sent")
 }
 
 /// Returns whether the word at `index` marks the past, or `None` if it marks no tense.
 fn read_tense(words: &[Token], index: usize) -> Option<bool> {
     let token = &words[index];
-    if !token.has(TENSE_WORD) && !token.is_past_form && !token.is("sent") {
-        return None;
-    }
     let previous = words.before(
         index,
         if words.before(index, 1).has(Tag::ADVERB) {

@@ -26,7 +26,7 @@ pub fn is_deadline(document: &Document, mention: &Mention, preposition: &Token) 
         return !is_arrival || mention.has(OBJECT_OR_MONEY);
     }
     let is_opening = mention.has(Tag::START) || preposition.is("from");
-    is_due(words)
+    (mention.has(Tag::DUE) && is_due(words))
         || is_closing(document, mention)
         || is_open_until(document, mention, preposition)
         || is_counted_request(document, mention)
@@ -58,10 +58,11 @@ fn is_due(words: &[Token]) -> bool {
 /// "Bookings close on", "sales end on".
 fn is_closing(document: &Document, mention: &Mention) -> bool {
     let words = &document.tokens[mention.clause.clone()];
-    let is_sale_end = words.windows(2).any(|pair| {
-        (pair[0].has(Tag::BOOKING) || (pair[0].is("sale") && pair[0].is_plural))
-            && pair[1].has(Tag::END)
-    });
+    let is_sale_end = mention.has(Tag::END)
+        && words.windows(2).any(|pair| {
+            (pair[0].has(Tag::BOOKING) || (pair[0].is("sale") && pair[0].is_plural))
+                && pair[1].has(Tag::END)
+        });
     let is_holiday = mention.has(Tag::CLOSURE) && !mention.has(Tag::BOOKING);
     let takes_responses = || {
         document.sentences[mention.sentence]
@@ -106,9 +107,10 @@ fn is_open_until(document: &Document, mention: &Mention, preposition: &Token) ->
 /// "Pay a week before", "within two weeks of this letter", "so please pay by then".
 fn is_counted_request(document: &Document, mention: &Mention) -> bool {
     let words = &document.tokens[mention.clause.clone()];
-    if words
-        .windows(2)
-        .any(|pair| pair[0].has(Tag::BY) && pair[1].is("then"))
+    if mention.has(Tag::BY)
+        && words
+            .windows(2)
+            .any(|pair| pair[0].has(Tag::BY) && pair[1].is("then"))
     {
         return has_action(words) || mention.has(OBJECT_OR_MONEY);
     }
@@ -125,12 +127,14 @@ fn is_counted_request(document: &Document, mention: &Mention) -> bool {
 
 /// "Deposit £40 10 October".
 fn is_payment_row(document: &Document, mention: &Mention) -> bool {
-    let names_payment = document.tokens[mention.clause.clone()]
-        .iter()
-        .any(|token| token.is("payment"))
-        && !mention.has(Tag::EVENT);
+    let names_payment = || {
+        document.tokens[mention.clause.clone()]
+            .iter()
+            .any(|token| token.is("payment"))
+            && !mention.has(Tag::EVENT)
+    };
     document.sentences[mention.sentence].role == Role::Row
-        && (mention.has(Tag::PAYMENT_STAGE) || names_payment)
+        && (mention.has(Tag::PAYMENT_STAGE) || names_payment())
 }
 
 /// "£50 on 1 December", after a sentence about paying.
@@ -160,9 +164,12 @@ fn is_errand(document: &Document, mention: &Mention, preposition: &Token) -> boo
             .windows(2)
             .any(|pair| pair[0].has(Tag::REQUEST) && is_verb_next(&pair[1]))
     };
-    let is_task = is_requested(|verb| verb.has(Tag::ACTION) && !verb.has(Tag::PREPARE))
+    let is_task = mention.has(Tag::REQUEST)
+        && is_requested(|verb| verb.has(Tag::ACTION) && !verb.has(Tag::PREPARE))
         && !mention.has(Tag::EVENT | Tag::SHUT);
-    let is_expected_in = is_requested(|verb| verb.is("be in")) && !mention.has(Tag::PERSON);
+    let is_expected_in = mention.has(Tag::REQUEST)
+        && is_requested(|verb| verb.is("be in"))
+        && !mention.has(Tag::PERSON);
     let is_needed_for = preposition.is("for")
         && mention.has(Tag::PREPARE | Tag::ACTION | Tag::OBJECT)
         && !mention.has(Tag::BOOKING | Tag::EVENT | Tag::SCHEDULE | Tag::MOVE);
@@ -191,18 +198,21 @@ fn is_hand_in(words: &[Token]) -> bool {
                 ))
     };
     let tags = words.collect_tags();
-    let is_delivery_only = words
-        .iter()
-        .any(|token| matches!(token.term.label, "Return" | "Hand in" | "Submit"));
+    let is_delivery_only = || {
+        words
+            .iter()
+            .any(|token| matches!(token.term.label, "Return" | "Hand in" | "Submit"))
+    };
     let is_bring_row = words
         .iter()
         .find(|token| token.is_word())
         .is_some_and(|token| token.is("bring"))
         && !tags.intersects(Tag::ANY_EVENT);
     is_bring_row
-        || (0..words.len()).any(is_handing)
+        || tags.intersects(Tag::RETURN | Tag::ACTION)
+            && (0..words.len()).any(is_handing)
             && !tags.intersects(Tag::NOTICE)
-            && (is_delivery_only
+            && (is_delivery_only()
                 || !tags.intersects(Tag::EVENT | Tag::KIT)
                     && !tags.contains(Tag::ON_THE_DAY | Tag::AMOUNT)
                     && tags.intersects(Tag::OBJECT | Tag::PAYMENT | Tag::AMOUNT))

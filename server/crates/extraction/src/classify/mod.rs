@@ -61,6 +61,7 @@ fn classify_mention(document: &Document, mention: &Mention) -> Reading {
     } else if is_end(document, mention, preposition) {
         Reading::End
     } else if document.sentences[mention.sentence].role == Role::Prose
+        && mention.has(Tag::NOTICE)
         && is_notice(document, mention)
     {
         Reading::None
@@ -82,8 +83,8 @@ fn is_said_in_passing(document: &Document, mention: &Mention, preposition: &Toke
         && mention.date.basis == Basis::Weekday;
     let is_reference =
         preposition.is_any(&["since", "after", "dated", "as of"]) && !mention.has(Tag::REQUEST);
-    let is_undecided = words.iter().any(|token| token.is("decision"))
-        && mention.has(Tag::MODAL)
+    let is_undecided = mention.has(Tag::MODAL)
+        && words.iter().any(|token| token.is("decision"))
         && !mention.has(Tag::REQUEST | Tag::SHUT | Tag::CLOSE | Tag::EVENT);
     let is_billed_period = mention.date.end.is_some()
         && mention.has(Tag::WEAK_EVENT)
@@ -193,18 +194,21 @@ fn is_end(document: &Document, mention: &Mention, preposition: &Token) -> bool {
         pair[0].is_any(&["last", "final"])
             && pair[1].is_any(&["one", "session", "lesson", "week", "class"])
     });
-    let is_under_term = sentence
-        .heading
-        .is_some_and(|heading| find_term_name(document.get_words(heading)).is_some());
+    let is_under_term = || {
+        sentence
+            .heading
+            .is_some_and(|heading| find_term_name(document.get_words(heading)).is_some())
+    };
     let is_name = |token: &Token| {
         token.is_word() && !token.has(Tag::FUNCTION_WORD | Tag::END | Tag::RETURN | Tag::FIELD)
     };
-    let is_named_row = sentence.role == Role::Row && (is_under_term || words.iter().any(is_name));
+    let is_named_row =
+        || sentence.role == Role::Row && (is_under_term() || words.iter().any(is_name));
     let is_ending =
         mention.has(Tag::END) && !mention.has(Tag::EVENT | Tag::SHUT) && !is_about_school(words);
     preposition.has(Tag::RANGE)
         || is_last_session
-        || (!is_named_row && (mention.has(Tag::RETURN) || is_ending))
+        || ((mention.has(Tag::RETURN) || is_ending) && !is_named_row())
 }
 
 /// Whether the date is when the school will write or decide, and not that of what it announces.

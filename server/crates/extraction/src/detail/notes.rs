@@ -15,7 +15,10 @@ pub fn find_notes(document: &Document, mention: &Mention, passage: &[usize]) -> 
             && !document.sentences[index].has(Tag::BY | Tag::FORM)
     });
     let mut notes = String::new();
-    for words in [find_own_note(clause)]
+    let own_note = mention
+        .has(Tag::KIT | Tag::PREPARE)
+        .then(|| find_own_note(clause));
+    for words in own_note
         .into_iter()
         .chain(others.map(|&index| document.get_words(index)))
         .filter(|words| is_preparation(words))

@@ -77,32 +77,32 @@ fn can_start_value(text: &str, token: &Token, next: &Token, roster: &Roster) -> 
         | Tag::NUMBERED_COHORT
         | Tag::CLASS_WORD
         | Tag::CLASS_NAME;
-    let is_date_determiner = || {
-        let is_date_word = next.has(Tag::WEEKDAY | Tag::PERIOD)
-            || next.is_any(&["coming", "following", "previous", "preceding", "end"]);
-        is_date_word
-            || (token.is_any(&["in", "within"]) && (next.as_count().is_some() || next.is("a")))
-    };
-    match token.kind {
-        Kind::Symbol(symbol) => matches!(symbol, '£' | '['),
-        Kind::Word
-            if token.has(first_word)
-                || next.has(Tag::CLASS_WORD)
-                || token.is("gbp")
-                || (token.is("end") && next.is("of")) =>
-        {
-            true
-        }
-        Kind::Word if token.has(Tag::FUNCTION_WORD | Tag::ADJECTIVE) && is_date_determiner() => {
-            true
-        }
-        Kind::Word if !token.is_capitalised() && !token.term.tags.is_empty() => false,
-        Kind::Word => {
-            roster.has_initial(text.as_bytes()[token.start])
-                || (token.is_capitalised()
-                    && token.term.tags.is_empty()
-                    && (next.is_and() || next.is_punctuation() || roster.has_named_classes(true)))
-        }
+    if !token.is_word() {
+        return !token.is_punctuation() || token.is_any_symbol(&['£', '[']);
+    }
+    if token.has(first_word) || next.has(Tag::CLASS_WORD) {
+        return true;
+    }
+    let is_date_determiner = token.has(Tag::FUNCTION_WORD | Tag::ADJECTIVE)
+        && next.has(Tag::WEEKDAY | Tag::PERIOD | Tag::DATE_QUALIFIER);
+    if is_date_determiner || (token.has(Tag::VALUE_LEAD) && leads_to_value(token, next)) {
+        return true;
+    }
+    let is_unknown = token.term.tags.is_empty();
+    if !token.is_capitalised() && !is_unknown {
+        return false;
+    }
+    roster.may_start_name(&text.as_bytes()[token.start..])
+        || (token.is_capitalised()
+            && is_unknown
+            && (next.is_and() || next.is_punctuation() || roster.has_named_classes(true)))
+}
+
+/// Whether `token`, which has `Tag::VALUE_LEAD`, starts a value before `next`.
+fn leads_to_value(token: &Token, next: &Token) -> bool {
+    match token.term.text {
+        "in" | "within" => next.as_count().is_some() || next.is("a"),
+        "end" => next.is("of"),
         _ => true,
     }
 }

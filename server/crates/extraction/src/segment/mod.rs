@@ -61,21 +61,14 @@ fn split_tokens(text: &str, tokens: &[Token], body_start: usize) -> Vec<Sentence
     let mut start = 0;
     let mut line_start = 0;
     let mut paragraph = 0;
-    for index in 1..tokens.len() + 1 {
+    let mut index = 0;
+    while index < tokens.len() {
+        index = find_possible_end(tokens, index, start + MAX_SENTENCE_TOKEN_COUNT);
         let token = tokens.at(index);
-        // A letter that lost its line breaks still starts at "Dear".
-        let is_salutation = token.is("dear") && token.is_capitalised();
-        if !token.starts_line()
-            && !is_salutation
-            && !tokens[index - 1].is_punctuation()
-            && index - start < MAX_SENTENCE_TOKEN_COUNT
-        {
-            continue;
-        }
         let is_body_start = tokens[index - 1].start < body_start && token.start >= body_start;
         let is_hard_break = index == tokens.len()
             || is_body_start
-            || is_salutation
+            || starts_salutation(token)
             || (token.starts_line() && !layout.is_wrapped(tokens, start, line_start, index));
         if is_hard_break
             || ends_sentence(tokens, start, index)
@@ -109,6 +102,22 @@ fn split_tokens(text: &str, tokens: &[Token], body_start: usize) -> Vec<Sentence
         }
     }
     sentences
+}
+
+/// Returns the first index after `previous` before which a sentence can end, or at the most `limit`.
+fn find_possible_end(tokens: &[Token], previous: usize, limit: usize) -> usize {
+    let limit = limit.min(tokens.len());
+    tokens[previous..limit]
+        .windows(2)
+        .position(|pair| {
+            pair[0].is_punctuation() || pair[1].starts_line() || starts_salutation(&pair[1])
+        })
+        .map_or(limit, |offset| previous + offset + 1)
+}
+
+/// A letter that lost its line breaks still starts at "Dear".
+fn starts_salutation(token: &Token) -> bool {
+    token.is_capitalised() && token.is("dear")
 }
 
 /// Whether the sentence that began at `start` ends before the token at `index`.
@@ -163,6 +172,9 @@ fn ends_run_in_heading(tokens: &[Token], start: usize, index: usize) -> bool {
     let separator = &tokens[index - 1];
     let is_separator =
         separator.is_symbol(':') || (separator.is_symbol('-') && !tokens[index].is_attached());
+    if !is_separator {
+        return false;
+    }
     let start = start
         + usize::from(
             tokens[start].is_any_symbol(&['-', BULLET])
@@ -171,8 +183,7 @@ fn ends_run_in_heading(tokens: &[Token], start: usize, index: usize) -> bool {
         );
     let is_line_start = tokens[start].starts_line()
         || tokens.before(start, 1).starts_line() && tokens.before(start, 1).is_punctuation();
-    if !is_separator
-        || !(2..=MAX_RUN_IN_TOKEN_COUNT).contains(&(index - start))
+    if !(2..=MAX_RUN_IN_TOKEN_COUNT).contains(&(index - start))
         || !is_line_start
         || !tokens[start].is_capitalised()
     {

@@ -15,11 +15,7 @@ const OPENING_SENTENCE_COUNT: usize = 16;
 /// Reads the scope of the salutation, the subject or the title, or the child of a personal letter.
 pub(super) fn read_letter_scope(document: &Document) -> Option<Scope> {
     let sentences = &document.sentences;
-    let read = |index: usize| {
-        sentences[index]
-            .has(Tag::GROUP | Tag::WHOLE_SCHOOL)
-            .then(|| Scope::read(document.get_words(index)))?
-    };
+    let read = |index: usize| Scope::read_sentence(document, index);
     let names_child = |index: usize| {
         sentences[index].has(Tag::GROUP)
             && document

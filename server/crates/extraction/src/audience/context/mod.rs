@@ -4,6 +4,7 @@ mod letter;
 mod nearby;
 mod own;
 
+use std::cell::OnceCell;
 use std::ops::Range;
 
 use self::letter::read_letter_scope;
@@ -53,8 +54,8 @@ pub struct AudienceReader<'a> {
     pupils: ChildSet,
     /// The scope of the whole letter.
     letter_scope: Option<Scope>,
-    /// The letter has one topic, and every group that it names has the same children.
-    is_about_one_group: bool,
+    /// The result of `is_about_one_group`, found when first asked for.
+    is_about_one_group: OnceCell<bool>,
 }
 
 impl<'a> AudienceReader<'a> {
@@ -63,21 +64,28 @@ impl<'a> AudienceReader<'a> {
         let pupils = document.school.map_or(roster.get_all_children(), |school| {
             roster.schools[school].children
         });
-        let mut groups = document
-            .tokens
-            .iter()
-            .filter_map(Token::as_group)
-            .map(|group| group.children);
-        let is_about_one_group = groups
-            .next()
-            .is_some_and(|first| groups.all(|children| children == first))
-            && find_topic(document, 0).is_some();
         Self {
             document,
             pupils,
             letter_scope: read_letter_scope(document),
-            is_about_one_group,
+            is_about_one_group: OnceCell::new(),
         }
+    }
+
+    /// Whether the letter has one topic, and every group that it names has the same children.
+    fn is_about_one_group(&self) -> bool {
+        *self.is_about_one_group.get_or_init(|| {
+            let mut groups = self
+                .document
+                .tokens
+                .iter()
+                .filter_map(Token::as_group)
+                .map(|group| group.children);
+            groups
+                .next()
+                .is_some_and(|first| groups.all(|children| children == first))
+                && find_topic(self.document, 0).is_some()
+        })
     }
 
     pub fn select_children(&self, scope: Scope) -> Addressees {
@@ -192,9 +200,12 @@ impl<'a> AudienceReader<'a> {
         let Some((scope, is_certain)) = self.read_nearby_scope(subject).filter(|(scope, _)| {
             scope.has_names() || !outer_scope.as_ref().is_some_and(Scope::has_names)
         }) else {
+            if outer_scope.is_some() {
+                return outer;
+            }
             return self
                 .find_only_group(subject)
-                .filter(|group| outer_scope.is_none() && group.children != outer.children)
+                .filter(|group| group.children != outer.children)
                 .unwrap_or(outer);
         };
         let nearby = self.select_children(scope);
@@ -216,7 +227,7 @@ impl<'a> AudienceReader<'a> {
             () if is_certain || nearby.children == outer.children => nearby,
             () if outer_scope.is_none()
                 && !subject.tags.contains(Tag::SCHOOL_WIDE)
-                && self.is_about_one_group =>
+                && self.is_about_one_group() =>
             {
                 nearby
             }
@@ -249,14 +260,14 @@ impl<'a> AudienceReader<'a> {
     /// Returns, for review, the one group that a letter without headings names long before the item.
     fn find_only_group(&self, subject: &Subject) -> Option<Addressees> {
         let document = self.document;
-        if (subject.is_event && !self.is_about_one_group)
-            || subject.tags.contains(Tag::SCHOOL_WIDE)
+        if subject.tags.contains(Tag::SCHOOL_WIDE)
             || changes_topic(document, subject.sentence)
             || document.sentences.len() > MAX_PERSONAL_SENTENCE_COUNT
             || document
                 .sentences
                 .iter()
                 .any(|sentence| sentence.has(Tag::EVERYONE | Tag::WHOLE_SCHOOL))
+            || (subject.is_event && !self.is_about_one_group())
         {
             return None;
         }
@@ -268,7 +279,7 @@ impl<'a> AudienceReader<'a> {
             .find(|&index| document.sentences[index].has(Tag::GROUP))?;
         let words = document.get_words(first);
         let scope = Scope::read(words).filter(|_| {
-            (self.is_about_one_group || prose.next().is_none())
+            (self.is_about_one_group() || prose.next().is_none())
                 && !is_past_tense(words, words.len() - 1)
         })?;
         Some(self.select_children(scope).with_doubt())
@@ -317,8 +328,7 @@ impl<'a> AudienceReader<'a> {
             .filter(|&heading| !is_list_entry(heading) && !is_past_news(document, heading))
             .find_map(|heading| {
                 let is_everyone = self.document.sentences[heading].has(Tag::EVERYONE);
-                Scope::read(self.document.get_words(heading))
-                    .or_else(|| is_everyone.then(Scope::default))
+                Scope::read_sentence(document, heading).or_else(|| is_everyone.then(Scope::default))
             })
     }
 }

@@ -17,16 +17,17 @@ impl AudienceReader<'_> {
     pub(super) fn read_nearby_scope(&self, subject: &Subject) -> Option<(Scope, bool)> {
         let document = self.document;
         let sentence = &document.sentences[subject.sentence];
-        let read = |index: usize| Scope::read(document.get_words(index));
+        let read = |index: usize| Scope::read_sentence(document, index);
         if subject.name_source != subject.sentence
             && let Some(scope) = read(subject.name_source)
         {
             return Some((scope, true));
         }
-        let is_for_everyone = document.get_words(subject.sentence).windows(2).any(|pair| {
-            pair[1].has(Tag::EVERYONE)
-                && (pair[0].is("for") || subject.tags.contains(Tag::SCHOOL_WIDE))
-        });
+        let is_for_everyone = sentence.has(Tag::EVERYONE)
+            && document.get_words(subject.sentence).windows(2).any(|pair| {
+                pair[1].has(Tag::EVERYONE)
+                    && (pair[0].is("for") || subject.tags.contains(Tag::SCHOOL_WIDE))
+            });
         if (is_for_everyone && self.letter_scope.is_none())
             || changes_topic(document, subject.sentence)
         {
@@ -42,7 +43,7 @@ impl AudienceReader<'_> {
                 break;
             }
             let is_same_paragraph = document.share_paragraph(index, subject.sentence);
-            let is_report = is_past_tense(words, words.len() - 1);
+            let is_report = || is_past_tense(words, words.len() - 1);
             let is_introduction =
                 words[words.len() - 1].is_symbol(':') || words[0].has(Tag::OTHER_FIELD);
             if earlier.has(Tag::EVERYONE | Tag::WHOLE_SCHOOL)
@@ -54,7 +55,7 @@ impl AudienceReader<'_> {
                     && !is_same_paragraph
                     && !is_introduction
                     && !earlier.has(Tag::DATE)
-                    && !self.is_about_one_group)
+                    && !self.is_about_one_group())
             {
                 break;
             }
@@ -73,13 +74,15 @@ impl AudienceReader<'_> {
             {
                 continue;
             }
-            if earlier.has(Tag::DATE) && !is_same_paragraph && !(is_report || earlier.has(Tag::BY))
+            if earlier.has(Tag::DATE)
+                && !is_same_paragraph
+                && !(is_report() || earlier.has(Tag::BY))
             {
                 break;
             }
             if let Some(scope) = read(index).filter(|_| {
                 is_same_paragraph
-                    || !(is_report || earlier.role == Role::Row && earlier.has(Tag::TIME))
+                    || !(is_report() || earlier.role == Role::Row && earlier.has(Tag::TIME))
             }) {
                 // "Year 11 come in as usual" names those whom the letter does not concern.
                 if scope.is_doubtful
@@ -95,9 +98,9 @@ impl AudienceReader<'_> {
                         .take(5)
                         .any(|token| token.is_any_symbol(&[':', '-']));
                 let is_other_event = !is_labelled
-                    && (is_report || earlier.has(Tag::DATE))
+                    && (is_report() || earlier.has(Tag::DATE))
                     && subject.name_source == subject.sentence
-                    && (subject.is_event || !is_report);
+                    && (subject.is_event || !is_report());
                 let is_about_item = !earlier.has(Tag::DATE)
                     && (earlier.tags.intersects(subject.tags & Tag::TRIP)
                         || subject.name_source != subject.sentence
@@ -123,6 +126,7 @@ impl AudienceReader<'_> {
             .list_following(subject.sentence, 2)
             .take_while(|&index| !document.sentences[index].has(Tag::DATE));
         let mut following = following
+            .filter(|&index| document.sentences[index].has(Tag::GROUP | Tag::WHOLE_SCHOOL))
             .filter(|&index| {
                 document.share_paragraph(index, subject.sentence)
                     || document.get_words(index)[0].has(Tag::OTHER_FIELD)

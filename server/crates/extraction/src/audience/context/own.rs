@@ -11,6 +11,10 @@ impl AudienceReader<'_> {
     pub fn read_own(&self, subject: &Subject) -> Option<Addressees> {
         let document = self.document;
         let sentence = &document.sentences[subject.sentence];
+        let names_audience = sentence.has(Tag::GROUP | Tag::WHOLE_SCHOOL | Tag::EVERYONE);
+        if !names_audience && sentence.name_cell.is_none() {
+            return None;
+        }
         let words = sentence.name_cell.map_or(
             document.widen_clause(subject.sentence, subject.clause.clone()),
             |cell| document.get_words(cell),

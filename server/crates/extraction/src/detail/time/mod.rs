@@ -156,6 +156,10 @@ pub fn find_event_time(
     passage: &[usize],
     name_tags: Tag,
 ) -> Option<Time> {
+    let has_time = |&index: &usize| document.sentences[index].has(Tag::TIME);
+    if !has_time(&mention.sentence) && !passage.iter().any(has_time) {
+        return None;
+    }
     let own = list_times(document.widen_clause(mention.sentence, mention.clause.clone()));
     if name_tags.intersects(Tag::SCHOOL_CALENDAR) {
         let closes_at_time = document.tokens[mention.clause.clone()]
@@ -207,7 +211,7 @@ pub fn find_event_time(
     let own = own.chain(list_times(shared));
     let nearby = passage
         .iter()
-        .filter(|&&index| describes_time(document, mention, index))
+        .filter(|&index| has_time(index) && describes_time(document, mention, *index))
         .flat_map(|&index| list_times(document.get_words(index)));
     let times: Vec<_> = own
         .map(|(time, cue)| (time, cue, true))
@@ -300,8 +304,7 @@ fn describes_time(document: &Document, mention: &Mention, sentence: usize) -> bo
             .get_words(sentence)
             .iter()
             .any(|token| token.is_any(&["as normal", "as usual"]));
-    other.has(Tag::TIME)
-        && !is_about_other_matter(document, mention, sentence)
+    !is_about_other_matter(document, mention, sentence)
         && (other.has(Tag::DEPARTURE) || !is_routine)
         && (is_cued || document.share_paragraph(sentence, mention.sentence))
 }

@@ -25,6 +25,15 @@ pub fn find_slots(
     let later = passage
         .iter()
         .filter(|&&index| index > mention.sentence && document.sentences[index].has(Tag::TIME));
+    let count_times = |words: &[Token]| words.iter().filter(|token| token.has(Tag::TIME)).count();
+    let own_time_count = if mention.has(Tag::TIME) {
+        count_times(clause)
+    } else {
+        0
+    };
+    if own_time_count < 2 && later.clone().next().is_none() {
+        return Vec::new();
+    }
     let runs = [clause]
         .into_iter()
         .chain(later.map(|&index| document.get_words(index)));
@@ -72,6 +81,12 @@ pub fn find_slots(
 
 /// `counts_finishes` is for days on which the time that matters is when school ends.
 fn pair_groups_with_times(words: &[Token], counts_finishes: bool) -> Vec<Slot> {
+    if !words
+        .collect_tags()
+        .intersects(Tag::GROUP | Tag::WHOLE_SCHOOL)
+    {
+        return Vec::new();
+    }
     let times: Vec<_> = (0..words.len())
         .filter(|&index| {
             words[index].has(Tag::TIME) && (counts_finishes || read_cue(words, index) != Cue::End)

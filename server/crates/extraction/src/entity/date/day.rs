@@ -188,8 +188,10 @@ pub fn parse_numeric_date(tokens: &[Token], start: usize) -> Parsed<DayReference
 
 fn parse_day_number(tokens: &[Token], index: usize) -> Option<u32> {
     let number = tokens.at(index).as_number()?;
-    (number.digit_count <= 2 && (1..=31).contains(&number.value) && !is_time_start(tokens, index))
-        .then_some(number.value)
+    (number.digit_count <= 2
+        && (1..=31).contains(&number.value)
+        && (number.is_ordinal || !is_time_start(tokens, index)))
+    .then_some(number.value)
 }
 
 /// Parses "14th", "14 Nov" and "14th of November 2025".
@@ -268,7 +270,7 @@ fn parse_year(tokens: &[Token], start: usize, reference: DayReference) -> (DayRe
     let is_tight = joint.is_any_symbol(&['-', '/']) && joint.is_attached();
     let index = start + usize::from(joint.is_symbol(',') || is_tight);
     let year = match tokens.at(index).as_number() {
-        _ if tokens.at(index).gap == Gap::Paragraph || is_time_start(tokens, index) => None,
+        Some(_) if tokens.at(index).gap == Gap::Paragraph || is_time_start(tokens, index) => None,
         Some(number) if number.digit_count == 4 && (1000..2100).contains(&number.value) => {
             Some(number.value)
         }
@@ -298,11 +300,15 @@ fn parse_year(tokens: &[Token], start: usize, reference: DayReference) -> (DayRe
 pub fn parse_month_heading(tokens: &[Token], index: usize) -> Option<u32> {
     let token = tokens.at(index);
     // "HYDREF / OCTOBER".
-    let follows_translation = tokens.before(index, 1).is_symbol('/')
-        && tokens.before(index, 2).is_word()
-        && tokens.before(index, 2).starts_line()
-        && !is_month(tokens.before(index, 2));
-    if !((token.starts_line() || follows_translation) && is_month(token) && token.is_capitalised())
+    let follows_translation = || {
+        tokens.before(index, 1).is_symbol('/')
+            && tokens.before(index, 2).is_word()
+            && tokens.before(index, 2).starts_line()
+            && !is_month(tokens.before(index, 2))
+    };
+    if !(is_month(token)
+        && token.is_capitalised()
+        && (token.starts_line() || follows_translation()))
     {
         return None;
     }

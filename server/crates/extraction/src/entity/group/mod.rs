@@ -46,6 +46,9 @@ pub fn parse_group(text: &str, tokens: &[Token], start: usize, roster: &Roster) 
     }
     parse_form_group(text, tokens, start, roster)
         .or_else(|| {
+            if !tokens[start].has(Tag::COHORT | Tag::NUMBERED_COHORT) {
+                return None;
+            }
             let (years, end) = parse_years(tokens, start)?;
             let (years, end) = extend_open_range(tokens, start, years, end);
             let years = if is_next_school_year(tokens, start) {

@@ -5,6 +5,8 @@ mod fallback;
 
 use std::ops::Range;
 
+use smallvec::SmallVec;
+
 use super::Name;
 use super::context::{find_topic, read_candidate};
 use super::phrase::{CLEAR_SCORE, Phrase, choose_best, list_event_phrases};
@@ -130,7 +132,7 @@ impl Namer<'_> {
 
     /// Returns the best phrase of the clause. Of several good ones, one that the topic repeats wins.
     fn choose_phrase(&self) -> Option<Phrase> {
-        let phrases: Vec<_> = list_event_phrases(self.words).collect();
+        let phrases: SmallVec<[Phrase; 4]> = list_event_phrases(self.words).collect();
         let best = choose_best(phrases.iter().cloned())?;
         let is_rival = |phrase: &Phrase| {
             phrase.tokens != best.tokens
@@ -173,30 +175,31 @@ impl Namer<'_> {
                     && !words.before(index, 1).is_any(&["now", "is now", "are now"])
             });
         let opens_booking = opens_booking
-            || (self
-                .mention
-                .get_lead(document)
-                .windows(2)
-                .any(|pair| pair[0].is("from") || pair[1].is("from"))
+            || (words
+                .collect_tags()
+                .intersects(Tag::BOOKING | Tag::PLATFORM)
+                && self
+                    .mention
+                    .get_lead(document)
+                    .windows(2)
+                    .any(|pair| pair[0].is("from") || pair[1].is("from"))
                 && words
                     .iter()
-                    .any(|token| token.is_any(&["booked", "book"]) && token.has(Tag::ACTION))
-                && words
-                    .collect_tags()
-                    .intersects(Tag::BOOKING | Tag::PLATFORM));
+                    .any(|token| token.is_any(&["booked", "book"]) && token.has(Tag::ACTION)));
         name_term(document, self.mention, words)
             .or_else(|| {
+                if is_named_row || is_dominant {
+                    return None;
+                }
                 name_school_calendar_event(
                     &document.text,
                     words,
                     document.get_words(self.mention.sentence),
                 )
                 .filter(|name| {
-                    !is_named_row
-                        && !is_dominant
-                        && !(follows_activity
-                            && (name.text.starts_with("Start")
-                                || name.text.starts_with("School finishes (")))
+                    !(follows_activity
+                        && (name.text.starts_with("Start")
+                            || name.text.starts_with("School finishes (")))
                 })
             })
             .or_else(|| opens_booking.then(|| self.name_booking_opening()))

@@ -65,7 +65,18 @@ impl Phrase {
 }
 
 /// Whether the word at `index` is used as a verb.
+#[inline]
 pub fn is_verb(words: &[Token], index: usize) -> bool {
+    let (token, previous) = (&words[index], words.before(index, 1));
+    // A word that the vocabulary does not list as a verb needs a sign of being one.
+    let may_be_verb = token.has(Tag::VERB)
+        || token.is_past_form
+        || previous.has(Tag::MODAL | Tag::PRONOUN | Tag::DUE | Tag::ADVERB | Tag::NEGATION)
+        || previous.is("to");
+    may_be_verb && is_in_verb_position(words, index)
+}
+
+fn is_in_verb_position(words: &[Token], index: usize) -> bool {
     let (token, next) = (&words[index], words.at(index + 1));
     let skipped = words[..index]
         .iter()
@@ -220,7 +231,9 @@ pub fn choose_best(phrases: impl Iterator<Item = Phrase>) -> Option<Phrase> {
 
 pub fn list_event_phrases(words: &[Token]) -> impl Iterator<Item = Phrase> {
     find_noun_phrases(words)
-        .map(|tokens| rate_position(words, score_phrase(words, tokens)))
+        .map(|tokens| score_phrase(words, tokens))
+        .filter(|phrase| phrase.score > 0)
+        .map(|phrase| rate_position(words, phrase))
         .filter(|phrase| phrase.score > 0)
         .chain(find_activity(words))
         .chain(find_slogan_name(words))

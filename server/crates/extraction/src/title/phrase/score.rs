@@ -169,7 +169,7 @@ fn score_headless_phrase(words: &[Token], tokens: Range<usize>, is_named: bool) 
     }
 }
 
-/// Adds to the score of a phrase that the grammar ties to the date, or to a verb such as "hold".
+/// Adds to the positive score of a phrase that the grammar ties to the date, or to a verb such as "hold".
 pub(super) fn rate_position(words: &[Token], phrase: Phrase) -> Phrase {
     let Range { start, end } = phrase.tokens;
     let governor = find_governor(words, start);
@@ -224,7 +224,7 @@ pub(super) fn rate_position(words: &[Token], phrase: Phrase) -> Phrase {
         && words.at(0).has(Tag::PRONOUN);
     let score = match phrase.score {
         score if is_in_later_clause || is_season => score - 4,
-        score if score <= 0 || is_kit => score,
+        score if is_kit => score,
         score if has_event_noun && score >= 3 => {
             score
                 + i32::from((is_tied || is_topic) && score >= 4)

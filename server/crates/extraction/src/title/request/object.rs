@@ -4,6 +4,7 @@ use super::takes_topic;
 use crate::title::phrase::{find_noun_phrases, is_distinctive};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
+use smallvec::SmallVec;
 use std::ops::Range;
 
 const MAX_OBJECT_LENGTH: usize = 36;
@@ -77,7 +78,10 @@ pub(super) fn find_object(
             () => 3,
         }
     };
-    let (_, mut phrase) = find_noun_phrases(words)
+    let phrases: SmallVec<[Range<usize>; 8]> = find_noun_phrases(words).collect();
+    let (_, mut phrase) = phrases
+        .iter()
+        .cloned()
         .map(|phrase| {
             if Some(phrase.start) == verb {
                 phrase.start + 1..phrase.end
@@ -106,12 +110,14 @@ pub(super) fn find_object(
             && words[first.end].is_and()
             && words[first.clone()].collect_tags().contains(Tag::OBJECT)
     };
-    phrase.start = find_noun_phrases(words)
-        .find(is_first_conjunct)
+    phrase.start = phrases
+        .iter()
+        .find(|first| is_first_conjunct(first))
         .map_or(phrase.start, |first| first.start);
     // "A white or silver top and leggings".
     let first_start = phrase.start;
-    for next in find_noun_phrases(words)
+    for next in phrases
+        .iter()
         .filter(|next| next.start > first_start)
         .take(2)
     {

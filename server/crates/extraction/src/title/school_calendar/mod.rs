@@ -67,7 +67,9 @@ pub fn name_school_calendar_event(text: &str, words: &[Token], sentence: &[Token
             return Some(Name::from_tokens(text, &words[boundary..=boundary]));
         }
     }
-    if let Some(name) = name_term_edge(text, words) {
+    if tags.contains(Tag::TERM)
+        && let Some(name) = name_term_edge(text, words)
+    {
         return Some(name);
     }
     let is_last_day = words.windows(3).any(|run| {
@@ -93,7 +95,9 @@ pub fn name_school_calendar_event(text: &str, words: &[Token], sentence: &[Token
             Tag::TERM_BOUNDARY,
         ));
     }
-    if let Some(name) = name_term_boundary(text, words, sentence) {
+    if sentence.collect_tags().union(tags).contains(Tag::TERM)
+        && let Some(name) = name_term_boundary(text, words, sentence)
+    {
         return Some(name);
     }
     if tags.intersects(Tag::SHUT | Tag::CLOSE | Tag::END | Tag::EARLY_FINISH)
@@ -172,13 +176,12 @@ fn name_closure(text: &str, words: &[Token]) -> Name {
 fn name_return(words: &[Token], sentence: &[Token]) -> Option<Name> {
     let is_reopening = |index: usize| {
         words[index].has(Tag::START)
-            && index > 0
+            && words[..index].iter().any(|token| token.is("school"))
             && find_noun_phrases(&words[..index]).all(|phrase| {
                 words[phrase]
                     .iter()
                     .all(|token| token.has(Tag::SCHOOL_TYPE | Tag::CLOSURE))
             })
-            && words[..index].iter().any(|token| token.is("school"))
     };
     let tags = words.collect_tags();
     if (0..words.len()).any(is_reopening) && !tags.contains(Tag::EVENT) {

@@ -10,17 +10,21 @@ use std::ops::Range;
 
 /// Names a whole term, or a row such as "Opens" or "Last day" after the term in the heading above it.
 pub fn name_term(document: &Document, mention: &Mention, words: &[Token]) -> Option<Name> {
-    if let Some(term) = find_term_name(words).filter(|_| mention.date.end.is_some()) {
+    if mention.date.end.is_some()
+        && let Some(term) = find_term_name(words)
+    {
         let mut name = Name::from_tokens(&document.text, &words[term]);
         name.tags |= Tag::TERM;
         return Some(name);
     }
-    let is_bare = words.iter().all(|token| {
-        !token.is_word()
-            || token.has(Tag::FUNCTION_WORD | Tag::START | Tag::END | Tag::FIELD | Tag::PERSON)
-            || token.is_any(&["term", "from"])
-    });
-    if document.sentences[mention.sentence].role != Role::Row || !is_bare {
+    let is_bare = || {
+        words.iter().all(|token| {
+            !token.is_word()
+                || token.has(Tag::FUNCTION_WORD | Tag::START | Tag::END | Tag::FIELD | Tag::PERSON)
+                || token.is_any(&["term", "from"])
+        })
+    };
+    if document.sentences[mention.sentence].role != Role::Row || !is_bare() {
         return None;
     }
     let term = document
