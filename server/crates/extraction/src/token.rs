@@ -10,6 +10,9 @@ use crate::vocabulary::{Tag, Term, UNKNOWN_TERM};
 /// Stands for every bullet and emoji.
 pub const BULLET: char = '•';
 
+/// The compiler does not unroll a loop over more texts, so `Token::is` would pack each at run time.
+const MAX_UNROLLED_TEXT_COUNT: usize = 6;
+
 /// The white space before a token.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
 pub enum Gap {
@@ -107,12 +110,14 @@ impl Token {
     /// Whether the token is the vocabulary term `text`, in any case or number.
     #[inline(always)]
     pub fn is(&self, text: &str) -> bool {
-        self.term.text == text
+        self.term.has_text(text)
     }
 
-    // Inlined so that each comparison is with a constant of known length.
     #[inline(always)]
     pub fn is_any<const N: usize>(&self, texts: &[&str; N]) -> bool {
+        if N > MAX_UNROLLED_TEXT_COUNT {
+            return texts.iter().any(|text| self.term.text == *text);
+        }
         texts.iter().any(|text| self.is(text))
     }
 

@@ -17,7 +17,7 @@ pub struct Roster<'a> {
     pub classless_children: ChildSet,
     pub yearless_children: ChildSet,
     /// A Bloom filter of the first two letters of all names.
-    name_prefixes: u128,
+    name_prefixes: u64,
     /// Whether a class has a name such as "Oak", and whether one has a name such as "Robins".
     has_named_classes: [bool; 2],
 }
@@ -264,11 +264,11 @@ fn strip_ending(word: &str) -> &str {
 }
 
 /// Upper and lower case share a bit, and so do I and l, which text recognition confuses.
-fn compute_prefix_bit(text: &[u8]) -> u128 {
-    let read_letter = |index: usize| match text.get(index).map(u8::to_ascii_lowercase) {
-        Some(b'l') => u32::from(b'i'),
-        Some(letter @ b'a'..=b'z') => u32::from(letter),
+fn compute_prefix_bit(text: &[u8]) -> u64 {
+    let read_letter = |index: usize| match text.get(index) {
+        Some(b'l' | b'L') => b'i' % 32,
+        Some(letter) if letter.is_ascii_alphabetic() => letter % 32,
         _ => 0,
     };
-    1 << ((read_letter(0) * 29 + read_letter(1)) % u128::BITS)
+    1 << ((read_letter(0) * 7 + read_letter(1)) % 64)
 }

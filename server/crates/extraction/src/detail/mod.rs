@@ -6,6 +6,8 @@ pub mod notes;
 pub mod recurrence;
 pub mod time;
 
+use smallvec::SmallVec;
+
 use crate::LetterKind;
 use crate::calendar::Basis;
 use crate::document::Document;
@@ -18,7 +20,11 @@ const MAX_PASSAGE_SENTENCE_COUNT: usize = 10;
 
 /// Lists the undated sentences that describe the event of `mention`: those after it up to the
 /// next event, then those before it in its paragraph. A row of a list has only its own words.
-pub fn list_passage(document: &Document, mention: &Mention, has_own_name: bool) -> Vec<usize> {
+pub fn list_passage(
+    document: &Document,
+    mention: &Mention,
+    has_own_name: bool,
+) -> SmallVec<[usize; 8]> {
     let index = mention.sentence;
     let sentences = &document.sentences;
     let is_dated_row = |index: usize| {

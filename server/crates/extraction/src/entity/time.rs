@@ -46,13 +46,16 @@ impl Clock {
 
 /// Whether the number at `index` is the hour of a time, whatever stands before it.
 pub fn is_time_start(tokens: &[Token], index: usize) -> bool {
-    parse_clock(tokens, index).is_some_and(|(clock, end)| {
-        let is_tight_range = tokens.at(end).is_symbol('-') && tokens.at(end).is_attached();
-        clock.is_marked
-            || clock.minute.is_some()
-            || (is_tight_range
-                && parse_clock(tokens, end + 1).is_some_and(|(last, _)| last.is_plausible()))
-    })
+    let token = tokens.at(index);
+    let is_ordinal = token.as_number().is_some_and(|number| number.is_ordinal);
+    !is_ordinal
+        && parse_clock(tokens, index).is_some_and(|(clock, end)| {
+            let is_tight_range = tokens.at(end).is_symbol('-') && tokens.at(end).is_attached();
+            clock.is_marked
+                || clock.minute.is_some()
+                || (is_tight_range
+                    && parse_clock(tokens, end + 1).is_some_and(|(last, _)| last.is_plausible()))
+        })
 }
 
 pub fn parse_time(tokens: &[Token], start: usize, previous: &Token) -> Parsed<Time> {

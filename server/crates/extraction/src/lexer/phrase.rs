@@ -1,9 +1,9 @@
 //! Joins the words of each vocabulary phrase ("half term", "no later than") into one token.
 
 use crate::token::{Gap, Token, TokenSlice};
-use crate::vocabulary::{Phrase, Tag, compute_filter_bit};
+use crate::vocabulary::{Phrase, Tag, compute_filter_index};
 
-const AND_FILTER_BIT: u64 = compute_filter_bit("and");
+const AND_FILTER_INDEX: u8 = compute_filter_index("and");
 
 pub fn join_phrases(tokens: &mut Vec<Token>) {
     let mut joined_count = 0;
@@ -32,19 +32,19 @@ fn find_next_phrase(tokens: &[Token], start: usize) -> Option<(&'static Phrase, 
         .zip(start..)
         .find_map(|(pair, index)| {
             let (term, next) = (pair[0].term, &pair[1]);
-            let second_word_bit = if next.is_word() {
-                next.term.filter_bit
+            let second_word_index = if next.is_word() {
+                next.term.filter_index
             } else if next.is_and() {
-                AND_FILTER_BIT
+                AND_FILTER_INDEX
             } else {
-                tokens.at(index + 2).term.filter_bit
+                tokens.at(index + 2).term.filter_index
             };
-            if !term.may_precede(second_word_bit) {
+            if !term.may_precede(second_word_index) {
                 return None;
             }
             term.phrases
                 .iter()
-                .filter(|phrase| phrase.second_word_bit == second_word_bit)
+                .filter(|phrase| phrase.second_word_index == second_word_index)
                 .find_map(|phrase| Some((phrase, index, match_phrase(tokens, index, phrase)?)))
         })
 }

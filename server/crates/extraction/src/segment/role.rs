@@ -47,8 +47,9 @@ pub fn assign_roles(tokens: &[Token], sentences: &mut [Sentence], body_start: us
 fn is_boilerplate(sentence: &Sentence, words: &[Token]) -> bool {
     let is_welsh = sentence.has(Tag::WELSH)
         && !sentence.has(Tag::DATE | Tag::AUXILIARY | Tag::MODAL | Tag::EVENT | Tag::PERSON);
-    let has_tick_box = (0..words.len())
-        .any(|index| words[index].is_symbol('[') && words.at(index + 1).is_symbol(']'));
+    let has_tick_box = words
+        .windows(2)
+        .any(|pair| pair[0].is_symbol('[') && pair[1].is_symbol(']'));
     let is_slip_wording = has_tick_box || words[0].has(Tag::REPLY_SLIP);
     let is_address = sentence.has(Tag::ADDRESS)
         && !sentence.has(

@@ -10,6 +10,7 @@ use std::cmp::Reverse;
 use std::sync::LazyLock;
 
 use rustc_hash::FxHashMap;
+use smallvec::SmallVec;
 
 pub use tag::Tag;
 
@@ -22,33 +23,36 @@ const TABLES: [&str; 6] = [
     include_str!("../../vocabulary/layout.txt"),
 ];
 
-/// A word or phrase of the vocabulary.
+/// A word or phrase of the vocabulary. The fields that every stage reads come first and share a cache line.
 #[derive(Debug)]
+#[repr(C, align(64))]
 pub struct Term {
+    pub tags: Tag,
+    /// The result of `pack_prefix` for `text`.
+    prefix: u64,
+    /// A Bloom filter of the second words of `phrases`, which rules most of them out at once.
+    second_words: u64,
     /// Lower case. Empty for an unknown word.
     pub text: &'static str,
-    pub tags: Tag,
+    /// The bit that stands for this word in a filter of second words.
+    pub filter_index: u8,
     pub value: u8,
+    /// Whether `text` has several words.
+    pub is_phrase: bool,
     /// The label from the section of `Tag::OBJECT`, which a word can have beside a verb's label.
     pub object_label: &'static str,
     pub label: &'static str,
     /// The phrases that start with this word, longest first.
     pub phrases: Vec<Phrase>,
-    /// A Bloom filter of the second words of `phrases`, which rules most of them out at once.
-    second_words: u64,
-    /// The bit that stands for this word in such a filter.
-    pub filter_bit: u64,
-    /// Whether `text` has several words.
-    pub is_phrase: bool,
 }
 
 #[derive(Debug)]
 pub struct Phrase {
     /// The words after the first, as their `Term::text`.
-    pub remaining_words: Vec<&'static str>,
-    /// The `Term::filter_bit` of the second word.
-    pub second_word_bit: u64,
-    pub term: Term,
+    pub remaining_words: SmallVec<[&'static str; 2]>,
+    /// The `Term::filter_index` of the second word.
+    pub second_word_index: u8,
+    pub term: Box<Term>,
 }
 
 impl Term {
@@ -61,14 +65,21 @@ impl Term {
             label: "",
             phrases: Vec::new(),
             second_words: 0,
-            filter_bit: compute_filter_bit(text),
+            prefix: pack_prefix(text),
+            filter_index: compute_filter_index(text),
             is_phrase: false,
         }
     }
 
-    /// False where no phrase goes on from this word with a word whose filter bit is `filter_bit`.
-    pub fn may_precede(&self, filter_bit: u64) -> bool {
-        self.second_words & filter_bit != 0
+    /// Whether this term is `text`. Once inlined, a constant `text` costs one comparison of integers.
+    #[inline(always)]
+    pub fn has_text(&self, text: &str) -> bool {
+        self.prefix == pack_prefix(text) && (text.len() <= PREFIX_LENGTH || self.text == text)
+    }
+
+    /// False where no phrase goes on from this word with a word that has `filter_index`.
+    pub fn may_precede(&self, filter_index: u8) -> bool {
+        self.second_words & (1 << filter_index) != 0
     }
 
     fn add_entry(&mut self, entry: &Entry) {
@@ -82,11 +93,32 @@ impl Term {
     }
 }
 
-pub const fn compute_filter_bit(word: &str) -> u64 {
+/// How many bytes of a text fit into a `u64` beside its length.
+const PREFIX_LENGTH: usize = 7;
+
+/// Packs the length of `text` and its first `PREFIX_LENGTH` bytes.
+#[inline(always)]
+const fn pack_prefix(text: &str) -> u64 {
+    let length = if text.len() < PREFIX_LENGTH {
+        text.len()
+    } else {
+        PREFIX_LENGTH
+    };
+    let mut packed = [0; PREFIX_LENGTH + 1];
+    packed
+        .split_at_mut(length)
+        .0
+        .copy_from_slice(text.as_bytes().split_at(length).0);
+    u64::from_le_bytes(packed) | (text.len() as u64) << (8 * PREFIX_LENGTH)
+}
+
+/// Returns an index below 64. Only the empty text of an unknown word gives 0.
+pub const fn compute_filter_index(word: &str) -> u8 {
     match word.as_bytes() {
         [] => 0,
         bytes => {
-            1 << ((bytes[0] as usize * 7 + bytes[bytes.len() - 1] as usize * 3 + bytes.len()) % 64)
+            1 + ((bytes[0] as usize * 11 + bytes[bytes.len() - 1] as usize * 5 + bytes.len()) % 63)
+                as u8
         }
     }
 }
@@ -207,13 +239,14 @@ fn load_terms() -> TermMap {
         insert_word(&mut terms, entry.spelling).add_entry(&entry);
     }
     for entry in phrase_entries {
-        let mut words: Vec<_> = entry
+        let mut words: SmallVec<[_; 2]> = entry
             .spelling
             .split([' ', '/'])
             .map(|word| intern_word(&mut terms, word))
             .collect();
         let first = insert_word(&mut terms, words.remove(0));
-        first.second_words |= compute_filter_bit(words[0]);
+        let second_word_index = compute_filter_index(words[0]);
+        first.second_words |= 1 << second_word_index;
         let phrases = &mut first.phrases;
         match phrases
             .iter_mut()
@@ -225,9 +258,9 @@ fn load_terms() -> TermMap {
                 term.is_phrase = true;
                 term.add_entry(&entry);
                 phrases.push(Phrase {
-                    second_word_bit: compute_filter_bit(words[0]),
+                    second_word_index,
                     remaining_words: words,
-                    term,
+                    term: Box::new(term),
                 });
                 phrases.sort_by_key(|phrase| Reverse(phrase.remaining_words.len()));
             }
@@ -278,6 +311,13 @@ mod tests {
     fn a_term_has_the_tags_of_all_its_headings() {
         let (term, _) = find_term(WordKey::from_bytes(*b"may")).unwrap();
         assert!(term.tags.contains(Tag::MONTH | Tag::MODAL));
+    }
+
+    #[test]
+    fn texts_with_the_same_prefix_and_length_differ() {
+        let term = Term::new("last day for", Tag::empty());
+        assert!(term.has_text("last day for"));
+        assert!(!term.has_text("last day off"));
     }
 
     #[test]

@@ -5,6 +5,7 @@ mod slot;
 use std::ops::RangeInclusive;
 
 use chrono::{TimeDelta, Timelike};
+use smallvec::SmallVec;
 
 use crate::document::Document;
 use crate::entity::Time;
@@ -213,7 +214,7 @@ pub fn find_event_time(
         .iter()
         .filter(|&index| has_time(index) && describes_time(document, mention, *index))
         .flat_map(|&index| list_times(document.get_words(index)));
-    let times: Vec<_> = own
+    let times: SmallVec<[_; 4]> = own
         .map(|(time, cue)| (time, cue, true))
         .chain(nearby.map(|(time, cue)| (time, cue, false)))
         .collect();

@@ -188,10 +188,8 @@ pub fn parse_numeric_date(tokens: &[Token], start: usize) -> Parsed<DayReference
 
 fn parse_day_number(tokens: &[Token], index: usize) -> Option<u32> {
     let number = tokens.at(index).as_number()?;
-    (number.digit_count <= 2
-        && (1..=31).contains(&number.value)
-        && (number.is_ordinal || !is_time_start(tokens, index)))
-    .then_some(number.value)
+    (number.digit_count <= 2 && (1..=31).contains(&number.value) && !is_time_start(tokens, index))
+        .then_some(number.value)
 }
 
 /// Parses "14th", "14 Nov" and "14th of November 2025".

@@ -245,7 +245,9 @@ fn is_lone_ordinal(tokens: &[Token], element: &Element) -> bool {
 }
 
 fn parse_elements(tokens: &[Token], start: usize, heading_month: Option<u32>) -> Option<Elements> {
-    let mut elements: Elements = smallvec![parse_element(tokens, start, heading_month, false)?];
+    let first = parse_element(tokens, start, heading_month, false)?;
+    let mut elements = Elements::new();
+    elements.push(first);
     let opener = tokens.before(start, 1 + usize::from(tokens.before(start, 1).is("the")));
     let is_move = opener.is("from")
         && (2..MOVE_CUE_DISTANCE + 2).any(|distance| tokens.before(start, distance).has(Tag::MOVE));

@@ -1,5 +1,7 @@
 //! Names an event whose own clause does not: from the event before it, or from its context.
 
+use std::cmp::Reverse;
+
 use super::{EventName, Namer};
 use crate::calendar::Basis;
 use crate::draft::Support;
@@ -290,12 +292,6 @@ impl Namer<'_> {
                     3 * i32::from(is_title || is_gathering)
                 }
         };
-        named.reduce(|best, next| {
-            if rank(&next) > rank(&best) {
-                next
-            } else {
-                best
-            }
-        })
+        named.min_by_key(|candidate| Reverse(rank(candidate)))
     }
 }
