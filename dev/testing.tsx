@@ -1,5 +1,6 @@
 import { App } from "@bookbag/mobile/src/App";
 import { writeStoredSession } from "@bookbag/mobile/src/session/storedSession";
+import { jest } from "@jest/globals";
 import { render, screen, userEvent } from "@testing-library/react-native";
 
 import { buildDatabase } from "./src/demo";
@@ -46,6 +47,8 @@ export async function createTestEnvironment(options: RenderAppOptions = {}): Pro
 
 /** Renders the whole app, signed in to the demo household unless `options` says otherwise. */
 export async function renderApp(options: RenderAppOptions = {}) {
+  // The query cache, the lists and the navigators update from timers. Fake ones fire only while a test waits, in act().
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
   const environment = await createTestEnvironment(options);
   const view = await render(<App services={environment.services} />);
 
@@ -68,12 +71,6 @@ export async function press(...labels: string[]): Promise<void> {
 export async function fill(label: string, text: string): Promise<void> {
   const fields = await screen.findAllByLabelText(label);
   await userEvent.paste(fields.at(-1)!, text);
-}
-
-/** Everything in `storage`, as one string to search. */
-export async function readAllValues(storage: FakeServices["storage"]): Promise<string> {
-  const keys = await storage.getAllKeys();
-  return (await Promise.all(keys.map((key) => storage.getItem(key)))).join();
 }
 
 /** Waits for the one visible button named `name`. */

@@ -33,16 +33,15 @@ export function createDevServices(): Services {
     openWebSocket: (url) => new WebSocket(url),
     clock: { now: () => new Date() },
   });
-  services.storage = browserStorage;
-  services.secureStorage = browserStorage;
   services.files = createFakeFiles(sessionStorage);
   // expo-image-manipulator also runs in a browser, so crop and rotation are real and the upload is a JPEG.
   const { normalize, rotateClockwise, crop } = nativeImages;
   Object.assign(services.images, { normalize, rotateClockwise, crop });
   document.head.insertAdjacentHTML("beforeend", `<style>${PHONE_CONTROL_CSS}</style>`);
+  services.network.setOnline(navigator.onLine);
   addEventListener("online", () => services.network.setOnline(true));
   addEventListener("offline", () => services.network.setOnline(false));
   globalThis.fakeServices = services;
   globalThis.configureFakeServices?.(services);
-  return services;
+  return { ...services, storage: browserStorage, secureStorage: browserStorage };
 }

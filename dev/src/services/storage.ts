@@ -1,11 +1,14 @@
 import type { StorageService } from "@bookbag/mobile/src/services/storage";
 
-export function createFakeStorage(): StorageService {
+export function createFakeStorage() {
   const entries = new Map<string, string>();
-  return {
-    getItem: async (key) => entries.get(key) ?? null,
-    setItem: async (key, value) => void entries.set(key, value),
-    removeItem: async (key) => void entries.delete(key),
+  const fake = {
+    getItem: async (key: string) => entries.get(key) ?? null,
+    setItem: async (key: string, value: string) => void entries.set(key, value),
+    removeItem: async (key: string) => void entries.delete(key),
     getAllKeys: async () => [...entries.keys()],
+    /** Every stored value, as one string to search. */
+    joinValues: (): string => [...entries.values()].join(),
   };
+  return fake satisfies StorageService;
 }

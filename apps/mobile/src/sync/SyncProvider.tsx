@@ -28,7 +28,12 @@ export function SyncProvider({ userId, children }: SyncProviderProps) {
   useEffect(() => {
     const startingSession = startSyncSession({ api, network, storage, userId });
     void startingSession.then(setSession);
-    return () => void startingSession.then((startedSession) => startedSession.stop());
+    return () =>
+      void startingSession.then(({ stop, queryClient }) => {
+        stop();
+        // Frees the user's data, and cancels the timers of queries that have a finite `gcTime`.
+        queryClient.clear();
+      });
   }, [api, network, storage, userId]);
 
   // The lasting notice may be scrolled out of view.

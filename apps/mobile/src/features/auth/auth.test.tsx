@@ -1,4 +1,4 @@
-import { EMAIL_CODE, fill, press, readAllValues, renderApp } from "@bookbag/dev/testing";
+import { EMAIL_CODE, fill, press, renderApp } from "@bookbag/dev/testing";
 import { screen, waitFor } from "@testing-library/react-native";
 
 async function requestCode(email = "sam@example.com") {
@@ -109,11 +109,11 @@ describe("signing out", () => {
 
   test("leaves none of the household's data on the phone", async () => {
     const { services } = await renderApp();
-    await waitFor(async () => expect(await readAllValues(services.storage)).toContain("Oakfield"));
+    await waitFor(() => expect(services.storage.joinValues()).toContain("Oakfield"));
 
     await signOut();
 
-    expect(await readAllValues(services.storage)).not.toMatch(/Oakfield|Amy|sam@|Museum/);
+    expect(services.storage.joinValues()).not.toMatch(/Oakfield|Amy|sam@|Museum/);
   });
 
   test("works when the server fails", async () => {

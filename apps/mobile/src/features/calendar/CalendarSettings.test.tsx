@@ -1,8 +1,7 @@
 import { buildEventFields, buildItem } from "@bookbag/dev/src/demo/plan";
-import { renderApp } from "@bookbag/dev/testing";
+import { findButton, renderApp } from "@bookbag/dev/testing";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-const findButton = (name) => screen.findByRole("button", { name });
 // By label, because Testing Library does not know the role of Android's switch.
 const findSwitch = () => screen.findByLabelText("Calendar sync");
 

@@ -1,7 +1,5 @@
-import { renderApp } from "@bookbag/dev/testing";
+import { findButton, renderApp } from "@bookbag/dev/testing";
 import { screen } from "@testing-library/react-native";
-
-const findButton = (name) => screen.findByRole("button", { name });
 
 async function openPasteText() {
   const app = await renderApp({ database: { sources: [] } });

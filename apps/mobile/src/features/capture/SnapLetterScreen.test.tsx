@@ -1,7 +1,5 @@
-import { renderApp } from "@bookbag/dev/testing";
+import { findButton, renderApp } from "@bookbag/dev/testing";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-
-const findButton = (name) => screen.findByRole("button", { name });
 
 async function press(user, name) {
   await user.press(await screen.findByRole("button", { name, disabled: false, busy: false }));

@@ -1,7 +1,6 @@
-import { renderApp } from "@bookbag/dev/testing";
+import { findButton, renderApp } from "@bookbag/dev/testing";
 import { act, screen } from "@testing-library/react-native";
 
-const findButton = (name) => screen.findByRole("button", { name });
 const buildFile = (name, contentType) => ({ uri: `data:${contentType};base64,AAAA`, name, contentType });
 
 async function receiveShare(share) {

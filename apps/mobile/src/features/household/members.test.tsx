@@ -5,7 +5,6 @@ import {
   fill,
   INVITE_CODE,
   press,
-  readAllValues,
   renderApp,
 } from "@bookbag/dev/testing";
 import { act, screen, waitFor } from "@testing-library/react-native";
@@ -87,11 +86,11 @@ test("a member who is not the owner has no controls for members or billing", asy
 
 test("a member who is removed loses the household's data on the phone", async () => {
   const { database, server, services } = await renderApp();
-  await waitFor(async () => expect(await readAllValues(services.storage)).toContain("Oakfield"));
+  await waitFor(() => expect(services.storage.joinValues()).toContain("Oakfield"));
 
   database.household = null;
   await act(() => server.publish("household"));
 
   await screen.findByText("Set up your household");
-  await waitFor(async () => expect(await readAllValues(services.storage)).not.toContain("Oakfield"));
+  await waitFor(() => expect(services.storage.joinValues()).not.toContain("Oakfield"));
 });

@@ -3,8 +3,7 @@ import { startSyncClient } from "@bookbag/dev/src/syncClient";
 import { buildHousehold, findButton, renderApp } from "@bookbag/dev/testing";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { readStoredSession, writeStoredSession } from "../../session/storedSession";
-import { getChunkedStorage } from "../../sync/chunkedStorage";
+import { writeStoredSession } from "../../session/storedSession";
 
 const form = buildItem();
 const renderPlan = (items, options = {}) =>
@@ -204,7 +203,7 @@ describe("offline", () => {
       server.failRoute(route, 401, "unauthenticated"),
     );
     await user.press(checkbox);
-    await waitFor(async () => expect(await readStoredSession(services.secureStorage)).toBeNull());
+    await waitFor(() => expect(services.secureStorage.joinValues()).toBe(""));
 
     restoreRoutes.forEach((restoreRoute) => restoreRoute());
     await writeStoredSession(services.secureStorage, { userId: "user-sam", refreshToken: "new" });
@@ -216,9 +215,7 @@ describe("offline", () => {
   test("the plan opens with its unsent tick after a relaunch", async () => {
     const { user, services, relaunch } = await renderPlan([form]);
     const checkbox = await findCheckbox();
-    await waitFor(async () =>
-      expect(await getChunkedStorage(services.storage).getItem("cache.user-sam")).toContain(form.title),
-    );
+    await waitFor(() => expect(services.storage.joinValues()).toContain(form.title));
     await act(() => services.network.setOnline(false));
     await user.press(checkbox);
 

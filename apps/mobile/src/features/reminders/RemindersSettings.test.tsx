@@ -1,8 +1,6 @@
-import { renderApp } from "@bookbag/dev/testing";
+import { findButton, renderApp } from "@bookbag/dev/testing";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
-
-const findButton = (name) => screen.findByRole("button", { name });
 
 async function openSettings(permission) {
   const app = await renderApp({

@@ -1,11 +1,9 @@
 import { buildDemoItems } from "@bookbag/dev/src/demo/plan";
-import { buildSource, buildSourceFile, linkMuseumItems, renderApp } from "@bookbag/dev/testing";
+import { buildSource, buildSourceFile, findButton, linkMuseumItems, renderApp } from "@bookbag/dev/testing";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { getSession } from "../../session/session";
-import { getChunkedStorage } from "../../sync/chunkedStorage";
 
-const findButton = (name) => screen.findByRole("button", { name });
 const pdf = buildSourceFile({ id: "itinerary", name: "Itinerary.pdf", contentType: "application/pdf" });
 
 async function openSource(overrides = {}, items = linkMuseumItems(buildDemoItems())) {
@@ -71,9 +69,7 @@ test("opens an attachment in the system's viewer", async () => {
 test("a photo that has been seen opens offline after a restart", async () => {
   const { user, services, relaunch } = await openSource({ kind: "photo", files: [buildSourceFile()] });
   await waitFor(() => expect(services.files.listPaths()).toContain("sources/museum-letter/page-1.svg"));
-  await waitFor(async () =>
-    expect(await getChunkedStorage(services.storage).getItem("cache.user-sam")).toContain("Year 3 museum visit"),
-  );
+  await waitFor(() => expect(services.storage.joinValues()).toContain("Year 3 museum visit"));
   await act(() => services.network.setOnline(false));
   await relaunch();
 

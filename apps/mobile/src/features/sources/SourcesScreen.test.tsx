@@ -1,7 +1,5 @@
-import { buildHousehold, buildSource, renderApp } from "@bookbag/dev/testing";
+import { buildHousehold, buildSource, findButton, renderApp } from "@bookbag/dev/testing";
 import { act, screen, waitFor } from "@testing-library/react-native";
-
-const findButton = (name) => screen.findByRole("button", { name });
 
 async function openSources(options?) {
   const app = await renderApp(options);
