@@ -110,7 +110,7 @@ export function buildDemoItems(): PlanItem[] {
 }
 
 /** A doubtful date, a move of the demo's class assembly, and items for other year groups. */
-export function buildDemoReviewItems(): PlanItem[] {
+function buildDemoReviewItems(): PlanItem[] {
   const buildOtherYearItem = (id: string, title: string, day: string, audience: string) =>
     buildItem({
       id,

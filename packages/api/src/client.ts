@@ -25,8 +25,6 @@ export interface ClientOptions {
   onError?: (error: ApiError) => void;
 }
 
-export type Client = ReturnType<typeof createClient>;
-
 export function createClient({ baseUrl, tokens, adapter, onError }: ClientOptions) {
   const http = create({ baseURL: baseUrl, timeout: TIMEOUT_MS, adapter, transitional: { clarifyTimeoutError: true } });
   http.interceptors.response.use(undefined, (error) => Promise.reject(toApiError(error)));

@@ -8,7 +8,7 @@ export interface BillingOffer {
   price: string;
 }
 
-export interface BillingStatus {
+interface BillingStatus {
   /** The store's view, or null when it has none. Only the server's view decides what a household can do. */
   state: SubscriptionState | null;
   /** Empty when purchases are unavailable. */

@@ -6,7 +6,7 @@ import { useServices } from "../services/context";
 import type { StorageService } from "../services/storage";
 import { getChunkedStorage } from "../sync/chunkedStorage";
 
-export type DeviceStore<State> = StoreApi<State & { isLoaded: boolean }>;
+type DeviceStore<State> = StoreApi<State & { isLoaded: boolean }>;
 
 export interface DeviceStoreDefinition<State> {
   /** Resolves once the stored state has been read, so that a write cannot be overwritten by it. */

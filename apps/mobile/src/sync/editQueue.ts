@@ -8,7 +8,7 @@ import type { Operation } from "./operations";
 const EDIT_QUEUE_VERSION = 1;
 
 /** An operation that the server will never accept. It is kept until the member dismisses it. */
-export interface Rejection {
+interface Rejection {
   operation: Operation;
   status: number;
 }

@@ -15,7 +15,6 @@ export interface PickerFieldProps extends FieldProps {
   valueText: string | undefined;
   placeholder?: string;
   icon?: IconName;
-  isDisabled?: boolean;
   onPress: () => void;
   /** Adds a clear button while there is a value. */
   onClear?: () => void;
@@ -26,7 +25,6 @@ export function PickerField({
   valueText,
   placeholder = "Choose",
   icon = "chevronDown",
-  isDisabled,
   onPress,
   onClear,
   ...fieldProps
@@ -45,7 +43,6 @@ export function PickerField({
       <View className={`flex-row items-center rounded-field border bg-surface ${borderClass}`}>
         <Touchable
           label={`${fieldProps.label}: ${valueText ?? placeholder}`}
-          isDisabled={isDisabled}
           onPress={openPicker}
           className={`min-h-[48px] flex-1 flex-row items-center gap-sm py-[10px] pl-[14px] ${canClear ? "" : "pr-[14px]"}`}
         >
@@ -55,12 +52,7 @@ export function PickerField({
           {!canClear && <Icon name={icon} size="sm" tone="muted" />}
         </Touchable>
         {canClear && (
-          <Touchable
-            label={`Clear ${fieldProps.label}`}
-            isDisabled={isDisabled}
-            onPress={onClear}
-            className="items-center justify-center"
-          >
+          <Touchable label={`Clear ${fieldProps.label}`} onPress={onClear} className="items-center justify-center">
             <Icon name="close" size="sm" tone="muted" />
           </Touchable>
         )}
@@ -88,7 +80,7 @@ export function SelectField<Value>({ options, value, onChange, ...fieldProps }: 
       <Sheet isOpen={isOpen} title={fieldProps.label} onClose={() => setIsOpen(false)}>
         <OptionList
           options={options}
-          selectedValues={[value]}
+          selectedValue={value}
           onSelect={(selectedValue) => {
             setIsOpen(false);
             onChange(selectedValue);

@@ -6,7 +6,7 @@ export interface TouchableProps extends Pick<PressableProps, "accessibilityActio
   children: ReactNode;
   label: string;
   hint?: string;
-  role?: "button" | "link" | "checkbox" | "radio" | "tab";
+  role?: "button" | "checkbox" | "radio" | "tab";
   isSelected?: boolean;
   isChecked?: boolean;
   isExpanded?: boolean;

@@ -14,13 +14,10 @@ export interface ListRowProps {
   icon?: IconName;
   /** An `Avatar` or `IconTile`, instead of `icon`. */
   leading?: ReactNode;
-  /** A `Badge`, or a control when the row has no `onPress`. Replaces the chevron. */
+  /** A `Spinner`, or a control when the row has no `onPress`. Replaces the chevron. */
   trailing?: ReactNode;
   /** `primary` and `danger` mark the row as an action, which has no chevron. */
   tone?: "default" | "primary" | "danger";
-  /** Line limit of the title and the subtitle. */
-  numberOfLines?: number;
-  accessibilityLabel?: string;
   isDisabled?: boolean;
   onPress?: () => void;
 }
@@ -33,11 +30,11 @@ export function ListRow({ title, subtitle, value, icon, tone = "default", onPres
     <>
       {icon ? <Icon name={icon} tone={tone === "default" ? "muted" : tone} /> : props.leading}
       <View className="flex-1">
-        <Text variant="bodyStrong" tone={tone} numberOfLines={props.numberOfLines}>
+        <Text variant="bodyStrong" tone={tone}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" tone="muted" numberOfLines={props.numberOfLines}>
+          <Text variant="secondary" tone="muted">
             {subtitle}
           </Text>
         ) : null}
@@ -56,7 +53,7 @@ export function ListRow({ title, subtitle, value, icon, tone = "default", onPres
   if (!onPress) return <View className={rowClass}>{content}</View>;
   return (
     <Touchable
-      label={props.accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(", ")}
+      label={[title, subtitle, value].filter(Boolean).join(", ")}
       onPress={onPress}
       isDisabled={props.isDisabled}
       className={rowClass}

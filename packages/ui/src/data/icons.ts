@@ -18,7 +18,6 @@ import { ClipboardTextIcon } from "phosphor-react-native/src/icons/ClipboardText
 import { ClockIcon } from "phosphor-react-native/src/icons/Clock";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { CreditCardIcon } from "phosphor-react-native/src/icons/CreditCard";
-import { CropIcon } from "phosphor-react-native/src/icons/Crop";
 import { CurrencyGbpIcon } from "phosphor-react-native/src/icons/CurrencyGbp";
 import { EnvelopeSimpleIcon } from "phosphor-react-native/src/icons/EnvelopeSimple";
 import { ExportIcon } from "phosphor-react-native/src/icons/Export";
@@ -31,12 +30,10 @@ import { GraduationCapIcon } from "phosphor-react-native/src/icons/GraduationCap
 import { HandPalmIcon } from "phosphor-react-native/src/icons/HandPalm";
 import { ImageIcon } from "phosphor-react-native/src/icons/Image";
 import { InfoIcon } from "phosphor-react-native/src/icons/Info";
-import { LinkIcon } from "phosphor-react-native/src/icons/Link";
 import { ListChecksIcon } from "phosphor-react-native/src/icons/ListChecks";
 import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
-import { NotePencilIcon } from "phosphor-react-native/src/icons/NotePencil";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { RepeatIcon } from "phosphor-react-native/src/icons/Repeat";
@@ -71,7 +68,6 @@ export const icons = {
   clock: ClockIcon,
   close: XIcon,
   copy: CopyIcon,
-  crop: CropIcon,
   deadline: FlagIcon,
   delete: TrashIcon,
   edit: PencilSimpleIcon,
@@ -85,12 +81,10 @@ export const icons = {
   image: ImageIcon,
   info: InfoIcon,
   invite: UserPlusIcon,
-  link: LinkIcon,
   location: MapPinIcon,
   lock: LockSimpleIcon,
   mail: EnvelopeSimpleIcon,
   money: CurrencyGbpIcon,
-  note: NotePencilIcon,
   offline: WifiSlashIcon,
   paste: ClipboardTextIcon,
   person: UserIcon,

@@ -6,27 +6,19 @@ import { Text } from "../text/Text";
 
 export interface LargeTitleHeaderProps {
   title: string;
-  subtitle?: string;
   /** `IconButton`s. */
   actions?: ReactNode;
 }
 
-export function LargeTitleHeader({ title, subtitle, actions }: LargeTitleHeaderProps) {
+export function LargeTitleHeader({ title, actions }: LargeTitleHeaderProps) {
   return (
-    <View className="py-sm pr-lg pl-[20px]">
-      <View className="min-h-target flex-row items-center gap-sm">
-        <View className="flex-1">
-          <Text variant="largeTitle" numberOfLines={title.includes(" ") ? 2 : 1} shrinksToFit>
-            {title}
-          </Text>
-        </View>
-        {actions}
-      </View>
-      {subtitle ? (
-        <Text variant="secondary" tone="muted">
-          {subtitle}
+    <View className="min-h-row flex-row items-center gap-sm py-sm pr-lg pl-[20px]">
+      <View className="flex-1">
+        <Text variant="largeTitle" numberOfLines={title.includes(" ") ? 2 : 1} shrinksToFit>
+          {title}
         </Text>
-      ) : null}
+      </View>
+      {actions}
     </View>
   );
 }

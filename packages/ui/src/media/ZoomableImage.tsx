@@ -10,11 +10,9 @@ import {
 } from "react-native-gesture-handler";
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
-import { durationsMs } from "../theme/tokens";
-
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
-const timing = { duration: durationsMs.normal };
+const timing = { duration: 220 };
 
 /** Keeps the scaled image over its container along one axis. */
 function clampOffset(offset: number, extent: number, scale: number): number {

@@ -35,24 +35,24 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyStateP
 }
 
 export interface ErrorStateProps {
-  title?: string;
   message?: string;
   onRetry: () => void;
 }
 
 export function ErrorState({
-  title = "That didn’t load",
   message = "Something went wrong on our side. Nothing has been lost.",
   onRetry,
 }: ErrorStateProps) {
   return (
-    <EmptyState icon="alert" tone="danger" title={title} message={message}>
+    <EmptyState icon="alert" tone="danger" title="That didn’t load" message={message}>
       <Button label="Retry" icon="refresh" onPress={onRetry} />
     </EmptyState>
   );
 }
 
 /** For a screen that has nothing cached. */
-export function OfflineState({ message = "This will load when you’re back online." }: { message?: string }) {
-  return <EmptyState icon="offline" tone="muted" title="You’re offline" message={message} />;
+export function OfflineState() {
+  return (
+    <EmptyState icon="offline" tone="muted" title="You’re offline" message="This will load when you’re back online." />
+  );
 }

@@ -72,5 +72,3 @@ export const typography = {
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, target: 44, row: 60 } as const;
 
 export const radii = { tile: 12, field: 14, card: 20, sheet: 28, pill: 999 } as const;
-
-export const durationsMs = { fast: 120, normal: 220, slow: 320 } as const;

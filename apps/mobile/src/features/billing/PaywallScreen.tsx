@@ -77,7 +77,7 @@ function Checkout() {
           />
         ) : (
           <Stack gap="sm">
-            <OptionList options={offers.map(toOption)} selectedValues={[plan]} onSelect={setPlan} />
+            <OptionList options={offers.map(toOption)} selectedValue={plan} onSelect={setPlan} />
             <Text variant="secondary" tone="muted" align="center">
               Renews until you cancel in your phone’s settings.
             </Text>

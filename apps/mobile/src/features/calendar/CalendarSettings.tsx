@@ -133,7 +133,7 @@ function CalendarOptions({ settings }: { settings: CalendarSettingsState }) {
   return (
     <OptionList
       options={calendars.map(({ id, title, accountName }) => ({ value: id, label: title, description: accountName }))}
-      selectedValues={settings.calendarId ? [settings.calendarId] : []}
+      selectedValue={settings.calendarId}
       onSelect={settings.chooseCalendar}
     />
   );

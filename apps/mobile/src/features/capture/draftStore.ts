@@ -4,7 +4,7 @@ import type { Services } from "../../services";
 import type { StoredFile } from "../../services/files";
 import { defineDeviceStore } from "../../storage/deviceStore";
 
-export const DRAFT_DIRECTORY = "drafts";
+const DRAFT_DIRECTORY = "drafts";
 
 export interface DraftPage {
   id: string;

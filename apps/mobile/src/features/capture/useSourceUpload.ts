@@ -13,7 +13,7 @@ import { useIsOnline } from "../../sync";
 import { sourceKeys } from "../sources/sourceKeys";
 import { MAX_UPLOAD_BYTES } from "./limits";
 
-export interface SourceContent {
+interface SourceContent {
   kind: "photo" | "text";
   text: string;
   files: StoredFile[];

@@ -10,7 +10,7 @@ import { StatusNotices } from "../../sync";
 import { useHousehold } from "./useHousehold";
 import { useHouseholdMutation } from "./useHouseholdMutation";
 
-export interface Removal {
+interface Removal {
   name: string;
   consequence: string;
   remove: () => Promise<void>;

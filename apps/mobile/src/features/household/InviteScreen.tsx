@@ -53,7 +53,7 @@ export function InviteScreen({ navigation }: StackScreenProps<"Invite">) {
         autoComplete="off"
       />
       <Field label="Role">
-        <OptionList options={roleOptions} selectedValues={[role.value]} onSelect={role.onChange} />
+        <OptionList options={roleOptions} selectedValue={role.value} onSelect={role.onChange} />
       </Field>
       <Banner
         icon="review"

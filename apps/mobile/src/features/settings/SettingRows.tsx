@@ -93,7 +93,7 @@ export function ChoiceSetting<Value extends string>({
         onPress={isEditable ? () => setIsOpen(true) : undefined}
       />
       <Sheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
-        <OptionList options={options} selectedValues={[shownValue]} onSelect={choose} />
+        <OptionList options={options} selectedValue={shownValue} onSelect={choose} />
       </Sheet>
     </>
   );

@@ -5,7 +5,7 @@ import { addLocalDays, countDaysBetween, type LocalDate } from "../../../format/
 import { isOpenTask } from "../item/itemRules";
 import { getSchedule, type Schedule } from "../item/schedule";
 
-export const AGENDA_DAY_COUNT = 8 * 7;
+const AGENDA_DAY_COUNT = 8 * 7;
 /** A longer event, such as the summer holidays, is listed on its first remaining day and its last day only. */
 const MAX_REPEATED_DAY_COUNT = 7;
 

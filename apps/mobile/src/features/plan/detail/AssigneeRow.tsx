@@ -35,7 +35,7 @@ export function AssigneeRow({ item }: { item: PlanItem }) {
       <Sheet isOpen={isOpen} title="Who’s doing it?" onClose={() => setIsOpen(false)}>
         <OptionList
           options={[...memberOptions, { value: null, label: "Nobody yet" }]}
-          selectedValues={[item.assigneeId]}
+          selectedValue={item.assigneeId}
           onSelect={assign}
         />
       </Sheet>

@@ -37,7 +37,7 @@ export function getSchoolLabel(schoolId: string | null, { schools }: Household):
   return isUnique ? shorten(name) : name;
 }
 
-export function getMemberName(memberId: string | null, household: Household): string | undefined {
+function getMemberName(memberId: string | null, household: Household): string | undefined {
   return memberId === household.memberId ? "you" : household.members.find(({ id }) => id === memberId)?.displayName;
 }
 
