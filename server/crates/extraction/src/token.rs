@@ -116,7 +116,7 @@ impl Token {
     #[inline(always)]
     pub fn is_any<const N: usize>(&self, texts: &[&str; N]) -> bool {
         if N > MAX_UNROLLED_TEXT_COUNT {
-            return texts.iter().any(|text| self.term.text == *text);
+            return texts.contains(&self.term.text);
         }
         texts.iter().any(|text| self.is(text))
     }
