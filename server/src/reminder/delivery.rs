@@ -2,7 +2,7 @@
 //!
 //! A batch is one transaction that stays open during the request: the claim marks its rows as
 //! sent, and that commits only once the gateway has answered. If the process dies first, the rows
-//! are due again at once.
+//! are due again at once. A push that is sent twice has the same collapse id both times.
 
 use std::collections::HashMap;
 
@@ -102,11 +102,16 @@ fn build_pushes(
                 .collect();
             let notification =
                 compose_notification(current.iter().map(|reminder| &reminder.subject), now)?;
+            // A retry also carries the reminders that have fallen due since, so the oldest names it.
+            let oldest = current
+                .iter()
+                .min_by_key(|reminder| (reminder.fire_at, reminder.id))?;
             Some((
                 Push {
                     token,
                     platform: *platform,
                     notification,
+                    collapse_id: oldest.id,
                 },
                 current,
             ))

@@ -4,6 +4,7 @@ use std::time::Duration;
 
 use chrono::NaiveDate;
 use serde::{Deserialize, Serialize};
+use serde_json::{Value, json};
 use url::Url;
 use uuid::Uuid;
 
@@ -31,6 +32,8 @@ pub struct Push<'a> {
     pub token: &'a str,
     pub platform: Platform,
     pub notification: ScheduledNotification,
+    /// On the phone, the notification replaces one that has the same id.
+    pub collapse_id: Uuid,
 }
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
@@ -115,15 +118,22 @@ impl PushGateway {
             date,
             ..
         } = &push.notification;
+        let platform_fields = match push.platform {
+            Platform::Ios => json!({
+                "platform": 1,
+                "topic": self.apns_topic,
+                "collapse_id": push.collapse_id,
+            }),
+            // Here, `topic` would broadcast to an FCM topic.
+            Platform::Android => json!({
+                "platform": 2,
+                "android": { "notification": { "tag": push.collapse_id } },
+            }),
+        };
         Message {
             notif_id: index.to_string(),
             tokens: [push.token],
-            platform: match push.platform {
-                Platform::Ios => 1,
-                Platform::Android => 2,
-            },
-            // For Android, `topic` would broadcast to an FCM topic.
-            topic: (push.platform == Platform::Ios).then_some(&self.apns_topic),
+            platform_fields,
             title,
             message: body,
             priority: "high",
@@ -159,9 +169,8 @@ struct RequestBody<'a> {
 struct Message<'a> {
     notif_id: String,
     tokens: [&'a str; 1],
-    platform: u8,
-    #[serde(skip_serializing_if = "Option::is_none")]
-    topic: Option<&'a str>,
+    #[serde(flatten)]
+    platform_fields: Value,
     title: &'a str,
     message: &'a str,
     priority: &'static str,

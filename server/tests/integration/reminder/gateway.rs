@@ -18,6 +18,7 @@ pub struct Gateway {
     accepted: Mutex<Vec<Value>>,
     token_errors: Mutex<HashMap<String, String>>,
     is_down: Mutex<bool>,
+    is_next_answer_lost: Mutex<bool>,
     /// Requests wait while a test holds this for writing.
     pub pause: RwLock<()>,
     pub request_received: Notify,
@@ -35,6 +36,11 @@ impl Gateway {
 
     pub fn set_down(&self, is_down: bool) {
         *self.is_down.lock().unwrap() = is_down;
+    }
+
+    /// The next request's pushes are accepted, but its answer is an error.
+    pub fn lose_next_answer(&self) {
+        *self.is_next_answer_lost.lock().unwrap() = true;
     }
 
     /// The next push to `token` fails with `error`.
@@ -75,6 +81,9 @@ async fn handle_push(
             })),
             None => gateway.accepted.lock().unwrap().push(notification.clone()),
         }
+    }
+    if std::mem::take(&mut *gateway.is_next_answer_lost.lock().unwrap()) {
+        return Err(StatusCode::GATEWAY_TIMEOUT);
     }
     Ok(Json(
         json!({ "success": "ok", "counts": notifications.len(), "logs": logs }),

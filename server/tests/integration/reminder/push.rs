@@ -102,6 +102,45 @@ async fn push_opens_its_item_and_has_a_topic_on_ios_only() {
 }
 
 #[tokio::test]
+async fn push_repeated_after_a_lost_answer_keeps_its_collapse_id() {
+    for (platform, pointer) in [
+        ("ios", "/collapse_id"),
+        ("android", "/android/notification/tag"),
+    ] {
+        let scenario = Scenario::start().await;
+        register_device(&scenario.owner, "sam-phone", platform).await;
+        add_deadline(&scenario.owner, THURSDAY).await;
+        scenario.gateway.lose_next_answer();
+        scenario.app.clock.set(TUESDAY_EVENING);
+        deliver_due_reminders(&scenario.app.state)
+            .await
+            .unwrap_err();
+
+        scenario.app.clock.advance(TimeDelta::minutes(1));
+        deliver_due_reminders(&scenario.app.state).await.unwrap();
+
+        let [first, repeat] = &scenario.gateway.take_accepted()[..] else {
+            panic!("expected two pushes on {platform}")
+        };
+        assert_eq!(
+            first.pointer(pointer).unwrap(),
+            repeat.pointer(pointer).unwrap()
+        );
+    }
+}
+
+#[tokio::test]
+async fn later_reminder_of_an_item_has_another_collapse_id() {
+    let scenario = Scenario::start().await;
+    add_deadline(&scenario.owner, THURSDAY).await;
+
+    let first = scenario.deliver_at(TUESDAY_EVENING, "collapse_id").await;
+    let second = scenario.deliver_at(WEDNESDAY_EVENING, "collapse_id").await;
+
+    assert_ne!(first[0].as_str().unwrap(), second[0].as_str().unwrap());
+}
+
+#[tokio::test]
 async fn users_text_stays_text_in_a_push() {
     let scenario = Scenario::start().await;
     let title = r#"<b>£5</b> %s {0} \n ", "topic": "other"#;
