@@ -8,6 +8,7 @@ use ipnet::IpNet;
 use lettre::message::Mailbox;
 
 use crate::ask::language_model::LanguageModelConfig;
+use crate::auth::apple::AppleConfig;
 use crate::inbound_mail::InboundMailConfig;
 use crate::secret::SecretKey;
 
@@ -44,6 +45,9 @@ pub struct Config {
     /// Where Apple publishes the keys that sign its identity tokens.
     #[arg(long, env, default_value = "https://appleid.apple.com/auth/keys")]
     pub apple_key_set_url: url::Url,
+
+    #[command(flatten)]
+    pub apple: AppleConfig,
 
     /// The app's OAuth client ids. Google sign-in is offered only when this is set.
     #[arg(long, env, value_delimiter = ',')]

@@ -9,6 +9,7 @@ use sea_orm::DatabaseConnection;
 
 use crate::ask::language_model::LanguageModel;
 use crate::auth::access_token::AccessTokenKeys;
+use crate::auth::apple::AppleClient;
 use crate::auth::key_set::KeySetCache;
 use crate::clock::Clock;
 use crate::config::Config;
@@ -33,6 +34,7 @@ pub struct App {
     pub access_token_keys: AccessTokenKeys,
     pub apple_keys: KeySetCache,
     pub google_keys: KeySetCache,
+    pub apple_client: Option<AppleClient>,
     pub hub: Hub,
     pub feed_client: FeedClient,
     pub push_gateway: Option<PushGateway>,
@@ -51,6 +53,7 @@ impl App {
             access_token_keys: AccessTokenKeys::new(&config.secret_key)?,
             apple_keys: KeySetCache::new(config.apple_key_set_url.clone()),
             google_keys: KeySetCache::new(config.google_key_set_url.clone()),
+            apple_client: AppleClient::from_config(&config.apple)?,
             hub: Hub::default(),
             feed_client: FeedClient::new(&config.feed_allowed_networks)?,
             push_gateway: PushGateway::from_config(&config)?,

@@ -10,6 +10,7 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::apple::save_apple_token;
 use super::identity_token::{IdentityClaims, verify_identity_token};
 use super::session::{Session, create_session};
 use super::user::{create_user, find_or_create_user};
@@ -31,6 +32,9 @@ pub struct IdentitySignIn {
     /// Apple supplies the name once, outside the token.
     #[schema(nullable = false)]
     display_name: Option<String>,
+    /// Apple only. Lets the server revoke the app's access when the account is deleted.
+    #[schema(nullable = false)]
+    authorization_code: Option<String>,
 }
 
 pub async fn sign_in_with_identity(
@@ -42,11 +46,14 @@ pub async fn sign_in_with_identity(
         verify_identity_token(app, provider, &input.identity_token, input.nonce.as_deref()).await?;
     let transaction = app.database.begin().await?;
     let user_id = find_or_link_user(&transaction, provider, &claims, app.now()).await?;
-    if let Some(name) = input.display_name.or(claims.given_name) {
-        save_suggested_name(&transaction, user_id, &name).await?;
+    if let Some(name) = input.display_name.as_ref().or(claims.given_name.as_ref()) {
+        save_suggested_name(&transaction, user_id, name).await?;
     }
     let session = create_session(app, &transaction, user_id).await?;
     transaction.commit().await?;
+    if let (Provider::Apple, Some(code)) = (provider, &input.authorization_code) {
+        save_apple_token(app, user_id, claims, code).await?;
+    }
     Ok(session)
 }
 

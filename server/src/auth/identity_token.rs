@@ -12,7 +12,8 @@ use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::input::{EmailAddress, clean_line, define_text_type};
 use crate::state::App;
 
-const APPLE_ISSUERS: &[&str] = &["https://appleid.apple.com"];
+pub const APPLE_ISSUER: &str = "https://appleid.apple.com";
+const APPLE_ISSUERS: &[&str] = &[APPLE_ISSUER];
 const GOOGLE_ISSUERS: &[&str] = &["https://accounts.google.com", "accounts.google.com"];
 
 define_text_type!(Subject, clean_line, 1..=255);
@@ -21,6 +22,8 @@ define_text_type!(Subject, clean_line, 1..=255);
 pub struct IdentityClaims {
     #[serde(rename = "sub")]
     pub subject: Subject,
+    #[serde(rename = "aud")]
+    pub client_id: String,
     #[serde(rename = "exp", with = "chrono::serde::ts_seconds")]
     expires_at: DateTime<Utc>,
     nonce: Option<String>,

@@ -1,6 +1,7 @@
 //! Sign-in, sessions, and the extractors that identify the caller.
 
 pub mod access_token;
+pub mod apple;
 mod caller;
 pub mod email_code;
 mod identity;

@@ -1,6 +1,7 @@
 //! SeaORM entities, one module per table.
 
 pub mod app_user;
+pub mod apple_token;
 pub mod child;
 pub mod device;
 pub mod email_code;

@@ -5,6 +5,7 @@ use std::time::Duration;
 use sea_orm::ConnectionTrait;
 use tokio_util::sync::CancellationToken;
 
+use crate::auth::apple::revoke_apple_tokens;
 use crate::database::build_statement;
 use crate::file_store::{delete_unused_objects, upload_staged_files};
 use crate::household::deletion::erase_deleted_households;
@@ -45,6 +46,12 @@ pub async fn run_periodic_tasks(app: AppState, shutdown: CancellationToken) {
             Duration::from_secs(60),
             &shutdown,
             || erase_deleted_households(&app)
+        ),
+        repeat_task(
+            "revoke_apple_tokens",
+            Duration::from_secs(10),
+            &shutdown,
+            || revoke_apple_tokens(&app)
         ),
         repeat_task(
             "upload_staged_files",

@@ -4,6 +4,7 @@ mod support;
 
 mod account;
 mod api;
+mod apple_revocation;
 mod ask;
 mod billing;
 mod feed;

@@ -13,6 +13,15 @@ CREATE TABLE user_identity (
 );
 CREATE INDEX ON user_identity (user_id);
 
+CREATE TABLE apple_token (
+    subject text PRIMARY KEY,
+    -- NULL from the account's deletion until Apple has revoked the token.
+    user_id uuid REFERENCES app_user ON DELETE SET NULL,
+    client_id text NOT NULL,
+    refresh_token text NOT NULL
+);
+CREATE INDEX ON apple_token (user_id);
+
 -- Verified addresses only. Each one signs its user in and may forward mail.
 CREATE TABLE user_email (
     email text PRIMARY KEY,

@@ -11,10 +11,11 @@ use crate::support::{Response, TestApp, assert_reply};
 
 /// The tables that hold users and the server's own state. A new table must be emptied by the
 /// erasure and filled by the test below, or else be added here.
-const TABLES_WITHOUT_HOUSEHOLD_DATA: [&str; 12] = [
+const TABLES_WITHOUT_HOUSEHOLD_DATA: [&str; 13] = [
     "apalis._sqlx_migrations",
     "apalis.workers",
     "public.app_user",
+    "public.apple_token",
     "public.deleted_file",
     "public.device",
     "public.email_code",

@@ -14,7 +14,7 @@ use base64::prelude::BASE64_STANDARD;
 use bookbag_server::billing::parse_public_key;
 use bookbag_server::config::Config;
 use jsonwebtoken::jwk::{Jwk, JwkSet};
-use jsonwebtoken::{Algorithm, EncodingKey, Header};
+use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header};
 use serde_json::Value;
 use url::Url;
 
@@ -97,20 +97,38 @@ pub fn sign_identity_token(key_index: usize, key_id: &str, claims: &Value) -> St
     jsonwebtoken::encode(&header, claims, &RSA_KEYS[key_index]).unwrap()
 }
 
-pub struct TestStore(EcdsaKeyPair);
+/// A P-256 key pair.
+pub struct TestKeyPair(EcdsaKeyPair);
 
-impl TestStore {
+impl TestKeyPair {
     pub fn generate() -> Self {
         Self(EcdsaKeyPair::generate(&ECDSA_P256_SHA256_FIXED_SIGNING).unwrap())
     }
 
-    pub fn configure(&self, config: &mut Config) {
+    pub fn get_public_key(&self) -> DecodingKey {
         let pem = encode_pem("PUBLIC KEY", self.0.public_key().as_der().unwrap().as_ref());
-        config.billing_public_key = Some(parse_public_key(&pem).unwrap());
+        parse_public_key(&pem).unwrap()
+    }
+
+    /// As PEM text.
+    pub fn encode_private_key(&self) -> String {
+        encode_pem("PRIVATE KEY", self.0.to_pkcs8v1().unwrap().as_ref())
+    }
+}
+
+pub struct TestStore(TestKeyPair);
+
+impl TestStore {
+    pub fn generate() -> Self {
+        Self(TestKeyPair::generate())
+    }
+
+    pub fn configure(&self, config: &mut Config) {
+        config.billing_public_key = Some(self.0.get_public_key());
     }
 
     pub fn sign_transaction(&self, claims: &Value) -> String {
-        let key = EncodingKey::from_ec_der(self.0.to_pkcs8v1().unwrap().as_ref());
+        let key = EncodingKey::from_ec_pem(self.0.encode_private_key().as_bytes()).unwrap();
         jsonwebtoken::encode(&Header::new(Algorithm::ES256), claims, &key).unwrap()
     }
 }

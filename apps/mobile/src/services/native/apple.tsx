@@ -34,12 +34,17 @@ export const appleProvider: IdentityProvider = {
     // The token carries the hash, so only the holder of the nonce can redeem it.
     const nonce = createId();
     try {
-      const { identityToken, fullName } = await signInAsync({
+      const { identityToken, authorizationCode, fullName } = await signInAsync({
         requestedScopes: [AppleAuthenticationScope.FULL_NAME, AppleAuthenticationScope.EMAIL],
         nonce: bytesToHex(sha256(utf8ToBytes(nonce))),
       });
       if (!identityToken) throw new Error("Apple's credential has no identityToken");
-      return { identityToken, nonce, displayName: fullName?.givenName ?? undefined };
+      return {
+        identityToken,
+        nonce,
+        authorizationCode: authorizationCode ?? undefined,
+        displayName: fullName?.givenName ?? undefined,
+      };
     } catch (error) {
       if (error instanceof Error && "code" in error && error.code === "ERR_REQUEST_CANCELED") return null;
       throw error;

@@ -29,6 +29,12 @@ describe("Apple", () => {
     expect(await appleProvider.signIn()).toMatchObject({ identityToken: "token", displayName: "Sam" });
   });
 
+  test("supplies the code with which the server can later revoke access", async () => {
+    signInAsync.mockResolvedValue({ identityToken: "token", authorizationCode: "code", fullName: null });
+
+    expect(await appleProvider.signIn()).toMatchObject({ authorizationCode: "code" });
+  });
+
   test("resolves to null when the user cancels", async () => {
     signInAsync.mockRejectedValue(Object.assign(new Error("Canceled"), { code: "ERR_REQUEST_CANCELED" }));
 
