@@ -14,11 +14,12 @@ use smallvec::SmallVec;
 
 pub use tag::Tag;
 
-const TABLES: [&str; 6] = [
+const TABLES: [&str; 7] = [
     include_str!("../../vocabulary/grammar.txt"),
     include_str!("../../vocabulary/calendar.txt"),
     include_str!("../../vocabulary/audience.txt"),
     include_str!("../../vocabulary/nouns.txt"),
+    include_str!("../../vocabulary/requests.txt"),
     include_str!("../../vocabulary/cues.txt"),
     include_str!("../../vocabulary/layout.txt"),
 ];
