@@ -119,6 +119,7 @@ impl Finder<'_> {
 
     /// Returns the event whose name `words` repeat most.
     fn find_named_event(&self, words: &[Token]) -> Option<&Draft> {
+        let text = &self.document.text;
         let rank = |(event, shared_count): &(&Draft, usize)| {
             (
                 *shared_count,
@@ -132,17 +133,12 @@ impl Finder<'_> {
                 !token.has(Tag::VENUE)
                     && event
                         .name
-                        .count_shared_words(&self.document.text, std::slice::from_ref(token))
+                        .count_shared_words(text, std::slice::from_ref(token))
                         > 0
             })
         };
         self.list_events()
-            .map(|event| {
-                (
-                    event,
-                    event.name.count_shared_words(&self.document.text, words),
-                )
-            })
+            .map(|event| (event, event.name.count_shared_words(text, words)))
             .filter(|(event, shared_count)| {
                 *shared_count > 0 && (event.sentence <= self.sentence || is_named_later(event))
             })
@@ -296,8 +292,11 @@ impl Finder<'_> {
     /// Reads the event or the thing ("milk account", "reading book") that `sentence` speaks of.
     fn read_subject_matter(&self, sentence: usize) -> Option<Name> {
         let (document, words) = (self.document, self.document.get_words(sentence));
-        let is_over =
-            document.sentences[sentence].has(Tag::DATE) && !document.has_future_date(sentence);
+        let own = &document.sentences[sentence];
+        if !own.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT) {
+            return None;
+        }
+        let is_over = own.has(Tag::DATE) && !document.has_future_date(sentence);
         let is_event = |phrase: &Range<usize>| {
             let tags = words[phrase.clone()].collect_tags();
             !is_over
@@ -313,9 +312,6 @@ impl Finder<'_> {
                         && !token.is_any(&["replacement", "donation"])
                 })
         };
-        if !document.sentences[sentence].has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT) {
-            return None;
-        }
         let event = find_event_phrase(words)
             .filter(|phrase| phrase.score >= 4)
             .map(|phrase| phrase.tokens)
