@@ -2,6 +2,8 @@
 
 use std::ops::Range;
 
+use serde::{Deserialize, Serialize};
+
 use crate::audience::Addressees;
 use crate::calendar::ResolvedDate;
 use crate::document::Document;
@@ -13,7 +15,7 @@ use crate::{Change, ItemType, Recurrence, ReviewReason};
 const MAX_TITLE_GROUP_LENGTH: usize = 14;
 
 /// Where an item's name was found.
-#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Hash, Serialize, Deserialize)]
 pub enum Support {
     /// Nothing in the text clearly names the item.
     Guess,

@@ -3,12 +3,13 @@
 use std::ops::Range;
 
 use chrono::{DateTime, NaiveDate, NaiveTime, Utc};
+use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 /// The lowest `confidence` at which an item with a matched child starts as confirmed.
 const CONFIRMATION_THRESHOLD: f32 = 0.8;
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
 pub enum LetterKind {
     Email,
     /// Text recognition output.
@@ -30,7 +31,7 @@ pub struct Letter<'a> {
     pub original_date: Option<NaiveDate>,
 }
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
 pub enum ItemType {
     Event,
     Deadline,

@@ -8,6 +8,7 @@ mod weekday;
 mod year;
 
 use chrono::{Datelike, Months, NaiveDate, Weekday};
+use serde::{Deserialize, Serialize};
 
 use self::arithmetic::{
     add_days, find_monday, find_month_end, find_weekday_from, find_weekday_of_month,
@@ -25,7 +26,7 @@ pub use tense::is_past_tense;
 const MAX_RANGE_DAYS: i64 = 200;
 
 /// How the text states a date.
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
 pub enum Basis {
     Calendar,
     /// "Week beginning 3 March".

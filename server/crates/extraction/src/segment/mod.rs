@@ -6,6 +6,8 @@ mod table;
 
 use std::ops::Range;
 
+use serde::{Deserialize, Serialize};
+
 use crate::token::{BULLET, Case, Gap, Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -15,7 +17,7 @@ const MAX_SALUTATION_TOKEN_COUNT: usize = 8;
 const MAX_RUN_IN_TOKEN_COUNT: usize = 6;
 const MAX_RUN_IN_LOOKAHEAD: usize = 16;
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
 pub enum Role {
     Subject,
     Salutation,
