@@ -23,8 +23,14 @@ pub struct Candidate<'a> {
 }
 
 impl Candidate<'_> {
+    /// Whether the phrase has a noun that the vocabulary lists as an event.
+    fn names_event(&self) -> bool {
+        let tags = self.words[self.phrase.tokens.clone()].collect_tags();
+        !self.phrase.prefix.is_empty() || tags.intersects(Tag::ANY_EVENT)
+    }
+
     /// Whether the phrase names two things: "Cake sale and forest day".
-    fn is_list(&self) -> bool {
+    pub fn is_list(&self) -> bool {
         let words = &self.words[self.phrase.tokens.clone()];
         words.iter().position(Token::is_and).is_some_and(|index| {
             words[..index]
@@ -100,11 +106,13 @@ pub fn list_candidates<'a>(
         .list_preceding(index, LOOKBACK_SENTENCE_COUNT)
         .zip(0..)
         .filter_map(move |(source, distance)| {
-            read_candidate(
-                document,
-                source,
-                rate_preceding(document, index, source, distance)?,
-            )
+            let bonus = rate_preceding(document, index, source, distance)?;
+            let mut candidate = read_candidate(document, source, bonus)?;
+            // Nearness alone does not let an ordinary noun outrank a heading or the subject.
+            if !candidate.names_event() {
+                candidate.phrase.score = candidate.phrase.score.min(CLEAR_SCORE - 1);
+            }
+            Some(candidate)
         });
     let next = (index + 1..document.sentences.len())
         .take(LOOKBACK_SENTENCE_COUNT)
@@ -116,7 +124,12 @@ pub fn list_candidates<'a>(
         .take(2)
         .take_while(move |&source| {
             !document.sentences[source].has(Tag::DATE)
-                && document.sentences[source].role != Role::Boilerplate
+                && match document.sentences[source].role {
+                    Role::Boilerplate => false,
+                    // A poster's date can stand above its title, but prose ends at the next heading.
+                    Role::Heading => is_row,
+                    _ => true,
+                }
         });
     let following = next.filter_map(move |source| {
         let is_below_date = opens_paragraph
@@ -160,11 +173,10 @@ fn is_masthead(document: &Document, heading: usize) -> bool {
             .take(6)
             .skip(2)
             .any(|later| later.role == Role::Salutation);
-    let is_list = sentence.has(Tag::LIST_HEADING)
-        && words
-            .iter()
-            .any(|token| token.is_plural && token.is("date"))
-        && !sentence.has(Tag::EVENT)
+    let is_list = words.iter().any(|token| {
+        (token.is_plural && token.is_any(&["date", "event"]))
+            || token.is_any(&["calendar", "diary", "key dates", "at a glance"])
+    }) && !sentence.has(Tag::EVENT)
         || words
             .iter()
             .any(|token| token.is_any(&["next week", "this week"]))
@@ -183,23 +195,32 @@ fn is_masthead(document: &Document, heading: usize) -> bool {
     let is_note = sentence.role == Role::Heading
         && !words[0].is_capitalised()
         && words[0].has(Tag::FUNCTION_WORD);
+    let is_topic_noun = |token: &Token| {
+        token.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT) && !token.is_any(&["class", "week"])
+    };
     let is_column_titles = words[0].is("date")
         && words.len() > 2
         && words
             .iter()
             .all(|token| token.is_word() && token.is_capitalised());
-    let is_list_title = words
-        .iter()
-        .all(|token| token.has(Tag::LIST_HEADING | Tag::FUNCTION_WORD) || !token.is_word());
+    // "Michaelmas Week 9".
+    let is_week_number = words
+        .windows(2)
+        .any(|pair| pair[0].is("week") && pair[1].as_count().is_some())
+        && !sentence.has(Tag::EVENT);
+    let is_list_title = words.iter().all(|token| {
+        token.has(Tag::LIST_HEADING | Tag::FUNCTION_WORD) || token.is("event") || !token.is_word()
+    });
     is_list
         || is_column_titles
+        || is_week_number
         || is_list_title
         || is_newsletter_subject
         || is_note
-        || !sentence.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT)
+        || !words.iter().any(is_topic_noun)
             && (names_school
                 || is_letterhead
-                || sentence.has(Tag::PUBLICATION | Tag::PERSON | Tag::HONORIFIC))
+                || sentence.has(Tag::PUBLICATION | Tag::PLATFORM | Tag::PERSON | Tag::HONORIFIC))
 }
 
 /// Returns what the heading above `sentence`, or else the subject, says that the text is about.
@@ -227,7 +248,9 @@ fn find_antecedent(words: &[Token]) -> Option<Phrase> {
         let is_known = !phrase.prefix.is_empty()
             || run.collect_tags().intersects(Tag::ANY_EVENT)
             || run[0].is_ing_form
-            || (phrase.tokens.start > 0 && run[0].is_capitalised());
+            || (phrase.tokens.start > 0
+                && run[0].is_capitalised()
+                && !run[run.len() - 1].has(Tag::SEASON));
         let floor = if run.collect_tags().contains(Tag::EVENT)
             && !run.collect_tags().intersects(Tag::SCHOOL_CALENDAR)
         {

@@ -34,6 +34,8 @@ pub struct Name {
     pub text: String,
     pub tags: Tag,
     stems: SmallVec<[Stem; 4]>,
+    /// The half of "Topic: detail" that stands for it inside another title.
+    short_text: Option<String>,
 }
 
 impl Name {
@@ -47,6 +49,7 @@ impl Name {
                 .take(3)
                 .map(pack_stem)
                 .collect(),
+            short_text: None,
         }
     }
 
@@ -64,7 +67,7 @@ impl Name {
     }
 
     pub fn push_name(&mut self, other: &Name) {
-        self.push_text(&other.text);
+        self.push_text(other.short_text.as_ref().unwrap_or(&other.text));
         self.tags |= other.tags;
         self.stems.extend_from_slice(&other.stems);
     }
@@ -76,8 +79,29 @@ impl Name {
 
     /// Appends a colon and `detail`.
     pub fn push_detail(&mut self, detail: &Name) {
+        self.short_text.get_or_insert_with(|| self.text.clone());
         self.text.push(':');
         self.push_name(detail);
+    }
+
+    /// Returns "`topic`: name". Inside another title the name stands alone.
+    pub fn prefix_topic(self, mut topic: Name) -> Name {
+        topic.push_detail(&self);
+        Name {
+            short_text: Some(self.text),
+            ..topic
+        }
+    }
+
+    /// Returns the "Chester Zoo" of "trip to Chester Zoo".
+    pub fn get_destination(&self) -> Option<&str> {
+        let (_, destination) = self.text.split_once(" to ")?;
+        self.tags.contains(Tag::TRIP).then_some(destination)
+    }
+
+    /// Whether the name has the form "Topic: detail".
+    pub fn has_detail(&self) -> bool {
+        self.short_text.is_some()
     }
 
     /// Appends "for" and `purpose`.
@@ -240,7 +264,7 @@ fn list_stems<'a>(text: &'a str, token: &Token) -> impl Iterator<Item = Stem> + 
 
 const fn pack_stem(word: &[u8]) -> Stem {
     let word = match word {
-        [stem @ .., b's' | b'S'] => stem,
+        [stem @ .., b'i', b'e', b's'] | [stem @ .., b'y' | b'Y' | b's' | b'S'] => stem,
         _ => word,
     };
     let (mut stem, mut index) = (0, 0);

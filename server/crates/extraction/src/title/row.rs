@@ -2,7 +2,9 @@
 
 use std::ops::Range;
 
-use super::phrase::{CLEAR_SCORE, Phrase, find_event_phrase, is_distinctive, is_event_modifier};
+use super::phrase::{
+    CLEAR_SCORE, Phrase, find_event_phrase, is_bracketed, is_distinctive, is_event_modifier,
+};
 use crate::token::{Gap, Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -15,12 +17,27 @@ const SLOGAN_SCORE: i32 = 3;
 
 /// Returns the cell of the row `words` that best names its event.
 pub fn find_row_phrase(words: &[Token]) -> Option<Phrase> {
-    list_cell_phrases(words).reduce(keep_better)
+    let rate_remark = |phrase: Phrase| {
+        let is_event = words[phrase.tokens.clone()]
+            .collect_tags()
+            .contains(Tag::EVENT);
+        if !is_event && is_bracketed(words, phrase.tokens.start) {
+            Phrase {
+                score: phrase.score.min(CLEAR_SCORE),
+                ..phrase
+            }
+        } else {
+            phrase
+        }
+    };
+    list_cell_phrases(words)
+        .map(rate_remark)
+        .reduce(keep_better)
 }
 
 fn list_cell_phrases(words: &[Token]) -> impl Iterator<Item = Phrase> {
     split_cells(words)
-        .filter(|cell| !is_place_cell(&words[cell.clone()]))
+        .filter(|cell| !is_place_cell(&words[cell.clone()]) && !is_time_remark(words, cell))
         .filter_map(|cell| score_cell(words, trim_cell(words, cell)))
 }
 
@@ -80,22 +97,7 @@ fn trim_cell(words: &[Token], mut cell: Range<usize>) -> Range<usize> {
         );
         (is_small_word && !token.has(Tag::EVENT))
             || token.is_punctuation()
-            || token.is_any(&[
-                "only",
-                "reminder",
-                "inclusive",
-                "all day",
-                "sorry",
-                "no",
-                "also",
-                "just",
-                "a reminder",
-                "just a reminder",
-                "quick reminder",
-                "don't forget",
-                "remember",
-            ])
-            || token.has(Tag::MERIDIEM)
+            || token.has(Tag::TITLE_PREFIX | Tag::MERIDIEM)
     };
     if words[cell.start].has(Tag::PAYMENT | Tag::FORM)
         && let Some(link) = cell.clone().take(3).find(|&index| words[index].is("for"))
@@ -140,21 +142,7 @@ fn trim_cell(words: &[Token], mut cell: Range<usize>) -> Range<usize> {
         cell.start += 1;
     }
     let is_trailing_noise = |token: &Token| {
-        token.is_any(&[
-            "arrangement",
-            "information",
-            "detail",
-            "letter",
-            "update",
-            "date",
-            "please",
-            "info",
-            "invoice",
-            "alert",
-            "process",
-            "notification",
-            "notice",
-        ]) || token.has(Tag::CANCEL | Tag::MOVE)
+        token.has(Tag::TITLE_SUFFIX | Tag::CANCEL | Tag::MOVE)
             || token
                 .as_number()
                 .is_some_and(|number| number.digit_count == 4)
@@ -231,9 +219,7 @@ fn score_cell(words: &[Token], cell: Range<usize>) -> Option<Phrase> {
     {
         6
     } else if distinctive_count > 0
-        || (tokens.len() > 1
-            && tokens[tokens.len() - 1].has(Tag::SITTING)
-            && !tokens[0].has(Tag::FUNCTION_WORD | Tag::GENERIC))
+        || (tokens.len() > 1 && tags.contains(Tag::SITTING) && !tokens[0].has(Tag::GENERIC))
     {
         CLEAR_SCORE
     } else if tokens
@@ -253,10 +239,16 @@ fn score_cell(words: &[Token], cell: Range<usize>) -> Option<Phrase> {
 
 /// Whether a cell says that school starts or stops: "Pupils return", "School closes", "Finish for summer".
 pub fn is_term_boundary(cell: &[Token]) -> bool {
+    if let [edge, day] = cell
+        && edge.is_any(&["first", "last", "final"])
+        && day.is("day")
+    {
+        return true;
+    }
     let tags = cell.collect_tags();
     let names_school_time = cell.iter().any(|token| {
         token.has(Tag::TERM | Tag::PERSON | Tag::SEASON)
-            || token.is_any(&["school", "year", "session"])
+            || token.is_any(&["school", "year", "session", "day"])
     });
     let is_change = tags.intersects(Tag::BREAK_UP | Tag::RETURN)
         || (tags.intersects(Tag::START | Tag::END) && names_school_time);
@@ -323,9 +315,16 @@ pub fn find_heading_phrase(words: &[Token]) -> Option<Phrase> {
     })
 }
 
+/// Whether `cell` only says where: "in the hall", "at the rugby club".
 fn is_place_cell(cell: &[Token]) -> bool {
+    let tags = cell.collect_tags();
+    let is_definite_place = cell.at(1).is("the") && cell[0].is("at");
     cell[0].is_any(&["in", "at"])
-        && !cell
-            .collect_tags()
-            .intersects(Tag::ANY_EVENT | Tag::CLAUSE_WORD)
+        && !tags.intersects(Tag::CLAUSE_WORD)
+        && (is_definite_place || !tags.intersects(Tag::ANY_EVENT))
+}
+
+/// Whether `cell` only says when, by another event: "(after the leavers' breakfast)".
+fn is_time_remark(words: &[Token], cell: &Range<usize>) -> bool {
+    words.before(cell.start, 1).is_symbol('(') && words[cell.start].has(Tag::BACKGROUND)
 }

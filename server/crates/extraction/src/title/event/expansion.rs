@@ -84,9 +84,7 @@ impl Namer<'_> {
         let words = self
             .document
             .get_words(self.document.sentences[self.mention.sentence].heading?);
-        let host = words.iter().position(|token| {
-            token.is_any(&["pta", "ptfa", "psa", "governor", "friend", "school council"])
-        })?;
+        let host = words.iter().position(|token| token.has(Tag::HOST))?;
         Some(Name::from_tokens(&self.document.text, &words[host..=host]))
     }
 }

@@ -163,7 +163,11 @@ impl Namer<'_> {
             let is_other_topic = !is_title
                 && (support == Support::Guess
                     || self.is_taken(&name)
-                    || !name.tags.intersects(Tag::ANY_EVENT));
+                    || !name.tags.intersects(Tag::ANY_EVENT)
+                    || !(own.tags.contains(Tag::SUBSIDIARY)
+                        || self
+                            .document
+                            .share_paragraph(best.source, self.mention.sentence)));
             if is_occasion && !is_other_topic {
                 // "Performance" under the heading "Nativity" is a "Nativity performance".
                 name.push_name(&own);
@@ -263,11 +267,29 @@ impl Namer<'_> {
             .then(|| line.to_name(document))
     }
 
+    /// Whether `source` is prose in another paragraph, which has a date of its own.
+    fn is_in_other_event_paragraph(&self, source: usize) -> bool {
+        let document = self.document;
+        document.sentences[source].role == Role::Prose
+            && !document.share_paragraph(source, self.mention.sentence)
+            && self
+                .earlier
+                .iter()
+                .rev()
+                .take(4)
+                .any(|event| document.share_paragraph(event.sentence, source))
+    }
+
     /// Returns the best name that the context offers. One that an earlier event has counts for less.
     pub(super) fn choose_candidate(&self) -> Option<(Name, Candidate<'_>)> {
         let candidates = list_candidates(self.document, self.mention)
             .filter(|candidate| candidate.phrase.score >= DESCRIPTIVE_SCORE);
-        let named = candidates.map(|candidate| (candidate.to_name(self.document), candidate));
+        let named = candidates
+            .map(|candidate| (candidate.to_name(self.document), candidate))
+            .filter(|(name, candidate)| {
+                !(self.is_in_other_event_paragraph(candidate.source)
+                    && self.has_other_content(name))
+            });
         let rank = |(name, candidate): &(Name, Candidate)| {
             let is_title = matches!(
                 self.document.sentences[candidate.source].role,

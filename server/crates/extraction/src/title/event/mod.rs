@@ -2,6 +2,7 @@
 
 mod expansion;
 mod fallback;
+mod topic;
 
 use std::ops::Range;
 
@@ -46,7 +47,7 @@ pub fn name_event(document: &Document, mention: &Mention, earlier: &[Draft]) -> 
         earlier,
         is_row: sentence.role != Role::Prose,
     };
-    let mut found = namer.find_name()?;
+    let mut found = namer.add_topic(namer.find_name()?);
     // A "holiday club" is no closure.
     if found.name.tags.contains(Tag::CLOSURE) && !is_closure(&found.name.text) {
         found.name.tags.remove(Tag::CLOSURE);
@@ -115,7 +116,7 @@ impl Namer<'_> {
         })
     }
 
-    /// Returns the best cell of the row. Outside a list, one with no known event in it is only a remark.
+    /// Returns the best cell of the row. Outside a list, a venue or a cell with no known event is only a remark.
     fn choose_cell(&self) -> Option<Phrase> {
         let cell = find_row_phrase(self.words)?;
         let is_listed = self.document.kind == LetterKind::Text
@@ -123,7 +124,13 @@ impl Namer<'_> {
         let is_remark = cell.score == CLEAR_SCORE
             && !is_listed
             && !self.words[cell.tokens.start].is_capitalised();
-        Some(if is_remark {
+        let is_venue = !is_listed
+            && self.words[cell.tokens.clone()]
+                .split_last()
+                .is_some_and(|(last, lead)| {
+                    last.has(Tag::VENUE) && !lead.collect_tags().intersects(Tag::ANY_EVENT)
+                });
+        Some(if is_remark || is_venue {
             Phrase { score: 1, ..cell }
         } else {
             cell
@@ -197,9 +204,9 @@ impl Namer<'_> {
                     document.get_words(self.mention.sentence),
                 )
                 .filter(|name| {
-                    !(follows_activity
-                        && (name.text.starts_with("Start")
-                            || name.text.starts_with("School finishes (")))
+                    let is_implied = name.text.starts_with("Start")
+                        || name.text.starts_with("School finishes (");
+                    !(is_implied && (follows_activity || self.find_section_event().is_some()))
                 })
             })
             .or_else(|| opens_booking.then(|| self.name_booking_opening()))

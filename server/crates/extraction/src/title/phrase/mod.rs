@@ -239,6 +239,14 @@ pub fn list_event_phrases(words: &[Token]) -> impl Iterator<Item = Phrase> {
         .chain(find_slogan_name(words))
 }
 
+/// Whether the token at `index` is inside round brackets.
+pub fn is_bracketed(words: &[Token], index: usize) -> bool {
+    words[..index]
+        .iter()
+        .rfind(|token| token.is_any_symbol(&['(', ')']))
+        .is_some_and(|token| token.is_symbol('('))
+}
+
 /// Returns the word before the phrase at `start`, past its determiner, adjectives and group.
 pub fn find_governor(words: &[Token], start: usize) -> &Token {
     words.before(start, count_determiners(words, start) + 1)
@@ -287,8 +295,12 @@ fn find_activity(words: &[Token]) -> Option<Phrase> {
                 && !(token.has(Tag::TIME) && words[start].is_ing_form)
         })
         .count();
-    let end = (start..start + length).rfind(|&index| !words[index].has(Tag::FUNCTION_WORD))? + 1;
-    (end > start + 1).then_some(Phrase {
+    let last_noun = (start + 1..start + length).rfind(|&index| is_nominal(words, index))?;
+    let end = find_phrase_end(words, last_noun);
+    let has_object = words[start + 1..end]
+        .iter()
+        .any(|token| is_distinctive(token) || token.has(Tag::PERSON));
+    has_object.then_some(Phrase {
         prefix: "",
         tokens: start..end,
         score: 4,

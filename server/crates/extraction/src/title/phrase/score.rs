@@ -88,6 +88,11 @@ pub(super) fn score_phrase(words: &[Token], tokens: Range<usize>) -> Phrase {
     } else {
         tokens.end
     };
+    // In "the Garden Club have planned a quiz" the singular noun is a body of people.
+    let is_body = !run[head].is_plural
+        && run[head].is_any(&["club", "choir", "orchestra", "parent council", "forum"])
+        && words.at(end).is_any(&["have", "are"]);
+    score -= 3 * i32::from(is_body);
     score -= 2 * i32::from(is_modifier) + 2 * i32::from(governor.is_symbol('('));
     score -= if governor.has(Tag::BACKGROUND) {
         4
@@ -114,15 +119,13 @@ fn score_headless_phrase(words: &[Token], tokens: Range<usize>, is_named: bool) 
         || words.before(tokens.start, 2).has(Tag::HONORIFIC)
             && words.before(tokens.start, 1).is_symbol('.');
     let is_venue = run.collect_tags().contains(Tag::VENUE) && is_destination(words, &tokens);
+    let journey = if find_governor(words, tokens.start).has(Tag::PREPOSITION) {
+        "trip to"
+    } else {
+        "visit to"
+    };
     let (prefix, score) = if is_venue {
-        (
-            if find_governor(words, tokens.start).is("to") {
-                "trip to"
-            } else {
-                "visit to"
-            },
-            CLEAR_SCORE,
-        )
+        (journey, CLEAR_SCORE)
     } else if is_person
         || (run[run.len() - 1].has(Tag::PERSON) && !is_visitor(words, tokens.end))
         || !run.iter().any(is_distinctive)
@@ -133,14 +136,7 @@ fn score_headless_phrase(words: &[Token], tokens: Range<usize>, is_named: bool) 
     {
         ("", 0)
     } else if is_destination(words, &tokens) {
-        (
-            if find_governor(words, tokens.start).is("to") {
-                "trip to"
-            } else {
-                "visit to"
-            },
-            CLEAR_SCORE,
-        )
+        (journey, CLEAR_SCORE)
     } else if find_governor(words, tokens.start).is_any(&["welcome", "welcoming", "joined by"]) {
         ("visit from", CLEAR_SCORE)
     } else if is_visitor(words, tokens.end) {
@@ -216,15 +212,20 @@ pub(super) fn rate_position(words: &[Token], phrase: Phrase) -> Phrase {
             })
             && words[..date].collect_tags().intersects(Tag::ANY_EVENT)
     });
-    let is_season = governor.is_any(&["in", "of", "for"])
+    // "In half term" and "into the holidays" only say when something else happens.
+    let is_season = governor.has(Tag::PREPOSITION)
         && words[start..end].collect_tags().contains(Tag::CLOSURE)
-        && !words
-            .collect_tags()
-            .intersects(Tag::SHUT | Tag::CLOSE | Tag::END)
-        && words.at(0).has(Tag::PRONOUN);
+        && if governor.is_any(&["of", "for", "on", "as"]) {
+            words.at(0).has(Tag::PRONOUN)
+                && !words
+                    .collect_tags()
+                    .intersects(Tag::SHUT | Tag::CLOSE | Tag::END)
+        } else {
+            governor.is_any(&["in", "into"])
+        };
     let score = match phrase.score {
         score if is_in_later_clause || is_season => score - 4,
-        score if is_kit => score,
+        score if is_kit || (governor.has(Tag::BACKGROUND) && !governor.is("as")) => score,
         score if has_event_noun && score >= 3 => {
             score
                 + i32::from((is_tied || is_topic) && score >= 4)
@@ -277,8 +278,16 @@ fn is_destination(words: &[Token], tokens: &Range<usize>) -> bool {
     };
     let follows_travel =
         words[governor].is("to") && (governor.saturating_sub(4)..governor).any(is_travel);
+    // "Year 1 will spend the day at the farm", "Year 8 are out at the heritage centre".
+    let is_day_out = words[governor].is_any(&["at", "down", "round", "around"])
+        && run[run.len() - 1].has(Tag::VENUE)
+        && !words[..governor].collect_tags().contains(Tag::EVENT)
+        && words[..governor]
+            .iter()
+            .any(|token| token.is_any(&["spend", "spending", "going", "out"]));
     is_place
         && (follows_travel
+            || is_day_out
             || (words[governor].is_any(&["visit", "visiting"]) && is_verb(words, governor)))
 }
 

@@ -48,19 +48,7 @@ pub fn name_term(document: &Document, mention: &Mention, words: &[Token]) -> Opt
 pub fn find_term_name(words: &[Token]) -> Option<Range<usize>> {
     let start = words.iter().position(Token::is_word)?;
     let is_part = |token: &&Token| {
-        token.is_any(&[
-            "term",
-            "autumn",
-            "spring",
-            "summer",
-            "michaelmas",
-            "lent",
-            "trinity",
-            "first",
-            "second",
-            "third",
-            "winter",
-        ]) || token.as_count().is_some_and(|count| count <= 6)
+        token.has(Tag::TERM_NAME) || token.as_count().is_some_and(|count| count <= 6)
     };
     let end = start + words[start..].iter().take_while(is_part).count();
     let is_whole = words[end..].iter().all(|token| {
