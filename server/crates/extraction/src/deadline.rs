@@ -6,9 +6,9 @@ use crate::audience::{AudienceReader, Subject};
 use crate::calendar::Basis;
 use crate::detail::{amount, time};
 use crate::document::Document;
-use crate::draft::{Draft, Support};
+use crate::draft::{Draft, Support, get_neighbours};
 use crate::mention::Mention;
-use crate::purpose::find_purpose;
+use crate::purpose::{Purpose, find_purpose};
 use crate::segment::Role;
 use crate::title::{CLEAR_SCORE, Name, Request, find_topic, read_candidate, read_request};
 use crate::token::TokenSlice;
@@ -26,6 +26,9 @@ pub fn draft_deadline(
     events: &[Draft],
 ) -> Option<Draft> {
     let request = read_deadline_request(document, mention);
+    if is_condition(document, mention) || is_event_kit(&request, mention, events) {
+        return None;
+    }
     let draft = draft_request(
         document,
         audience,
@@ -50,6 +53,33 @@ pub fn draft_deadline(
             .or_else(|| change::read_move(document, mention)),
         ..draft
     })
+}
+
+/// Whether the date only says who is concerned: "If your child is four by 31 August".
+fn is_condition(document: &Document, mention: &Mention) -> bool {
+    let lead = mention.get_lead(document);
+    lead.at(0).has(Tag::CONDITION)
+        && lead.collect_tags().contains(Tag::PERSON | Tag::AUXILIARY)
+        && !lead.iter().any(|token| {
+            token.has(Tag::ACTION | Tag::OBJECT | Tag::PAYMENT | Tag::REQUEST | Tag::DUE)
+                || token.is_symbol(',')
+        })
+}
+
+/// Whether `request` only says what to bring on the day of one of `events`.
+fn is_event_kit(request: &Request, mention: &Mention, events: &[Draft]) -> bool {
+    let is_brought = matches!(request.verb, "Bring in" | "Send in" | "Provide")
+        && !request.is_payment
+        && !request.has_object(Tag::OBJECT)
+        && !mention.has(Tag::BY | Tag::DUE);
+    is_brought
+        && get_neighbours(events, mention.sentence)
+            .iter()
+            .any(|event| {
+                event
+                    .date
+                    .is_some_and(|date| date.start == mention.date.start)
+            })
 }
 
 fn read_deadline_request(document: &Document, mention: &Mention) -> Request {
@@ -104,65 +134,140 @@ pub fn draft_request(
     events: &[Draft],
 ) -> Option<Draft> {
     let purpose = find_purpose(document, request, sentence, clause.clone(), events);
-    let tags = document.tokens[clause.clone()].collect_tags();
-    let is_purchase = request.is_purchase() || tags.contains(Tag::BOOKING);
-    let amount_pence = amount::find_own_amount(document, clause.clone()).or_else(|| {
-        is_purchase.then(|| {
-            amount::find_nearby_amount(
-                document,
-                sentence,
-                request,
-                purpose.as_ref().and_then(|purpose| purpose.sentence),
-            )
-        })?
-    });
-    let mut name = request.to_name(amount_pence, purpose.as_ref().map(|purpose| &purpose.name))?;
-    if let Some(section) = find_section_name(document, sentence)
-        .filter(|section| !name.is_related(section) && name.has_room_for(section))
-    {
-        name.push_purpose(&section);
-    }
+    let purpose = purpose.as_ref();
+    let amount_pence = find_amount(document, request, sentence, clause.clone(), purpose);
+    let support = rate_support(
+        request,
+        purpose,
+        document.tokens[clause.clone()].collect_tags(),
+    );
+    let mut name = request.to_name(amount_pence, purpose.map(|purpose| &purpose.name))?;
+    add_context(document, request, sentence, purpose, support, &mut name);
     let subject = Subject::from_clause(sentence, clause.clone());
-    let event_addressees = purpose
-        .as_ref()
-        .and_then(|purpose| purpose.addressees.clone());
     let addressees = audience
         .read_own(&subject)
-        .or(event_addressees)
+        .or_else(|| purpose?.addressees.clone())
         .unwrap_or_else(|| audience.read_context(&subject));
+    Some(Draft {
+        amount_pence,
+        support,
+        ..Draft::new(ItemType::Todo, name, sentence, clause, addressees)
+    })
+}
+
+fn find_amount(
+    document: &Document,
+    request: &Request,
+    sentence: usize,
+    clause: Range<usize>,
+    purpose: Option<&Purpose>,
+) -> Option<i32> {
+    let tags = document.tokens[clause.clone()].collect_tags();
+    // The price goes in with the slip, unless the letter gives it a date of its own.
+    let is_slip_with_price = || {
+        let is_slip = request.has_object(Tag::FORM) || request.object.is_none();
+        is_slip
+            && !request.is_specific
+            && matches!(request.verb, "" | "Return" | "Sign")
+            && !has_payment_date(document, sentence)
+    };
+    let own_amount = amount::find_own_amount(document, clause);
+    own_amount
+        .filter(|_| request.is_purchase() || request.states_cost)
+        .or_else(|| {
+            let is_priced =
+                request.is_purchase() || tags.contains(Tag::BOOKING) || is_slip_with_price();
+            let event_sentence = purpose.and_then(|purpose| purpose.sentence);
+            is_priced
+                .then(|| amount::find_nearby_amount(document, sentence, request, event_sentence))?
+        })
+}
+
+/// Whether the text around `sentence` says when to pay.
+fn has_payment_date(document: &Document, sentence: usize) -> bool {
+    let preceding = document.list_preceding(sentence, BILL_SENTENCE_COUNT);
+    let following = document.list_following(sentence, BILL_SENTENCE_COUNT);
+    preceding.chain(following).any(|index| {
+        let other = &document.sentences[index];
+        other.has(Tag::PAYMENT | Tag::AMOUNT | Tag::COST)
+            && other.has(Tag::BY | Tag::DUE)
+            && other.has(Tag::DATE)
+    })
+}
+
+fn rate_support(request: &Request, purpose: Option<&Purpose>, clause_tags: Tag) -> Support {
     let is_known_object = request.is_payment
-        || request.object.as_ref().is_none_or(|object| {
-            object
-                .tags
-                .intersects(Tag::OBJECT | Tag::KIT | Tag::PAYMENT | Tag::ANY_EVENT)
-        });
+        || request.object.is_none()
+        || request.has_object(Tag::OBJECT | Tag::KIT | Tag::PAYMENT | Tag::ANY_EVENT);
     let lacks_object = request.object.is_none()
         && !request.is_payment
         && matches!(
             request.verb,
             "Send in" | "Hand in" | "Bring in" | "Provide" | "Collect"
         );
-    let is_identified = request.is_specific
-        || (!lacks_object && purpose.as_ref().is_some_and(|purpose| purpose.is_certain));
-    let support = match (request.is_clear(), is_known_object && is_identified) {
+    let is_identified =
+        request.is_specific || (!lacks_object && purpose.is_some_and(|purpose| purpose.is_certain));
+    match (request.is_clear(), is_known_object && is_identified) {
         (true, true) => Support::Own,
-        (false, true) if tags.intersects(Tag::DUE | Tag::CLOSE) => Support::Context,
+        (false, true) if clause_tags.intersects(Tag::DUE | Tag::CLOSE) => Support::Context,
         (true, false) => Support::Likely,
         (false, _) => Support::Guess,
-    };
-    // A request that is unclear says at least which letter it came from.
-    if support <= Support::Likely
-        && let Some(topic) = find_topic(document, sentence)
-        && !name.is_related(&topic)
-        && name.has_room_for(&topic)
-    {
-        name.push_text(&format!("({})", topic.text));
     }
-    Some(Draft {
-        amount_pence,
-        support,
-        ..Draft::new(ItemType::Todo, name, sentence, clause, addressees)
-    })
+}
+
+/// Adds the matter that `request` belongs to, since its title `name` stands alone in a plan.
+fn add_context(
+    document: &Document,
+    request: &Request,
+    sentence: usize,
+    purpose: Option<&Purpose>,
+    support: Support,
+    name: &mut Name,
+) {
+    if let Some(section) = find_section_name(document, sentence) {
+        return push_context(name, &section);
+    }
+    let is_doubtful = support <= Support::Likely;
+    let is_other_matter = request.is_specific
+        && (request.is_payment
+            || document.sentences[sentence].has(Tag::ASIDE)
+            || (request.verb == "Return" && !request.has_object(Tag::FORM)));
+    let names_event = name.tags.contains(Tag::EVENT);
+    if !is_doubtful && (is_other_matter || names_event) {
+        return;
+    }
+    let event = purpose
+        .filter(|purpose| purpose.is_certain && purpose.sentence.is_some())
+        .map(|purpose| purpose.name.clone())
+        .filter(|event| !name.is_related(event));
+    let is_concrete = |topic: &Name| {
+        topic
+            .tags
+            .intersects(Tag::ANY_EVENT | Tag::OBJECT | Tag::KIT | Tag::VENUE)
+    };
+    let topic = || {
+        find_topic(document, sentence)
+            .filter(|topic| is_doubtful || !request.is_specific || is_concrete(topic))
+    };
+    if let Some(context) = event.or_else(topic) {
+        push_context(name, &context);
+    }
+}
+
+/// Appends the text of `context` to `name` where it adds something and there is room.
+/// Its stems are left out, so that two requests for one event do not count as the same.
+fn push_context(name: &mut Name, context: &Name) {
+    let is_repeat = name.is_related(context)
+        || name.text.contains(&context.text)
+        || (name.tags & context.tags).contains(Tag::PAYMENT);
+    if is_repeat || !name.has_room_for(context) {
+        return;
+    }
+    if context.tags.intersects(Tag::ANY_EVENT) && !name.text.contains(" for ") {
+        name.push_text(&format!("for {}", context.text));
+    } else {
+        name.push_text(&format!("({})", context.text));
+    }
 }
 
 /// Returns the heading of the newsletter section that `sentence` is in: "Hampers".

@@ -7,8 +7,8 @@ use crate::document::Document;
 use crate::draft::{Draft, Support, get_neighbours};
 use crate::segment::Role;
 use crate::title::{
-    CLEAR_SCORE, Name, Request, find_event_phrase, find_governor, find_noun_phrases, find_topic,
-    is_distinctive, read_candidate,
+    CLEAR_SCORE, Name, PLAIN_OBJECT, Request, find_event_phrase, find_governor, find_noun_phrases,
+    find_topic, is_distinctive, read_candidate,
 };
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
@@ -282,7 +282,7 @@ impl Finder<'_> {
                 && !run
                     .collect_tags()
                     .intersects(Tag::SCHOOL_CALENDAR | Tag::FORM | Tag::SEASON)
-                && !run[run.len() - 1].is("replacement")
+                && !run[run.len() - 1].has(Tag::SUBSTITUTE | Tag::CONTAINER)
         };
         find_noun_phrases(words)
             .find(is_purpose)
@@ -293,7 +293,12 @@ impl Finder<'_> {
     fn read_subject_matter(&self, sentence: usize) -> Option<Name> {
         let (document, words) = (self.document, self.document.get_words(sentence));
         let own = &document.sentences[sentence];
-        if !own.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT) {
+        let is_history = sentence != self.sentence
+            && !own.has(Tag::DUE | Tag::DEBT)
+            && words
+                .iter()
+                .any(|token| token.is_any(&["last year", "last term"]));
+        if is_history || !own.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT) {
             return None;
         }
         let is_over = own.has(Tag::DATE) && !document.has_future_date(sentence);
@@ -308,8 +313,9 @@ impl Finder<'_> {
             run.collect_tags().intersects(Tag::OBJECT | Tag::PAYMENT)
                 && run.iter().any(|token| {
                     is_distinctive(token)
-                        && !token.has(Tag::FORM | Tag::BOOKING | Tag::PAYMENT)
-                        && !token.is_any(&["replacement", "donation"])
+                        && !token.has(PLAIN_OBJECT)
+                        && !token.is("donation")
+                        && token.term.object_label != "Update"
                 })
         };
         let event = find_event_phrase(words)

@@ -5,7 +5,7 @@ use crate::calendar::Basis;
 use crate::document::Document;
 use crate::mention::Mention;
 use crate::segment::Role;
-use crate::title::is_verb;
+use crate::title::{is_action, is_verb};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -23,7 +23,8 @@ pub fn is_deadline(document: &Document, mention: &Mention, preposition: &Token) 
                 .get_lead(document)
                 .collect_tags()
                 .intersects(Tag::ARRIVAL | Tag::RETURN | Tag::END);
-        return !is_arrival || mention.has(OBJECT_OR_MONEY);
+        let has_thing_subject = document.get_words(mention.sentence)[0].has(OBJECT_OR_MONEY);
+        return !is_arrival || mention.has(OBJECT_OR_MONEY) || has_thing_subject;
     }
     let is_opening = mention.has(Tag::START) || preposition.is("from");
     (mention.has(Tag::DUE) && is_due(words))
@@ -49,10 +50,22 @@ fn is_due(words: &[Token]) -> bool {
             let (token, next) = (&words[index], words.at(index + 1));
             let is_last_school_day =
                 token.term.text.ends_with("day for") && next.has(Tag::GROUP | Tag::PERSON);
-            let is_homecoming =
-                token.is("due back") && words.before(index, 2).has(Tag::PERSON | Tag::GROUP);
-            !(is_last_school_day || is_homecoming || next.has(Tag::ON_THE_DAY))
+            let is_on_the_day = next.term.tags.contains(Tag::ON_THE_DAY | Tag::ADVERB);
+            let is_visit =
+                token.is_any(&["due", "due in", "due back"]) && has_person_subject(words, index);
+            !(is_last_school_day || is_visit || is_on_the_day)
         })
+}
+
+/// Whether the subject of the verb at `verb` is a person or a class, and not a thing.
+fn has_person_subject(words: &[Token], verb: usize) -> bool {
+    let subject = words[..verb].iter().rposition(|token| {
+        !token.has(Tag::AUXILIARY | Tag::MODAL | Tag::ADVERB) || token.has(Tag::PRONOUN)
+    });
+    subject.is_some_and(|index| {
+        words[index].has(Tag::PERSON | Tag::GROUP | Tag::EVERYONE)
+            && !words[..index].collect_tags().intersects(OBJECT_OR_MONEY)
+    })
 }
 
 /// "Bookings close on", "sales end on".
@@ -63,25 +76,16 @@ fn is_closing(document: &Document, mention: &Mention) -> bool {
             (pair[0].has(Tag::BOOKING) || (pair[0].is("sale") && pair[0].is_plural))
                 && pair[1].has(Tag::END)
         });
-    let is_holiday = mention.has(Tag::CLOSURE) && !mention.has(Tag::BOOKING);
+    let is_holiday = mention.has(Tag::CLOSURE)
+        && !mention.has(Tag::BOOKING)
+        && !mention
+            .get_lead(document)
+            .collect_tags()
+            .contains(Tag::FORM);
     let takes_responses = || {
         document.sentences[mention.sentence]
             .has(Tag::OBJECT | Tag::PLATFORM | Tag::PAYMENT | Tag::ACTION)
-            || words.iter().any(|token| {
-                token.is_any(&[
-                    "sale",
-                    "selling",
-                    "shop",
-                    "list",
-                    "window",
-                    "link",
-                    "website",
-                    "consultation",
-                    "competition",
-                    "vote",
-                    "ballot",
-                ])
-            })
+            || mention.has(Tag::CLOSABLE)
     };
     (mention.has(Tag::CLOSE) || is_sale_end)
         && !is_holiday
@@ -95,7 +99,7 @@ fn is_open_until(document: &Document, mention: &Mention, preposition: &Token) ->
     let is_offer = || {
         has_action(words)
             || mention.has(Tag::PAYMENT)
-            || mention.tags.contains(Tag::OBJECT | Tag::MODAL)
+            || (mention.has(Tag::OBJECT) && mention.has(Tag::MODAL | Tag::NEGATION))
             || words
                 .iter()
                 .any(|token| token.is_any(&["can", "may", "have"]))
@@ -177,8 +181,42 @@ fn is_errand(document: &Document, mention: &Mention, preposition: &Token) -> boo
         .iter()
         .any(|token| token.is_word() && !token.has(Tag::FUNCTION_WORD));
     let is_delivery = mention.date.end.is_none()
-        && (is_needed_for || is_hand_in(if has_own_lead { lead } else { words }));
+        && (is_needed_for
+            || is_hand_in(if has_own_lead { lead } else { words })
+            || is_thing_arriving(lead)
+            || is_asked_to_bring(lead));
     is_delivery || ((is_task || is_expected_in) && !mention.has(Tag::KIT | Tag::TIME))
+}
+
+/// Whether `lead` says that a thing has to get to school: "the boxes should come in on".
+fn is_thing_arriving(lead: &[Token]) -> bool {
+    let Some(verb) = lead.iter().rposition(|token| token.has(Tag::DELIVERY)) else {
+        return false;
+    };
+    let tags = lead.collect_tags();
+    let is_obliged = lead[..verb]
+        .iter()
+        .any(|token| token.has(Tag::REQUEST) || token.is("should"));
+    let is_thing =
+        tags.intersects(OBJECT_OR_MONEY) || lead[..verb].iter().any(|token| token.is("it"));
+    is_obliged && is_thing && !has_person_subject(lead, verb) && !tags.intersects(Tag::NOTICE)
+}
+
+/// Whether `lead` asks for a thing on a day for which it names no event: "please send a carrier bag on".
+fn is_asked_to_bring(lead: &[Token]) -> bool {
+    let Some(verb) = lead.iter().rposition(|token| {
+        token.has(Tag::ACTION) && matches!(token.term.label, "Send in" | "Bring in")
+    }) else {
+        return false;
+    };
+    let object_tags = lead[verb + 1..].collect_tags();
+    let is_thing = lead.at(verb + 1).is_any(&["a", "an", "some"]) || object_tags.contains(Tag::KIT);
+    is_thing
+        && is_action(lead, verb)
+        && !lead
+            .collect_tags()
+            .intersects(Tag::ANY_EVENT | Tag::NOTICE | Tag::AMOUNT)
+        && !object_tags.contains(Tag::PERSON)
 }
 
 /// Whether `words` ask for something to be returned, paid or handed in, and name no event for it.
@@ -186,9 +224,10 @@ fn is_hand_in(words: &[Token]) -> bool {
     let is_handing = |index: usize| {
         let token = &words[index];
         let is_return = token.has(Tag::RETURN)
-            && words
-                .iter()
-                .any(|token| token.has(Tag::OBJECT) && !token.has(Tag::BOOKING));
+            && (words.at(index + 1).is_any(&["it", "them"])
+                || words
+                    .iter()
+                    .any(|token| token.has(Tag::OBJECT) && !token.has(Tag::BOOKING)));
         is_return
             || (token.has(Tag::ACTION)
                 && (index == 0 || is_verb(words, index))
@@ -199,9 +238,9 @@ fn is_hand_in(words: &[Token]) -> bool {
     };
     let tags = words.collect_tags();
     let is_delivery_only = || {
-        words
-            .iter()
-            .any(|token| matches!(token.term.label, "Return" | "Hand in" | "Submit"))
+        words.iter().any(|token| {
+            token.is("return") || matches!(token.term.label, "Return" | "Hand in" | "Submit")
+        })
     };
     let is_bring_row = words
         .iter()

@@ -43,8 +43,13 @@ fn list_costs(words: &[Token]) -> impl Iterator<Item = usize> + Clone {
             && !is_former(words, index)
             && !is_group_total(words, index)
             && !is_in_price_range(words, index)
-            && !words.at(index + 1).is("buy")
+            && !words.at(index + 1).is_any(&["buy", "more", "extra"])
     })
+}
+
+/// Whether `words` state a sum that a family pays.
+pub fn has_cost(words: &[Token]) -> bool {
+    list_costs(words).next().is_some()
 }
 
 /// Whether the amount at `index` no longer holds or is taken off: "reduced from £16", "less £50".
@@ -117,7 +122,8 @@ fn is_asked_for(words: &[Token], index: usize) -> bool {
 fn is_rate(words: &[Token], index: usize) -> bool {
     let (next, unit) = (words.at(index + 1), words.at(index + 2));
     next.is_any(&["a day", "per day", "each week"])
-        || (next.is_any(&["a", "per", "each"]) && unit.is_any(&["week", "session", "lesson"]))
+        || (next.is_any(&["a", "per", "each"])
+            && unit.is_any(&["week", "session", "lesson", "time", "hour", "strip"]))
 }
 
 /// Whether `words` ask for a part of a price: "the rest", "the first payment", "what you still owe".
@@ -166,22 +172,12 @@ fn choose_cost(words: &[Token]) -> Option<i32> {
             .take(3)
             .take_while(|token| token.is_word())
             .any(|token| {
-                token.has(Tag::DUE) || token.is_any(&["outstanding", "remaining", "owing", "left"])
+                token.has(Tag::DUE | Tag::DEBT) || token.is_any(&["remaining", "left", "in total"])
             });
         is_per_child(words, *index)
             || is_asked_for(words, *index)
             || is_owed
-            || words.before(*index, 1).is_any(&[
-                "to",
-                "just",
-                "only",
-                "so",
-                "now",
-                "total",
-                "leave",
-                "leaving",
-                "remaining",
-            ])
+            || words.before(*index, 1).has(Tag::FINAL_SUM)
     };
     words[costs.into_iter().find(is_chosen)?].as_amount()
 }
@@ -249,10 +245,11 @@ pub fn find_nearby_amount(
             && request.payment_stage.is_none()
             && !asks_for_part(words)
             && !other.has(Tag::DUE);
-        let is_history =
-            other.has(Tag::SETTLED) || (other.has(Tag::PAST) && !other.has(Tag::COST | Tag::DUE));
+        let is_history = !other.has(Tag::DEBT)
+            && (other.has(Tag::SETTLED)
+                || (other.has(Tag::PAST) && !other.has(Tag::COST | Tag::DUE)));
         other.has(Tag::AMOUNT)
-            && list_costs(words).next().is_some()
+            && has_cost(words)
             && is_right_stage
             && !(is_other_payment || is_rate || is_whole_price || is_history)
     };
@@ -268,10 +265,7 @@ pub fn find_nearby_amount(
     };
     let states_share = |index: &usize| {
         let words = document.get_words(*index);
-        let is_debt = words
-            .iter()
-            .any(|token| token.is_any(&["owe", "owing", "arrears", "overdrawn"]));
-        (is_debt
+        (document.sentences[*index].has(Tag::DEBT)
             || list_costs(words).any(|cost| is_asked_for(words, cost) || is_per_child(words, cost)))
             && is_price(index)
     };
@@ -280,7 +274,7 @@ pub fn find_nearby_amount(
         .take(MAX_BREAKDOWN_LENGTH)
         .find(states_share)
         .or_else(|| priced.clone().take(MAX_BREAKDOWN_LENGTH).find(is_price))
-        .or_else(|| priced.next())?;
+        .or_else(|| priced.next().filter(|_| request.is_purchase()))?;
     choose_cost(document.get_words(index))
 }
 
@@ -294,9 +288,13 @@ pub fn find_amount_on_the_day(
     let clause = &document.tokens[clause];
     let is_collected = |words: &&[Token]| {
         let tags = words.collect_tags();
+        let is_advance_ticket = words.iter().any(|token| token.is("ticket"))
+            && !words
+                .iter()
+                .any(|token| token.term.tags.contains(Tag::ON_THE_DAY | Tag::ADVERB));
         (tags | name_tags).contains(Tag::ON_THE_DAY)
             && !tags.intersects(Tag::PLATFORM | Tag::BY)
-            && !words.iter().any(|token| token.is("ticket"))
+            && !is_advance_ticket
             || (name_tags.contains(Tag::PREPARATION | Tag::SCHOOL_WIDE)
                 && !tags.intersects(Tag::BY))
     };

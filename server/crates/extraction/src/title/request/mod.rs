@@ -1,27 +1,33 @@
 //! Reads what a deadline or to-do asks a parent to do, and words it as a title.
 
+mod action;
+mod antecedent;
 mod object;
 mod wording;
 
 use std::ops::Range;
 
 use super::Name;
-use super::phrase::{find_noun_phrases, is_distinctive, is_verb};
+use super::phrase::is_distinctive;
+use crate::detail::amount::has_cost;
 use crate::document::Document;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
-use object::find_object;
+use action::{find_action, get_action_label, has_new_object, is_pro_form, narrow_to_request};
+pub use action::{is_action, is_delivery, takes_topic};
+use antecedent::{expand_object, find_antecedent, find_heading_object, refers_to_money};
+use object::{find_object, score};
 
 const PAY: &str = "Pay";
 const REFUSALS: [&str; 2] = ["Opt out of", "Withdraw from"];
-const LOOKBACK_SENTENCE_COUNT: usize = 3;
-/// The score that a phrase of another sentence needs to be the "it" of a request.
-const ANTECEDENT_SCORE: i32 = 4;
-/// Objects that need a topic to mean anything: "the form", "tickets".
-const PLAIN_OBJECT: Tag = Tag::FORM
+/// Words that need a topic to mean anything: "the yellow form", "tickets".
+pub const PLAIN_OBJECT: Tag = Tag::FORM
     .union(Tag::BOOKING)
     .union(Tag::PAYMENT)
-    .union(Tag::PLATFORM);
+    .union(Tag::PLATFORM)
+    .union(Tag::CONTAINER)
+    .union(Tag::QUALIFIER)
+    .union(Tag::SUBSTITUTE);
 
 #[derive(Debug, Clone, Default)]
 pub struct Request {
@@ -31,283 +37,257 @@ pub struct Request {
     /// Whether `object` says what the request is about without a topic.
     pub is_specific: bool,
     pub is_payment: bool,
+    /// Whether a sum stands in the request itself, and not only in the reason for it.
+    pub states_cost: bool,
     /// "Deposit", "balance" and the like.
     pub payment_stage: Option<&'static str>,
 }
 
+impl Request {
+    /// Whether the object has a word with any of `tags`.
+    pub fn has_object(&self, tags: Tag) -> bool {
+        self.object
+            .as_ref()
+            .is_some_and(|object| object.tags.intersects(tags))
+    }
+}
+
 /// Reads the request of `clause`, which is part of `sentence`.
 pub fn read_request(document: &Document, sentence: usize, clause: Range<usize>) -> Request {
-    let whole = &document.tokens[clause];
-    let words = narrow_to_request(whole);
-    let date = words
-        .iter()
-        .position(|token| token.has(Tag::DATE))
-        .unwrap_or(0);
-    let core = if words[..date]
-        .collect_tags()
-        .intersects(Tag::ACTION | Tag::OBJECT)
-    {
-        &words[..date]
-    } else {
-        words
-    };
-    let verb_index = find_action(core);
-    if document.get_words(sentence).iter().any(|token| {
-        token.is_any(&[
-            "sponsor",
-            "sponsor money",
-            "sponsorship",
-            "sponsorship money",
-        ])
-    }) && whole
-        .iter()
-        .any(|token| token.term.text.contains("money") || token.is("sponsorship"))
-    {
-        return Request {
+    let reader = Reader::new(document, sentence, clause);
+    reader
+        .read_sponsor_money()
+        .or_else(|| reader.read_refusal())
+        .unwrap_or_else(|| reader.read())
+}
+
+struct Reader<'a> {
+    document: &'a Document<'a>,
+    sentence: usize,
+    clause: &'a [Token],
+    /// The part of `clause` that makes the request.
+    words: &'a [Token],
+    /// `words` up to the date, where that much says what to do.
+    core: &'a [Token],
+    /// The words of the sentence before `words`.
+    lead: &'a [Token],
+    /// The index of the verb in `core`.
+    verb_index: Option<usize>,
+}
+
+impl<'a> Reader<'a> {
+    fn new(document: &'a Document, sentence: usize, clause: Range<usize>) -> Self {
+        let clause = &document.tokens[clause];
+        let words = narrow_to_request(clause);
+        let core = words
+            .split(|token| token.has(Tag::DATE))
+            .next()
+            .filter(|core| core.collect_tags().intersects(Tag::ACTION | Tag::OBJECT))
+            .unwrap_or(words);
+        let sentence_words = document.get_words(sentence);
+        let lead_length = sentence_words.partition_point(|token| token.start < words.at(0).start);
+        Self {
+            document,
+            sentence,
+            clause,
+            words,
+            core,
+            lead: &sentence_words[..lead_length],
+            verb_index: find_action(core),
+        }
+    }
+
+    /// Reads a request for money that was raised, which has no price.
+    fn read_sponsor_money(&self) -> Option<Request> {
+        let names_money =
+            |token: &Token| token.term.text.contains("money") || token.is("sponsorship");
+        let is_sponsored = |index: usize| {
+            let mut words = self.document.get_words(index).iter();
+            words.any(|token| token.term.text.starts_with("sponsor"))
+        };
+        let nearby = self.document.list_preceding(self.sentence, 2);
+        let is_sponsor_money = self.clause.iter().any(names_money)
+            && !has_cost(self.clause)
+            && !self
+                .clause
+                .iter()
+                .any(|token| token.is_any(&["raffle", "stub"]))
+            && nearby.chain([self.sentence]).any(is_sponsored);
+        is_sponsor_money.then(|| Request {
             verb: "Hand in",
             object: Some(Name::from_label("sponsor money", Tag::OBJECT)),
             is_specific: true,
             ..Request::default()
-        };
+        })
     }
-    let mut verb = verb_index.map_or("", |index| get_action_label(&words[index]));
-    let is_message = verb_index.is_some_and(|index| {
-        words[index].is_any(&["email", "send"])
-            && words[index + 1..]
+
+    fn read_refusal(&self) -> Option<Request> {
+        let mut labels = self.clause.iter().map(|token| token.term.label);
+        let verb = labels.find(|label| REFUSALS.contains(label))?;
+        (!self.core.collect_tags().contains(Tag::FORM)).then(|| Request {
+            verb,
+            ..Request::default()
+        })
+    }
+
+    fn read(&self) -> Request {
+        let mut verb = self.read_verb();
+        let mut object = find_object(self.core, self.verb_index, score::CONTAINER)
+            .or_else(|| find_object(self.words, self.verb_index, score::KNOWN));
+        let is_payment = self.is_payment(verb, object);
+        if is_payment {
+            object = object.filter(|object| !is_means_of_payment(object));
+        } else if object.is_none_or(is_envelope)
+            && !takes_topic(verb)
+            && !self
+                .verb_index
+                .is_some_and(|index| has_new_object(self.core, index))
+            && let Some(antecedent) = find_antecedent(self.document, self.sentence, self.lead)
+        {
+            object = Some(antecedent.object);
+            verb = antecedent.verb.filter(|_| verb.is_empty()).unwrap_or(verb);
+        }
+        if !is_payment && object.is_none_or(|object| self.is_closing_channel(verb, object)) {
+            object = find_heading_object(self.document, self.sentence).or(object);
+        }
+        let object = object.map(|object| expand_object(self.document, self.sentence, object));
+        let verb = self.complete_verb(verb, object);
+        let object = object
+            .map(drop_action_noun)
+            .filter(|object| !object.is_empty());
+        Request {
+            verb,
+            is_specific: object.is_some_and(|object| {
+                object
+                    .iter()
+                    .any(|token| is_distinctive(token) && !token.has(PLAIN_OBJECT))
+            }),
+            object: object.map(|object| Name::from_tokens(&self.document.text, object)),
+            is_payment,
+            states_cost: has_cost(self.words),
+            payment_stage: self
+                .words
+                .iter()
+                .find(|token| token.has(Tag::PAYMENT_STAGE))
+                .map(|token| token.term.text),
+        }
+    }
+
+    fn read_verb(&self) -> &'static str {
+        let Some(index) = self.verb_index else {
+            return "";
+        };
+        let is_message = self.core[index].is_any(&["email", "send"])
+            && self.core[index + 1..]
                 .iter()
                 .find(|token| !token.has(Tag::DETERMINER))
                 .is_some_and(|token| token.has(Tag::PERSON | Tag::HONORIFIC | Tag::LINK))
-            && !core.collect_tags().intersects(Tag::OBJECT | Tag::KIT)
-    });
-    if is_message {
-        verb = "Contact school about";
-    }
-    if let Some(refusal) = whole
-        .iter()
-        .find(|token| REFUSALS.contains(&token.term.label))
-        && !core.collect_tags().contains(Tag::FORM)
-    {
-        return Request {
-            verb: refusal.term.label,
-            ..Request::default()
-        };
-    }
-    let is_priced = words.collect_tags().intersects(Tag::AMOUNT | Tag::PAYMENT)
-        && !words
-            .iter()
-            .any(|token| token.is_any(&["token", "voucher"]))
-        && !words
-            .iter()
-            .any(|token| token.has(Tag::SETTLED) && !token.is("received"));
-    let has_pay_verb = (0..words.len()).any(|index| {
-        words[index].term.label == PAY
-            && words[index].has(Tag::ACTION)
-            && !words.before(index, 1).has(Tag::DETERMINER)
-    });
-    let mut object = find_object(core, verb_index, 1)
-        .or_else(|| find_object(words, verb_index, ANTECEDENT_SCORE));
-    let is_delivery = matches!(verb, "Return" | "Hand in")
-        && object.is_some_and(|object| {
-            !object
-                .collect_tags()
-                .intersects(PLAIN_OBJECT | Tag::ANY_EVENT)
-                || object.iter().any(|token| token.is_any(&["ticket", "stub"]))
-        });
-    let is_money = |object: &[Token]| matches!(object, [only] if only.is("donation"));
-    let is_priced = is_priced
-        || (object.is_none() && whole.collect_tags().contains(Tag::AMOUNT))
-        || (object.is_some_and(is_money)
-            && document
-                .list_preceding(sentence, 1)
-                .chain([sentence])
-                .any(|index| document.sentences[index].has(Tag::AMOUNT)));
-    object = object.filter(|object| !(is_priced && is_money(object)));
-    let is_order = verb.is_empty()
-        && core
-            .iter()
-            .any(|token| matches!(token.term.object_label, "Order" | "Book" | "Buy"))
-        && object.is_some_and(|object| object[object.len() - 1].has(Tag::BOOKING));
-    let is_payment = has_pay_verb
-        || (is_priced
-            && !is_delivery
-            && !is_order
-            && !matches!(verb, "Book" | "Order" | "Buy" | "Top up" | "Sign up for"));
-    if object.is_none() && !is_payment && !takes_topic(verb) {
-        let earlier = document
-            .list_preceding(sentence, LOOKBACK_SENTENCE_COUNT)
-            .filter(|&index| {
-                document.share_paragraph(index, sentence)
-                    && !document.sentences[index].has(Tag::BY | Tag::DUE)
-            });
-        let lead = document
-            .get_words(sentence)
-            .split(|token| token.start == words[0].start)
-            .next()
-            .unwrap_or_default();
-        for (words, min_score) in [(lead, ANTECEDENT_SCORE - 1)]
-            .into_iter()
-            .chain(earlier.map(|index| (document.get_words(index), ANTECEDENT_SCORE)))
-        {
-            let earlier_verb = find_action(words);
-            object = find_object(words, earlier_verb, min_score);
-            if object.is_some() {
-                verb = earlier_verb
-                    .filter(|_| verb.is_empty())
-                    .map_or(verb, |index| get_action_label(&words[index]));
-                break;
-            }
+            && !self.core.collect_tags().intersects(Tag::OBJECT | Tag::KIT);
+        if is_message {
+            "Contact school about"
+        } else {
+            get_action_label(self.core, index)
         }
     }
-    if object.is_none() && !is_payment
-        || object.is_some_and(|object| {
-            verb.is_empty()
-                && !object
-                    .collect_tags()
-                    .intersects(Tag::OBJECT | Tag::KIT | Tag::EVENT)
-                && words.collect_tags().contains(Tag::CLOSE)
-        })
-    {
-        let mut titles = document
-            .list_headings(sentence)
-            .take(1)
-            .chain(document.get_subject())
-            .map(|index| document.get_words(index));
-        object = titles
-            .find_map(|words| find_object(words, None, ANTECEDENT_SCORE))
-            .filter(|object| object.collect_tags().contains(Tag::OBJECT))
-            .or(object);
-    }
-    // "The form" is the "consent form" that the text last spoke of.
-    if let Some([head]) = object.filter(|object| object[0].has(Tag::FORM)) {
-        let earlier = document
-            .list_preceding(sentence, LOOKBACK_SENTENCE_COUNT)
-            .map(|index| document.get_words(index));
-        let mut fuller = earlier.filter_map(|words| {
-            Some(
-                &words[find_noun_phrases(words)
-                    .find(|phrase| phrase.len() > 1 && words[phrase.end - 1].is(head.term.text))?],
-            )
-        });
-        object = fuller.next().or(object);
-    }
-    let default_verb = object.and_then(|object| {
-        object
-            .iter()
-            .rev()
+
+    /// Returns `verb`, or where that says little, the action that `object` usually needs.
+    fn complete_verb(&self, verb: &'static str, object: Option<&[Token]>) -> &'static str {
+        let labels = object.unwrap_or_default().iter().rev();
+        let usual_verb = labels
             .map(|token| token.term.object_label)
-            .find(|label| !label.is_empty())
-    });
-    // "Book bookings" and "Order orders" say nothing more than their verb.
-    let object = object.map(|object| match object {
+            .find(|label| !label.is_empty());
+        let is_delivered = || {
+            object.is_some_and(|object| {
+                object.collect_tags().contains(Tag::KIT)
+                    || self.core.collect_tags().contains(Tag::DELIVERY)
+            })
+        };
+        match (verb, usual_verb) {
+            ("" | PAY | "Provide", Some(usual_verb)) => usual_verb,
+            ("", None) if is_delivered() => "Send in",
+            (PAY, None) => "",
+            _ => verb,
+        }
+    }
+
+    fn is_payment(&self, verb: &str, object: Option<&[Token]>) -> bool {
+        let words = self.words;
+        let has_pay_verb = (0..words.len()).any(|index| {
+            words[index].term.label == PAY
+                && words[index].has(Tag::ACTION)
+                && !words.before(index, 1).has(Tag::DETERMINER)
+        });
+        let is_goods = |object: &[Token]| {
+            !object
+                .collect_tags()
+                .intersects(PLAIN_OBJECT | Tag::ANY_EVENT | Tag::COST)
+                || object.iter().any(|token| token.is_any(&["ticket", "stub"]))
+        };
+        let is_handed_back = matches!(verb, "Return" | "Hand in") && object.is_some_and(is_goods);
+        let is_order = verb.is_empty()
+            && object.is_some_and(|object| {
+                let head = &object[object.len() - 1];
+                head.is("booking") || (head.has(Tag::BOOKING) && head.term.object_label != "Book")
+            });
+        let is_purchase = matches!(
+            verb,
+            "Book" | "Order" | "Buy" | "Top up" | "Sign up for" | "Activate"
+        );
+        has_pay_verb || (!is_handed_back && !is_order && !is_purchase && self.is_priced(object))
+    }
+
+    /// Whether the request speaks of money that is still to be paid, or refers back to a price.
+    fn is_priced(&self, object: Option<&[Token]>) -> bool {
+        let words = self.words;
+        let is_settled_or_voucher = |token: &Token| {
+            (token.has(Tag::SETTLED) && !token.is("received"))
+                || token.is_any(&["token", "voucher"])
+        };
+        let states_money = (words.collect_tags().contains(Tag::PAYMENT) || has_cost(words))
+            && !words.iter().any(is_settled_or_voucher);
+        let pro_form = (0..self.core.len()).find(|&index| {
+            is_pro_form(self.core, index)
+                || self.core[index]
+                    .term
+                    .tags
+                    .contains(Tag::PRO_FORM | Tag::ACTION)
+        });
+        let has_open_reference = pro_form.is_some_and(|index| {
+            object.is_none_or(|object| object[0].start > self.core[index].start)
+        }) || words.iter().any(|token| token.is("donation"));
+        states_money
+            || (object.is_none() && has_cost(self.clause) && self.verb_index.is_none())
+            || (has_open_reference && refers_to_money(self.document, self.sentence, self.lead))
+    }
+
+    /// Whether `object` is only the website or the list that closes, and not what is asked for.
+    fn is_closing_channel(&self, verb: &str, object: &[Token]) -> bool {
+        verb.is_empty()
+            && !object
+                .collect_tags()
+                .intersects(Tag::OBJECT | Tag::KIT | Tag::EVENT)
+            && self.words.collect_tags().contains(Tag::CLOSE)
+    }
+}
+
+fn is_envelope(object: &[Token]) -> bool {
+    object.before(object.len(), 1).is("envelope")
+}
+
+/// Whether `object` is how money is given, and not what it is for.
+fn is_means_of_payment(object: &[Token]) -> bool {
+    is_envelope(object) || matches!(object, [only] if only.is("donation"))
+}
+
+/// Drops a last noun that the verb repeats, as in "Book bookings" and "Order photo orders".
+fn drop_action_noun(object: &[Token]) -> &[Token] {
+    match object {
         [rest @ .., last]
-            if last.is_any(&["booking", "reply", "response", "sign up", "registration"])
-                || (last.is("order") && rest.is_empty()) =>
+            if last.is_any(&["booking", "reply", "response", "sign up", "registration"]) =>
         {
             rest
         }
+        [rest @ .., last] if last.is("order") => rest,
         _ => object,
-    });
-    let object = object.filter(|object| !object.is_empty());
-    Request {
-        verb: if matches!(verb, "" | PAY | "Provide") {
-            default_verb.unwrap_or(if verb == PAY { "" } else { verb })
-        } else {
-            verb
-        },
-        is_specific: object.is_some_and(|object| {
-            object.iter().any(|token| {
-                is_distinctive(token) && !token.has(PLAIN_OBJECT) && !token.is("replacement")
-            })
-        }),
-        object: object.map(|object| Name::from_tokens(&document.text, object)),
-        is_payment,
-        payment_stage: words
-            .iter()
-            .find(|token| token.has(Tag::PAYMENT_STAGE))
-            .map(|token| token.term.text),
     }
-}
-
-/// Drops the reasons before and after the request: "The kitchen needs numbers, so ... so that we can order".
-fn narrow_to_request(words: &[Token]) -> &[Token] {
-    let then =
-        (1..words.len()).find(|&index| words[index].is("then") && words[index - 1].has(Tag::BY));
-    let Some(date) = then.or_else(|| words.iter().position(|token| token.has(Tag::DATE))) else {
-        return words;
-    };
-    let is_link = |index: &usize| {
-        let follows_comma = words.before(*index, 1).is_symbol(',');
-        words[*index].is_any(&["so", "so that", "but", "because", "when", "if", "otherwise"])
-            || (follows_comma
-                && words[*index]
-                    .has(Tag::CONJUNCTION | Tag::REQUEST | Tag::PRONOUN | Tag::EVERYONE))
-            || (follows_comma
-                && (words[*index].is_any(&["as", "every", "all"])
-                    || words[0].has(Tag::CONDITION) && words[*index].has(Tag::DETERMINER)))
-            || (words[*index].is_and() && words.at(index + 1).has(Tag::PRONOUN | Tag::NEGATION))
-    };
-    let start = (0..date)
-        .rfind(|index| {
-            is_link(index)
-                && words[*index..date]
-                    .collect_tags()
-                    .intersects(Tag::ACTION | Tag::OBJECT | Tag::PAYMENT | Tag::RETURN)
-        })
-        .unwrap_or(0);
-    let has_request = words[start..date]
-        .collect_tags()
-        .intersects(Tag::ACTION | Tag::OBJECT | Tag::PAYMENT | Tag::AMOUNT | Tag::REQUEST);
-    let end = (date..words.len())
-        .find(|index| has_request && (is_link(index) || words[*index].is_any(&["as", "or"])))
-        .unwrap_or(words.len());
-    &words[start..end]
-}
-
-fn get_action_label(token: &Token) -> &'static str {
-    match token.term.text {
-        _ if token.has(Tag::RETURN) => "Return",
-        "collect" => "Collect",
-        "provide" | "give" => "Provide",
-        _ => token.term.label,
-    }
-}
-
-/// Returns the index of the verb that says what to do. "Complete and return" is about returning.
-fn find_action(words: &[Token]) -> Option<usize> {
-    let is_action = |index: &usize| {
-        let (token, next) = (&words[*index], words.at(index + 1));
-        let is_adjective =
-            token.has(Tag::ADJECTIVE) && !words.before(*index, 1).has(Tag::AUXILIARY);
-        let is_imperative = words.before(*index, 1).is_punctuation()
-            && (*index == 0 || !next.is_word() || next.has(Tag::FUNCTION_WORD))
-            && !token.is_plural
-            && !next.has(Tag::EVENT | Tag::FORM | Tag::DUE | Tag::AUXILIARY);
-        let is_by_school = words[..*index]
-            .iter()
-            .rev()
-            .find(|token| !token.has(Tag::MODAL | Tag::ADVERB) || token.has(Tag::PRONOUN))
-            .is_some_and(|token| token.is_any(&["we", "i", "we'll", "i'll"]));
-        token.has(Tag::ACTION | Tag::RETURN)
-            && !token.has(Tag::PAST)
-            && !is_adjective
-            && !is_by_school
-            && (is_imperative || is_verb(words, *index))
-    };
-    let mut actions = (0..words.len()).filter(is_action);
-    let first = actions.next()?;
-    let is_preparatory = matches!(words[first].term.label, "Complete" | "Sign" | "Check" | PAY)
-        && (words.at(first + 1).is_and() || words.at(first + 1).is("it"));
-    Some(if is_preparatory {
-        actions.next().unwrap_or(first)
-    } else {
-        first
-    })
-}
-
-/// Whether the title's `verb` is completed by the letter's topic and not by an object.
-fn takes_topic(verb: &str) -> bool {
-    matches!(
-        verb,
-        "Sign up for" | "Tell school about" | "Let school know about" | "Contact school about"
-    )
 }

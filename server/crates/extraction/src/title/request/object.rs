@@ -1,103 +1,151 @@
-//! Finds the thing that a request is about.
+//! Finds the thing that a request is about among the noun phrases of one clause.
 
-use super::takes_topic;
+use std::ops::Range;
+
+use smallvec::SmallVec;
+
+use super::action::{has_pro_form_object, is_delivery, takes_topic};
 use crate::title::phrase::{find_noun_phrases, is_distinctive};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
-use smallvec::SmallVec;
-use std::ops::Range;
 
 const MAX_OBJECT_LENGTH: usize = 36;
 
-/// Returns the noun phrase that the request is about.
+/// How sure it is that a phrase is the object.
+pub(super) mod score {
+    pub const NONE: i32 = 0;
+    /// An envelope or a bag.
+    pub const CONTAINER: i32 = 1;
+    /// An unknown noun after "for" or "about".
+    pub const PURPOSE: i32 = 2;
+    /// An unknown noun that is probably the subject.
+    pub const SUBJECT: i32 = 3;
+    /// A noun that the vocabulary lists.
+    pub const KNOWN: i32 = 4;
+    /// An unknown noun that a verb governs.
+    pub const DIRECT: i32 = 5;
+}
+
+/// Returns the noun phrase that the request with the verb at index `verb` is about.
 pub(super) fn find_object(
     words: &[Token],
     verb: Option<usize>,
     min_score: i32,
 ) -> Option<&[Token]> {
-    let score = |phrase: &Range<usize>| {
-        let run = &words[phrase.clone()];
-        let tags = run.collect_tags();
-        let gap = words[..phrase.start]
-            .iter()
-            .rev()
-            .take_while(|token| {
-                token.has(Tag::DETERMINER | Tag::ADJECTIVE | Tag::GROUP | Tag::ADVERB | Tag::PERSON)
-                    || token.as_number().is_some()
-                    || token.is_any(&["in", "out"])
-            })
-            .count();
-        let governor = words.before(phrase.start, gap + 1);
-        let is_direct_object = verb
-            .is_some_and(|verb| phrase.start > verb && phrase.start - gap <= verb + 1)
-            || governor.has(Tag::PREPARE | Tag::REQUEST);
-        let is_passive_subject = words
-            .at(phrase.end)
-            .has(Tag::MODAL | Tag::AUXILIARY | Tag::DUE)
-            && !governor.has(Tag::PREPOSITION);
-        let is_meaningful = run.iter().any(|token| {
-            is_distinctive(token)
-                && !token.has(Tag::HONORIFIC | Tag::PAYMENT)
-                && !(token.has(Tag::VERB | Tag::WEAK_EVENT)
-                    && run.len() == 1
-                    && (!is_direct_object || token.has(Tag::VERB)))
-        }) && !run[0].has(Tag::HONORIFIC);
-        match () {
-            () if tags.contains(Tag::OBJECT) && !tags.contains(Tag::PLATFORM) => {
-                4 + i32::from(is_direct_object || is_passive_subject) * 2 + i32::from(run.len() > 1)
-                    - i32::from(governor.has(Tag::PREPOSITION))
-            }
-            () if tags.contains(Tag::KIT) && !governor.is_any(&["in", "on", "with"]) => {
-                4 + i32::from(is_direct_object || is_passive_subject)
-            }
-            () if verb.is_some_and(|verb| {
-                phrase.start < verb
-                    && takes_topic(words[verb].term.label)
-                    && !words[verb].is_past_form
-                    && !tags.contains(Tag::OBJECT)
-            }) =>
-            {
-                0
-            }
-            () if !is_meaningful
-                || (!is_direct_object
-                    && verb.is_some_and(|verb| {
-                        verb < phrase.start
-                            && words.at(verb + 1).is_any(&["it", "them", "this", "these"])
-                    })) =>
-            {
-                0
-            }
-            () if is_direct_object => 5,
-            () if governor.is_any(&["for", "towards", "about"]) => 2,
-            () if governor.has(Tag::PREPOSITION)
-                || verb.is_some_and(|verb| verb < phrase.start) =>
-            {
-                0
-            }
-            () => 3,
-        }
-    };
-    let phrases: SmallVec<[Range<usize>; 8]> = find_noun_phrases(words).collect();
-    let (_, mut phrase) = phrases
-        .iter()
-        .cloned()
-        .map(|phrase| {
-            if Some(phrase.start) == verb {
-                phrase.start + 1..phrase.end
-            } else {
-                phrase
-            }
-        })
+    let phrases: SmallVec<[Range<usize>; 8]> = find_noun_phrases(words)
+        .map(|phrase| phrase.start + usize::from(Some(phrase.start) == verb)..phrase.end)
         .filter(|phrase| !phrase.is_empty())
-        .map(|phrase| (score(&phrase), phrase))
+        .collect();
+    let (_, best) = phrases
+        .iter()
+        .map(|phrase| (score_object(words, verb, phrase), phrase))
         .filter(|(score, _)| *score >= min_score)
         .reduce(|best, next| if next.0 > best.0 { next } else { best })?;
-    while phrase.len() > 1
-        && words[phrase.start].has(Tag::PERSON)
-        && words[phrase.start].is_possessive
-        && !words[phrase.start].is_plural
+    Some(&words[join_conjuncts(words, &phrases, trim_phrase(words, best.clone()))])
+}
+
+fn score_object(words: &[Token], verb: Option<usize>, phrase: &Range<usize>) -> i32 {
+    let run = &words[phrase.clone()];
+    let (tags, head) = (run.collect_tags(), &run[run.len() - 1]);
+    let start = phrase.start - count_premodifiers(words, phrase.start);
+    let governor = words.before(start, 1);
+    let follows_verb = verb.is_some_and(|verb| verb < phrase.start);
+    let is_direct_object = (follows_verb && verb.is_some_and(|verb| start <= verb + 1))
+        || governor.has(Tag::PREPARE | Tag::REQUEST | Tag::CREATION)
+        || (governor.has(Tag::ACTION) && !takes_topic(governor.term.label));
+    let is_oblique = governor.has(Tag::PREPOSITION) && !is_direct_object;
+    let is_passive_subject = !is_oblique
+        && words
+            .at(phrase.end)
+            .has(Tag::MODAL | Tag::AUXILIARY | Tag::DUE);
+    let is_argument = is_direct_object || is_passive_subject;
+    let is_after_pro_form =
+        follows_verb && verb.is_some_and(|verb| has_pro_form_object(words, verb));
+    let is_location = governor.is_any(&["in", "into", "inside", "on", "to", "at"]);
+
+    if (is_after_pro_form && !tags.contains(Tag::FORM))
+        || (head.has(Tag::CONTAINER) && is_oblique && !governor.is_any(&["for", "of"]))
+        || run
+            .iter()
+            .all(|token| token.has(Tag::QUALIFIER | Tag::SUBSTITUTE | Tag::ADJECTIVE))
     {
+        return score::NONE;
+    }
+    if head.is("envelope") {
+        return score::CONTAINER;
+    }
+    if tags.contains(Tag::OBJECT) && !head.has(Tag::PLATFORM) {
+        return score::KNOWN + i32::from(is_argument) * 2 + i32::from(run.len() > 1)
+            - i32::from(is_oblique)
+            - 3 * i32::from(
+                verb.is_some_and(|verb| disagrees_in_number(words.at(verb + 1), head)),
+            );
+    }
+    if tags.contains(Tag::KIT) && !is_location && !governor.is("with") {
+        return score::KNOWN + i32::from(is_argument);
+    }
+    let has_topic_verb =
+        verb.is_some_and(|verb| takes_topic(words[verb].term.label) && !words[verb].is_past_form);
+    let is_addressee = has_topic_verb && is_direct_object && head.is_capitalised();
+    let is_delivered_detail = is_direct_object
+        && verb.is_some_and(|verb| is_delivery(words[verb].term.label))
+        && head.is_any(&["name", "number", "detail", "note", "letter"]);
+    if is_delivered_detail {
+        score::SUBJECT
+    } else if (has_topic_verb && !follows_verb)
+        || is_addressee
+        || !is_meaningful(run, is_direct_object)
+    {
+        score::NONE
+    } else if is_direct_object {
+        score::DIRECT
+    } else if governor.is_any(&["for", "towards", "about"]) {
+        score::PURPOSE
+    } else if is_oblique || follows_verb {
+        score::NONE
+    } else {
+        score::SUBJECT
+    }
+}
+
+/// Whether the noun `head` cannot be what `pronoun` refers to.
+fn disagrees_in_number(pronoun: &Token, head: &Token) -> bool {
+    (pronoun.is("it") && head.is_plural) || (pronoun.is("them") && !head.is_plural)
+}
+
+/// Counts the determiners, adjectives and particles between the phrase at `start` and its governor.
+fn count_premodifiers(words: &[Token], start: usize) -> usize {
+    let is_premodifier = |index: &usize| {
+        let token = &words[*index];
+        let is_particle = token.is_any(&["in", "out"]) && words.before(*index, 1).has(Tag::VERB);
+        token.has(Tag::DETERMINER | Tag::ADJECTIVE | Tag::GROUP | Tag::ADVERB | Tag::PERSON)
+            || token.has(Tag::QUALIFIER)
+            || (token.has(Tag::SUBSTITUTE) && words.at(index + 1).is("of"))
+            || (token.is("of") && words.before(*index, 1).has(Tag::SUBSTITUTE))
+            || token.as_number().is_some()
+            || token.is_any_symbol(&['\'', '"'])
+            || is_particle
+    };
+    (0..start).rev().take_while(is_premodifier).count()
+}
+
+/// Whether the unknown phrase `run` can name a thing.
+fn is_meaningful(run: &[Token], is_direct_object: bool) -> bool {
+    let is_doubtful_word = matches!(run, [only] if only.has(Tag::VERB)
+        || only.is_past_form
+        || only.is_ing_form
+        || (only.has(Tag::WEAK_EVENT) && !is_direct_object));
+    let has_noun = run.iter().any(|token| {
+        is_distinctive(token) && !token.has(Tag::HONORIFIC | Tag::PAYMENT | Tag::QUALIFIER)
+    });
+    has_noun && !is_doubtful_word && !run[0].has(Tag::HONORIFIC)
+}
+
+/// Drops the "child's" of "child's passport" and the "deadline" of "order deadline".
+fn trim_phrase(words: &[Token], mut phrase: Range<usize>) -> Range<usize> {
+    let is_owner =
+        |token: &Token| token.has(Tag::PERSON) && token.is_possessive && !token.is_plural;
+    while phrase.len() > 1 && is_owner(&words[phrase.start]) {
         phrase.start += 1;
     }
     if phrase.len() > 1
@@ -105,36 +153,42 @@ pub(super) fn find_object(
     {
         phrase.end -= 1;
     }
-    let is_first_conjunct = |first: &Range<usize>| {
-        first.end + 1 == phrase.start
+    phrase
+}
+
+/// Extends `phrase` over those of `phrases` that are joined to it: "a white or silver top and leggings".
+fn join_conjuncts(
+    words: &[Token],
+    phrases: &[Range<usize>],
+    mut phrase: Range<usize>,
+) -> Range<usize> {
+    let best_start = phrase.start;
+    let is_first_conjunct = |first: &&Range<usize>| {
+        first.end + 1 == best_start
             && words[first.end].is_and()
-            && words[first.clone()].collect_tags().contains(Tag::OBJECT)
+            && words[(*first).clone()].collect_tags().contains(Tag::OBJECT)
     };
-    phrase.start = phrases
-        .iter()
-        .find(|first| is_first_conjunct(first))
-        .map_or(phrase.start, |first| first.start);
-    // "A white or silver top and leggings".
-    let first_start = phrase.start;
+    if let Some(first) = phrases.iter().find(is_first_conjunct) {
+        phrase.start = first.start;
+    }
     for next in phrases
         .iter()
-        .filter(|next| next.start > first_start)
+        .filter(|next| next.start > best_start)
         .take(2)
     {
         let joint = &words[phrase.end.min(next.start)..next.start];
         let is_joined = joint.len() <= 2
             && (joint.at(0).is_and() || joint.at(0).is_any(&["or", "of"]))
             && joint[1..].iter().all(|token| token.has(Tag::DETERMINER));
-        let is_other_request = words[next.clone()]
-            .collect_tags()
-            .intersects(Tag::PAYMENT | Tag::PERSON | Tag::PLATFORM | Tag::RETURN)
-            || words[phrase.clone()].collect_tags().contains(Tag::FORM) && !joint.at(0).is_and();
-        if is_joined
-            && !is_other_request
-            && words[phrase.start..next.end].get_span().len() <= MAX_OBJECT_LENGTH
-        {
+        let next_tags = words[next.clone()].collect_tags();
+        let is_other_request = next_tags.intersects(Tag::PAYMENT | Tag::PLATFORM | Tag::RETURN)
+            || words[next.end - 1].has(Tag::PERSON)
+            || words.at(next.end).has(Tag::PRO_FORM)
+            || (words[phrase.clone()].collect_tags().contains(Tag::FORM) && !joint.at(0).is_and());
+        let has_room = words[phrase.start..next.end].get_span().len() <= MAX_OBJECT_LENGTH;
+        if is_joined && !is_other_request && has_room {
             phrase.end = next.end;
         }
     }
-    Some(&words[phrase])
+    phrase
 }

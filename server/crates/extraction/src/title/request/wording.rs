@@ -64,6 +64,7 @@ impl Request {
                     .trim_end_matches(" about")
                     .trim_end_matches(" for")
                     .trim_end_matches(" of")
+                    .trim_end_matches(" on")
                     .to_owned()
             }
             (None, None) => return None,

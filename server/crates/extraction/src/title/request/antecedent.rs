@@ -1,0 +1,100 @@
+//! Finds the object of a request in the text before it: what "it", "these" or "the form" refers to.
+
+use super::action::{find_action, get_action_label};
+use super::object::{find_object, score};
+use crate::detail::amount::has_cost;
+use crate::document::Document;
+use crate::title::phrase::find_noun_phrases;
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+const LOOKBACK_SENTENCE_COUNT: usize = 3;
+
+pub(super) struct Antecedent<'a> {
+    pub object: &'a [Token],
+    /// The title's verb for the action that the object's own clause asks for, if any.
+    pub verb: Option<&'static str>,
+}
+
+/// Returns the thing that `lead`, the start of `sentence`, or else its paragraph last spoke of.
+pub(super) fn find_antecedent<'a>(
+    document: &'a Document,
+    sentence: usize,
+    lead: &'a [Token],
+) -> Option<Antecedent<'a>> {
+    let earlier = list_earlier(document, sentence).map(|index| document.get_words(index));
+    [(lead, score::SUBJECT)]
+        .into_iter()
+        .chain(earlier.map(|words| (words, score::KNOWN)))
+        .find_map(|(words, min_score)| {
+            let verb = find_action(words);
+            Some(Antecedent {
+                object: find_object(words, verb, min_score)?,
+                verb: verb.map(|index| get_action_label(words, index)),
+            })
+        })
+}
+
+/// Whether what `lead` or the sentence before it last spoke of is a price: "We ask for £14. Send this in".
+pub(super) fn refers_to_money(document: &Document, sentence: usize, lead: &[Token]) -> bool {
+    let names_thing = |words: &[Token]| {
+        words
+            .iter()
+            .any(|token| token.has(Tag::OBJECT) && !token.has(Tag::COST | Tag::BOOKING))
+    };
+    let previous = list_earlier(document, sentence).take(1);
+    [lead]
+        .into_iter()
+        .chain(previous.map(|index| document.get_words(index)))
+        .find(|words| names_thing(words) || has_cost(words))
+        .is_some_and(|words| !names_thing(words))
+}
+
+/// Lists the sentences before `sentence` in its paragraph that have no deadline of their own.
+fn list_earlier<'a>(document: &'a Document, sentence: usize) -> impl Iterator<Item = usize> + 'a {
+    document
+        .list_preceding(sentence, LOOKBACK_SENTENCE_COUNT)
+        .filter(move |&index| {
+            let other = &document.sentences[index];
+            document.share_paragraph(index, sentence)
+                && !(other.has(Tag::BY | Tag::DUE) && other.has(Tag::DATE))
+        })
+}
+
+/// Returns the known object that the heading above `sentence`, or else the subject, names.
+pub(super) fn find_heading_object<'a>(
+    document: &'a Document,
+    sentence: usize,
+) -> Option<&'a [Token]> {
+    document
+        .list_headings(sentence)
+        .take(1)
+        .chain(document.get_subject())
+        .find_map(|index| find_object(document.get_words(index), None, score::KNOWN))
+        .filter(|object| object.collect_tags().contains(Tag::OBJECT))
+}
+
+/// Returns the "consent form" that the text last spoke of, where `object` is only "the form".
+pub(super) fn expand_object<'a>(
+    document: &'a Document,
+    sentence: usize,
+    object: &'a [Token],
+) -> &'a [Token] {
+    let [head] = object else {
+        return object;
+    };
+    if !head.has(Tag::OBJECT) || head.has(Tag::BOOKING) {
+        return object;
+    }
+    let find_fuller_phrase = |index: usize| {
+        let words = document.get_words(index);
+        let phrase = find_noun_phrases(words)
+            .find(|phrase| phrase.len() > 1 && words[phrase.end - 1].is(head.term.text))?;
+        Some(&words[phrase])
+    };
+    document
+        .list_preceding(sentence, LOOKBACK_SENTENCE_COUNT)
+        .filter(|&index| document.sentences[index].has(Tag::OBJECT))
+        .find_map(find_fuller_phrase)
+        .unwrap_or(object)
+}
