@@ -241,6 +241,7 @@ fn is_errand(document: &Document, request: &Request, sentence: usize, events: &[
     match request.verb {
         "Opt out of" | "Withdraw from" => false,
         "Top up" | "Activate" => true,
+        "Bring in" if request.is_payment && is_event_detail => false,
         _ if request.is_payment => {
             own.has(Tag::ACTION | Tag::DEBT | Tag::DUE)
                 || (own.has(Tag::AMOUNT) && !is_event_detail)
