@@ -3,7 +3,7 @@
 use uuid::Uuid;
 
 use super::{ChildSet, YearSet, year_group};
-use crate::lexer::tokenize;
+use crate::lexer::{is_same_word, tokenize};
 use crate::token::{Gap, Token, TokenSlice};
 use crate::vocabulary::{Tag, WordKey, find_term};
 use crate::{Child, Household, School};
@@ -134,7 +134,7 @@ impl<'a> Roster<'a> {
     pub fn find_children_in_class(&self, name: &str) -> ChildSet {
         let stem = strip_ending(name);
         let is_match = |member: &Member| {
-            !member.class_name.is_empty() && member.class_stem.eq_ignore_ascii_case(stem)
+            !member.class_name.is_empty() && is_same_word(stem, member.class_stem)
         };
         (0..self.members.len())
             .filter(|&index| is_match(&self.members[index]))
@@ -162,8 +162,7 @@ impl<'a> Roster<'a> {
             let name = member.first_name;
             if let Some((head, tail)) = rest.split_at_checked(name.len())
                 && !name.is_empty()
-                && (head.eq_ignore_ascii_case(name)
-                    || (name.starts_with('I') && head.strip_prefix('l') == name.get(1..)))
+                && is_same_word(head, name)
                 && !tail.starts_with(char::is_alphanumeric)
             {
                 let children = found.map_or(ChildSet::default(), |(children, _)| children);
@@ -263,10 +262,10 @@ fn strip_ending(word: &str) -> &str {
         .trim_end_matches(['\'', '’'])
 }
 
-/// Upper and lower case share a bit, and so do I and l, which text recognition confuses.
+/// Upper and lower case share a bit, and so do I, l and 1, which text recognition confuses.
 fn compute_prefix_bit(text: &[u8]) -> u64 {
     let read_letter = |index: usize| match text.get(index) {
-        Some(b'l' | b'L') => b'i' % 32,
+        Some(b'l' | b'L' | b'1') => b'i' % 32,
         Some(letter) if letter.is_ascii_alphabetic() => letter % 32,
         _ => 0,
     };

@@ -1,4 +1,4 @@
-//! Finds where an event takes place.
+//! Finds an event's location.
 
 use crate::document::Document;
 use crate::mention::Mention;
@@ -45,11 +45,11 @@ fn find_location_tokens(words: &[Token]) -> Option<&[Token]> {
             .take_while(|token| token.has(Tag::DETERMINER | Tag::ADJECTIVE | Tag::GROUP))
             .count();
         let governor = words.before(phrase.start, lead_length + 1);
-        let is_place = words[phrase.end - 1].has(Tag::ROOM | Tag::VENUE)
+        let is_location = words[phrase.end - 1].has(Tag::ROOM | Tag::VENUE)
             && governor.is_any(&["in", "at", "on"]);
         let is_name = governor.is("at")
             && words[phrase.start].case == Case::Capitalised
             && !tags.intersects(Tag::ANY_EVENT | Tag::PLATFORM | Tag::DAY_PART);
-        (is_place || is_name).then(|| &words[phrase])
+        (is_location || is_name).then(|| &words[phrase])
     })
 }

@@ -1,11 +1,14 @@
 //! Splits text into tokens in one pass. Recognition errors are repaired in the tokens' values, so
 //! every span still points into the original text.
 
+mod misread;
 mod number;
 mod phrase;
 mod word;
 
 use crate::token::{BULLET, Gap, Kind, Token};
+
+pub use misread::{is_same_word, repair_word};
 
 pub fn tokenize(text: &str) -> Vec<Token> {
     let mut tokens: Vec<Token> = Vec::with_capacity(text.len() / 4 + 2);
@@ -35,8 +38,18 @@ fn scan_token(text: &str, start: usize, gap: Gap) -> Token {
         let span = start..start + character.len_utf8();
         return Token::new(Kind::Symbol(normalise_symbol(character)), span, gap);
     }
-    let starts_word = matches!(rest.as_bytes(), [b'a'..=b'z' | b'A'..=b'Z', b'a'..=b'z', b'a'..=b'z' | b' ', ..] | [b'0', b'c', b't', ..])
-        && !number::is_misread_first(rest);
+    if let Some(length) = misread::measure_misread_word(rest) {
+        return word::scan_word_from(text, start, start + length, gap);
+    }
+    let starts_word = matches!(
+        rest.as_bytes(),
+        [
+            b'a'..=b'z' | b'A'..=b'Z',
+            b'a'..=b'z',
+            b'a'..=b'z' | b' ',
+            ..,
+        ]
+    ) && !number::is_misread_first(rest);
     if starts_word {
         word::scan_word(text, start, gap)
     } else if let Some(token) = number::scan_number(text, start, gap) {
@@ -127,6 +140,18 @@ mod tests {
             list_numbers("1Oth l5th 2l 2O26 1lam"),
             [10, 15, 21, 2026, 11]
         );
+    }
+
+    #[test]
+    fn a_word_with_misread_letters_is_one_known_word() {
+        for (text, expected) in [
+            ("DISC0", "disco"),
+            ("chi1d's", "child"),
+            ("o'c1ock", "o'clock"),
+        ] {
+            let tokens = tokenize(text);
+            assert!(tokens.len() == 1 && tokens[0].is(expected), "{text}");
+        }
     }
 
     #[test]

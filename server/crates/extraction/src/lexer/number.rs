@@ -34,10 +34,10 @@ fn strip_any_word<'a>(text: &'a str, words: &[&str]) -> Option<&'a str> {
 }
 
 /// Whether a number can end before `rest`.
-fn is_number_end(rest: &str) -> bool {
+pub fn is_number_end(rest: &str) -> bool {
     !rest.starts_with(|character: char| character.is_alphabetic() || character == '\'')
         || strip_any_word(rest, &ORDINAL_SUFFIXES).is_some()
-        || strip_any_word(rest, &["am", "pm", "p", "'h"]).is_some()
+        || strip_any_word(rest, &["am", "pm", "arn", "prn", "p", "'h"]).is_some()
 }
 
 /// Whether `text` starts with "1st" read as letters.

@@ -2,6 +2,8 @@
 
 use std::ops::Range;
 
+use super::misread::measure_misread_word;
+use super::repair_word;
 use crate::token::{Case, Gap, Kind, Token};
 use crate::vocabulary::{Tag, Term, WordKey, find_term};
 
@@ -35,8 +37,9 @@ pub fn scan_plain_word(bytes: &[u8], start: usize, gap: Gap) -> Option<Token> {
     }
     let key = WordKey::from_letters(&window, length);
     let found = find_term(key);
-    // Text recognition confuses I, l and 1, which `scan_word` and `scan_number` repair.
-    if found.is_none() && matches!(first, b'I' | b'l') {
+    // Text recognition confuses I with l and m with "rn", which `scan_word` and `scan_number` repair.
+    let has_rn = || window[..length].windows(2).any(|pair| pair == b"rn");
+    if found.is_none() && (matches!(first, b'I' | b'l') || has_rn()) {
         return None;
     }
     let case = match length {
@@ -63,7 +66,12 @@ fn read_window(bytes: &[u8]) -> [u8; WordKey::CAPACITY] {
 
 /// Scans any word or address.
 pub fn scan_word(text: &str, start: usize, gap: Gap) -> Token {
-    let end = find_word_end(text, start);
+    scan_word_from(text, start, start, gap)
+}
+
+/// Scans the word at `start`, which is known to reach the offset `known_end`.
+pub fn scan_word_from(text: &str, start: usize, known_end: usize, gap: Gap) -> Token {
+    let end = find_word_end(text, start, known_end);
     if let Some(end) = find_address_end(text, start, end) {
         return Token {
             term: &LINK_TERM,
@@ -99,8 +107,8 @@ pub fn is_lost_line_break(text: &str, token: &Token) -> bool {
     }
 }
 
-fn find_word_end(text: &str, start: usize) -> usize {
-    let mut end = start + usize::from(text.as_bytes()[start] == b'0');
+fn find_word_end(text: &str, start: usize, known_end: usize) -> usize {
+    let mut end = known_end;
     // The bound keeps the scan linear where many words run together.
     while end - start < 4 * MAX_WORD_LENGTH {
         end += text.as_bytes()[end..]
@@ -115,7 +123,7 @@ fn find_word_end(text: &str, start: usize) -> usize {
             (Some(mark @ ('\'' | '’' | '\u{ad}')), rest)
                 if rest.starts_with(char::is_alphabetic) =>
             {
-                mark.len_utf8()
+                mark.len_utf8() + measure_misread_word(rest).unwrap_or(0)
             }
             (Some('-'), rest) => match measure_wrapped_line_break(rest) {
                 Some(length) => 1 + length,
@@ -171,46 +179,25 @@ fn find_join(word: &str) -> Option<usize> {
 }
 
 fn look_up_word(text: &str, span: Range<usize>, gap: Gap) -> Token {
-    let word = &text[span.clone()];
+    let word = repair_word(&text[span.clone()]);
     let mut token = Token {
-        case: detect_case(word),
+        case: detect_case(&word),
         ..Token::new(Kind::Word, span, gap)
     };
     let letters = word
         .chars()
         .filter(|character| !matches!(character, '-' | '\n' | '\r' | '\u{ad}'));
-    let bytes = letters.map(|character| {
+    let key = WordKey::from_bytes(letters.map(|character| {
         if character == '’' {
             b'\''
         } else {
             u8::try_from(character).unwrap_or(b'?')
         }
-    });
-    let key = WordKey::from_bytes(bytes.clone());
+    }));
     let mut found = find_term(key);
     if let (None, Some(owner)) = (found, key.strip_suffix("'s")) {
         token.is_possessive = true;
         found = find_term(owner);
-    }
-    if found.is_none() && word.len() > 2 && word.contains(['I', 'l', '0']) {
-        // Text recognition confuses I with l and O with 0: "cIose", "lNSET", "0ct".
-        let is_capitals = word.contains('l')
-            && !word
-                .chars()
-                .any(|letter| letter.is_lowercase() && letter != 'l');
-        found = find_term(WordKey::from_bytes(bytes.map(|byte| match byte {
-            b'I' if !is_capitals => b'l',
-            b'l' if is_capitals => b'i',
-            b'0' => b'o',
-            _ => byte,
-        })));
-        if found.is_some() && word.starts_with(['I', 'l']) {
-            token.case = if is_capitals {
-                Case::Upper
-            } else {
-                Case::Lower
-            };
-        }
     }
     describe_word(token, key, found)
 }

@@ -185,14 +185,14 @@ fn parse_class_name(text: &str, tokens: &[Token], start: usize, roster: &Roster)
         return None;
     }
     let children = roster.find_children_in_class(&text[name.span()]);
-    let is_in_place_name = next.is_word()
+    let is_in_location_name = next.is_word()
         && next.is_capitalised()
         && !next.starts_line()
         && next.has(Tag::VENUE | Tag::ROOM);
     let previous = tokens.before(start, 1);
     let is_destination = previous.is_any(&["visit", "visiting"]) && !previous.is_capitalised()
         || (previous.is("to") && tokens.before(start, 2).has(Tag::TRIP));
-    let is_in_place_name = is_in_place_name || (is_destination && !has_class_word);
+    let is_in_location_name = is_in_location_name || (is_destination && !has_class_word);
     let is_in_other_name = previous.has(Tag::HONORIFIC | Tag::TRAVEL)
         || (!first.starts_line()
             && previous.is_word()
@@ -200,7 +200,7 @@ fn parse_class_name(text: &str, tokens: &[Token], start: usize, roster: &Roster)
             && previous.term.tags.is_empty());
     let is_like_own_class = first.has(Tag::CLASS_NAME)
         && roster.has_named_classes(first.is_plural)
-        && !is_in_place_name
+        && !is_in_location_name
         && !is_in_other_name;
     let is_listed_class = first.has(Tag::CLASS_NAME)
         && (next.is_and() || next.is_symbol(','))
@@ -233,7 +233,7 @@ fn parse_class_name(text: &str, tokens: &[Token], start: usize, roster: &Roster)
         || is_named_class
         || is_listed_class
         || is_like_own_class
-        || (!children.is_empty() && !is_in_place_name))
+        || (!children.is_empty() && !is_in_location_name))
     {
         return None;
     }
