@@ -167,7 +167,6 @@ fn find_amount(
     let is_slip_with_price = || {
         let is_slip = request.has_object(Tag::FORM) || request.object.is_none();
         is_slip
-            && !request.is_specific
             && matches!(request.verb, "" | "Return" | "Sign")
             && !has_payment_date(document, sentence)
     };

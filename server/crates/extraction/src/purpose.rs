@@ -67,6 +67,20 @@ pub fn find_purpose(
                 .find_map(|index| finder.read_subject_matter(index))
                 .map(|name| from_name(name, false))
         })
+        .or_else(|| read_subject_line(document).map(|name| from_name(name, false)))
+}
+
+/// Reads the first thing that the subject line names, unless that is the newsletter.
+fn read_subject_line(document: &Document) -> Option<Name> {
+    let subject = document.get_subject().next()?;
+    if document.sentences[subject].has(Tag::PUBLICATION | Tag::LIST_HEADING) {
+        return None;
+    }
+    let words = document.get_words(subject);
+    find_noun_phrases(words)
+        .map(|phrase| &words[phrase])
+        .find(|run| run.iter().any(is_distinctive))
+        .map(|run| Name::from_tokens(&document.text, run))
 }
 
 struct Finder<'a> {

@@ -274,7 +274,11 @@ pub fn find_nearby_amount(
         .take(MAX_BREAKDOWN_LENGTH)
         .find(states_share)
         .or_else(|| priced.clone().take(MAX_BREAKDOWN_LENGTH).find(is_price))
-        .or_else(|| priced.next().filter(|_| request.is_purchase()))?;
+        .or_else(|| {
+            priced
+                .next()
+                .filter(|_| !request.is_specific || request.is_purchase())
+        })?;
     choose_cost(document.get_words(index))
 }
 

@@ -200,6 +200,7 @@ impl<'a> Reader<'a> {
             object.is_some_and(|object| {
                 object.collect_tags().contains(Tag::KIT)
                     || self.core.collect_tags().contains(Tag::DELIVERY)
+                        && !object.collect_tags().intersects(Tag::ANY_EVENT)
             })
         };
         match (verb, usual_verb) {
@@ -221,9 +222,11 @@ impl<'a> Reader<'a> {
             !object
                 .collect_tags()
                 .intersects(PLAIN_OBJECT | Tag::ANY_EVENT | Tag::COST)
-                || object.iter().any(|token| token.is_any(&["ticket", "stub"]))
+                || object.iter().any(|token| token.is("ticket"))
         };
-        let is_handed_back = matches!(verb, "Return" | "Hand in") && object.is_some_and(is_goods);
+        let has_stubs = words.iter().any(|token| token.is("stub"));
+        let is_handed_back =
+            has_stubs || (matches!(verb, "Return" | "Hand in") && object.is_some_and(is_goods));
         let is_order = verb.is_empty()
             && object.is_some_and(|object| {
                 let head = &object[object.len() - 1];

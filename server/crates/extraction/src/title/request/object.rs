@@ -4,7 +4,7 @@ use std::ops::Range;
 
 use smallvec::SmallVec;
 
-use super::action::{has_pro_form_object, is_delivery, takes_topic};
+use super::action::{has_pro_form_object, takes_topic};
 use crate::title::phrase::{find_noun_phrases, is_distinctive};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
@@ -51,7 +51,7 @@ fn score_object(words: &[Token], verb: Option<usize>, phrase: &Range<usize>) -> 
     let governor = words.before(start, 1);
     let follows_verb = verb.is_some_and(|verb| verb < phrase.start);
     let is_direct_object = (follows_verb && verb.is_some_and(|verb| start <= verb + 1))
-        || governor.has(Tag::PREPARE | Tag::REQUEST | Tag::CREATION)
+        || governor.has(Tag::PREPARE | Tag::REQUEST | Tag::CREATION | Tag::SHORTAGE)
         || (governor.has(Tag::ACTION) && !takes_topic(governor.term.label));
     let is_oblique = governor.has(Tag::PREPOSITION) && !is_direct_object;
     let is_passive_subject = !is_oblique
@@ -87,11 +87,10 @@ fn score_object(words: &[Token], verb: Option<usize>, phrase: &Range<usize>) -> 
     let has_topic_verb =
         verb.is_some_and(|verb| takes_topic(words[verb].term.label) && !words[verb].is_past_form);
     let is_addressee = has_topic_verb && is_direct_object && head.is_capitalised();
-    let is_delivered_detail = is_direct_object
-        && verb.is_some_and(|verb| is_delivery(words[verb].term.label))
-        && head.is_any(&["name", "number", "detail", "note", "letter"]);
-    if is_delivered_detail {
-        score::SUBJECT
+    let is_asked_detail =
+        is_direct_object && !has_topic_verb && verb.is_some() && head.has(Tag::ASKED_DETAIL);
+    if is_asked_detail {
+        score::DIRECT
     } else if (has_topic_verb && !follows_verb)
         || is_addressee
         || !is_meaningful(run, is_direct_object)
@@ -149,7 +148,7 @@ fn trim_phrase(words: &[Token], mut phrase: Range<usize>) -> Range<usize> {
         phrase.start += 1;
     }
     if phrase.len() > 1
-        && words[phrase.end - 1].is_any(&["sale", "deadline", "date", "system", "window"])
+        && words[phrase.end - 1].is_any(&["sale", "shop", "deadline", "date", "system", "window"])
     {
         phrase.end -= 1;
     }

@@ -37,7 +37,13 @@ impl Request {
             object,
             topic.filter(|_| !self.is_specific || object.is_none()),
         ) {
-            (Some(object), Some(topic)) if topic.includes(object) => name.push_name(topic),
+            (Some(object), Some(topic))
+                if topic.includes(object)
+                    && topic.tags.contains(object.tags & Tag::OBJECT)
+                    && topic.is_related(object) =>
+            {
+                name.push_name(topic)
+            }
             (Some(object), Some(topic)) => {
                 name.push_name(object);
                 name.push_purpose(topic);
