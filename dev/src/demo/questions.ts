@@ -35,3 +35,28 @@ export function buildAnsweredQuestion(overrides: Partial<Question> = {}): Questi
     ...overrides,
   });
 }
+
+/** A question whose answer lists payments from four letters. The last is the museum letter. */
+export function buildPaymentsQuestion(): Question {
+  const { id: museumSourceId, subject: museumSubject, receivedAt } = buildSource();
+  const payments = [
+    { sourceId: "dinners", subject: "Dinner money", line: "Due Tuesday 3 November: Pay £16.20 dinner money (Amy)." },
+    { sourceId: "photos", subject: "School photos", line: "Due Thursday 5 November: Order school photos, £9 (Amy)." },
+    { sourceId: "drama", subject: "Drama club", line: "Due Friday 6 November: Book drama club place, £11 (Leo)." },
+    {
+      sourceId: museumSourceId,
+      subject: museumSubject,
+      line: "Due Friday 6 November: Pay £12.50 for museum trip (Amy).",
+    },
+  ];
+  const summary = payments.map(({ line }) => line).join("\n");
+  const unquoted = { sourceKind: "email", receivedAt, quotation: null, start: null, end: null } as const;
+  return buildQuestion({
+    id: "payments-question",
+    text: "What do I need to pay?",
+    answer: summary,
+    summary,
+    citedSourceIds: payments.map(({ sourceId }) => sourceId),
+    citations: payments.map(({ sourceId, subject }) => ({ ...unquoted, sourceId, subject })),
+  });
+}

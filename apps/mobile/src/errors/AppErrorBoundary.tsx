@@ -26,7 +26,7 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps) {
         icon="alert"
         tone="danger"
         title="Something went wrong"
-        message="Sorry about that. Your plan and your letters are safe."
+        message="Sorry. Your plan and letters are safe."
       >
         <Button label="Back to Bookbag" onPress={restart} />
       </EmptyState>

@@ -21,7 +21,7 @@ export type StackParams = {
 
   SourceViewer: { sourceId: string; highlight?: { start: number; end: number } };
   SourcePhoto: { sourceId: string; file: SourceFile; title: string };
-  SnapLetter: undefined;
+  SnapLetter: { opensCamera: boolean } | undefined;
   PasteText: undefined;
   SharedDocuments: undefined;
 

@@ -22,6 +22,8 @@ function createHousehold({ database, body }: RouteContext<NewHousehold>) {
   );
   const members = [buildMember({ displayName: body.displayName })];
   database.household = buildHousehold({ name: body.name, schools, children, members });
+  database.items = [];
+  database.sources = [];
   return database.household;
 }
 

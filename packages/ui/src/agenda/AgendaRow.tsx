@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 import { View } from "react-native-css/components";
 
 import { Checkbox, type CheckboxProps } from "../controls/Checkbox";
@@ -7,6 +6,7 @@ import { Touchable } from "../controls/Touchable";
 import { IconTile } from "../data/Icon";
 import type { IconName } from "../data/icons";
 import { Text } from "../text/Text";
+import { useHasLargeText, useLineWidth } from "../theme/useLineWidth";
 import { SwipeActions, type SwipeAction } from "./SwipeActions";
 
 export interface AgendaRowProps {
@@ -25,7 +25,7 @@ export interface AgendaRowProps {
   onPress: () => void;
 }
 
-/** The width, in unscaled points, under which a column of times would squeeze the title. */
+/** The line width under which a column of times would squeeze the title. */
 const MIN_WIDTH_FOR_TIME_COLUMN = 330;
 
 export function AgendaRow({
@@ -37,8 +37,10 @@ export function AgendaRow({
   endTime,
   ...props
 }: AgendaRowProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TIME_COLUMN;
+  const isNarrow = useLineWidth() < MIN_WIDTH_FOR_TIME_COLUMN;
+  // With large text the icon and the checkbox share a line above the title.
+  const isStacked = useHasLargeText();
+  const inlineClass = `flex-row gap-md pl-[14px] ${isNarrow ? "items-start" : "items-center"} ${checkbox ? "" : "pr-[14px]"}`;
   const tone = isStruck ? "muted" : "default";
   // A screen reader cannot swipe, so it gets the same actions in its menu.
   const actions = [leadingAction, trailingAction].filter((action) => action !== undefined);
@@ -66,10 +68,10 @@ export function AgendaRow({
           onAccessibilityAction={({ nativeEvent }) =>
             actions.find(({ label }) => label === nativeEvent.actionName)?.onTrigger()
           }
-          className={`min-h-row flex-1 flex-row gap-md py-[10px] pl-[14px] ${isNarrow ? "items-start" : "items-center"} ${checkbox ? "" : "pr-[14px]"}`}
+          className={`min-h-row flex-1 py-[10px] ${isStacked ? "gap-xs px-[14px]" : inlineClass}`}
         >
           <IconTile name={props.icon} tone="muted" childColour={props.childColour} />
-          <View className="flex-1">
+          <View className={isStacked ? "" : "flex-1"}>
             <Text variant="bodyStrong" tone={tone} isStruck={isStruck} numberOfLines={3}>
               {props.title}
             </Text>
@@ -81,7 +83,7 @@ export function AgendaRow({
           {!isNarrow && times}
         </Touchable>
         {checkbox && (
-          <View className={`flex-row ${isNarrow ? "h-row" : ""}`}>
+          <View className={`flex-row ${isNarrow ? "h-row" : ""} ${isStacked ? "absolute top-[0px] right-[0px]" : ""}`}>
             <Checkbox {...checkbox} />
           </View>
         )}

@@ -15,13 +15,12 @@ export interface WeekStripDay {
   accessibilityLabel: string;
   childColours: readonly string[];
   isToday: boolean;
-  isDisabled: boolean;
 }
 
 export interface WeekStripProps {
   weeks: readonly (readonly WeekStripDay[])[];
   selectedDate: string;
-  /** Called for a pressed day, and for the first enabled day of a week that was swiped to. */
+  /** Called for a pressed day, and for the first day of a week that was swiped to. */
   onSelectDate: (date: string) => void;
 }
 
@@ -40,7 +39,7 @@ export function WeekStrip({ weeks, selectedDate, onSelectDate }: WeekStripProps)
   }, [weekIndex, width, isMotionReduced]);
 
   function selectWeek(index: number) {
-    const firstDay = weeks[index]?.find(({ isDisabled }) => !isDisabled);
+    const firstDay = weeks[index]?.[0];
     if (firstDay && index !== weekIndex) onSelectDate(firstDay.date);
   }
 
@@ -84,7 +83,6 @@ const DayButton = memo(function DayButton({ isSelected, isToday, joinedColours, 
     <Touchable
       label={props.accessibilityLabel}
       isSelected={isSelected}
-      isDisabled={props.isDisabled}
       onPress={() => props.onSelectDate(props.date)}
       className="flex-1 items-center gap-[3px] pb-xs"
     >

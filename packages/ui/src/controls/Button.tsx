@@ -6,6 +6,7 @@ import type { IconName } from "../data/icons";
 import { Spinner } from "../states/Spinner";
 import { Text } from "../text/Text";
 import type { Tone } from "../theme/tone";
+import { useHasLargeText } from "../theme/useLineWidth";
 import { Touchable } from "./Touchable";
 
 const variants = {
@@ -33,6 +34,7 @@ export interface ButtonProps {
 }
 
 export function Button({ label, variant = "primary", size = "lg", icon, isLoading, ...props }: ButtonProps) {
+  const hasLargeText = useHasLargeText();
   const { className, tone } = variants[variant];
   return (
     <Touchable
@@ -42,7 +44,7 @@ export function Button({ label, variant = "primary", size = "lg", icon, isLoadin
       isBusy={isLoading}
       className={`flex-row items-center justify-center gap-sm rounded-sheet py-sm ${className} ${sizeClasses[size]}`}
     >
-      {isLoading ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} />}
+      {isLoading ? <Spinner tone={tone} /> : icon && !hasLargeText && <Icon name={icon} tone={tone} />}
       <Text variant="bodyStrong" tone={tone} align="center">
         {label}
       </Text>

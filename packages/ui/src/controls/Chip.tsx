@@ -1,5 +1,4 @@
-import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native-css/components";
+import { View } from "react-native-css/components";
 
 import { Dot } from "../data/Dot";
 import { Icon } from "../data/Icon";
@@ -25,6 +24,8 @@ export interface ChipProps {
   isDisabled?: boolean;
   icon?: IconName;
   childColour?: string;
+  /** For a `ChipGrid`, whose columns set the width. */
+  isStretched?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -49,31 +50,14 @@ export function Chip({
       className="max-w-full justify-center py-xs"
     >
       <View
-        className={`min-h-[36px] flex-row items-center justify-center gap-[6px] rounded-card px-[14px] py-xs ${className}`}
+        className={`min-h-[36px] flex-row items-center justify-center gap-[6px] rounded-card py-xs ${props.isStretched ? "px-xs" : "px-[14px]"} ${className}`}
       >
         {childColour ? <Dot tone={tone} childColour={isSelected ? undefined : childColour} /> : null}
         {icon && <Icon name={icon} size="sm" tone={tone} />}
-        <Text variant="secondaryStrong" tone={tone} numberOfLines={2}>
+        <Text variant="secondaryStrong" tone={tone} align={props.isStretched ? "center" : "start"} numberOfLines={2}>
           {label}
         </Text>
       </View>
     </Touchable>
-  );
-}
-
-/** Chips that wrap. With `isScrollable` they stay on one line, which spans an unpadded parent. */
-export function ChipGroup({ children, isScrollable }: { children: ReactNode; isScrollable?: boolean }) {
-  if (!isScrollable) return <View className="flex-row flex-wrap gap-x-sm">{children}</View>;
-  return (
-    <View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-sm px-lg"
-      >
-        {children}
-      </ScrollView>
-    </View>
   );
 }

@@ -2,6 +2,7 @@ import { Children, type ReactNode } from "react";
 import { View } from "react-native-css/components";
 
 import { Text } from "../text/Text";
+import { useHasLargeText } from "../theme/useLineWidth";
 
 export interface FieldProps {
   label: string;
@@ -36,11 +37,12 @@ export function Field({ label, isLabelHidden, hint, error, children }: FieldProp
   );
 }
 
-/** Fields side by side, or stacked on a narrow phone. */
+/** Fields side by side, or stacked on a narrow phone and with large text. */
 export function FieldRow({ children }: { children: ReactNode }) {
+  const fieldClass = useHasLargeText() ? "w-full" : "grow basis-[145px]";
   return (
     <View className="flex-row flex-wrap gap-x-sm gap-y-lg">
-      {Children.map(children, (field) => field && <View className="grow basis-[160px]">{field}</View>)}
+      {Children.map(children, (field) => field && <View className={fieldClass}>{field}</View>)}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { View } from "react-native-css/components";
 
-import { List } from "../data/Card";
+import { List } from "../data/List";
 import { Text } from "../text/Text";
 import { CheckMark } from "./Checkbox";
 import { Touchable } from "./Touchable";

@@ -21,7 +21,8 @@ export function SwitchRow({ value, onValueChange, isDisabled, ...rowProps }: Swi
           onValueChange={onValueChange}
           disabled={isDisabled}
           hitSlop={12}
-          trackColor={{ true: palette.primary, false: palettes.dark.textMuted }}
+          trackColor={{ true: palette.primary, false: palette.outline }}
+          ios_backgroundColor={palette.outline}
           thumbColor={palettes.light.surface}
         />
       }

@@ -32,7 +32,8 @@ export function TextField({ label, isLabelHidden, hint, error, variant = "box", 
   const { palette, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const { frame, input } = variantClasses[variant];
-  const borderClass = error ? "border-danger" : isFocused ? "border-primary" : "border-border";
+  // The primary colour is too close to the danger colour to mark focus.
+  const borderClass = error ? "border-danger" : isFocused ? "border-text" : "border-outline";
   const isTextArea = inputProps.multiline && variant === "box";
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>

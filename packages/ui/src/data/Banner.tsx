@@ -2,6 +2,7 @@ import { View } from "react-native-css/components";
 
 import { Touchable } from "../controls/Touchable";
 import { Text } from "../text/Text";
+import { useHasLargeText } from "../theme/useLineWidth";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
 
@@ -19,10 +20,11 @@ export interface BannerProps {
 }
 
 export function Banner({ title, message, icon, tone = "primary", onPress, actionLabel }: BannerProps) {
+  const hasLargeText = useHasLargeText();
   const className = `min-h-target flex-row items-center gap-[10px] rounded-field px-[14px] py-[10px] ${toneClasses[tone]}`;
   const content = (
     <>
-      <Icon name={icon} tone={tone} />
+      {!hasLargeText && <Icon name={icon} tone={tone} />}
       {/* The action moves under the text when it would leave the text too little width. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-[10px] gap-y-xs">
         <View className="shrink grow basis-[200px]">

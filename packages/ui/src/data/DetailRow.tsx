@@ -4,6 +4,7 @@ import { View } from "react-native-css/components";
 import { Touchable } from "../controls/Touchable";
 import { Text } from "../text/Text";
 import type { Tone } from "../theme/tone";
+import { useHasLargeText } from "../theme/useLineWidth";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
 
@@ -23,9 +24,10 @@ const rowClass = "min-h-[50px] flex-row items-center gap-md px-lg py-md";
 
 /** A label and its value. A long value wraps under the label. */
 export function DetailRow({ icon, label, value, children, tone, hasChevron, isDisabled, onPress }: DetailRowProps) {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      <Icon name={icon} tone="muted" />
+      {!hasLargeText && <Icon name={icon} tone="muted" />}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-md">
         <Text tone="muted">{label}</Text>
         <Text variant="bodyStrong" tone={tone}>

@@ -3,6 +3,7 @@ import { View } from "react-native-css/components";
 
 import { Touchable } from "../controls/Touchable";
 import { Text } from "../text/Text";
+import { useHasLargeText } from "../theme/useLineWidth";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
 
@@ -25,10 +26,12 @@ export interface ListRowProps {
 const rowClass = "min-h-row flex-row items-center gap-md px-lg py-[10px]";
 
 export function ListRow({ title, subtitle, value, icon, tone = "default", onPress, ...props }: ListRowProps) {
+  const hasLargeText = useHasLargeText();
   const hasChevron = onPress && tone === "default";
+  const leading = icon ? <Icon name={icon} tone={tone === "default" ? "muted" : tone} /> : props.leading;
   const content = (
     <>
-      {icon ? <Icon name={icon} tone={tone === "default" ? "muted" : tone} /> : props.leading}
+      {!hasLargeText && leading}
       <View className="flex-1">
         <Text variant="bodyStrong" tone={tone}>
           {title}

@@ -3,6 +3,7 @@ import { View } from "react-native-css/components";
 
 import { Touchable } from "../controls/Touchable";
 import { Text } from "../text/Text";
+import { useHasLargeText } from "../theme/useLineWidth";
 import { Icon, IconTile } from "./Icon";
 import type { IconName } from "./icons";
 
@@ -24,19 +25,20 @@ export interface StatusRowProps {
 
 /** A row for something that passes through states, such as a letter that is being read. */
 export function StatusRow({ icon, title, subtitle, status, action, onPress }: StatusRowProps) {
+  const hasLargeText = useHasLargeText();
   return (
-    <View className="flex-row items-center">
+    <View className={hasLargeText ? "" : "flex-row items-center"}>
       <Touchable
         label={[title, subtitle, status.label].join(", ")}
         onPress={onPress}
-        className="flex-1 flex-row items-center gap-md px-[14px] py-md"
+        className="shrink grow flex-row items-center gap-md px-[14px] py-md"
       >
-        <IconTile name={icon} tone={status.tone} />
+        {!hasLargeText && <IconTile name={icon} tone={status.tone} />}
         <View className="flex-1 gap-[2px]">
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={hasLargeText ? 4 : 2}>
             {title}
           </Text>
-          <Text variant="secondary" tone="muted" numberOfLines={3}>
+          <Text variant="secondary" tone="muted">
             {subtitle}
           </Text>
           <View className="flex-row items-center gap-xs">
@@ -48,7 +50,7 @@ export function StatusRow({ icon, title, subtitle, status, action, onPress }: St
         </View>
         {!action && <Icon name="chevronRight" size="sm" tone="muted" />}
       </Touchable>
-      {action ? <View className="pr-lg">{action}</View> : null}
+      {action ? <View className={hasLargeText ? "self-start px-[14px] pb-sm" : "pr-lg"}>{action}</View> : null}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StyleSheet } from "react-native";
 import { ScrollView, View } from "react-native-css/components";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { BottomInsetContext } from "./bottomInset";
 import { gapClasses, type Gap } from "./Stack";
 import { useRefreshControl } from "./useRefreshControl";
 
@@ -32,10 +33,13 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  // Without a footer the content scrolls under the home indicator.
+  const [frameInset, contentInset] = footer ? [bottomInset, 0] : [0, bottomInset];
   return (
     <View
       className="flex-1 bg-background"
-      style={{ paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: hasTabBar ? 0 : insets.bottom }}
+      style={{ paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: frameInset }}
     >
       {/* Android draws edge to edge and does not resize the window, so both platforms need padding. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
@@ -43,14 +47,18 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             className="flex-1"
-            contentContainerClassName={`grow px-lg pt-sm pb-xl ${gapClasses[gap]}`}
+            contentContainerClassName="grow"
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
           >
-            {children}
+            <View className={`grow px-lg pt-sm pb-xl ${gapClasses[gap]}`} style={{ marginBottom: contentInset }}>
+              {children}
+            </View>
           </ScrollView>
         ) : (
-          <View className="flex-1">{children}</View>
+          <View className="flex-1">
+            <BottomInsetContext value={contentInset}>{children}</BottomInsetContext>
+          </View>
         )}
         {footer ? <View className="gap-sm px-lg pt-sm pb-md">{footer}</View> : null}
       </KeyboardAvoidingView>

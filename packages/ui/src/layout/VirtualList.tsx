@@ -1,10 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactNode, Ref } from "react";
-import { StyleSheet } from "react-native";
+import { useLayoutEffect, useRef, type ReactNode, type Ref } from "react";
 import { View } from "react-native-css/components";
 
-import { Divider } from "../data/Card";
+import { Divider } from "../data/List";
 import { spacing } from "../theme/tokens";
+import { useScrollPaddingBottom } from "./bottomInset";
+import { ItemCountContext, ListCell } from "./ListCell";
 import { useRefreshControl } from "./useRefreshControl";
 
 export type VirtualListRef<Item> = FlashListRef<Item>;
@@ -21,16 +22,26 @@ export interface VirtualListProps<Item> extends Omit<
 /** A virtualised list with the page's padding, for a `Screen` with `isScrollable={false}`. */
 export function VirtualList<Item>({ onRefresh, ...listProps }: VirtualListProps<Item>) {
   const refreshControl = useRefreshControl(onRefresh);
+  const paddingBottom = useScrollPaddingBottom();
+  const itemCount = listProps.data?.length ?? 0;
+  const itemCountRef = useRef(itemCount);
+  useLayoutEffect(() => {
+    itemCountRef.current = itemCount;
+  }, [itemCount]);
+
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      // By default a row inserted at the top would appear above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      {...listProps}
-      contentContainerStyle={styles.content}
-      refreshControl={refreshControl}
-    />
+    <ItemCountContext value={itemCountRef}>
+      <FlashList
+        CellRendererComponent={ListCell}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        // By default a row inserted at the top would appear above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...listProps}
+        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+        refreshControl={refreshControl}
+      />
+    </ItemCountContext>
   );
 }
 
@@ -49,5 +60,3 @@ export function ListSegment({ children, isFirst, isLast }: ListSegmentProps) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl } });

@@ -23,7 +23,10 @@ export interface ConfirmDialogProps {
 export function ConfirmDialog({ cancelLabel = "Cancel", onCancel, ...props }: ConfirmDialogProps) {
   return (
     <Overlay isOpen={props.isOpen} position="center" onClose={onCancel}>
-      <View role="alertdialog" className="mx-xl mb-xxl shrink overflow-hidden rounded-sheet bg-background">
+      <View
+        role="alertdialog"
+        className="mx-xl mb-xxl shrink overflow-hidden rounded-sheet border border-border bg-background"
+      >
         <ScrollView className="grow-0" contentContainerClassName="gap-lg p-[20px]" keyboardShouldPersistTaps="handled">
           <View className="gap-sm">
             <Text variant="title">{props.title}</Text>

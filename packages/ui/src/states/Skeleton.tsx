@@ -1,6 +1,6 @@
 import { View } from "react-native-css/components";
 
-import { List } from "../data/Card";
+import { List } from "../data/List";
 
 const titleWidthClasses = ["w-[70%]", "w-[50%]", "w-[60%]"];
 

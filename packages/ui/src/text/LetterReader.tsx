@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent, type ScrollViewInstance } from "react-native";
 
+import { useScrollPaddingBottom } from "../layout/bottomInset";
 import { radii, spacing } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
 import { splitParagraphs, type Paragraph, type TextRange } from "./paragraphs";
@@ -28,6 +29,7 @@ function getHighlightTop({ before, highlighted, after }: Paragraph, event: Layou
 /** A scrolling page that ends in a letter's text, and opens at `highlight`. */
 export function LetterReader({ children, title, text, highlight }: LetterReaderProps) {
   const { palette } = useTheme();
+  const paddingBottom = useScrollPaddingBottom();
   const scrollRef = useRef<ScrollViewInstance>(null);
   const hasUserScrolled = useRef(false);
   const [cardTop, setCardTop] = useState<number>();
@@ -43,7 +45,7 @@ export function LetterReader({ children, title, text, highlight }: LetterReaderP
   return (
     <ScrollView
       ref={scrollRef}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
       onScrollBeginDrag={() => (hasUserScrolled.current = true)}
     >
       {children}
@@ -82,7 +84,7 @@ export function LetterReader({ children, title, text, highlight }: LetterReaderP
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xl },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   heading: { paddingHorizontal: spacing.xs, marginBottom: spacing.sm - spacing.lg },
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
 });

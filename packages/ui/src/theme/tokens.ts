@@ -8,6 +8,8 @@ const light = {
   text: "#201e1d",
   textMuted: "#645c50",
   border: "#e6dccb",
+  /** The edge of an input, which has to show on a card too. */
+  outline: "#c4b69e",
   primary: "#8c491a",
   onPrimary: "#ffffff",
   primaryTint: "#ffe1d0",
@@ -27,6 +29,7 @@ const dark: Palette = {
   text: "#f7efe4",
   textMuted: "#c0b6a5",
   border: "#403a31",
+  outline: "#6b6253",
   primary: "#f6a06b",
   onPrimary: "#2b1608",
   primaryTint: "#46301f",

@@ -1,7 +1,6 @@
 import { Banner, IconButton, Inline, Stack, Text, TextField } from "@bookbag/ui";
 
 import { formatCount } from "../../format/text";
-import { useHousehold } from "../household/useHousehold";
 import { MAX_QUESTION_LENGTH, type Ask } from "./useAsk";
 
 /** Each limit is mentioned only when it is near. */
@@ -18,7 +17,6 @@ function getLimitNotice({ draft, remainingCount }: Ask): string | undefined {
 }
 
 export function AskComposer({ ask }: { ask: Ask }) {
-  const { isReadOnly } = useHousehold();
   if (ask.remainingCount === 0) {
     return (
       <Banner
@@ -46,7 +44,6 @@ export function AskComposer({ ask }: { ask: Ask }) {
             multiline
             returnKeyType="send"
             submitBehavior="submit"
-            readOnly={isReadOnly}
             value={ask.draft}
             onChangeText={ask.setDraft}
             onSubmitEditing={ask.sendDraft}

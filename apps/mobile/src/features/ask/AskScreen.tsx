@@ -17,11 +17,13 @@ import {
 
 import { getErrorMessage } from "../../errors/messages";
 import { QueryState, StatusNotices } from "../../sync";
+import { useHousehold } from "../household/useHousehold";
 import { AskComposer } from "./AskComposer";
 import { QuestionHistoryList } from "./QuestionHistoryList";
 import { useAsk, type Ask } from "./useAsk";
 
 export function AskScreen() {
+  const { isReadOnly } = useHousehold();
   const ask = useAsk();
   const { query, unansweredText, suggestions } = ask;
   return (
@@ -29,7 +31,7 @@ export function AskScreen() {
       hasTabBar
       isScrollable={false}
       header={<LargeTitleHeader title="Ask" />}
-      footer={query.data && <AskComposer ask={ask} />}
+      footer={query.data && !isReadOnly && <AskComposer ask={ask} />}
     >
       <ChatLog>
         <Stack paddingX="xs">

@@ -1,15 +1,14 @@
-import type { Citation, Question } from "@bookbag/api";
-import { AnswerBubble, Chip, ChipGroup, QuestionBubble, Quotation, Span, Text } from "@bookbag/ui";
-import { useNavigation } from "@react-navigation/native";
+import type { Question } from "@bookbag/api";
+import { AnswerBubble, QuestionBubble, Quotation, Span, Text } from "@bookbag/ui";
 import { Fragment, memo } from "react";
 
 import { formatDateFrom, getRelativeDayName, toLocalDate } from "../../format/dates";
 import { useToday } from "../../sync";
 import { useHousehold } from "../household/useHousehold";
-import { formatSubject, sourceKinds } from "../sources/describeSource";
+import { CitationChips } from "./CitationChips";
 import { splitSummary } from "./splitSummary";
 
-/** Memoised, because the screen renders again on each keystroke. */
+/** Memoized, because the screen renders again on each keystroke. */
 export const QuestionHistoryList = memo(function QuestionHistoryList({ questions }: { questions: Question[] }) {
   const today = useToday();
   const { timeZone } = useHousehold();
@@ -33,10 +32,6 @@ export const QuestionHistoryList = memo(function QuestionHistoryList({ questions
 
 function Answer({ question: { summary, citations } }: { question: Question }) {
   const quotations = new Set(citations.flatMap(({ quotation }) => quotation ?? []));
-  // One chip for each source, which opens at its first cited passage.
-  const chipCitations = citations.filter(
-    ({ sourceId }, index) => citations.findIndex((other) => other.sourceId === sourceId) === index,
-  );
   return (
     <AnswerBubble>
       {splitSummary(summary).map(({ lead, rest }, index) => (
@@ -48,31 +43,7 @@ function Answer({ question: { summary, citations } }: { question: Question }) {
       {[...quotations].map((quotation) => (
         <Quotation key={quotation} before={quotation} />
       ))}
-      {chipCitations.length > 0 && (
-        <ChipGroup>
-          {chipCitations.map((citation) => (
-            <CitationChip key={citation.sourceId} citation={citation} />
-          ))}
-        </ChipGroup>
-      )}
+      <CitationChips citations={citations} />
     </AnswerBubble>
-  );
-}
-
-function CitationChip({ citation: { sourceId, sourceKind, subject, receivedAt, start, end } }: { citation: Citation }) {
-  const navigation = useNavigation();
-  const today = useToday();
-  const { timeZone } = useHousehold();
-  const { icon, name } = sourceKinds[sourceKind];
-  const label = `${formatSubject(subject) || name} · ${formatDateFrom(toLocalDate(receivedAt, timeZone), today, "dayMonth")}`;
-  const highlight = start !== null && end !== null ? { start, end } : undefined;
-  return (
-    <Chip
-      variant="tint"
-      icon={icon}
-      label={label}
-      accessibilityLabel={`View source: ${label}`}
-      onPress={() => navigation.navigate("SourceViewer", { sourceId, highlight })}
-    />
   );
 }

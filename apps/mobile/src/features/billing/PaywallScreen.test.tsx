@@ -28,6 +28,24 @@ test("closing the Paywall leaves the household readable with its edit controls d
   expect(await screen.findByRole("button", { name: "Add a child" })).toBeDisabled();
 });
 
+test("another adult's Paywall closes when the owner subscribes", async () => {
+  const { server, database } = await renderExpired({ memberId: "priya" });
+  await screen.findByText("Sam manages the subscription");
+
+  database.household.subscriptionState = "active";
+  await act(() => server.publish("household"));
+
+  expect(await screen.findByRole("tab", { name: "Plan" })).toBeOnTheScreen();
+});
+
+test("another adult is told who can subscribe", async () => {
+  await renderExpired({ memberId: "priya" });
+
+  await press("Just read my plan");
+
+  expect(await screen.findByText("Ask Sam to subscribe.")).toBeOnTheScreen();
+});
+
 test("a write that gets a 402 opens the Paywall", async () => {
   const { server, database } = await renderApp();
   await press("Household", "Add a school");

@@ -3,6 +3,7 @@ import { buildHousehold } from "@bookbag/dev/src/demo/household";
 import { describeSubscription } from "./describeSubscription";
 
 test.each([
+  ["2026-06-28T09:00:00Z", "Ended 3 days ago"],
   ["2026-07-01T22:30:00Z", "Ends today"],
   ["2026-07-01T23:30:00Z", "1 day left"],
   ["2026-07-08T09:00:00Z", "7 days left"],

@@ -15,6 +15,8 @@ export function describeSubscription(household: Household, today: LocalDate): { 
   switch (household.subscriptionState) {
     case "trial": {
       const dayCount = countTrialDaysLeft(household, today);
+      // The cached state outlasts the trial on a phone that has been offline.
+      if (dayCount < 0) return { title: "Free trial", detail: `Ended ${formatCount(-dayCount, "day")} ago` };
       return { title: "Free trial", detail: dayCount > 0 ? `${formatCount(dayCount, "day")} left` : "Ends today" };
     }
     case "active":

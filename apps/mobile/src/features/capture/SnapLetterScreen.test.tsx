@@ -157,7 +157,7 @@ test("a failed upload is sent again under the same id", async () => {
   await screen.findByText("Not sent");
 
   restoreRoute();
-  await press(user, "Upload");
+  await press(user, "Retry");
 
   await screen.findByText("Reading…");
   const [firstId, secondId] = server.getRequestBodies("POST /sources").map((form) => form.getAll("id")[0]);

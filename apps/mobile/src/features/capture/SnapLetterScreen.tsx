@@ -9,8 +9,8 @@ import { LetterPreview } from "./LetterPreview";
 import { UploadFooter } from "./UploadFooter";
 import { useSnapLetter, type SnapLetter } from "./useSnapLetter";
 
-export function SnapLetterScreen({ navigation }: StackScreenProps<"SnapLetter">) {
-  const letter = useSnapLetter();
+export function SnapLetterScreen({ navigation, route }: StackScreenProps<"SnapLetter">) {
+  const letter = useSnapLetter(route.params?.opensCamera ?? false);
   const { pageToCrop, pages } = letter;
   const goBack = () => navigation.goBack();
 

@@ -25,7 +25,12 @@ export function UploadFooter({ upload, label, isDisabled, onPress }: UploadFoote
       {upload.errorMessage ? (
         <Banner icon="alert" tone="danger" title="Not sent" message={upload.errorMessage} />
       ) : null}
-      <Button label={label} icon="send" isDisabled={isDisabled || isReadOnly} onPress={onPress} />
+      <Button
+        label={upload.errorMessage ? "Retry" : label}
+        icon={upload.errorMessage ? "refresh" : "send"}
+        isDisabled={isDisabled || isReadOnly}
+        onPress={onPress}
+      />
     </>
   );
 }

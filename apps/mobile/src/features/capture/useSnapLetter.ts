@@ -1,6 +1,6 @@
 import { showToast, type CropArea } from "@bookbag/ui";
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { reportError } from "../../errors/reportError";
 import { useServices } from "../../services/context";
@@ -11,7 +11,8 @@ import { useSourceUpload } from "./useSourceUpload";
 
 export type SnapLetter = ReturnType<typeof useSnapLetter>;
 
-export function useSnapLetter() {
+/** With `opensCamera`, the camera opens at once unless there is a draft to resume. */
+export function useSnapLetter(opensCamera: boolean) {
   const services = useServices();
   const { pages, isLoaded } = draftStore.useState();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
@@ -45,6 +46,12 @@ export function useSnapLetter() {
     await addPages(services, (await services.images.pickFromLibrary(freeCount)).slice(0, freeCount));
   }
 
+  const takePhoto = () => pageTask.mutate(() => addPhoto());
+  const takeFirstPhoto = useEffectEvent(() => pages.length === 0 && takePhoto());
+  useEffect(() => {
+    if (opensCamera && isLoaded) takeFirstPhoto();
+  }, [opensCamera, isLoaded]);
+
   return {
     isLoaded,
     pages,
@@ -58,7 +65,7 @@ export function useSnapLetter() {
     pageToCrop: pages.find(({ result }) => !result),
     getUri: (path: string) => services.files.getUri(path),
     openSettings: () => void services.openSettings(),
-    takePhoto: () => pageTask.mutate(() => addPhoto()),
+    takePhoto,
     pickFromLibrary: () => pageTask.mutate(addFromLibrary),
     rotatePage: (page: DraftPage) => pageTask.mutate(() => rotatePage(services, page)),
     acceptCrop: (page: DraftPage, area: CropArea) => pageTask.mutate(() => readPage(services, page, area)),

@@ -35,7 +35,10 @@ export function ChildEditorScreen({ route }: StackScreenProps<"ChildEditor">) {
       }
     >
       <Card>
-        <ChildFields schoolOptions={schools.map(({ id, name }) => ({ value: id, label: name }))} />
+        <ChildFields
+          nameFocusProps={{ autoFocus: !childId }}
+          schoolOptions={schools.map(({ id, name }) => ({ value: id, label: name }))}
+        />
       </Card>
     </EditorScreen>
   );

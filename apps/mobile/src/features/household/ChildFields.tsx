@@ -1,6 +1,7 @@
-import { ColourField, Inline, SelectField, Stack, type Option } from "@bookbag/ui";
+import { ColourField, FieldRow, SelectField, type Option } from "@bookbag/ui";
 import { useController, useFormContext } from "react-hook-form";
 
+import type { FocusProps } from "../../forms/focus";
 import { FormTextField } from "../../forms/FormTextField";
 import type { ChildValues } from "./schemas";
 import { YearGroupField } from "./YearGroupField";
@@ -9,9 +10,10 @@ interface ChildFieldsProps {
   /** The child's path in the enclosing form. */
   prefix?: "" | `children.${number}.`;
   schoolOptions: Option<string>[];
+  nameFocusProps?: FocusProps;
 }
 
-export function ChildFields({ prefix = "", schoolOptions }: ChildFieldsProps) {
+export function ChildFields({ prefix = "", schoolOptions, nameFocusProps }: ChildFieldsProps) {
   const { control } = useFormContext<ChildValues & { children: ChildValues[] }>();
   const { field: yearGroup } = useController({ control, name: `${prefix}yearGroup` });
   const { field: colour } = useController({ control, name: `${prefix}colour` });
@@ -20,27 +22,25 @@ export function ChildFields({ prefix = "", schoolOptions }: ChildFieldsProps) {
   return (
     <>
       <FormTextField
+        {...nameFocusProps}
         control={control}
         name={`${prefix}firstName`}
         label="First name"
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <Inline align="end">
-        <Stack isFlexible>
-          <YearGroupField value={yearGroup.value} onChange={yearGroup.onChange} />
-        </Stack>
-        <Stack isFlexible>
-          <FormTextField
-            control={control}
-            name={`${prefix}className`}
-            label="Class"
-            placeholder="Optional"
-            autoCapitalize="words"
-            maxLength={30}
-          />
-        </Stack>
-      </Inline>
+      <FieldRow>
+        <YearGroupField value={yearGroup.value} onChange={yearGroup.onChange} />
+
+        <FormTextField
+          control={control}
+          name={`${prefix}className`}
+          label="Class"
+          placeholder="Optional"
+          autoCapitalize="words"
+          maxLength={30}
+        />
+      </FieldRow>
       {schoolOptions.length > 1 && (
         <SelectField label="School" options={schoolOptions} value={school.value} onChange={school.onChange} />
       )}

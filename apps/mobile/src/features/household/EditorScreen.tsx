@@ -54,7 +54,7 @@ export function EditorScreen<Values extends FieldValues, Output>({
         </>
       }
     >
-      <StatusNotices />
+      <StatusNotices offlineMessage="You can save this when you’re back online." />
       <FormProvider {...form}>{children}</FormProvider>
       {removal && (
         <Button

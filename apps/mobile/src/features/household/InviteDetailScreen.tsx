@@ -9,6 +9,7 @@ import { ActionDialog } from "../../forms/ActionDialog";
 import type { StackScreenProps } from "../../navigation/types";
 import { useServices } from "../../services/context";
 import { useApi } from "../../session/context";
+import { StatusNotices } from "../../sync";
 import { useHousehold } from "./useHousehold";
 import { useHouseholdMutation, useHouseholdRefresh } from "./useHouseholdMutation";
 
@@ -19,6 +20,7 @@ export function InviteDetailScreen({ navigation, route }: StackScreenProps<"Invi
       header={<BackHeader onBack={navigation.goBack} />}
       footer={<Button label="Done" onPress={navigation.goBack} />}
     >
+      <StatusNotices offlineMessage="Changes here need a connection." />
       {invite ? (
         <InviteDetail invite={invite} />
       ) : (

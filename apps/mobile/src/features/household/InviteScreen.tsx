@@ -43,7 +43,7 @@ export function InviteScreen({ navigation }: StackScreenProps<"Invite">) {
         </>
       }
     >
-      <StatusNotices />
+      <StatusNotices offlineMessage="You can send this when you’re back online." />
       <Intro title="Invite an adult" message="We’ll email them a code that works for 7 days." />
       <FormTextField
         {...emailInputProps}
@@ -51,6 +51,7 @@ export function InviteScreen({ navigation }: StackScreenProps<"Invite">) {
         name="email"
         label="Their email address"
         autoComplete="off"
+        autoFocus
       />
       <Field label="Role">
         <OptionList options={roleOptions} selectedValue={role.value} onSelect={role.onChange} />

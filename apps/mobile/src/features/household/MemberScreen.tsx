@@ -5,6 +5,7 @@ import { formatDate, toLocalDate } from "../../format/dates";
 import { ActionDialog } from "../../forms/ActionDialog";
 import type { StackScreenProps } from "../../navigation/types";
 import { useApi } from "../../session/context";
+import { StatusNotices } from "../../sync";
 import { useHousehold } from "./useHousehold";
 import { useHouseholdRefresh } from "./useHouseholdMutation";
 import { roleDescriptions, roleLabels } from "./wording";
@@ -32,6 +33,7 @@ export function MemberScreen({ navigation, route }: StackScreenProps<"Member">) 
   };
   return (
     <Screen header={header}>
+      <StatusNotices offlineMessage="Changes here need a connection." />
       <Intro title={name} message={roleDescriptions[member.role]} />
       <List>
         <DetailRow icon="person" label="Role" value={roleLabels[member.role]} />

@@ -39,7 +39,7 @@ export function SchoolEditorScreen({ route }: StackScreenProps<"SchoolEditor">) 
       removal={pupilNames.length === 0 ? removal : undefined}
     >
       <Card>
-        <SchoolFields />
+        <SchoolFields nameFocusProps={{ autoFocus: !schoolId }} />
       </Card>
       {school?.calendarFeedUrl ? <FeedResult school={school} /> : null}
       {pupilNames.length > 0 && (

@@ -1,4 +1,4 @@
-import { Button, Chip, ChipGroup, PickerField, Section, Sheet } from "@bookbag/ui";
+import { Button, Chip, ChipGrid, PickerField, Section, Sheet } from "@bookbag/ui";
 import { useState } from "react";
 
 const createSeries = (prefix: string, count: number) =>
@@ -24,17 +24,18 @@ export function YearGroupField({ value, onChange }: { value: string; onChange: (
       <Sheet isOpen={isOpen} title="Year group" onClose={() => setIsOpen(false)}>
         {SYSTEMS.map(({ title, yearGroups }) => (
           <Section key={title} title={title}>
-            <ChipGroup>
+            <ChipGrid>
               {yearGroups.map((yearGroup) => (
                 <Chip
                   key={yearGroup}
                   role="radio"
+                  isStretched
                   label={yearGroup}
                   isSelected={yearGroup === value}
                   onPress={() => choose(yearGroup)}
                 />
               ))}
-            </ChipGroup>
+            </ChipGrid>
           </Section>
         ))}
         {value ? <Button label="No year group" variant="text" size="md" onPress={() => choose("")} /> : null}

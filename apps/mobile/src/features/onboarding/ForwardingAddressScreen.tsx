@@ -1,4 +1,18 @@
-import { BackHeader, Button, Card, Intro, List, ListRow, Point, Screen, showToast, Stack, Text } from "@bookbag/ui";
+import {
+  BackHeader,
+  Button,
+  ButtonRow,
+  Card,
+  Intro,
+  List,
+  ListRow,
+  Point,
+  Screen,
+  showToast,
+  Stack,
+  Text,
+} from "@bookbag/ui";
+import { useNavigation } from "@react-navigation/native";
 
 import { showError } from "../../errors/showError";
 import { formatList } from "../../format/text";
@@ -6,6 +20,7 @@ import type { StackScreenProps } from "../../navigation/types";
 import { useServices } from "../../services/context";
 import { useSendingAddresses } from "../auth/useAccount";
 import { useHousehold } from "../household/useHousehold";
+import { useFirstLetterRedirect } from "./useFirstLetterRedirect";
 
 export function ForwardingAddressScreen({ navigation, route }: StackScreenProps<"ForwardingAddress">) {
   const { sharing } = useServices();
@@ -19,7 +34,7 @@ export function ForwardingAddressScreen({ navigation, route }: StackScreenProps<
   return (
     <Screen
       header={isFirstVisit ? undefined : <BackHeader onBack={navigation.goBack} />}
-      footer={isFirstVisit && <Button label="Go to my plan" onPress={navigation.goBack} />}
+      footer={isFirstVisit && <FirstVisitFooter />}
       gap="xl"
     >
       <Intro title="Your forwarding address" message="School emails sent here become your plan." />
@@ -27,13 +42,7 @@ export function ForwardingAddressScreen({ navigation, route }: StackScreenProps<
         <Text variant="bodyStrong" align="center" isSelectable>
           {household.inboundAddress}
         </Text>
-        <Button
-          label="Copy address"
-          icon="copy"
-          variant={isFirstVisit ? "secondary" : "primary"}
-          size="md"
-          onPress={copyAddress}
-        />
+        <Button label="Copy address" icon="copy" size="md" onPress={copyAddress} />
       </Card>
       <Stack gap="lg">
         <Point icon="person" title="Save it as a contact" message="Call it Bookbag, so that it’s quick to find." />
@@ -56,5 +65,21 @@ export function ForwardingAddressScreen({ navigation, route }: StackScreenProps<
         />
       </List>
     </Screen>
+  );
+}
+
+function FirstVisitFooter() {
+  const navigation = useNavigation();
+  useFirstLetterRedirect();
+  return (
+    <ButtonRow>
+      <Button
+        label="Snap a letter"
+        icon="camera"
+        variant="secondary"
+        onPress={() => navigation.navigate("SnapLetter", { opensCamera: true })}
+      />
+      <Button label="Go to my plan" icon="calendar" variant="secondary" onPress={navigation.goBack} />
+    </ButtonRow>
   );
 }

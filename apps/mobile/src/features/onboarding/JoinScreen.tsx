@@ -2,6 +2,7 @@ import { BackHeader, Button, Intro, Screen } from "@bookbag/ui";
 import { useNavigation } from "@react-navigation/native";
 
 import { ErrorNotice } from "../../errors/ErrorNotice";
+import { getNextKeyProps } from "../../forms/focus";
 import { FormTextField } from "../../forms/FormTextField";
 import { emailInputProps } from "../../forms/schemas";
 import { useJoinForm, type JoinOptions } from "./useJoinForm";
@@ -12,7 +13,7 @@ const errorWording = {
 
 export function JoinScreen(options: JoinOptions) {
   const navigation = useNavigation();
-  const { control, isEmailAsked, isPending, error, submit } = useJoinForm(options);
+  const { control, setFocus, hasInvite, isEmailAsked, isPending, error, submit } = useJoinForm(options);
   return (
     <Screen
       header={<BackHeader onBack={navigation.goBack} />}
@@ -29,6 +30,8 @@ export function JoinScreen(options: JoinOptions) {
         name="code"
         label="Invite code"
         variant="code"
+        autoFocus={!hasInvite}
+        {...getNextKeyProps(() => setFocus("displayName"))}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -38,6 +41,9 @@ export function JoinScreen(options: JoinOptions) {
         name="displayName"
         label="Your name"
         hint="As the family knows you."
+        autoFocus={hasInvite && !options.defaultName}
+        returnKeyType="go"
+        onSubmitEditing={submit}
         autoComplete="given-name"
         autoCapitalize="words"
       />

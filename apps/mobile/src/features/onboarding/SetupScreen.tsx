@@ -7,10 +7,12 @@ import { useState } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
 
 import { ErrorNotice } from "../../errors/ErrorNotice";
+import { getNextKeyProps } from "../../forms/focus";
 import { FormTextField } from "../../forms/FormTextField";
 import { useApi } from "../../session/context";
 import { useHouseholdRefresh } from "../household/useHouseholdMutation";
 import { AccountFooter } from "./AccountFooter";
+import { usePendingInvite } from "./pendingInvite";
 import { createSetupValues, getDefaultHouseholdName, setupSchema } from "./setupForm";
 import { ChildDrafts, SchoolDrafts } from "./SetupSections";
 import { useInviteLink } from "./useInviteLink";
@@ -19,6 +21,7 @@ import { useSuggestedName } from "./useSuggestedName";
 export function SetupScreen({ onCreated }: { onCreated: () => void }) {
   const api = useApi();
   const navigation = useNavigation();
+  const { invite } = usePendingInvite();
   const refreshHousehold = useHouseholdRefresh();
   const [defaultValues] = useState(createSetupValues);
   const form = useForm({ resolver: zodResolver(setupSchema), defaultValues });
@@ -34,7 +37,7 @@ export function SetupScreen({ onCreated }: { onCreated: () => void }) {
   });
   const submit = form.handleSubmit(
     (household) => mutate(household),
-    () => showToast({ message: "Something’s missing. Check the fields in red.", isError: true }),
+    () => showToast({ message: "Nearly there. Check the marked fields.", isError: true }),
   );
 
   return (
@@ -48,6 +51,9 @@ export function SetupScreen({ onCreated }: { onCreated: () => void }) {
               control={form.control}
               name="displayName"
               label="Your name"
+              // A pending invite opens Join over this screen.
+              autoFocus={!invite}
+              {...getNextKeyProps(() => form.setFocus("schools.0.name"))}
               autoComplete="given-name"
               autoCapitalize="words"
             />
@@ -55,7 +61,7 @@ export function SetupScreen({ onCreated }: { onCreated: () => void }) {
               control={form.control}
               name="name"
               label="Household name (optional)"
-              placeholder={displayName.trim() ? getDefaultHouseholdName(displayName) : undefined}
+              placeholder={displayName.trim() ? getDefaultHouseholdName(displayName) : "e.g. The Taylors"}
               autoCapitalize="words"
             />
           </Card>

@@ -1,6 +1,7 @@
 import { Button, Card, Section } from "@bookbag/ui";
 import { useFieldArray, useFormContext, useWatch } from "react-hook-form";
 
+import { getNextKeyProps } from "../../forms/focus";
 import { ChildFields } from "../household/ChildFields";
 import { createChildValues, MAX_CHILD_COUNT, MAX_SCHOOL_COUNT } from "../household/schemas";
 import { SchoolFields } from "../household/SchoolFields";
@@ -13,7 +14,10 @@ export function ChildDrafts() {
     value: draftId,
     label: name.trim() || `School ${index + 1}`,
   }));
-  const addChild = () => append(createChildValues(getValues("children"), getValues("schools.0.draftId")));
+  const addChild = () =>
+    append(createChildValues(getValues("children"), getValues("schools.0.draftId")), {
+      focusName: `children.${fields.length}.firstName`,
+    });
 
   return (
     <Section title="Children">
@@ -33,7 +37,7 @@ export function ChildDrafts() {
 }
 
 export function SchoolDrafts() {
-  const { control, getValues, setValue } = useFormContext<SetupValues>();
+  const { control, getValues, setValue, setFocus } = useFormContext<SetupValues>();
   const { fields, append, remove } = useFieldArray({ control, name: "schools" });
 
   function removeSchool(index: number): void {
@@ -49,7 +53,10 @@ export function SchoolDrafts() {
     <Section title="Schools">
       {fields.map(({ id }, index) => (
         <Card key={id}>
-          <SchoolFields prefix={`schools.${index}.`} />
+          <SchoolFields
+            prefix={`schools.${index}.`}
+            nameFocusProps={getNextKeyProps(() => setFocus("children.0.firstName"))}
+          />
           {fields.length > 1 && (
             <Button label="Remove this school" variant="dangerText" size="md" onPress={() => removeSchool(index)} />
           )}

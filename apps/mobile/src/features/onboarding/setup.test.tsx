@@ -1,5 +1,5 @@
-import { fill, press, renderApp } from "@bookbag/dev/testing";
-import { screen } from "@testing-library/react-native";
+import { buildSource, fill, press, renderApp } from "@bookbag/dev/testing";
+import { act, screen } from "@testing-library/react-native";
 
 const renderSetup = (arrange) => renderApp({ database: { household: null }, arrange });
 
@@ -35,6 +35,41 @@ test("the forwarding address leads to the plan", async () => {
   await press("Go to my plan");
 
   expect(await screen.findByRole("tab", { name: "Plan" })).toBeSelected();
+});
+
+describe("on the first visit to the forwarding address", () => {
+  async function completeSetup() {
+    const app = await renderSetup();
+    await fillRequiredFields();
+    await submitSetup(app.server);
+    return app;
+  }
+
+  async function receiveSource({ database, server }, overrides) {
+    database.sources = [buildSource(overrides)];
+    await act(() => server.publish("sources"));
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+  }
+
+  test("a forwarded email with an item opens the plan", async () => {
+    await receiveSource(await completeSetup(), { kind: "email", itemCount: 1 });
+
+    expect(screen.getByRole("tab", { name: "Plan" })).toBeSelected();
+  });
+
+  test("a school calendar's items leave the address on screen", async () => {
+    await receiveSource(await completeSetup(), { kind: "feed", itemCount: 20 });
+
+    expect(screen.getByText("Your forwarding address")).toBeVisible();
+  });
+
+  test("Snap a letter opens the camera at once", async () => {
+    await completeSetup();
+
+    await press("Snap a letter");
+
+    expect(await screen.findByText("Crop the page")).toBeVisible();
+  });
 });
 
 describe("with a second child at a second school", () => {

@@ -38,7 +38,7 @@ export function useJoinForm({ defaultName = "", onAlreadyMember }: JoinOptions) 
   const queryClient = useQueryClient();
   const { invite, setInvite } = usePendingInvite();
   const [isEmailAsked, setIsEmailAsked] = useState(false);
-  const { control, handleSubmit, getValues, setValue } = useForm({
+  const { control, handleSubmit, getValues, setValue, setFocus } = useForm({
     resolver: zodResolver(joinSchema),
     defaultValues: { code: "", invitedEmail: "", displayName: defaultName },
   });
@@ -70,6 +70,8 @@ export function useJoinForm({ defaultName = "", onAlreadyMember }: JoinOptions) 
 
   return {
     control,
+    setFocus,
+    hasInvite: invite !== null,
     isEmailAsked,
     isPending,
     error: hasErrorCode(error, "already_member") ? null : error,

@@ -36,7 +36,7 @@ test("among 2,000 items a tick renders only its own row and the total", async ()
   await user.press(checkbox);
   await waitFor(() => expect(server.getRequestBodies("GET /plan").length).toBeGreaterThan(planRequestCount));
 
-  expect(await screen.findByText("To pay: £1,999")).toBeVisible();
+  expect(await screen.findByText("To pay · £1,999")).toBeVisible();
   expect(new Set(AgendaRow.mock.calls.map(([{ title }]) => title))).toEqual(new Set(["Payment 0"]));
   expect(AgendaHeading).not.toHaveBeenCalled();
 });

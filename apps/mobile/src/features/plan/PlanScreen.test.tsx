@@ -62,7 +62,7 @@ describe("the agenda", () => {
       buildPayment("Photos", 900, true),
     ]);
 
-    await user.press(await findButton("To pay: £23.50"));
+    await user.press(await findButton("To pay · £23.50"));
 
     expect(await screen.findByText(/^2 payments/)).toBeVisible();
   });
@@ -96,6 +96,12 @@ describe("the week strip", () => {
     await renderPlan([buildItem({ childIds: ["amy", "leo"], ...buildEventFields("2026-11-04") })]);
 
     expect(await findButton("Wednesday 4 November, something on for Amy and Leo")).toBeVisible();
+  });
+
+  test("on a Sunday it shows the week ahead", async () => {
+    await renderPlan([form], { database: { now: new Date("2026-11-01T18:00:00Z") } });
+
+    expect(await findButton("Saturday 7 November")).toBeVisible();
   });
 
   test("pressing an empty day lists it", async () => {

@@ -3,6 +3,7 @@ import { useState } from "react";
 
 import type { TabScreenProps } from "../../navigation/types";
 import { QueryState, StatusNotices } from "../../sync";
+import { SubscriptionNotice } from "../billing/SubscriptionNotice";
 import { AddSheet } from "./agenda/AddSheet";
 import { AgendaList } from "./agenda/AgendaList";
 import { EmptyPlan } from "./agenda/EmptyPlan";
@@ -43,12 +44,13 @@ export function PlanScreen(props: TabScreenProps<"Plan">) {
           {() => (
             <>
               <StatusNotices query={query} />
+              {!isSearching && <SubscriptionNotice />}
               {isSearching ? (
                 <EmptyState
                   icon="search"
                   tone="muted"
                   title="No matches"
-                  message="Try a word from the title, a child’s name or a school."
+                  message="Try a title, a child’s name or a school."
                 >
                   <Button label="Clear search" variant="secondary" onPress={() => setSearchText(undefined)} />
                 </EmptyState>

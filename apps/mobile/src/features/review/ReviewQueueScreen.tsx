@@ -52,11 +52,7 @@ export function ReviewQueueScreen({ navigation, route }: StackScreenProps<"Revie
       ) : (
         <QueryState query={query}>
           {() => (
-            <EmptyState
-              icon="check"
-              title="All caught up"
-              message="Anything we’re not sure about will wait for you here."
-            >
+            <EmptyState icon="check" title="All caught up" message="Anything we’re unsure of will wait here.">
               <Button label="Back to the plan" variant="secondary" onPress={navigation.goBack} />
             </EmptyState>
           )}

@@ -26,7 +26,7 @@ export function SendingAddressesScreen({ navigation }: StackScreenProps<"Sending
       <QueryState query={query}>
         {(account) => (
           <>
-            <StatusNotices query={query} />
+            <StatusNotices query={query} offlineMessage="Changes here need a connection." />
             <Addresses account={account} />
           </>
         )}

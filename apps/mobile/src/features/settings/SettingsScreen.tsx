@@ -24,7 +24,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
 
   return (
     <Screen header={<BackHeader title="Settings" onBack={navigation.goBack} />}>
-      <StatusNotices />
+      <StatusNotices offlineMessage="Most changes here need a connection." />
       <Section title="You">
         <List>
           <TextSetting

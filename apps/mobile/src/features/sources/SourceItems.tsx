@@ -8,7 +8,7 @@ import { useHousehold } from "../household/useHousehold";
 import { PlanItemRow } from "../plan/item/PlanItemRow";
 import { describeFailure } from "./describeSource";
 import { useCurrentItems } from "./useCurrentItems";
-import { useRetrySource } from "./useSources";
+import { useRetrySource } from "./useRetrySource";
 
 /** A term's dates or a school calendar would otherwise push the letter far down. */
 const COLLAPSED_ITEM_COUNT = 5;
@@ -26,7 +26,7 @@ export function SourceItems({ source }: { source: SourceDetail }) {
       <Banner
         icon="clock"
         title="Waiting for a subscription"
-        message="We’ve kept this safe, and will read it as soon as you subscribe."
+        message="We’ve kept this safe, and will read it once your household is subscribed."
       />
     ) : (
       <Banner icon="clock" title="Reading…" message="Its dates and to-dos will appear here in a moment." />

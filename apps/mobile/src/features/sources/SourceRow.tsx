@@ -6,7 +6,7 @@ import { formatDate, formatTime, getRelativeDayName, toLocalDate, toLocalTime } 
 import { useToday } from "../../sync";
 import { useHousehold } from "../household/useHousehold";
 import { describeOrigin, describeStatus, getSourceTitle, sourceKinds } from "./describeSource";
-import { useRetrySource } from "./useSources";
+import { useRetrySource } from "./useRetrySource";
 
 export function SourceRow({ source }: { source: Source }) {
   const navigation = useNavigation();

@@ -17,6 +17,10 @@ const MAX_LARGE_TITLE_LENGTH = 40;
 
 const isSharedDocument = ({ kind, files }: SourceDetail): boolean => kind === "text" && files.length > 0;
 
+function getViewerTitle(source: SourceDetail): string {
+  return formatSubject(source.subject) || (isSharedDocument(source) ? "Shared PDF" : sourceKinds[source.kind].name);
+}
+
 export function SourceViewerScreen({ navigation, route }: StackScreenProps<"SourceViewer">) {
   const { sourceId, highlight } = route.params;
   const query = useSourceDetail(sourceId);
@@ -32,7 +36,7 @@ export function SourceViewerScreen({ navigation, route }: StackScreenProps<"Sour
               icon="delete"
               tone="muted"
               title="This letter was deleted"
-              message="Someone in your household removed it from Bookbag."
+              message="Someone in your household removed it."
             >
               <Button label="Go back" variant="secondary" onPress={goBack} />
             </EmptyState>
@@ -41,10 +45,12 @@ export function SourceViewerScreen({ navigation, route }: StackScreenProps<"Sour
       </Screen>
     );
   }
+  // A letter that opens at a highlight has its heading scrolled out of view.
+  const headerTitle = highlight && getViewerTitle(source);
   // A school calendar is removed with its address, on the school's screen.
   const deleteButton = source.kind !== "feed" && <DeleteSourceButton source={source} onDeleted={goBack} />;
   return (
-    <Screen isScrollable={false} header={<BackHeader onBack={goBack} actions={deleteButton} />}>
+    <Screen isScrollable={false} header={<BackHeader title={headerTitle} onBack={goBack} actions={deleteButton} />}>
       <LetterReader
         title={textTitles[isSharedDocument(source) ? "photo" : source.kind]}
         text={source.bodyText}
@@ -62,8 +68,8 @@ export function SourceViewerScreen({ navigation, route }: StackScreenProps<"Sour
 function SourceHeading({ source }: { source: SourceDetail }) {
   const { household, timeZone } = useHousehold();
   const today = useToday();
-  const { icon, name } = sourceKinds[source.kind];
-  const title = formatSubject(source.subject) || (isSharedDocument(source) ? "Shared PDF" : name);
+  const { icon } = sourceKinds[source.kind];
+  const title = getViewerTitle(source);
   const receivedOn = formatDateFrom(toLocalDate(source.receivedAt, timeZone), today, "dayMonth");
   const sentOn = source.originalDate && formatDateFrom(source.originalDate, today, "dayMonth");
   const original = [

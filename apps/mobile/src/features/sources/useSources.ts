@@ -1,8 +1,7 @@
 import type { SourcePage } from "@bookbag/api";
-import { useInfiniteQuery, useMutation, useQueryClient } from "@tanstack/react-query";
+import { useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
-import { showError } from "../../errors/showError";
 import { useApi } from "../../session/context";
 import { useToday } from "../../sync";
 import { useHousehold } from "../household/useHousehold";
@@ -32,16 +31,4 @@ export function useSources() {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   }
   return { query, entries, loadNextPage };
-}
-
-export function useRetrySource(sourceId: string): { retry: () => void; isRetrying: boolean } {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  const { mutate, isPending, variables } = useMutation({
-    mutationFn: api.retrySource,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: sourceKeys.all }),
-    onError: (error) => showError(error),
-  });
-  // The list recycles rows, so a pending retry may belong to the row's previous source.
-  return { retry: () => mutate(sourceId), isRetrying: isPending && variables === sourceId };
 }

@@ -35,7 +35,7 @@ function getHeading(section: AgendaSection, today: LocalDate): AgendaHeadingProp
     title: relativeName ?? formatDate(section.day, "weekday"),
     detail: formatDate(section.day, relativeName ? "short" : "dayMonth"),
     holidayName: section.holidayName,
-    emptyText: section.items.length === 0 ? "Nothing planned" : undefined,
+    emptyText: section.items.length === 0 && !section.holidayName ? "Nothing planned" : undefined,
   };
 }
 

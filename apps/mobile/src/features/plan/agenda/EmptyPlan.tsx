@@ -10,7 +10,7 @@ export function EmptyPlan() {
     <EmptyState
       icon="calendar"
       title="Nothing yet — forward a school email or snap a letter"
-      message="We’ll pick out the dates, deadlines and things to do."
+      message="We’ll pick out the dates and to-dos."
     >
       <Button icon="mail" label="Forward an email" onPress={() => navigation.navigate("ForwardingAddress")} />
       <Button

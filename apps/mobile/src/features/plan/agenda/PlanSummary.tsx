@@ -18,7 +18,7 @@ export function PlanSummary({ agenda }: { agenda: Agenda }) {
   }
   if (toPayPence > 0) {
     const onPress = () => navigation.navigate("Payments", { childId });
-    shortcuts.push({ icon: "subscription", label: `To pay: ${formatPence(toPayPence)}`, onPress });
+    shortcuts.push({ icon: "subscription", label: `To pay · ${formatPence(toPayPence)}`, onPress });
   }
   if (undatedCount > 0) {
     shortcuts.push({ icon: "todo", label: `No date · ${undatedCount}`, onPress: agenda.scrollToUndated });

@@ -5,7 +5,7 @@ import { addLocalDays, countDaysBetween, type LocalDate } from "../../../format/
 import { isOpenTask } from "../item/itemRules";
 import { getSchedule, type Schedule } from "../item/schedule";
 
-const AGENDA_DAY_COUNT = 8 * 7;
+export const AGENDA_WEEK_COUNT = 8;
 /** A longer event, such as the summer holidays, is listed on its first remaining day and its last day only. */
 const MAX_REPEATED_DAY_COUNT = 7;
 
@@ -21,8 +21,6 @@ export interface AgendaInput {
   /** Days that get a section even when they have no items. */
   pinnedDays?: readonly LocalDate[];
 }
-
-export const getLastAgendaDay = (today: LocalDate): LocalDate => addLocalDays(today, AGENDA_DAY_COUNT - 1);
 
 function getListedDays({ firstDay, lastDay }: Schedule, today: LocalDate): LocalDate[] {
   const from = firstDay > today ? firstDay : today;
@@ -41,7 +39,7 @@ export function sortItems(items: readonly PlanItem[], timeZone: string): PlanIte
 }
 
 export function buildAgenda({ items, today, timeZone, holidays = [], pinnedDays = [] }: AgendaInput): AgendaSection[] {
-  const lastAgendaDay = getLastAgendaDay(today);
+  const lastAgendaDay = addLocalDays(today, AGENDA_WEEK_COUNT * 7 - 1);
   const isAgendaDay = (day: LocalDate) => day >= today && day <= lastAgendaDay;
   const holidayNames = new Map(holidays.map(({ date, name }) => [date, name]));
   const itemsByDay = new Map([...pinnedDays, ...holidayNames.keys()].map((day) => [day, [] as PlanItem[]]));

@@ -1,21 +1,16 @@
 import type { Household } from "@bookbag/api";
 import type { WeekStripDay } from "@bookbag/ui";
-import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
-import { eachWeekOfInterval } from "date-fns/eachWeekOfInterval";
-import { endOfISOWeek } from "date-fns/endOfISOWeek";
-import { parseISO } from "date-fns/parseISO";
 
-import { formatDate, fromDeviceDate, type LocalDate } from "../../../format/dates";
+import { addLocalDays, formatDate, type LocalDate } from "../../../format/dates";
 import { formatList } from "../../../format/text";
-import { getLastAgendaDay, type AgendaSection } from "./buildAgenda";
+import { AGENDA_WEEK_COUNT, type AgendaSection } from "./buildAgenda";
 
-/** The weeks of the agenda, Monday first, with a dot for each child who has something on a day. */
+/** The agenda in pages of 7 days from today, with a dot for each child who has something on a day. */
 export function buildWeeks(
   sections: readonly AgendaSection[],
   today: LocalDate,
   household: Household,
 ): WeekStripDay[][] {
-  const lastDay = getLastAgendaDay(today);
   const itemsByDay = new Map(sections.map(({ day, items }) => [day, items]));
 
   function buildDay(date: LocalDate): WeekStripDay {
@@ -29,11 +24,10 @@ export function buildWeeks(
       accessibilityLabel: `${formatDate(date, "long")}${names && `, something on for ${names}`}`,
       childColours: children.map(({ colour }) => colour),
       isToday: date === today,
-      isDisabled: date < today || date > lastDay,
     };
   }
 
-  return eachWeekOfInterval({ start: parseISO(today), end: parseISO(lastDay) }, { weekStartsOn: 1 }).map((monday) =>
-    eachDayOfInterval({ start: monday, end: endOfISOWeek(monday) }).map((day) => buildDay(fromDeviceDate(day))),
+  return Array.from({ length: AGENDA_WEEK_COUNT }, (_week, weekIndex) =>
+    Array.from({ length: 7 }, (_day, dayIndex) => buildDay(addLocalDays(today, weekIndex * 7 + dayIndex))),
   );
 }

@@ -21,6 +21,7 @@ export function ItemFacts({ item, seriesCount }: { item: PlanItem; seriesCount: 
   const yearGroup = children.length === 1 ? children[0]?.yearGroup : null;
   const school = household.schools.find(({ id }) => id === item.schoolId);
   const cost = getCostText(item);
+  const isAllDayEvent = !isTask(item) && schedule?.startTime === null && schedule.firstDay === schedule.lastDay;
   const isOpen = !item.isDone && !item.isCancelled;
   const onPress = isReadOnly ? undefined : () => navigation.navigate("ItemEditor", { itemId: item.id });
 
@@ -29,7 +30,11 @@ export function ItemFacts({ item, seriesCount }: { item: PlanItem; seriesCount: 
       <DetailRow
         icon="event"
         label={isTask(item) ? "Due" : "When"}
-        value={formatSchedule(schedule, today, "long")}
+        value={
+          isAllDayEvent
+            ? `${formatSchedule(schedule, today, "short")}, all day`
+            : formatSchedule(schedule, today, "long")
+        }
         onPress={onPress}
       />
       {seriesCount > 1 && <DetailRow icon="repeat" label="Repeats" value={`${seriesCount} dates in the plan`} />}

@@ -4,12 +4,14 @@ import { IconTile, Inline, Stack, Text } from "@bookbag/ui";
 import { useToday } from "../../../sync";
 import { useHousehold } from "../../household/useHousehold";
 import { getCountdown, getItemColour, getStatus } from "../item/itemDetails";
-import { ITEM_TYPE_LABELS } from "../item/itemRules";
+import { isUncertain, ITEM_TYPE_LABELS } from "../item/itemRules";
 
 export function ItemHeading({ item }: { item: PlanItem }) {
   const { household } = useHousehold();
   const today = useToday();
-  const status = getStatus(item, household) ?? getCountdown(item, household.timeZone, today);
+  const countdown = getCountdown(item, household.timeZone, today);
+  // `ItemReview` already says "Please check".
+  const status = isUncertain(item) && !item.isDone ? countdown : (getStatus(item, household) ?? countdown);
   return (
     <Stack gap="sm" paddingX="xs">
       <Inline>

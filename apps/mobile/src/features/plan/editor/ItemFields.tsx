@@ -50,7 +50,7 @@ export function ItemFields({ form, isNew }: { form: UseFormReturn<ItemFormValues
         control={control}
         name="title"
         label="Title"
-        placeholder="Sports day"
+        placeholder="e.g. Sports day"
         maxLength={MAX_LENGTHS.title}
         autoFocus={isNew}
       />

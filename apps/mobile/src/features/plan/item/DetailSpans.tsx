@@ -9,6 +9,14 @@ export interface DetailSpansProps {
   details: readonly Detail[];
 }
 
+/** Fits a line at any text size. */
+const MAX_UNBROKEN_LENGTH = 14;
+
+/** Keeps a phrase such as "4 days left" on one line. */
+function preventShortWrap(text: string): string {
+  return text.length <= MAX_UNBROKEN_LENGTH ? text.replaceAll(" ", "\u00a0") : text;
+}
+
 /** "Amy, Leo · Oakfield · 4 days left" inside a `Text`, each name in its child's colour. */
 export function DetailSpans({ itemChildren, details }: DetailSpansProps) {
   return (
@@ -25,7 +33,7 @@ export function DetailSpans({ itemChildren, details }: DetailSpansProps) {
         <Fragment key={index}>
           {(index > 0 || itemChildren.length > 0) && " · "}
           <Span tone={tone} isStrong={tone !== undefined}>
-            {text}
+            {preventShortWrap(text)}
           </Span>
         </Fragment>
       ))}

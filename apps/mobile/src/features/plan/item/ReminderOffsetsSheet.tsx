@@ -1,4 +1,4 @@
-import { Button, Chip, ChipGroup, Sheet, Stack, Text } from "@bookbag/ui";
+import { Button, Chip, ChipGrid, Sheet, Stack, Text } from "@bookbag/ui";
 import { useState } from "react";
 
 import { formatReminderOffsets } from "../../../format/reminderOffsets";
@@ -36,18 +36,19 @@ export function ReminderOffsetsSheet({ initialOffsets, message, onSave, onReset,
           {message}
         </Text>
       </Stack>
-      <ChipGroup>
+      <ChipGrid>
         {OFFSET_DAYS.map((offset) => (
           <Chip
             key={offset}
             role="checkbox"
+            isStretched
             label={offset === 0 ? "On the day" : formatCount(offset, "day")}
             accessibilityLabel={formatReminderOffsets([offset])}
             isSelected={offsets.includes(offset)}
             onPress={() => toggleOffset(offset)}
           />
         ))}
-      </ChipGroup>
+      </ChipGrid>
     </Sheet>
   );
 }
