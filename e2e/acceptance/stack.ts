@@ -20,7 +20,7 @@ export interface Parent {
   household: Household;
 }
 
-export let backend: TemporaryBackend;
+let backend: TemporaryBackend;
 let browser: Browser;
 let preview: Awaited<ReturnType<typeof servePreview>>;
 
@@ -48,15 +48,40 @@ export function toInstant(date: Date): string {
   return new Date(date.getTime()).toISOString();
 }
 
-/** Opens the app on a new phone and signs in by emailed code. */
-export async function openApp(email: string): Promise<Controls> {
+/** Opens the app on a new phone and signs in by emailed code. With `startTime`, the phone's clock starts there. */
+export async function openApp(email: string, startTime?: Date): Promise<Controls> {
   const phone = createControls(await openPhonePage(browser));
+  if (startTime) await phone.page.clock.setSystemTime(startTime);
   await phone.page.goto(`${preview.url}/?api=${backend.apiUrl}`);
   await phone.tap("Continue with email");
-  await phone.fill("Email address", email);
+  await phone.typeInFocusedField("Email address", email);
   await phone.tap("Send me a code");
-  await phone.fill("6-digit code", await backend.mailbox.takeCode(email));
+  await phone.typeInFocusedField("6-digit code", await backend.mailbox.takeCode(email));
   return phone;
+}
+
+/** Closes the app and opens it again in airplane mode. `fakeServices.network.setOnline(true)` reconnects it. */
+export async function restartOffline({ page }: Controls): Promise<void> {
+  await page.route(`${backend.apiUrl}/**`, async (route) =>
+    (await page.evaluate(() => fakeServices.network.isOnline)) ? route.fallback() : route.abort("internetdisconnected"),
+  );
+  await page.addInitScript(() => (globalThis.configureFakeServices = ({ network }) => network.setOnline(false)));
+  await page.reload();
+}
+
+/** The server has no way to set its clock, so this makes it refuse the phone's current access token instead. */
+export async function expireAccessToken({ page }: Controls): Promise<void> {
+  let expiredHeader: string | undefined;
+  await page.route(`${backend.apiUrl}/**`, (route, request) => {
+    const headers = request.headers();
+    expiredHeader ??= headers.authorization;
+    const isExpired = expiredHeader !== undefined && headers.authorization === expiredHeader;
+    return route.fallback(isExpired ? { headers: { ...headers, authorization: "Bearer expired" } } : {});
+  });
+}
+
+export function signInToApi(email: string): Promise<Api> {
+  return backend.signIn(email);
 }
 
 /** The owner of a new household with one child, Amy, in Year 3. */

@@ -4,7 +4,6 @@ import { buildDatabase } from "@bookbag/dev/src/demo";
 import { lengthenNames } from "@bookbag/dev/src/demo/household";
 import { MemoryServer } from "@bookbag/dev/src/memory_server/server";
 import { writeStoredSession } from "@bookbag/mobile/src/session/storedSession";
-import { typography } from "@bookbag/ui/src/theme/tokens";
 import type { Browser, Page } from "playwright-core";
 
 import { openPhonePage, ROOT_DIRECTORY } from "../support/browser";
@@ -15,13 +14,6 @@ import type { Backend, Scenario, ScenarioContext } from "./scenario";
 export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots");
 
 const SETTLE_MS = 500;
-
-/** A browser ignores the phone's text size, so this applies each variant's `maxFontSizeMultiplier`. */
-const LARGE_TEXT_CSS = Object.entries(typography)
-  .map(([variant, { size, lineHeight, maxScale: scale }]) => {
-    return `.type-${variant} { font-size: ${size * scale}px !important; line-height: ${lineHeight * scale}px !important }`;
-  })
-  .join("\n");
 
 function createContext(page: Page, backend: Backend, disconnect: () => void): ScenarioContext {
   return {
@@ -66,8 +58,7 @@ export async function captureScenario(browser: Browser, previewUrl: string, scen
     await page.clock.setSystemTime(database.now);
     if (scenario.isSignedIn ?? true) await storeSession(page, database.account.userId);
     await page.addInitScript(`globalThis.configureFakeServices = ${scenario.configureServices}`);
-    await page.goto(`${previewUrl}/?api=${API_URL}`);
-    if (isNarrow) await page.addStyleTag({ content: LARGE_TEXT_CSS });
+    await page.goto(`${previewUrl}/?api=${API_URL}${isNarrow ? "&fontScale=2" : ""}`);
     await page.getByRole("heading").or(page.getByRole("progressbar")).first().waitFor();
     await scenario.act?.(createContext(page, backend, () => (isOnline = false)));
 

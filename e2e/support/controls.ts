@@ -11,6 +11,8 @@ export interface Controls {
   scrollTo(text: string | RegExp): Promise<void>;
   /** Types into the visible field labelled `label`. */
   fill(label: string, text: string): Promise<void>;
+  /** Types without a tap, once the field labelled `label` has the focus. */
+  typeInFocusedField(label: string, text: string): Promise<void>;
   waitForText(text: string | RegExp): Promise<void>;
 }
 
@@ -30,12 +32,10 @@ export function createControls(page: Page): Controls {
     scrollTo: (text) =>
       findText(text)
         .last()
-        .evaluate((element) => {
-          element.scrollIntoView({ block: "center" });
-          // The hidden toast makes the document itself scrollable.
-          window.scrollTo(0, 0);
-        }),
+        .evaluate((element) => element.scrollIntoView({ block: "center" })),
     fill: (label, text) => page.getByRole("textbox", { name: label }).last().fill(text),
+    typeInFocusedField: (label, text) =>
+      page.getByRole("textbox", { name: label }).and(page.locator(":focus")).fill(text),
     waitForText: (text) => findText(text).first().waitFor(),
   };
 }

@@ -1,6 +1,7 @@
-import { buildAnsweredQuestion, buildQuestion } from "@bookbag/dev/src/demo/questions";
+import { buildAnsweredQuestion, buildPaymentsQuestion, buildQuestion } from "@bookbag/dev/src/demo/questions";
 
 import type { Backend, Scenario, ScenarioContext } from "../scenario";
+import { expireSubscription, tapInOrder, tapThenGoOffline } from "../steps";
 
 function addHistory({ database }: Backend): void {
   database.questions = [buildAnsweredQuestion(), buildQuestion()];
@@ -21,11 +22,11 @@ function buildAskingScenario(name: string, arrangeRoute: (server: Backend["serve
 }
 
 export const askScenarios: Scenario[] = [
-  { name: "ask-full", hasNarrowVariant: true, arrange: addHistory, act: ({ tap }) => tap("Ask") },
-  { name: "ask-empty", hasNarrowVariant: true, act: ({ tap }) => tap("Ask") },
-  { name: "ask-citation", arrange: addHistory, act: ({ tap }) => tap("Ask", "View source") },
-  { name: "ask-loading", arrange: ({ server }) => server.stallRoute("GET /questions"), act: ({ tap }) => tap("Ask") },
-  { name: "ask-error", arrange: ({ server }) => server.failRoute("GET /questions"), act: ({ tap }) => tap("Ask") },
+  { name: "ask-full", hasNarrowVariant: true, arrange: addHistory, act: tapInOrder("Ask") },
+  { name: "ask-empty", hasNarrowVariant: true, act: tapInOrder("Ask") },
+  { name: "ask-citation", arrange: addHistory, act: tapInOrder("Ask", "View source") },
+  { name: "ask-loading", arrange: ({ server }) => server.stallRoute("GET /questions"), act: tapInOrder("Ask") },
+  { name: "ask-error", arrange: ({ server }) => server.failRoute("GET /questions"), act: tapInOrder("Ask") },
   buildAskingScenario("ask-waiting", (server) => server.stallRoute("POST /ask")),
   buildAskingScenario("ask-failed", (server) => server.failRoute("POST /ask")),
   buildAskingScenario("ask-daily-limit", (server) => server.failRoute("POST /ask", 429, "daily_limit_reached")),
@@ -40,17 +41,24 @@ export const askScenarios: Scenario[] = [
   {
     name: "ask-offline",
     arrange: addHistory,
-    act: async ({ tap, goOffline }) => {
-      await tap("Ask");
-      await goOffline();
-    },
+    act: tapThenGoOffline("Ask"),
   },
   {
     name: "ask-read-only",
     arrange: (backend) => {
       addHistory(backend);
-      if (backend.database.household) backend.database.household.subscriptionState = "expired";
+      expireSubscription(backend);
     },
-    act: ({ tap }) => tap("Just read my plan", "Ask"),
+    act: tapInOrder("Just read my plan", "Ask"),
+  },
+  {
+    name: "ask-many-sources",
+    arrange: ({ database }) => (database.questions = [buildPaymentsQuestion()]),
+    act: tapInOrder("Ask"),
+  },
+  {
+    name: "ask-source-list",
+    arrange: ({ database }) => (database.questions = [buildPaymentsQuestion()]),
+    act: tapInOrder("Ask", "All 4 sources"),
   },
 ];

@@ -1,18 +1,16 @@
-import type { Household } from "@bookbag/api";
-import { requireHousehold } from "@bookbag/dev/src/memory_server/route";
+import type { Scenario } from "../scenario";
+import { changeHousehold, expireSubscription, tapInOrder } from "../steps";
 
-import type { Backend, Scenario } from "../scenario";
-
-const changeHousehold =
-  (changes: Partial<Household>) =>
-  ({ database }: Backend) =>
-    Object.assign(requireHousehold(database), changes);
-
-const expire = changeHousehold({ subscriptionState: "expired", queuedSourceCount: 3 });
-const openPaywall: Scenario["act"] = ({ tap }) => tap("Household", "Manage subscription");
+const expireWithLetters = changeHousehold({ subscriptionState: "expired", queuedSourceCount: 3 });
+const openPaywall = tapInOrder("Household", "Manage subscription");
 
 export const billingScenarios: Scenario[] = [
-  { name: "paywall-expired", hasNarrowVariant: true, arrange: expire, act: ({ waitForText }) => waitForText("Yearly") },
+  {
+    name: "paywall-expired",
+    hasNarrowVariant: true,
+    arrange: expireWithLetters,
+    act: ({ waitForText }) => waitForText("Yearly"),
+  },
   { name: "paywall-trial", act: openPaywall },
   {
     name: "paywall-active",
@@ -29,11 +27,31 @@ export const billingScenarios: Scenario[] = [
     act: openPaywall,
   },
   { name: "paywall-as-adult", arrange: changeHousehold({ subscriptionState: "expired", memberId: "priya" }) },
-  { name: "paywall-unavailable", arrange: expire, configureServices: ({ billing }) => void (billing.offers = []) },
+  {
+    name: "paywall-unavailable",
+    arrange: expireWithLetters,
+    configureServices: ({ billing }) => void (billing.offers = []),
+  },
   {
     name: "paywall-error",
-    arrange: expire,
+    arrange: expireWithLetters,
     configureServices: ({ billing }) => void (billing.outcome = "failure"),
-    act: ({ tap }) => tap("Subscribe"),
+    act: tapInOrder("Subscribe"),
+  },
+  {
+    name: "paywall-loading",
+    arrange: expireSubscription,
+    configureServices: ({ billing }) => void (billing.getStatus = () => new Promise(() => undefined)),
+  },
+  {
+    name: "paywall-offers",
+    hasNarrowVariant: true,
+    arrange: expireSubscription,
+    act: ({ scrollTo }) => scrollTo("Renews until"),
+  },
+  {
+    name: "paywall-offline",
+    arrange: expireSubscription,
+    act: ({ goOffline, tap }) => goOffline().then(() => tap("Subscribe")),
   },
 ];

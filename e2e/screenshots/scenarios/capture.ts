@@ -1,6 +1,7 @@
 import type { Page } from "playwright-core";
 
 import type { Scenario } from "../scenario";
+import { expireSubscription, tapInOrder, tapThenExpire, tapThenGoOffline } from "../steps";
 
 const SNAP = ["Sources", "Add a letter", "Snap a letter"];
 const ONE_PAGE = [...SNAP, "Take a photo", "Use this page"];
@@ -15,13 +16,18 @@ async function dragCorner(page: Page, corner: string, deltaX: number, deltaY: nu
   await page.mouse.up();
 }
 
+const sharePdf: Scenario["configureServices"] = ({ incomingShares }) => {
+  const uri = `data:application/pdf;base64,${"A".repeat(320_000)}`;
+  incomingShares.receive({ files: [{ uri, name: "November newsletter.pdf", contentType: "application/pdf" }] });
+};
+
 export const captureScenarios: Scenario[] = [
-  { name: "snap-empty", hasNarrowVariant: true, act: ({ tap }) => tap(...SNAP) },
+  { name: "snap-empty", hasNarrowVariant: true, act: tapInOrder(...SNAP) },
   {
     name: "snap-permission-denied",
     hasNarrowVariant: true,
     configureServices: ({ images }) => void (images.cameraResult = "permission_denied"),
-    act: ({ tap }) => tap(...SNAP, "Take a photo"),
+    act: tapInOrder(...SNAP, "Take a photo"),
   },
   {
     name: "snap-crop",
@@ -32,7 +38,7 @@ export const captureScenarios: Scenario[] = [
       await dragCorner(page, "bottom right", -26, -120);
     },
   },
-  { name: "snap-rotated", act: ({ tap }) => tap(...SNAP, "Take a photo", "Rotate") },
+  { name: "snap-rotated", act: tapInOrder(...SNAP, "Take a photo", "Rotate") },
   {
     name: "snap-full",
     hasNarrowVariant: true,
@@ -45,17 +51,17 @@ export const captureScenarios: Scenario[] = [
     name: "snap-retake",
     hasNarrowVariant: true,
     configureServices: ({ textRecognition }) => void (textRecognition.lines = ["Oakf d"]),
-    act: ({ tap }) => tap(...ONE_PAGE, "Upload"),
+    act: tapInOrder(...ONE_PAGE, "Upload"),
   },
   {
     name: "snap-uploading",
     arrange: ({ server }) => server.stallRoute("POST /sources"),
-    act: ({ tap }) => tap(...ONE_PAGE, "Upload"),
+    act: tapInOrder(...ONE_PAGE, "Upload"),
   },
   {
     name: "snap-error",
     arrange: ({ server }) => server.failRoute("POST /sources"),
-    act: ({ tap }) => tap(...ONE_PAGE, "Upload"),
+    act: tapInOrder(...ONE_PAGE, "Upload"),
   },
   {
     name: "snap-offline",
@@ -65,7 +71,7 @@ export const captureScenarios: Scenario[] = [
       await tap("Upload");
     },
   },
-  { name: "paste-empty", act: ({ tap }) => tap(...PASTE) },
+  { name: "paste-empty", act: tapInOrder(...PASTE) },
   {
     name: "paste-full",
     hasNarrowVariant: true,
@@ -80,10 +86,26 @@ export const captureScenarios: Scenario[] = [
   {
     name: "share-pdf",
     hasNarrowVariant: true,
-    configureServices: ({ incomingShares }) => {
-      const uri = `data:application/pdf;base64,${"A".repeat(320_000)}`;
-      incomingShares.receive({ files: [{ uri, name: "November newsletter.pdf", contentType: "application/pdf" }] });
-    },
+    configureServices: sharePdf,
     act: ({ waitForText }) => waitForText("Ready to upload"),
   },
+  { name: "share-pdf-empty", configureServices: sharePdf, act: tapInOrder("Remove November") },
+  { name: "share-pdf-offline", configureServices: sharePdf, act: ({ goOffline }) => goOffline() },
+  {
+    name: "share-pdf-read-only",
+    arrange: expireSubscription,
+    configureServices: sharePdf,
+    act: ({ waitForText }) => waitForText("Ready to upload"),
+  },
+  { name: "paste-offline", act: tapThenGoOffline(...PASTE) },
+  {
+    name: "paste-error",
+    arrange: ({ server }) => server.failRoute("POST /sources"),
+    async act({ tap, fill }) {
+      await tap(...PASTE);
+      await fill("Message", "Leo swimming kit Thursday");
+      await tap("Add to plan");
+    },
+  },
+  { name: "snap-read-only", act: tapThenExpire(...ONE_PAGE) },
 ];

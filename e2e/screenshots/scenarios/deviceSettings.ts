@@ -1,17 +1,17 @@
 import type { Scenario } from "../scenario";
+import { SETTINGS, tapInOrder } from "../steps";
 
-const SETTINGS = ["Household", "Settings"];
 const SYNC_ON = [...SETTINGS, "Calendar sync", "Family"];
 
 export const deviceSettingsScenarios: Scenario[] = [
-  { name: "settings-reminder-offsets", act: ({ tap }) => tap(...SETTINGS, "Remind me") },
-  { name: "settings-calendar-choice", act: ({ tap }) => tap(...SETTINGS, "Calendar sync") },
-  { name: "settings-calendar-on", hasNarrowVariant: true, act: ({ tap }) => tap(...SYNC_ON) },
-  { name: "settings-calendar-turn-off", hasNarrowVariant: true, act: ({ tap }) => tap(...SYNC_ON, "Calendar sync") },
+  { name: "settings-reminder-offsets", act: tapInOrder(...SETTINGS, "Remind me") },
+  { name: "settings-calendar-choice", act: tapInOrder(...SETTINGS, "Calendar sync") },
+  { name: "settings-calendar-on", hasNarrowVariant: true, act: tapInOrder(...SYNC_ON) },
+  { name: "settings-calendar-turn-off", hasNarrowVariant: true, act: tapInOrder(...SYNC_ON, "Calendar sync") },
   {
     name: "settings-calendar-error",
     configureServices: ({ calendar }) => void (calendar.createEvent = () => Promise.reject(new Error("Save failed"))),
-    act: ({ tap }) => tap(...SYNC_ON),
+    act: tapInOrder(...SYNC_ON),
   },
   {
     name: "settings-permissions-denied",

@@ -1,11 +1,12 @@
-import { buildHousehold, buildHouseholdAsAdult, buildInvite } from "@bookbag/dev/src/demo/household";
+import { buildHouseholdAsAdult, buildInvite } from "@bookbag/dev/src/demo/household";
 import { findById, requireHousehold } from "@bookbag/dev/src/memory_server/route";
 
 import type { Backend, Scenario } from "../scenario";
+import { changeHousehold, expireSubscription, tapInOrder, tapThenExpire, tapThenGoOffline } from "../steps";
 
 const addInvite = ({ database }: Backend) => requireHousehold(database).invites.push(buildInvite());
 
-function breakFeed({ database }: Backend): void {
+function setFeedError({ database }: Backend): void {
   Object.assign(findById(requireHousehold(database).schools, "riverside"), {
     feedStatus: "error",
     feedError: "not_found",
@@ -13,7 +14,7 @@ function breakFeed({ database }: Backend): void {
 }
 
 export const householdScenarios: Scenario[] = [
-  { name: "household-full", hasNarrowVariant: true, arrange: addInvite, act: ({ tap }) => tap("Household") },
+  { name: "household-full", hasNarrowVariant: true, arrange: addInvite, act: tapInOrder("Household") },
   {
     name: "household-full-scrolled",
     hasNarrowVariant: true,
@@ -25,9 +26,9 @@ export const householdScenarios: Scenario[] = [
   {
     name: "household-as-adult",
     arrange: ({ database }) => (database.household = buildHouseholdAsAdult()),
-    act: ({ tap }) => tap("Household"),
+    act: tapInOrder("Household"),
   },
-  { name: "household-feed-error", arrange: breakFeed, act: ({ tap }) => tap("Household") },
+  { name: "household-feed-error", arrange: setFeedError, act: tapInOrder("Household") },
   {
     name: "household-year-rollover",
     arrange: ({ database }) =>
@@ -35,23 +36,20 @@ export const householdScenarios: Scenario[] = [
         { childId: "amy", nextYearGroup: "Year 4" },
         { childId: "leo", nextYearGroup: "Year 9" },
       ]),
-    act: ({ tap }) => tap("Household"),
+    act: tapInOrder("Household"),
   },
   {
     name: "household-offline",
-    act: async ({ tap, goOffline }) => {
-      await tap("Household");
-      await goOffline();
-    },
+    act: tapThenGoOffline("Household"),
   },
   {
     name: "household-read-only",
-    arrange: ({ database }) => (database.household = buildHousehold({ subscriptionState: "expired" })),
-    act: ({ tap }) => tap("Just read my plan", "Household"),
+    arrange: expireSubscription,
+    act: tapInOrder("Just read my plan", "Household"),
   },
-  { name: "member-full", hasNarrowVariant: true, act: ({ tap }) => tap("Household", "Priya") },
-  { name: "member-remove", act: ({ tap }) => tap("Household", "Priya", "Remove from household") },
-  { name: "invite-empty", hasNarrowVariant: true, act: ({ tap }) => tap("Household", "Invite an adult") },
+  { name: "member-full", hasNarrowVariant: true, act: tapInOrder("Household", "Priya") },
+  { name: "member-remove", act: tapInOrder("Household", "Priya", "Remove from household") },
+  { name: "invite-empty", hasNarrowVariant: true, act: tapInOrder("Household", "Invite an adult") },
   {
     name: "invite-error",
     arrange: ({ server }) => server.failRoute("POST /invites", 409, "member_limit_reached"),
@@ -65,10 +63,33 @@ export const householdScenarios: Scenario[] = [
     name: "invite-sent",
     hasNarrowVariant: true,
     arrange: addInvite,
-    act: ({ tap }) => tap("Household", "jo@example.com"),
+    act: tapInOrder("Household", "jo@example.com"),
   },
-  { name: "child-editor-full", hasNarrowVariant: true, act: ({ tap }) => tap("Household", "Amy") },
-  { name: "school-editor-empty", act: ({ tap }) => tap("Household", "Add a school") },
-  { name: "school-editor-full", hasNarrowVariant: true, act: ({ tap }) => tap("Household", /Academy, Calendar/) },
-  { name: "school-editor-feed-error", arrange: breakFeed, act: ({ tap }) => tap("Household", "Riverside Academy,") },
+  { name: "child-editor-full", hasNarrowVariant: true, act: tapInOrder("Household", "Amy") },
+  { name: "school-editor-empty", act: tapInOrder("Household", "Add a school") },
+  { name: "school-editor-full", hasNarrowVariant: true, act: tapInOrder("Household", /Academy, Calendar/) },
+  { name: "school-editor-feed-error", arrange: setFeedError, act: tapInOrder("Household", "Riverside Academy,") },
+  {
+    name: "school-editor-errors",
+    async act({ tap, fill }) {
+      await tap("Household", "Add a school");
+      await fill("Calendar link", "our website");
+      await tap("Save");
+    },
+  },
+  { name: "child-editor-empty", act: tapInOrder("Household", "Add a child") },
+  { name: "child-editor-offline", act: tapThenGoOffline("Household", "Amy") },
+  {
+    name: "child-editor-read-only",
+    arrange: expireSubscription,
+    act: tapInOrder("Just read my plan", "Household", "Amy"),
+  },
+  { name: "member-offline", act: tapThenGoOffline("Household", "Priya") },
+  { name: "invite-offline", act: tapThenGoOffline("Household", "Invite an adult") },
+  { name: "invite-read-only", act: tapThenExpire("Household", "Invite an adult") },
+  {
+    name: "invite-expired",
+    arrange: changeHousehold({ invites: [buildInvite({ status: "expired" })] }),
+    act: tapInOrder("Household", "jo@example.com"),
+  },
 ];

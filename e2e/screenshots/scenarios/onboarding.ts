@@ -1,4 +1,5 @@
 import type { Backend, Scenario, ScenarioContext } from "../scenario";
+import { tapInOrder } from "../steps";
 
 const removeHousehold = ({ database }: Backend) => (database.household = null);
 
@@ -46,8 +47,8 @@ export const onboardingScenarios: Scenario[] = [
   { name: "launch-loading", arrange: ({ server }) => server.stallRoute("GET /household") },
   { name: "launch-error", arrange: ({ server }) => server.failRoute("GET /household") },
   { name: "setup-empty", hasNarrowVariant: true, arrange: removeHousehold },
-  { name: "setup-error", arrange: removeHousehold, act: ({ tap }) => tap("Start 7-day") },
-  { name: "setup-year-group", arrange: removeHousehold, act: ({ tap }) => tap("Year group") },
+  { name: "setup-error", arrange: removeHousehold, act: tapInOrder("Start 7-day") },
+  { name: "setup-year-group", hasNarrowVariant: true, arrange: removeHousehold, act: tapInOrder("Year group") },
   {
     name: "setup-full",
     arrange: removeHousehold,
@@ -66,8 +67,8 @@ export const onboardingScenarios: Scenario[] = [
       await context.waitForText("Your forwarding address");
     },
   },
-  { name: "forwarding-address-copied", act: ({ tap }) => tap("Household", "Forwarding address", "Copy address") },
-  { name: "join-empty", hasNarrowVariant: true, arrange: removeHousehold, act: ({ tap }) => tap("I have an invite") },
+  { name: "forwarding-address-copied", act: tapInOrder("Household", "Forwarding address", "Copy address") },
+  { name: "join-empty", hasNarrowVariant: true, arrange: removeHousehold, act: tapInOrder("I have an invite") },
   {
     name: "join-error",
     arrange: removeHousehold,
@@ -85,6 +86,21 @@ export const onboardingScenarios: Scenario[] = [
       await tap("Household", "Settings", "Join another");
       await fill("Invite code", "K7MP4X");
       await tap("Join household");
+    },
+  },
+  {
+    name: "welcome-session-expired",
+    arrange: ({ server }) => server.failRoute("POST /auth/refresh", 401, "unauthenticated"),
+    act: ({ waitForText }) => waitForText("Please sign in again"),
+  },
+  { name: "sign-in-email-empty", isSignedIn: false, hasNarrowVariant: true, act: tapInOrder("Continue with email") },
+  {
+    name: "setup-offline",
+    arrange: removeHousehold,
+    async act(context) {
+      await fillSetup(context);
+      await context.goOffline();
+      await context.tap("Start 7-day");
     },
   },
 ];

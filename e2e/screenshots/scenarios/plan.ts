@@ -1,7 +1,7 @@
-import { buildHousehold } from "@bookbag/dev/src/demo/household";
 import { buildDeadlineFields, buildEventFields, buildItem } from "@bookbag/dev/src/demo/plan";
 
 import type { Backend, Scenario, ScenarioContext } from "../scenario";
+import { changeHousehold, expireSubscription, tapInOrder, tapThenExpire, tapThenGoOffline } from "../steps";
 
 function addUnusualItems({ database }: Backend): void {
   database.items = [
@@ -47,15 +47,6 @@ function keepItem(itemId: string) {
   return ({ database }: Backend) => (database.items = database.items.filter(({ id }) => id === itemId));
 }
 
-export function expireSubscription({ database }: Backend): void {
-  database.household = buildHousehold({ subscriptionState: "expired" });
-}
-
-export const tapInOrder =
-  (...labels: (string | RegExp)[]) =>
-  ({ tap }: ScenarioContext): Promise<void> =>
-    tap(...labels);
-
 /** Drags a row sideways with touch events, since a mouse drag also presses it. Returns the function that lifts the finger. */
 async function dragRow({ page }: ScenarioContext, title: string, distance: number): Promise<() => Promise<unknown>> {
   const box = await page.getByText(title).boundingBox();
@@ -78,6 +69,17 @@ function swipeRow(distance: number, expectedToast: RegExp) {
 }
 
 const waitForPlan = ({ waitForText }: ScenarioContext) => waitForText(/^(Today|Nothing yet|That didn’t load)/);
+
+const PAST_ITEM_ID = "past-item";
+
+/** Opens an item that the plan does not hold, so that the screen has to fetch it. */
+async function openPastReminder(context: ScenarioContext): Promise<void> {
+  await waitForPlan(context);
+  await context.page.evaluate(
+    (itemId) => fakeServices.push.tapNotification({ itemId, date: "2026-10-30" }),
+    PAST_ITEM_ID,
+  );
+}
 
 const PAYMENT_ROW = /^Pay £12.50 for museum trip,/;
 const ADD_BUTTON = /^Add$/;
@@ -112,7 +114,13 @@ export const planScenarios: Scenario[] = [
   { name: "plan-search", act: ({ tap, fill }) => tap("Search").then(() => fill("Search the plan", "trip")) },
   { name: "plan-search-empty", act: ({ tap, fill }) => tap("Search").then(() => fill("Search the plan", "violin")) },
   { name: "plan-add", act: tapInOrder(ADD_BUTTON), hasNarrowVariant: true },
-  { name: "plan-payments", act: tapInOrder("To pay"), hasNarrowVariant: true },
+  { name: "plan-trial-ending", arrange: changeHousehold({ trialEndsAt: "2026-11-03T09:00:00Z" }), act: waitForPlan },
+  { name: "plan-payment-problem", arrange: changeHousehold({ subscriptionState: "grace" }), act: waitForPlan },
+
+  { name: "payments-full", act: tapInOrder("To pay"), hasNarrowVariant: true },
+  { name: "payments-empty", act: tapInOrder("To pay", /^Book drama club place$/, /^Pay £12.50 for museum trip$/) },
+  { name: "payments-offline", act: tapThenGoOffline("To pay") },
+  { name: "payments-read-only", arrange: expireSubscription, act: tapInOrder("Just read my plan", "To pay") },
 
   { name: "item-deadline", arrange: keepItem("museum-payment"), act: tapInOrder(PAYMENT_ROW), hasNarrowVariant: true },
   { name: "item-event", act: tapInOrder("Museum trip,") },
@@ -127,7 +135,15 @@ export const planScenarios: Scenario[] = [
   },
   { name: "item-assignee", act: tapInOrder(PAYMENT_ROW, "Who’s doing it", "Who’s doing it: You") },
   { name: "item-series", arrange: addSeries, act: tapInOrder("Swimming,", "Delete") },
-  { name: "item-offline", act: ({ tap, goOffline }) => tap(PAYMENT_ROW).then(goOffline) },
+  { name: "item-all-day", act: tapInOrder("Non-uniform day,") },
+  { name: "item-loading", arrange: ({ server }) => server.stallRoute("GET /items/:id"), act: openPastReminder },
+  { name: "item-error", arrange: ({ server }) => server.failRoute("GET /items/:id"), act: openPastReminder },
+  {
+    name: "item-deleted",
+    arrange: ({ database }) => database.items.push(buildItem({ id: PAST_ITEM_ID, isDeleted: true })),
+    act: openPastReminder,
+  },
+  { name: "item-offline", act: tapThenGoOffline(PAYMENT_ROW) },
   { name: "item-read-only", arrange: expireSubscription, act: tapInOrder("Just read my plan", PAYMENT_ROW) },
 
   { name: "editor-new", act: tapInOrder(ADD_BUTTON, "Add by hand") },
@@ -144,4 +160,6 @@ export const planScenarios: Scenario[] = [
     act: tapInOrder("Parents’ evening,", "Edit", /^To-do$/, "Close"),
     hasNarrowVariant: true,
   },
+  { name: "editor-offline", act: tapThenGoOffline(PAYMENT_ROW, "Edit") },
+  { name: "editor-read-only", act: tapThenExpire(PAYMENT_ROW, "Edit") },
 ];

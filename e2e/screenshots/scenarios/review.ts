@@ -7,7 +7,7 @@ import {
 } from "@bookbag/dev/src/demo/plan";
 
 import type { Backend, Scenario } from "../scenario";
-import { expireSubscription, tapInOrder } from "./plan";
+import { expireSubscription, tapInOrder, tapThenGoOffline } from "../steps";
 
 function addOtherQuestions({ database }: Backend): void {
   const disco = { title: "Winter disco", ...buildEventFields("2026-11-12", { startTime: "17:00" }) };
@@ -39,6 +39,6 @@ export const reviewScenarios: Scenario[] = [
   { name: "review-questions", arrange: addOtherQuestions, act: tapInOrder(BANNER) },
   { name: "review-other-years", act: tapInOrder(BANNER, "Accept", "Move it", "Other year groups") },
   { name: "review-empty", act: tapInOrder(BANNER, "Accept", "Move it", "Discard all") },
-  { name: "review-offline", act: ({ tap, goOffline }) => tap(BANNER).then(goOffline) },
+  { name: "review-offline", act: tapThenGoOffline(BANNER) },
   { name: "review-read-only", arrange: expireSubscription, act: tapInOrder("Just read my plan", BANNER) },
 ];

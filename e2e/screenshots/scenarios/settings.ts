@@ -1,9 +1,8 @@
 import type { Scenario } from "../scenario";
-
-const SETTINGS = ["Household", "Settings"];
+import { expireSubscription, SETTINGS, tapInOrder, tapThenGoOffline } from "../steps";
 
 export const settingsScenarios: Scenario[] = [
-  { name: "settings-full", hasNarrowVariant: true, act: ({ tap }) => tap(...SETTINGS) },
+  { name: "settings-full", hasNarrowVariant: true, act: tapInOrder(...SETTINGS) },
   {
     name: "settings-full-scrolled",
     act: async ({ tap, scrollTo }) => {
@@ -11,24 +10,24 @@ export const settingsScenarios: Scenario[] = [
       await scrollTo("Delete account");
     },
   },
-  { name: "settings-name", act: ({ tap }) => tap(...SETTINGS, "Your name") },
-  { name: "settings-time-zone", act: ({ tap }) => tap(...SETTINGS, "Time zone") },
-  { name: "settings-delete-household", hasNarrowVariant: true, act: ({ tap }) => tap(...SETTINGS, "Delete household") },
+  { name: "settings-name", act: tapInOrder(...SETTINGS, "Your name") },
+  { name: "settings-time-zone", act: tapInOrder(...SETTINGS, "Time zone") },
+  { name: "settings-delete-household", hasNarrowVariant: true, act: tapInOrder(...SETTINGS, "Delete household") },
   {
     name: "sending-addresses-full",
     hasNarrowVariant: true,
     arrange: ({ database }) => database.account.addresses.push("sam.taylor@work.example"),
-    act: ({ tap }) => tap(...SETTINGS, "Forward from"),
+    act: tapInOrder(...SETTINGS, "Forward from"),
   },
   {
     name: "sending-addresses-loading",
     arrange: ({ server }) => server.stallRoute("GET /me"),
-    act: ({ tap }) => tap(...SETTINGS, "Forward from"),
+    act: tapInOrder(...SETTINGS, "Forward from"),
   },
   {
     name: "sending-addresses-error",
     arrange: ({ server }) => server.failRoute("GET /me"),
-    act: ({ tap }) => tap(...SETTINGS, "Forward from"),
+    act: tapInOrder(...SETTINGS, "Forward from"),
   },
   {
     name: "crash-error",
@@ -36,4 +35,7 @@ export const settingsScenarios: Scenario[] = [
       server.override("GET /household", () => ({ ...database.household, members: [] })),
     act: ({ waitForText }) => waitForText("Back to Bookbag"),
   },
+  { name: "settings-offline", act: tapThenGoOffline(...SETTINGS) },
+  { name: "settings-read-only", arrange: expireSubscription, act: tapInOrder("Just read my plan", ...SETTINGS) },
+  { name: "sending-addresses-offline", act: tapThenGoOffline(...SETTINGS, "Forward from") },
 ];

@@ -1,6 +1,7 @@
 import { buildSource, linkMuseumItems } from "@bookbag/dev/src/demo/sources";
 
 import type { Backend, Scenario } from "../scenario";
+import { tapInOrder } from "../steps";
 
 const MUSEUM_LETTER = ["Sources", "Year 3 museum visit"];
 const PHOTO_LETTER = ["Sources", "Year 3 will visit the city farm"];
@@ -16,17 +17,17 @@ function expireWithQueuedLetter({ database }: Backend): void {
 }
 
 export const sourceScenarios: Scenario[] = [
-  { name: "sources-full", hasNarrowVariant: true, act: ({ tap }) => tap("Sources") },
-  { name: "sources-empty", arrange: ({ database }) => (database.sources = []), act: ({ tap }) => tap("Sources") },
+  { name: "sources-full", hasNarrowVariant: true, act: tapInOrder("Sources") },
+  { name: "sources-empty", arrange: ({ database }) => (database.sources = []), act: tapInOrder("Sources") },
   {
     name: "sources-loading",
     arrange: ({ server }) => server.stallRoute("GET /sources"),
-    act: ({ tap }) => tap("Sources"),
+    act: tapInOrder("Sources"),
   },
   {
     name: "sources-error",
     arrange: ({ server }) => server.failRoute("GET /sources"),
-    act: ({ tap }) => tap("Sources"),
+    act: tapInOrder("Sources"),
   },
   {
     name: "sources-offline",
@@ -36,15 +37,15 @@ export const sourceScenarios: Scenario[] = [
       await tap("Back");
     },
   },
-  { name: "sources-read-only", arrange: expireWithQueuedLetter, act: ({ tap }) => tap("Just read my plan", "Sources") },
+  { name: "sources-read-only", arrange: expireWithQueuedLetter, act: tapInOrder("Just read my plan", "Sources") },
 
-  { name: "source-viewer-email", hasNarrowVariant: true, arrange: linkItems, act: ({ tap }) => tap(...MUSEUM_LETTER) },
+  { name: "source-viewer-email", hasNarrowVariant: true, arrange: linkItems, act: tapInOrder(...MUSEUM_LETTER) },
   {
     name: "source-viewer-highlight",
     arrange: linkItems,
-    act: ({ tap }) => tap("Pay £12.50 for museum trip,", "View source"),
+    act: tapInOrder("Pay £12.50 for museum trip,", "View source"),
   },
-  { name: "source-viewer-photo", act: ({ tap }) => tap(...PHOTO_LETTER) },
+  { name: "source-viewer-photo", act: tapInOrder(...PHOTO_LETTER) },
   {
     name: "source-viewer-photo-zoomed",
     act: async ({ tap, page }) => {
@@ -54,28 +55,28 @@ export const sourceScenarios: Scenario[] = [
       await page.touchscreen.tap(60, 250);
     },
   },
-  { name: "source-viewer-failed", hasNarrowVariant: true, act: ({ tap }) => tap("Sources", "Leo’s autumn report") },
-  { name: "source-viewer-no-items", act: ({ tap }) => tap("Sources", "Has anyone picked up") },
+  { name: "source-viewer-failed", hasNarrowVariant: true, act: tapInOrder("Sources", "Leo’s autumn report") },
+  { name: "source-viewer-no-items", act: tapInOrder("Sources", "Has anyone picked up") },
   {
     name: "source-viewer-delete",
     hasNarrowVariant: true,
     arrange: linkItems,
-    act: ({ tap }) => tap(...MUSEUM_LETTER, "Delete letter"),
+    act: tapInOrder(...MUSEUM_LETTER, "Delete letter"),
   },
   {
     name: "source-viewer-deleted",
     arrange: ({ server }) => server.failRoute("GET /sources/:id", 404, "not_found"),
-    act: ({ tap }) => tap(...MUSEUM_LETTER),
+    act: tapInOrder(...MUSEUM_LETTER),
   },
   {
     name: "source-viewer-loading",
     arrange: ({ server }) => server.stallRoute("GET /sources/:id"),
-    act: ({ tap }) => tap(...MUSEUM_LETTER),
+    act: tapInOrder(...MUSEUM_LETTER),
   },
   {
     name: "source-viewer-error",
     arrange: ({ server }) => server.failRoute("GET /sources/:id"),
-    act: ({ tap }) => tap(...MUSEUM_LETTER),
+    act: tapInOrder(...MUSEUM_LETTER),
   },
   {
     name: "source-viewer-offline",
@@ -89,6 +90,12 @@ export const sourceScenarios: Scenario[] = [
   {
     name: "source-viewer-read-only",
     arrange: expireWithQueuedLetter,
-    act: ({ tap }) => tap("Just read my plan", "Sources", "Christmas fair"),
+    act: tapInOrder("Just read my plan", "Sources", "Christmas fair"),
+  },
+  { name: "source-photo-full", hasNarrowVariant: true, act: tapInOrder(...PHOTO_LETTER, "View page 1") },
+  {
+    name: "source-photo-error",
+    arrange: ({ server }) => server.failRoute("GET /sources/:id/files/:fileId"),
+    act: tapInOrder(...PHOTO_LETTER, "View page 1"),
   },
 ];
