@@ -22,6 +22,7 @@ pub fn merge_drafts(document: &Document, mut drafts: Vec<Draft>) -> Vec<Draft> {
         doubt_restated_dates(document, &mut drafts);
         return drafts;
     }
+    drafts.dedup_by(|draft, previous| join_consecutive(document, previous, draft));
     let is_echo: Vec<_> = drafts
         .iter()
         .map(|draft| {
@@ -39,12 +40,6 @@ pub fn merge_drafts(document: &Document, mut drafts: Vec<Draft>) -> Vec<Draft> {
         .zip(is_echo)
         .filter(|(_, is_echo)| !is_echo)
     {
-        if merged
-            .last_mut()
-            .is_some_and(|previous| join_consecutive(document, previous, &draft))
-        {
-            continue;
-        }
         let indexes = indexes_by_date
             .entry(draft.date.map(|date| date.start))
             .or_default();
@@ -92,9 +87,12 @@ fn is_echo_of(document: &Document, draft: &Draft, other: &Draft) -> bool {
                 .take_while(|day| *day <= other_date.get_last_day())
                 .take(7);
             let is_settled = other.doubt.is_none() || draft.support != Support::Own;
+            let is_itinerary = document.sentences[draft.sentence].role == Role::Row
+                && other.name.tags.contains(Tag::TRIP)
+                && other_date.end.is_some();
             is_settled
                 && days.any(|day| day.weekday() == date.start.weekday())
-                && (is_same_event() || other.name.is_related(&draft.name))
+                && (is_same_event() || other.name.is_related(&draft.name) || is_itinerary)
         }
         _ => {
             let last_day = other
@@ -103,10 +101,13 @@ fn is_echo_of(document: &Document, draft: &Draft, other: &Draft) -> bool {
                 .unwrap_or(other_date.get_last_day());
             let is_entry = document.sentences[draft.sentence].role == Role::Row
                 && draft.addressees != other.addressees;
+            let is_own_meeting =
+                draft.name.tags.contains(Tag::SITTING) && !other.name.tags.contains(Tag::SITTING);
             other_date.start < date.start
                 && date.get_last_day() <= last_day
                 && is_same_event()
                 && !is_entry
+                && !is_own_meeting
         }
     }
 }

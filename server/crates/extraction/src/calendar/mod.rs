@@ -302,7 +302,9 @@ impl Context {
                 find_weekday_of_month(self.today, weekday, ordinal, month)?,
                 Basis::Anchored,
             ))),
-            DateExpression::WeekdayRange => None,
+            DateExpression::WeekdayRange(first, last) => {
+                self.resolve_weekday_range(first, last, position)
+            }
         }
     }
 
@@ -316,7 +318,7 @@ impl Context {
         let Some(last) = last else {
             let date = ResolvedDate {
                 end: position
-                    .count_extra_days()
+                    .count_extra_days(date.start.weekday())
                     .and_then(|day_count| add_days(date.start, day_count)),
                 ..date
             };

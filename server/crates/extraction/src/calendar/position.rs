@@ -1,8 +1,14 @@
 //! The words around a date, and what they add to it.
 
+use chrono::Weekday;
+
+use super::is_past_tense;
 use crate::segment::Sentence;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
+
+/// How many tokens before a date its "return" can stand.
+const RETURN_CUE_DISTANCE: usize = 4;
 
 /// Where a date stands.
 pub(super) struct Position<'a> {
@@ -27,14 +33,52 @@ impl Position<'_> {
         previous.is_any(&["around", "approx", "approximately"]) || (has_alternative && !is_choice)
     }
 
-    /// Counts the days after the date that "for three days" or "for two nights" adds, up to a school week.
-    pub fn count_extra_days(&self) -> Option<i64> {
-        let count =
-            self.words.at(self.index + 2).as_count().filter(|count| {
-                self.words.at(self.index + 1).is("for") && (2..=5).contains(count)
-            })?;
-        let unit = self.words.at(self.index + 3);
-        (unit.is_plural && unit.is_any(&["day", "night"]))
-            .then(|| i64::from(count) - i64::from(unit.is("day")))
+    /// Whether the date is when something that the text has dated is over: "children return on Tuesday".
+    pub fn is_return_day(&self) -> bool {
+        let lead = &self.words[self.index.saturating_sub(RETURN_CUE_DISTANCE)..self.index];
+        let follows_start = self.words[..self.index].collect_tags().contains(Tag::DATE);
+        let is_end = follows_start && lead.collect_tags().intersects(Tag::END);
+        (lead.collect_tags().contains(Tag::RETURN) || is_end)
+            && !self.sentence.has(Tag::BY | Tag::OBJECT)
+            && !is_past_tense(self.words, self.index)
+    }
+
+    /// Returns 0 where the sentence says "this week", and 7 where it says "next week".
+    pub fn find_week_offset(&self) -> Option<i64> {
+        self.words
+            .iter()
+            .find(|token| token.is("this week") || token.has(Tag::NEXT_WEEK))
+            .map(|week| if week.has(Tag::NEXT_WEEK) { 7 } else { 0 })
+    }
+
+    /// Counts the days after the date that "for three days", "two nights" or "for a week" adds.
+    pub fn count_extra_days(&self, first_weekday: Weekday) -> Option<i64> {
+        let mut lengths =
+            (0..self.words.len()).filter_map(|index| self.read_length(index, first_weekday));
+        let has_one_date = || {
+            self.words
+                .iter()
+                .filter(|token| token.has(Tag::DATE))
+                .count()
+                == 1
+        };
+        lengths.next().filter(|_| has_one_date())
+    }
+
+    /// Reads the length, of up to a school week, whose number is at `index`. Returns the days after the first.
+    fn read_length(&self, index: usize, first_weekday: Weekday) -> Option<i64> {
+        let token = &self.words[index];
+        let count = i64::from(token.as_count().or(token.is("a").then_some(1))?);
+        let is_compound = self.words.at(index + 1).is_symbol('-');
+        let unit_index = index + 1 + usize::from(is_compound);
+        let (unit, next) = (self.words.at(unit_index), self.words.at(unit_index + 1));
+        let follows_date = index == self.index + 2 && self.words.before(index, 1).is("for");
+        let is_stay = (2..=5).contains(&count) && !next.has(Tag::BY);
+        match unit.term.text {
+            "night" if is_stay => Some(count),
+            "day" if is_stay && (follows_date || next.has(Tag::TRIP)) => Some(count - 1),
+            "week" if follows_date && count == 1 && first_weekday == Weekday::Mon => Some(4),
+            _ => None,
+        }
     }
 }

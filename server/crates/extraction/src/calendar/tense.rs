@@ -33,13 +33,62 @@ pub fn is_past_tense(words: &[Token], index: usize) -> bool {
     {
         return is_past;
     }
-    let before = (index.saturating_sub(MAX_VERB_DISTANCE)..index).rev();
-    let after = index + 1..words.len().min(index + MAX_VERB_DISTANCE);
-    before
-        .chain(after)
+    if is_record(words, index) {
+        return true;
+    }
+    let window =
+        index.saturating_sub(MAX_VERB_DISTANCE)..words.len().min(index + MAX_VERB_DISTANCE);
+    let clause_start = (window.start..index)
+        .rfind(|&position| starts_clause(words, position))
+        .unwrap_or(window.start);
+    // A clause with no subject of its own ("and on Friday to the farm") has the tense of the one before.
+    let has_subject = words[clause_start..index]
+        .collect_tags()
+        .contains(Tag::PRONOUN);
+    let earlier_start = if has_subject {
+        clause_start
+    } else {
+        window.start
+    };
+    (clause_start..index)
+        .rev()
+        .chain(index + 1..window.end)
+        .chain((earlier_start..clause_start).rev())
         .filter(|&position| may_mark_tense(&words[position]))
         .find_map(|position| read_tense(words, position))
         .unwrap_or(false)
+}
+
+/// Whether the token at `index` is a semicolon, or an "and", "but" or "so" after a comma.
+fn starts_clause(words: &[Token], index: usize) -> bool {
+    words[index].is_symbol(';')
+        || (words[index].is_any(&["and", "but", "so"]) && words.before(index, 1).is_symbol(','))
+}
+
+/// Whether the date at `index` records when something was done: "Deposit paid 6/2", "Issued: 3 May".
+fn is_record(words: &[Token], index: usize) -> bool {
+    let distance = 1 + usize::from(words.before(index, 1).is_symbol(':'));
+    words.before(index, distance).has(Tag::COMPLETED)
+        && !words.collect_tags().intersects(Tag::CLAUSE_WORD)
+}
+
+/// Whether the word at `index` is the main verb of "the chicks hatched", in a clause with no auxiliary.
+fn follows_noun_subject(words: &[Token], index: usize) -> bool {
+    let previous = words.before(index, 1);
+    let is_noun = previous.is_word() && !previous.has(Tag::FUNCTION_WORD | Tag::VERB);
+    let clause_end = (index..words.len())
+        .find(|&position| words[position].is_punctuation())
+        .unwrap_or(words.len());
+    let has_present_verb = words[..clause_end].iter().any(|token| {
+        token.has(Tag::AUXILIARY | Tag::MODAL) || (token.has(Tag::VERB) && token.is_plural)
+    });
+    is_noun
+        && !has_present_verb
+        && !words[index].has(Tag::VERB | Tag::PREPARE)
+        && words[..index]
+            .iter()
+            .any(|token| token.is_any(&["the", "our"]))
+        && !words.collect_tags().contains(Tag::MODAL)
 }
 
 /// False for the words to which `read_tense` gives no tense in any position.
@@ -73,7 +122,9 @@ fn read_tense(words: &[Token], index: usize) -> Option<bool> {
     }
     if token.has(Tag::PAST) {
         // "Will be issued" and "has been raised" are participles; the auxiliary decides.
-        let is_participle = token.has(Tag::VERB) && previous.has(Tag::AUXILIARY | Tag::DETERMINER);
+        let is_participle = token.has(Tag::VERB)
+            && previous.has(Tag::AUXILIARY | Tag::DETERMINER)
+            && !previous.is("that");
         return (!is_participle).then_some(true);
     }
     if (token.is_past_form || token.is("sent"))
@@ -82,8 +133,11 @@ fn read_tense(words: &[Token], index: usize) -> Option<bool> {
         return Some(true);
     }
     if token.is_past_form && !token.has(Tag::SCHEDULE | Tag::SHUT | Tag::ACTION | Tag::ADJECTIVE) {
-        let has_subject = previous.has(Tag::PRONOUN | Tag::PERSON | Tag::GROUP)
-            || previous.is_any(&["who", "which"]);
+        // In "parents can see it unveiled" the pronoun is an object.
+        let is_object = previous.is("it") && words.before(index, 2).has(Tag::VERB);
+        let has_subject = (previous.has(Tag::PRONOUN | Tag::PERSON | Tag::GROUP) && !is_object)
+            || previous.is_any(&["who", "which"])
+            || follows_noun_subject(words, index);
         let has_complement = !words.at(index + 1).is_word()
             || words.at(index + 1).has(Tag::FUNCTION_WORD | Tag::CARDINAL)
             || previous.has(Tag::PRONOUN);

@@ -58,15 +58,7 @@ impl Context {
                 ))
             }
             // "Closed next Monday. Children return on Tuesday."
-            WeekdayQualifier::None
-                if position.words[..position.index]
-                    .iter()
-                    .rev()
-                    .take(3)
-                    .any(|token| token.has(Tag::RETURN))
-                    && !position.sentence.has(Tag::BY | Tag::OBJECT)
-                    && self.anchor.is_some() =>
-            {
+            WeekdayQualifier::None if self.anchor.is_some() && position.is_return_day() => {
                 let anchor = self.anchor?;
                 Some(ResolvedDate {
                     start: find_next(anchor.get_last_day())?,
@@ -103,6 +95,23 @@ impl Context {
                 })
             }
         }
+    }
+
+    /// Resolves "Monday to Wednesday next week". Without its week the range is a routine, and has no dates.
+    pub(super) fn resolve_weekday_range(
+        &self,
+        first: Weekday,
+        last: Weekday,
+        position: &Position,
+    ) -> Option<ResolvedDate> {
+        let week_offset = position.find_week_offset()?;
+        let date = self.resolve_relative(Basis::Relative, position, |day| {
+            find_weekday_from(add_days(find_monday(day)?, week_offset)?, first)
+        })?;
+        Some(ResolvedDate {
+            end: find_weekday_from(date.start, last),
+            ..date
+        })
     }
 
     /// Returns the `weekday` in the week of a calendar date that the same sentence gave before.

@@ -19,6 +19,8 @@ const PAST_TENSE_DIVISOR: i64 = 7;
 const SECOND_YEAR_COST: i64 = 100;
 const WEEKDAY_CREDIT: i64 = 300;
 const ACADEMIC_YEAR_CREDIT: i64 = 400;
+/// For a day in the year that its sentence names.
+const NAMED_YEAR_CREDIT: i64 = 200;
 /// For a day that continues a list in date order.
 const SEQUENCE_CREDIT: i64 = 250;
 const MAX_SEQUENCE_STEP_DAYS: i64 = 200;
@@ -120,6 +122,7 @@ fn infer_year(
         .previous
         .filter(|previous| *previous > context.today)
         .map(count_days);
+    let named_year = find_named_year(position);
     let compute_cost = |date: &NaiveDate| {
         let academic_year = date.year() - i32::from(month < 8);
         let day_count = count_days(*date);
@@ -132,6 +135,7 @@ fn infer_year(
                 ACADEMIC_YEAR_CREDIT,
             ),
             (is_listed && continues_list, SEQUENCE_CREDIT),
+            (named_year == Some(date.year()), NAMED_YEAR_CREDIT),
         ];
         measure_distance(day_count, is_past) - sum_credits(&credits)
     };
@@ -188,6 +192,15 @@ fn sum_credits(credits: &[(bool, i64)]) -> i64 {
         .filter(|(applies, _)| *applies)
         .map(|(_, credit)| credit)
         .sum()
+}
+
+/// Returns the year of "the 2027 ski trip leaves on 27 March".
+fn find_named_year(position: &Position) -> Option<i32> {
+    position.words[..position.index]
+        .iter()
+        .rev()
+        .find_map(|token| token.as_number().filter(|number| number.digit_count == 4))
+        .and_then(|number| i32::try_from(number.value).ok())
 }
 
 /// Returns the month of "February half term is the 15th to the 19th".

@@ -1,16 +1,19 @@
 //! Decides what the date of a mention is: an event's, a deadline, the end of something, or no item.
 
 mod deadline;
+mod passing;
 
 use crate::LetterKind;
 use crate::calendar::Basis;
+use crate::change::is_explicit_cancellation;
 use crate::document::Document;
 use crate::mention::Mention;
 use crate::segment::Role;
 use crate::title::find_term_name;
-use crate::token::{Case, Kind, Token, TokenSlice};
+use crate::token::{Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 use deadline::is_deadline;
+use passing::is_said_in_passing;
 
 const MIN_ROUTINE_WEEKDAY_COUNT: usize = 5;
 
@@ -32,6 +35,11 @@ pub fn classify_mentions(document: &Document, mentions: Vec<Mention>) -> Vec<(Me
         });
         let reading = if follows_deadline && mention.is_bare(document) {
             Reading::Deadline
+        } else if classified
+            .last()
+            .is_some_and(|previous| ends_previous(document, previous, &mention))
+        {
+            Reading::End
         } else {
             classify_mention(document, &mention)
         };
@@ -49,9 +57,13 @@ pub fn classify_mentions(document: &Document, mentions: Vec<Mention>) -> Vec<(Me
 
 fn classify_mention(document: &Document, mention: &Mention) -> Reading {
     let preposition = find_preposition(mention.get_lead(document));
-    if is_said_in_passing(document, mention, preposition) {
+    if is_said_in_passing(document, mention, preposition)
+        && !is_last_acceptance(mention, preposition)
+    {
         Reading::None
-    } else if is_deadline(document, mention, preposition) {
+    } else if is_last_acceptance(mention, preposition)
+        || (is_deadline(document, mention, preposition) && !is_called_off_event(document, mention))
+    {
         let is_weekly = matches!(mention.date.basis, Basis::Weekly { .. });
         if is_weekly || is_task_of_school(document, mention, preposition) {
             Reading::None
@@ -70,44 +82,59 @@ fn classify_mention(document: &Document, mention: &Mention) -> Reading {
     }
 }
 
-/// Whether the date is in a question, a book's title, a reference or a line of a bill.
-fn is_said_in_passing(document: &Document, mention: &Mention, preposition: &Token) -> bool {
-    let words = &document.tokens[mention.clause.clone()];
-    let sentence = &document.sentences[mention.sentence];
-    let is_proposal = sentence.has(Tag::REQUEST)
-        || (mention.date.basis == Basis::Calendar && mention.has(Tag::TIME));
-    let is_question = document.tokens[sentence.tokens.end - 1].is_symbol('?') && !is_proposal;
-    let is_in_title = preposition.has(Tag::RANGE)
-        && preposition.case == Case::Capitalised
-        && !preposition.starts_line()
-        && mention.date.basis == Basis::Weekday;
-    let is_reference =
-        preposition.is_any(&["since", "after", "dated", "as of"]) && !mention.has(Tag::REQUEST);
-    let is_undecided = mention.has(Tag::MODAL)
-        && words.iter().any(|token| token.is("decision"))
-        && !mention.has(Tag::REQUEST | Tag::SHUT | Tag::CLOSE | Tag::EVENT);
-    let is_billed_period = mention.date.end.is_some()
-        && mention.has(Tag::WEAK_EVENT)
-        && words[0].is_plural
-        && words[words.len() - 1].has(Tag::AMOUNT);
-    let is_bill_line = sentence.role == Role::Row
-        && !mention.has(Tag::EVENT)
-        && (is_billed_period || mention.tags.contains(Tag::SETTLED | Tag::AMOUNT));
-    is_question || is_in_title || is_reference || is_undecided || is_bill_line
+/// Whether `mention` is the "and finish on 16 May" or "and come home on 16 May" of the event before it.
+fn ends_previous(
+    document: &Document,
+    (previous, reading): &(Mention, Reading),
+    mention: &Mention,
+) -> bool {
+    if *reading != Reading::Event || previous.sentence != mention.sentence {
+        return false;
+    }
+    let is_stay = previous.has(Tag::TRIP | Tag::DEPARTURE | Tag::TRAVEL);
+    let is_course = previous.has(Tag::START) && previous.has(Tag::ANY_EVENT);
+    let is_school_calendar =
+        (previous.tags | mention.tags).intersects(Tag::SCHOOL_CALENDAR | Tag::TERM);
+    let mut words = mention
+        .get_lead(document)
+        .iter()
+        .filter(|token| token.is_word() && !token.has(Tag::FUNCTION_WORD));
+    let is_end_verb =
+        |token: &Token| token.has(Tag::END) || token.is_any(&["come home", "coming home"]);
+    (is_stay || is_course) && !is_school_calendar && words.next().is_some_and(is_end_verb)
+}
+
+/// "Forms cannot be accepted after 8 May".
+fn is_last_acceptance(mention: &Mention, preposition: &Token) -> bool {
+    preposition.is("after")
+        && mention.has(Tag::NEGATION)
+        && mention.has(Tag::OBJECT | Tag::PAYMENT)
+        && !mention.has(Tag::SETTLED)
+}
+
+/// "The gala, due on 3 May, is postponed" has a word of deadlines, and asks for nothing.
+fn is_called_off_event(document: &Document, mention: &Mention) -> bool {
+    mention.tags.contains(Tag::CALLED_OFF | Tag::EVENT)
+        && !mention.has(Tag::BY | Tag::PAYMENT | Tag::AMOUNT | Tag::OBJECT)
+        && is_explicit_cancellation(&document.tokens[mention.clause.clone()])
 }
 
 /// Whether it is the school that must act by the date: "We'll write by Friday."
 fn is_task_of_school(document: &Document, mention: &Mention, preposition: &Token) -> bool {
     let words = &document.tokens[mention.clause.clone()];
+    let is_own_future = |token: &Token| token.is_any(&["we'll", "i'll"]);
     let is_promise =
-        words.iter().any(|token| token.is_any(&["we'll", "i'll"])) && !mention.has(Tag::PREPARE);
+        mention.get_lead(document).iter().any(is_own_future) && !mention.has(Tag::PREPARE);
     let is_own_duty = words
         .windows(2)
         .any(|pair| pair[0].is("we") && pair[1].is("have to"))
         && !preposition.has(Tag::BY);
     is_promise
         || is_own_duty
-        || (mention.has(Tag::NOTICE)
+        || (mention
+            .get_lead(document)
+            .collect_tags()
+            .contains(Tag::NOTICE)
             && !mention.has(Tag::REQUEST | Tag::PAYMENT | Tag::FORM | Tag::BOOKING))
 }
 
@@ -206,9 +233,13 @@ fn is_end(document: &Document, mention: &Mention, preposition: &Token) -> bool {
         || sentence.role == Role::Row && (is_under_term() || words.iter().any(is_name));
     let is_ending =
         mention.has(Tag::END) && !mention.has(Tag::EVENT | Tag::SHUT) && !is_about_school(words);
-    preposition.has(Tag::RANGE)
-        || is_last_session
-        || ((mention.has(Tag::RETURN) || is_ending) && !is_named_row())
+    // The "to" of "come to us on 3 May" starts no range.
+    let lead = mention.get_lead(document);
+    let is_range_end = preposition.has(Tag::RANGE)
+        && !(preposition.is("to")
+            && lead.last().is_some_and(|token| token.is("on"))
+            && !lead.before(lead.len(), 2).has(Tag::TIME));
+    is_range_end || is_last_session || ((mention.has(Tag::RETURN) || is_ending) && !is_named_row())
 }
 
 /// Whether the date is when the school will write or decide, and not that of what it announces.

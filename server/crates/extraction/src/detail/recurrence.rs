@@ -5,12 +5,16 @@ use chrono::{Datelike, Days, NaiveDate};
 use crate::Recurrence;
 use crate::calendar::{Basis, ResolvedDate};
 use crate::document::Document;
+use crate::draft::{Draft, get_neighbours};
 use crate::mention::Mention;
 use crate::segment::Role;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const MAX_SESSION_COUNT: u32 = 40;
+const HALF_TERMS_PER_TERM: u8 = 2;
+/// From the first day of the shortest holiday to its last.
+const MIN_HOLIDAY_DAYS: i64 = 4;
 
 /// Returns the first date and the rule of the series that starts with `mention`, if it is one.
 pub fn find_series(
@@ -84,6 +88,56 @@ pub fn find_series(
             last_date,
         },
     ))
+}
+
+/// Ends each series that runs "this half term" or "this term" at the break that the letter dates.
+pub fn end_series_with_term(document: &Document, events: &mut [Draft]) {
+    for index in 0..events.len() {
+        if let Some(recurrence) = events[index].recurrence
+            && recurrence.last_date.is_none()
+        {
+            let last_date = find_term_end(document, &events[index], events);
+            events[index].recurrence = Some(Recurrence {
+                last_date,
+                ..recurrence
+            });
+        }
+    }
+}
+
+/// Returns the last day of the term or half term that the sentence of `series` limits it to.
+fn find_term_end(document: &Document, series: &Draft, events: &[Draft]) -> Option<NaiveDate> {
+    let words = document.get_words(series.sentence);
+    let span = words.iter().find(|token| token.has(Tag::TERM_SPAN))?;
+    let is_whole_term = span.term.value == HALF_TERMS_PER_TERM;
+    let first_date = series.date?.start;
+    let read_last_day = |event: &Draft| {
+        let date = event.date.filter(|date| date.start > first_date)?;
+        let clause = &document.tokens[event.clause.clone()];
+        let is_half_term = clause
+            .iter()
+            .any(|token| token.term.text.ends_with("half term"));
+        let is_last_day = clause.collect_tags().intersects(Tag::BREAK_UP | Tag::END)
+            || event.name.text.to_lowercase().contains("last day");
+        let is_holiday = event.name.tags.contains(Tag::CLOSURE)
+            && (is_half_term || (date.get_last_day() - date.start).num_days() >= MIN_HOLIDAY_DAYS);
+        if is_whole_term && is_half_term {
+            None
+        } else if is_last_day
+            && event
+                .name
+                .tags
+                .intersects(Tag::TERM_BOUNDARY | Tag::CLOSURE)
+        {
+            Some(date.start)
+        } else {
+            date.start.pred_opt().filter(|_| is_holiday)
+        }
+    };
+    get_neighbours(events, series.sentence)
+        .iter()
+        .filter_map(read_last_day)
+        .min()
 }
 
 /// Reads the count of "for 5 weeks" or "six sessions".

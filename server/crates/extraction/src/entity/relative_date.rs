@@ -55,9 +55,8 @@ pub fn parse_relative_date(tokens: &[Token], start: usize) -> Parsed<DateExpress
     } else if token.has(Tag::ANCHORED_DAY) && !token.is_plural {
         Some((DateExpression::FromAnchor(value), start + 1))
     } else if token.has(Tag::SAME_DATE) {
-        tokens
-            .before(start, 1)
-            .has(Tag::BY)
+        let previous = tokens.before(start, 1);
+        (previous.has(Tag::BY) || (previous.is("on") && token.is("the same date")))
             .then_some((DateExpression::Repeated, start + 1))
     } else if token.has(Tag::SAME_DAY) {
         // "That day" is an item of its own only where the school's hours change.
@@ -215,16 +214,22 @@ fn parse_qualified_weekday(tokens: &[Token], start: usize) -> Parsed<DateExpress
             index + 1,
         ));
     }
-    if is_other_word || is_modifier || (index > start && token.starts_line() && first.starts_line())
+    // "Mrs Friday", "the Friday blog".
+    let is_in_name = tokens.before(index, 1).has(Tag::HONORIFIC)
+        || (next.has(Tag::PUBLICATION) && !next.starts_line() && !is_cued);
+    if is_other_word
+        || is_modifier
+        || is_in_name
+        || (index > start && token.starts_line() && first.starts_line())
     {
         return None;
     }
     if (next.is_symbol('-') || next.has(Tag::RANGE))
-        && tokens.at(index + 2).has(Tag::WEEKDAY)
+        && let Some(last) = parse_weekday(tokens.at(index + 2))
         && !tokens.before(start, 2).has(Tag::MOVE)
         && !next.starts_line()
     {
-        return Some((DateExpression::WeekdayRange, index + 3));
+        return Some((DateExpression::WeekdayRange(weekday, last), index + 3));
     }
     let mut end = index + 1;
     if next.has(Tag::DAY_PART) && !next.starts_line() {
@@ -301,7 +306,13 @@ fn parse_counted_date(tokens: &[Token], start: usize) -> Parsed<DateExpression> 
             .any(|token| token.has(Tag::WEEKDAY) || token.as_number().is_some());
         (!is_restated).then_some((DateExpression::FromAnchor(day_count), index + 3))
     } else {
-        next.is_any(&["before", "beforehand", "prior to", "in advance", "ahead of"])
+        // "48 hours before each match" is a rule, and "the three days before" is a period.
+        let is_general = tokens
+            .at(index + 3)
+            .is_any(&["each", "every", "any", "a", "an"])
+            || tokens.before(start, 1).is("the");
+        (next.is_any(&["before", "beforehand", "prior to", "in advance", "ahead of"])
+            && !is_general)
             .then_some((DateExpression::FromAnchor(-day_count), index + 3))
     }
 }

@@ -30,7 +30,7 @@ pub(super) fn is_routine(document: &Document, mention: &Mention) -> bool {
         if mention.has(Tag::STANDING) && !mention.has(Tag::ANY_EVENT)
             || is_in_pair
                 && document.sentences.len() > MAX_MESSAGE_SENTENCE_COUNT
-                && !mention.has(Tag::MODAL | Tag::SHUT | Tag::CLOSURE)
+                && !mention.has(Tag::MODAL | Tag::SHUT | Tag::CLOSURE | Tag::NEXT_WEEK)
         {
             return true;
         }
@@ -87,11 +87,33 @@ pub(super) fn is_credible(document: &Document, mention: &Mention, name: &EventNa
                 || name.name.tags.contains(Tag::TERM_BOUNDARY)
                 || mention.tags.contains(Tag::TIME | Tag::WEAK_EVENT)
         }
+        Basis::Relative | Basis::Weekday | Basis::QualifiedWeekday
+            if is_reminder(document, mention) =>
+        {
+            true
+        }
         Basis::Relative => is_own || is_relative_day_stated(document, mention, name),
         Basis::Weekday | Basis::QualifiedWeekday => {
             is_own || is_weekday_stated(document, mention, name)
         }
     }
+}
+
+/// Whether the letter is a short message that asks for something on the day: "Wellies on Friday please".
+fn is_reminder(document: &Document, mention: &Mention) -> bool {
+    let asks_for_something =
+        |index: usize| document.sentences[index].has(Tag::REQUEST | Tag::PREPARE | Tag::KIT);
+    let is_requested = if mention.date.start > document.today {
+        asks_for_something(mention.sentence)
+            || document
+                .list_following(mention.sentence, 1)
+                .any(asks_for_something)
+    } else {
+        mention.tags.contains(Tag::PREPARE | Tag::KIT)
+    };
+    is_requested
+        && document.sentences.len() <= MAX_MESSAGE_SENTENCE_COUNT
+        && !mention.has(Tag::STANDING)
 }
 
 /// "Children born between 1 April and 31 August".
@@ -111,7 +133,8 @@ fn is_reported(document: &Document, mention: &Mention, has_own_name: bool) -> bo
         || mention.date.start == document.today
         || lead.last().is_some_and(|token| token.is("was"));
     is_doubtful
-        && document.sentences[mention.sentence].role == Role::Prose
+        && (document.sentences[mention.sentence].role == Role::Prose
+            || mention.date.start == document.today)
         && is_past_tense(&document.tokens[mention.clause.clone()], lead.len())
         && change::read_move(document, mention).is_none()
 }

@@ -54,6 +54,8 @@ pub fn draft_events(
         }
     }
     change::link_moves(&mut events);
+    change::apply_subject_change(document, &mut events);
+    recurrence::end_series_with_term(document, &mut events);
     if !events
         .iter()
         .any(|event| event.name.tags.contains(Tag::TERM))
@@ -121,7 +123,15 @@ fn extend_event(document: &Document, event: &mut Draft, mention: &Mention) -> bo
         || distance == 0
         || mention.date.basis == Basis::Anchored;
     let is_end = if mention.has(Tag::RETURN) {
+        let is_closing = document.tokens[event.clause.clone()]
+            .collect_tags()
+            .intersects(Tag::SHUT | Tag::BREAK_UP | Tag::TERM_BOUNDARY);
+        let is_reopening = words
+            .iter()
+            .any(|token| token.term.label == "School reopens");
         is_stay
+            && !is_closing
+            && !is_reopening
             && !event.name.tags.intersects(Tag::SCHOOL_CALENDAR)
             && length <= MAX_STAY_DAYS
             && (distance == 0

@@ -146,7 +146,7 @@ fn ends_sentence(tokens: &[Token], start: usize, index: usize) -> bool {
             let is_initial = word.is_word()
                 && word.case == Case::Upper
                 && word.span().len() == 1
-                && !word.is_attached();
+                && (!word.is_attached() || is_dotted_abbreviation(tokens, index));
             let is_list_marker = index - start == 2 && word.as_number().is_some();
             let is_leader = word.is_symbol('.')
                 && (tokens.before(index, 3).is_symbol('.') || !next.is_capitalised());
@@ -167,6 +167,12 @@ fn ends_sentence(tokens: &[Token], start: usize, index: usize) -> bool {
         }
         _ => false,
     }
+}
+
+/// Whether the full stop before `index` is inside "R.S.V.P." or ends it in mid-sentence.
+fn is_dotted_abbreviation(tokens: &[Token], index: usize) -> bool {
+    let next = &tokens[index];
+    tokens.before(index, 3).is_symbol('.') && (next.is_attached() || !next.is_capitalised())
 }
 
 /// Whether the tokens from `start` to `index` are the "Book fair:" of "Book fair: we will be open on Monday."

@@ -7,6 +7,9 @@ use crate::entity::time::is_time_start;
 use crate::token::{Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
+/// "Third to the fifth".
+const MAX_SPELLED_RANGE_TOKEN_COUNT: usize = 4;
+
 pub(super) fn parse_element(
     tokens: &[Token],
     start: usize,
@@ -14,7 +17,9 @@ pub(super) fn parse_element(
     is_cued: bool,
 ) -> Option<Element> {
     let first = tokens.at(start);
-    if first.as_number().is_none() && !first.has(Tag::WEEKDAY | Tag::MONTH | Tag::NAMED_DAY) {
+    if first.as_number().is_none()
+        && !first.has(Tag::WEEKDAY | Tag::MONTH | Tag::NAMED_DAY | Tag::ORDINAL)
+    {
         return None;
     }
     if let Some(element) =
@@ -36,10 +41,7 @@ pub(super) fn parse_element(
             return None;
         }
     }
-    let is_ordinal = tokens
-        .at(index)
-        .as_number()
-        .is_some_and(|number| number.is_ordinal);
+    let is_ordinal = is_ordinal(tokens.at(index));
     let (mut day, mut end) = parse_numeric_date(tokens, index)
         .filter(|(day, _)| {
             day.year.is_some() || weekday.is_some() || is_cued || is_day_and_month(tokens, index)
@@ -146,7 +148,14 @@ fn is_day_and_month(tokens: &[Token], index: usize) -> bool {
     let ends_entry = day != month
         && !previous.has(Tag::PAST)
         && (index + 3 == tokens.len() || is_time_start(tokens, index + 3));
-    (is_padded || is_cued || is_top_heavy || ends_entry) && !tokens.at(index + 3).is("of")
+    let next = tokens.at(index + 3);
+    let is_quantity = !is_padded
+        && matches!((day, month), (Some(1), Some(2..=4)) | (Some(3), Some(4)))
+        && next.is_word()
+        && !next.is_capitalised()
+        && !next.starts_line()
+        && !next.has(Tag::FUNCTION_WORD | Tag::ANY_EVENT);
+    (is_padded || is_cued || is_top_heavy || ends_entry) && !is_quantity && !next.is("of")
 }
 
 /// Parses "14/11", "14.11.25", "14-11-2025" and "2025-11-14".
@@ -158,10 +167,15 @@ pub fn parse_numeric_date(tokens: &[Token], start: usize) -> Parsed<DayReference
     let separator = ['/', '.', '-']
         .into_iter()
         .find(|symbol| tokens.at(start + 1).is_symbol(*symbol))?;
+    // A form leaves room to write in "13 / 05 / 27".
+    let is_spaced = tokens.at(start + 3).is_symbol('/')
+        && [start + 2, start + 4].iter().all(|&index| {
+            let number = tokens.at(index).as_number();
+            number.is_some_and(|number| number.digit_count >= 2)
+        });
     let parse_part = |index: usize| {
         let is_joined = tokens.at(index).is_symbol(separator)
-            && tokens[index].is_attached()
-            && tokens.at(index + 1).is_attached();
+            && (is_spaced || tokens[index].is_attached() && tokens.at(index + 1).is_attached());
         tokens
             .at(index + 1)
             .as_number()
@@ -186,7 +200,29 @@ pub fn parse_numeric_date(tokens: &[Token], start: usize) -> Parsed<DayReference
     ((1..=31).contains(&day) && (1..=12).contains(&month)).then_some((reference, end))
 }
 
+fn is_ordinal(token: &Token) -> bool {
+    token.has(Tag::ORDINAL) || token.as_number().is_some_and(|number| number.is_ordinal)
+}
+
+/// Whether the ordinal word at `index` is a day: "fourteenth of March", "Friday the fourteenth".
+fn is_spelled_day(tokens: &[Token], index: usize) -> bool {
+    let is_in_list =
+        |token: &&Token| token.has(Tag::ORDINAL | Tag::RANGE) || token.is_and() || token.is("the");
+    let list = tokens[index..].iter().take(MAX_SPELLED_RANGE_TOKEN_COUNT);
+    let end = index + list.take_while(is_in_list).count();
+    let precedes_month = tokens.at(end).is("of") && is_month(tokens.at(end + 1));
+    let next = tokens.at(index + 1);
+    let ends_phrase =
+        !next.is_word() || next.has(Tag::FUNCTION_WORD | Tag::MONTH) && !next.is("of");
+    let follows_name =
+        tokens.before(index, 1).is("the") && tokens.before(index, 2).has(Tag::WEEKDAY | Tag::MONTH);
+    precedes_month || (follows_name && ends_phrase)
+}
+
 fn parse_day_number(tokens: &[Token], index: usize) -> Option<u32> {
+    if tokens.at(index).has(Tag::ORDINAL) {
+        return is_spelled_day(tokens, index).then(|| tokens[index].term.value.into());
+    }
     let number = tokens.at(index).as_number()?;
     (number.digit_count <= 2 && (1..=31).contains(&number.value) && !is_time_start(tokens, index))
         .then_some(number.value)
@@ -211,11 +247,15 @@ fn parse_day_first(
     let joint = tokens.at(index);
     index +=
         usize::from(joint.is("of") || (joint.is_any_symbol(&['-', '/']) && joint.is_attached()));
+    // "3 Tachwedd / November".
+    let is_translated = tokens.at(index).is_word()
+        && tokens.at(index).is_capitalised()
+        && !is_month(tokens.at(index))
+        && tokens.at(index + 1).is_symbol('/')
+        && is_month(tokens.at(index + 2));
+    index += 2 * usize::from(is_translated);
     let token = tokens.at(index);
-    let is_day_certain = has_weekday
-        || tokens[start]
-            .as_number()
-            .is_some_and(|number| number.is_ordinal);
+    let is_day_certain = has_weekday || is_ordinal(&tokens[start]);
     let is_heading = parse_month_heading(tokens, index).is_some()
         && (heading_month.is_some() || !is_day_certain);
     let is_other_word = token.has(Tag::HOMOGRAPH)

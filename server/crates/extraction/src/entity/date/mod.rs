@@ -25,8 +25,10 @@ pub const FIRST_WORD: Tag = Tag::WEEKDAY
     .union(Tag::WEEK_END)
     .union(Tag::MONTH_END)
     .union(Tag::CARDINAL)
+    .union(Tag::ORDINAL)
     .union(Tag::RECURRING)
     .union(Tag::NAMED_DAY);
+const MAX_ROW_TOKEN_COUNT: usize = 8;
 const MAX_LIST_LENGTH: usize = 16;
 /// How many tokens before "from" a verb such as "moved" can stand.
 const MOVE_CUE_DISTANCE: usize = 8;
@@ -71,8 +73,8 @@ pub enum DateExpression {
         ordinal: Option<u8>,
         month: u32,
     },
-    /// "Monday to Friday", which names no dates.
-    WeekdayRange,
+    /// "Monday to Friday", which names dates only beside "this week" or "next week".
+    WeekdayRange(Weekday, Weekday),
 }
 
 /// One day of a range or list, with the tokens that state it.
@@ -238,7 +240,18 @@ fn is_lone_ordinal(tokens: &[Token], element: &Element) -> bool {
         && next.is_symbol(')')
         && (period.has(Tag::PERIOD | Tag::DAY_PART | Tag::NEXT_WEEK)
             || period.is_any(&["later", "this month", "next month"]));
-    let is_cued = previous.is_any(&["the", "on", "by"]) || is_gloss;
+    // "25th - Bank holiday", under a row that names the month.
+    let continues_list = tokens[element.tokens.start].starts_line()
+        && next.is_symbol('-')
+        && tokens[..element.tokens.start]
+            .iter()
+            .rev()
+            .take(MAX_ROW_TOKEN_COUNT)
+            .any(|token| token.has(Tag::MONTH));
+    let is_cued = previous.is_any(&["the", "on", "until", "till"])
+        || previous.has(Tag::BY | Tag::DUE)
+        || is_gloss
+        || continues_list;
     let ends_phrase =
         !next.is_word() || next.starts_line() || (next.has(Tag::FUNCTION_WORD) && !next.is("of"));
     element.is_ordinal && is_cued && ends_phrase
@@ -284,10 +297,15 @@ fn parse_elements(tokens: &[Token], start: usize, heading_month: Option<u32>) ->
             });
             break;
         }
-        if !(ends_range || joint.is_and() || joint.is("or") || joint.is_any_symbol(&[',', '/'])) {
+        // "Saturday 9th Sunday 10th May" has lost its joint.
+        let is_run_on = joint.has(Tag::WEEKDAY)
+            && joint.gap == Gap::Space
+            && elements[elements.len() - 1].day.month.is_none();
+        if ends_range || joint.is_and() || joint.is("or") || joint.is_any_symbol(&[',', '/']) {
+            index += 1 + usize::from(joint.is_symbol(',') && tokens.at(index + 1).is_and());
+        } else if !is_run_on {
             break;
         }
-        index += 1 + usize::from(joint.is_symbol(',') && tokens.at(index + 1).is_and());
         index += usize::from(tokens.at(index).is("the"));
         match parse_element(tokens, index, heading_month, ends_range) {
             Some(element) if tokens[index].gap < Gap::Paragraph => elements.push(Element {
@@ -353,8 +371,12 @@ fn share_months(elements: &mut [Element]) {
     }
     for index in 1..elements.len() {
         let previous = elements[index - 1].day;
-        let day = &mut elements[index].day;
-        if day.month.is_none() {
+        let Element {
+            day, ends_range, ..
+        } = &mut elements[index];
+        // In "Tuesday 3 November, Monday 2nd being a holiday" only the weekday tells the month.
+        let may_step_back = day.weekday.is_some() && day.day < previous.day && !*ends_range;
+        if day.month.is_none() && !may_step_back {
             day.month = previous.month.map(|month| {
                 if day.day < previous.day {
                     month % 12 + 1

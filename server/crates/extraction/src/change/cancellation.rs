@@ -1,0 +1,242 @@
+//! Recognises the ways in which a letter calls an event off.
+
+use crate::audience::Addressees;
+use crate::classify::is_about_school;
+use crate::document::Document;
+use crate::draft::{Draft, Support, get_neighbours};
+use crate::mention::Mention;
+use crate::segment::{Role, Sentence};
+use crate::title::{CLEAR_SCORE, find_event_phrase};
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+use crate::{Change, ItemType};
+
+/// How many of the sentences about an event can call it off.
+const PASSAGE_SENTENCE_COUNT: usize = 3;
+const MAX_LIST_LENGTH: usize = 12;
+/// How many tokens after its verb the name of an event can end.
+const OBJECT_TOKEN_COUNT: usize = 5;
+
+/// Whether the clause of `mention`, or the text around it, calls its event off.
+pub(super) fn is_cancelled(document: &Document, mention: &Mention, passage: &[usize]) -> bool {
+    let words = &document.tokens[mention.clause.clone()];
+    if is_cancellation(words) || is_withheld(words) {
+        return true;
+    }
+    if document.sentences[mention.sentence].role == Role::Row {
+        return is_in_cancelled_list(document, mention);
+    }
+    shares_cancellation(document, mention) || is_cancelled_later(document, mention, passage)
+}
+
+/// Whether the clause has no verb, and is one of several things that its sentence cancels.
+fn shares_cancellation(document: &Document, mention: &Mention) -> bool {
+    let words = &document.tokens[mention.clause.clone()];
+    let has_verb = words.iter().any(|token| {
+        token.has(Tag::CLAUSE_WORD | Tag::VERB) && !token.has(Tag::ANY_EVENT | Tag::SCHEDULE)
+    });
+    if has_verb {
+        return false;
+    }
+    let sentence = &document.sentences[mention.sentence].tokens;
+    let before = &document.tokens[sentence.start..mention.clause.start];
+    let after = &document.tokens[mention.clause.end..sentence.end];
+    let is_joint = |words: &[Token]| {
+        let is_list_comma = words.at(0).is_symbol(',') && !words.at(1).has(Tag::CONJUNCTION);
+        words.at(0).is_and() || words.at(0).is("or") || is_list_comma
+    };
+    let first_date = before.iter().position(|token| token.has(Tag::DATE));
+    let opening = &before[..first_date.unwrap_or(0)];
+    let is_later_object = is_joint(words) && (is_cancellation(opening) || is_withheld(opening));
+    let is_earlier_subject = is_joint(after)
+        && is_cancellation(after)
+        && !after
+            .iter()
+            .any(|token| token.is_any(&["is", "has", "but"]));
+    is_later_object || is_earlier_subject
+}
+
+/// Whether the row is in a list that opens with "We are cancelling:" or "Cancelled events".
+fn is_in_cancelled_list(document: &Document, mention: &Mention) -> bool {
+    let sentences = &document.sentences;
+    let is_entry =
+        |index: usize| sentences[index].role == Role::Row && sentences[index].has(Tag::DATE);
+    let introduction = (mention.sentence.saturating_sub(MAX_LIST_LENGTH)..mention.sentence)
+        .rfind(|&index| !is_entry(index));
+    introduction.is_some_and(|index| {
+        let words = document.get_words(index);
+        let opens_list =
+            sentences[index].role == Role::Heading || words[words.len() - 1].is_symbol(':');
+        opens_list && !sentences[index].has(Tag::MOVE) && is_cancellation(words)
+    })
+}
+
+fn is_cancelled_later(document: &Document, mention: &Mention, passage: &[usize]) -> bool {
+    passage
+        .iter()
+        .take(PASSAGE_SENTENCE_COUNT)
+        .filter(|&&index| {
+            index > mention.sentence && document.sentences[index].has(Tag::CALLED_OFF)
+        })
+        .map(|&index| document.get_words(index))
+        .any(|words| is_explicit_cancellation(words) && refers_back(document, words, mention))
+}
+
+fn is_cancellation(words: &[Token]) -> bool {
+    let is_cue = |index: &usize| {
+        words[*index].has(Tag::CANCEL) || is_off(words, *index) || negates_occurrence(words, *index)
+    };
+    let is_denied =
+        |cue: usize| {
+            words[..cue].iter().rev().take(3).any(|token| {
+                token.has(Tag::NEGATION | Tag::TENTATIVE) && !token.has(Tag::DETERMINER)
+            })
+        };
+    (0..words.len())
+        .filter(is_cue)
+        .any(|cue| !is_denied(cue) && !is_hypothetical(words, cue))
+}
+
+/// Whether `words` cancel something in so many words, and not with "not running" or "withdrawn".
+pub fn is_explicit_cancellation(words: &[Token]) -> bool {
+    words.collect_tags().contains(Tag::CALLED_OFF) && is_cancellation(words)
+}
+
+/// Whether the token at `index` is the "off" of "the disco is off", and not of "we are off to the zoo".
+fn is_off(words: &[Token], index: usize) -> bool {
+    if !words[index].is("off") {
+        return false;
+    }
+    let is_copula = |token: &Token| token.is_any(&["is", "are", "is now", "it's"]);
+    let Some(verb) = (index.saturating_sub(2)..index).rfind(|&verb| is_copula(&words[verb])) else {
+        return false;
+    };
+    let (subject, next) = (words.before(verb, 1), words.at(index + 1));
+    let is_person =
+        subject.has(Tag::PERSON | Tag::GROUP) || (subject.has(Tag::PRONOUN) && !subject.is("it"));
+    let is_named_event = subject.has(Tag::ANY_EVENT);
+    let is_idiom = next.is("to")
+        || next.has(Tag::DETERMINER)
+        || (next.is_any(&["on", "for", "from"]) && !is_named_event);
+    !is_person && !is_idiom
+}
+
+/// Whether the token at `index` starts "won't be happening" or "unable to hold the disco".
+fn negates_occurrence(words: &[Token], index: usize) -> bool {
+    let token = &words[index];
+    let is_negation = token.is("unable") || (token.has(Tag::NEGATION) && !token.is("no"));
+    if !is_negation {
+        return false;
+    }
+    let is_filler =
+        |token: &Token| token.has(Tag::AUXILIARY) || token.is_any(&["able", "to", "now", "going"]);
+    let Some(verb) = (index + 1..words.len()).find(|&verb| !is_filler(&words[verb])) else {
+        return false;
+    };
+    let is_about_reader = words[..index]
+        .iter()
+        .rev()
+        .take(3)
+        .any(|token| token.is_any(&["you", "who"]) || token.has(Tag::REQUEST));
+    let next = words.at(verb + 1);
+    let has_no_object =
+        !next.is_word() || next.has(Tag::FUNCTION_WORD) && !next.has(Tag::DETERMINER);
+    let has_event_object = words[verb + 1..]
+        .iter()
+        .take(OBJECT_TOKEN_COUNT)
+        .take_while(|token| !token.has(Tag::PREPOSITION))
+        .any(|token| token.has(Tag::ANY_EVENT));
+    words[verb].has(Tag::OCCURRENCE) && !is_about_reader && (has_no_object || has_event_object)
+}
+
+/// Whether the cancellation whose word is at `cue` only may happen.
+fn is_hypothetical(words: &[Token], cue: usize) -> bool {
+    let (before, after) = words.split_at(cue);
+    let is_uncertain = |token: &Token| {
+        token.has(Tag::CONDITION)
+            || token.is_any(&["might", "could", "insufficient", "without", "otherwise"])
+            || (token.is("may") && !token.is_capitalised())
+    };
+    let has_would = (0..cue)
+        .any(|index| before[index].is("would") && !before.at(index + 1).is_any(&["like", "have"]));
+    has_would
+        || after
+            .iter()
+            .any(|token| token.has(Tag::CONDITION) || token.is("without"))
+        || before
+            .iter()
+            .skip_while(|token| token.is_any(&["as", "you", "may"]))
+            .any(is_uncertain)
+}
+
+/// Whether `words` say "there will be no swimming".
+fn is_withheld(words: &[Token]) -> bool {
+    words.iter().any(|token| token.is("no"))
+        && find_event_phrase(words).is_some_and(|phrase| {
+            let is_meal = words[phrase.tokens.end - 1].is_any(&["dinner", "lunch", "meal"]);
+            let negated = words[..phrase.tokens.start]
+                .iter()
+                .rev()
+                .find(|token| !token.has(Tag::GROUP | Tag::ADVERB));
+            negated.is_some_and(|token| token.is("no"))
+                && !is_meal
+                && !(words
+                    .collect_tags()
+                    .intersects(Tag::SCHOOL_CALENDAR | Tag::BREAK_UP)
+                    && is_about_school(words))
+        })
+}
+
+/// Whether the sentence `words` speaks of the event of `mention` and not of another.
+fn refers_back(document: &Document, words: &[Token], mention: &Mention) -> bool {
+    find_event_phrase(words)
+        .filter(|phrase| phrase.score >= CLEAR_SCORE)
+        .is_none_or(|phrase| {
+            let name = phrase.to_name(&document.text, words);
+            name.count_shared_words(&document.text, &document.tokens[mention.clause.clone()]) > 0
+                || name.tags.contains(Tag::TRIP) && name.word_count() == 1
+        })
+}
+
+/// Finds the cancellations that name an event but no date: "Football club is cancelled."
+pub fn find_undated_cancellations(
+    document: &Document,
+    events: &[Draft],
+    read_addressees: impl Fn(usize) -> Addressees,
+) -> Vec<Draft> {
+    let read = |(index, sentence): (usize, &Sentence)| {
+        let words = document.get_words(index);
+        if sentence.role == Role::Boilerplate
+            || sentence.has(Tag::DATE | Tag::STANDING)
+            || !sentence.has(Tag::CANCEL)
+            || !is_explicit_cancellation(words)
+        {
+            return None;
+        }
+        let name = find_event_phrase(words)
+            .filter(|phrase| phrase.score >= CLEAR_SCORE)?
+            .to_name(&document.text, words);
+        let is_dated = get_neighbours(events, index).iter().any(|event| {
+            event.name.is_related(&name)
+                || (event.change.is_some()
+                    && (event.sentence.abs_diff(index) <= 2 || sentence.role == Role::Subject))
+        });
+        (!is_dated).then(|| Draft {
+            change: Some(Change::Cancelled),
+            support: Support::Context,
+            ..Draft::new(
+                ItemType::Event,
+                name,
+                index,
+                sentence.tokens.clone(),
+                read_addressees(index),
+            )
+        })
+    };
+    document
+        .sentences
+        .iter()
+        .enumerate()
+        .filter_map(read)
+        .collect()
+}

@@ -1,0 +1,73 @@
+//! Recognises dates that are not yet certain.
+
+use crate::ReviewReason;
+use crate::document::Document;
+use crate::mention::Mention;
+use crate::token::Token;
+use crate::vocabulary::Tag;
+
+/// Whether the event in `words` depends on something that may not happen.
+pub(super) fn is_conditional(words: &[Token]) -> bool {
+    let condition = words.iter().position(|token| token.has(Tag::CONDITION));
+    condition.is_some_and(|index| {
+        words[index..]
+            .iter()
+            .take(8)
+            .any(|token| token.has(Tag::CONTINGENCY | Tag::CANCEL | Tag::MOVE))
+    })
+}
+
+/// Returns `ToBeConfirmed` for a date that the text gives as provisional, as a reserve or under a condition.
+pub fn read_doubt(
+    document: &Document,
+    mention: &Mention,
+    passage: &[usize],
+) -> Option<ReviewReason> {
+    let words = document.get_words(mention.sentence);
+    let clause = &document.tokens[mention.clause.clone()];
+    let is_about_other_detail = |words: &[Token], index: usize| {
+        words[..index]
+            .iter()
+            .rev()
+            .take(3)
+            .take_while(|token| !token.has(Tag::DATE) && !token.is_and())
+            .any(|token| token.has(Tag::PLACE_FIELD | Tag::COST) || token.is("detail"))
+    };
+    let is_tentative = mention.has(Tag::RESERVE | Tag::TENTATIVE)
+        && (0..clause.len()).any(|index| {
+            clause[index].has(Tag::RESERVE)
+                || clause[index].has(Tag::TENTATIVE) && !is_about_other_detail(clause, index)
+        });
+    let is_under_condition = document.sentences[mention.sentence].has(Tag::CONDITION)
+        && is_conditional(
+            &document.tokens[document.sentences[mention.sentence].tokens.start..mention.clause.end],
+        )
+        && (words[0].has(Tag::CONDITION)
+            || mention.has(Tag::CLOSE | Tag::SHUT | Tag::MOVE | Tag::RESERVE)
+            || mention.clause.start > document.sentences[mention.sentence].tokens.start);
+    let is_qualified_later = passage.iter().take(2).any(|&index| {
+        let words = document.get_words(index);
+        document.sentences[index].has(Tag::TENTATIVE)
+            && words
+                .iter()
+                .any(|token| token.is_any(&["date", "this", "tbc", "provisional"]))
+            && document.share_paragraph(index, mention.sentence)
+    });
+    let is_under_tentative_heading = document.sentences[mention.sentence]
+        .heading
+        .is_some_and(|heading| document.sentences[heading].has(Tag::TENTATIVE));
+    let is_strike = clause
+        .iter()
+        .any(|token| token.is_any(&["strike", "industrial action"]))
+        && !mention.has(Tag::SHUT | Tag::CLOSE);
+    let is_proposal = words[words.len() - 1].is_symbol('?')
+        && words[0].has(Tag::MODAL | Tag::AUXILIARY)
+        && !mention.has(Tag::REQUEST);
+    (is_tentative
+        || is_proposal
+        || is_strike
+        || is_under_condition
+        || is_qualified_later
+        || is_under_tentative_heading)
+        .then_some(ReviewReason::ToBeConfirmed)
+}

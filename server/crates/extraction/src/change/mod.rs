@@ -1,0 +1,28 @@
+//! Recognises events that are moved, cancelled or not yet certain.
+
+mod cancellation;
+mod doubt;
+mod link;
+mod movement;
+
+use crate::Change;
+use crate::document::Document;
+use crate::mention::Mention;
+use crate::vocabulary::Tag;
+
+pub use cancellation::{find_undated_cancellations, is_explicit_cancellation};
+pub use doubt::read_doubt;
+pub use link::{apply_subject_change, link_moves};
+pub use movement::read_move;
+
+/// Returns what the words of `mention`, and the sentences after it, say has happened to its event.
+pub fn read_change(document: &Document, mention: &Mention, passage: &[usize]) -> Option<Change> {
+    if document.sentences[mention.sentence].has(Tag::CONDITION)
+        && doubt::is_conditional(document.get_words(mention.sentence))
+    {
+        return None;
+    }
+    read_move(document, mention).or_else(|| {
+        cancellation::is_cancelled(document, mention, passage).then_some(Change::Cancelled)
+    })
+}

@@ -1,0 +1,160 @@
+//! Tells the old date of a move from the new one.
+
+use crate::Change;
+use crate::calendar::{Basis, is_past_tense};
+use crate::document::Document;
+use crate::mention::Mention;
+use crate::segment::Role;
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+/// How many tokens before a date its "moved to" or "instead of" can stand.
+const CUE_DISTANCE: usize = 7;
+/// How many sentences from an old date the news of its change can stand.
+const CHANGE_SENTENCE_DISTANCE: usize = 3;
+
+/// Returns `Cancelled` for the old date of a move, and `Moved` for the new one.
+pub fn read_move(document: &Document, mention: &Mention) -> Option<Change> {
+    if !document.sentences[mention.sentence].has(Tag::DATE) {
+        None
+    } else if follows_former_cue(document, mention) {
+        Some(Change::Cancelled)
+    } else if is_new_date(document, mention) {
+        Some(Change::Moved {
+            previous_date: None,
+        })
+    } else {
+        (precedes_move(document, mention) || is_superseded(document, mention))
+            .then_some(Change::Cancelled)
+    }
+}
+
+fn get_near_lead<'a>(document: &'a Document, mention: &Mention) -> &'a [Token] {
+    let lead = mention.get_lead(document);
+    &lead[lead.len().saturating_sub(CUE_DISTANCE)..]
+}
+
+/// Returns the last word of `lead`, or the one before a final "on" or "the".
+fn get_last_word(lead: &[Token]) -> &Token {
+    let is_filler = lead.before(lead.len(), 1).is_any(&["on", "the"]);
+    lead.before(lead.len(), 1 + usize::from(is_filler))
+}
+
+/// Whether `lead` has a word such as "originally" with no move and no present verb after it.
+fn ends_in_former_plan(lead: &[Token]) -> bool {
+    let is_current = |token: &Token| token.has(Tag::MOVE) || token.is_any(&["is", "are", "will"]);
+    lead.iter()
+        .rev()
+        .take_while(|token| !is_current(token))
+        .any(|token| token.has(Tag::FORMER))
+}
+
+/// "Instead of 3 May", "not 3 May", "moved from 3 May".
+fn follows_former_cue(document: &Document, mention: &Mention) -> bool {
+    let lead = get_near_lead(document, mention);
+    let last = get_last_word(lead);
+    let is_moved_from = last.is("from")
+        && document.sentences[mention.sentence].has(Tag::RANGE)
+        && lead
+            .iter()
+            .rfind(|token| token.has(Tag::MOVE))
+            .is_some_and(|verb| !verb.is_any(&["is now", "are now", "will now"]));
+    ends_in_former_plan(lead) || last.is("not") || is_moved_from
+}
+
+/// "Moved to 5 May", "will now be on 5 May", "on 5 May instead".
+fn is_new_date(document: &Document, mention: &Mention) -> bool {
+    let sentence = &document.sentences[mention.sentence];
+    let lead = get_near_lead(document, mention);
+    let continues_move = get_last_word(lead).is_any(&["to", "until"])
+        && lead.len() <= 3
+        && document.tokens[sentence.tokens.start..mention.clause.start]
+            .collect_tags()
+            .contains(Tag::MOVE);
+    let is_substitute = document.tokens[mention.clause.clone()]
+        .iter()
+        .any(|token| token.is("instead"))
+        && !mention.has(Tag::CANCEL | Tag::AMOUNT);
+    let follows_move = lead
+        .iter()
+        .rposition(|token| token.has(Tag::MOVE))
+        .is_some_and(|index| is_move_to_date(&lead[index..]));
+    continues_move || is_substitute || follows_move
+}
+
+/// Whether `words`, which run from a word of moving to a date, give that date as the new one.
+fn is_move_to_date(words: &[Token]) -> bool {
+    let last = &words[words.len() - 1];
+    let is_filler = |token: &Token| {
+        token.has(Tag::FUNCTION_WORD | Tag::SCHEDULE | Tag::TIME | Tag::START)
+            || token.is_punctuation()
+    };
+    match words[0].term.text {
+        "is now" | "are now" | "it's now" | "will now" | "now on" => {
+            words[1..].iter().all(|token| {
+                is_filler(token) && !token.is("open")
+                    || token.has(Tag::TRAVEL)
+                    || token.is_past_form
+            })
+        }
+        text if text.ends_with("date") || text == "try again" || text.starts_with("should") => true,
+        _ => {
+            last.is_any(&["to", "until", "till"])
+                || (last.is("for") && words.len() <= 3 && !words[0].has(Tag::CANCEL))
+        }
+    }
+}
+
+/// "The disco on 3 May has moved to 5 May", "the disco on 3 May has been rescheduled".
+fn precedes_move(document: &Document, mention: &Mention) -> bool {
+    let sentence = &document.sentences[mention.sentence];
+    if !sentence.has(Tag::MOVE) {
+        return false;
+    }
+    let rest = &document.tokens[mention.date_token + 1..sentence.tokens.end];
+    let is_move_verb = |token: &Token| {
+        token.has(Tag::MOVE) && (token.is_past_form || token.is_plural || token.term.is_phrase)
+    };
+    let Some(verb) = rest.iter().position(is_move_verb) else {
+        return false;
+    };
+    let has_nearer_date = rest[..verb]
+        .iter()
+        .skip_while(|token| token.has(Tag::DATE) || token.is_and())
+        .any(|token| token.has(Tag::DATE));
+    let has_new_date = rest[verb..].collect_tags().contains(Tag::DATE);
+    let is_passive = rest.before(verb, 1).is_any(&["be", "been", "being"]);
+    let is_undated_move =
+        is_passive && rest[verb].has(Tag::RESCHEDULE) && !mention.has(Tag::TENTATIVE);
+    !has_nearer_date && (has_new_date || is_undated_move)
+}
+
+/// Whether the date is told as a past plan ("was in the diary for 3 May") near news of a change.
+fn is_superseded(document: &Document, mention: &Mention) -> bool {
+    if document.sentences[mention.sentence].role != Role::Prose
+        || mention.date.start <= document.today
+        || !is_change_nearby(document, mention.sentence)
+    {
+        return false;
+    }
+    let lead = mention.get_lead(document);
+    let clause = &document.tokens[mention.clause.clone()];
+    let rest = clause.get(lead.len() + 1..).unwrap_or_default();
+    let is_explained_as_former = rest.at(0).is_symbol(',')
+        && rest.at(1).is_any(&["when", "which"])
+        && rest.collect_tags().contains(Tag::FORMER);
+    let is_told_as_past =
+        mention.date.basis == Basis::Calendar && is_past_tense(clause, lead.len());
+    ends_in_former_plan(lead) || is_explained_as_former || is_told_as_past
+}
+
+fn is_change_nearby(document: &Document, sentence: usize) -> bool {
+    let states_change =
+        |index: usize| document.sentences[index].has(Tag::MOVE | Tag::CANCEL | Tag::CORRECTION);
+    document
+        .get_subject()
+        .chain(document.sentences[sentence].heading)
+        .chain([sentence])
+        .chain(document.list_following(sentence, CHANGE_SENTENCE_DISTANCE))
+        .any(states_change)
+}

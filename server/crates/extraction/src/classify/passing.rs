@@ -1,0 +1,101 @@
+//! Recognises the dates that a letter gives without announcing anything.
+
+use crate::calendar::Basis;
+use crate::document::Document;
+use crate::mention::Mention;
+use crate::segment::Role;
+use crate::token::{Case, Gap, Token};
+use crate::vocabulary::Tag;
+
+/// How many tokens before a date the quotation that holds it can open.
+const MAX_QUOTATION_TOKEN_COUNT: usize = 40;
+/// How many tokens before a quotation the word that says what it is can stand.
+const QUOTATION_CUE_DISTANCE: usize = 10;
+/// A reply in a chat starts with at most this many tokens of its sender's name.
+const MAX_SENDER_TOKEN_COUNT: usize = 3;
+
+/// Whether the date of `mention`, which follows `preposition`, is no item.
+pub(super) fn is_said_in_passing(
+    document: &Document,
+    mention: &Mention,
+    preposition: &Token,
+) -> bool {
+    let is_in_title = preposition.has(Tag::RANGE)
+        && preposition.case == Case::Capitalised
+        && !preposition.starts_line()
+        && mention.date.basis == Basis::Weekday;
+    let is_reference = preposition.is_any(&["since", "after", "dated", "as of", "following"])
+        && !mention.has(Tag::REQUEST);
+    is_in_title
+        || is_reference
+        || is_open_question(document, mention, preposition)
+        || is_decision_day(document, mention)
+        || is_bill_line(document, mention)
+        || is_empty_cell(document, mention)
+        || is_in_quoted_schoolwork(document, mention)
+}
+
+/// Whether the sentence is a question that neither asks for something nor gets a "yes".
+fn is_open_question(document: &Document, mention: &Mention, preposition: &Token) -> bool {
+    let sentence = &document.sentences[mention.sentence];
+    if !document.tokens[sentence.tokens.end - 1].is_symbol('?') {
+        return false;
+    }
+    let is_proposal = sentence.has(Tag::REQUEST)
+        || (preposition.has(Tag::BY) && mention.has(Tag::MODAL))
+        || (mention.date.basis == Basis::Calendar && mention.has(Tag::TIME));
+    let is_confirmed = mention.has(Tag::ANY_EVENT | Tag::KIT | Tag::PREPARE)
+        && document
+            .sentences
+            .get(mention.sentence + 1)
+            .is_some_and(|reply| {
+                document.tokens[reply.tokens.clone()]
+                    .iter()
+                    .take(MAX_SENDER_TOKEN_COUNT + 1)
+                    .any(|token| token.has(Tag::AFFIRMATION))
+            });
+    !is_proposal && !is_confirmed
+}
+
+/// "We will make a decision on Monday".
+fn is_decision_day(document: &Document, mention: &Mention) -> bool {
+    mention.has(Tag::MODAL)
+        && !mention.has(Tag::REQUEST | Tag::SHUT | Tag::CLOSE | Tag::EVENT)
+        && document.tokens[mention.clause.clone()]
+            .iter()
+            .any(|token| token.is("decision"))
+}
+
+/// "Sessions 1-30 May £120", "Received 3 May £20".
+fn is_bill_line(document: &Document, mention: &Mention) -> bool {
+    let words = &document.tokens[mention.clause.clone()];
+    let is_billed_period = mention.date.end.is_some()
+        && mention.has(Tag::WEAK_EVENT)
+        && words[0].is_plural
+        && words[words.len() - 1].has(Tag::AMOUNT);
+    document.sentences[mention.sentence].role == Role::Row
+        && !mention.has(Tag::EVENT)
+        && (is_billed_period || mention.tags.contains(Tag::SETTLED | Tag::AMOUNT))
+}
+
+/// "Mon 8 |", a day of a calendar on which nothing happens.
+fn is_empty_cell(document: &Document, mention: &Mention) -> bool {
+    matches!(document.get_words(mention.sentence), [_, rule] if rule.is_symbol('|'))
+}
+
+/// Whether the date is inside a quotation from a child's diary entry or a maths question.
+fn is_in_quoted_schoolwork(document: &Document, mention: &Mention) -> bool {
+    let tokens = &document.tokens;
+    let is_quotation_mark = |index: &usize| tokens[*index].is_symbol('"');
+    let opening = (mention.date_token.saturating_sub(MAX_QUOTATION_TOKEN_COUNT)
+        ..mention.date_token)
+        .rev()
+        .take_while(|&index| tokens[index + 1].gap < Gap::Paragraph)
+        .find(is_quotation_mark)
+        .filter(|&index| !tokens[index].is_attached() && tokens[index + 1].is_attached());
+    opening.is_some_and(|index| {
+        tokens[index.saturating_sub(QUOTATION_CUE_DISTANCE)..index]
+            .iter()
+            .any(|token| token.has(Tag::QUOTATION_CUE))
+    })
+}
