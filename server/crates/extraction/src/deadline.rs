@@ -8,7 +8,7 @@ use crate::detail::{amount, time};
 use crate::document::Document;
 use crate::draft::{Draft, Support, get_neighbours};
 use crate::mention::Mention;
-use crate::purpose::{Purpose, find_purpose};
+use crate::purpose::{Purpose, find_purpose, read_subject_line};
 use crate::segment::Role;
 use crate::title::{CLEAR_SCORE, Name, Request, find_topic, read_candidate, read_request};
 use crate::token::TokenSlice;
@@ -26,7 +26,10 @@ pub fn draft_deadline(
     events: &[Draft],
 ) -> Option<Draft> {
     let request = read_deadline_request(document, mention);
-    if is_condition(document, mention) || is_event_kit(&request, mention, events) {
+    if is_condition(document, mention)
+        || is_paid_row(document, mention)
+        || is_event_kit(&request, mention, events)
+    {
         return None;
     }
     let draft = draft_request(
@@ -64,6 +67,12 @@ fn is_condition(document: &Document, mention: &Mention) -> bool {
             token.has(Tag::ACTION | Tag::OBJECT | Tag::PAYMENT | Tag::REQUEST | Tag::DUE)
                 || token.is_symbol(',')
         })
+}
+
+/// Whether the date is when a sum was paid: "Deposit £20 paid 6/2".
+fn is_paid_row(document: &Document, mention: &Mention) -> bool {
+    let lead = mention.get_lead(document);
+    lead.before(lead.len(), 1).is("paid") && !mention.has(Tag::CLAUSE_WORD | Tag::DUE)
 }
 
 /// Whether `request` only says what to bring on the day of one of `events`.
@@ -168,7 +177,7 @@ fn find_amount(
         let is_slip = request.has_object(Tag::FORM) || request.object.is_none();
         is_slip
             && matches!(request.verb, "" | "Return" | "Sign")
-            && !has_payment_date(document, sentence)
+            && !has_other_deadline(document, sentence)
     };
     let own_amount = amount::find_own_amount(document, clause);
     own_amount
@@ -182,15 +191,13 @@ fn find_amount(
         })
 }
 
-/// Whether the text around `sentence` says when to pay.
-fn has_payment_date(document: &Document, sentence: usize) -> bool {
+/// Whether the text around `sentence` has another deadline, which may be the one for paying.
+fn has_other_deadline(document: &Document, sentence: usize) -> bool {
     let preceding = document.list_preceding(sentence, BILL_SENTENCE_COUNT);
     let following = document.list_following(sentence, BILL_SENTENCE_COUNT);
     preceding.chain(following).any(|index| {
         let other = &document.sentences[index];
-        other.has(Tag::PAYMENT | Tag::AMOUNT | Tag::COST)
-            && other.has(Tag::BY | Tag::DUE)
-            && other.has(Tag::DATE)
+        other.has(Tag::BY | Tag::DUE) && other.has(Tag::DATE)
     })
 }
 
@@ -231,7 +238,8 @@ fn add_context(
         && (request.is_payment
             || document.sentences[sentence].has(Tag::ASIDE)
             || (request.verb == "Return" && !request.has_object(Tag::FORM)));
-    let names_event = name.tags.contains(Tag::EVENT);
+    let names_event = name.tags.contains(Tag::EVENT)
+        && (request.is_specific || purpose.is_some_and(|purpose| purpose.sentence.is_some()));
     if !is_doubtful && (is_other_matter || names_event) {
         return;
     }
@@ -246,6 +254,7 @@ fn add_context(
     };
     let topic = || {
         find_topic(document, sentence)
+            .or_else(|| read_subject_line(document).filter(|_| is_doubtful))
             .filter(|topic| is_doubtful || !request.is_specific || is_concrete(topic))
     };
     if let Some(context) = event.or_else(topic) {

@@ -22,7 +22,7 @@ pub fn is_deadline(document: &Document, mention: &Mention, preposition: &Token) 
             && mention
                 .get_lead(document)
                 .collect_tags()
-                .intersects(Tag::ARRIVAL | Tag::RETURN | Tag::END);
+                .intersects(Tag::ARRIVAL | Tag::RETURN | Tag::END | Tag::DELIVERY);
         let has_thing_subject = document.get_words(mention.sentence)[0].has(OBJECT_OR_MONEY);
         return !is_arrival || mention.has(OBJECT_OR_MONEY) || has_thing_subject;
     }
@@ -51,8 +51,9 @@ fn is_due(words: &[Token]) -> bool {
             let is_last_school_day =
                 token.term.text.ends_with("day for") && next.has(Tag::GROUP | Tag::PERSON);
             let is_on_the_day = next.term.tags.contains(Tag::ON_THE_DAY | Tag::ADVERB);
-            let is_visit =
-                token.is_any(&["due", "due in", "due back"]) && has_person_subject(words, index);
+            let is_visit = token.is_any(&["due", "due in", "due back"])
+                && (has_person_subject(words, index)
+                    || (next.is("school") && !words.collect_tags().intersects(OBJECT_OR_MONEY)));
             !(is_last_school_day || is_visit || is_on_the_day)
         })
 }
@@ -99,10 +100,13 @@ fn is_open_until(document: &Document, mention: &Mention, preposition: &Token) ->
     let is_offer = || {
         has_action(words)
             || mention.has(Tag::PAYMENT)
-            || (mention.has(Tag::OBJECT) && mention.has(Tag::MODAL | Tag::NEGATION))
-            || words
-                .iter()
-                .any(|token| token.is_any(&["can", "may", "have"]))
+            || (mention.has(Tag::OBJECT)
+                && mention.has(
+                    Tag::START | Tag::NEGATION | Tag::ADJECTIVE | Tag::DELIVERY | Tag::CLOSABLE,
+                ))
+            || words.iter().any(|token| {
+                token.is_any(&["can", "may", "have", "accept", "accepted", "accepting"])
+            })
             || document.sentences[mention.sentence].has(Tag::BOOKING | Tag::FORM | Tag::PLATFORM)
     };
     preposition.has(Tag::RANGE) && !preposition.is("to") && is_offer()
@@ -122,7 +126,8 @@ fn is_counted_request(document: &Document, mention: &Mention) -> bool {
         return false;
     }
     let is_request = (has_action(words) && !mention.has(Tag::NOTICE))
-        || (mention.has(OBJECT_OR_MONEY) && mention.has(Tag::MODAL));
+        || (mention.has(OBJECT_OR_MONEY) && mention.has(Tag::MODAL))
+        || words.iter().any(|token| token.is("payment"));
     document
         .get_text(&document.tokens[mention.date_token])
         .starts_with("within")
@@ -190,6 +195,13 @@ fn is_errand(document: &Document, mention: &Mention, preposition: &Token) -> boo
 
 /// Whether `lead` says that a thing has to get to school: "the boxes should come in on".
 fn is_thing_arriving(lead: &[Token]) -> bool {
+    if let [.., thing, particle, preposition] = lead
+        && thing.has(OBJECT_OR_MONEY)
+        && particle.is_any(&["in", "back"])
+        && preposition.is_any(&["on", "for"])
+    {
+        return true;
+    }
     let Some(verb) = lead.iter().rposition(|token| token.has(Tag::DELIVERY)) else {
         return false;
     };

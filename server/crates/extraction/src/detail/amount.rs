@@ -16,6 +16,7 @@ const CUE_DISTANCE: usize = 4;
 /// How many priced lines can stand between a price per child and the request to pay it.
 const MAX_BREAKDOWN_LENGTH: usize = 5;
 const SUPPLIER_DISTANCE: usize = 7;
+const MAX_SMALL_CHANGE_PENCE: i32 = 500;
 const MIN_GROUP_TOTAL_PENCE: i32 = 10_000;
 
 /// Lists the indexes of the amounts in `words` that are not spending money, prizes or sums raised.
@@ -318,7 +319,23 @@ pub fn find_amount_on_the_day(
             .collect_tags()
             .intersects(Tag::CLAUSE_WORD | Tag::TRIP)
     };
+    // Small change that has no deadline and no way to pay in advance comes on the day.
+    let is_paid_in_advance = || {
+        passage.iter().any(|&index| {
+            document.sentences[index].has(Tag::BY | Tag::DUE | Tag::PLATFORM | Tag::BOOKING)
+        })
+    };
     choose_cost(clause)
         .filter(|_| is_row_price() || is_collected(&clause))
-        .or_else(|| nearby.filter(is_collected).find_map(choose_cost))
+        .or_else(|| nearby.clone().filter(is_collected).find_map(choose_cost))
+        .or_else(|| {
+            nearby
+                .filter(|words| {
+                    words
+                        .collect_tags()
+                        .intersects(Tag::COST | Tag::REQUEST | Tag::ACTION)
+                })
+                .find_map(choose_cost)
+                .filter(|pence| *pence <= MAX_SMALL_CHANGE_PENCE && !is_paid_in_advance())
+        })
 }

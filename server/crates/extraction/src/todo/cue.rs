@@ -133,8 +133,9 @@ fn is_request_cue(words: &[Token], index: usize) -> bool {
     let Some(verb) = (index + 1..words.len()).find(|&position| !is_filler(&words[position])) else {
         return false;
     };
-    let asks_for_thing =
-        has_own_verb && !words[verb - 1].is("to") && !words[verb].has(Tag::PREPOSITION);
+    let asks_for_thing = has_own_verb
+        && !words[verb - 1].is("to")
+        && (!words[verb].has(Tag::PREPOSITION) || words[verb].is("for"));
     let asks_for_action = words[verb].has(Tag::ACTION | Tag::RETURN)
         || words[verb].is("do")
         || (words[verb].has(Tag::SUPPLY) && !is_obligation(cue))

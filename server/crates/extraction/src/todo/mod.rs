@@ -67,7 +67,7 @@ fn is_errand(document: &Document, request: &Request, sentence: usize, events: &[
     let is_form = request.has_object(Tag::FORM);
     let is_known_thing = request.has_object(Tag::OBJECT | Tag::KIT);
     match request.verb {
-        "Opt out of" | "Withdraw from" => false,
+        "Opt out of" | "Withdraw from" | "Offer to help with" => false,
         "Top up" | "Activate" => true,
         "Bring in" if request.is_payment && is_event_detail => false,
         _ if request.is_payment => {

@@ -4,7 +4,7 @@ use super::action::{find_action, get_action_label};
 use super::object::{find_object, score};
 use crate::detail::amount::has_cost;
 use crate::document::Document;
-use crate::title::phrase::find_noun_phrases;
+use crate::title::phrase::{find_governor, find_noun_phrases};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -57,8 +57,24 @@ fn list_earlier<'a>(document: &'a Document, sentence: usize) -> impl Iterator<It
         .filter(move |&index| {
             let other = &document.sentences[index];
             document.share_paragraph(index, sentence)
-                && !(other.has(Tag::BY | Tag::DUE) && other.has(Tag::DATE))
+                && !(other.has(Tag::BY | Tag::DUE)
+                    && other.has(Tag::DATE)
+                    && !other.has(Tag::CONDITION))
         })
+}
+
+/// Returns what the condition at the start of `words` ends on: the "lunch" of "If you want a lunch, tell us".
+pub(super) fn find_condition_object(words: &[Token]) -> Option<&[Token]> {
+    let start = words.iter().position(|token| token.has(Tag::CONDITION))?;
+    let condition = words[start..].split(|token| token.is_symbol(',')).next()?;
+    find_noun_phrases(condition)
+        .filter(|phrase| !find_governor(condition, phrase.start).is_any(&["in", "at", "on"]))
+        .map(|phrase| &condition[phrase])
+        .filter(|run| {
+            let head = &run[run.len() - 1];
+            head.has(Tag::OBJECT | Tag::KIT | Tag::ANY_EVENT)
+        })
+        .last()
 }
 
 /// Returns the known object that the heading above `sentence`, or else the subject, names.

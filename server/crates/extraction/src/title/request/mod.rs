@@ -15,11 +15,14 @@ use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 use action::{find_action, get_action_label, has_new_object, is_pro_form, narrow_to_request};
 pub use action::{is_action, is_delivery, takes_topic};
-use antecedent::{expand_object, find_antecedent, find_heading_object, refers_to_money};
+use antecedent::{
+    expand_object, find_antecedent, find_condition_object, find_heading_object, refers_to_money,
+};
 use object::{find_object, score};
 
 const PAY: &str = "Pay";
-const REFUSALS: [&str; 2] = ["Opt out of", "Withdraw from"];
+/// Verbs that say more than any other in their clause, and that the topic completes.
+const DECISIVE_VERBS: [&str; 3] = ["Opt out of", "Withdraw from", "Offer to help with"];
 /// Words that need a topic to mean anything: "the yellow form", "tickets".
 pub const PLAIN_OBJECT: Tag = Tag::FORM
     .union(Tag::BOOKING)
@@ -57,7 +60,7 @@ pub fn read_request(document: &Document, sentence: usize, clause: Range<usize>) 
     let reader = Reader::new(document, sentence, clause);
     reader
         .read_sponsor_money()
-        .or_else(|| reader.read_refusal())
+        .or_else(|| reader.read_decisive_verb())
         .unwrap_or_else(|| reader.read())
 }
 
@@ -121,10 +124,10 @@ impl<'a> Reader<'a> {
         })
     }
 
-    fn read_refusal(&self) -> Option<Request> {
+    fn read_decisive_verb(&self) -> Option<Request> {
         let mut labels = self.clause.iter().map(|token| token.term.label);
-        let verb = labels.find(|label| REFUSALS.contains(label))?;
-        (!self.core.collect_tags().contains(Tag::FORM)).then(|| Request {
+        let verb = labels.find(|label| DECISIVE_VERBS.contains(label))?;
+        (!self.core.collect_tags().contains(Tag::OBJECT)).then(|| Request {
             verb,
             ..Request::default()
         })
@@ -146,6 +149,9 @@ impl<'a> Reader<'a> {
         {
             object = Some(antecedent.object);
             verb = antecedent.verb.filter(|_| verb.is_empty()).unwrap_or(verb);
+        }
+        if object.is_none() && takes_topic(verb) {
+            object = find_condition_object(self.document.get_words(self.sentence));
         }
         if !is_payment && object.is_none_or(|object| self.is_closing_channel(verb, object)) {
             object = find_heading_object(self.document, self.sentence).or(object);

@@ -74,7 +74,12 @@ fn score_object(words: &[Token], verb: Option<usize>, phrase: &Range<usize>) -> 
     if head.is("envelope") {
         return score::CONTAINER;
     }
-    if tags.contains(Tag::OBJECT) && !head.has(Tag::PLATFORM) {
+    let is_event_name = head.has(Tag::EVENT) && !head.has(Tag::OBJECT);
+    if tags.contains(Tag::OBJECT) && !head.has(Tag::PLATFORM) && !is_event_name {
+        // In "tick the days on the slip and return it", the known thing is what "it" refers to.
+        let is_referent =
+            !follows_verb && verb.is_some_and(|verb| has_pro_form_object(words, verb));
+        let (is_argument, is_oblique) = (is_argument || is_referent, is_oblique && !is_referent);
         return score::KNOWN + i32::from(is_argument) * 2 + i32::from(run.len() > 1)
             - i32::from(is_oblique)
             - 3 * i32::from(
@@ -88,7 +93,7 @@ fn score_object(words: &[Token], verb: Option<usize>, phrase: &Range<usize>) -> 
         verb.is_some_and(|verb| takes_topic(words[verb].term.label) && !words[verb].is_past_form);
     let is_addressee = has_topic_verb && is_direct_object && head.is_capitalised();
     let is_asked_detail =
-        is_direct_object && !has_topic_verb && verb.is_some() && head.has(Tag::ASKED_DETAIL);
+        is_direct_object && !has_topic_verb && follows_verb && head.has(Tag::ASKED_DETAIL);
     if is_asked_detail {
         score::DIRECT
     } else if (has_topic_verb && !follows_verb)
@@ -98,7 +103,7 @@ fn score_object(words: &[Token], verb: Option<usize>, phrase: &Range<usize>) -> 
         score::NONE
     } else if is_direct_object {
         score::DIRECT
-    } else if governor.is_any(&["for", "towards", "about"]) {
+    } else if governor.is_any(&["for", "towards", "about", "which"]) {
         score::PURPOSE
     } else if is_oblique || follows_verb {
         score::NONE

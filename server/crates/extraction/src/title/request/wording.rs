@@ -71,6 +71,7 @@ impl Request {
                     .trim_end_matches(" for")
                     .trim_end_matches(" of")
                     .trim_end_matches(" on")
+                    .trim_end_matches(" with")
                     .to_owned()
             }
             (None, None) => return None,

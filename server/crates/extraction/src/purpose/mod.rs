@@ -1,5 +1,7 @@
 //! Finds what a request is for: an event of the letter, or else the thing that its paragraph is about.
 
+mod matter;
+
 use std::ops::Range;
 
 use crate::audience::Addressees;
@@ -7,11 +9,12 @@ use crate::document::Document;
 use crate::draft::{Draft, Support, get_neighbours};
 use crate::segment::Role;
 use crate::title::{
-    CLEAR_SCORE, Name, PLAIN_OBJECT, Request, find_event_phrase, find_governor, find_noun_phrases,
-    find_topic, is_distinctive, read_candidate,
+    CLEAR_SCORE, Name, Request, find_noun_phrases, find_topic, is_distinctive, read_candidate,
 };
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
+pub use matter::read_subject_line;
+use matter::{read_object_of_for, read_subject_matter};
 
 const MAX_EVENT_SENTENCE_DISTANCE: usize = 14;
 const LOOKBACK_SENTENCE_COUNT: usize = 4;
@@ -51,8 +54,13 @@ pub fn find_purpose(
     finder
         .find_named_event(document.get_words(sentence))
         .filter(|event| !finder.is_under_other_heading(event))
-        .or_else(|| finder.find_paragraph_event())
         .map(|event| finder.describe_event(event, true))
+        .or_else(|| {
+            let stated = read_object_of_for(document, &document.tokens[clause.clone()])?;
+            let is_named_event = stated.tags.intersects(Tag::ANY_EVENT) && stated.word_count() > 1;
+            is_named_event.then(|| from_name(stated, true))
+        })
+        .or_else(|| Some(finder.describe_event(finder.find_paragraph_event()?, true)))
         .or_else(|| finder.find_paragraph_purpose(clause))
         .or_else(|| finder.find_section_event())
         .or_else(|| find_topic(document, sentence).map(|name| from_name(name, true)))
@@ -64,23 +72,10 @@ pub fn find_purpose(
         .or_else(|| {
             document
                 .list_preceding(sentence, LOOKBACK_SENTENCE_COUNT)
-                .find_map(|index| finder.read_subject_matter(index))
+                .find_map(|index| read_subject_matter(document, index))
                 .map(|name| from_name(name, false))
         })
         .or_else(|| read_subject_line(document).map(|name| from_name(name, false)))
-}
-
-/// Reads the first thing that the subject line names, unless that is the newsletter.
-fn read_subject_line(document: &Document) -> Option<Name> {
-    let subject = document.get_subject().next()?;
-    if document.sentences[subject].has(Tag::PUBLICATION | Tag::LIST_HEADING) {
-        return None;
-    }
-    let words = document.get_words(subject);
-    find_noun_phrases(words)
-        .map(|phrase| &words[phrase])
-        .find(|run| run.iter().any(is_distinctive))
-        .map(|run| Name::from_tokens(&document.text, run))
 }
 
 struct Finder<'a> {
@@ -239,13 +234,8 @@ impl Finder<'_> {
                 .is_some_and(|topic| topic.is_related(&event.name))
                 && !event.is_cancelled()
         });
-        let stated = self.read_object_of_for(&document.tokens[clause]);
-        if is_single_topic
-            && !stated
-                .as_ref()
-                .is_some_and(|name| name.tags.intersects(Tag::ANY_EVENT) && name.word_count() > 1)
-            && !self.request.is_specific
-        {
+        let stated = read_object_of_for(document, &document.tokens[clause]);
+        if is_single_topic && !self.request.is_specific {
             // "T-shirts are separate. They cost £14."
             let words = paragraph
                 .take(2)
@@ -265,8 +255,8 @@ impl Finder<'_> {
             .as_ref()
             .is_some_and(|name| name.tags.intersects(Tag::ANY_EVENT));
         let name = stated
-            .or_else(|| self.read_subject_matter(self.sentence))
-            .or_else(|| paragraph.find_map(|index| self.read_subject_matter(index)))?;
+            .or_else(|| read_subject_matter(document, self.sentence))
+            .or_else(|| paragraph.find_map(|index| read_subject_matter(document, index)))?;
         let topic = topic.filter(|topic| {
             topic.includes(&name)
                 || (!is_stated_event
@@ -284,60 +274,6 @@ impl Finder<'_> {
             sentence: None,
             is_certain: !is_stray_event,
         })
-    }
-
-    /// Reads the "Formal" of "the balance for the Formal".
-    fn read_object_of_for(&self, words: &[Token]) -> Option<Name> {
-        words.iter().find(|token| token.is("for"))?;
-        let is_purpose = |phrase: &Range<usize>| {
-            let run = &words[phrase.clone()];
-            find_governor(words, phrase.start).is("for")
-                && run.iter().any(is_distinctive)
-                && !run
-                    .collect_tags()
-                    .intersects(Tag::SCHOOL_CALENDAR | Tag::FORM | Tag::SEASON)
-                && !run[run.len() - 1].has(Tag::SUBSTITUTE | Tag::CONTAINER)
-        };
-        find_noun_phrases(words)
-            .find(is_purpose)
-            .map(|phrase| Name::from_tokens(&self.document.text, &words[phrase]))
-    }
-
-    /// Reads the event or the thing ("milk account", "reading book") that `sentence` speaks of.
-    fn read_subject_matter(&self, sentence: usize) -> Option<Name> {
-        let (document, words) = (self.document, self.document.get_words(sentence));
-        let own = &document.sentences[sentence];
-        let is_history = sentence != self.sentence
-            && !own.has(Tag::DUE | Tag::DEBT)
-            && words
-                .iter()
-                .any(|token| token.is_any(&["last year", "last term"]));
-        if is_history || !own.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT) {
-            return None;
-        }
-        let is_over = own.has(Tag::DATE) && !document.has_future_date(sentence);
-        let is_event = |phrase: &Range<usize>| {
-            let tags = words[phrase.clone()].collect_tags();
-            !is_over
-                && tags.intersects(Tag::ANY_EVENT)
-                && !tags.intersects(Tag::SCHOOL_CALENDAR | Tag::OBJECT)
-        };
-        let is_thing = |phrase: &Range<usize>| {
-            let run = &words[phrase.clone()];
-            run.collect_tags().intersects(Tag::OBJECT | Tag::PAYMENT)
-                && run.iter().any(|token| {
-                    is_distinctive(token)
-                        && !token.has(PLAIN_OBJECT)
-                        && !token.is("donation")
-                        && token.term.object_label != "Update"
-                })
-        };
-        let event = find_event_phrase(words)
-            .filter(|phrase| phrase.score >= 4)
-            .map(|phrase| phrase.tokens)
-            .filter(is_event);
-        let phrase = event.or_else(|| find_noun_phrases(words).find(is_thing))?;
-        Some(Name::from_tokens(&document.text, &words[phrase]))
     }
 
     /// Returns the first event of the request's section, which is its topic.

@@ -1,0 +1,79 @@
+//! Reads what a sentence is about, for a request that no dated event accounts for.
+
+use std::ops::Range;
+
+use crate::document::Document;
+use crate::title::{
+    Name, PLAIN_OBJECT, find_event_phrase, find_governor, find_noun_phrases, is_distinctive,
+};
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+/// The score from which a phrase of a sentence is taken for an event.
+const MIN_EVENT_SCORE: i32 = 4;
+
+/// Reads the "Formal" of "the balance for the Formal".
+pub(super) fn read_object_of_for(document: &Document, words: &[Token]) -> Option<Name> {
+    words.iter().find(|token| token.is("for"))?;
+    let is_purpose = |phrase: &Range<usize>| {
+        let run = &words[phrase.clone()];
+        find_governor(words, phrase.start).is("for")
+            && run.iter().any(is_distinctive)
+            && !run
+                .collect_tags()
+                .intersects(Tag::SCHOOL_CALENDAR | Tag::FORM | Tag::SEASON)
+            && !run[run.len() - 1].has(Tag::SUBSTITUTE | Tag::CONTAINER)
+    };
+    find_noun_phrases(words)
+        .find(is_purpose)
+        .map(|phrase| Name::from_tokens(&document.text, &words[phrase]))
+}
+
+/// Reads the event or the thing ("milk account", "reading book") that `sentence` speaks of.
+pub(super) fn read_subject_matter(document: &Document, sentence: usize) -> Option<Name> {
+    let (own, words) = (&document.sentences[sentence], document.get_words(sentence));
+    let is_history = !own.has(Tag::DUE | Tag::DEBT | Tag::REQUEST)
+        && words
+            .iter()
+            .any(|token| token.is_any(&["last year", "last term"]));
+    if is_history || !own.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT) {
+        return None;
+    }
+    let is_over = own.has(Tag::DATE) && !document.has_future_date(sentence);
+    let is_event = |phrase: &Range<usize>| {
+        let tags = words[phrase.clone()].collect_tags();
+        !is_over
+            && tags.intersects(Tag::ANY_EVENT)
+            && !tags.intersects(Tag::SCHOOL_CALENDAR | Tag::OBJECT)
+    };
+    let is_thing = |phrase: &Range<usize>| {
+        let run = &words[phrase.clone()];
+        run.collect_tags().intersects(Tag::OBJECT | Tag::PAYMENT)
+            && run.iter().any(|token| {
+                is_distinctive(token)
+                    && !token.has(PLAIN_OBJECT)
+                    && !token.is("donation")
+                    && token.term.object_label != "Update"
+            })
+    };
+    let event = find_event_phrase(words)
+        .filter(|phrase| phrase.score >= MIN_EVENT_SCORE)
+        .map(|phrase| phrase.tokens)
+        .filter(is_event);
+    let phrase = event.or_else(|| find_noun_phrases(words).find(is_thing))?;
+    Some(Name::from_tokens(&document.text, &words[phrase]))
+}
+
+/// Reads the first thing that the subject line names, past any sender, unless it is a newsletter's.
+pub fn read_subject_line(document: &Document) -> Option<Name> {
+    let subject = document.get_subject().last()?;
+    if document.sentences[subject].has(Tag::PUBLICATION | Tag::LIST_HEADING) {
+        return None;
+    }
+    let words = document.get_words(subject);
+    let after_sender = words.rsplit(|token| token.is_symbol(':')).next()?;
+    find_noun_phrases(after_sender)
+        .map(|phrase| &after_sender[phrase])
+        .find(|run| run.iter().any(is_distinctive))
+        .map(|run| Name::from_tokens(&document.text, run))
+}
