@@ -1,14 +1,18 @@
 //! Parses times of day and their ranges: "3.15pm", "15:10 - 16:10", "6-7.15pm", "12 noon".
 
+use std::ops::Range;
+
 use chrono::NaiveTime;
 
 use super::Parsed;
-use crate::token::{Gap, Token, TokenSlice};
+use crate::token::{BULLET, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// Without am or pm, a school means the afternoon by any hour up to this one.
 const LAST_AFTERNOON_HOUR: u32 = 6;
 const FIRST_MORNING_HOUR: u32 = 9;
+/// Four digits outside this range are a year or a telephone number.
+const COMPACT_TIMES: Range<u32> = 400..1900;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub struct Time {
@@ -94,12 +98,11 @@ pub fn parse_time(tokens: &[Token], start: usize, previous: &Token) -> Parsed<Ti
         return Some((time, end));
     }
     let next = tokens.at(first_end);
-    let is_bare_hour = (previous.is("at") || previous.is_symbol('@'))
-        && first.hour <= 12
-        && (next.is_any_symbol(&['.', ',', '!'])
-            || next.starts_line()
-            || next.is_any(&["on", "sharp", "instead of"])
-            || next.has(Tag::SAME_DAY | Tag::RELATIVE_DAY));
+    let is_hour_cue = previous.is("at")
+        || previous.is_symbol('@')
+        || previous.is("from") && (is_date_end || earlier.is_symbol(','))
+        || previous.has(Tag::BY) && !next.has(Tag::RANGE);
+    let is_bare_hour = is_hour_cue && (1..=12).contains(&first.hour) && ends_hour(next);
     let is_cued = first.minute.is_some() && previous.has(Tag::TIME_CUE | Tag::DATE);
     let is_measure = !first.is_marked
         && (next.is_any(&["hour", "mile", "km", "each"]) && !is_cued
@@ -116,6 +119,36 @@ pub fn parse_time(tokens: &[Token], start: usize, previous: &Token) -> Parsed<Ti
         },
         first_end,
     ))
+}
+
+/// Whether the number before `next` counts nothing, so that it can be an hour: "at 6 in the hall".
+fn ends_hour(next: &Token) -> bool {
+    let is_link = next.has(Tag::FUNCTION_WORD) && !next.is_any(&["of", "to", "or", "per", "a"]);
+    is_link
+        || next.is_any_symbol(&['.', ',', '!', '?', ')', BULLET])
+        || next.starts_line()
+        || next.is("instead of")
+        || next.has(Tag::SAME_DAY | Tag::RELATIVE_DAY | Tag::WEEKDAY)
+}
+
+/// Whether the four digits at `index` are a 24-hour time: "0730", "at 1430", "1000-1050".
+fn is_compact_time(tokens: &[Token], index: usize) -> bool {
+    let read_digits = |token: &Token| {
+        token.as_number().filter(|number| {
+            number.digit_count == 4
+                && COMPACT_TIMES.contains(&number.value)
+                && number.value % 5 == 0
+        })
+    };
+    let Some(number) = read_digits(&tokens[index]) else {
+        return false;
+    };
+    let (previous, next) = (tokens.before(index, 1), tokens.at(index + 1));
+    let is_in_range = next.is_symbol('-') && read_digits(tokens.at(index + 2)).is_some()
+        || previous.is_symbol('-') && read_digits(tokens.before(index, 2)).is_some();
+    let is_cued = previous.is_any(&["at", "by", "from", "to", "until"])
+        || previous.has(Tag::TIME_CUE) && number.value < 1000;
+    (is_cued || is_in_range) && next.as_number().is_none()
 }
 
 /// Whether two plain numbers are hours: "Friday, 6-7", "the fair 11-2", "the party is from 6 to 7".
@@ -171,13 +204,7 @@ fn parse_clock(tokens: &[Token], start: usize) -> Parsed<Clock> {
     };
     if number.digit_count > 2 {
         // "330pm" and "0900hrs" have no separator.
-        let is_cued = number.digit_count == 4
-            && number.value < 1900
-            && number.value % 5 == 0
-            && tokens
-                .before(start, 1)
-                .is_any(&["at", "by", "from", "to", "until"])
-            && tokens.at(index).as_number().is_none();
+        let is_cued = is_compact_time(tokens, start);
         clock.is_marked = is_cued;
         if !is_cued && !tokens.at(index).has(Tag::MERIDIEM | Tag::CLOCK_UNIT) {
             return None;

@@ -16,4 +16,5 @@ mod requests;
 mod search;
 mod series;
 mod support;
+mod time_sources;
 mod times;

@@ -141,3 +141,16 @@ fn a_group_in_brackets_has_a_time_of_its_own() {
 fn an_hour_in_words_is_a_time() {
     assert_start_time("The concert is on 14 November at ten.", Some("10:00"));
 }
+
+#[test]
+fn a_bare_hour_is_a_time_before_a_preposition() {
+    assert_start_time(
+        "The concert is on 14 November at 6 in the hall.",
+        Some("18:00"),
+    );
+}
+
+#[test]
+fn a_range_of_four_digit_numbers_is_a_time() {
+    assert_start_time("The gala is on 14 November, 1000 - 1050.", Some("10:00"));
+}

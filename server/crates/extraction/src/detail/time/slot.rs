@@ -1,10 +1,13 @@
 //! Finds the sittings of an event that has several times on its day.
 
-use super::{Cue, move_to_evening, read_cue};
+use super::cue::{Cue, list_times, read_cue};
+use super::source::{Sentences, list_distant_sentences};
+use super::{collect_event_tags, move_to_evening};
 use crate::audience::{ChildSet, Scope};
 use crate::document::Document;
 use crate::entity::Time;
 use crate::mention::Mention;
+use crate::segment::Role;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -22,28 +25,29 @@ pub fn find_slots(
     name_tags: Tag,
 ) -> Vec<Slot> {
     let clause = &document.tokens[mention.clause.clone()];
-    let later = passage
-        .iter()
-        .filter(|&&index| index > mention.sentence && document.sentences[index].has(Tag::TIME));
-    let count_times = |words: &[Token]| words.iter().filter(|token| token.has(Tag::TIME)).count();
-    let own_time_count = if mention.has(Tag::TIME) {
-        count_times(clause)
-    } else {
-        0
-    };
-    if own_time_count < 2 && later.clone().next().is_none() {
+    let own_time_count = clause.iter().filter(|token| token.has(Tag::TIME)).count();
+    let is_later_time =
+        |&index: &usize| index > mention.sentence && document.sentences[index].has(Tag::TIME);
+    let mut later: Sentences = passage.iter().copied().filter(is_later_time).collect();
+    if own_time_count == 0 && later.is_empty() {
+        later = list_distant_sentences(document, mention);
+    }
+    if own_time_count < 2 && later.is_empty() {
         return Vec::new();
     }
     let runs = [clause]
         .into_iter()
-        .chain(later.map(|&index| document.get_words(index)));
+        .chain(later.iter().map(|&index| document.get_words(index)));
     let mut slots: Vec<_> = runs
         .flat_map(|words| pair_groups_with_times(words, name_tags.intersects(Tag::SCHOOL_CALENDAR)))
-        .map(|slot| Slot {
-            time: move_to_evening(slot.time, name_tags | mention.tags),
-            ..slot
-        })
         .collect();
+    if slots.is_empty() {
+        slots = pair_lines(document, mention, &later);
+    }
+    let tags = collect_event_tags(document, mention, name_tags);
+    for slot in &mut slots {
+        slot.time = move_to_evening(slot.time, tags);
+    }
     if slots.len() > 1 {
         let named = slots
             .iter()
@@ -77,6 +81,34 @@ pub fn find_slots(
             .into(),
         None => Vec::new(),
     }
+}
+
+/// Pairs each of `time_lines` with the group on the line above it, or else with that on the line below.
+fn pair_lines(document: &Document, mention: &Mention, time_lines: &[usize]) -> Vec<Slot> {
+    let read_group_line = |index: usize| {
+        let line = document.sentences.get(index)?;
+        let is_label = matches!(line.role, Role::Heading | Role::Row)
+            && !line.has(Tag::DATE | Tag::TIME)
+            && index > mention.sentence;
+        is_label.then(|| Scope::read_sentence(document, index))?
+    };
+    let is_group_above = time_lines
+        .first()
+        .is_some_and(|&first| first > 0 && read_group_line(first - 1).is_some());
+    let read_slot = |&index: &usize| {
+        let group_line = if is_group_above {
+            index.checked_sub(1)?
+        } else {
+            index + 1
+        };
+        let scope = read_group_line(group_line)?;
+        let (time, _) = list_times(document.get_words(index)).find(|(_, cue)| *cue != Cue::End)?;
+        Some(Slot {
+            time,
+            scope: Some(scope),
+        })
+    };
+    time_lines.iter().filter_map(read_slot).collect()
 }
 
 /// `counts_finishes` is for days on which the time that matters is when school ends.

@@ -1,0 +1,215 @@
+//! Finds the words outside an event's own clause that can state its time.
+
+use chrono::Datelike;
+use smallvec::SmallVec;
+
+use crate::calendar::Basis;
+use crate::document::Document;
+use crate::mention::Mention;
+use crate::segment::Role;
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+/// How many sentences from an event's date its time can stand.
+const MAX_SENTENCE_DISTANCE: usize = 16;
+/// How many sentences before or after a list can give the time of all its rows.
+const MAX_LIST_NOTE_COUNT: usize = 3;
+/// How many tokens at the start of a sentence can say that it covers a whole list.
+const MAX_LIST_REFERENCE_TOKEN_COUNT: usize = 3;
+
+pub type Sentences = SmallVec<[usize; 4]>;
+
+/// What the dates of a sentence say that it is about.
+#[derive(Clone, Copy, PartialEq, Eq)]
+enum Matter {
+    /// It has no date, or only the event's first day.
+    Event,
+    /// A deadline, a reserve date or the past, after which the text can go on about the event.
+    Aside,
+    OtherEvent,
+}
+
+fn read_matter(document: &Document, mention: &Mention, index: usize) -> Matter {
+    let sentence = &document.sentences[index];
+    if !sentence.has(Tag::DATE) {
+        return Matter::Event;
+    }
+    let first_day = document
+        .get_date(&document.tokens[mention.list_start])
+        .map_or(mention.date.start, |date| date.start);
+    let other_date = document
+        .get_words(index)
+        .iter()
+        .filter_map(|token| document.get_date(token))
+        .find(|date| match date.basis {
+            Basis::Weekday | Basis::Weekly { .. } => date.start.weekday() != first_day.weekday(),
+            _ => date.start != first_day && date.start != mention.date.start,
+        });
+    let is_aside = sentence.has(Tag::BY | Tag::DUE | Tag::RESERVE | Tag::CONDITION);
+    match other_date {
+        None if names_other_event(document, mention, index) => Matter::OtherEvent,
+        None => Matter::Event,
+        Some(date) if is_aside || date.start <= document.today => Matter::Aside,
+        Some(date) if (first_day..=mention.date.get_last_day()).contains(&date.start) => {
+            Matter::Aside
+        }
+        Some(_) => Matter::OtherEvent,
+    }
+}
+
+/// Whether `sentence` names an event, and none that the clause of `mention` names.
+fn names_other_event(document: &Document, mention: &Mention, sentence: usize) -> bool {
+    let clause = &document.tokens[mention.clause.clone()];
+    let is_shared =
+        |token: &Token| token.has(Tag::EVENT) && clause.iter().any(|own| own.is(token.term.text));
+    document.sentences[sentence].has(Tag::EVENT)
+        && !document.get_words(sentence).iter().any(is_shared)
+}
+
+/// Returns the rest of the sentence of `mention`, where it has one time for all its dates:
+/// "Year 3 on Monday and Year 4 on Tuesday, from 3.40pm".
+pub fn find_shared_words<'a>(document: &'a Document, mention: &Mention) -> &'a [Token] {
+    let sentence = &document.sentences[mention.sentence];
+    if mention.has(Tag::TIME) || !sentence.has(Tag::TIME) {
+        return &[];
+    }
+    let lead = &document.tokens[sentence.tokens.start..mention.clause.start];
+    let rest = &document.tokens[mention.clause.end..sentence.tokens.end];
+    let is_date = |token: &Token| token.has(Tag::DATE);
+    let other_matter = Tag::EVENT | Tag::BY | Tag::DUE | Tag::RETURN;
+    if let Some(last_date) = rest.iter().rposition(is_date) {
+        let tail = &rest[last_date + 1..];
+        let covers_all = tail.iter().any(|token| token.has(Tag::LIST_REFERENCE));
+        let is_parallel = !rest.collect_tags().intersects(other_matter)
+            && !rest[..last_date].collect_tags().contains(Tag::TIME)
+            && tail.iter().any(|token| token.is_symbol(','));
+        if covers_all || is_parallel {
+            return tail;
+        }
+    }
+    match lead.iter().position(is_date) {
+        Some(first_date) if mention.is_bare(document) => &lead[..first_date],
+        _ => &[],
+    }
+}
+
+/// Lists the sentences of `passage` whose times are surely those of the event.
+pub fn list_close_sentences(
+    document: &Document,
+    mention: &Mention,
+    passage: &[usize],
+) -> Sentences {
+    let cue = Tag::START | Tag::DEPARTURE | Tag::RETURN | Tag::SCHEDULE | Tag::END | Tag::ARRIVAL;
+    let belongs_to_earlier_date = |index: usize| {
+        index < mention.sentence
+            && document.sentences[index].role == Role::Row
+            && document.list_preceding(index, 2).any(|earlier| {
+                document.has_future_date(earlier)
+                    && read_matter(document, mention, earlier) == Matter::OtherEvent
+            })
+    };
+    let is_close = |&index: &usize| {
+        let sentence = &document.sentences[index];
+        sentence.has(Tag::TIME)
+            && (sentence.has(cue)
+                || sentence.role == Role::Row
+                || document.share_paragraph(index, mention.sentence))
+            && !is_about_other_matter(document, mention, index)
+            && !belongs_to_earlier_date(index)
+    };
+    passage.iter().copied().filter(is_close).collect()
+}
+
+/// Lists the sentences with a time that no other event stands nearer to.
+pub fn list_distant_sentences(document: &Document, mention: &Mention) -> Sentences {
+    let index = mention.sentence;
+    let sentences = &document.sentences;
+    let earlier = index.saturating_sub(MAX_SENTENCE_DISTANCE)..index;
+    let later = index + 1..sentences.len().min(index + 1 + MAX_SENTENCE_DISTANCE);
+    let has_time = |other: &usize| sentences[*other].has(Tag::TIME);
+    if !earlier
+        .clone()
+        .chain(later.clone())
+        .any(|other| has_time(&other))
+    {
+        return Sentences::new();
+    }
+    if sentences[index].role == Role::Row && document.is_in_dated_list(index) {
+        return list_shared_notes(document, index);
+    }
+    let is_other_event = |other: usize| read_matter(document, mention, other) == Matter::OtherEvent;
+    let is_only_event = !earlier.clone().chain(later.clone()).any(is_other_event);
+    let continues_topic = |&other: &usize| match sentences[other].role {
+        Role::Heading => is_only_event && !names_other_event(document, mention, other),
+        _ => !is_other_event(other),
+    };
+    let is_earlier_detail = |&other: &usize| {
+        sentences[other].role == Role::Row || sentences[other].has(Tag::START | Tag::DEPARTURE)
+    };
+    let preceding = document
+        .list_preceding(index, MAX_SENTENCE_DISTANCE)
+        .filter(|other| is_only_event && is_earlier_detail(other));
+    later
+        .take_while(continues_topic)
+        .chain(preceding)
+        .filter(has_time)
+        .filter(|&other| {
+            sentences[other].role != Role::Boilerplate
+                && read_matter(document, mention, other) == Matter::Event
+                && !is_about_other_matter(document, mention, other)
+        })
+        .collect()
+}
+
+/// Lists the sentences that give one time for the whole list of `row`: "All clubs run 3.15 to 4.15."
+fn list_shared_notes(document: &Document, row: usize) -> Sentences {
+    let is_note = |&index: &usize| {
+        let sentence = &document.sentences[index];
+        sentence.role != Role::Row || !sentence.has(Tag::DATE)
+    };
+    let covers_list = |&index: &usize| {
+        let mut opening = document
+            .get_words(index)
+            .iter()
+            .take(MAX_LIST_REFERENCE_TOKEN_COUNT);
+        document.sentences[index].has(Tag::TIME)
+            && opening.any(|token| {
+                let is_plural_noun = token.is_plural && !token.has(Tag::VERB);
+                token.has(Tag::LIST_REFERENCE) || is_plural_noun && token.has(Tag::WEAK_EVENT)
+            })
+    };
+    let before = document.list_preceding(row, MAX_SENTENCE_DISTANCE);
+    let after = document.list_following(row, MAX_SENTENCE_DISTANCE);
+    before
+        .filter(is_note)
+        .take(MAX_LIST_NOTE_COUNT)
+        .chain(after.filter(is_note).take(MAX_LIST_NOTE_COUNT))
+        .filter(covers_list)
+        .filter(|&index| {
+            let mut dates = document
+                .get_words(index)
+                .iter()
+                .filter_map(|token| document.get_date(token));
+            dates.all(|date| matches!(date.basis, Basis::Weekly { .. }))
+        })
+        .collect()
+}
+
+/// Whether `sentence` is about a side activity ("Lunch is at 12.30"), or about today and not the event's day.
+pub fn is_about_other_matter(document: &Document, mention: &Mention, sentence: usize) -> bool {
+    let (clause, words) = (
+        &document.tokens[mention.clause.clone()],
+        document.get_words(sentence),
+    );
+    let subject = words
+        .iter()
+        .take_while(|token| !token.has(Tag::TIME | Tag::CLAUSE_WORD | Tag::VERB));
+    let is_side_activity = subject
+        .filter(|token| token.has(Tag::SIDE_ACTIVITY))
+        .any(|activity| !clause.iter().any(|token| token.is(activity.term.text)));
+    is_side_activity
+        || words
+            .iter()
+            .filter_map(|token| document.get_date(token))
+            .any(|date| date.start == document.today && date.start != mention.date.start)
+}

@@ -1,0 +1,87 @@
+//! Times that stand outside an event's own clause.
+
+use crate::support::{AMY, LEO, extract_all, parse_time};
+
+#[track_caller]
+fn assert_start_times(text: &str, expected: &[Option<&str>]) {
+    let times: Vec<_> = extract_all(text)
+        .iter()
+        .map(|item| item.start_time)
+        .collect();
+    let expected: Vec<_> = expected.iter().map(|time| time.map(parse_time)).collect();
+    assert_eq!(times, expected, "{text}");
+}
+
+#[test]
+fn a_later_paragraph_gives_the_time_of_the_only_event() {
+    assert_start_times(
+        "The harvest festival is on 14 November.\n\nFamilies are welcome in church at 2.15pm.",
+        &[Some("14:15")],
+    );
+}
+
+#[test]
+fn a_time_after_the_next_event_is_not_taken() {
+    assert_start_times(
+        "The disco is on 14 November.\n\nThe concert is on 21 November.\n\nIt starts at 6pm.",
+        &[None, Some("18:00")],
+    );
+}
+
+#[test]
+fn a_routine_in_one_part_of_a_sentence_leaves_the_other_part_its_time() {
+    assert_start_times(
+        "The party is on 14 November. Lessons start at 9am as normal, then the party starts at 11.30.",
+        &[Some("11:30")],
+    );
+}
+
+#[test]
+fn the_weekday_of_a_first_day_gives_its_time() {
+    assert_start_times(
+        "The residential is from 12 to 14 November. Please meet at 7.45am on the Wednesday.",
+        &[Some("07:45")],
+    );
+}
+
+#[test]
+fn a_time_at_the_end_of_a_sentence_covers_its_dates() {
+    assert_start_times(
+        "Parents' evening for Year 3 is on 11 November and for Year 6 on 13 November, from 3.40pm.",
+        &[Some("15:40"), Some("15:40")],
+    );
+}
+
+#[test]
+fn a_note_on_a_list_gives_every_row_its_time() {
+    assert_start_times(
+        "All clubs run 3.15 to 4.15.\n\nChess - 11 November\nNetball - 13 November",
+        &[Some("15:15"), Some("15:15")],
+    );
+}
+
+#[test]
+fn the_opening_of_the_doors_outranks_a_time_without_a_cue() {
+    assert_start_times(
+        "Bingo\n14 November\nDoors 5.30pm, eyes down 6pm",
+        &[Some("17:30")],
+    );
+}
+
+#[test]
+fn a_time_line_is_for_the_group_on_the_next_line() {
+    let items = extract_all(
+        "Sports day is on 14 November.\n\n9.15am - 10.15am\n\nYear 3\n\n1.15pm - 2pm\n\nYear 6",
+    );
+    let slots: Vec<_> = items
+        .into_iter()
+        .map(|item| (item.child_ids, item.start_time.unwrap()))
+        .collect();
+    assert_eq!(
+        slots,
+        [
+            (vec![AMY], parse_time("09:15")),
+            (vec![LEO], parse_time("13:15"))
+        ]
+    );
+}
