@@ -59,7 +59,9 @@ pub fn rate_relevance(words: &[Token], index: usize) -> Relevance {
         {
             Relevance::None
         }
-        _ if next.has(Tag::ROOM)
+        _ if next.is("sibling") => Relevance::None,
+        _ if next.has(Tag::ROOM | Tag::VENUE)
+            && !next.has(Tag::EVENT)
             && !next.is_plural
             && governor.is_some_and(|token| token.has(Tag::PREPOSITION)) =>
         {
@@ -82,7 +84,7 @@ pub fn rate_relevance(words: &[Token], index: usize) -> Relevance {
         _ if is_listed_thing || (previous.is("with") && words.before(index, 2).has(Tag::START)) => {
             Relevance::Weak
         }
-        _ if is_in_background(words, index) => Relevance::Topic,
+        _ if is_in_background(words, index) || is_destination(words, index) => Relevance::Topic,
         Some(token)
             if token.is_any(&[
                 "about",
@@ -108,6 +110,15 @@ fn is_in_background(words: &[Token], index: usize) -> bool {
         });
     clause.any(|token| token.is_any(&["following", "because", "although"]))
         || words.before(index, 1).is("as")
+}
+
+/// Whether the group at `index` is the one that the children will join: "moving up to the Juniors".
+fn is_destination(words: &[Token], index: usize) -> bool {
+    let distance = 1 + usize::from(words.before(index, 1).has(Tag::DETERMINER));
+    let link = words.before(index, distance);
+    link.has(Tag::ENTRY)
+        || link.is_any(&["to", "into", "up to"])
+            && words.before(index, distance + 1).has(Tag::ENTRY)
 }
 
 /// Whether the first name at `index` is that of a pupil in another year: "Ben in Year 3".

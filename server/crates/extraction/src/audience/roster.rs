@@ -5,8 +5,13 @@ use uuid::Uuid;
 use super::{ChildSet, YearSet, year_group};
 use crate::lexer::{is_same_word, tokenize};
 use crate::token::{Gap, Token, TokenSlice};
-use crate::vocabulary::{Tag, WordKey, find_term};
+use crate::vocabulary::Tag;
 use crate::{Child, Household, School};
+
+/// A class name in capitals up to this length is a teacher's initials.
+const MAX_CLASS_CODE_LENGTH: usize = 3;
+/// A shorter first name with an "s" is often another word: "Als", "Bos".
+const MIN_UNMARKED_OWNER_LENGTH: usize = 4;
 
 #[derive(Default)]
 pub struct Roster<'a> {
@@ -82,11 +87,10 @@ impl<'a> Roster<'a> {
             .chain(school_names);
         let mut has_named_classes = [false; 2];
         for member in &members {
-            if let Some((term, is_plural)) =
-                find_term(WordKey::from_bytes(member.class_name.bytes()))
-            {
-                has_named_classes[usize::from(is_plural)] |= term.tags.contains(Tag::CLASS_NAME);
-            }
+            let name = member.class_name;
+            let is_code = name.len() <= MAX_CLASS_CODE_LENGTH && !name.contains(char::is_lowercase)
+                || name.contains(|character: char| character.is_ascii_digit());
+            has_named_classes[usize::from(name.ends_with('s'))] |= !is_code;
         }
         Self {
             children,
@@ -163,7 +167,7 @@ impl<'a> Roster<'a> {
             if let Some((head, tail)) = rest.split_at_checked(name.len())
                 && !name.is_empty()
                 && is_same_word(head, name)
-                && !tail.starts_with(char::is_alphanumeric)
+                && is_name_end(name, tail)
             {
                 let children = found.map_or(ChildSet::default(), |(children, _)| children);
                 found = Some((
@@ -234,6 +238,13 @@ impl RosterSchool<'_> {
             .take_while(is_same)
             .count()
     }
+}
+
+/// Whether `name` ends before `rest`, which can hold a possessive without its apostrophe: "Arthurs photo".
+fn is_name_end(name: &str, rest: &str) -> bool {
+    let is_unmarked_owner = name.len() >= MIN_UNMARKED_OWNER_LENGTH
+        && matches!(rest.as_bytes(), [b's', b' ', b'a'..=b'z', ..]);
+    is_unmarked_owner || !rest.starts_with(char::is_alphanumeric)
 }
 
 fn strip_class_word(name: &str) -> &str {

@@ -107,20 +107,24 @@ fn score_address(school: &RosterSchool, address: &str) -> usize {
         .count()
 }
 
-/// Returns the one school that has the named children, or else teaches the named years.
+/// Returns the one school that has the named children, or else teaches the named or implied years.
 fn find_only_fit(roster: &Roster, folded: &[Token]) -> Option<usize> {
     let groups = || folded.iter().filter_map(Token::as_group);
     let find_only = |fits: &dyn Fn(&RosterSchool) -> bool| {
         find_best(roster, |school| usize::from(fits(school)))
     };
-    find_only(&|school| groups().any(|group| group.children.intersects(school.children))).or_else(
-        || {
+    find_only(&|school| groups().any(|group| group.children.intersects(school.children)))
+        .or_else(|| {
             find_only(&|school| {
                 let taught_years = infer_taught_years(roster, school);
                 groups().any(|group| group.years.intersects(taught_years))
             })
-        },
-    )
+        })
+        .or_else(|| {
+            let implied = folded.iter().find(|token| token.has(Tag::IMPLIED_COHORT))?;
+            let children = roster.find_children_in(YearSet::parse(implied.term.label));
+            find_only(&|school| children.intersects(school.children))
+        })
 }
 
 fn infer_taught_years(roster: &Roster, school: &RosterSchool) -> YearSet {

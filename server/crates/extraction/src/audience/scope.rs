@@ -1,9 +1,9 @@
 //! Reads the groups that a run of words includes and excludes, and selects the children in them.
 
-use std::ops::Range;
+use std::ops::{BitOr, Range};
 
 use super::relevance::{Relevance, is_organiser, rate_relevance};
-use super::{ChildSet, Roster};
+use super::{ChildSet, Roster, YearSet};
 use crate::ReviewReason;
 use crate::document::Document;
 use crate::entity::GroupKind;
@@ -36,6 +36,8 @@ pub struct Scope {
     in_years: Option<ChildSet>,
     in_classes: Option<ChildSet>,
     possibly_in_classes: ChildSet,
+    /// The years that it names, whether or not a child is in them.
+    pub years: YearSet,
     pub excluded: ChildSet,
     label: Option<Range<usize>>,
     /// The group may be running the event for others, or may only describe a room or a teacher.
@@ -83,22 +85,23 @@ impl Scope {
                 continue;
             };
             let is_organiser = group.kind != GroupKind::Name && is_organiser(words, index);
+            let serves_school = tags.contains(Tag::WHOLE_SCHOOL | Tag::ORGANISER)
+                || is_organiser
+                    && tags.intersects(Tag::EVERYONE | Tag::WHOLE_SCHOOL | Tag::FUNDRAISER);
             if is_excluding {
                 scope.excluded |= group.children;
             } else if Some(rate_relevance(words, index)) != best_relevance {
                 continue;
             } else if group.kind == GroupKind::Name {
                 scope.named |= group.children;
-            } else if !((is_organiser && tags.contains(Tag::EVERYONE))
-                || tags.contains(Tag::WHOLE_SCHOOL | Tag::ORGANISER)
-                || is_organiser && tags.contains(Tag::WHOLE_SCHOOL))
-            {
+            } else if !serves_school {
                 let members = if group.kind == GroupKind::Years {
                     &mut scope.in_years
                 } else {
                     &mut scope.in_classes
                 };
                 *members = Some(members.unwrap_or_default() | group.children);
+                scope.years |= group.years;
                 scope.possibly_in_classes |= group.possible_children;
                 scope.is_doubtful |= is_organiser
                     || tags.contains(Tag::WHOLE_SCHOOL)
@@ -107,6 +110,34 @@ impl Scope {
             }
         }
         Some(scope)
+    }
+
+    /// The children in `years`, which the text names at the byte span `label`.
+    pub fn from_years(roster: &Roster, years: YearSet, label: Range<usize>) -> Self {
+        Self {
+            in_years: Some(roster.find_children_in(years)),
+            years,
+            label: Some(label),
+            ..Self::default()
+        }
+    }
+
+    /// Adds the groups of `other`.
+    pub fn merge(self, other: Self) -> Self {
+        let join = |own: Option<ChildSet>, other| own.into_iter().chain(other).reduce(BitOr::bitor);
+        Self {
+            named: self.named | other.named,
+            in_years: join(self.in_years, other.in_years),
+            in_classes: join(self.in_classes, other.in_classes),
+            possibly_in_classes: self.possibly_in_classes | other.possibly_in_classes,
+            years: self.years | other.years,
+            ..self
+        }
+    }
+
+    /// Whether this scope and `other` each name years, and have none in common.
+    pub fn has_other_years(&self, other: &Self) -> bool {
+        !self.years.is_empty() && !other.years.is_empty() && !self.years.intersects(other.years)
     }
 
     /// The whole school without `excluded`.

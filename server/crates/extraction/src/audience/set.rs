@@ -76,7 +76,7 @@ const BEFORE_P1_BIT: u32 = 15;
 const BEFORE_S1_BIT: u32 = 22;
 
 impl YearSet {
-    /// Parses a label of the vocabulary, such as "R Y1 Y2".
+    /// Parses a label of the vocabulary, such as "R Y1 Y2" or "P1/P2".
     pub fn parse(codes: &str) -> Self {
         let to_bit = |code: &str| {
             let number: u32 = code[1..].parse().unwrap_or(0);
@@ -89,7 +89,8 @@ impl YearSet {
         };
         Self(
             codes
-                .split_ascii_whitespace()
+                .split([' ', '/'])
+                .filter(|code| !code.is_empty())
                 .fold(0, |bits, code| bits | 1 << to_bit(code)),
         )
     }

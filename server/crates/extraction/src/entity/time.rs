@@ -74,12 +74,13 @@ pub fn parse_time(tokens: &[Token], start: usize, previous: &Token) -> Parsed<Ti
     let is_date_end = earlier.has(Tag::MONTH | Tag::WEEKDAY)
         || earlier.as_number().is_some_and(|number| number.is_ordinal);
     let follows_date = previous.has(Tag::DATE)
-        || ((previous.is_symbol(',') || previous.is("from")) && is_date_end);
+        || ((previous.is_symbol(',') || previous.is_any(&["from", "between"])) && is_date_end);
     let is_move = previous.is("from")
         && tokens.before(start, 2).has(Tag::MOVE)
         && !tokens
             .before(start, 2)
             .is_any(&["will now", "is now", "are now", "it's now", "now on"]);
+    let is_hour_end = |end: usize| !tokens.at(end).is_word() || ends_hour(tokens.at(end));
     let joint = tokens.at(first_end);
     let is_joined = (joint.is_symbol('-') && !joint.starts_line())
         || joint.has(Tag::RANGE)
@@ -88,11 +89,8 @@ pub fn parse_time(tokens: &[Token], start: usize, previous: &Token) -> Parsed<Ti
         && !is_move
         && let Some((last, end)) = parse_clock(tokens, first_end + 1)
         && (last.is_plausible()
-            || (is_bare_range(first, last, follows_date, previous, earlier)
-                && (!tokens.at(end).is_word()
-                    || tokens.at(end).starts_line()
-                    || tokens.at(end).is_and()))
-            || (first.is_plausible() && !tokens.at(end).is_word()))
+            || (is_bare_range(first, last, follows_date, previous, earlier) && is_hour_end(end))
+            || (first.is_plausible() && is_hour_end(end)))
         && let Some(time) = convert_range(first, last)
     {
         return Some((time, end));

@@ -8,6 +8,7 @@ mod corpus;
 mod date_forms;
 mod dates;
 mod details;
+mod group_context;
 mod group_roles;
 mod layout;
 mod preparation;

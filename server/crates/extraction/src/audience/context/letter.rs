@@ -3,43 +3,55 @@
 use super::{MAX_PERSONAL_SENTENCE_COUNT, is_past_news};
 use crate::audience::Scope;
 use crate::document::Document;
-use crate::entity::GroupKind;
+use crate::entity::{GroupKind, parse_years};
+use crate::lexer::tokenize;
 use crate::segment::Role;
 use crate::title::find_topic;
-use crate::token::{Token, TokenSlice};
+use crate::token::{Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// The salutation and the letter's title stand among this many sentences at its top.
 const OPENING_SENTENCE_COUNT: usize = 16;
+const SIGNATURE_LINE_COUNT: usize = 2;
+/// A letter on one topic names its group within this many sentences of prose.
+const INTRODUCTION_SENTENCE_COUNT: usize = 3;
 
-/// Reads the scope of the salutation, the subject or the title, or the child of a personal letter.
+/// Reads the child of a personal letter, or else the group that the letter is written to or about.
 pub(super) fn read_letter_scope(document: &Document) -> Option<Scope> {
+    read_named_child(document)
+        .or_else(|| read_opening(document))
+        .or_else(|| read_introduction(document))
+        .or_else(|| read_chat_sender(document))
+        .or_else(|| read_signature(document))
+}
+
+fn read_named_child(document: &Document) -> Option<Scope> {
+    let sentences = &document.sentences;
+    if sentences.len() > MAX_PERSONAL_SENTENCE_COUNT {
+        return None;
+    }
+    let names_child = |&index: &usize| {
+        let words = document.get_words(index);
+        let mut groups = words.iter().filter_map(Token::as_group);
+        sentences[index].has(Tag::GROUP)
+            && sentences[index].role != Role::Boilerplate
+            && groups.any(|group| group.kind == GroupKind::Name)
+            && !is_praise(words)
+    };
+    let (index, scope) = (0..sentences.len())
+        .filter(names_child)
+        .filter_map(|index| Some((index, Scope::read_sentence(document, index)?)))
+        .find(|(_, scope)| scope.has_names())?;
+    sentences[..index]
+        .iter()
+        .all(|sentence| sentence.role != Role::Prose || !sentence.has(Tag::DATE))
+        .then_some(scope)
+}
+
+/// Reads the salutation, the "To:" line, the subject or the title.
+fn read_opening(document: &Document) -> Option<Scope> {
     let sentences = &document.sentences;
     let read = |index: usize| Scope::read_sentence(document, index);
-    let names_child = |index: usize| {
-        sentences[index].has(Tag::GROUP)
-            && document
-                .get_words(index)
-                .iter()
-                .filter_map(Token::as_group)
-                .any(|group| group.kind == GroupKind::Name)
-    };
-    if sentences.len() <= MAX_PERSONAL_SENTENCE_COUNT {
-        let mut scopes = (0..sentences.len())
-            .filter(|&index| {
-                names_child(index)
-                    && sentences[index].role != Role::Boilerplate
-                    && !is_praise(document.get_words(index))
-            })
-            .filter_map(|index| Some((index, read(index)?)));
-        if let Some((index, scope)) = scopes.find(|(_, scope)| scope.has_names())
-            && sentences[..index]
-                .iter()
-                .all(|sentence| sentence.role != Role::Prose || !sentence.has(Tag::DATE))
-        {
-            return Some(scope);
-        }
-    }
     let opening = (0..sentences.len().min(OPENING_SENTENCE_COUNT)).take_while(|&index| {
         sentences[index].role != Role::Prose || index < 2 || !sentences[index].has(Tag::DATE)
     });
@@ -49,19 +61,23 @@ pub(super) fn read_letter_scope(document: &Document) -> Option<Scope> {
             .filter(move |&index| sentences[index].role == role)
     };
     let greets_group = |index: &usize| {
-        document.get_words(*index)[0].is_any(&["hello", "hi", "good morning", "good afternoon"])
-            && document.get_words(*index).at(1).has(Tag::GROUP)
+        let words = document.get_words(*index);
+        words[0].has(Tag::SALUTATION) && words.at(1).has(Tag::GROUP)
     };
     let salutation = with_role(Role::Salutation)
         .next()
         .or_else(|| opening.clone().take(3).find(greets_group));
+    let recipients = opening.clone().filter(|&index| {
+        let words = document.get_words(index);
+        words[0].is("to") && words.at(1).is_symbol(':')
+    });
     let has_many_group_headings = || {
         sentences
             .iter()
             .skip_while(|sentence| sentence.role != Role::Prose)
             .any(|sentence| sentence.role == Role::Heading && sentence.has(Tag::GROUP))
     };
-    let titles = with_role(Role::Heading).filter(|&index| {
+    let mut titles = with_role(Role::Heading).filter(|&index| {
         !is_past_news(document, index)
             && salutation.is_none_or(|salutation| index <= salutation + 1)
             && sentences[..index]
@@ -71,24 +87,66 @@ pub(super) fn read_letter_scope(document: &Document) -> Option<Scope> {
     salutation
         .into_iter()
         .chain(document.get_subject())
+        .chain(recipients)
         .find_map(read)
-        .or_else(|| {
-            titles
-                .filter_map(read)
-                .next()
-                .filter(|_| !has_many_group_headings())
-        })
-        .or_else(|| {
-            // A letter on one topic names its group in its first sentence.
-            let first = sentences
-                .iter()
-                .position(|sentence| sentence.role == Role::Prose)
-                .filter(|&first| !document.has_future_date(first))?;
-            let is_only_group = sentences[first + 1..]
-                .iter()
-                .all(|sentence| !sentence.has(Tag::GROUP) || sentence.role == Role::Boilerplate);
-            read(first).filter(|_| is_only_group && find_topic(document, first).is_some())
-        })
+        .or_else(|| titles.find_map(read).filter(|_| !has_many_group_headings()))
+}
+
+/// Reads the group that a letter on one topic names in its first sentences, where it names no other.
+fn read_introduction(document: &Document) -> Option<Scope> {
+    let sentences = &document.sentences;
+    let mut prose = (0..sentences.len()).filter(|&index| sentences[index].role == Role::Prose);
+    let states_item = |index: usize| {
+        document.has_future_date(index) || sentences[index].tags.contains(Tag::MODAL | Tag::ACTION)
+    };
+    let source = prose
+        .by_ref()
+        .take(INTRODUCTION_SENTENCE_COUNT)
+        .find(|&index| sentences[index].has(Tag::GROUP) || states_item(index))?;
+    let scope = Scope::read_sentence(document, source)
+        .filter(|scope| !scope.is_doubtful && !scope.has_names())?;
+    let is_same_audience = |index: usize| {
+        sentences[index].role == Role::Boilerplate
+            || Scope::read_sentence(document, index).is_none_or(|other| {
+                other.years == scope.years && other.get_members() == scope.get_members()
+            })
+    };
+    let is_in_section = sentences[source].heading.is_some()
+        && prose.any(|index| sentences[index].heading != sentences[source].heading)
+        && document
+            .get_subject()
+            .all(|subject| find_topic(document, subject).is_none());
+    ((0..sentences.len()).all(is_same_audience)
+        && !is_in_section
+        && find_topic(document, source).is_some())
+    .then_some(scope)
+}
+
+/// Reads the year in the sender's name of the first pasted chat message: "Shona Y3 rep:".
+fn read_chat_sender(document: &Document) -> Option<Scope> {
+    let first = document.sentences.get(document.get_subject().end)?;
+    let header = document.tokens.before(first.tokens.start, 1);
+    if !matches!(header.kind, Kind::ChatHeader(_)) {
+        return None;
+    }
+    let words = tokenize(document.get_text(header));
+    (0..words.len()).find_map(|start| {
+        let (years, end) = parse_years(&words, start)?;
+        let label = header.start + words[start].start..header.start + words[end - 1].end;
+        Some(Scope::from_years(&document.roster, years, label))
+    })
+}
+
+/// Reads the group of the writer ("The Year 1 Team"), where the text above names none.
+fn read_signature(document: &Document) -> Option<Scope> {
+    let sentences = &document.sentences;
+    let first = sentences
+        .iter()
+        .position(|sentence| sentence.has(Tag::GROUP | Tag::WHOLE_SCHOOL))?;
+    let is_signature = first + SIGNATURE_LINE_COUNT >= sentences.len()
+        && matches!(sentences[first].role, Role::Boilerplate | Role::Heading)
+        && sentences[first].has(Tag::PERSON);
+    is_signature.then(|| Scope::read_sentence(document, first))?
 }
 
 /// Whether `words` praise a pupil to other readers: "Congratulations to Amy".

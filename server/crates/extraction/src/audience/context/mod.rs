@@ -3,16 +3,17 @@
 mod letter;
 mod nearby;
 mod own;
+mod rota;
 
 use std::cell::OnceCell;
 use std::ops::Range;
 
 use self::letter::read_letter_scope;
+use self::rota::names_other_class;
 use super::{Addressees, ChildSet, Scope, YearSet};
 use crate::ReviewReason;
 use crate::calendar::is_past_tense;
 use crate::document::Document;
-use crate::entity::GroupKind;
 use crate::segment::Role;
 use crate::title::find_topic;
 use crate::token::Token;
@@ -45,6 +46,11 @@ impl Subject {
             tags: Tag::empty(),
             is_event: false,
         }
+    }
+
+    /// Whether it is an event that its own sentence names.
+    fn is_named_event(&self) -> bool {
+        self.is_event && self.name_source == self.sentence
     }
 }
 
@@ -139,51 +145,12 @@ impl<'a> AudienceReader<'a> {
         }
     }
 
-    /// Whether the row lists only other classes or pupils, in a rota whose other rows name the household's.
-    fn is_other_rota_row(&self, sentence: usize) -> bool {
-        let document = self.document;
-        let is_rota_row = |index: usize| {
-            let row = &document.sentences[index];
-            let is_name = |token: &Token| token.is_capitalised() || token.is_and();
-            let names_thing = row.has(
-                Tag::ANY_EVENT
-                    | Tag::SCHOOL_CALENDAR
-                    | Tag::OBJECT
-                    | Tag::PAYMENT
-                    | Tag::KIT
-                    | Tag::GENERIC
-                    | Tag::VERB,
-            );
-            let mut words = document
-                .get_words(index)
-                .iter()
-                .filter(|token| token.is_word() || token.has(Tag::GROUP))
-                .peekable();
-            row.role == Role::Row
-                && row.has(Tag::DATE)
-                && !names_thing
-                && words.peek().is_some()
-                && words.all(is_name)
-        };
-        let names_member = |index: usize| {
-            document
-                .get_words(index)
-                .iter()
-                .filter_map(Token::as_group)
-                .any(|group| group.kind != GroupKind::Years && !group.children.is_empty())
-        };
-        let mut siblings = document
-            .list_preceding(sentence, MAX_SIBLING_DISTANCE)
-            .chain(document.list_following(sentence, MAX_SIBLING_DISTANCE));
-        is_rota_row(sentence) && siblings.any(|index| is_rota_row(index) && names_member(index))
-    }
-
     /// Returns the audience that the text around the item names, or else the whole school.
     pub fn read_context(&self, subject: &Subject) -> Addressees {
         if subject.tags.intersects(Tag::SCHOOL_CALENDAR) {
             return self.read_calendar_context(subject);
         }
-        if self.is_other_rota_row(subject.sentence) {
+        if names_other_class(self.document, subject.sentence) {
             return Addressees::default().with_doubt();
         }
         let outer_scope = self
@@ -208,7 +175,13 @@ impl<'a> AudienceReader<'a> {
                 .filter(|group| group.children != outer.children)
                 .unwrap_or(outer);
         };
-        let nearby = self.select_children(scope);
+        let nearby = self.select_children(scope.clone());
+        if nearby.children.is_empty()
+            && !outer.children.is_empty()
+            && let Some(readers) = self.find_readers_instead(subject, &scope)
+        {
+            return readers;
+        }
         match () {
             () if outer_scope.is_some()
                 && !outer.children.is_empty()
@@ -249,9 +222,8 @@ impl<'a> AudienceReader<'a> {
             document.has_future_date(index)
                 && !document.sentences[index].has(Tag::SCHOOL_WIDE | Tag::BY)
         };
-        subject.is_event
+        subject.is_named_event()
             && is_school_wide
-            && subject.name_source == subject.sentence
             && document
                 .list_preceding(subject.sentence, LOOKBACK_SENTENCE_COUNT)
                 .any(is_other_event)
@@ -288,14 +260,18 @@ impl<'a> AudienceReader<'a> {
     /// "Leavers" and "SATs" suggest the years, though the letter names none, so a member confirms them.
     fn narrow_to_implied_years(&self, subject: &Subject, everyone: Addressees) -> Addressees {
         let document = self.document;
-        let titles = document
-            .list_headings(subject.sentence)
-            .take(1)
+        let paragraph = document
+            .list_preceding(subject.sentence, MAX_SIBLING_DISTANCE)
+            .take_while(|&index| {
+                document.share_paragraph(index, subject.sentence) && !subject.is_event
+            });
+        let sources = paragraph
+            .chain(document.list_headings(subject.sentence).take(1))
             .chain(document.get_subject())
             .map(|index| document.get_words(index));
         let words = [&document.tokens[subject.clause.clone()]]
             .into_iter()
-            .chain(titles)
+            .chain(sources)
             .flatten();
         let mut implied = words
             .filter(|token| token.has(Tag::IMPLIED_COHORT))
@@ -353,13 +329,5 @@ fn continues_group_list(document: &Document, sentence: usize) -> bool {
 }
 
 fn changes_topic(document: &Document, sentence: usize) -> bool {
-    document.get_words(sentence)[0].is_any(&[
-        "separately",
-        "meanwhile",
-        "finally",
-        "lastly",
-        "on another note",
-        "on a separate note",
-        "in other news",
-    ])
+    document.get_words(sentence)[0].has(Tag::TOPIC_CHANGE)
 }

@@ -1,7 +1,8 @@
 //! Reads the audience from the sentences before and after an item.
 
 use super::{
-    AudienceReader, LOOKBACK_SENTENCE_COUNT, Subject, changes_topic, continues_group_list,
+    AudienceReader, LOOKBACK_SENTENCE_COUNT, MAX_SIBLING_DISTANCE, Subject, changes_topic,
+    continues_group_list,
 };
 use crate::audience::relevance::is_absent;
 use crate::audience::{ChildSet, Scope};
@@ -16,14 +17,12 @@ impl AudienceReader<'_> {
     /// Returns the scope of a nearby sentence, and whether that sentence is surely about this item.
     pub(super) fn read_nearby_scope(&self, subject: &Subject) -> Option<(Scope, bool)> {
         let document = self.document;
-        let sentence = &document.sentences[subject.sentence];
-        let read = |index: usize| Scope::read_sentence(document, index);
         if subject.name_source != subject.sentence
-            && let Some(scope) = read(subject.name_source)
+            && let Some(scope) = Scope::read_sentence(document, subject.name_source)
         {
             return Some((scope, true));
         }
-        let is_for_everyone = sentence.has(Tag::EVERYONE)
+        let is_for_everyone = document.sentences[subject.sentence].has(Tag::EVERYONE)
             && document.get_words(subject.sentence).windows(2).any(|pair| {
                 pair[1].has(Tag::EVERYONE)
                     && (pair[0].is("for") || subject.tags.contains(Tag::SCHOOL_WIDE))
@@ -33,121 +32,90 @@ impl AudienceReader<'_> {
         {
             return None;
         }
-        for index in document.list_preceding(subject.sentence, LOOKBACK_SENTENCE_COUNT) {
+        self.read_preceding_scope(subject)
+            .or_else(|| self.read_following_scope(subject))
+    }
+
+    fn read_preceding_scope(&self, subject: &Subject) -> Option<(Scope, bool)> {
+        let document = self.document;
+        let is_same_paragraph = |index: usize| document.share_paragraph(index, subject.sentence);
+        let is_news_or_timetable = |index: usize| {
             let earlier = &document.sentences[index];
-            let words = document.get_words(index);
-            if subject.is_event
-                && subject.name_source == subject.sentence
-                && continues_group_list(document, index)
-            {
-                break;
-            }
-            let is_same_paragraph = document.share_paragraph(index, subject.sentence);
-            let is_report = || is_past_tense(words, words.len() - 1);
-            let is_introduction =
-                words[words.len() - 1].is_symbol(':') || words[0].has(Tag::OTHER_FIELD);
-            if earlier.has(Tag::EVERYONE | Tag::WHOLE_SCHOOL)
-                && !earlier.has(Tag::GROUP)
-                && self.letter_scope.is_none()
-                || (sentence.role == Role::Row
-                    && subject.name_source == subject.sentence
-                    && subject.is_event
-                    && !is_same_paragraph
-                    && !is_introduction
-                    && !earlier.has(Tag::DATE)
-                    && !self.is_about_one_group())
-            {
-                break;
-            }
-            let are_bullets =
-                is_bulleted(document, index) && is_bulleted(document, subject.sentence);
-            if (are_bullets
-                || earlier.role == Role::Row
-                    && words[0].has(Tag::GROUP)
-                    && subject.is_event
-                    && subject.name_source == subject.sentence
-                    && !is_introduction
-                || sentence.role == Role::Row
-                    && earlier.role == Role::Row
-                    && earlier.has(Tag::DATE))
-                && !is_same_paragraph
-            {
-                continue;
-            }
-            if earlier.has(Tag::DATE)
-                && !is_same_paragraph
-                && !(is_report() || earlier.has(Tag::BY))
-            {
-                break;
-            }
-            if let Some(scope) = read(index).filter(|_| {
-                is_same_paragraph
-                    || !(is_report() || earlier.role == Role::Row && earlier.has(Tag::TIME))
-            }) {
-                // "Year 11 come in as usual" names those whom the letter does not concern.
-                if scope.is_doubtful
-                    || words
-                        .iter()
-                        .any(|token| token.is_any(&["as usual", "as normal"]))
-                {
-                    return Some((scope, false));
-                }
-                let is_labelled = words[0].has(Tag::GROUP)
-                    && words
-                        .iter()
-                        .take(5)
-                        .any(|token| token.is_any_symbol(&[':', '-']));
-                let is_other_event = !is_labelled
-                    && (is_report() || earlier.has(Tag::DATE))
-                    && subject.name_source == subject.sentence
-                    && (subject.is_event || !is_report());
-                let is_about_item = !earlier.has(Tag::DATE)
-                    && (earlier.tags.intersects(subject.tags & Tag::TRIP)
-                        || subject.name_source != subject.sentence
-                        || !subject.tags.intersects(Tag::ANY_EVENT)
-                        || is_introduction
-                        || !earlier.has(Tag::EVENT) && !subject.tags.contains(Tag::SCHOOL_WIDE));
-                let is_linked = subject.name_source != subject.sentence
-                    || is_introduction
-                    || sentence.heading.is_some()
-                    || earlier.has(Tag::ANY_EVENT | Tag::TRAVEL | Tag::OBJECT | Tag::PAYMENT)
-                    || find_topic(document, subject.sentence).is_some();
-                return Some((
-                    scope,
-                    if is_same_paragraph {
-                        !is_other_event
-                    } else {
-                        is_about_item && is_linked
-                    },
-                ));
-            }
-        }
-        let following = document
-            .list_following(subject.sentence, 2)
-            .take_while(|&index| !document.sentences[index].has(Tag::DATE));
-        let mut following = following
-            .filter(|&index| document.sentences[index].has(Tag::GROUP | Tag::WHOLE_SCHOOL))
-            .filter(|&index| {
-                document.share_paragraph(index, subject.sentence)
-                    || document.get_words(index)[0].has(Tag::OTHER_FIELD)
-                    || has_restriction(document.get_words(index))
+            is_report(document, index) || earlier.role == Role::Row && earlier.has(Tag::TIME)
+        };
+        let (index, scope) = document
+            .list_preceding(subject.sentence, LOOKBACK_SENTENCE_COUNT)
+            .take_while(|&index| !self.ends_lookback(subject, index))
+            .filter(|&index| is_same_paragraph(index) || !is_other_entry(document, subject, index))
+            .take_while(|&index| {
+                let earlier = &document.sentences[index];
+                !earlier.has(Tag::DATE)
+                    || is_same_paragraph(index)
+                    || earlier.has(Tag::BY)
+                    || is_report(document, index)
             })
-            .filter(|&index| self.read_absentees(index).is_empty());
-        following.find_map(|index| {
+            .filter_map(|index| Some((index, Scope::read_sentence(document, index)?)))
+            .find(|&(index, _)| is_same_paragraph(index) || !is_news_or_timetable(index))?;
+        // "Year 11 come in as usual" names those whom the letter does not concern.
+        Some(
+            if scope.is_doubtful || document.sentences[index].has(Tag::AS_USUAL) {
+                (scope, false)
+            } else if is_same_paragraph(index) {
+                (scope, !states_other_event(document, subject, index))
+            } else {
+                (
+                    add_parallel_groups(document, index, scope),
+                    introduces_item(document, subject, index),
+                )
+            },
+        )
+    }
+
+    /// Whether no group in or before the sentence at `index` can be the audience of `subject`.
+    fn ends_lookback(&self, subject: &Subject, index: usize) -> bool {
+        let document = self.document;
+        let earlier = &document.sentences[index];
+        let addresses_everyone = earlier.has(Tag::EVERYONE | Tag::WHOLE_SCHOOL)
+            && !earlier.has(Tag::GROUP)
+            && self.letter_scope.is_none();
+        let precedes_diary = || {
+            document.sentences[subject.sentence].role == Role::Row
+                && !document.share_paragraph(index, subject.sentence)
+                && !is_introduction(document, index)
+                && !earlier.has(Tag::DATE)
+                && !self.is_about_one_group()
+        };
+        addresses_everyone
+            || subject.is_named_event()
+                && (continues_group_list(document, index) || precedes_diary())
+    }
+
+    fn read_following_scope(&self, subject: &Subject) -> Option<(Scope, bool)> {
+        let document = self.document;
+        let continues_item = |&index: &usize| {
             let words = document.get_words(index);
-            let is_open_to = words
-                .windows(2)
-                .any(|pair| pair[0].is_any(&["for", "to"]) && pair[1].has(Tag::GROUP))
-                || words[0].has(Tag::OTHER_FIELD);
-            read(index)
-                .filter(|_| !document.sentences[index].has(Tag::PAST))
-                .filter(|scope| {
-                    is_open_to
-                        || scope.has_names()
-                        || words[0].has(Tag::GROUP) && words.at(1).has(Tag::MODAL | Tag::AUXILIARY)
-                })
-                .map(|scope| (scope, is_open_to))
-        })
+            document.share_paragraph(index, subject.sentence)
+                || words[0].has(Tag::OTHER_FIELD)
+                || has_restriction(words)
+                || is_offered_to_group(words)
+                    && !document.sentences[index].has(Tag::EVENT)
+                    && self.is_about_one_group()
+        };
+        document
+            .list_following(subject.sentence, 2)
+            .take_while(|&index| !document.sentences[index].has(Tag::DATE))
+            .filter(|&index| document.sentences[index].has(Tag::GROUP | Tag::WHOLE_SCHOOL))
+            .filter(|&index| !document.sentences[index].has(Tag::PAST))
+            .filter(continues_item)
+            .filter(|&index| self.read_absentees(index).is_empty())
+            .find_map(|index| {
+                let words = document.get_words(index);
+                let scope = Scope::read(words)?;
+                let is_open_to = is_offered_to_group(words) || words[0].has(Tag::OTHER_FIELD);
+                let is_subject = words[0].has(Tag::GROUP)
+                    && (words.at(1).has(Tag::MODAL | Tag::AUXILIARY) || !subject.is_event);
+                (is_open_to || is_subject || scope.has_names()).then_some((scope, is_open_to))
+            })
     }
 
     /// Returns the children whom a later sentence leaves out: "Reception will not be taking part."
@@ -160,13 +128,95 @@ impl AudienceReader<'_> {
     }
 }
 
+fn is_report(document: &Document, sentence: usize) -> bool {
+    let words = document.get_words(sentence);
+    is_past_tense(words, words.len() - 1)
+}
+
+/// Whether `sentence` leads into the lines below it: "Year 3 dates:", "Who: Year 3".
+fn is_introduction(document: &Document, sentence: usize) -> bool {
+    let words = document.get_words(sentence);
+    words[words.len() - 1].is_symbol(':') || words[0].has(Tag::OTHER_FIELD)
+}
+
+/// Whether the sentence at `index` is another entry of a list than that of `subject`.
+fn is_other_entry(document: &Document, subject: &Subject, index: usize) -> bool {
+    let earlier = &document.sentences[index];
+    let are_bullets = is_bulleted(document, index) && is_bulleted(document, subject.sentence);
+    let are_diary_rows =
+        earlier.has(Tag::DATE) && document.sentences[subject.sentence].role == Role::Row;
+    let is_group_row = document.get_words(index)[0].has(Tag::GROUP)
+        && subject.is_named_event()
+        && !is_introduction(document, index);
+    are_bullets || earlier.role == Role::Row && (are_diary_rows || is_group_row)
+}
+
+/// Whether the sentence at `index`, in the paragraph of `subject`, has news or an event of its own.
+fn states_other_event(document: &Document, subject: &Subject, index: usize) -> bool {
+    let words = document.get_words(index);
+    let is_label_end = |token: &Token| token.is_any_symbol(&[':', '-']);
+    let is_labelled = words[0].has(Tag::GROUP) && words.iter().take(5).any(is_label_end);
+    let has_own_matter = if is_report(document, index) {
+        subject.is_event
+    } else {
+        document.sentences[index].has(Tag::DATE)
+    };
+    !is_labelled && has_own_matter && subject.name_source == subject.sentence
+}
+
+/// Whether the sentence at `index`, in an earlier paragraph, is about the item of `subject`.
+fn introduces_item(document: &Document, subject: &Subject, index: usize) -> bool {
+    let earlier = &document.sentences[index];
+    if earlier.has(Tag::DATE) {
+        return false;
+    }
+    if subject.name_source != subject.sentence || is_introduction(document, index) {
+        return true;
+    }
+    let is_compatible = earlier.tags.intersects(subject.tags & Tag::TRIP)
+        || !subject.tags.intersects(Tag::ANY_EVENT)
+        || !earlier.has(Tag::EVENT) && !subject.tags.contains(Tag::SCHOOL_WIDE);
+    let shares_topic = || {
+        document.sentences[subject.sentence].heading.is_some()
+            || earlier.has(Tag::ANY_EVENT | Tag::TRAVEL | Tag::OBJECT | Tag::PAYMENT)
+            || find_topic(document, subject.sentence).is_some()
+    };
+    is_compatible && shares_topic()
+}
+
+/// Adds to the `scope` of `sentence` the groups that the sentences before it in its paragraph start
+/// with: "Infants make a bonnet. Juniors decorate an egg."
+fn add_parallel_groups(document: &Document, sentence: usize, scope: Scope) -> Scope {
+    let is_parallel = |&index: &usize| {
+        document.share_paragraph(index, sentence)
+            && document.get_words(index)[0].has(Tag::GROUP)
+            && !document.sentences[index].has(Tag::DATE | Tag::NEGATION | Tag::PAST)
+    };
+    document
+        .list_preceding(sentence, MAX_SIBLING_DISTANCE)
+        .take_while(is_parallel)
+        .filter_map(|index| Scope::read_sentence(document, index))
+        .fold(scope, Scope::merge)
+}
+
+/// Whether `words` have "for Year 3" or "to pupils in Year 3".
+fn is_offered_to_group(words: &[Token]) -> bool {
+    let is_filler = |token: &&Token| {
+        token.has(Tag::PERSON | Tag::EVERYONE | Tag::DETERMINER) || token.is_any(&["in", "from"])
+    };
+    (0..words.len())
+        .filter(|&index| words[index].has(Tag::GROUP))
+        .filter_map(|index| words[..index].iter().rev().find(|token| !is_filler(token)))
+        .any(|governor| governor.is_any(&["for", "to"]))
+}
+
 /// Whether `words` limit what the text has just announced: "This is for KS2 only".
 fn has_restriction(words: &[Token]) -> bool {
     let refers_back = words.windows(2).any(|pair| {
         pair[0].is_any(&["this", "it"])
             && (pair[1].has(Tag::AUXILIARY | Tag::PARTICIPATION | Tag::ANY_EVENT))
     });
-    refers_back && words.iter().any(|token| token.is("only"))
+    refers_back && (words.iter().any(|token| token.is("only")) || is_offered_to_group(words))
 }
 
 fn is_bulleted(document: &Document, sentence: usize) -> bool {

@@ -1,10 +1,13 @@
 //! Reads the audience that an item's own clause names.
 
 use super::{AudienceReader, MAX_SIBLING_DISTANCE, Subject};
-use crate::audience::{Addressees, ChildSet, Scope};
+use crate::audience::{Addressees, ChildSet, Scope, YearSet};
 use crate::segment::Role;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
+
+/// The years after which children move to another stage or school.
+const FINAL_YEARS: &str = "N Y2 Y6 Y11 P7";
 
 impl AudienceReader<'_> {
     /// Returns the audience that the item's own clause, or its sentence, names.
@@ -46,30 +49,49 @@ impl AudienceReader<'_> {
             .then(Scope::default)
             .or_else(|| Scope::read(words))
             .or_else(|| Scope::read(&lead[nearest_group()?.saturating_sub(4)..]))?;
-        let own = self.select_children(self.complete_scope(subject, words, scope));
-        let letter = self
+        let has_letter_group = self
             .letter_scope
-            .clone()
-            .filter(|scope| !scope.is_whole_school() && sentence.role == Role::Prose)
-            .map(|scope| self.select_children(scope));
-        Some(match letter {
-            // A letter to Year 11 about the "Sixth Form Open Evening" is for Year 11.
-            Some(letter)
-                if own.children.is_empty()
-                    && words.windows(2).any(|pair| {
-                        pair[0].has(Tag::GROUP) && pair[1].has(Tag::SITTING | Tag::EVENT)
-                    }) =>
-            {
-                letter.with_doubt()
-            }
-            _ if sentence.role == Role::Row
-                && is_group_in_remark(words)
-                && own.children != self.pupils =>
-            {
-                own.with_doubt()
-            }
-            _ => own,
+            .as_ref()
+            .is_some_and(|letter| !letter.is_whole_school());
+        if scope.is_doubtful && has_letter_group {
+            return None;
+        }
+        let scope = self.complete_scope(subject, words, scope);
+        let own = self.select_children(scope.clone());
+        if own.children.is_empty()
+            && let Some(readers) = self.find_readers_instead(subject, &scope)
+        {
+            return Some(readers);
+        }
+        let is_remark = sentence.role == Role::Row && is_group_in_remark(words);
+        Some(if is_remark && own.children != self.pupils {
+            own.with_doubt()
+        } else {
+            own
         })
+    }
+
+    /// Returns the children whom the letter addresses, where `scope` names other years. A letter to
+    /// Year 11 about the "Sixth Form induction" is for Year 11.
+    pub(super) fn find_readers_instead(
+        &self,
+        subject: &Subject,
+        scope: &Scope,
+    ) -> Option<Addressees> {
+        let letter = self.letter_scope.as_ref()?;
+        if !scope.has_other_years(letter)
+            || self.document.sentences[subject.sentence].role == Role::Row
+        {
+            return None;
+        }
+        let readers = self.select_children(letter.clone());
+        let is_next_stage = scope.years.to_previous_years().intersects(letter.years)
+            && letter.years.intersects(YearSet::parse(FINAL_YEARS));
+        match () {
+            () if readers.children.is_empty() => None,
+            () if is_next_stage || !subject.is_event => Some(readers),
+            () => Some(readers.with_doubt()),
+        }
     }
 
     /// Resolves a scope that `words` state as a complement: "all other classes", or a closure's "open to Year 11".

@@ -61,7 +61,7 @@ pub fn find_event_time(
     passage: &[usize],
     name_tags: Tag,
 ) -> Option<Time> {
-    if name_tags.intersects(Tag::SCHOOL_CALENDAR) {
+    if name_tags.intersects(Tag::SCHOOL_CALENDAR | Tag::CLOSE) {
         return find_calendar_time(document, mention, passage, name_tags);
     }
     let own = list_times(document.widen_clause(mention.sentence, mention.clause.clone()))

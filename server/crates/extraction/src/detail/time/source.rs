@@ -7,7 +7,7 @@ use crate::calendar::Basis;
 use crate::document::Document;
 use crate::mention::Mention;
 use crate::segment::Role;
-use crate::token::{Token, TokenSlice};
+use crate::token::{Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// How many sentences from an event's date its time can stand.
@@ -62,7 +62,10 @@ fn names_other_event(document: &Document, mention: &Mention, sentence: usize) ->
     let clause = &document.tokens[mention.clause.clone()];
     let is_shared =
         |token: &Token| token.has(Tag::EVENT) && clause.iter().any(|own| own.is(token.term.text));
-    document.sentences[sentence].has(Tag::EVENT)
+    let other = &document.sentences[sentence];
+    let changes_hours =
+        other.has(Tag::SCHOOL_CALENDAR) && !mention.has(Tag::SCHOOL_CALENDAR | Tag::END);
+    (other.has(Tag::EVENT) || changes_hours && other.has(Tag::DATE))
         && !document.get_words(sentence).iter().any(is_shared)
 }
 
@@ -108,11 +111,17 @@ pub fn list_close_sentences(
                     && read_matter(document, mention, earlier) == Matter::OtherEvent
             })
     };
+    let is_remark_on_row = |index: usize| {
+        index > mention.sentence
+            && document.sentences[mention.sentence].role == Role::Row
+            && document.get_words(index)[0].gap < Gap::Paragraph
+    };
     let is_close = |&index: &usize| {
         let sentence = &document.sentences[index];
         sentence.has(Tag::TIME)
             && (sentence.has(cue)
                 || sentence.role == Role::Row
+                || is_remark_on_row(index)
                 || document.share_paragraph(index, mention.sentence))
             && !is_about_other_matter(document, mention, index)
             && !belongs_to_earlier_date(index)
@@ -134,10 +143,14 @@ pub fn list_distant_sentences(document: &Document, mention: &Mention) -> Sentenc
     {
         return Sentences::new();
     }
-    if sentences[index].role == Role::Row && document.is_in_dated_list(index) {
+    let is_other_event = |other: usize| read_matter(document, mention, other) == Matter::OtherEvent;
+    let is_row = |other: usize| sentences[other].role == Role::Row;
+    let mut neighbours = index.saturating_sub(2)..sentences.len().min(index + 3);
+    if is_row(index)
+        && neighbours.any(|other| other != index && is_row(other) && is_other_event(other))
+    {
         return list_shared_notes(document, index);
     }
-    let is_other_event = |other: usize| read_matter(document, mention, other) == Matter::OtherEvent;
     let is_only_event = !earlier.clone().chain(later.clone()).any(is_other_event);
     let continues_topic = |&other: &usize| match sentences[other].role {
         Role::Heading => is_only_event && !names_other_event(document, mention, other),
@@ -178,7 +191,12 @@ fn list_shared_notes(document: &Document, row: usize) -> Sentences {
                 token.has(Tag::LIST_REFERENCE) || is_plural_noun && token.has(Tag::WEAK_EVENT)
             })
     };
-    let before = document.list_preceding(row, MAX_SENTENCE_DISTANCE);
+    let before = (row.saturating_sub(MAX_SENTENCE_DISTANCE)..row)
+        .rev()
+        .take_while(|&index| {
+            document.sentences[index].role != Role::Heading
+                || has_columns(document.get_words(index))
+        });
     let after = document.list_following(row, MAX_SENTENCE_DISTANCE);
     before
         .filter(is_note)
@@ -195,6 +213,12 @@ fn list_shared_notes(document: &Document, row: usize) -> Sentences {
         .collect()
 }
 
+fn has_columns(words: &[Token]) -> bool {
+    words[1..]
+        .iter()
+        .any(|token| token.gap == Gap::Wide || token.is_any_symbol(&['|', '/']))
+}
+
 /// Whether `sentence` is about a side activity ("Lunch is at 12.30"), or about today and not the event's day.
 pub fn is_about_other_matter(document: &Document, mention: &Mention, sentence: usize) -> bool {
     let (clause, words) = (
@@ -207,7 +231,13 @@ pub fn is_about_other_matter(document: &Document, mention: &Mention, sentence: u
     let is_side_activity = subject
         .filter(|token| token.has(Tag::SIDE_ACTIVITY))
         .any(|activity| !clause.iter().any(|token| token.is(activity.term.text)));
-    is_side_activity
+    let states_start = words[0].has(Tag::ARRIVAL)
+        || words.windows(2).any(|pair| {
+            pair[0].has(Tag::ANY_EVENT | Tag::ARRIVAL)
+                && !pair[0].has(Tag::SIDE_ACTIVITY)
+                && pair[1].has(Tag::START)
+        });
+    is_side_activity && !states_start
         || words
             .iter()
             .filter_map(|token| document.get_date(token))

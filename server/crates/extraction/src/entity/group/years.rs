@@ -1,6 +1,8 @@
 //! Parses year groups, with their ranges and lists.
 
-use crate::audience::YearSet;
+use std::ops::Range;
+
+use crate::audience::{Roster, YearSet};
 use crate::entity::Parsed;
 use crate::entity::time::is_time_start;
 use crate::token::{Case, Gap, Token, TokenSlice};
@@ -73,13 +75,36 @@ pub(super) fn extend_open_range(
     }
 }
 
-/// Whether the year at `start` is the one that its children enter next: "next year's Year 6".
-pub(super) fn is_next_school_year(tokens: &[Token], start: usize) -> bool {
-    let (previous, earlier) = (tokens.before(start, 1), tokens.before(start, 2));
+/// Whether the year in `range` is the one that its children enter next: "next year's Year 6",
+/// "children starting P1 in August".
+pub(super) fn is_next_school_year(tokens: &[Token], range: Range<usize>) -> bool {
+    let (previous, earlier) = (tokens.before(range.start, 1), tokens.before(range.start, 2));
     let is_moving_up = previous.is("into")
         && earlier.is_any(&["going", "moving", "moving up"])
-        && tokens.before(start, 3).has(Tag::PERSON);
-    is_moving_up || (previous.is_possessive && (previous.is("next year") || earlier.is("next")))
+        && tokens.before(range.start, 3).has(Tag::PERSON);
+    let is_entering = (previous.has(Tag::ENTRY) || previous.is("in") && earlier.has(Tag::ENTRY))
+        && tokens.at(range.end).is_any(&["in", "next", "this"])
+        && tokens.at(range.end + 1).is_any(&["august", "september"]);
+    let is_next_years = previous.is_possessive && (previous.is("next year") || earlier.is("next"));
+    is_moving_up || is_entering || is_next_years
+}
+
+/// Whether the initial and number in `range` label a paper, a room or a seat: "Biology P1", "room S6".
+pub(super) fn is_code(tokens: &[Token], range: Range<usize>, roster: &Roster) -> bool {
+    let (prefix, previous) = (&tokens[range.start], tokens.before(range.start, 1));
+    if prefix.term.text.len() > 1 || range.len() > 2 || prefix.starts_line() {
+        return false;
+    }
+    let follows_name = previous.as_number().is_some()
+        || previous.is_word()
+            && previous.is_capitalised()
+            && !previous
+                .has(Tag::FUNCTION_WORD | Tag::PERSON | Tag::MONTH | Tag::WEEKDAY | Tag::EVENT);
+    let is_foreign_system = || {
+        let all_years = YearSet::parse(prefix.term.label);
+        roster.yearless_children.is_empty() && roster.find_children_in(all_years).is_empty()
+    };
+    previous.has(Tag::CODE_LEAD) || follows_name && is_foreign_system()
 }
 
 fn parse_cohort(tokens: &[Token], start: usize) -> Parsed<YearSet> {
@@ -106,7 +131,8 @@ fn parse_cohort(tokens: &[Token], start: usize) -> Parsed<YearSet> {
                     && tokens[start + 1].is_attached(),
         );
     let number = tokens.at(index);
-    let is_initial = token.term.text.len() == 1;
+    let is_spaced_year = token.is("y") && token.is_capitalised() && number.as_number().is_some();
+    let is_initial = token.term.text.len() == 1 && !is_spaced_year;
     if number.gap > Gap::Line
         || (is_initial && !number.is_attached())
         || (token.is("primary") && tokens.at(index + 1).has(Tag::MONTH))
@@ -127,6 +153,9 @@ fn is_other_sense(tokens: &[Token], index: usize) -> bool {
         &tokens[index],
         tokens.at(index + 1),
     );
+    if describes_thing(token, next) {
+        return true;
+    }
     if !token.has(Tag::HOMOGRAPH) || next.has(Tag::PERSON | Tag::CLASS_WORD) {
         return false;
     }
@@ -162,6 +191,18 @@ fn is_other_sense(tokens: &[Token], index: usize) -> bool {
     }
 }
 
+/// Whether the `cohort` in lower case only says which thing `next` is: "sixth form references".
+fn describes_thing(cohort: &Token, next: &Token) -> bool {
+    let is_other_noun = next.term.tags.is_empty() || next.has(Tag::ROOM | Tag::OTHER_FIELD);
+    !cohort.is_capitalised()
+        && !cohort.is_plural
+        && next.is_word()
+        && next.gap == Gap::Space
+        && !next.is_capitalised()
+        && !next.has(Tag::PERSON | Tag::CLASS_WORD | Tag::FUNCTION_WORD)
+        && is_other_noun
+}
+
 pub(super) fn find_numbered_years(prefix: &Token, number: &Token) -> Option<YearSet> {
     let index = usize::try_from(number.as_count()?).ok()?.checked_sub(1)?;
     prefix
@@ -176,6 +217,7 @@ pub(super) fn find_numbered_years(prefix: &Token, number: &Token) -> Option<Year
 fn parse_further_number(tokens: &[Token], index: usize, prefix: &Token) -> Option<YearSet> {
     let (token, next) = (tokens.at(index), tokens.at(index + 1));
     let is_month = next.has(Tag::MONTH)
+        && (next.is_capitalised() || !next.has(Tag::MODAL))
         && !next.starts_line()
         && !token.is_attached()
         && !tokens[index - 1].is_and();
