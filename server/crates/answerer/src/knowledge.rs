@@ -18,14 +18,18 @@ pub struct Knowledge {
 }
 
 impl Knowledge {
-    /// The stems of the children's and schools' names, which are in letters on every topic.
+    /// The stems of the children's, classes' and schools' names, which are in letters on every topic.
     pub(crate) fn list_name_stems(&self) -> Terms {
         let first_names = self
             .household
             .children
             .iter()
             .map(|child| &child.first_name);
-        let names = first_names.chain(self.household.schools.iter().map(|school| &school.name));
+        let children = self.household.children.iter();
+        let class_names = children.filter_map(|child| child.class_name.as_ref());
+        let names = first_names
+            .chain(class_names)
+            .chain(self.household.schools.iter().map(|school| &school.name));
         names
             .flat_map(|name| split_words(name))
             .map(|word| word.stem)

@@ -8,7 +8,7 @@ use uuid::Uuid;
 
 use crate::{
     Knowledge,
-    language::{Cue, list_names, split_words},
+    language::{Cue, list_names},
     question::{Question, Term},
     reading::read_topics,
 };
@@ -35,10 +35,10 @@ pub fn build_search(question_text: &str, household: &Household, today: NaiveDate
     let question = Question::parse(question_text, &knowledge);
     let list_words = |term: &Term| {
         // A name that is in no table may have been taken for a typing mistake, so the typed word is sought too.
-        let word_pairs = question.words.iter().zip(split_words(question_text));
+        let word_pairs = question.words.iter().zip(&question.typed_words);
         let own_words = word_pairs
             .filter(|(word, _)| word.stem == term.text)
-            .flat_map(|(word, typed)| [word.text.clone(), typed.text]);
+            .flat_map(|(word, typed)| [word.text.clone(), typed.clone()]);
         list_names(&term.text)
             .into_iter()
             .chain(own_words)

@@ -2,14 +2,11 @@
 
 use std::{ops::Range, sync::LazyLock};
 
-use serde::{
-    Deserialize,
-    de::value::{Error, StrDeserializer},
-};
+use serde::Deserialize;
 
 use super::{
     Word,
-    phrase_table::{PhraseTable, read_table},
+    phrase_table::{PhraseTable, parse_section_name, read_table},
 };
 
 /// A section of `data/cues.txt`.
@@ -23,22 +20,29 @@ pub enum Cue {
     AsksCost,
     AsksDebt,
     AsksPaymentMethod,
-    AsksPlace,
+    AsksLocation,
     AsksDeadline,
     AsksKit,
     AsksClothing,
     AsksStatus,
+    GoingAhead,
     AsksOpening,
     AsksPerson,
+    AsksAdmission,
     AsksContact,
     AsksReason,
     AsksCount,
     AsksExplanation,
     AsksYesOrNo,
     AsksExistence,
+    AsksPresence,
+    AsksOccurrence,
     AsksOverview,
     AsksAgenda,
     AsksNext,
+    AsksLastSession,
+    AsksHistory,
+    AsksOpinion,
     Deadline,
     Due,
     Paying,
@@ -47,6 +51,8 @@ pub enum Cue {
     NewDate,
     TermEnd,
     TermStart,
+    WeakTermEnd,
+    WeakTermStart,
     AsksTermEnd,
     AsksTermStart,
     SchoolYear,
@@ -56,9 +62,12 @@ pub enum Cue {
     PartialDay,
     OpenAsUsual,
     Weekly,
+    LastSession,
     Cancelled,
+    Absence,
     Changed,
     Conditional,
+    Unsettled,
     Ending,
     Departure,
     Arrival,
@@ -74,25 +83,34 @@ pub enum Cue {
     NoCharge,
     PaymentMethod,
     Kit,
+    KitItem,
     Need,
     NeedToAct,
     Clothing,
     Journey,
+    Invitation,
     Located,
+    Hosting,
     VenueLabel,
     Venue,
+    TimeOfDay,
     StageRole,
     Reason,
+    ReasonClause,
     Rule,
+    Admission,
     Person,
     Duration,
     Limit,
     Quantity,
     Greeting,
+    Signature,
+    MailHeader,
     TopicShift,
     BackReference,
     SameDay,
     Newsletter,
+    Calendar,
 }
 
 pub(super) const CUE_TABLE: &str = include_str!("../../data/cues.txt");
@@ -101,8 +119,7 @@ static PHRASES: LazyLock<PhraseTable<Cue>> = LazyLock::new(|| {
     let phrases = read_table(CUE_TABLE)
         .into_iter()
         .flat_map(|(section, line)| {
-            let cue = Cue::deserialize(StrDeserializer::<Error>::new(section))
-                .expect("each section of cues.txt names a Cue");
+            let cue: Cue = parse_section_name(section);
             line.split(',').map(move |phrase| (phrase.trim(), cue))
         });
     PhraseTable::new(phrases, str::to_owned)
@@ -116,8 +133,18 @@ impl Cues {
     pub fn find(words: &[Word]) -> Self {
         let texts: Vec<_> = words.iter().map(|word| word.text.as_str()).collect();
         let matches = PHRASES.find_all(&texts);
-        let is_neutralised = |range: &Range<usize>| {
+        let is_neutralised = |found: Cue, range: &Range<usize>| {
             matches.iter().any(|(cue, outer)| match cue {
+                // "Due to illness" and "in due course" give no deadline.
+                Cue::ReasonClause | Cue::Unsettled => {
+                    found == Cue::Due && outer.contains(&range.start)
+                }
+                // "Put back a week" is not a return.
+                Cue::Changed => {
+                    found == Cue::Ending
+                        && outer.start < range.start
+                        && outer.contains(&range.start)
+                }
                 Cue::Neutral => outer.contains(&range.start),
                 // "Half term begins" is not a start of term.
                 Cue::HalfTerm => {
@@ -129,7 +156,7 @@ impl Cues {
         Self(
             matches
                 .iter()
-                .filter(|(_, range)| !is_neutralised(range))
+                .filter(|(cue, range)| !is_neutralised(*cue, range))
                 .map(|(cue, range)| {
                     (
                         *cue,

@@ -6,14 +6,16 @@ mod phrase_table;
 mod season;
 mod spelling;
 mod vocabulary;
+mod word_list;
 mod words;
 
 pub use cue::{Cue, Cues};
 pub use dates::find_dates_except_names;
-pub use season::{is_season, list_season_terms};
-pub use spelling::{correct_word, is_table_word};
+pub use season::{get_season_terms, is_season};
+pub use spelling::{LetterWords, is_table_word};
 pub use vocabulary::{
-    Terms, WordClass, classify_word, find_concepts, is_activity, is_occasion, is_preparation,
-    list_broader_terms, list_names, list_terms,
+    Terms, TextTerms, WordClass, classify_word, find_concepts, is_activity, is_generic,
+    is_named_thing, is_occasion, is_preparation, list_names, name_numbered_noun,
 };
-pub use words::{Word, collapse_whitespace, split_words, stem_word};
+pub use word_list::WordList;
+pub use words::{Word, collapse_whitespace, list_word_texts, split_words, stem_word};

@@ -1,6 +1,12 @@
 //! Parses the data tables and finds their phrases in a sequence of words.
 
-use std::{collections::HashMap, ops::Range};
+use std::ops::Range;
+
+use rustc_hash::FxHashMap;
+use serde::de::{
+    DeserializeOwned,
+    value::{Error, StrDeserializer},
+};
 
 const GAP: &str = "...";
 const MAX_GAP_WORD_COUNT: usize = 4;
@@ -19,6 +25,12 @@ pub fn read_table(table: &str) -> Vec<(&str, &str)> {
         }
     }
     lines
+}
+
+/// Returns the variant of `T` that a `[section]` is named after.
+pub fn parse_section_name<T: DeserializeOwned>(section: &str) -> T {
+    T::deserialize(StrDeserializer::<Error>::new(section))
+        .unwrap_or_else(|error| panic!("section [{section}] names no variant: {error}"))
 }
 
 /// Splits a `key: first, second` line.
@@ -40,7 +52,7 @@ enum Slot {
 }
 
 pub struct PhraseTable<T> {
-    phrases_by_first_word: HashMap<String, Vec<(Vec<Slot>, T)>>,
+    phrases_by_first_word: FxHashMap<String, Vec<(Vec<Slot>, T)>>,
 }
 
 impl<T: Copy> PhraseTable<T> {
@@ -49,7 +61,7 @@ impl<T: Copy> PhraseTable<T> {
         phrases: impl Iterator<Item = (&'a str, T)>,
         normalise: fn(&str) -> String,
     ) -> Self {
-        let mut phrases_by_first_word: HashMap<_, Vec<_>> = HashMap::new();
+        let mut phrases_by_first_word: FxHashMap<_, Vec<_>> = FxHashMap::default();
         for (phrase, value) in phrases {
             let slots: Vec<_> = phrase
                 .split([' ', '-'])
@@ -77,8 +89,8 @@ impl<T: Copy> PhraseTable<T> {
         let mut matches = Vec::new();
         for (start, word) in words.iter().enumerate() {
             for (slots, value) in self.phrases_by_first_word.get(*word).into_iter().flatten() {
-                if let Some(word_count) = match_slots(slots, &words[start..]) {
-                    matches.push((*value, start..start + word_count));
+                if let Some(word_count) = match_slots(&slots[1..], &words[start + 1..]) {
+                    matches.push((*value, start..start + 1 + word_count));
                 }
             }
         }

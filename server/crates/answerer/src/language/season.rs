@@ -1,6 +1,8 @@
 //! The words that a date implies: a fair in December is "the Christmas fair".
 
-use chrono::{Datelike, NaiveDate};
+use std::sync::LazyLock;
+
+use chrono::{Datelike, Month, NaiveDate};
 
 use super::{Terms, stem_word};
 
@@ -14,11 +16,23 @@ const SEASONS: [(&str, &[u32]); 7] = [
     ("halloween", &[10]),
 ];
 
-pub fn list_season_terms(date: NaiveDate) -> Terms {
+static SEASON_STEMS: LazyLock<Terms> =
+    LazyLock::new(|| SEASONS.iter().map(|(name, _)| stem_word(name)).collect());
+
+static TERMS_BY_MONTH: LazyLock<Vec<Terms>> = LazyLock::new(|| {
+    let months = std::iter::successors(Some(Month::January), |month| Some(month.succ()));
+    months.take(12).map(list_month_terms).collect()
+});
+
+pub fn get_season_terms(date: NaiveDate) -> &'static Terms {
+    &TERMS_BY_MONTH[date.month0() as usize]
+}
+
+fn list_month_terms(month: Month) -> Terms {
     let seasons = SEASONS
         .iter()
-        .filter(|(_, months)| months.contains(&date.month()));
-    let month_name = date.format("%B").to_string().to_lowercase();
+        .filter(|(_, months)| months.contains(&month.number_from_month()));
+    let month_name = month.name().to_lowercase();
     seasons
         .map(|(name, _)| *name)
         .chain([month_name.as_str()])
@@ -27,5 +41,5 @@ pub fn list_season_terms(date: NaiveDate) -> Terms {
 }
 
 pub fn is_season(stem: &str) -> bool {
-    SEASONS.iter().any(|(name, _)| stem_word(name) == stem)
+    SEASON_STEMS.contains(stem)
 }

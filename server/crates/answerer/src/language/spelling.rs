@@ -5,13 +5,21 @@ use std::{
     sync::LazyLock,
 };
 
+use rustc_hash::FxHashSet;
+
 use super::{
-    Word, WordClass, classify_word,
+    Terms, Word, WordClass, classify_word,
     cue::CUE_TABLE,
+    find_concepts, is_named_thing, list_word_texts,
     phrase_table::{read_entry, read_table},
     split_words, stem_word,
-    vocabulary::{BROADER_TERM_TABLE, IGNORED_WORD_TABLE, OPTIONAL_WORD_TABLE, SYNONYM_TABLE},
+    vocabulary::{
+        BROADER_TERM_TABLE, GENERAL_WORD_TABLE, IGNORED_WORD_TABLE, OPTIONAL_WORD_TABLE,
+        SYNONYM_TABLE,
+    },
 };
+
+const MAX_SHORT_WORD_LENGTH: usize = 5;
 
 static ABBREVIATIONS: LazyLock<HashMap<&str, &str>> = LazyLock::new(|| {
     read_table(include_str!("../../data/abbreviations.txt"))
@@ -27,6 +35,7 @@ static TABLE_WORDS: LazyLock<Vec<Word>> = LazyLock::new(|| {
     [
         IGNORED_WORD_TABLE,
         OPTIONAL_WORD_TABLE,
+        GENERAL_WORD_TABLE,
         SYNONYM_TABLE,
         BROADER_TERM_TABLE,
         CUE_TABLE,
@@ -46,67 +55,112 @@ pub fn is_table_word(word: &Word) -> bool {
         || ABBREVIATIONS.contains_key(word.text.as_str())
 }
 
-/// Returns the word that was meant, which may be one of the words of the household's own letters.
-/// `household_words` also holds each pair of adjacent words, joined by a space.
-pub fn correct_word(
-    word: &Word,
-    previous_word: &str,
-    household_words: &BTreeSet<String>,
-) -> String {
-    if let Some(expansion) = ABBREVIATIONS.get(word.text.as_str()) {
-        return (*expansion).to_owned();
-    }
-    if is_table_word(word)
-        || [
-            word.text.clone(),
-            format!("{}s", word.text),
-            word.stem.clone(),
-        ]
-        .iter()
-        .any(|form| household_words.contains(form))
-    {
-        return word.text.clone();
-    }
-    let typed = word.text.as_str();
-    let candidates = TABLE_WORDS.iter().map(|candidate| &candidate.text).chain(
-        household_words
-            .iter()
-            .filter(|candidate| !candidate.contains(' ')),
-    );
-    let correction = candidates
-        .filter(|candidate| is_typo_of(typed, candidate))
-        .min_by_key(|candidate| strsim::osa_distance(typed, candidate));
-    let is_shortened = |candidate: &&String| {
-        typed.len() >= 3
-            && candidate.len() >= typed.len() + 3
-            && candidate.starts_with(typed)
-            && !candidate.contains(' ')
-    };
-    // The word before settles a slip that is too small to correct on its own: "half tern".
-    let typed_pair = format!("{previous_word} {typed}");
-    let is_content_pair = classify_word(&stem_word(previous_word)) != WordClass::Ignored;
-    let pair = household_words.iter().find(|pair| {
-        is_content_pair
-            && pair.starts_with(&typed_pair[..=previous_word.len()])
-            && strsim::osa_distance(pair, &typed_pair) == 1
-    });
-    split_compound(typed, household_words)
-        .or_else(|| pair.map(|pair| pair[previous_word.len() + 1..].to_owned()))
-        .or_else(|| {
-            correction
-                .or_else(|| household_words.iter().find(is_shortened))
-                .cloned()
-        })
-        .unwrap_or_else(|| typed.to_owned())
+/// The words of a household's own letters, towards which a question's typing is corrected.
+pub struct LetterWords {
+    in_order: Vec<String>,
+    distinct: BTreeSet<String>,
 }
 
-/// Splits "kickabout" where the letters write "kick-about".
-fn split_compound(typed: &str, household_words: &BTreeSet<String>) -> Option<String> {
-    let halves =
-        (3..typed.len().saturating_sub(1)).filter_map(|index| typed.split_at_checked(index));
-    halves
-        .map(|(left, right)| format!("{left} {right}"))
-        .find(|pair| household_words.contains(pair))
+impl LetterWords {
+    pub fn new<'a>(texts: impl Iterator<Item = &'a str>) -> Self {
+        let in_order: Vec<_> = texts
+            .flat_map(list_word_texts)
+            .map(|(text, _)| text)
+            .collect();
+        let distinct: FxHashSet<_> = in_order.iter().collect();
+        Self {
+            distinct: distinct.into_iter().cloned().collect(),
+            in_order,
+        }
+    }
+
+    pub fn contains(&self, word_text: &str) -> bool {
+        self.distinct.contains(word_text)
+    }
+
+    pub fn list_stems(&self) -> Terms {
+        self.distinct.iter().map(|text| stem_word(text)).collect()
+    }
+
+    /// Returns the word that was meant.
+    pub fn correct_word(&self, word: &Word, previous_word: &str) -> String {
+        let typed = word.text.as_str();
+        if let Some(expansion) = ABBREVIATIONS.get(typed) {
+            return (*expansion).to_owned();
+        }
+        let is_known = [typed, &format!("{typed}s"), &word.stem]
+            .iter()
+            .any(|form| self.contains(form));
+        let correction = if is_known {
+            None
+        } else if is_table_word(word) {
+            self.complete_word(typed)
+                .filter(|_| is_fragment(word))
+                .cloned()
+        } else {
+            self.split_compound(typed).or_else(|| {
+                let correction = self
+                    .find_slip(typed, previous_word)
+                    .or_else(|| self.find_nearest_word(typed))
+                    .or_else(|| self.complete_word(typed));
+                correction.cloned()
+            })
+        };
+        correction.unwrap_or_else(|| typed.to_owned())
+    }
+
+    /// Splits "kickabout" where the letters write "kick-about".
+    fn split_compound(&self, typed: &str) -> Option<String> {
+        let is_compound = |pair: &&[String]| {
+            pair[0].len() >= 3
+                && pair[1].len() >= 2
+                && typed.strip_prefix(&pair[0]) == Some(&pair[1])
+        };
+        Some(self.in_order.windows(2).find(is_compound)?.join(" "))
+    }
+
+    /// The word before settles a slip that is too small to correct on its own: "half tern".
+    fn find_slip(&self, typed: &str, previous_word: &str) -> Option<&String> {
+        if classify_word(&stem_word(previous_word)) == WordClass::Ignored {
+            return None;
+        }
+        let pairs = self
+            .in_order
+            .windows(2)
+            .filter(|pair| pair[0] == previous_word);
+        pairs
+            .map(|pair| &pair[1])
+            .find(|candidate| strsim::osa_distance(candidate, typed) == 1)
+    }
+
+    fn find_nearest_word(&self, typed: &str) -> Option<&String> {
+        // A short word that is near a table's noun is usually a word of its own ("steam", "stream").
+        let table_words = TABLE_WORDS.iter().filter(|word| {
+            typed.len() > MAX_SHORT_WORD_LENGTH
+                || classify_word(&word.stem) != WordClass::Distinctive
+        });
+        let candidates = self
+            .distinct
+            .iter()
+            .chain(table_words.map(|word| &word.text));
+        candidates
+            .filter(|candidate| is_typo_of(typed, candidate))
+            .min_by_key(|candidate| strsim::osa_distance(typed, candidate))
+    }
+
+    fn complete_word(&self, typed: &str) -> Option<&String> {
+        self.distinct.iter().find(|candidate| {
+            typed.len() >= 3 && candidate.len() >= typed.len() + 3 && candidate.starts_with(typed)
+        })
+    }
+}
+
+/// "Tech" is in a table only as part of "food tech", so it may still be short for "technical".
+fn is_fragment(word: &Word) -> bool {
+    classify_word(&word.stem) == WordClass::Distinctive
+        && word.text.len() >= 4
+        && !is_named_thing(&word.stem)
+        && find_concepts(std::slice::from_ref(word)).is_empty()
 }
 
 /// A short word with one letter replaced is usually another word ("fees", "feet"), so it is left alone.
@@ -119,7 +173,7 @@ fn is_typo_of(typed: &str, candidate: &str) -> bool {
         || typed.len() == candidate.len() && strsim::levenshtein(typed, candidate) == 2;
     match (typed.len(), strsim::osa_distance(typed, candidate)) {
         (3, 1) => is_transposition(),
-        (4..=5, 1) => {
+        (4..=MAX_SHORT_WORD_LENGTH, 1) => {
             is_transposition()
                 || typed.len() < candidate.len()
                 || has_doubled_letter(typed, candidate)
@@ -140,12 +194,8 @@ mod tests {
     use super::*;
 
     fn correct(typed: &str) -> String {
-        let household_words = BTreeSet::from([
-            "flintbarrow".to_owned(),
-            "cards".to_owned(),
-            "kick about".to_owned(),
-        ]);
-        correct_word(&split_words(typed)[0], "the", &household_words)
+        let letter_words = LetterWords::new(["Flintbarrow cards, kick-about"].into_iter());
+        letter_words.correct_word(&split_words(typed)[0], "the")
     }
 
     #[test]

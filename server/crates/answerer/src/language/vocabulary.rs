@@ -1,13 +1,11 @@
 //! Turns words into the terms by which a question is matched to a letter.
 
-use std::{
-    collections::{BTreeSet, HashMap},
-    ops::Range,
-    sync::LazyLock,
-};
+use std::{collections::BTreeSet, ops::Range, sync::LazyLock};
+
+use rustc_hash::FxHashMap;
 
 use super::{
-    Word,
+    Word, WordList,
     phrase_table::{PhraseTable, read_entry, read_table},
     split_words, stem_word,
 };
@@ -16,7 +14,8 @@ pub(super) const SYNONYM_TABLE: &str = include_str!("../../data/synonyms.txt");
 pub(super) const BROADER_TERM_TABLE: &str = include_str!("../../data/broader_terms.txt");
 pub(super) const IGNORED_WORD_TABLE: &str = include_str!("../../data/ignored_words.txt");
 pub(super) const OPTIONAL_WORD_TABLE: &str = include_str!("../../data/optional_words.txt");
-const LETTER_WORD_TABLE: &str = include_str!("../../data/letter_words.txt");
+pub(super) const GENERAL_WORD_TABLE: &str = include_str!("../../data/general_words.txt");
+pub(super) const LETTER_WORD_TABLE: &str = include_str!("../../data/letter_words.txt");
 
 /// Stems of words, and the keys of `data/synonyms.txt` that their phrases stand for.
 pub type Terms = BTreeSet<String>;
@@ -27,11 +26,14 @@ pub enum WordClass {
     Optional,
     /// Too common in letters to identify a topic.
     Common,
+    /// An everyday verb, adjective or adverb.
+    General,
     Distinctive,
 }
 
-static WORD_CLASSES: LazyLock<HashMap<String, WordClass>> = LazyLock::new(|| {
+static WORD_CLASSES: LazyLock<FxHashMap<String, WordClass>> = LazyLock::new(|| {
     [
+        (GENERAL_WORD_TABLE, WordClass::General),
         (LETTER_WORD_TABLE, WordClass::Common),
         (OPTIONAL_WORD_TABLE, WordClass::Optional),
         (IGNORED_WORD_TABLE, WordClass::Ignored),
@@ -54,23 +56,52 @@ static SYNONYMS: LazyLock<PhraseTable<&str>> = LazyLock::new(|| {
     PhraseTable::new(phrases, stem_word)
 });
 
-static SECTIONS_BY_TERM: LazyLock<HashMap<String, &str>> = LazyLock::new(|| {
+static SECTIONS_BY_TERM: LazyLock<FxHashMap<String, &str>> = LazyLock::new(|| {
     read_table(SYNONYM_TABLE)
         .into_iter()
         .map(|(section, line)| (convert_key_to_term(read_entry(line).0), section))
         .collect()
 });
 
-/// Pairs of a broader term and a narrower one.
-static BROADER_TERMS: LazyLock<Vec<(String, String)>> = LazyLock::new(|| {
-    read_table(BROADER_TERM_TABLE)
-        .into_iter()
-        .flat_map(|(_, line)| {
-            let (broader, narrower) = read_entry(line);
-            narrower.map(move |key| (convert_key_to_term(broader), convert_key_to_term(key)))
-        })
-        .collect()
+static BROADER_TERMS_BY_TERM: LazyLock<FxHashMap<String, Vec<String>>> = LazyLock::new(|| {
+    let mut terms: FxHashMap<_, Vec<_>> = FxHashMap::default();
+    for (_, line) in read_table(BROADER_TERM_TABLE) {
+        let (broader, narrower) = read_entry(line);
+        for key in narrower {
+            let broader_terms = terms.entry(convert_key_to_term(key)).or_default();
+            broader_terms.push(convert_key_to_term(broader));
+        }
+    }
+    terms
 });
+
+static BROAD_TERMS: LazyLock<Terms> =
+    LazyLock::new(|| BROADER_TERMS_BY_TERM.values().flatten().cloned().collect());
+
+static PREPARATION_TERMS: LazyLock<Terms> = LazyLock::new(|| {
+    let keys = WordList::Preparation.get_words().iter();
+    keys.map(|key| convert_key_to_term(key)).collect()
+});
+
+/// The lines of both tables that give names for a term or for one of its narrower terms.
+static NAME_LINES_BY_TERM: LazyLock<FxHashMap<String, Vec<&str>>> = LazyLock::new(|| {
+    let mut lines: FxHashMap<_, Vec<_>> = FxHashMap::default();
+    for (_, line) in read_table(SYNONYM_TABLE) {
+        let term = convert_key_to_term(read_entry(line).0);
+        for covering_term in get_broader_terms(&term).iter().chain([&term]) {
+            lines.entry(covering_term.clone()).or_default().push(line);
+        }
+    }
+    for (_, line) in read_table(BROADER_TERM_TABLE) {
+        let term = convert_key_to_term(read_entry(line).0);
+        lines.entry(term).or_default().push(line);
+    }
+    lines
+});
+
+fn get_broader_terms(term: &str) -> &'static [String] {
+    BROADER_TERMS_BY_TERM.get(term).map_or(&[], Vec::as_slice)
+}
 
 fn convert_key_to_term(key: &str) -> String {
     if key.contains('-') {
@@ -96,10 +127,19 @@ pub fn is_occasion(term: &str) -> bool {
 
 /// Whether `term` is an occasion that is usually held for the sake of another.
 pub fn is_preparation(term: &str) -> bool {
-    ["meeting", "rehearsal", "audition"]
-        .map(stem_word)
-        .iter()
-        .any(|stem| stem == term)
+    PREPARATION_TERMS.contains(term)
+}
+
+/// Whether `term` is a kind of occasion of which a family has several: a trip, a club, an exam.
+pub fn is_generic(term: &str) -> bool {
+    is_activity(term) || is_occasion(term) && BROAD_TERMS.contains(term)
+}
+
+/// Whether the tables know `term` as the name of something in school life.
+pub fn is_named_thing(term: &str) -> bool {
+    SECTIONS_BY_TERM.contains_key(term)
+        || BROADER_TERMS_BY_TERM.contains_key(term)
+        || BROAD_TERMS.contains(term)
 }
 
 pub fn is_activity(term: &str) -> bool {
@@ -123,49 +163,63 @@ pub fn find_concepts(words: &[Word]) -> Vec<(String, Range<usize>)> {
         .collect()
 }
 
-/// Returns every stem and concept of `words`.
-pub fn list_terms(words: &[Word]) -> Terms {
-    let concepts = find_concepts(words).into_iter().map(|(term, _)| term);
-    words
-        .iter()
-        .map(|word| word.stem.clone())
-        .chain(concepts)
-        .collect()
+/// Returns "paper-2" where `words` start with "paper 2".
+pub fn name_numbered_noun(words: &[Word]) -> Option<String> {
+    let [noun, number, ..] = words else {
+        return None;
+    };
+    let is_numbered = number.text.len() == 1
+        && number.text.starts_with(char::is_numeric)
+        && WordList::NumberedNoun.contains(&noun.text);
+    is_numbered.then(|| format!("{}-{}", noun.stem, number.text))
 }
 
-/// Returns the terms that are broader than those of `words`. A word inside a concept counts as that concept.
-pub fn list_broader_terms(words: &[Word]) -> Terms {
-    let concepts = find_concepts(words);
-    let terms: Terms = (0..words.len())
-        .filter(|index| !concepts.iter().any(|(_, range)| range.contains(index)))
-        .map(|index| words[index].stem.clone())
-        .chain(concepts.iter().map(|(term, _)| term.clone()))
-        .collect();
-    BROADER_TERMS
-        .iter()
-        .filter(|(_, narrower)| terms.contains(narrower))
-        .map(|(broader, _)| broader.clone())
-        .collect()
+/// The terms of a text.
+pub struct TextTerms {
+    /// The synonym table's terms, with their word indexes.
+    pub concepts: Vec<(String, Range<usize>)>,
+    /// Every stem, concept and numbered noun.
+    pub own: Terms,
+    /// The terms that are broader than those. A word inside a concept counts as that concept.
+    pub broader: Terms,
+}
+
+impl TextTerms {
+    pub fn find(words: &[Word]) -> Self {
+        let concepts = find_concepts(words);
+        let concept_terms = || concepts.iter().map(|(term, _)| term);
+        let stems = words.iter().map(|word| &word.stem);
+        let own = stems
+            .chain(concept_terms())
+            .cloned()
+            .chain(words.windows(2).filter_map(name_numbered_noun))
+            .collect();
+        let broader = (0..words.len())
+            .filter(|index| !concepts.iter().any(|(_, range)| range.contains(index)))
+            .map(|index| &words[index].stem)
+            .chain(concept_terms())
+            .flat_map(|term| get_broader_terms(term))
+            .cloned()
+            .collect();
+        Self {
+            concepts,
+            own,
+            broader,
+        }
+    }
+
+    /// Returns the text's own terms and the broader ones.
+    pub fn into_all(mut self) -> Terms {
+        self.own.append(&mut self.broader);
+        self.own
+    }
 }
 
 /// Returns the distinctive words by which a letter may name `term` or one of its narrower terms.
 pub fn list_names(term: &str) -> Vec<String> {
-    let is_covered = |key: &str| {
-        let candidate = convert_key_to_term(key);
-        candidate == term
-            || BROADER_TERMS
-                .iter()
-                .any(|(broader, narrower)| broader == term && *narrower == candidate)
-    };
-    let synonyms = read_table(SYNONYM_TABLE)
-        .into_iter()
-        .filter(|(_, line)| is_covered(read_entry(line).0));
-    let narrower = read_table(BROADER_TERM_TABLE)
-        .into_iter()
-        .filter(|(_, line)| convert_key_to_term(read_entry(line).0) == term);
-    synonyms
-        .chain(narrower)
-        .flat_map(|(_, line)| split_words(line))
+    let lines = NAME_LINES_BY_TERM.get(term).into_iter().flatten();
+    lines
+        .flat_map(|line| split_words(line))
         .filter(|word| classify_word(&word.stem) == WordClass::Distinctive)
         .map(|word| word.text)
         .collect()
@@ -179,7 +233,9 @@ mod tests {
     fn synonyms_share_a_term() {
         for text in ["mufti", "own clothes", "Non-Uniform", "dress down"] {
             assert!(
-                list_terms(&split_words(text)).contains("non-uniform"),
+                TextTerms::find(&split_words(text))
+                    .own
+                    .contains("non-uniform"),
                 "{text}"
             );
         }
@@ -207,7 +263,15 @@ mod tests {
 
     #[test]
     fn a_narrower_term_implies_the_broader_one_only() {
-        assert!(list_broader_terms(&split_words("museum")).contains("trip"));
-        assert!(list_broader_terms(&split_words("trip")).is_empty());
+        assert!(
+            TextTerms::find(&split_words("museum"))
+                .broader
+                .contains("trip")
+        );
+        assert!(
+            !TextTerms::find(&split_words("trip"))
+                .broader
+                .contains("museum")
+        );
     }
 }

@@ -5,18 +5,17 @@ mod people;
 mod period;
 mod term;
 
-use std::collections::BTreeSet;
-
 use bookbag_extraction::Household;
 use chrono::Weekday;
 pub use intent::Intent;
 pub use people::Subject;
 pub use period::Period;
-pub use term::Term;
+pub use term::{Term, TermRole};
+use uuid::Uuid;
 
 use crate::{
     Knowledge,
-    language::{Cue, Cues, Word, correct_word, is_table_word, split_words},
+    language::{Cue, Cues, LetterWords, Word, is_table_word, list_word_texts, split_words},
 };
 
 #[derive(Debug)]
@@ -27,32 +26,41 @@ pub struct Question {
     pub names_subject: bool,
     pub period: Option<Period>,
     pub terms: Vec<Term>,
+    /// After abbreviations and typing mistakes are replaced.
     pub words: Vec<Word>,
+    pub typed_words: Vec<String>,
     pub cues: Cues,
 }
 
 impl Question {
     pub fn parse(typed_text: &str, knowledge: &Knowledge) -> Self {
-        let household_words = list_household_words(knowledge);
-        let text = normalise_text(typed_text, &knowledge.household, &household_words);
+        let letter_words = collect_letter_words(knowledge);
+        let text = normalise_text(typed_text, &knowledge.household, &letter_words);
         let words = split_words(&text);
         let cues = Cues::find(&words);
         let people = people::find_people(&text, &words, &knowledge.household);
-        let mut terms = term::list_question_terms(
-            &words,
-            &people.word_indexes,
-            &household_words.into_iter().map(|word| word.stem).collect(),
-        );
+        let mut terms =
+            term::list_question_terms(&words, &people.word_indexes, &letter_words.list_stems());
         let period =
             period::find_period(&text, &words, knowledge.today, &knowledge.list_name_stems());
-        let mut intent = intent::classify_intent(&words, &cues);
+        let stated_intent = intent::classify_intent(&words, &cues);
+        // With no clear question about what is to come, any unmatched word may be the real subject.
+        if stated_intent.is_none() || cues.has(Cue::AsksHistory) {
+            let is_content = |term: &&mut Term| term.is_topical() || term.is_general();
+            for term in terms.iter_mut().filter(is_content) {
+                term.role = TermRole::Essential;
+            }
+        }
+        let mut intent = stated_intent.unwrap_or(Intent::Date);
         // "Is it non-uniform on Friday?" asks what to wear that day, whatever the letter calls it.
         if period.is_some()
             && matches!(intent, Intent::Detail | Intent::Kit)
             && !terms.is_empty()
             && terms.iter().all(|term| term.text.ends_with("uniform"))
         {
-            terms.iter_mut().for_each(|term| term.is_required = false);
+            terms
+                .iter_mut()
+                .for_each(|term| term.role = TermRole::Optional);
             intent = Intent::Kit;
         }
         Self {
@@ -62,12 +70,13 @@ impl Question {
             names_subject: people.is_named,
             terms,
             words,
+            typed_words: list_word_texts(typed_text).map(|(text, _)| text).collect(),
             cues,
         }
     }
 
     pub fn is_yes_or_no(&self) -> bool {
-        self.cues.has_within(Cue::AsksYesOrNo, &(0..1))
+        intent::is_yes_or_no(&self.words, &self.cues)
     }
 
     /// Whether it says "on Wednesday" with no date, which may be any Wednesday.
@@ -79,28 +88,30 @@ impl Question {
             && self
                 .words
                 .iter()
-                .any(|word| word.text.parse() == Ok(weekday))
+                .any(|word| word.text.trim_end_matches('s').parse() == Ok(weekday))
+    }
+
+    /// Returns how many of `child_ids` the question is about.
+    pub fn count_children(&self, child_ids: &[Uuid]) -> usize {
+        let is_subject = |id: &&Uuid| self.subjects.contains(&Subject::Child(**id));
+        child_ids.iter().filter(is_subject).count()
     }
 
     pub fn has_word(&self, text: &str) -> bool {
         self.words.iter().any(|word| word.text == text)
     }
 
-    pub fn list_required_terms(&self) -> impl Iterator<Item = &Term> {
-        self.terms.iter().filter(|term| term.is_required)
+    pub fn has_topic(&self) -> bool {
+        self.terms.iter().any(Term::is_topical)
+    }
+
+    pub fn list_topical_terms(&self) -> impl Iterator<Item = &Term> {
+        self.terms.iter().filter(|term| term.is_topical())
     }
 }
 
 /// Returns `typed_text` with nicknames, abbreviations and typing mistakes replaced.
-fn normalise_text(typed_text: &str, household: &Household, letter_words: &[Word]) -> String {
-    let pairs = letter_words
-        .windows(2)
-        .map(|pair| format!("{} {}", pair[0].text, pair[1].text));
-    let household_words: BTreeSet<_> = letter_words
-        .iter()
-        .map(|word| word.text.clone())
-        .chain(pairs)
-        .collect();
+fn normalise_text(typed_text: &str, household: &Household, letter_words: &LetterWords) -> String {
     let mut text = String::new();
     let mut offset = 0;
     let mut words = split_words(typed_text).into_iter().peekable();
@@ -111,20 +122,18 @@ fn normalise_text(typed_text: &str, household: &Household, letter_words: &[Word]
             word.text.len() >= 3
                 && next.text.len() >= 3
                 && !is_table_word(&word)
-                && household_words.contains(&format!("{}{}", word.text, next.text))
+                && letter_words.contains(&format!("{}{}", word.text, next.text))
         };
         let second_half = words.next_if(is_second_half);
         let replacement = match (
             &second_half,
-            people::match_first_name(&word, household, &household_words),
+            people::match_first_name(&word, household, letter_words),
         ) {
             (Some(next), _) => format!("{}{}", word.text, next.text),
             (None, Some(name)) => name.to_owned(),
-            (None, None) => correct_word(
-                &word,
-                text.split_whitespace().last().unwrap_or_default(),
-                &household_words,
-            ),
+            (None, None) => {
+                letter_words.correct_word(&word, text.split_whitespace().last().unwrap_or_default())
+            }
         };
         text.push_str(&replacement);
         offset = second_half.unwrap_or(word).span.end;
@@ -132,7 +141,7 @@ fn normalise_text(typed_text: &str, household: &Household, letter_words: &[Word]
     text
 }
 
-fn list_household_words(knowledge: &Knowledge) -> Vec<Word> {
+fn collect_letter_words(knowledge: &Knowledge) -> LetterWords {
     let source_texts = knowledge
         .sources
         .iter()
@@ -143,9 +152,10 @@ fn list_household_words(knowledge: &Knowledge) -> Vec<Word> {
         .schools
         .iter()
         .map(|school| &school.name);
-    source_texts
-        .chain(titles)
-        .chain(school_names)
-        .flat_map(|text| split_words(text))
-        .collect()
+    LetterWords::new(
+        source_texts
+            .chain(titles)
+            .chain(school_names)
+            .map(String::as_str),
+    )
 }

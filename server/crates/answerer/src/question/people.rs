@@ -1,11 +1,11 @@
 //! Finds the children that a question names: by first name, year group, class, school or age.
 
-use std::{collections::BTreeSet, iter::successors};
+use std::iter::successors;
 
 use bookbag_extraction::{Child, Household, next_year_group, resolve_audience};
 use uuid::Uuid;
 
-use crate::language::{Word, WordClass, classify_word, is_table_word, split_words};
+use crate::language::{LetterWords, Word, WordClass, classify_word, is_table_word, split_words};
 
 /// No school career has more year groups than this.
 const MAX_YEAR_GROUP_COUNT: usize = 16;
@@ -30,12 +30,12 @@ pub struct People {
 pub fn match_first_name<'a>(
     word: &Word,
     household: &'a Household,
-    household_words: &BTreeSet<String>,
+    letter_words: &LetterWords,
 ) -> Option<&'a str> {
     let typed = word.text.strip_suffix('s').unwrap_or(&word.text);
     // "Liv" is inside Olivia, and "Lottie" inside Charlotte.
     let core = typed.trim_end_matches("ie").trim_end_matches('y');
-    let is_other_word = is_table_word(word) || household_words.contains(&word.text);
+    let is_other_word = is_table_word(word) || letter_words.contains(&word.text);
     let find_name = |is_match: &dyn Fn(&str) -> bool| {
         let mut names = household
             .children
@@ -76,7 +76,7 @@ pub fn find_people(text: &str, words: &[Word], household: &Household) -> People 
     };
     let by_name = find_children(&|word, child| has_word(&child.first_name, word));
     let by_class = find_children(&|word, child| {
-        !is_table_word(word)
+        classify_word(&word.stem) == WordClass::Distinctive
             && child
                 .class_name
                 .as_ref()

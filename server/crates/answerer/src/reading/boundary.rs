@@ -10,15 +10,29 @@ use super::{
 };
 use crate::language::{Cue, is_preparation};
 
+/// What is known of a whole letter before it is divided.
+pub struct Outline<'t> {
+    /// The theme of a letter on one subject.
+    pub title: Option<&'t Theme>,
+    /// Whether it has rows that each give an event.
+    pub has_diary: bool,
+    /// Whether its sentences give at most one event's date.
+    pub has_one_event: bool,
+}
+
 /// Returns the section that `line` continues, or `None` where it starts another.
 pub fn choose_section(
     line: &Line,
     sections: &[Section],
     current_index: usize,
-    title: Option<&Theme>,
+    outline: &Outline,
 ) -> Option<usize> {
+    let title = outline.title;
     let current = &sections[current_index];
     let statement = &line.statement;
+    if outline.has_diary && line.is_diary_entry() && (title.is_none() || current.is_dated()) {
+        return None;
+    }
     if !current.has_sentence {
         return Some(current_index);
     }
@@ -31,14 +45,20 @@ pub fn choose_section(
     {
         return Some(current_index);
     }
+    let follows_diary =
+        outline.has_diary && title.is_none() && line.starts_paragraph && !theme.terms.is_empty();
     let is_referred_to = |section: &Section| theme.refers_to(&section.theme);
     if let Some(index) = sections.iter().position(is_referred_to) {
         return Some(index);
     }
+    if follows_diary && !statement.cues.has_within(Cue::EventPrice, &(0..1)) {
+        return None;
+    }
     let main_index = title.map(|title| find_main_section(sections, title).unwrap_or(0));
     // After an aside on a meeting or a rehearsal, a letter on one subject returns to that subject.
-    let is_about_aside =
-        statement.is_follow_on() || !statement.times.is_empty() || statement.place_offset.is_some();
+    let is_about_aside = statement.is_follow_on()
+        || !statement.times.is_empty()
+        || statement.location_offset.is_some();
     if current
         .theme
         .occasions
@@ -62,6 +82,12 @@ pub fn choose_section(
         false
     } else if statement.cues.has(Cue::TopicShift) {
         true
+    } else if outline.has_one_event
+        && !line.is_row
+        && !statement.is_change()
+        && (!line.starts_paragraph || title.is_some() && !names_other_occasion)
+    {
+        false
     } else if line.starts_paragraph {
         main_index.is_none() && !statement.is_follow_on()
             || names_other_occasion
@@ -83,6 +109,26 @@ pub fn choose_section(
     }
 }
 
+/// Whether `statement` changes something that an earlier letter announced, and that `current` is not about.
+pub fn turns_to_earlier_topic(
+    statement: &Statement,
+    current: &Section,
+    title: Option<&Theme>,
+    earlier_sections: &[Section],
+) -> bool {
+    let theme = &statement.theme;
+    let is_new_subject = |earlier: &Section| {
+        (theme.names(&earlier.theme) || title.is_none() && theme.refers_to(&earlier.theme))
+            && current.theme.count_shared_terms(&earlier.theme) == 0
+            && title.is_none_or(|title| title.count_shared_terms(&earlier.theme) == 0)
+    };
+    current.has_sentence
+        && statement.is_change()
+        && !statement.is_follow_on()
+        && theme.count_shared_terms(&current.theme) == 0
+        && earlier_sections.iter().any(is_new_subject)
+}
+
 fn continues_with_date(line: &Line, current: &Section, title: Option<&Theme>) -> bool {
     let statement = &line.statement;
     let theme = &statement.theme;
@@ -99,12 +145,37 @@ fn continues_with_date(line: &Line, current: &Section, title: Option<&Theme>) ->
                 || has_facts && theme.count_shared_terms(&current.theme) == 0)
             || is_settled
             || statement.cues.has(Cue::TopicShift);
-        return theme.terms.is_empty() && !is_term_date(statement)
+        let is_introduced = !has_facts
+            && !is_settled
+            && title.is_some_and(|title| theme.refers_to(title))
+            && !current
+                .theme
+                .occasions
+                .iter()
+                .any(|occasion| is_preparation(occasion));
+        return is_introduced
+            || theme.terms.is_empty() && !is_term_date(statement)
             || theme.refers_to(&current.theme)
             || !is_apart && !is_other_occasion;
     }
     if is_other_occasion || is_term_date(statement) || current.statements.iter().any(is_term_date) {
         return false;
+    }
+    // A letter on one subject may give the reason for a change before the change itself.
+    if title.is_some() && statement.is_change() && !line.is_row && !statement.is_cancellation() {
+        return true;
+    }
+    let is_return = statement.cues.has(Cue::Ending)
+        && theme.occasions.is_empty()
+        && statement.cues.has(Cue::AsksTermStart);
+    let starts_series = current
+        .statements
+        .iter()
+        .all(|earlier| earlier.dates.is_empty())
+        && statement.weekdays.is_empty()
+        && (theme.refers_to(&current.theme) || theme.count_shared_terms(&current.theme) > 0);
+    if is_return && !line.is_row || starts_series {
+        return true;
     }
     let has_own_event = statement
         .items
@@ -126,10 +197,7 @@ fn continues_with_date(line: &Line, current: &Section, title: Option<&Theme>) ->
     let is_unnamed = theme.terms.is_empty()
         && !(line.is_row && line.starts_paragraph && !statement.audience.is_named);
     if line.is_row {
-        let starts_series = earlier_dates().next().is_none()
-            && statement.weekdays.is_empty()
-            && theme.count_shared_terms(&current.theme) > 0;
-        return is_unnamed || starts_series;
+        return is_unnamed;
     }
     let completes_move = current
         .statements

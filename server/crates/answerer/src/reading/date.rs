@@ -6,9 +6,11 @@ use bookbag_extraction::DateRange;
 use chrono::NaiveDate;
 use uuid::Uuid;
 
-use super::{keep_end, keep_start, list_surroundings};
+use super::{find_reason, keep_end, keep_start, list_surroundings};
 use crate::language::{Cue, Cues, Terms, find_dates_except_names};
 
+/// In bytes: "There will be no football club on" ends within it.
+const MAX_ABSENCE_LENGTH: usize = 40;
 const TERM_DATE_CUES: [Cue; 5] = [
     Cue::TermEnd,
     Cue::TermStart,
@@ -45,6 +47,19 @@ pub struct DateMention {
 }
 
 impl DateMention {
+    /// A date that its sentence does not spell out.
+    pub fn new(dates: DateRange, role: DateRole) -> Self {
+        Self {
+            dates,
+            role,
+            is_replacement: false,
+            is_relative: false,
+            child_ids: None,
+            offset: 0,
+            end_offset: 0,
+        }
+    }
+
     /// Whether something happens on it, as opposed to being due or called off.
     pub fn is_occurrence(&self) -> bool {
         !matches!(self.role, DateRole::Deadline | DateRole::Former)
@@ -82,17 +97,45 @@ pub fn read_dates(
 
     let surroundings = list_surroundings(found.iter().map(|date| &date.span), text);
     let is_change = cues.has_any(&[Cue::Changed, Cue::Cancelled]) && !cues.has(Cue::Conditional);
-    let replacement_index = surroundings
-        .iter()
-        .rposition(|(before, _)| is_change && introduces_new_date(cues, before));
+    let replacement_index = surroundings.iter().rposition(|(before, after)| {
+        is_change
+            && introduces_new_date(cues, before)
+            && !cues.has_within(Cue::Cancelled, &keep_start(after, " has been ".len() + 1))
+    });
+    // "It will be on 14 July, as the hall is booked on the 9th" moves it from the 9th.
+    let reason_index = find_reason(text, cues)
+        .filter(|_| found.len() == 2)
+        .and_then(|reason| {
+            let is_inside = |index: &usize| reason.contains(&found[*index].span.start);
+            (0..2)
+                .find(is_inside)
+                .filter(|index| !is_inside(&(1 - index)))
+        })
+        .filter(|_| {
+            !cues.has_any(&TERM_DATE_CUES)
+                && !cues.has_any(&[Cue::Deadline, Cue::Due, Cue::Cancelled])
+        });
+    let replacement_index = replacement_index.or(reason_index.map(|index| 1 - index));
     let mut mentions: Vec<DateMention> = Vec::new();
     for (index, (date, (before, after))) in found.iter().zip(&surroundings).enumerate() {
         let is_former = match replacement_index {
             Some(replacement) => {
                 index < replacement
+                    || Some(index) == reason_index
                     || index > replacement && cues.has_within(Cue::Former, &keep_end(before, 25))
             }
-            None => is_change && is_withdrawn(cues, before, after, found.len()),
+            None => {
+                is_change && is_withdrawn(cues, before, after, found.len())
+                    || cues.has_within(Cue::Absence, &(0..1))
+                        && before.len() <= MAX_ABSENCE_LENGTH
+                        && !cues.has_any(&[
+                            Cue::Closure,
+                            Cue::Need,
+                            Cue::Due,
+                            Cue::Paying,
+                            Cue::NoCharge,
+                        ])
+            }
         };
         // "Monday 3 and Tuesday 4 May" is a list, whose dates share a role.
         let previous_role = mentions
@@ -108,7 +151,7 @@ pub fn read_dates(
             _ if follows_break && cues.has_within(Cue::AsksTermStart, &keep_end(before, 20)) => {
                 DateRole::TermStart
             }
-            _ => classify_date(cues, before, after),
+            _ => classify_date(cues, &keep_last_clause(text, before), after),
         };
         mentions.push(DateMention {
             dates: date.value,
@@ -121,6 +164,15 @@ pub fn read_dates(
         });
     }
     mentions
+}
+
+/// "It falls in the holiday, so we will race on 13 February" does not date the holiday.
+pub fn keep_last_clause(text: &str, window: &Range<usize>) -> Range<usize> {
+    let separators = [", so ", ", and ", ", but ", "; "].iter();
+    let boundary = separators
+        .filter_map(|separator| text[window.clone()].rfind(separator))
+        .max();
+    window.start + boundary.unwrap_or(0)..window.end
 }
 
 fn introduces_new_date(cues: &Cues, before: &Range<usize>) -> bool {

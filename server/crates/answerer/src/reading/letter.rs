@@ -6,10 +6,10 @@ use bookbag_extraction::{ItemType, resolve_audience, split_sentences};
 
 use chrono::Datelike;
 
-use super::{DateMention, DateRole, Statement, theme::Theme};
+use super::{DateMention, DateRole, Statement, TimeRole, theme::Theme};
 use crate::{
     Item, Knowledge, Source,
-    language::{Cue, Terms, list_broader_terms, list_terms, split_words},
+    language::{Cue, Terms, TextTerms, split_words},
 };
 
 const MAX_HEADING_WORD_COUNT: usize = 9;
@@ -25,6 +25,22 @@ pub struct Line<'a> {
 impl Line<'_> {
     pub fn is_greeting(&self) -> bool {
         self.statement.cues.has_within(Cue::Greeting, &(0..1)) && self.has_no_facts()
+    }
+
+    /// Whether it is a diary's row that gives its own date and its own name.
+    pub fn is_diary_entry(&self) -> bool {
+        let statement = &self.statement;
+        let is_named = |date: &DateMention| {
+            let words = split_words(&statement.text[date.end_offset..]);
+            words
+                .iter()
+                .any(|word| word.text.len() > 2 && word.text.chars().all(char::is_alphabetic))
+        };
+        self.is_row
+            && !statement.text.ends_with('.')
+            && statement.dates.first().is_some_and(|date| {
+                date.offset <= "- ".len() && !date.is_relative && is_named(date)
+            })
     }
 
     pub fn is_heading(&self) -> bool {
@@ -123,7 +139,8 @@ pub fn read_lines<'a>(
             }
         }
     }
-    lines.retain(|line| !is_letter_date(line));
+    lines.retain(|line| !is_letter_date(line) && !is_mail_header(line));
+    while lines.len() > 1 && lines.pop_if(|line| is_signature(line)).is_some() {}
     for item in &knowledge.items {
         attach_item(item, &mut lines, household_stems);
     }
@@ -220,6 +237,21 @@ fn is_letter_date(line: &Line) -> bool {
         && statement.dates.first().is_some_and(is_past)
 }
 
+fn is_mail_header(line: &Line) -> bool {
+    let statement = &line.statement;
+    let mut labels = statement.cues.list_spans(Cue::MailHeader);
+    line.has_no_facts()
+        && labels.any(|span| span.start == 0 && statement.text[span.end..].starts_with(':'))
+}
+
+fn is_signature(line: &Line) -> bool {
+    let statement = &line.statement;
+    line.has_no_facts()
+        && !statement.is_sentence()
+        && !statement.text.ends_with('.')
+        && statement.cues.has(Cue::Signature)
+}
+
 /// Gives `item` to the statement that it was extracted from.
 fn attach_item<'a>(item: &'a Item, lines: &mut [Line<'a>], household_stems: &Terms) {
     let source_id = lines.first().map(|line| line.statement.source.id);
@@ -259,15 +291,7 @@ fn attach_item<'a>(item: &'a Item, lines: &mut [Line<'a>], household_stems: &Ter
         } else {
             DateRole::Deadline
         };
-        statement.dates.push(DateMention {
-            dates,
-            role,
-            is_replacement: false,
-            is_relative: false,
-            child_ids: None,
-            offset: 0,
-            end_offset: 0,
-        });
+        statement.dates.push(DateMention::new(dates, role));
     }
     if let Some(dates) = item.dates.filter(|_| item.edits.is_empty()) {
         let mut mentions = statement.dates.iter_mut();
@@ -279,13 +303,18 @@ fn attach_item<'a>(item: &'a Item, lines: &mut [Line<'a>], household_stems: &Ter
             date.dates = dates;
         }
     }
+    let is_request = !statement.amounts.is_empty()
+        || statement
+            .cues
+            .has_any(&[Cue::Paying, Cue::Paperwork, Cue::Kit, Cue::Due]);
+    let is_announcement = statement.cues.has(Cue::Beginning);
     let has_several_dates = statement.dates.len() > 1;
     for date in statement
         .dates
         .iter_mut()
         .filter(|date| Some(date.dates.start) == start_day)
     {
-        if item.is_cancellation() {
+        if item.is_cancellation() && statement.times.is_empty() && !date.is_term_date() {
             date.role = DateRole::Former;
         } else if item.proposal.is_some() && date.role != DateRole::Former {
             date.is_replacement = true;
@@ -293,19 +322,37 @@ fn attach_item<'a>(item: &'a Item, lines: &mut [Line<'a>], household_stems: &Ter
             date.child_ids
                 .get_or_insert_default()
                 .extend(&item.child_ids);
-        } else if item.item_type == ItemType::Deadline && date.role == DateRole::Event {
+        } else if item.item_type == ItemType::Deadline
+            && date.role == DateRole::Event
+            && (is_request || !is_announcement && !date.is_replacement)
+        {
             date.role = DateRole::Deadline;
+        }
+    }
+    if !statement.dates.is_empty()
+        && statement
+            .dates
+            .iter()
+            .all(|date| date.role == DateRole::Deadline)
+    {
+        for time in statement
+            .times
+            .iter_mut()
+            .filter(|time| time.role == TimeRole::End)
+        {
+            time.role = TimeRole::Deadline;
         }
     }
     adopt_audience(statement, item);
     if item.item_type == ItemType::Event {
         let words = split_words(&item.title);
-        let title = Theme::read(&words, household_stems);
+        let title_terms = TextTerms::find(&words);
+        let title = Theme::read(&words, &title_terms, household_stems);
         // "This is on Tuesday" takes its name from elsewhere in the letter, as extraction found it.
         if statement.theme.count_shared_terms(&title) == 0 && statement.theme.occasions.is_empty() {
             statement.theme.extend(&title);
-            statement.terms.extend(list_terms(&words));
-            statement.broader_terms.extend(list_broader_terms(&words));
+            statement.terms.extend(title_terms.own);
+            statement.broader_terms.extend(title_terms.broader);
         }
         statement.theme.add_title(&title);
     }

@@ -1,15 +1,19 @@
 //! Reads a household's sources and items into topics: everything that was said about one event or request.
 
 mod amount;
+mod audience;
 mod boundary;
+mod calendar;
 mod date;
 mod letter;
-mod place;
+mod location;
 mod plan;
 mod section;
+mod sharing;
 mod statement;
 mod theme;
 mod time;
+mod title;
 mod topic;
 
 pub use amount::AmountRole;
@@ -19,6 +23,8 @@ pub use time::TimeRole;
 pub use topic::{Topic, read_topics};
 
 use std::ops::Range;
+
+use crate::language::{Cue, Cues};
 
 const CLAUSE_SEPARATORS: [&str; 6] = [", ", "; ", " and ", " but ", " so ", " with "];
 
@@ -42,6 +48,13 @@ fn list_surroundings<'a>(
         surroundings[index + 1].0 = boundary.unwrap_or(gap.start)..gap.end;
     }
     surroundings
+}
+
+/// Returns the byte range of a sentence's first clause that gives a reason.
+fn find_reason(text: &str, cues: &Cues) -> Option<Range<usize>> {
+    let start = cues.list_spans(Cue::ReasonClause).next()?.start;
+    let length = text[start..].find([',', ';']);
+    Some(start..length.map_or(text.len(), |length| start + length))
 }
 
 /// Returns the last `byte_count` bytes of `window`.

@@ -44,6 +44,13 @@ pub fn read_item<'a>(
     };
     match (item.state, span) {
         (ItemState::Deleted, _) => Vec::new(),
+        // The letter's own sentences say what the notes repeat.
+        (_, None) if !source.text.is_empty() && item.edits.is_empty() => {
+            vec![describe(
+                &[Field::Schedule, Field::Amount, Field::Location],
+                item.updated_at,
+            )]
+        }
         (_, None) => vec![describe(&Field::ALL, item.updated_at)],
         (_, Some(_)) => item
             .edits

@@ -1,21 +1,24 @@
 //! Divides a letter into sections, one for each event or request, so that a price or a time is never
 //! taken from the event next to it.
 
+use std::rc::Rc;
+
 use bookbag_extraction::{Audience, resolve_audience};
 
 use super::{
     Statement,
-    boundary::choose_section,
+    audience::discount_passing_groups,
+    boundary::{Outline, choose_section, turns_to_earlier_topic},
+    calendar::revise_term_dates,
     letter::{Line, read_lines},
+    sharing::{join_loose_sections, share_closing_sentences},
     theme::Theme,
+    title::Title,
 };
 use crate::{
     Knowledge, Source,
     language::{Cue, Terms},
 };
-
-/// A letter with this many dated events is a newsletter, whatever its title.
-const NEWSLETTER_EVENT_COUNT: usize = 4;
 
 #[derive(Default)]
 pub struct Section<'a> {
@@ -76,6 +79,19 @@ impl<'a> Section<'a> {
         })
     }
 
+    /// Gives each statement the terms of its heading, and of the title of a letter on one subject.
+    fn add_context(&mut self, title: &Title<'a>) {
+        let subject = title.is_on_one_subject.then_some(&title.whole);
+        let context = subject
+            .into_iter()
+            .chain(&self.heading)
+            .flat_map(|statement| statement.terms.union(&statement.broader_terms));
+        let context_terms: Rc<Terms> = Rc::new(context.cloned().collect());
+        for statement in &mut self.statements {
+            statement.context_terms = Rc::clone(&context_terms);
+        }
+    }
+
     /// Gives each statement the terms that name the section.
     fn name_statements(&mut self) {
         let naming = || {
@@ -89,9 +105,10 @@ impl<'a> Section<'a> {
         let broader_name_terms: Terms = naming()
             .flat_map(|statement| statement.broader_terms.iter().cloned())
             .collect();
+        let (name_terms, broader_name_terms) = (Rc::new(name_terms), Rc::new(broader_name_terms));
         for statement in &mut self.statements {
-            statement.name_terms = name_terms.clone();
-            statement.broader_name_terms = broader_name_terms.clone();
+            statement.name_terms = Rc::clone(&name_terms);
+            statement.broader_name_terms = Rc::clone(&broader_name_terms);
         }
         for title in &self.titles {
             self.theme.extend(&title.theme);
@@ -127,89 +144,61 @@ impl<'a> Section<'a> {
     }
 }
 
+/// `earlier_sections` are those of the household's earlier letters.
 pub fn read_sections<'a>(
     source: &'a Source,
     knowledge: &'a Knowledge,
     household_stems: &Terms,
+    earlier_sections: &[Section],
 ) -> Vec<Section<'a>> {
     let mut lines = read_lines(source, knowledge, household_stems);
-    let subject = source.subject.as_deref().unwrap_or_default();
-    let leading_headings = lines
-        .iter()
-        .take_while(|line| line.is_heading())
-        .map(|line| line.statement.text.as_str());
-    let title_text = if subject.is_empty() {
-        leading_headings.collect::<Vec<_>>().join(" ")
-    } else {
-        subject.to_owned()
-    };
-    let read_title =
-        |text: &str| Statement::read(text.to_owned(), source, source.written_on, household_stems);
-    let title_parts: Vec<_> = title_text
-        .split(" and ")
-        .flat_map(|part| part.split([',', '&', '+']))
-        .map(read_title)
-        .collect();
-
-    let greeting = lines
-        .iter()
-        .find(|line| line.is_greeting())
-        .map(|line| line.statement.audience.clone());
-    let letter_audience = greeting
-        .filter(|audience| audience.is_named)
-        .unwrap_or_else(|| resolve_audience(&title_text, source.school_id, &knowledge.household));
-    let is_newsletter = lines
+    let event_count = lines
         .iter()
         .filter(|line| line.statement.is_dated_event())
-        .count()
-        >= NEWSLETTER_EVENT_COUNT;
-    let sole_title = match title_parts.as_slice() {
-        [title]
-            if !title.theme.occasions.is_empty()
-                || !title.cues.has(Cue::Newsletter)
-                    && !is_newsletter
-                    && !title.theme.terms.is_empty() =>
-        {
-            Some(title)
-        }
-        _ => None,
-    };
+        .count();
+    let title = Title::read(source, &lines, event_count, household_stems);
+    discount_passing_groups(&mut lines, &knowledge.household, &title.whole.text);
+    revise_term_dates(&mut lines, &title);
+    title.mark_updates(&mut lines);
 
-    if sole_title.is_some_and(|title| {
-        !title.theme.occasions.is_empty()
-            && !title
-                .cues
-                .has_any(&[Cue::Closure, Cue::HalfTerm, Cue::Holiday])
-    }) {
-        lines
-            .iter_mut()
-            .for_each(|line| line.statement.discount_closure());
-    }
-
-    let mut sections = divide_lines(lines, sole_title.map(|title| &title.theme));
-    for title in &title_parts {
-        let is_only_section = sections.len() == 1;
-        let main_index = find_main_section(&sections, &title.theme)
-            .or((is_only_section || sole_title.is_some()).then_some(0));
-        if let Some(section) = main_index.and_then(|index| sections.get_mut(index)) {
-            section.titles.push(title.clone());
-        }
-    }
-    for section in &mut sections {
-        let context = sole_title
-            .into_iter()
-            .chain(&section.heading)
-            .flat_map(|statement| statement.terms.union(&statement.broader_terms));
-        let context_terms: Terms = context.cloned().collect();
-        section.statements.iter_mut().for_each(|statement| {
-            statement
-                .context_terms
-                .extend(context_terms.iter().cloned())
+    let greeting = lines.iter().find(|line| line.is_greeting());
+    let letter_audience = greeting
+        .map(|line| line.statement.audience.clone())
+        .filter(|audience| audience.is_named)
+        .unwrap_or_else(|| {
+            resolve_audience(&title.whole.text, source.school_id, &knowledge.household)
         });
+    let outline = Outline {
+        title: title.get_subject_theme(),
+        has_diary: lines.iter().filter(|line| line.is_diary_entry()).count() > 1,
+        has_one_event: event_count <= 1 && !title.whole.cues.has(Cue::Newsletter),
+    };
+    let is_diary = title.whole.cues.has_any(&[Cue::Calendar, Cue::Newsletter]);
+    let mut sections = divide_lines(lines, &outline, earlier_sections);
+    if (title.is_on_one_subject || source.subject.is_none()) && !is_diary {
+        share_closing_sentences(&mut sections);
+    }
+    if let Some(theme) = outline.title {
+        join_loose_sections(&mut sections, theme);
+    }
+    attach_title(&mut sections, &title);
+    for section in &mut sections {
+        section.add_context(&title);
         section.name_statements();
         section.assign_audience(&letter_audience);
     }
     sections
+}
+
+/// Gives each part of `title` to the section that it names.
+fn attach_title<'a>(sections: &mut [Section<'a>], title: &Title<'a>) {
+    let default_index = (sections.len() == 1 || title.is_on_one_subject).then_some(0);
+    for part in &title.parts {
+        let index = find_main_section(sections, &part.theme).or(default_index);
+        if let Some(section) = index.and_then(|index| sections.get_mut(index)) {
+            section.titles.push(part.clone());
+        }
+    }
 }
 
 /// Returns the section that `title` names: the first dated one that shares a term, else the first that does.
@@ -222,8 +211,11 @@ pub fn find_main_section(sections: &[Section], title: &Theme) -> Option<usize> {
         .or_else(|| find(&is_named))
 }
 
-/// `title` is the theme of a letter on one subject.
-fn divide_lines<'a>(lines: Vec<Line<'a>>, title: Option<&Theme>) -> Vec<Section<'a>> {
+fn divide_lines<'a>(
+    lines: Vec<Line<'a>>,
+    outline: &Outline,
+    earlier_sections: &[Section],
+) -> Vec<Section<'a>> {
     let mut sections: Vec<Section> = Vec::new();
     let mut current_index: Option<usize> = None;
     let mut heading = None;
@@ -232,7 +224,15 @@ fn divide_lines<'a>(lines: Vec<Line<'a>>, title: Option<&Theme>) -> Vec<Section<
             heading = line.is_heading().then(|| line.statement.clone());
         }
         let index = current_index
-            .and_then(|index| choose_section(&line, &sections, index, title))
+            .and_then(|index| choose_section(&line, &sections, index, outline))
+            .filter(|index| {
+                !turns_to_earlier_topic(
+                    &line.statement,
+                    &sections[*index],
+                    outline.title,
+                    earlier_sections,
+                )
+            })
             .unwrap_or_else(|| {
                 let mut section = Section {
                     heading: heading.clone(),

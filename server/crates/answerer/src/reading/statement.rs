@@ -1,6 +1,6 @@
 //! One sentence of a source, or one plan item put into words, with the facts that it holds.
 
-use std::ops::Range;
+use std::{ops::Range, rc::Rc};
 
 use bookbag_extraction::Audience;
 use chrono::{DateTime, NaiveDate, Utc, Weekday};
@@ -10,13 +10,14 @@ use super::{
     DateMention, DateRole,
     amount::{AmountMention, read_amounts},
     date::read_dates,
-    place::{find_place, has_destination},
+    find_reason,
+    location::{find_location, has_destination},
     theme::Theme,
     time::{TimeMention, read_times},
 };
 use crate::{
     Item, ItemState, Source,
-    language::{Cue, Cues, Terms, Word, list_broader_terms, list_terms, split_words, stem_word},
+    language::{Cue, Cues, Terms, TextTerms, Word, split_words, stem_word},
     question::Term,
 };
 
@@ -42,6 +43,8 @@ pub struct Statement<'a> {
     /// The items that were extracted from it, or the one that it describes.
     pub items: Vec<&'a Item>,
     pub audience: Audience,
+    /// Whether its letter's title announces a change, and it may be that change.
+    pub is_in_update: bool,
 
     pub cues: Cues,
     pub dates: Vec<DateMention>,
@@ -49,16 +52,16 @@ pub struct Statement<'a> {
     pub weekdays: Vec<Weekday>,
     pub times: Vec<TimeMention>,
     pub amounts: Vec<AmountMention>,
-    pub place_offset: Option<usize>,
+    pub location_offset: Option<usize>,
 
     pub theme: Theme,
     pub terms: Terms,
     pub broader_terms: Terms,
     /// The terms of the headings and sentences that name its section's event.
-    pub name_terms: Terms,
-    pub broader_name_terms: Terms,
+    pub name_terms: Rc<Terms>,
+    pub broader_name_terms: Rc<Terms>,
     /// The terms of its letter's title and its list's heading.
-    pub context_terms: Terms,
+    pub context_terms: Rc<Terms>,
 }
 
 impl<'a> Statement<'a> {
@@ -68,15 +71,38 @@ impl<'a> Statement<'a> {
         reference_date: NaiveDate,
         household_stems: &Terms,
     ) -> Self {
-        let words = split_words(&text);
+        let mut words = split_words(&text);
         let cues = Cues::find(&words);
+        // The exams in "moved because of the exams" are not what the sentence is about.
+        let is_beside_change = |reason: &Range<usize>| {
+            let mut changes = cues
+                .list_spans(Cue::Changed)
+                .chain(cues.list_spans(Cue::Cancelled));
+            changes.any(|span| !reason.contains(&span.start))
+        };
+        if let Some(reason) = find_reason(&text, &cues).filter(is_beside_change) {
+            words.retain(|word| !reason.contains(&word.span.start));
+        }
         let dates = read_dates(&text, &cues, reference_date, household_stems);
+        // "Confession is on 14 March; the date of the Mass is to follow" does not date the Mass.
+        if let Some(clause) = find_unsettled_clause(&text, &cues)
+            .filter(|clause| dates.first().is_some_and(|date| date.offset < clause.start))
+        {
+            words.retain(|word| !clause.contains(&word.span.start));
+        }
         let weekdays = words
             .iter()
             .filter(|_| cues.has(Cue::Weekly))
             .filter_map(|word| word.text.trim_end_matches('s').parse().ok());
-        let broader_terms = &list_broader_terms(&words)
-            | &list_implied_terms(&words, &cues, !dates.is_empty(), household_stems);
+        let text_terms = TextTerms::find(&words);
+        let theme = Theme::read(&words, &text_terms, household_stems);
+        let mut broader_terms = text_terms.broader;
+        broader_terms.extend(list_implied_terms(
+            &words,
+            &cues,
+            !dates.is_empty(),
+            household_stems,
+        ));
         Self {
             source,
             stated_at: Recency {
@@ -87,16 +113,17 @@ impl<'a> Statement<'a> {
             span: None,
             items: Vec::new(),
             audience: Audience::default(),
+            is_in_update: false,
             weekdays: weekdays.collect(),
             times: read_times(&text, &cues, &dates),
             amounts: read_amounts(&text, &words, &cues),
-            place_offset: find_place(&text, &words, &cues),
-            theme: Theme::read(&words, household_stems),
-            terms: list_terms(&words),
+            location_offset: find_location(&text, &words, &cues, household_stems),
+            theme,
+            terms: text_terms.own,
             broader_terms,
-            name_terms: Terms::new(),
-            broader_name_terms: Terms::new(),
-            context_terms: Terms::new(),
+            name_terms: Rc::default(),
+            broader_name_terms: Rc::default(),
+            context_terms: Rc::default(),
             dates,
             cues,
             text,
@@ -161,28 +188,22 @@ impl<'a> Statement<'a> {
 
     pub fn is_cancellation(&self) -> bool {
         let has_cue = self.cues.has(Cue::Cancelled) && !self.cues.has(Cue::Conditional);
-        let is_extracted =
-            self.span.is_some() && self.items.iter().any(|item| item.is_cancellation());
-        (has_cue || is_extracted) && !self.dates.iter().any(|date| date.is_replacement)
+        // A sentence that gives a time is arranging the event, and not calling it off.
+        let is_extracted = self.span.is_some()
+            && self.times.is_empty()
+            && self.items.iter().any(|item| item.is_cancellation());
+        let is_absence =
+            self.cues.has_within(Cue::Absence, &(0..1)) && self.has_date(DateRole::Former);
+        (has_cue || is_extracted || is_absence)
+            && !self.dates.iter().any(DateMention::is_term_date)
+            && !self.dates.iter().any(|date| date.is_replacement)
     }
 
     pub fn is_change(&self) -> bool {
         self.cues.has_any(&[Cue::Changed, Cue::Cancelled]) && !self.cues.has(Cue::Conditional)
+            || self.is_in_update
+            || self.dates.iter().any(|date| date.is_replacement)
             || self.items.iter().any(|item| item.proposal.is_some())
-    }
-
-    /// In a letter about a club or an award, a "training day" or a closed venue does not close the school.
-    pub fn discount_closure(&mut self) {
-        let is_about_school = ["school", "inset", "pupil"]
-            .iter()
-            .any(|term| self.terms.contains(*term));
-        for date in self
-            .dates
-            .iter_mut()
-            .filter(|date| date.role == DateRole::Closure && !is_about_school)
-        {
-            date.role = DateRole::Event;
-        }
     }
 
     pub fn list_live_items(&self) -> impl Iterator<Item = &'a Item> {
@@ -191,6 +212,16 @@ impl<'a> Statement<'a> {
             .copied()
             .filter(|item| item.state != ItemState::Deleted)
     }
+}
+
+/// Returns the byte range of a last clause that says that something is not known yet.
+fn find_unsettled_clause(text: &str, cues: &Cues) -> Option<Range<usize>> {
+    let cue_start = cues.list_spans(Cue::Unsettled).next()?.start;
+    let start = [";", ", and ", ", but ", ", with "]
+        .iter()
+        .filter_map(|separator| text[..cue_start].rfind(separator))
+        .max()?;
+    Some(start..text.len())
 }
 
 /// Returns the terms that a sentence implies by its form, and not by any one word.
@@ -211,8 +242,12 @@ fn list_implied_terms(
     let implications = [
         (is_dated && has_destination(words, cues), "trip".to_owned()),
         (
-            cues.has(Cue::Clothing) && cues.has(Cue::Need),
+            cues.has(Cue::Clothing) && cues.has_any(&[Cue::Need, Cue::Kit]),
             stem_word("costume"),
+        ),
+        (
+            cues.has(Cue::Departure) && !cues.has(Cue::TermEnd),
+            "trip".to_owned(),
         ),
         (gives_role, "stage-role".to_owned()),
         (is_cast, stem_word("production")),

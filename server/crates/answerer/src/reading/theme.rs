@@ -1,8 +1,7 @@
 //! What a stretch of text is about, and whether two stretches are about the same thing.
 
 use crate::language::{
-    Terms, Word, WordClass, classify_word, find_concepts, is_activity, is_occasion, is_season,
-    list_broader_terms,
+    Terms, TextTerms, Word, WordClass, WordList, classify_word, is_activity, is_occasion, is_season,
 };
 
 #[derive(Debug, Clone, Default)]
@@ -20,7 +19,7 @@ pub struct Theme {
 
 impl Theme {
     /// `household_stems` are the names of children and schools, which are in letters on every topic.
-    pub fn read(words: &[Word], household_stems: &Terms) -> Self {
+    pub fn read(words: &[Word], text_terms: &TextTerms, household_stems: &Terms) -> Self {
         let is_distinctive = |word: &&Word| {
             classify_word(&word.stem) == WordClass::Distinctive
                 && !household_stems.contains(&word.stem)
@@ -31,13 +30,15 @@ impl Theme {
                 .filter(is_distinctive)
                 .map(|word| word.stem.clone())
                 .collect(),
-            broader_occasions: list_broader_terms(words)
-                .into_iter()
+            broader_occasions: text_terms
+                .broader
+                .iter()
                 .filter(|term| is_occasion(term))
+                .cloned()
                 .collect(),
             ..Self::default()
         };
-        let concepts = find_concepts(words);
+        let concepts = &text_terms.concepts;
         for (concept, range) in concepts.iter().filter(|(concept, _)| is_occasion(concept)) {
             let preceding = words[..range.start].last().filter(|word| {
                 is_distinctive(word) && word.span.end + 1 == words[range.start].span.start
@@ -49,7 +50,7 @@ impl Theme {
             theme.terms.insert(concept.clone());
         }
         for (index, pair) in words.windows(2).enumerate() {
-            let is_person = matches!(pair[0].text.as_str(), "mr" | "mrs" | "miss" | "ms" | "dr");
+            let is_person = WordList::Honorific.contains(&pair[0].text);
             let is_concept = concepts
                 .iter()
                 .any(|(concept, range)| is_occasion(concept) && range.contains(&(index + 1)));
@@ -96,6 +97,17 @@ impl Theme {
         (shares_name || self.shares_occasion(other)) && !self.has_other_qualifier(other)
     }
 
+    /// Whether this text has enough of the words of `other` to single it out.
+    pub fn names(&self, other: &Self) -> bool {
+        let shared_count = self
+            .terms
+            .intersection(&other.terms)
+            .filter(|term| !is_season(term))
+            .count();
+        (shared_count >= 2 || shared_count == 1 && other.terms.len() == 1)
+            && !self.has_other_qualifier(other)
+    }
+
     /// Whether this text names an occasion, and it is not the one that `other` is about.
     pub fn differs_from(&self, other: &Self) -> bool {
         !self.occasions.is_empty() && !self.refers_to(other)
@@ -118,11 +130,13 @@ impl Theme {
             || is_general_name(other, self)
     }
 
+    /// Whether this text qualifies its occasion ("the netball match") with a word that `other` lacks.
+    pub fn has_unmatched_qualifier(&self, other: &Self) -> bool {
+        !self.qualifiers.is_empty() && self.qualifiers.is_disjoint(&other.terms)
+    }
+
     fn has_other_qualifier(&self, other: &Self) -> bool {
-        let is_unmatched = |left: &Self, right: &Self| {
-            !left.qualifiers.is_empty() && left.qualifiers.is_disjoint(&right.terms)
-        };
-        is_unmatched(self, other) && is_unmatched(other, self)
+        self.has_unmatched_qualifier(other) && other.has_unmatched_qualifier(self)
     }
 }
 
@@ -132,7 +146,10 @@ mod tests {
     use crate::language::split_words;
 
     fn refers_to(text: &str, other_text: &str) -> bool {
-        let read = |text: &str| Theme::read(&split_words(text), &Terms::new());
+        let read = |text: &str| {
+            let words = split_words(text);
+            Theme::read(&words, &TextTerms::find(&words), &Terms::new())
+        };
         read(text).refers_to(&read(other_text))
     }
 

@@ -5,7 +5,7 @@ use bookbag_extraction::{TimeRange, find_times};
 use super::{DateMention, DateRole, keep_end, keep_start, list_surroundings};
 use crate::language::{Cue, Cues};
 
-const ROLE_CUES: [Cue; 4] = [Cue::Ending, Cue::Departure, Cue::Arrival, Cue::Beginning];
+const ROLE_CUES: [Cue; 4] = [Cue::Arrival, Cue::Beginning, Cue::Ending, Cue::Departure];
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum TimeRole {
@@ -22,6 +22,8 @@ pub enum TimeRole {
 pub struct TimeMention {
     pub times: TimeRange,
     pub role: TimeRole,
+    /// Whether a cue gives the role. Otherwise it is a start by default.
+    pub is_role_stated: bool,
     pub offset: usize,
 }
 
@@ -50,6 +52,7 @@ pub fn read_times(text: &str, cues: &Cues, dates: &[DateMention]) -> Vec<TimeMen
             TimeMention {
                 times: time.value,
                 role,
+                is_role_stated: role != TimeRole::Start || cue.is_some(),
                 offset: time.span.start,
             }
         });

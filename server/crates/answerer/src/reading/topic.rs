@@ -4,15 +4,18 @@ use chrono::{Datelike, TimeDelta};
 use uuid::Uuid;
 
 use super::{
-    DateRole, Statement,
+    DateMention, DateRole, Statement, TimeRole,
     plan::read_item,
     section::{Section, read_sections},
     theme::Theme,
+    time::TimeMention,
 };
 use crate::{Item, Knowledge};
 
 /// A letter that comes this long after the last word on a topic is about another occurrence.
 const MAX_SILENCE: TimeDelta = TimeDelta::days(200);
+
+const MAX_TIME_SHIFT: TimeDelta = TimeDelta::minutes(90);
 
 pub struct Topic<'a> {
     /// Oldest first.
@@ -32,17 +35,22 @@ struct LinkStrength {
 /// Returns the topics in the order in which they were first mentioned.
 pub fn read_topics(knowledge: &Knowledge) -> Vec<Topic<'_>> {
     let household_stems = knowledge.list_name_stems();
-    let letter_sections = knowledge
-        .sources
-        .iter()
-        .flat_map(|source| read_sections(source, knowledge, &household_stems));
+    let mut sources: Vec<_> = knowledge.sources.iter().collect();
+    sources.sort_by_key(|source| (source.received_at, source.id));
+    let mut sections = Vec::new();
+    for source in sources {
+        sections.extend(read_sections(
+            source,
+            knowledge,
+            &household_stems,
+            &sections,
+        ));
+    }
     let item_statements = knowledge
         .items
         .iter()
         .flat_map(|item| read_item(item, knowledge, &household_stems));
-    let mut sections: Vec<_> = letter_sections
-        .chain(item_statements.map(Section::from_statement))
-        .collect();
+    sections.extend(item_statements.map(Section::from_statement));
     sections.sort_by_key(|section| section.statements[0].stated_at);
 
     let mut topics: Vec<Topic> = Vec::new();
@@ -53,7 +61,13 @@ pub fn read_topics(knowledge: &Knowledge) -> Vec<Topic<'_>> {
             .filter_map(|topic| Some((rate_link(&section, topic)?, topic)));
         match candidates.max_by_key(|(strength, _)| *strength) {
             Some((_, topic)) => {
+                if topic.statements.last().is_some_and(|last| {
+                    last.is_change() && last.source.id == section.statements[0].source.id
+                }) {
+                    section.statements[0].is_in_update = true;
+                }
                 narrow_audience(&mut section, topic);
+                inherit_time_roles(&mut section, topic);
                 topic.theme.extend(&section.theme);
                 topic.statements.extend(section.statements);
             }
@@ -92,14 +106,22 @@ fn rate_link(section: &Section, topic: &Topic) -> Option<LinkStrength> {
             shared_term_count,
         });
     }
-    let is_same_source = first.source.id == last.source.id;
+    let is_same_source = first.source.id == topic.statements[0].source.id;
+    // The letter has already touched on the topic, as when it gives the reason for a change first.
+    let is_continued = first.source.id == last.source.id;
+    let cancels_other = || {
+        section.statements.iter().any(Statement::is_cancellation)
+            && section.theme.has_unmatched_qualifier(&topic.theme)
+    };
     if first.stated_at.instant - last.stated_at.instant > MAX_SILENCE
         || is_same_source
         || !pairs().any(|(later, earlier)| shares_audience(later, earlier))
     {
         return None;
     }
-    let refers_to_topic = section.theme.refers_to(&topic.theme);
+    let announces_change = section.statements.iter().any(Statement::is_change);
+    let refers_to_topic = section.theme.refers_to(&topic.theme)
+        || announces_change && section.theme.names(&topic.theme);
     let shares_date = pairs().any(|(later, earlier)| {
         later.dates.iter().any(|date| {
             earlier
@@ -111,11 +133,20 @@ fn rate_link(section: &Section, topic: &Topic) -> Option<LinkStrength> {
         })
     });
     let has_other_date = section.is_dated() && is_dated;
-    let is_change = section.statements.iter().any(|statement| {
-        statement.is_change()
-            && !statement.has_date(DateRole::Former)
-            && (statement.is_cancellation() || statement.is_dated_event())
-    });
+    let is_change = is_continued && last.is_change()
+        || section.statements.iter().any(|statement| {
+            statement.is_change()
+                && !statement.has_date(DateRole::Former)
+                && (statement.is_cancellation()
+                    || statement.is_dated_event()
+                    || statement.is_in_update)
+        });
+    let has_term_date = |statements: &[Statement]| {
+        let mut dates = statements.iter().flat_map(|statement| &statement.dates);
+        dates.next().is_some_and(DateMention::is_term_date)
+    };
+    // Many letters mention a holiday without being about it.
+    let is_same_kind = has_term_date(&section.statements) == has_term_date(&topic.statements);
     let is_linked = if shares_date {
         refers_to_topic
             || section.theme.occasions.is_empty()
@@ -126,7 +157,10 @@ fn rate_link(section: &Section, topic: &Topic) -> Option<LinkStrength> {
             || shared_term_count > 0
                 && (section.theme.occasions.is_empty() || topic.theme.occasions.is_empty())
     } else {
-        refers_to_topic && (!has_other_date || is_change)
+        refers_to_topic
+            && !cancels_other()
+            && (!has_other_date || is_change)
+            && (is_same_kind || is_change && !section.theme.occasions.is_empty())
     };
     is_linked.then_some(LinkStrength {
         shares_item: false,
@@ -150,6 +184,27 @@ fn narrow_audience(section: &mut Section, topic: &Topic) {
         .filter(|statement| !statement.audience.is_named)
     {
         statement.audience.child_ids.retain(is_concerned);
+    }
+}
+
+/// A later letter's "please be there for 10.10pm" replaces the earlier time that is nearest to it.
+fn inherit_time_roles(section: &mut Section, topic: &Topic) {
+    let earlier_times = || {
+        topic
+            .statements
+            .iter()
+            .flat_map(|statement| &statement.times)
+    };
+    let times = section
+        .statements
+        .iter_mut()
+        .flat_map(|statement| &mut statement.times);
+    for time in times.filter(|time| !time.is_role_stated) {
+        let get_shift = |earlier: &&TimeMention| (earlier.times.start - time.times.start).abs();
+        let nearest = earlier_times().min_by_key(get_shift).filter(|earlier| {
+            get_shift(earlier) <= MAX_TIME_SHIFT && earlier.role != TimeRole::Range
+        });
+        time.role = nearest.map_or(time.role, |earlier| earlier.role);
     }
 }
 

@@ -4,22 +4,27 @@ use std::cmp::Reverse;
 
 use super::{
     finding::{Finding, Note, Quote},
-    ranking::{Presence, find_presence},
+    matching::{Presence, find_presence},
     view::View,
 };
 use crate::{
-    question::{Intent, Question, Term},
+    question::{Intent, Question, Term, TermRole},
     reading::Statement,
 };
 
 /// How well a statement's fact fits the question (lower is better), and its byte offset.
 pub type Fit = Option<(usize, usize)>;
 
+/// A fit of this rank or worse is used only when there is no other.
+pub const FALLBACK_RANK: usize = 2;
+
 /// Returns the question's terms that name a part of the topic ("deposit", "passport"), and not the topic.
 pub fn list_details<'q>(question: &'q Question, view: &View) -> Vec<&'q Term> {
     question
-        .list_required_terms()
-        .filter(|term| find_presence(term, view) == Presence::Body)
+        .list_topical_terms()
+        .filter(|term| {
+            term.role != TermRole::Category && find_presence(term, view) == Presence::Body
+        })
         .collect()
 }
 
@@ -30,10 +35,26 @@ pub fn list_candidates<'a>(
     fit: &dyn Fn(&'a Statement<'a>) -> Fit,
 ) -> Vec<Quote<'a>> {
     let details = list_details(question, view);
+    let has_details = |statement: &Statement| match question.intent {
+        // "Can I put sesame in the dish?" is answered by "No sesame".
+        Intent::Detail | Intent::Kit if question.is_yes_or_no() => {
+            details.first().is_none_or(|term| statement.mentions(term))
+        }
+        _ => details.iter().all(|term| statement.mentions(term)),
+    };
+    // "What do I send for the lanterns" calls the topic by one of its parts, and asks about the whole.
+    let names_whole = matches!(question.intent, Intent::Kit | Intent::Deadline)
+        && !question.is_yes_or_no()
+        && details.len() == question.list_topical_terms().count()
+        && !view.statements.iter().any(|statement| {
+            has_details(statement) && fit(statement).is_some_and(|(rank, _)| rank < FALLBACK_RANK)
+        });
     let fitting = view
         .statements
         .iter()
-        .filter(|statement| details.iter().all(|term| statement.mentions(term)));
+        .filter(|statement| names_whole || has_details(statement));
+    // A new time or venue is often given more loosely than the first was.
+    let prefers_revision = matches!(question.intent, Intent::Time | Intent::Location);
     let mut candidates: Vec<_> = fitting
         .filter_map(|statement| {
             fit(statement).map(|(rank, offset)| (rank, Quote { statement, offset }))
@@ -58,6 +79,8 @@ pub fn list_candidates<'a>(
             .count()
             + usize::from(is_in_period);
         (
+            *rank >= FALLBACK_RANK,
+            Reverse((is_revision && prefers_revision).then_some(statement.stated_at)),
             *rank,
             Reverse((
                 is_revision.then_some(statement.stated_at),

@@ -5,9 +5,7 @@ use super::{
     view::View,
 };
 use crate::{
-    language::{
-        Cue, WordClass, classify_word, is_season, list_broader_terms, list_terms, split_words,
-    },
+    language::{Cue, TextTerms, WordClass, classify_word, is_season, split_words},
     question::Question,
     reading::{AmountRole, Statement},
 };
@@ -24,7 +22,7 @@ pub fn fit_amount(question: &Question, view: &View, statement: &Statement) -> Fi
     } else if cues.has(Cue::Total) {
         &[&[Total], &[Price]]
     } else if cues.has(Cue::AsksDebt)
-        && !question.list_required_terms().all(|term| {
+        && !question.list_topical_terms().all(|term| {
             term.is_in(&statement.name_terms) || term.is_in(&statement.broader_name_terms)
         })
     {
@@ -46,13 +44,16 @@ pub fn fit_amount(question: &Question, view: &View, statement: &Statement) -> Fi
 
 /// Whether the clause before `offset` prices something ("sweets are 50p") that is neither the topic nor in the question.
 fn is_price_of_extra(question: &Question, statement: &Statement, offset: usize) -> bool {
-    let words = split_words(
-        statement.text[..offset]
-            .rsplit([',', ';'])
-            .next()
-            .unwrap_or_default(),
-    );
-    let clause_terms = &list_terms(&words) | &list_broader_terms(&words);
+    let clause = statement.text[..offset].rsplit([',', ';']).next();
+    let mut words = split_words(clause.unwrap_or_default());
+    // "A free breakfast" names what is free after the word.
+    if let [free, thing, ..] = split_words(&statement.text[offset..]).as_slice()
+        && free.text == "free"
+        && classify_word(&thing.stem) == WordClass::Distinctive
+    {
+        words = vec![thing.clone()];
+    }
+    let clause_terms = TextTerms::find(&words).into_all();
     let names_topic = |term: &String| {
         statement.name_terms.contains(term)
             && classify_word(term) == WordClass::Distinctive
@@ -68,7 +69,5 @@ fn is_price_of_extra(question: &Question, statement: &Statement, offset: usize) 
         || clause_terms.iter().any(names_topic);
     !is_topic_price
         && !clause_terms.is_disjoint(&statement.theme.terms)
-        && !question
-            .list_required_terms()
-            .any(|term| term.is_in(&clause_terms))
+        && !question.terms.iter().any(|term| term.is_in(&clause_terms))
 }

@@ -3,16 +3,16 @@
 use chrono::NaiveDate;
 
 use super::{
-    candidate::{Fit, list_candidates, list_details, quote_best},
+    candidate::{FALLBACK_RANK, Fit, list_candidates, list_details, quote_best},
     cost::fit_amount,
     finding::{Finding, Note, Quote},
-    ranking::{Presence, find_presence},
+    matching::{Presence, find_presence},
     schedule,
     view::View,
 };
 use crate::{
-    language::Cue,
-    question::{Intent, Question},
+    language::{Cue, Word, split_words},
+    question::{Intent, Question, Term},
     reading::{Statement, TimeRole},
 };
 
@@ -44,7 +44,13 @@ pub fn find_fact<'a>(
             fit_amount(question, view, statement)
         }),
         Intent::PaymentMethod => quote_best(question, view, &find_cue(Cue::PaymentMethod)),
-        Intent::Place => quote_best(question, view, &|statement| fit_place(question, statement)),
+        Intent::Location => quote_best(question, view, &|statement| {
+            fit_location(question, statement)
+        }),
+        Intent::Admission => quote_best(question, view, &find_cue(Cue::Admission)),
+        Intent::Kit if question.is_yes_or_no() => {
+            confirm_kit(question, view).or_else(|| find_detail(question, view, today))
+        }
         Intent::Kit => find_kit(question, view),
         Intent::Reason => quote_best(question, view, &find_cue(Cue::Reason)),
         Intent::Person => quote_best(question, view, &|statement| {
@@ -52,7 +58,8 @@ pub fn find_fact<'a>(
         }),
         Intent::Count => quote_best(question, view, &|statement| {
             let quantity = find_cue(Cue::Quantity)(statement)
-                .filter(|_| mentions_extra_term(question, view, statement));
+                .filter(|_| mentions_extra_term(question, view, statement))
+                .or_else(|| fit_number(question, statement));
             quantity.or_else(|| {
                 find_cue(Cue::Limit)(statement).filter(|_| {
                     statement.amounts.is_empty() || mentions_extra_term(question, view, statement)
@@ -81,7 +88,7 @@ fn find_cancellation<'a>(question: &Question, view: &View<'a>) -> Option<Finding
         });
         let is_asked_about = view.find_full_cancellation().is_some()
             || question
-                .list_required_terms()
+                .list_topical_terms()
                 .any(|term| statement.mentions(term));
         is_asked_about && !is_other_session && details.iter().all(|term| statement.mentions(term))
     })?;
@@ -102,8 +109,8 @@ fn find_cancellation<'a>(question: &Question, view: &View<'a>) -> Option<Finding
     )
 }
 
-fn fit_place(question: &Question, statement: &Statement) -> Fit {
-    let offset = statement.place_offset?;
+fn fit_location(question: &Question, statement: &Statement) -> Fit {
+    let offset = statement.location_offset?;
     let asked_role = [Cue::Ending, Cue::Departure, Cue::Arrival]
         .into_iter()
         .find(|cue| question.cues.has(*cue));
@@ -129,7 +136,13 @@ fn fit_place(question: &Question, statement: &Statement) -> Fit {
                     .times
                     .iter()
                     .any(|time| time.role == TimeRole::Arrival);
-            (!is_aside || is_asked).then_some((usize::from(is_meeting_point), offset))
+            let is_hosting = statement.cues.has(Cue::Hosting)
+                || statement.is_dated_event()
+                || !statement.times.is_empty()
+                || !statement.text.ends_with('.')
+                || question.terms.iter().any(|term| statement.mentions(term));
+            (!is_aside && is_hosting || is_asked)
+                .then_some((if is_meeting_point { FALLBACK_RANK } else { 0 }, offset))
         }
     }
 }
@@ -143,6 +156,15 @@ fn find_request<'a>(question: &Question, view: &View<'a>) -> Option<Finding<'a>>
         let is_paperwork = question.cues.has(Cue::Paperwork) && statement.cues.has(Cue::Paperwork);
         (is_paperwork || mentions_extra_term(question, view, statement)).then_some((0, 0))
     })
+}
+
+/// Finds a number directly before the thing that is counted: "20 euros".
+fn fit_number(question: &Question, statement: &Statement) -> Fit {
+    let counted = question.terms.first()?;
+    let words = split_words(&statement.text);
+    let is_count =
+        |pair: &&[Word]| pair[0].text.parse::<u32>().is_ok() && pair[1].stem == counted.text;
+    Some((0, words.windows(2).find(is_count)?[0].span.start))
 }
 
 fn fit_contact(statement: &Statement) -> Fit {
@@ -167,13 +189,17 @@ fn find_kit<'a>(question: &Question, view: &View<'a>) -> Option<Finding<'a>> {
     let asks_clothing = question.cues.has(Cue::AsksClothing);
     let quotes = list_candidates(question, view, &|statement| {
         let cues = &statement.cues;
+        if cues.has(Cue::Unsettled) {
+            return None;
+        }
         let is_clothing = cues.has(Cue::Clothing);
         let is_kit = (cues.has(Cue::Kit) || cues.has(Cue::Need) && !cues.has(Cue::NeedToAct))
             && !cues.has(Cue::Paperwork);
         match (asks_clothing, is_clothing, is_kit) {
             (true, true, _) | (false, _, true) => Some((0, 0)),
             (false, true, false) => Some((1, 0)),
-            _ => (!details.is_empty()).then_some((2, 0)),
+            (false, false, false) if cues.has(Cue::KitItem) => Some((1, 0)),
+            _ => (details.first().is_some_and(|term| statement.mentions(term))).then_some((2, 0)),
         }
     });
     (!quotes.is_empty()).then(|| Finding::about_event(view, quotes))
@@ -191,14 +217,16 @@ fn find_detail<'a>(question: &Question, view: &View<'a>, today: NaiveDate) -> Op
         return None;
     }
     let quoted = quote_best(question, view, &|statement| {
-        let required_count = question.list_required_terms().count();
+        let topical_count = question.list_topical_terms().count();
         let has_all_terms = question
-            .list_required_terms()
+            .list_topical_terms()
             .all(|term| statement.mentions(term));
+        let has_every_term = question.terms.iter().all(|term| statement.mentions(term));
         let is_enough = if question.is_yes_or_no() {
-            required_count > 0 && statement.cues.has(Cue::Rule) && !statement.is_dated_event()
+            topical_count > 0 && statement.cues.has(Cue::Rule) && !statement.is_dated_event()
+                || topical_count > 1 && has_every_term
         } else {
-            required_count > 1
+            topical_count > 1
         };
         (mentions_extra_term(question, view, statement) || has_all_terms && is_enough)
             .then_some((0, 0))
@@ -211,9 +239,25 @@ fn find_detail<'a>(question: &Question, view: &View<'a>, today: NaiveDate) -> Op
     });
     quoted.or_else(|| {
         schedule::find_date(question, view, today).filter(|_| {
-            is_all_name && (question.is_yes_or_no() || question.cues.has(Cue::AsksOverview))
+            is_all_name
+                && question
+                    .cues
+                    .has_any(&[Cue::AsksOccurrence, Cue::AsksOverview])
         })
     })
+}
+
+/// Answers "do we need tickets?" from the sentence about tickets, and "does she need anything?" from the kit list.
+fn confirm_kit<'a>(question: &Question, view: &View<'a>) -> Option<Finding<'a>> {
+    let is_covered =
+        |term: &Term| find_presence(term, view) > Presence::Absent || term.is_general();
+    let asks_in_general = question.terms.iter().all(is_covered)
+        || question.period.is_some()
+        || question.cues.has(Cue::AsksClothing);
+    quote_best(question, view, &|statement| {
+        mentions_extra_term(question, view, statement).then_some((0, 0))
+    })
+    .or_else(|| find_kit(question, view).filter(|_| asks_in_general))
 }
 
 /// Whether `statement` has a term of the question that the topic's name lacks.

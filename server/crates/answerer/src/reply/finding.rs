@@ -51,7 +51,7 @@ impl Quote<'_> {
         }
     }
 
-    /// Whether its fact differs from that of `earlier`. A place or a kit list is judged by the sentence's own word.
+    /// Whether its fact differs from that of `earlier`. A location or a kit list is judged by the sentence's own word.
     pub fn supersedes(&self, earlier: &Self) -> bool {
         let get_value = |quote: &Quote| {
             let amount = quote
@@ -127,6 +127,10 @@ impl<'a> Finding<'a> {
                 .iter()
                 .flat_map(|occurrence| [occurrence.statement, occurrence.origin]),
         );
+        let is_closure = view
+            .occurrence
+            .is_some_and(|occurrence| occurrence.statement.has_date(DateRole::Closure));
+        finding.notes.extend(is_closure.then_some(Note::NoSchool));
         finding.add_state(current_item.or(title_item));
         finding
     }

@@ -10,8 +10,8 @@ use super::{
 use crate::{
     Citation, Draft, Item, ItemState, Knowledge,
     format::{format_amount, format_dates, format_times},
-    language::{WordClass, classify_word, list_terms, split_words},
-    question::{Question, Subject},
+    language::{TextTerms, WordClass, classify_word, split_words},
+    question::Question,
     reading::{AmountRole, Statement, Topic},
 };
 
@@ -41,12 +41,7 @@ impl Entry<'_> {
 /// Returns the items of the question's children that are still to happen or to be done, in date order.
 pub fn list_open_entries<'a>(question: &Question, topics: &'a [Topic<'a>]) -> Vec<Entry<'a>> {
     let is_listed = |item: &&Item| {
-        item.is_open()
-            && !item.is_cancellation()
-            && item
-                .child_ids
-                .iter()
-                .any(|id| question.subjects.contains(&Subject::Child(*id)))
+        item.is_open() && !item.is_cancellation() && question.count_children(&item.child_ids) > 0
     };
     let mut entries: Vec<Entry> = Vec::new();
     for topic in topics {
@@ -117,9 +112,10 @@ fn find_unnamed_event<'a>(
             .list_live_items()
             .map(move |item| (statement, item))
     });
-    let title_terms = list_terms(&split_words(&item.title));
+    let title_terms = TextTerms::find(&split_words(&item.title)).own;
     let is_unnamed = |event: &Item| {
-        !list_terms(&split_words(&event.title))
+        !TextTerms::find(&split_words(&event.title))
+            .own
             .iter()
             .any(|term| title_terms.contains(term) && classify_word(term) == WordClass::Distinctive)
     };

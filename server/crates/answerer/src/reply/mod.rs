@@ -6,10 +6,12 @@ mod cost;
 mod fact;
 mod finding;
 mod listing;
+mod matching;
 mod payments;
 mod ranking;
 mod schedule;
 mod term_dates;
+mod title;
 mod view;
 mod wording;
 
@@ -24,20 +26,29 @@ use crate::{
 const DEFAULT_AGENDA_DAY_COUNT: u64 = 15;
 
 pub fn draft_reply(question: &Question, topics: &[Topic], knowledge: &Knowledge) -> Option<Draft> {
+    draft_by_intent(question, topics, knowledge).or_else(|| {
+        let finding = title::find_titled_item(question, topics, knowledge.today)?;
+        wording::word_findings(&[finding], knowledge)
+    })
+}
+
+fn draft_by_intent(question: &Question, topics: &[Topic], knowledge: &Knowledge) -> Option<Draft> {
+    if question.cues.has(Cue::AsksOpinion) {
+        return None;
+    }
     if let Some(request) = term_dates::Request::parse(question) {
         return wording::word_findings(
             &request.find_answers(question, topics, knowledge.today),
             knowledge,
         );
     }
-    let has_topic = question.list_required_terms().next().is_some();
     let answer_topic = || {
         wording::word_findings(
             &ranking::find_answers(question, topics, knowledge.today),
             knowledge,
         )
     };
-    if has_topic {
+    if question.has_topic() {
         return answer_topic();
     }
 
@@ -51,8 +62,11 @@ pub fn draft_reply(question: &Question, topics: &[Topic], knowledge: &Knowledge)
             .has_any(&[Cue::AsksExistence, Cue::AsksExplanation]);
     let is_open_ended =
         (question.terms.is_empty() || asks_for_any) && !question.cues.has(Cue::AsksDate);
-    let is_listing =
-        question.period.is_some() || is_open_ended && question.cues.has(Cue::AsksAgenda);
+    let has_other_subject = question.intent == Intent::Detail
+        && !question.cues.has(Cue::AsksAgenda)
+        && question.terms.iter().any(|term| term.is_general());
+    let is_listing = question.period.is_some() && !has_other_subject
+        || is_open_ended && question.cues.has(Cue::AsksAgenda);
     match question.intent {
         Intent::Cost if question.terms.is_empty() || question.cues.has(Cue::AsksDebt) => {
             payments::list_payments(question, topics, knowledge).or_else(answer_topic)

@@ -8,26 +8,28 @@ use super::{
     listing::{Entry, list_open_entries, word_list},
 };
 use crate::{
-    Draft, Knowledge,
+    Draft, Item, Knowledge,
     format::format_amount,
-    question::{Question, Subject},
+    question::Question,
     reading::{AmountRole, DateRole, Topic},
 };
 
-/// An unticked payment, or a letter about arrears, that is older than this is taken to be settled.
-const MAX_OVERDUE: Days = Days::new(30);
+/// A letter about arrears that is older than this is taken to be settled.
+const MAX_ARREARS_AGE: Days = Days::new(30);
+const PLAN_DIFFERENCE_NOTE: &str =
+    " “To pay” in your plan differs: it adds up only the items that you can tick off, once each.";
 
 pub fn list_payments(
     question: &Question,
     topics: &[Topic],
     knowledge: &Knowledge,
 ) -> Option<Draft> {
-    let earliest_day = knowledge.today - MAX_OVERDUE;
+    let earliest_day = knowledge.today - MAX_ARREARS_AGE;
     let is_payable = |Entry { item, .. }: &Entry| match (question.period, item.dates) {
         _ if item.amount_pence.is_none_or(|pence| pence == 0) || item.has_open_proposal => false,
         (Some(period), dates) => dates.is_some_and(|dates| period.overlaps(dates)),
         (None, Some(dates)) if item.item_type == ItemType::Event => dates.start >= knowledge.today,
-        (None, dates) => dates.is_none_or(|dates| dates.start >= earliest_day),
+        (None, _) => true,
     };
     let entries: Vec<_> = list_open_entries(question, topics)
         .into_iter()
@@ -52,14 +54,7 @@ pub fn list_payments(
             }
         });
 
-    let count_children = |entry: &Entry| {
-        entry
-            .item
-            .child_ids
-            .iter()
-            .filter(|id| question.subjects.contains(&Subject::Child(**id)))
-            .count() as i64
-    };
+    let count_children = |entry: &Entry| question.count_children(&entry.item.child_ids) as i64;
     let total: i64 = entries
         .iter()
         .map(|entry| count_children(entry) * i64::from(entry.get_amount_pence().unwrap_or(0)))
@@ -76,6 +71,24 @@ pub fn list_payments(
         draft
             .summary
             .push_str(&format!("\nThat's {} in all{basis}.", format_amount(total)));
+        if question.period.is_none() && total != sum_plan_payments(question, knowledge) {
+            draft.summary.push_str(PLAN_DIFFERENCE_NOTE);
+        }
     }
     Some(draft)
+}
+
+/// Returns the app's "To pay" figure, in pence: each open deadline and to-do counts once, and no event counts.
+fn sum_plan_payments(question: &Question, knowledge: &Knowledge) -> i64 {
+    let is_counted = |item: &&Item| {
+        item.item_type != ItemType::Event
+            && item.is_open()
+            && item.proposal.is_none()
+            && question.count_children(&item.child_ids) > 0
+    };
+    let items = knowledge.items.iter().filter(is_counted);
+    items
+        .filter_map(|item| item.amount_pence)
+        .map(i64::from)
+        .sum()
 }

@@ -13,6 +13,7 @@ use crate::{
     reading::{DateMention, DateRole, Statement, TimeRole},
 };
 
+const MAX_CHANGE_COUNT: usize = 3;
 const SCHOOL_HOURS: &str = "school-hours";
 
 pub fn find_date<'a>(
@@ -21,6 +22,13 @@ pub fn find_date<'a>(
     today: NaiveDate,
 ) -> Option<Finding<'a>> {
     let cues = &question.cues;
+    if cues.has(Cue::AsksLastSession) {
+        return quote_best(question, view, &|statement| {
+            let has_range = statement.dates.iter().any(|date| date.dates.end.is_some());
+            let is_last = has_range || statement.cues.has(Cue::LastSession);
+            (is_last && statement.has_date(DateRole::Event)).then_some((0, 0))
+        });
+    }
     if question.intent == Intent::Date && cues.has(Cue::Ending) {
         let has_last_day = view
             .occurrence
@@ -46,8 +54,11 @@ pub fn find_date<'a>(
     }
     // "Order photographs by Friday" does not say when the photographs are taken.
     let may_mean_deadline = cues.has(Cue::AsksKit)
-        || !question.terms.iter().any(|term| is_occasion(&term.text))
-        || !list_details(question, view).is_empty();
+        || !cues.has(Cue::Arrival)
+            && (!question.terms.iter().any(|term| is_occasion(&term.text))
+                || list_details(question, view)
+                    .iter()
+                    .any(|term| !is_occasion(&term.text)));
     let find_deadline = || find_deadline(question, view, today).filter(|_| may_mean_deadline);
     let is_errand = cues.has(Cue::AsksKit)
         && view.statements.iter().any(|statement| {
@@ -71,9 +82,9 @@ fn find_occurrence<'a>(
         let fit_kit = |statement: &Statement| {
             (statement.dates.is_empty()
                 && view.occurrence.is_some()
-                && statement.cues.has(Cue::Clothing)
-                && question.terms.len() > 1)
-                .then_some((1, 0))
+                && (statement.cues.has(Cue::Clothing) && question.terms.len() > 1
+                    || statement.cues.has(Cue::SameDay)))
+            .then_some((1, 0))
         };
         let quote = *list_candidates(question, view, &|statement| {
             fit(statement).or(fit_kit(statement))
@@ -101,8 +112,9 @@ fn find_occurrence<'a>(
             date.is_occurrence() && date.dates.start > occurrence.dates.start.max(today)
         };
         let is_same_letter = statement.stated_at == occurrence.statement.stated_at;
-        let is_later_change =
-            statement.stated_at > occurrence.statement.stated_at && statement.is_change();
+        let is_later_change = statement.stated_at > occurrence.origin.stated_at
+            && statement.stated_at >= occurrence.statement.stated_at
+            && statement.is_change();
         !std::ptr::eq(**statement, occurrence.statement)
             && (is_later_change
                 || !statement.weekdays.is_empty()
@@ -111,7 +123,13 @@ fn find_occurrence<'a>(
     quotes.extend(
         view.statements
             .iter()
-            .rfind(is_further)
+            .filter(is_further)
+            .rev()
+            .take(if question.intent == Intent::Status {
+                MAX_CHANGE_COUNT
+            } else {
+                1
+            })
             .map(|statement| Quote {
                 statement,
                 offset: 0,
@@ -125,7 +143,9 @@ fn find_last_day<'a>(question: &Question, view: &View<'a>) -> Option<Finding<'a>
     quote_best(question, view, &|statement| {
         let ending = statement.cues.list_spans(Cue::Ending).next()?;
         view.list_dates(statement)
-            .find(|date| date.is_occurrence() && date.offset > ending.start)
+            .find(|date| {
+                date.is_occurrence() && (date.offset > ending.start || statement.dates.len() == 1)
+            })
             .map(|date| (0, date.offset))
     })
 }
@@ -135,10 +155,22 @@ pub fn find_deadline<'a>(
     view: &View<'a>,
     today: NaiveDate,
 ) -> Option<Finding<'a>> {
+    // The topic is a thing to hand in, so its new date is a new deadline.
+    let is_only_request = !question.cues.has(Cue::Paying)
+        && view
+            .statements
+            .iter()
+            .all(|statement| !statement.has_date(DateRole::Event) || statement.is_change());
+    // A collection or an appeal is no occasion, so its one date is the day to hand things in.
+    let is_errand = !question.cues.has_any(&[Cue::Paying, Cue::Paperwork])
+        && !view.names_occasion()
+        && view.list_all_dates().count() == 1;
     let find_due_date = |statement: &'a Statement<'a>| {
         let is_request = statement.cues.has_any(&[Cue::Paperwork, Cue::Due])
+            || statement.is_change() && is_only_request
+            || is_errand
             || question.terms.iter().any(|term| {
-                !term.is_required && statement.mentions(term) && !term.is_in(&statement.name_terms)
+                !term.is_topical() && statement.mentions(term) && !term.is_in(&statement.name_terms)
             });
         let dates = view.list_dates(statement).filter(|date| {
             date.role == DateRole::Deadline
@@ -164,7 +196,10 @@ pub fn find_deadline<'a>(
         let date = find_due_date(statement)?;
         let rank = rank_request(question, statement)?;
         Some((
-            2 * rank + usize::from(date.last_day() < today || date.role != DateRole::Deadline),
+            2 * rank
+                + usize::from(
+                    date.last_day() < today || date.role != DateRole::Deadline && !is_only_request,
+                ),
             date.offset,
         ))
     });
@@ -216,7 +251,7 @@ fn rank_request(question: &Question, statement: &Statement) -> Option<usize> {
 
 pub fn find_time<'a>(question: &Question, view: &View<'a>) -> Option<Finding<'a>> {
     // The time at which term ends is not the time of an event that the same sentence mentions.
-    let names_event = question.list_required_terms().next().is_some();
+    let names_event = question.has_topic();
     // The usual school day is not a last day's early finish, and neither is a disco's end.
     let is_dated = view.list_all_dates().next().is_some();
     let is_school_day = view.list_all_dates().any(|(_, date)| date.is_term_date())

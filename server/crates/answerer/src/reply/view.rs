@@ -5,7 +5,7 @@ use chrono::{Datelike, NaiveDate};
 
 use crate::{
     Item,
-    language::Cue,
+    language::{Cue, is_occasion},
     question::{Period, Subject},
     reading::{DateMention, DateRole, Statement, Topic},
 };
@@ -95,6 +95,15 @@ impl<'a> View<'a> {
         items.collect::<Vec<_>>().into_iter()
     }
 
+    /// Whether it is named as a kind of occasion, such as a trip or a disco.
+    pub fn names_occasion(&self) -> bool {
+        let mut name_terms = self
+            .statements
+            .iter()
+            .flat_map(|statement| statement.name_terms.iter());
+        name_terms.any(|term| is_occasion(term))
+    }
+
     pub fn is_weekly(&self) -> bool {
         self.statements
             .iter()
@@ -169,6 +178,7 @@ impl<'a> View<'a> {
                             && !cancellation.is_follow_on())
             }) && cancellation.items.is_empty();
             has_event
+                && !cancellation.cues.has_within(Cue::Absence, &(0..1))
                 && !self.is_weekly()
                 && (cancellation.dates.is_empty() && !is_aside
                     || cancellation.dates.iter().any(is_occurrence_day))
@@ -182,7 +192,10 @@ impl<'a> View<'a> {
             if date.role == DateRole::Former {
                 former_days.push(date.dates.start);
             }
-            if !date.is_occurrence() {
+            // "Coming home today", in an older letter, dates no event.
+            let is_passing_remark =
+                date.is_relative && statement.items.is_empty() && date.last_day() < today;
+            if !date.is_occurrence() || is_passing_remark {
                 continue;
             }
             let stated = Occurrence {
@@ -213,13 +226,15 @@ impl<'a> View<'a> {
                 });
             } else if (earlier.dates.start..=earlier_end).contains(&date.dates.start)
                 && !is_plan_change
-                && !date.is_replacement
+                && (!date.is_replacement || statement.cues.has(Cue::Ending))
             {
                 continue;
             } else if is_plan_change
                 || date.is_replacement
                 || former_days.contains(&earlier.dates.start)
-                || is_later_word && statement.is_change()
+                || statement.stated_at > earlier.origin.stated_at
+                    && statement.is_change()
+                    && !date.is_relative
             {
                 current = Some(Occurrence {
                     is_moved: date.dates != earlier.dates,

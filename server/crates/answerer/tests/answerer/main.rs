@@ -1,9 +1,14 @@
 //! Tests of the public functions, on letters that go through extraction.
 
 mod answers;
+mod changes;
 mod check;
+mod layout;
+mod payments;
 mod robustness;
 mod term_dates;
+mod terms;
+mod yes_or_no;
 
 use bookbag_answerer::{
     Evidence, Item, ItemState, Knowledge, Source, answer_question, join_answer_text,
@@ -53,10 +58,15 @@ fn build_knowledge(letters: &[&str]) -> Knowledge {
     knowledge
 }
 
+/// A first line of the form "Subject: …" is the letter's subject.
 fn add_letter(knowledge: &mut Knowledge, text: &str, received_at: DateTime<Utc>) {
+    let header = text
+        .strip_prefix("Subject: ")
+        .and_then(|rest| rest.split_once('\n'));
+    let (subject, text) = header.map_or((None, text), |(subject, body)| (Some(subject), body));
     let source = Source {
         id: Uuid::new_v4(),
-        subject: None,
+        subject: subject.map(str::to_owned),
         text: text.to_owned(),
         school_id: None,
         written_on: received_at.date_naive(),
@@ -64,7 +74,7 @@ fn add_letter(knowledge: &mut Knowledge, text: &str, received_at: DateTime<Utc>)
     };
     let letter = Letter {
         kind: LetterKind::Email,
-        subject: None,
+        subject,
         text,
         received_at,
         original_sender: None,

@@ -70,3 +70,22 @@ fn holiday_activity_is_not_a_term_date() {
         assert_refusal(&[letter], "When does term end?");
     }
 }
+
+#[test]
+fn plain_verb_in_a_letter_of_term_dates_ends_a_term() {
+    assert_answer(
+        &["Subject: Term dates\nWe finish on Friday 18 December."],
+        "when do they break up",
+        "Last day of school, Friday 18 December",
+    );
+}
+
+#[test]
+fn return_from_a_trip_does_not_start_a_term() {
+    assert_refusal(
+        &[
+            "Subject: Normandy trip\nWe leave on Monday 9 November. We return on Friday 13 November.",
+        ],
+        "when does term start",
+    );
+}

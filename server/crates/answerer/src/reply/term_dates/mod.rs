@@ -1,21 +1,23 @@
 //! Answers questions about term dates, and about whether school is open on a day.
 
-use bookbag_extraction::DateRange;
+mod entry;
+mod opening;
+
 use chrono::{Datelike, Month, NaiveDate};
 
-use super::{
-    finding::{Finding, Note, Quote, Timing},
-    view::View,
+use self::{
+    entry::{Entry, MAX_HOLIDAY_DAY_COUNT, find_return, list_entries},
+    opening::{find_opening, find_reopening},
 };
+use super::finding::{Finding, Note, Quote, Timing};
 use crate::{
     language::{Cue, stem_word},
     question::{Intent, Period, Question, Subject},
-    reading::{DateMention, DateRole, Statement, TimeRole, Topic},
+    reading::{DateRole, Statement, TimeRole, Topic},
 };
 
 /// Two letters whose dates are this close describe the same break.
 const SAME_BREAK_DAY_COUNT: i64 = 10;
-const MAX_HOLIDAY_DAY_COUNT: i64 = 65;
 
 /// A season's months for: the end of its term, the start of its term, and its half term.
 const SEASON_MONTHS: [(&str, [&[u32]; 3]); 9] = [
@@ -41,12 +43,6 @@ pub enum Request {
     IsOpen(Period),
 }
 
-struct Entry<'a> {
-    view: View<'a>,
-    statement: &'a Statement<'a>,
-    date: &'a DateMention,
-}
-
 impl Request {
     /// Returns `None` for a question about anything else, such as "the last day of swimming".
     pub fn parse(question: &Question) -> Option<Self> {
@@ -68,7 +64,7 @@ impl Request {
         ) && !cues.has_any(&[Cue::Paying, Cue::Paperwork, Cue::Due]);
         if !asks_when
             || !question
-                .list_required_terms()
+                .list_topical_terms()
                 .all(|term| is_calendar_term(&term.text))
         {
             return None;
@@ -236,7 +232,15 @@ impl Request {
             .iter()
             .find_map(|word| word.text.parse::<Month>().ok())
         {
-            return Some(vec![month.number_from_month()]);
+            let number = month.number_from_month();
+            // The October half term may end in November.
+            let spills_over = self == Self::TermStart && question.cues.has(Cue::HalfTerm);
+            return Some(
+                [number]
+                    .into_iter()
+                    .chain(spills_over.then_some(number % 12 + 1))
+                    .collect(),
+            );
         }
         let has_term = |season: &str| {
             question
@@ -257,135 +261,4 @@ impl Request {
             _ => end.to_vec(),
         })
     }
-}
-
-impl<'a> Entry<'a> {
-    fn build_finding(&self, quotes: Vec<Quote<'a>>) -> Finding<'a> {
-        let title = match self.date.role {
-            DateRole::TermEnd => "Last day of school",
-            DateRole::TermStart => "Back to school",
-            DateRole::HalfTerm => "Half term",
-            DateRole::Holiday => "Holiday",
-            _ => "No school",
-        };
-        let finding = Finding::about_date(&self.view, Timing::On(self.date.dates), quotes);
-        Finding {
-            title: Some(title),
-            supports: vec![self.statement],
-            ..finding
-        }
-    }
-
-    fn quote(&self) -> Quote<'a> {
-        Quote {
-            statement: self.statement,
-            offset: self.date.offset,
-        }
-    }
-}
-
-fn list_entries<'a>(
-    topics: &'a [Topic<'a>],
-    subject: &'a Subject,
-    today: NaiveDate,
-) -> Vec<Entry<'a>> {
-    let views = topics
-        .iter()
-        .filter_map(|topic| View::new(topic, subject, today));
-    let entries = views.flat_map(|view| {
-        let is_superseded = |date: &DateMention| {
-            view.occurrence.is_some_and(|occurrence| {
-                occurrence.is_moved && occurrence.dates.start != date.dates.start
-            })
-        };
-        let dates = view
-            .list_all_dates()
-            .filter(|(_, date)| date.is_term_date() && !is_superseded(date));
-        dates
-            .map(|(statement, date)| Entry {
-                view: view.clone(),
-                statement,
-                date,
-            })
-            .collect::<Vec<_>>()
-    });
-    entries.collect()
-}
-
-/// Returns the start of term that follows the end of term in `term_end`.
-fn find_return<'e, 'a>(entries: &'e [Entry<'a>], term_end: &Entry) -> Option<&'e Entry<'a>> {
-    let is_return = |entry: &&Entry| {
-        entry.date.role == DateRole::TermStart
-            && (1..=MAX_HOLIDAY_DAY_COUNT)
-                .contains(&(entry.date.dates.start - term_end.date.dates.start).num_days())
-    };
-    entries
-        .iter()
-        .filter(is_return)
-        .min_by_key(|entry| entry.date.dates.start)
-}
-
-fn find_opening<'a>(entries: &[Entry<'a>], period: Period) -> Option<Finding<'a>> {
-    let is_boundary =
-        |entry: &&Entry| matches!(entry.date.role, DateRole::TermEnd | DateRole::TermStart);
-    let in_period = entries
-        .iter()
-        .filter(|entry| period.overlaps(entry.date.dates));
-    if let Some(entry) =
-        in_period.max_by_key(|entry| (!is_boundary(entry), entry.statement.stated_at))
-    {
-        return Some(entry.build_finding(vec![entry.quote()]));
-    }
-    entries
-        .iter()
-        .filter(|entry| entry.date.role == DateRole::TermEnd)
-        .find_map(|term_end| {
-            let term_start = find_return(entries, term_end)?;
-            let holiday = DateRange {
-                start: term_end.date.dates.start,
-                end: Some(term_start.date.dates.start),
-            };
-            let finding = term_end.build_finding(vec![term_end.quote(), term_start.quote()]);
-            period.overlaps(holiday).then(|| {
-                Finding {
-                    title: None,
-                    timing: None,
-                    ..finding
-                }
-                .with_note(Some(Note::NoSchool))
-            })
-        })
-}
-
-/// Finds a later letter that takes `closure` back.
-fn find_reopening<'a>(
-    closure: &Finding<'a>,
-    topics: &'a [Topic<'a>],
-    period: Period,
-    today: NaiveDate,
-) -> Option<Finding<'a>> {
-    topics
-        .iter()
-        .filter_map(|topic| View::new(topic, closure.subject, today))
-        .find_map(|view| {
-            let (statement, date) = view.list_all_dates().rfind(|(statement, date)| {
-                statement.cues.has(Cue::OpenAsUsual)
-                    && statement.stated_at > closure.quotes[0].statement.stated_at
-                    && statement.dates.len() == 1
-                    && period.overlaps(date.dates)
-            })?;
-            let finding = Finding::about_date(
-                &view,
-                Timing::On(date.dates),
-                vec![Quote {
-                    statement,
-                    offset: date.offset,
-                }],
-            );
-            Some(Finding {
-                title: None,
-                notes: vec![Note::Changed],
-                ..finding
-            })
-        })
 }

@@ -2,26 +2,33 @@
 
 use chrono::{Month, Weekday};
 
-use crate::language::{Cue, Cues, Word, WordClass, classify_word, is_occasion};
+use crate::language::{Cue, Cues, Terms, Word, WordClass, WordList, classify_word, is_occasion};
 
-const PREPOSITIONS: [&str; 12] = [
-    "at", "in", "to", "on", "from", "outside", "visit", "visiting", "via", "by", "into", "explore",
-];
+const LOCATION_SUFFIXES: [&str; 4] = ["room", "yard", "house", "field"];
 
-const PLACE_SUFFIXES: [&str; 4] = ["room", "yard", "house", "field"];
-
-/// Returns the byte offset of the first place in a sentence.
-pub fn find_place(text: &str, words: &[Word], cues: &Cues) -> Option<usize> {
+/// Returns the byte offset of the first location in a sentence.
+pub fn find_location(
+    text: &str,
+    words: &[Word],
+    cues: &Cues,
+    household_stems: &Terms,
+) -> Option<usize> {
     let labelled = cues
         .list_spans(Cue::VenueLabel)
         .find(|span| text[span.end..].starts_with(':'));
-    let named = (0..words.len()).find(|index| is_place(text, words, *index, cues));
+    // A letterhead such as "Priory Fields" names the school, and not a field.
+    let is_school_name = |index: usize| {
+        let is_name = |word: &Word| word.is_capitalised && household_stems.contains(&word.stem);
+        index > 0 && words[index - 1..=index].iter().all(is_name)
+    };
+    let named = (0..words.len())
+        .find(|index| is_location(text, words, *index, cues) && !is_school_name(*index));
     labelled
         .map(|span| span.start)
         .or(named.map(|index| words[index].span.start))
 }
 
-/// Whether a sentence sends the children to a named place, which makes it a trip under any name.
+/// Whether a sentence sends the children to a named location, which makes it a trip under any name.
 pub fn has_destination(words: &[Word], cues: &Cues) -> bool {
     cues.list_spans(Cue::Journey).any(|journey| {
         let destination = words
@@ -35,15 +42,15 @@ pub fn has_destination(words: &[Word], cues: &Cues) -> bool {
     })
 }
 
-fn is_place(text: &str, words: &[Word], index: usize, cues: &Cues) -> bool {
+fn is_location(text: &str, words: &[Word], index: usize, cues: &Cues) -> bool {
     let word = &words[index];
     let preceding = &words[index.saturating_sub(4)..index];
     if cues.has_within(Cue::Venue, &word.span)
-        || PLACE_SUFFIXES
+        || LOCATION_SUFFIXES
             .iter()
-            .any(|suffix| word.text.ends_with(suffix))
+            .any(|suffix| word.text.ends_with(suffix) && (index > 0 || word.text != *suffix))
     {
-        // "The library fund" and "garden club" are not places.
+        // "The library fund" and "garden club" are not locations.
         let following = words.get(index + 1).filter(|next| {
             text[word.span.end..next.span.start]
                 .trim_matches(' ')
@@ -52,7 +59,10 @@ fn is_place(text: &str, words: &[Word], index: usize, cues: &Cues) -> bool {
         let is_modifier = following.is_some_and(|next| {
             classify_word(&next.stem) == WordClass::Distinctive
                 && !next.is_capitalised
-                && !word.is_capitalised
+                && (!word.is_capitalised
+                    || preceding
+                        .last()
+                        .is_none_or(|previous| previous.span.end + 1 < word.span.start))
         });
         let is_name = word.is_capitalised
             && preceding
@@ -65,8 +75,12 @@ fn is_place(text: &str, words: &[Word], index: usize, cues: &Cues) -> bool {
                     .any(|previous| text[previous.span.end..].starts_with(',')));
         let is_introduced = preceding
             .iter()
-            .any(|previous| PREPOSITIONS.contains(&previous.text.as_str()));
+            .any(|previous| WordList::LocationPreposition.contains(&previous.text));
+        let is_same_as_before = preceding
+            .last()
+            .is_some_and(|previous| previous.text == "same");
         return !is_modifier
+            && !is_same_as_before
             && (is_name || is_listed || is_introduced)
             && !cues.has_within(
                 Cue::PaymentMethod,
@@ -77,16 +91,33 @@ fn is_place(text: &str, words: &[Word], index: usize, cues: &Cues) -> bool {
         .list_spans(Cue::Located)
         .any(|span| span.end + 1 == word.span.start)
     {
-        return classify_word(&word.stem) == WordClass::Distinctive
+        return is_content_word(word)
             && !is_occasion(&word.stem)
             && !cues.has_within(Cue::Holiday, &word.span);
+    }
+    // "At 6pm in the P7 mobile": whatever follows a time and "in" is where it happens.
+    if let [.., time, preposition] = preceding
+        && preposition.text == "in"
+        && time.text.starts_with(char::is_numeric)
+        && (time.text.ends_with("am") || time.text.ends_with("pm"))
+        && (word.is_capitalised || word.text == "the")
+        && !words[index..]
+            .iter()
+            .take(2)
+            .any(|next| cues.has_within(Cue::TimeOfDay, &next.span) || next.text == "same")
+    {
+        return true;
     }
     let introducer = preceding
         .iter()
         .rev()
         .find(|previous| previous.text != "the");
     let is_proper_noun = word.is_capitalised
-        && classify_word(&word.stem) == WordClass::Distinctive
+        && (is_content_word(word)
+            || words
+                .get(index + 1)
+                .is_some_and(|next| next.is_capitalised && is_content_word(next))
+                && !WordList::Honorific.contains(&word.text))
         && word.text.parse::<Month>().is_err()
         && word.text.parse::<Weekday>().is_err()
         && !cues.has_within(Cue::PaymentMethod, &word.span);
@@ -94,9 +125,16 @@ fn is_place(text: &str, words: &[Word], index: usize, cues: &Cues) -> bool {
         && introducer.is_some_and(|previous| {
             matches!(
                 previous.text.as_str(),
-                "at" | "in" | "to" | "visit" | "visiting"
+                "at" | "in" | "to" | "visit" | "visiting" | "use" | "round" | "around"
             )
         })
+}
+
+fn is_content_word(word: &Word) -> bool {
+    matches!(
+        classify_word(&word.stem),
+        WordClass::Distinctive | WordClass::General
+    )
 }
 
 #[cfg(test)]
@@ -104,20 +142,20 @@ mod tests {
     use super::*;
     use crate::language::split_words;
 
-    fn has_place(text: &str) -> bool {
+    fn has_location(text: &str) -> bool {
         let words = split_words(text);
-        find_place(text, &words, &Cues::find(&words)).is_some()
+        find_location(text, &words, &Cues::find(&words), &Terms::new()).is_some()
     }
 
     #[test]
-    fn finds_rooms_and_named_places() {
+    fn finds_rooms_and_named_locations() {
         for text in [
             "It is in the school hall.",
             "We are going to Chester.",
             "Concert, 6pm, Main Hall",
             "Venue: B12",
         ] {
-            assert!(has_place(text), "{text}");
+            assert!(has_location(text), "{text}");
         }
     }
 
@@ -129,7 +167,7 @@ mod tests {
             "Pay £1 on the gate",
             "Give to the library fund",
         ] {
-            assert!(!has_place(text), "{text}");
+            assert!(!has_location(text), "{text}");
         }
     }
 }

@@ -1,0 +1,39 @@
+//! Tells a year group that a sentence addresses from one that it only mentions.
+
+use bookbag_extraction::{Audience, Household};
+
+use super::{Statement, letter::Line};
+use crate::language::{Cue, split_words};
+
+/// A group that has more words than this before it is not the subject of its sentence.
+const MAX_LEADING_WORD_COUNT: usize = 2;
+
+/// "In room S6" and "until the nursery closes" do not address another group.
+/// Nor does any group in a letter that is headed with a child's name, unless a sentence opens with it.
+pub fn discount_passing_groups(lines: &mut [Line], household: &Household, title_text: &str) {
+    let title_words = split_words(title_text);
+    let is_personal = household.children.iter().any(|child| {
+        title_words
+            .iter()
+            .any(|word| word.text.eq_ignore_ascii_case(&child.first_name))
+    });
+    for statement in lines.iter_mut().map(|line| &mut line.statement) {
+        let label = statement.audience.other_group_label.as_ref();
+        let offset = label.and_then(|label| statement.text.find(label));
+        if offset.is_some_and(|offset| {
+            is_personal && offset > 0 || is_passing_mention(statement, offset)
+        }) {
+            statement.audience = Audience::default();
+        }
+    }
+}
+
+/// `offset` is that of the group's name in `statement`.
+fn is_passing_mention(statement: &Statement, offset: usize) -> bool {
+    let leading_words = split_words(&statement.text[..offset]);
+    leading_words.len() > MAX_LEADING_WORD_COUNT
+        && leading_words.last().is_some_and(|word| word.text != "for")
+        && statement.text.ends_with('.')
+        && !statement.is_dated_event()
+        && !statement.cues.has(Cue::Greeting)
+}

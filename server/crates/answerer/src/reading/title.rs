@@ -1,0 +1,81 @@
+//! Reads what a letter's subject, or a photographed page's heading, says about the whole of it.
+
+use super::{Statement, letter::Line, theme::Theme};
+use crate::{
+    Source,
+    language::{Cue, Terms, is_activity},
+};
+
+/// A letter with this many dated events is a newsletter, whatever its title.
+const NEWSLETTER_EVENT_COUNT: usize = 4;
+
+pub struct Title<'a> {
+    pub whole: Statement<'a>,
+    /// "Reindeer and library books" has two.
+    pub parts: Vec<Statement<'a>>,
+    pub is_on_one_subject: bool,
+}
+
+impl<'a> Title<'a> {
+    pub fn read(
+        source: &'a Source,
+        lines: &[Line],
+        event_count: usize,
+        household_stems: &Terms,
+    ) -> Self {
+        let headings = lines.iter().take_while(|line| line.is_heading());
+        let text = match source.subject.as_deref() {
+            None | Some("") => {
+                Vec::from_iter(headings.map(|line| line.statement.text.as_str())).join(" ")
+            }
+            Some(subject) => subject.to_owned(),
+        };
+        let read = |text: &str| {
+            Statement::read(text.to_owned(), source, source.written_on, household_stems)
+        };
+        let whole = read(&text);
+        let occasions = &whole.theme.occasions;
+        let part_texts: Vec<_> = text
+            .split(" and ")
+            .flat_map(|part| part.split([',', '&', '+']))
+            .collect();
+        // "Workshop and tour" are parts of one day out.
+        let is_one_outing = event_count == 1
+            && !occasions.is_empty()
+            && occasions.iter().all(|occasion| is_activity(occasion));
+        let parts = if part_texts.len() == 1 || is_one_outing {
+            vec![whole.clone()]
+        } else {
+            part_texts.into_iter().map(read).collect()
+        };
+        let is_newsletter =
+            whole.cues.has(Cue::Newsletter) || event_count >= NEWSLETTER_EVENT_COUNT;
+        let names_subject =
+            !occasions.is_empty() || !is_newsletter && !whole.theme.terms.is_empty();
+        Self {
+            is_on_one_subject: parts.len() == 1 && names_subject,
+            whole,
+            parts,
+        }
+    }
+
+    /// Returns the theme of a letter on one subject.
+    pub fn get_subject_theme(&self) -> Option<&Theme> {
+        self.is_on_one_subject.then_some(&self.whole.theme)
+    }
+
+    /// Under a title that announces a change, marks the sentences that may be that change.
+    pub fn mark_updates(&self, lines: &mut [Line]) {
+        if !self.whole.is_change() {
+            return;
+        }
+        let theme = &self.whole.theme;
+        for statement in lines.iter_mut().map(|line| &mut line.statement) {
+            // A dated sentence about something else gives the reason: "the hall is booked on 5 May".
+            statement.is_in_update = !statement.is_dated_event()
+                || statement.theme.terms.is_empty()
+                || statement.theme.count_shared_terms(theme) > 0
+                || statement.theme.refers_to(theme);
+        }
+    }
+}

@@ -1,0 +1,88 @@
+//! Later letters that change an earlier one.
+
+use crate::{assert_answer, assert_refusal};
+
+const DISCO: &str = "The disco is on Thursday 5 November at 6pm in the hall.";
+const TRIP: &str = "Subject: Museum trip\nYear 3 will visit the museum on Friday 13 November. The coach leaves at 9am and we will be back at 3pm.";
+
+#[test]
+fn subject_may_be_the_only_sign_of_a_change() {
+    assert_answer(
+        &[
+            DISCO,
+            "Subject: Disco postponed\nThe disco will be on Thursday 19 November.",
+        ],
+        "when is the disco",
+        "Thursday 19 November. This has changed.",
+    );
+}
+
+#[test]
+fn date_of_the_reason_is_not_the_new_date() {
+    assert_answer(
+        &[
+            DISCO,
+            "The disco will be on Thursday 19 November, as the hall is booked on 5 November.",
+        ],
+        "when is the disco",
+        "Thursday 19 November. This has changed.",
+    );
+}
+
+#[test]
+fn reason_for_a_change_is_not_an_event() {
+    assert_refusal(
+        &[
+            DISCO,
+            "Because of the exams, the disco has moved to Thursday 19 November.",
+        ],
+        "when are the exams",
+    );
+}
+
+#[test]
+fn new_time_takes_the_role_of_the_nearest_old_one() {
+    assert_answer(
+        &[
+            TRIP,
+            "Subject: Museum trip\nThe museum has given us an extra hour, so please make that 4pm.",
+        ],
+        "what time are they back from the museum",
+        "4pm",
+    );
+}
+
+#[test]
+fn day_of_return_does_not_move_a_stay() {
+    assert_answer(
+        &[
+            "Year 3 are at Glenmore for the residential from Wednesday 11 November to Friday 13 November.",
+            "We will now get back from the residential on Friday 13 November at 5pm.",
+        ],
+        "when is the residential",
+        "Wednesday 11 November to Friday 13 November",
+    );
+}
+
+#[test]
+fn one_letter_may_change_two_events() {
+    assert_answer(
+        &[
+            DISCO,
+            "The beach clean is on Friday 6 November.",
+            "The disco has moved to Thursday 19 November. The beach clean is cancelled.",
+        ],
+        "is the beach clean still on",
+        "This is cancelled.",
+    );
+}
+
+#[test]
+fn one_missed_session_does_not_cancel_a_club() {
+    let letters = [
+        "Hurling starts on Wednesday 21 October and costs £9.",
+        "No hurling on Wednesday 21 October.",
+    ];
+    assert_answer(&letters, "is hurling on", "No hurling");
+    assert_answer(&letters, "how much is hurling", "£9");
+}

@@ -1,0 +1,43 @@
+//! Which sentences of a letter belong to which event.
+
+use crate::{assert_answer, assert_refusal};
+
+#[test]
+fn sentences_after_a_run_of_dates_hold_for_each() {
+    assert_answer(
+        &[
+            "Subject: Retreat\nYear 3 will go on Tuesday 17 November. Year 4 will go on Wednesday 18 November. Everyone should bring slippers.",
+        ],
+        "what does amy need for the retreat",
+        "slippers",
+    );
+}
+
+#[test]
+fn notice_after_a_diary_is_not_part_of_its_last_row() {
+    assert_refusal(
+        &[
+            "Diary\nThu 5 Nov - Disco\nTue 10 Nov - Ceilidh\n\nThere is a pile of jumpers outside the office.",
+        ],
+        "where is the ceilidh",
+    );
+}
+
+#[test]
+fn signature_is_not_a_location() {
+    assert_refusal(
+        &["The disco is on Thursday 5 November.\n\nOakfield Office"],
+        "where is the disco",
+    );
+}
+
+#[test]
+fn passing_mention_of_a_group_does_not_exclude_a_child() {
+    assert_answer(
+        &[
+            "The disco is on Thursday 5 November. We cannot get in until the nursery closes, so we will start at 6.15pm.",
+        ],
+        "what time is amy's disco",
+        "6:15pm",
+    );
+}

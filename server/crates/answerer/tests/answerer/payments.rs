@@ -1,0 +1,47 @@
+//! "What do I need to pay?" and the plan's "To pay" figure.
+
+use crate::{ask, assert_answer};
+
+const MILK: &str = "Year 3: please pay £7 for milk by Friday 23 October.";
+const PLAN_NOTE: &str = "“To pay” in your plan differs";
+
+#[test]
+fn total_of_deadlines_is_the_plans_figure() {
+    let answer = ask(
+        &[
+            MILK,
+            "Year 4: please pay £5 for recorders by Friday 30 October.",
+        ],
+        "what do I need to pay?",
+    );
+    assert!(answer.ends_with("That's £12 in all."), "{answer}");
+}
+
+#[test]
+fn money_for_the_day_itself_differs_from_the_plan() {
+    assert_answer(
+        &[
+            MILK,
+            "Year 4 have a non-uniform day on Friday 23 October. Please bring £1.",
+        ],
+        "what do I need to pay?",
+        &format!("£8 in all. {PLAN_NOTE}"),
+    );
+}
+
+#[test]
+fn payment_for_two_children_differs_from_the_plan() {
+    assert_answer(
+        &["Please pay £7 for milk by Friday 23 October."],
+        "what do I need to pay?",
+        &format!("£14 in all, counting each child. {PLAN_NOTE}"),
+    );
+}
+
+#[test]
+fn long_overdue_payment_is_listed_as_in_the_plan() {
+    let mut knowledge = crate::build_knowledge(&[MILK]);
+    knowledge.today = "2027-01-11".parse().unwrap();
+    let answer = bookbag_answerer::answer_question("what do I need to pay?", &knowledge);
+    assert!(answer.summary.contains("£7"), "{}", answer.summary);
+}

@@ -1,0 +1,78 @@
+//! Which of a question's words a topic may lack.
+
+use crate::{assert_answer, assert_refusal};
+
+const RAILWAY: &str =
+    "Year 3 will ride on the Glenmore Railway on Friday 13 November. The cost is £12.";
+const PLAY: &str = "The school play is on Tuesday 8 December at 2pm. Tickets are £3.";
+
+#[test]
+fn topic_may_lack_an_everyday_verb() {
+    assert_answer(&[PLAY], "what time do they perform the play", "2pm");
+}
+
+#[test]
+fn everyday_verb_used_as_a_noun_is_essential() {
+    assert_refusal(&[PLAY], "how much is the display at the play");
+}
+
+#[test]
+fn topic_may_lack_a_description_of_its_name() {
+    assert_answer(&[RAILWAY], "how much is the steam railway", "£12");
+}
+
+#[test]
+fn description_of_a_generic_occasion_is_essential() {
+    assert_refusal(&[RAILWAY], "how much is the zorbing trip");
+}
+
+#[test]
+fn first_noun_is_essential() {
+    assert_refusal(&[RAILWAY], "how much is the guidebook at the railway");
+}
+
+#[test]
+fn topic_may_lack_the_category_of_its_name() {
+    assert_answer(
+        &["Diary\nMon 9 Nov - Year 4 rounders\nTue 10 Nov - Book fair"],
+        "when is the rounders match",
+        "Monday 9 November",
+    );
+}
+
+#[test]
+fn category_does_not_match_another_kind_of_occasion() {
+    assert_refusal(
+        &["Chess club starts on Monday 9 November."],
+        "when is the chess match",
+    );
+}
+
+#[test]
+fn number_of_a_paper_is_part_of_its_name() {
+    assert_answer(
+        &["Mon 9 Nov - Maths paper 1, 9am\nWed 11 Nov - Maths paper 2, 1pm"],
+        "what time is maths paper 2",
+        "1pm",
+    );
+}
+
+#[test]
+fn bare_phrase_matches_only_in_full() {
+    assert_refusal(&[RAILWAY], "steam railway");
+}
+
+#[test]
+fn request_for_advice_is_refused() {
+    assert_refusal(
+        &["The Halloween disco is on Thursday 29 October."],
+        "halloween disco ideas",
+    );
+}
+
+#[test]
+fn exact_title_of_an_item_is_answered() {
+    let letters = ["Diary\nFri 6 Nov - Late start\nTue 10 Nov - Book fair"];
+    let title = &crate::build_knowledge(&letters).items[0].title;
+    assert_answer(&letters, &format!("When is {title}?"), "Friday 6 November");
+}
