@@ -8,9 +8,9 @@ use crate::detail::{amount, time};
 use crate::document::Document;
 use crate::draft::{Draft, Support, get_neighbours};
 use crate::mention::Mention;
-use crate::purpose::{Purpose, find_purpose, read_subject_line};
+use crate::purpose::{Purpose, find_purpose, find_request_topic, is_concrete, read_subject_line};
 use crate::segment::Role;
-use crate::title::{CLEAR_SCORE, Name, Request, find_topic, read_candidate, read_request};
+use crate::title::{CLEAR_SCORE, Name, Request, read_candidate, read_request};
 use crate::token::TokenSlice;
 use crate::vocabulary::Tag;
 use crate::{Change, ItemType, ReviewReason, change};
@@ -230,12 +230,15 @@ fn add_context(
     support: Support,
     name: &mut Name,
 ) {
-    if let Some(section) = find_section_name(document, sentence) {
+    if let Some(section) = find_section_name(document, sentence)
+        .filter(|section| is_concrete(section) || !document.get_subject().is_empty())
+    {
         return push_context(name, &section);
     }
     let is_doubtful = support <= Support::Likely;
     let is_other_matter = request.is_specific
-        && (request.is_payment
+        && (request.has_object(Tag::PAYMENT)
+            || request.verb == "Apply for"
             || document.sentences[sentence].has(Tag::ASIDE)
             || (request.verb == "Return" && !request.has_object(Tag::FORM)));
     let names_event = name.tags.contains(Tag::EVENT)
@@ -247,13 +250,8 @@ fn add_context(
         .filter(|purpose| purpose.is_certain && purpose.sentence.is_some())
         .map(|purpose| purpose.name.clone())
         .filter(|event| !name.is_related(event));
-    let is_concrete = |topic: &Name| {
-        topic
-            .tags
-            .intersects(Tag::ANY_EVENT | Tag::OBJECT | Tag::KIT | Tag::VENUE)
-    };
     let topic = || {
-        find_topic(document, sentence)
+        find_request_topic(document, sentence)
             .or_else(|| read_subject_line(document).filter(|_| is_doubtful))
             .filter(|topic| is_doubtful || !request.is_specific || is_concrete(topic))
     };

@@ -3,14 +3,19 @@
 use std::ops::Range;
 
 use crate::document::Document;
+use crate::segment::Role;
 use crate::title::{
-    Name, PLAIN_OBJECT, find_event_phrase, find_governor, find_noun_phrases, is_distinctive,
+    Name, PLAIN_OBJECT, find_event_phrase, find_governor, find_noun_phrases, find_topic,
+    is_distinctive, read_candidate,
 };
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// The score from which a phrase of a sentence is taken for an event.
 const MIN_EVENT_SCORE: i32 = 4;
+const MAX_POSTER_SENTENCE_COUNT: usize = 14;
+/// How many sentences at the top of a poster can be its title.
+const POSTER_TITLE_SENTENCE_COUNT: usize = 3;
 
 /// Reads the "Formal" of "the balance for the Formal".
 pub(super) fn read_object_of_for(document: &Document, words: &[Token]) -> Option<Name> {
@@ -52,6 +57,7 @@ pub(super) fn read_subject_matter(document: &Document, sentence: usize) -> Optio
             && run.iter().any(|token| {
                 is_distinctive(token)
                     && !token.has(PLAIN_OBJECT)
+                    && !(token.has(Tag::ACTION) && run.len() == 1)
                     && !token.is("donation")
                     && token.term.object_label != "Update"
             })
@@ -76,4 +82,26 @@ pub fn read_subject_line(document: &Document) -> Option<Name> {
         .map(|phrase| &after_sender[phrase])
         .find(|run| run.iter().any(is_distinctive))
         .map(|run| Name::from_tokens(&document.text, run))
+}
+
+/// Returns the topic of the text around `sentence`. The stray lines of a poster count for less than its title.
+pub fn find_request_topic(document: &Document, sentence: usize) -> Option<Name> {
+    let topic = find_topic(document, sentence);
+    let is_poster =
+        document.get_subject().is_empty() && document.sentences.len() <= MAX_POSTER_SENTENCE_COUNT;
+    if !is_poster || topic.as_ref().is_some_and(is_concrete) {
+        return topic;
+    }
+    (0..sentence.min(POSTER_TITLE_SENTENCE_COUNT))
+        .filter(|&index| document.sentences[index].role == Role::Heading)
+        .filter_map(|index| Some(read_candidate(document, index, 0)?.to_name(document)))
+        .find(is_concrete)
+        .or(topic)
+}
+
+/// Whether `topic` names an event, a thing or a place that the vocabulary knows.
+pub fn is_concrete(topic: &Name) -> bool {
+    topic
+        .tags
+        .intersects(Tag::ANY_EVENT | Tag::OBJECT | Tag::KIT | Tag::VENUE)
 }

@@ -8,12 +8,10 @@ use crate::audience::Addressees;
 use crate::document::Document;
 use crate::draft::{Draft, Support, get_neighbours};
 use crate::segment::Role;
-use crate::title::{
-    CLEAR_SCORE, Name, Request, find_noun_phrases, find_topic, is_distinctive, read_candidate,
-};
+use crate::title::{CLEAR_SCORE, Name, Request, find_noun_phrases, is_distinctive, read_candidate};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
-pub use matter::read_subject_line;
+pub use matter::{find_request_topic, is_concrete, read_subject_line};
 use matter::{read_object_of_for, read_subject_matter};
 
 const MAX_EVENT_SENTENCE_DISTANCE: usize = 14;
@@ -63,7 +61,7 @@ pub fn find_purpose(
         .or_else(|| Some(finder.describe_event(finder.find_paragraph_event()?, true)))
         .or_else(|| finder.find_paragraph_purpose(clause))
         .or_else(|| finder.find_section_event())
-        .or_else(|| find_topic(document, sentence).map(|name| from_name(name, true)))
+        .or_else(|| find_request_topic(document, sentence).map(|name| from_name(name, true)))
         .or_else(|| {
             finder
                 .find_later_event()
@@ -189,7 +187,7 @@ impl Finder<'_> {
     /// Returns what the request's own clause, or else its paragraph, is about.
     fn find_paragraph_purpose(&self, clause: Range<usize>) -> Option<Purpose> {
         let document = self.document;
-        let mut paragraph = document
+        let paragraph = document
             .list_preceding(self.sentence, LOOKBACK_SENTENCE_COUNT)
             .take_while(|&index| document.share_paragraph(index, self.sentence));
         if let Some((index, event)) = paragraph
@@ -227,7 +225,7 @@ impl Finder<'_> {
                 is_certain: true,
             });
         }
-        let topic = find_topic(document, self.sentence);
+        let topic = find_request_topic(document, self.sentence);
         let is_single_topic = self.list_events().any(|event| {
             topic
                 .as_ref()
@@ -256,7 +254,11 @@ impl Finder<'_> {
             .is_some_and(|name| name.tags.intersects(Tag::ANY_EVENT));
         let name = stated
             .or_else(|| read_subject_matter(document, self.sentence))
-            .or_else(|| paragraph.find_map(|index| read_subject_matter(document, index)))?;
+            .or_else(|| {
+                paragraph
+                    .filter(|&index| self.may_be_paid_for(index))
+                    .find_map(|index| read_subject_matter(document, index))
+            })?;
         let topic = topic.filter(|topic| {
             topic.includes(&name)
                 || (!is_stated_event
@@ -274,6 +276,14 @@ impl Finder<'_> {
             sentence: None,
             is_certain: !is_stray_event,
         })
+    }
+
+    /// Whether a payment can be for what `sentence` speaks of. A packing list beside a trip is not for sale.
+    fn may_be_paid_for(&self, sentence: usize) -> bool {
+        !self.request.is_payment
+            || self.events.is_empty()
+            || self.document.sentences[sentence]
+                .has(Tag::AMOUNT | Tag::PAYMENT | Tag::COST | Tag::ANY_EVENT)
     }
 
     /// Returns the first event of the request's section, which is its topic.
@@ -319,7 +329,7 @@ impl Finder<'_> {
             self.describe_event(
                 event,
                 is_only_event
-                    || find_topic(document, event.sentence)
+                    || find_request_topic(document, event.sentence)
                         .is_some_and(|topic| topic.is_related(&event.name)),
             ),
         )

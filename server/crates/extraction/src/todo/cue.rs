@@ -138,7 +138,9 @@ fn is_request_cue(words: &[Token], index: usize) -> bool {
         && (!words[verb].has(Tag::PREPOSITION) || words[verb].is("for"));
     let asks_for_action = words[verb].has(Tag::ACTION | Tag::RETURN)
         || words[verb].is("do")
-        || (words[verb].has(Tag::SUPPLY) && !is_obligation(cue))
+        || (words[verb].has(Tag::SUPPLY)
+            && !is_obligation(cue)
+            && !words.at(verb + 2).has(Tag::PERSON))
         || words.at(verb + 1).term.label == "Send in"
         || has_later_action(words, verb);
     !is_school_duty && (asks_for_thing || asks_for_action)

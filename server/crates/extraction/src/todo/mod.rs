@@ -8,7 +8,8 @@ use crate::deadline::draft_request;
 use crate::document::Document;
 use crate::draft::{Draft, Support, get_neighbours};
 use crate::segment::Role;
-use crate::title::{Request, is_delivery, read_request, takes_topic};
+use crate::title::{Request, read_request, takes_topic};
+use crate::token::Token;
 use crate::vocabulary::Tag;
 use cue::{find_request_start, is_message, is_obligation};
 pub use fallback::draft_fallback;
@@ -61,59 +62,73 @@ fn may_be_optional(document: &Document, request: &Request, index: usize) -> bool
 
 /// Whether `request` is a task of its own, and not what to bring to an event.
 fn is_errand(document: &Document, request: &Request, sentence: usize, events: &[Draft]) -> bool {
-    let own = &document.sentences[sentence];
-    let is_event_detail =
-        !own.has(Tag::ONE_OFF | Tag::ASIDE) && follows_event(document, sentence, events);
+    let (own, words) = (&document.sentences[sentence], document.get_words(sentence));
+    let is_singled_out = own.has(Tag::ONE_OFF | Tag::ASIDE);
+    let is_event_detail = !is_singled_out && is_near_event(document, sentence, events);
     let is_form = request.has_object(Tag::FORM);
     let is_known_thing = request.has_object(Tag::OBJECT | Tag::KIT);
     match request.verb {
         "Opt out of" | "Withdraw from" | "Offer to help with" => false,
         "Top up" | "Activate" => true,
-        "Bring in" if request.is_payment && is_event_detail => false,
         _ if request.is_payment => {
-            own.has(Tag::ACTION | Tag::DEBT | Tag::DUE)
-                || (own.has(Tag::AMOUNT) && !is_event_detail)
+            let has_pay_verb = words.iter().any(|token| token.term.label == "Pay");
+            has_pay_verb
+                || own.has(Tag::DEBT | Tag::DUE)
+                || (own.has(Tag::AMOUNT | Tag::ACTION) && !is_event_detail)
         }
-        "Buy" if is_event_detail && !own.has(Tag::ACTION) => false,
         "" | "Enter" | "Collect" | "Request" => false,
-        verb if takes_topic(verb) && verb != "Sign up for" => {
+        "Sign up for" => request.object.is_some(),
+        verb if takes_topic(verb) => {
             is_message(document) && events.is_empty() && !own.has(Tag::CONDITION)
         }
-        "Send in" | "Bring in" | "Provide" | "Check" | "Choose" if is_event_detail => is_form,
-        "Check" | "Choose" => {
-            is_form
-                || (is_message(document) && request.object.is_some())
-                || has_record(document, sentence)
+        _ if is_form => true,
+        _ if is_duty_of_others(words) => false,
+        _ if !own.has(Tag::ACTION) => {
+            is_known_thing && !is_event_detail && (is_message(document) || is_singled_out)
         }
-        "Apply for" => is_form || own.has(Tag::REQUEST),
-        verb if is_delivery(verb) && !own.has(Tag::ACTION) => {
-            is_form
-                || (is_known_thing
-                    && !is_event_detail
-                    && (is_message(document) || own.has(Tag::ASIDE | Tag::ONE_OFF)))
+        "Send in" | "Bring in" | "Provide" | "Check" | "Choose" if is_event_detail => {
+            names_record(words)
         }
+        "Choose" => is_known_thing,
+        "Check" => names_record(words) || (is_message(document) && request.object.is_some()),
+        "Apply for" => words
+            .windows(2)
+            .any(|pair| pair[0].is("apply") && pair[1].has(Tag::PREPOSITION | Tag::ADVERB)),
         _ if is_message(document) => {
             request.object.is_some() || (own.has(Tag::REQUEST) && events.is_empty())
         }
-        "Send in" | "Bring in" | "Provide" => is_known_thing,
+        "Send in" | "Bring in" | "Provide" => is_known_thing || is_singled_out,
         _ => request.object.is_some(),
     }
 }
 
-/// Whether `sentence` names something that the school keeps on file, such as contact details.
-fn has_record(document: &Document, sentence: usize) -> bool {
-    let mut words = document.get_words(sentence).iter();
-    words.any(|token| token.term.object_label == "Update")
+/// Whether `words` only say what pupils or things must do: "latecomers must be signed in".
+fn is_duty_of_others(words: &[Token]) -> bool {
+    let Some(cue) = words.iter().position(|token| token.has(Tag::REQUEST)) else {
+        return false;
+    };
+    let is_reader = |token: &Token| token.is_any(&["you", "you'll", "parent", "carer", "family"]);
+    words[cue].is_any(&["must", "have to", "has to", "required to"])
+        && !words[..cue].iter().any(is_reader)
 }
 
-fn follows_event(document: &Document, sentence: usize, events: &[Draft]) -> bool {
+/// Whether `words` name something that the school keeps on file, such as contact details.
+fn names_record(words: &[Token]) -> bool {
+    words
+        .iter()
+        .any(|token| token.term.object_label == "Update")
+}
+
+/// Whether `sentence` goes on about one of `events`, as the rest of a letter with one event does.
+fn is_near_event(document: &Document, sentence: usize, events: &[Draft]) -> bool {
     get_neighbours(events, sentence).iter().any(|event| {
         let other = &document.sentences[event.sentence];
+        let is_same_passage = other.heading == document.sentences[sentence].heading
+            && (document.share_paragraph(event.sentence, sentence) || other.role != Role::Row);
+        let is_sole_topic = events.len() == 1 && !event.name.tags.intersects(Tag::SCHOOL_CALENDAR);
         event.sentence <= sentence
-            && sentence - event.sentence <= MAX_EVENT_DETAIL_DISTANCE
-            && other.heading == document.sentences[sentence].heading
-            && (document.share_paragraph(event.sentence, sentence)
-                || matches!(other.role, Role::Prose | Role::Subject))
+            && (is_sole_topic
+                || (sentence - event.sentence <= MAX_EVENT_DETAIL_DISTANCE && is_same_passage))
     })
 }
 

@@ -78,7 +78,8 @@ pub fn is_action(words: &[Token], index: usize) -> bool {
             .rev()
             .find(|token| !token.has(Tag::MODAL | Tag::ADVERB) || token.has(Tag::PRONOUN))
             .is_some_and(|token| token.is_any(&["we", "i", "we'll", "i'll"]));
-    !is_adjective && !is_by_school && (is_imperative || is_verb(words, index))
+    let is_done = previous.is_any(&["have", "has"]) && !words.before(index, 2).has(Tag::MODAL);
+    !is_adjective && !is_done && !is_by_school && (is_imperative || is_verb(words, index))
 }
 
 /// Returns the title's verb for the action at `index`.
@@ -122,7 +123,7 @@ pub(super) fn is_pro_form(words: &[Token], index: usize) -> bool {
 }
 
 /// Whether the title's `verb` gets a thing to the school.
-pub fn is_delivery(verb: &str) -> bool {
+fn is_delivery(verb: &str) -> bool {
     matches!(
         verb,
         "Return" | "Hand in" | "Send in" | "Bring in" | "Provide"

@@ -84,7 +84,6 @@ pub(super) fn find_heading_object<'a>(
 ) -> Option<&'a [Token]> {
     document
         .list_headings(sentence)
-        .take(1)
         .chain(document.get_subject())
         .find_map(|index| find_object(document.get_words(index), None, score::KNOWN))
         .filter(|object| object.collect_tags().contains(Tag::OBJECT))

@@ -14,7 +14,7 @@ use crate::document::Document;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 use action::{find_action, get_action_label, has_new_object, is_pro_form, narrow_to_request};
-pub use action::{is_action, is_delivery, takes_topic};
+pub use action::{is_action, takes_topic};
 use antecedent::{
     expand_object, find_antecedent, find_condition_object, find_heading_object, refers_to_money,
 };
@@ -146,6 +146,7 @@ impl<'a> Reader<'a> {
                 .verb_index
                 .is_some_and(|index| has_new_object(self.core, index))
             && let Some(antecedent) = find_antecedent(self.document, self.sentence, self.lead)
+            && suits_verb(antecedent.object, verb)
         {
             object = Some(antecedent.object);
             verb = antecedent.verb.filter(|_| verb.is_empty()).unwrap_or(verb);
@@ -252,7 +253,12 @@ impl<'a> Reader<'a> {
             (token.has(Tag::SETTLED) && !token.is("received"))
                 || token.is_any(&["token", "voucher"])
         };
-        let states_money = (words.collect_tags().contains(Tag::PAYMENT) || has_cost(words))
+        let scope = if self.verb_index.is_some() {
+            self.core
+        } else {
+            words
+        };
+        let states_money = (scope.collect_tags().contains(Tag::PAYMENT) || has_cost(words))
             && !words.iter().any(is_settled_or_voucher);
         let pro_form = (0..self.core.len()).find(|&index| {
             is_pro_form(self.core, index)
@@ -276,6 +282,16 @@ impl<'a> Reader<'a> {
                 .collect_tags()
                 .intersects(Tag::OBJECT | Tag::KIT | Tag::EVENT)
             && self.words.collect_tags().contains(Tag::CLOSE)
+    }
+}
+
+/// Whether `object`, which stands in another clause, can be what `verb` is done to.
+fn suits_verb(object: &[Token], verb: &str) -> bool {
+    let tags = object.collect_tags();
+    match verb {
+        "Book" => tags.contains(Tag::BOOKING),
+        "Order" | "Choose" | "Confirm" | "Reply about" => tags.intersects(Tag::OBJECT | Tag::KIT),
+        _ => true,
     }
 }
 

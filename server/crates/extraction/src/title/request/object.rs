@@ -74,8 +74,9 @@ fn score_object(words: &[Token], verb: Option<usize>, phrase: &Range<usize>) -> 
     if head.is("envelope") {
         return score::CONTAINER;
     }
-    let is_event_name = head.has(Tag::EVENT) && !head.has(Tag::OBJECT);
-    if tags.contains(Tag::OBJECT) && !head.has(Tag::PLATFORM) && !is_event_name {
+    let has_other_head =
+        head.has(Tag::EVENT | Tag::PERSON | Tag::PLATFORM) && !head.has(Tag::OBJECT);
+    if tags.contains(Tag::OBJECT) && !has_other_head {
         // In "tick the days on the slip and return it", the known thing is what "it" refers to.
         let is_referent =
             !follows_verb && verb.is_some_and(|verb| has_pro_form_object(words, verb));

@@ -86,12 +86,10 @@ impl Request {
     fn name_payment(&self, amount_pence: Option<i32>, topic: Option<&Name>) -> Name {
         let mut name = Name::from_label(PAY, Tag::PAYMENT);
         name.push_text(&amount_pence.map(format_amount).unwrap_or_default());
-        let is_form = |object: &&Name| {
-            ["form", "slip", "consent", "permission"]
-                .iter()
-                .any(|word| object.text.to_ascii_lowercase().contains(word))
-        };
-        let form = self.object.as_ref().filter(is_form);
+        let form = self
+            .object
+            .as_ref()
+            .filter(|object| object.tags.contains(Tag::FORM));
         let is_better_than_topic = |object: &&Name| {
             let is_thing = object
                 .tags
@@ -104,7 +102,7 @@ impl Request {
             .as_ref()
             .filter(|_| form.is_none())
             .filter(is_better_than_topic)
-            .or(topic);
+            .or(topic.filter(|topic| form.is_none_or(|form| form.text != topic.text)));
         name.push_text(
             self.payment_stage
                 .filter(|stage| !purpose.is_some_and(|purpose| purpose.text.contains(stage)))

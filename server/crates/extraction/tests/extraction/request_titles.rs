@@ -1,0 +1,101 @@
+//! What the title of a request says: its object, what "it" refers to, and its purpose.
+
+use bookbag_extraction::{ExtractedItem, ItemType};
+
+use crate::support::*;
+
+#[track_caller]
+fn extract_deadline(text: &str) -> ExtractedItem {
+    let mut items = extract_all(text);
+    items.retain(|item| item.item_type == ItemType::Deadline);
+    take_only(items)
+}
+
+#[test]
+fn an_envelope_is_not_what_a_payment_is_for() {
+    let item = extract_deadline(
+        "The zoo trip is on 14 November. Please send £12 in a sealed envelope by 7 November.",
+    );
+    assert_eq!(item.title, "Pay £12 for zoo trip");
+}
+
+#[test]
+fn a_colour_is_not_an_object() {
+    let item = extract_deadline("Please return the yellow 'Family Views' booklet by 7 November.");
+    assert!(item.title.ends_with("booklet"), "{}", item.title);
+}
+
+#[test]
+fn a_pronoun_refers_to_the_form_of_the_sentence_before() {
+    let item =
+        extract_deadline("We need the allergy slip signed. Please send it back by 7 November.");
+    assert_eq!(item.title, "Return allergy slip");
+}
+
+#[test]
+fn a_pronoun_prefers_a_form_to_an_unknown_noun() {
+    let item = extract_deadline(
+        "Tick your preferred flavour on the menu slip and send it back by 7 November.",
+    );
+    assert_eq!(item.title, "Return menu slip");
+}
+
+#[test]
+fn a_pronoun_can_refer_to_a_price() {
+    let item = extract_deadline(
+        "The zoo trip is on 14 November. We ask for £14. This should reach the office by 7 November.",
+    );
+    assert_eq!(item.title, "Pay £14 for zoo trip");
+}
+
+#[test]
+fn a_specific_form_names_its_event() {
+    let item = extract_deadline(
+        "The residential is on 14 November. Please return the medical form by 7 November.",
+    );
+    assert_eq!(item.title, "Return medical form for residential");
+}
+
+#[test]
+fn a_stated_purpose_outranks_the_event_before_it() {
+    let item = extract_deadline(
+        "The concert is on 14 November. Please pay £2 for the elf run by 7 November.",
+    );
+    assert_eq!(item.title, "Pay £2 for elf run");
+}
+
+#[test]
+fn a_sum_in_the_reason_for_a_request_is_not_its_amount() {
+    let item = extract_deadline(
+        "Please return the textbooks by 7 November, otherwise we will charge £30.",
+    );
+    assert_eq!(item.amount_pence, None);
+}
+
+#[test]
+fn the_end_of_a_sale_is_a_deadline() {
+    let item = extract_deadline(
+        "The prom is on 14 November. Tickets are £36 and come off sale on 7 November.",
+    );
+    assert_eq!(item.title, "Buy tickets for prom");
+}
+
+#[test]
+fn the_day_on_which_a_thing_must_arrive_is_a_deadline() {
+    let item = extract_deadline("Violins must come back on 7 November.");
+    assert_eq!(item.title, "Return violins");
+}
+
+#[test]
+fn a_date_in_a_condition_is_no_deadline() {
+    let item = extract_deadline(
+        "If your child is four by 31 August, you must apply for a place. The closing date is 15 January.",
+    );
+    assert_eq!(item.date, Some(parse_date("2026-01-15")));
+}
+
+#[test]
+fn a_paid_instalment_is_no_deadline() {
+    let item = extract_deadline("Ski trip\nDeposit £20 paid 6 February\nBalance £25 due 22 May");
+    assert_eq!(item.amount_pence, Some(2500));
+}

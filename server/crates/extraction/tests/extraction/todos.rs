@@ -1,0 +1,76 @@
+//! Requests with no date, and the sentences that only look like them.
+
+use bookbag_extraction::ItemType;
+
+use crate::support::*;
+
+fn list_todos(text: &str) -> Vec<String> {
+    extract_all(text)
+        .into_iter()
+        .filter(|item| item.item_type == ItemType::Todo)
+        .map(|item| item.title)
+        .collect()
+}
+
+#[test]
+fn a_payment_that_was_due_is_a_todo() {
+    assert_eq!(
+        list_todos("The £12 for the zoo trip was due on 10 October and we have not received it."),
+        ["Pay £12 for zoo trip"]
+    );
+}
+
+#[test]
+fn a_debt_and_the_request_to_pay_it_are_one_todo() {
+    assert_eq!(
+        list_todos("Leo's meal account is £4.10 overdrawn. Please top up."),
+        ["Top up meal account"]
+    );
+}
+
+#[test]
+fn an_awaited_form_is_a_todo() {
+    assert_eq!(
+        list_todos("We are still waiting for the swimming consent form."),
+        ["Return swimming consent form"]
+    );
+}
+
+#[test]
+fn a_shortage_is_a_todo() {
+    assert_eq!(
+        list_todos("Amy is running low on nappies."),
+        ["Send in nappies"]
+    );
+}
+
+#[test]
+fn a_replacement_is_named_after_what_it_replaces() {
+    assert_eq!(
+        list_todos("Amy's inhaler is out of date. Please bring in a replacement."),
+        ["Bring in inhaler"]
+    );
+}
+
+#[test]
+fn kit_for_an_event_is_no_todo() {
+    assert!(list_todos("The picnic is on 14 November. Please bring a blanket.").is_empty());
+}
+
+#[test]
+fn an_urgent_request_beside_an_event_is_a_todo() {
+    let todos = list_todos(
+        "The ski trip is on 14 November. In the meantime please send in your child's passport.",
+    );
+    assert_eq!(todos, ["Send in passport for ski trip"]);
+}
+
+#[test]
+fn a_rule_for_pupils_is_no_todo() {
+    assert!(list_todos("Geographers must complete four days of fieldwork.").is_empty());
+}
+
+#[test]
+fn an_action_that_the_request_does_not_govern_is_no_todo() {
+    assert!(list_todos("Please note that the office can order spare ties.").is_empty());
+}
