@@ -53,14 +53,16 @@ pub(super) fn read_subject_matter(document: &Document, sentence: usize) -> Optio
     };
     let is_thing = |phrase: &Range<usize>| {
         let run = &words[phrase.clone()];
+        let is_verb = matches!(run, [only] if only.has(Tag::ACTION));
+        let is_specific = |token: &Token| {
+            is_distinctive(token)
+                && !token.has(PLAIN_OBJECT)
+                && !token.is("donation")
+                && token.term.object_label != "Update"
+        };
         run.collect_tags().intersects(Tag::OBJECT | Tag::PAYMENT)
-            && run.iter().any(|token| {
-                is_distinctive(token)
-                    && !token.has(PLAIN_OBJECT)
-                    && !(token.has(Tag::ACTION) && run.len() == 1)
-                    && !token.is("donation")
-                    && token.term.object_label != "Update"
-            })
+            && !is_verb
+            && run.iter().any(is_specific)
     };
     let event = find_event_phrase(words)
         .filter(|phrase| phrase.score >= MIN_EVENT_SCORE)

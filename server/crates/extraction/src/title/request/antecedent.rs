@@ -35,6 +35,19 @@ pub(super) fn find_antecedent<'a>(
         })
 }
 
+/// Returns the title's verb for the request that a bare "The closing date is" in `sentence` follows.
+pub(super) fn find_earlier_verb(document: &Document, sentence: usize) -> Option<&'static str> {
+    if !document.sentences[sentence].has(Tag::DUE | Tag::CLOSE) {
+        return None;
+    }
+    list_earlier(document, sentence)
+        .filter(|&index| document.sentences[index].has(Tag::ACTION))
+        .find_map(|index| {
+            let words = document.get_words(index);
+            Some(get_action_label(words, find_action(words)?))
+        })
+}
+
 /// Whether what `lead` or the sentence before it last spoke of is a price: "We ask for £14. Send this in".
 pub(super) fn refers_to_money(document: &Document, sentence: usize, lead: &[Token]) -> bool {
     let names_thing = |words: &[Token]| {

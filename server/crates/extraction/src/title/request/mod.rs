@@ -16,7 +16,8 @@ use crate::vocabulary::Tag;
 use action::{find_action, get_action_label, has_new_object, is_pro_form, narrow_to_request};
 pub use action::{is_action, takes_topic};
 use antecedent::{
-    expand_object, find_antecedent, find_condition_object, find_heading_object, refers_to_money,
+    expand_object, find_antecedent, find_condition_object, find_earlier_verb, find_heading_object,
+    refers_to_money,
 };
 use object::{find_object, score};
 
@@ -150,6 +151,9 @@ impl<'a> Reader<'a> {
         {
             object = Some(antecedent.object);
             verb = antecedent.verb.filter(|_| verb.is_empty()).unwrap_or(verb);
+        }
+        if object.is_none() && verb.is_empty() && !is_payment {
+            verb = find_earlier_verb(self.document, self.sentence).unwrap_or_default();
         }
         if object.is_none() && takes_topic(verb) {
             object = find_condition_object(self.document.get_words(self.sentence));

@@ -53,6 +53,10 @@ fn score_object(words: &[Token], verb: Option<usize>, phrase: &Range<usize>) -> 
     let is_direct_object = (follows_verb && verb.is_some_and(|verb| start <= verb + 1))
         || governor.has(Tag::PREPARE | Tag::REQUEST | Tag::CREATION | Tag::SHORTAGE)
         || (governor.has(Tag::ACTION) && !takes_topic(governor.term.label));
+    let is_applied_for = governor.is("for")
+        && follows_verb
+        && verb.is_some_and(|verb| words[verb].term.label.ends_with(" for"));
+    let is_direct_object = is_direct_object || is_applied_for;
     let is_oblique = governor.has(Tag::PREPOSITION) && !is_direct_object;
     let is_passive_subject = !is_oblique
         && words
