@@ -1,0 +1,68 @@
+//! Finds what happens on a date where no noun names it: "planting the raised beds", "read with your child".
+
+use super::{Phrase, find_governor, find_phrase_end, is_distinctive, is_nominal};
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+const MAX_ACTIVITY_TOKEN_COUNT: usize = 6;
+/// "Will be planting bulbs", "come and read with us".
+const ANNOUNCED_SCORE: i32 = 4;
+/// "To hang greenery".
+const INFINITIVE_SCORE: i32 = 3;
+
+/// Returns the first verb of `words` that states an activity, with its object.
+pub(super) fn find_activity(words: &[Token]) -> Option<Phrase> {
+    (1..words.len()).find_map(|start| {
+        let score = rate_verb(words, start)?;
+        let end = find_activity_end(words, start)?;
+        // In "going to see Aladdin" the name says it all.
+        let is_show = words[start].is_any(&["see", "watch"]) && words[start + 1].is_word() && words[start + 1].is_capitalised();
+        Some(Phrase {
+            prefix: "",
+            tokens: start + usize::from(is_show)..end,
+            score,
+        })
+    })
+}
+
+/// Returns the score of an activity that starts at `index`, or `None` if no such verb stands there.
+fn rate_verb(words: &[Token], index: usize) -> Option<i32> {
+    let (token, previous) = (&words[index], &words[index - 1]);
+    let is_unlisted = token.is_word() && token.term.tags.is_empty() && !token.is_capitalised();
+    if token.is_ing_form {
+        let is_continuous = previous.has(Tag::AUXILIARY) || previous.is_any(&["by", "go", "going"]);
+        let is_lexical = token.has(Tag::ACTIVITY) || !token.has(Tag::VERB | Tag::FUNCTION_WORD);
+        return (is_continuous && is_lexical).then_some(ANNOUNCED_SCORE);
+    }
+    if !is_unlisted && !token.has(Tag::ACTIVITY | Tag::DESCRIPTIVE_VERB) {
+        return None;
+    }
+    let is_invitation = (previous.is_and() || previous.is("to"))
+        && words.before(index, 2).is_any(&["come", "invited", "welcome", "join us", "come along"]);
+    let is_future = previous.is_any(&["will", "can", "we'll", "they'll"]);
+    if token.has(Tag::ACTIVITY) && (is_invitation || is_future) {
+        return Some(ANNOUNCED_SCORE);
+    }
+    let is_infinitive = previous.is("to") && !token.is_plural && !token.is_past_form;
+    let follows_modal = previous.has(Tag::MODAL) && !previous.has(Tag::NEGATION);
+    (is_invitation || is_infinitive || follows_modal).then_some(INFINITIVE_SCORE)
+}
+
+/// Returns the end of the object or time that completes the verb at `start`.
+fn find_activity_end(words: &[Token], start: usize) -> Option<usize> {
+    let is_part = |token: &&Token| {
+        (token.is_word() || token.has(Tag::GROUP))
+            && !token.has(Tag::CONJUNCTION | Tag::CLAUSE_WORD | Tag::WHOLE_SCHOOL)
+            && !token.is_any(&["on", "as part of", "it", "them"])
+    };
+    let limit = start + words[start..].iter().take(MAX_ACTIVITY_TOKEN_COUNT).take_while(is_part).count();
+    if words.at(limit).has(Tag::TIME) && words.before(limit, 1).is_any(&["until", "till"]) {
+        return Some(limit + 1);
+    }
+    let is_object = |&index: &usize| {
+        let is_companion = words[index].has(Tag::PERSON) && find_governor(words, index).is("with");
+        is_nominal(words, index) && (is_distinctive(&words[index]) || is_companion)
+    };
+    let object = (start + 1..limit).find(is_object)?;
+    Some(find_phrase_end(words, object))
+}
