@@ -1,7 +1,7 @@
 //! Lists the names that the text around a date offers: headings, the subject and nearby sentences.
 
 use super::Name;
-use super::phrase::{CLEAR_SCORE, Phrase, list_event_phrases};
+use super::phrase::{CLEAR_SCORE, Phrase, find_governor, list_event_phrases};
 use super::row::find_heading_phrase;
 use crate::calendar::is_past_tense;
 use crate::document::Document;
@@ -193,8 +193,8 @@ fn is_masthead(document: &Document, heading: usize) -> bool {
         && !sentence.has(Tag::EVENT | Tag::OBJECT)
         && count_sections() >= MIN_NEWSLETTER_SECTION_COUNT;
     let is_note = sentence.role == Role::Heading
-        && !words[0].is_capitalised()
-        && words[0].has(Tag::FUNCTION_WORD);
+        && (words[0].is_any(&["from", "forwarding"])
+            || (!words[0].is_capitalised() && words[0].has(Tag::FUNCTION_WORD)));
     let is_topic_noun = |token: &Token| {
         token.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT) && !token.is_any(&["class", "week"])
     };
@@ -245,6 +245,14 @@ pub fn find_topic(document: &Document, sentence: usize) -> Option<Name> {
 fn find_antecedent(words: &[Token]) -> Option<Phrase> {
     let rescore = |phrase: Phrase| {
         let run = &words[phrase.tokens.clone()];
+        // "After half term" dates its own sentence, and names nothing for a later one.
+        let governor = find_governor(words, phrase.tokens.start);
+        if governor.has(Tag::PREPOSITION)
+            && !governor.is_any(&["for", "of", "as"])
+            && run.collect_tags().intersects(Tag::SCHOOL_CALENDAR)
+        {
+            return Phrase { score: 0, ..phrase };
+        }
         let is_known = !phrase.prefix.is_empty()
             || run.collect_tags().intersects(Tag::ANY_EVENT)
             || run[0].is_ing_form

@@ -147,7 +147,14 @@ fn trim_cell(words: &[Token], mut cell: Range<usize>) -> Range<usize> {
                 .as_number()
                 .is_some_and(|number| number.digit_count == 4)
     };
+    // "Last day for" and "next year's" need the group after them.
+    let is_needed = |index: usize| {
+        let previous = words.before(index, 1);
+        words[index].has(Tag::GROUP)
+            && (previous.is_possessive || previous.term.text.ends_with(" for"))
+    };
     while !cell.is_empty()
+        && !is_needed(cell.end - 1)
         && (is_padding(&words[cell.end - 1]) || is_trailing_noise(&words[cell.end - 1]))
     {
         cell.end -= 1;
@@ -206,9 +213,10 @@ fn score_cell(words: &[Token], cell: Range<usize>) -> Option<Phrase> {
                 )
         })
         .count();
-    let is_compound = tokens
-        .windows(2)
-        .any(|pair| pair[1].has(Tag::WEAK_EVENT) && is_event_modifier(&pair[0], &pair[1]));
+    let is_compound = tokens.windows(2).any(|pair| {
+        pair[1].has(Tag::WEAK_EVENT)
+            && (is_event_modifier(&pair[0], &pair[1]) || pair[0].has(Tag::ROOM))
+    });
     let score = if tags.intersects(Tag::EVENT) {
         7
     } else if tags.contains(Tag::SHUT) {

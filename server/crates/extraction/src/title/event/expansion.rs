@@ -79,6 +79,20 @@ impl Namer<'_> {
         }
     }
 
+    /// Turns a name that is only a venue into a trip there: "Farm trip".
+    pub(super) fn complete_venue(&self, mut event: EventName) -> EventName {
+        let name = &mut event.name;
+        let other_meaning =
+            Tag::ANY_EVENT | Tag::ROOM | Tag::VERB | Tag::FUNCTION_WORD | Tag::SCHOOL_CALENDAR;
+        if name.tags.contains(Tag::VENUE)
+            && !name.tags.intersects(other_meaning)
+            && !name.has_detail()
+        {
+            name.push_name(&Name::from_label("trip", Tag::EVENT | Tag::TRIP));
+        }
+        event
+    }
+
     /// Returns the "PTFA" or "Governors" of the heading above, whose meeting or sale the event is.
     pub(super) fn find_host(&self) -> Option<Name> {
         let words = self

@@ -72,6 +72,7 @@ impl Namer<'_> {
         if let Some(previous) = previous.filter(|previous| {
             (previous.sentence == index && own_score < 2)
                 || (index - previous.sentence <= 4
+                    && own_score < CONTEXT_SCORE
                     && document.sentences[previous.sentence].heading
                         == document.sentences[index].heading
                     && self.mention.has(Tag::RESERVE | Tag::MOVE))
@@ -164,6 +165,7 @@ impl Namer<'_> {
                 && (support == Support::Guess
                     || self.is_taken(&name)
                     || !name.tags.intersects(Tag::ANY_EVENT)
+                    || name.tags.intersects(Tag::SCHOOL_CALENDAR)
                     || !(own.tags.contains(Tag::SUBSIDIARY)
                         || self
                             .document

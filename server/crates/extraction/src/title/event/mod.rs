@@ -47,7 +47,7 @@ pub fn name_event(document: &Document, mention: &Mention, earlier: &[Draft]) -> 
         earlier,
         is_row: sentence.role != Role::Prose,
     };
-    let mut found = namer.add_topic(namer.find_name()?);
+    let mut found = namer.add_topic(namer.complete_venue(namer.find_name()?));
     // A "holiday club" is no closure.
     if found.name.tags.contains(Tag::CLOSURE) && !is_closure(&found.name.text) {
         found.name.tags.remove(Tag::CLOSURE);
@@ -164,7 +164,15 @@ impl Namer<'_> {
     fn name_by_rule(&self, phrase: Option<&Phrase>) -> Option<Name> {
         let (document, words) = (self.document, self.words);
         let is_lone_verb = |phrase: &Phrase| matches!(&words[phrase.tokens.clone()], [verb] if verb.has(Tag::RETURN | Tag::BREAK_UP | Tag::CLOSE));
+        let is_return_date = self
+            .mention
+            .get_lead(document)
+            .iter()
+            .rev()
+            .take(2)
+            .any(|token| token.has(Tag::RETURN));
         let is_dominant = phrase.is_some_and(|phrase| phrase.score >= DOMINANT_SCORE)
+            && !is_return_date
             && !words
                 .collect_tags()
                 .intersects(Tag::SHUT | Tag::CLOSE | Tag::BREAK_UP | Tag::EARLY_FINISH);

@@ -3,7 +3,7 @@
 use super::{EventName, Namer};
 use crate::segment::Role;
 use crate::title::Name;
-use crate::title::context::read_candidate;
+use crate::title::context::{find_topic, read_candidate};
 use crate::title::phrase::CLEAR_SCORE;
 use crate::vocabulary::Tag;
 
@@ -14,6 +14,14 @@ impl Namer<'_> {
     /// Puts the topic before the name of its main event, and before that of an event which is part of it.
     pub(super) fn add_topic(&self, event: EventName) -> EventName {
         let name = &event.name;
+        if name.tags.contains(Tag::EARLY_FINISH)
+            && let Some(boundary) = self.find_term_boundary_topic()
+        {
+            return EventName {
+                name: event.name.prefix_topic(boundary),
+                ..event
+            };
+        }
         if name.tags.intersects(Tag::SCHOOL_CALENDAR | Tag::TERM) || name.has_detail() {
             return event;
         }
@@ -39,7 +47,10 @@ impl Namer<'_> {
             return !is_self_contained(name) || is_main();
         }
         // Any other topic may be a pun or a greeting, so only a name that lacks a subject takes it.
-        let is_vague = name.word_count() == 1 && name.tags.contains(Tag::SUBSIDIARY);
+        let is_specific_topic =
+            topic.word_count() > 1 && !topic.tags.intersects(Tag::PAYMENT | Tag::GENERIC);
+        let is_vague =
+            name.word_count() == 1 && (name.tags.contains(Tag::SUBSIDIARY) || is_specific_topic);
         (is_vague || name.tags.contains(Tag::TRIP) || !name.tags.intersects(Tag::ANY_EVENT))
             && is_main()
     }
@@ -55,6 +66,12 @@ impl Namer<'_> {
         let topic = candidate.to_name(document);
         (!candidate.is_list() && !topic.tags.intersects(Tag::SCHOOL_CALENDAR | Tag::TERM))
             .then_some(topic)
+    }
+
+    /// Returns the "End of term" in the heading above the date or in the subject, which explains an early finish.
+    fn find_term_boundary_topic(&self) -> Option<Name> {
+        find_topic(self.document, self.mention.sentence)
+            .filter(|topic| topic.tags.contains(Tag::TERM_BOUNDARY) && topic.word_count() <= 3)
     }
 
     /// Whether no earlier sentence under the same heading gave an event.

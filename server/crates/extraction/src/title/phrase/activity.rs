@@ -16,7 +16,9 @@ pub(super) fn find_activity(words: &[Token]) -> Option<Phrase> {
         let score = rate_verb(words, start)?;
         let end = find_activity_end(words, start)?;
         // In "going to see Aladdin" the name says it all.
-        let is_show = words[start].is_any(&["see", "watch"]) && words[start + 1].is_word() && words[start + 1].is_capitalised();
+        let is_show = words[start].is_any(&["see", "watch"])
+            && words[start + 1].is_word()
+            && words[start + 1].is_capitalised();
         Some(Phrase {
             prefix: "",
             tokens: start + usize::from(is_show)..end,
@@ -38,7 +40,9 @@ fn rate_verb(words: &[Token], index: usize) -> Option<i32> {
         return None;
     }
     let is_invitation = (previous.is_and() || previous.is("to"))
-        && words.before(index, 2).is_any(&["come", "invited", "welcome", "join us", "come along"]);
+        && words
+            .before(index, 2)
+            .is_any(&["come", "invited", "welcome", "join us", "come along"]);
     let is_future = previous.is_any(&["will", "can", "we'll", "they'll"]);
     if token.has(Tag::ACTIVITY) && (is_invitation || is_future) {
         return Some(ANNOUNCED_SCORE);
@@ -55,7 +59,12 @@ fn find_activity_end(words: &[Token], start: usize) -> Option<usize> {
             && !token.has(Tag::CONJUNCTION | Tag::CLAUSE_WORD | Tag::WHOLE_SCHOOL)
             && !token.is_any(&["on", "as part of", "it", "them"])
     };
-    let limit = start + words[start..].iter().take(MAX_ACTIVITY_TOKEN_COUNT).take_while(is_part).count();
+    let limit = start
+        + words[start..]
+            .iter()
+            .take(MAX_ACTIVITY_TOKEN_COUNT)
+            .take_while(is_part)
+            .count();
     if words.at(limit).has(Tag::TIME) && words.before(limit, 1).is_any(&["until", "till"]) {
         return Some(limit + 1);
     }

@@ -1,5 +1,7 @@
 //! Finds the noun phrases of a clause and scores each as the name of an event.
 
+mod activity;
+mod proper_name;
 mod score;
 
 use std::ops::Range;
@@ -7,12 +9,13 @@ use std::ops::Range;
 use super::Name;
 use crate::token::{Case, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
+use activity::find_activity;
+use proper_name::{find_quoted_name, find_slogan_name};
 use score::{rate_position, score_phrase};
 
 /// From this score a phrase names an event without help from its context.
 pub const CLEAR_SCORE: i32 = 5;
 const MAX_PHRASE_TOKEN_COUNT: usize = 8;
-const MAX_ACTIVITY_TOKEN_COUNT: usize = 6;
 
 const NOUN: Tag = Tag::ANY_EVENT
     .union(Tag::OBJECT)
@@ -178,7 +181,7 @@ fn find_phrase_end(words: &[Token], start: usize) -> usize {
             () if token.is_any_symbol(&['-', '/', '\''])
                 && token.is_attached()
                 && next.is_word()
-                && (next.is_attached() || token.is_symbol('\'')) =>
+                && (next.is_attached() || token.is_symbol('\'') && is_nominal(words, end + 1)) =>
             {
                 1
             }
@@ -194,7 +197,7 @@ fn find_phrase_end(words: &[Token], start: usize) -> usize {
                 && token.is_any(&["of", "the", "for", "in"])
                 && next.case == Case::Capitalised
                 && is_nominal(words, end + 1)
-                && !last.has(Tag::WEAK_EVENT) =>
+                && (!last.has(Tag::WEAK_EVENT) || token.is("of")) =>
             {
                 1
             }
@@ -237,6 +240,7 @@ pub fn list_event_phrases(words: &[Token]) -> impl Iterator<Item = Phrase> {
         .filter(|phrase| phrase.score > 0)
         .chain(find_activity(words))
         .chain(find_slogan_name(words))
+        .chain(find_quoted_name(words))
 }
 
 /// Whether the token at `index` is inside round brackets.
@@ -260,51 +264,6 @@ fn count_determiners(words: &[Token], start: usize) -> usize {
             token.has(Tag::DETERMINER | Tag::ADJECTIVE | Tag::GROUP) && !token.is("welcome")
         })
         .count()
-}
-
-/// Finds what the children do, where no noun names it: "planting the raised beds", "read with your child".
-fn find_activity(words: &[Token]) -> Option<Phrase> {
-    let is_activity = |index: &usize| {
-        let (token, previous) = (&words[*index], words.before(*index, 1));
-        if !token.is_ing_form && !token.has(Tag::ACTIVITY) {
-            return false;
-        }
-        let is_continuous = (previous.has(Tag::AUXILIARY)
-            || previous.is_any(&["by", "go", "going"]))
-            && token.is_ing_form
-            && (!token.has(Tag::VERB | Tag::FUNCTION_WORD) || token.has(Tag::ACTIVITY));
-        let is_invitation = (previous.is_and() || previous.is("to"))
-            && words.before(*index, 2).is_any(&[
-                "come",
-                "invited",
-                "welcome",
-                "join us",
-                "come along",
-            ]);
-        is_continuous
-            || (token.has(Tag::ACTIVITY) && (is_invitation || previous.is_any(&["will", "can"])))
-    };
-    let start = (0..words.len()).find(is_activity)?;
-    let length = words[start..]
-        .iter()
-        .take(MAX_ACTIVITY_TOKEN_COUNT)
-        .take_while(|token| {
-            (token.is_word() || token.has(Tag::TIME))
-                && !token.has(Tag::CONJUNCTION | Tag::CLAUSE_WORD | Tag::WHOLE_SCHOOL)
-                && !token.is_any(&["on", "as part of"])
-                && !(token.has(Tag::TIME) && words[start].is_ing_form)
-        })
-        .count();
-    let last_noun = (start + 1..start + length).rfind(|&index| is_nominal(words, index))?;
-    let end = find_phrase_end(words, last_noun);
-    let has_object = words[start + 1..end]
-        .iter()
-        .any(|token| is_distinctive(token) || token.has(Tag::PERSON));
-    has_object.then_some(Phrase {
-        prefix: "",
-        tokens: start..end,
-        score: 4,
-    })
 }
 
 /// Whether `modifier` makes a name of the common noun `head`: "Viking day", "information evening".
@@ -337,33 +296,4 @@ pub fn find_named_place(words: &[Token]) -> Option<&[Token]> {
     find_noun_phrases(words)
         .find(is_place)
         .map(|phrase| &words[phrase])
-}
-
-/// Finds a name in title case that has verbs or small words in it: "Bring Your Bear to School Day".
-fn find_slogan_name(words: &[Token]) -> Option<Phrase> {
-    let head = words.iter().position(|token| {
-        token.case == Case::Capitalised && token.is_any(&["day", "week", "night"])
-    })?;
-    let is_part = |token: &&Token| {
-        token.is_word()
-            && (token.case == Case::Capitalised
-                || token.is_any(&["to", "a", "your", "of", "to school"]))
-    };
-    let length = words[..head]
-        .iter()
-        .rev()
-        .take(MAX_PHRASE_TOKEN_COUNT)
-        .take_while(is_part)
-        .count();
-    let start = (head - length..head).find(|&index| {
-        words[index].is_capitalised()
-            && words[index].has(Tag::VERB)
-            && !words[index].has(Tag::MODAL)
-    })?;
-    let is_title_case = words[start + 1..head].iter().any(Token::is_capitalised) && start > 0;
-    is_title_case.then_some(Phrase {
-        prefix: "",
-        tokens: start..head + 1,
-        score: 10,
-    })
 }

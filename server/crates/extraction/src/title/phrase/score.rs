@@ -1,12 +1,15 @@
 //! Scores a noun phrase as the name of an event, by its nouns and its place in the clause.
 
 use super::{
-    CLEAR_SCORE, NOUN, Phrase, count_determiners, find_governor, find_phrase_end, is_distinctive,
-    is_event_modifier, is_nominal, is_verb,
+    CLEAR_SCORE, NOUN, Phrase, count_determiners, find_governor, find_phrase_end, is_bracketed,
+    is_distinctive, is_event_modifier, is_nominal, is_verb,
 };
 use crate::token::{Case, Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 use std::ops::Range;
+
+/// "Rehearsals for Matilda" are about the show, so its name outscores a lone event noun.
+const SHOW_NAME_SCORE: i32 = 7;
 
 /// Words that can stand between an event's name and its date.
 const LINK_WORD: Tag = Tag::FUNCTION_WORD
@@ -60,10 +63,10 @@ pub(super) fn score_phrase(words: &[Token], tokens: Range<usize>) -> Phrase {
         (false, false) => 2,
     };
     let is_place = governor.is_any(&["at", "in"])
-        && run[head].is_any(&["club", "course", "market", "exchange"])
-        && words[..tokens.start]
-            .iter()
-            .any(|token| token.has(Tag::EVENT) || token.is_any(&["is", "held", "be", "see"]));
+        && run[head].is_any(&["club", "course", "market", "exchange", "surgery"])
+        && words[..tokens.start].iter().any(|token| {
+            token.has(Tag::EVENT | Tag::MOVE) || token.is_any(&["is", "held", "be", "see"])
+        });
     if is_place
         || run[0].has(Tag::HONORIFIC)
             && !run[0].is_any(&["st", "saint"])
@@ -77,12 +80,13 @@ pub(super) fn score_phrase(words: &[Token], tokens: Range<usize>) -> Phrase {
     }
     // In "the football team" and "trip money" the event only describes another noun.
     let trailing = &run[head + 1..];
-    let is_modifier = trailing.iter().any(|token| {
-        token.has(NOUN | Tag::GENERIC | Tag::VERB)
-            || token.is_plural
-            || token.is_ing_form
-            || token.is_past_form
-    }) || (trailing.len() > 1 && !trailing[0].is_capitalised());
+    let is_modifier =
+        trailing.iter().any(|token| {
+            token.has(NOUN | Tag::GENERIC | Tag::VERB)
+                || token.is_plural
+                || token.is_ing_form
+                || token.is_past_form
+        }) || (trailing.len() > 1 && !trailing[0].is_capitalised() && !trailing[0].is("of"));
     let mut end = if is_modifier {
         tokens.start + head + 1
     } else {
@@ -93,7 +97,7 @@ pub(super) fn score_phrase(words: &[Token], tokens: Range<usize>) -> Phrase {
         && run[head].is_any(&["club", "choir", "orchestra", "parent council", "forum"])
         && words.at(end).is_any(&["have", "are"]);
     score -= 3 * i32::from(is_body);
-    score -= 2 * i32::from(is_modifier) + 2 * i32::from(governor.is_symbol('('));
+    score -= 2 * i32::from(is_modifier) + 2 * i32::from(is_bracketed(words, tokens.start));
     score -= if governor.has(Tag::BACKGROUND) {
         4
     } else {
@@ -143,6 +147,8 @@ fn score_headless_phrase(words: &[Token], tokens: Range<usize>, is_named: bool) 
         ("visit from", 4)
     } else if run[run.len() - 1].has(Tag::KIT) {
         ("", 1)
+    } else if is_named && is_show_name(words, tokens.start) {
+        ("", SHOW_NAME_SCORE)
     } else if is_named && !find_governor(words, tokens.start).has(Tag::PREPOSITION) {
         ("", if run.len() > 1 { 4 } else { 2 })
     } else {
@@ -198,7 +204,7 @@ pub(super) fn rate_position(words: &[Token], phrase: Phrase) -> Phrase {
         && date.is_some_and(|date| date >= end)
         && verb.is_some_and(|verb| {
             verb.has(Tag::SCHEDULE | Tag::MOVE | Tag::CANCEL | Tag::TENTATIVE)
-                || verb.is("celebrated")
+                || verb.is_any(&["celebrated", "staged", "performed"])
         });
     let is_dated_by_copula = verb
         .is_some_and(|verb| verb.has(Tag::DATE | Tag::START) || verb.is_any(&["on", "at", "from"]));
@@ -276,8 +282,11 @@ fn is_destination(words: &[Token], tokens: &Range<usize>) -> bool {
         words[index].has(Tag::TRAVEL)
             && (words[index].has(Tag::ADVERB | Tag::PREPOSITION) || is_verb(words, index))
     };
-    let follows_travel =
-        words[governor].is("to") && (governor.saturating_sub(4)..governor).any(is_travel);
+    let follows_travel = (words[governor].is("to")
+        && (governor.saturating_sub(4)..governor).any(is_travel))
+        || (words[governor].is("for")
+            && words.before(governor, 1).has(Tag::DEPARTURE)
+            && !run[0].has(Tag::SEASON));
     // "Year 1 will spend the day at the farm", "Year 8 are out at the heritage centre".
     let is_day_out = words[governor].is_any(&["at", "down", "round", "around"])
         && run[run.len() - 1].has(Tag::VENUE)
@@ -291,6 +300,15 @@ fn is_destination(words: &[Token], tokens: &Range<usize>) -> bool {
             || (words[governor].is_any(&["visit", "visiting"]) && is_verb(words, governor)))
 }
 
+/// Whether the name at `start` follows "rehearsals for" or "tickets for" in a clause with no date.
+fn is_show_name(words: &[Token], start: usize) -> bool {
+    words.before(start, 1).is("for")
+        && words
+            .before(start, 2)
+            .is_any(&["rehearsal", "audition", "ticket", "seat"])
+        && !words.collect_tags().contains(Tag::DATE)
+}
+
 /// Whether the phrase that ends at `end` is the subject of "will be visiting".
 fn is_visitor(words: &[Token], end: usize) -> bool {
     let verb = words[end..]
@@ -299,16 +317,21 @@ fn is_visitor(words: &[Token], end: usize) -> bool {
     verb.is_some_and(|verb| verb.has(Tag::VISITOR))
 }
 
-/// Returns the end of the "to Chester Zoo" or "from the fire service" that completes an event's name.
+/// Returns the end of the "to Chester Zoo" or "about online safety" that completes an event's name.
 fn find_complement_end(words: &[Token], end: usize) -> Option<usize> {
     let (head, link) = (&words[end - 1], words.at(end));
     let is_trip_link = (head.has(Tag::TRIP) || head.is_any(&["walk", "ride", "tour"]))
         && link.is_any(&["to", "from", "at"]);
-    if !(is_trip_link || link.is_any(&["v", "vs", "against"])) {
+    let is_theme_link = head.has(Tag::SITTING | Tag::SUBSIDIARY)
+        && !head.has(Tag::DAY_PART)
+        && (link.is_any(&["about", "on"]) || (link.is("of") && words.at(end + 1).is_capitalised()));
+    if !(is_trip_link || is_theme_link || link.is_any(&["v", "vs", "against"])) {
         return None;
     }
     let start = end + 1 + usize::from(words.at(end + 1).is_any(&["the", "a", "an", "our"]));
     let is_place = words.at(start).kind == Kind::School
-        || (is_nominal(words, start) && !words[start].has(Tag::GENERIC | Tag::PERSON));
+        || (is_nominal(words, start)
+            && !words[start].has(Tag::GENERIC | Tag::PERSON)
+            && (!is_theme_link || is_distinctive(&words[start])));
     is_place.then(|| find_phrase_end(words, start))
 }

@@ -25,8 +25,21 @@ pub(super) fn is_closing(words: &[Token]) -> bool {
     words
         .collect_tags()
         .intersects(Tag::SHUT | Tag::CLOSE | Tag::END | Tag::EARLY_FINISH)
-        && (is_about_school(words) || words.iter().any(is_shut))
+        && (is_about_school(words) || words.iter().any(is_shut) || is_closing_for_holiday(words))
         && !words.windows(3).any(has_other_object)
+}
+
+/// Whether "closes for Easter" has a subject that is no event, such as the school's short name.
+fn is_closing_for_holiday(words: &[Token]) -> bool {
+    let verb = words
+        .windows(2)
+        .position(|pair| pair[0].has(Tag::CLOSE | Tag::END) && pair[1].is("for"));
+    verb.is_some_and(|verb| {
+        !words[..verb]
+            .collect_tags()
+            .intersects(Tag::ANY_EVENT | Tag::OBJECT | Tag::PERSON | Tag::ROOM)
+            && find_holiday(&words[verb..]).is_some()
+    })
 }
 
 /// Names a clause for which `is_closing` holds.

@@ -8,6 +8,8 @@ use crate::vocabulary::Tag;
 
 /// School that opens from this hour until noon opens late.
 const LATE_START_HOUR: u32 = 10;
+/// Children who are back from this hour come from a trip, and not from a holiday.
+const TRIP_RETURN_HOUR: u32 = 14;
 
 /// Names "we will start late" and "school opens at 10am".
 pub(super) fn name_late_start(words: &[Token]) -> Option<Name> {
@@ -48,7 +50,22 @@ pub(super) fn name_opening(words: &[Token], sentence: &[Token]) -> Option<Name> 
     } else if has_index(is_reunion) {
         "Back to school"
     } else {
-        find_return_verb(words, sentence)?.term.label
+        let verb = find_return_verb(words, sentence)?;
+        if words
+            .iter()
+            .filter_map(Token::as_time)
+            .any(|time| time.start.hour() >= TRIP_RETURN_HOUR)
+        {
+            return Some(Name::from_label(
+                "return time (back at school)",
+                Tag::empty(),
+            ));
+        }
+        if verb.has(Tag::RETURN) {
+            verb.term.label
+        } else {
+            "Back to school"
+        }
     };
     Some(Name::from_label(label, Tag::TERM_BOUNDARY))
 }
@@ -69,7 +86,7 @@ fn is_school_subject(lead: &[Token]) -> bool {
         .rfind(|token| token.has(Tag::PRONOUN | Tag::GROUP))
     {
         Some(subject) => !subject.is_any(&["it", "it's", "it'll"]),
-        None => noun.is_none_or(|noun| lead[noun.end - 1].has(school_noun | Tag::DUE)),
+        None => noun.is_none_or(|noun| lead[noun.end - 1].has(school_noun)),
     }
 }
 
@@ -98,9 +115,8 @@ fn is_school_start(words: &[Token], index: usize) -> bool {
 fn is_resuming(words: &[Token], index: usize) -> bool {
     let lead = &words[..index];
     words[index].is("resume")
-        && words
-            .before(index, 1)
-            .is_any(&["we", "lesson", "class", "and"])
+        && (words.before(index, 1).has(Tag::SCHOOL_BODY)
+            || words.before(index, 1).is_any(&["we", "and"]))
         && !lead.collect_tags().contains(Tag::EVENT)
         && lead.iter().filter(|token| token.is_word()).count() <= 2
 }
@@ -137,7 +153,7 @@ fn is_reunion(words: &[Token], index: usize) -> bool {
 fn find_return_verb<'a>(words: &'a [Token], sentence: &[Token]) -> Option<&'a Token> {
     let verb = words
         .iter()
-        .position(|token| token.has(Tag::RETURN))
+        .position(|token| token.has(Tag::RETURN) || token.is("due back"))
         .filter(|&verb| is_followed_by_date(&words[verb + 1..]))?;
     let has_object = words.at(verb + 1).is_any(&["it", "them"]);
     let is_in_later_clause = words[..verb]

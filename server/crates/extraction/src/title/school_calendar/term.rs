@@ -63,7 +63,8 @@ pub fn find_term_name(words: &[Token]) -> Option<Range<usize>> {
 
 /// Names the first or the last day of `term`.
 pub fn name_term_day(mut term: Name, is_start: bool) -> Name {
-    if !term.text.to_ascii_lowercase().contains("term") {
+    let text = term.text.to_ascii_lowercase();
+    if !text.contains("term") && !text.contains("year") {
         term.push_text("term");
     }
     term.push_name(&Name::from_label(

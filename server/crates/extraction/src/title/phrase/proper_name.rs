@@ -1,0 +1,60 @@
+//! Finds the names that their capitals or quotation marks set apart, whatever words they hold.
+
+use super::{CLEAR_SCORE, MAX_PHRASE_TOKEN_COUNT, Phrase};
+use crate::token::{Case, Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+/// Finds a quoted name: "On Tuesday we have 'Open Books'".
+pub(super) fn find_quoted_name(words: &[Token]) -> Option<Phrase> {
+    let is_mark = |token: &Token| token.is_any_symbol(&['\'', '"']);
+    let start = (1..words.len()).find(|&index| {
+        let mark = &words[index - 1];
+        is_mark(mark)
+            && !mark.is_attached()
+            && words[index].is_attached()
+            && words[index].is_capitalised()
+    })?;
+    let length = words[start..]
+        .iter()
+        .take(MAX_PHRASE_TOKEN_COUNT)
+        .position(|token| !token.is_word())
+        .filter(|&length| length > 0 && is_mark(&words[start + length]))?;
+    let end = start + length;
+    // "Our topic 'Rocks'" and "the 'All About Me' form" name no event.
+    let is_other_thing = words.before(start, 2).has(Tag::GENERIC | Tag::BACKGROUND)
+        || words.at(end + 1).has(Tag::OBJECT | Tag::GENERIC);
+    (!is_other_thing).then_some(Phrase {
+        prefix: "",
+        tokens: start..end,
+        score: CLEAR_SCORE,
+    })
+}
+
+/// Finds a name in title case that has verbs or small words in it: "Bring Your Bear to School Day".
+pub(super) fn find_slogan_name(words: &[Token]) -> Option<Phrase> {
+    let head = words.iter().position(|token| {
+        token.case == Case::Capitalised && token.is_any(&["day", "week", "night"])
+    })?;
+    let is_part = |token: &&Token| {
+        token.is_word()
+            && (token.case == Case::Capitalised
+                || token.is_any(&["to", "a", "your", "of", "to school"]))
+    };
+    let length = words[..head]
+        .iter()
+        .rev()
+        .take(MAX_PHRASE_TOKEN_COUNT)
+        .take_while(is_part)
+        .count();
+    let start = (head - length..head).find(|&index| {
+        words[index].is_capitalised()
+            && words[index].has(Tag::VERB)
+            && !words[index].has(Tag::MODAL)
+    })?;
+    let is_title_case = words[start + 1..head].iter().any(Token::is_capitalised) && start > 0;
+    is_title_case.then_some(Phrase {
+        prefix: "",
+        tokens: start..head + 1,
+        score: 10,
+    })
+}
