@@ -34,7 +34,7 @@ pub struct Name {
     pub text: String,
     pub tags: Tag,
     stems: SmallVec<[Stem; 4]>,
-    /// The half of "Topic: detail" that stands for it inside another title.
+    /// What stands for "Topic: detail" or "Name (remark)" inside another title.
     short_text: Option<String>,
 }
 
@@ -82,6 +82,12 @@ impl Name {
         self.short_text.get_or_insert_with(|| self.text.clone());
         self.text.push(':');
         self.push_name(detail);
+    }
+
+    /// Appends `remark` in brackets. It has no part in comparisons or in other titles.
+    pub fn push_remark(&mut self, remark: &Name) {
+        self.short_text.get_or_insert_with(|| self.text.clone());
+        self.text.extend([" (", &remark.text, ")"]);
     }
 
     /// Returns "`topic`: name". Inside another title the name stands alone.
@@ -148,9 +154,13 @@ impl Name {
                 && is_common_word
                 && !is_title_case
                 && !self.text[start..].chars().skip(1).any(char::is_uppercase)
-                && !token.term.text.starts_with("christ");
+                && !token.has(Tag::PROPER_NOUN);
             if is_shouted || is_sentence_case {
-                lower_case_from(&mut self.text, start);
+                let initial = self.text[start..]
+                    .chars()
+                    .next()
+                    .filter(|_| token.has(Tag::PROPER_NOUN));
+                lower_case_from(&mut self.text, start + initial.map_or(0, char::len_utf8));
             }
             self.tags |= token.term.tags;
             if is_content_word(token) {

@@ -8,6 +8,7 @@ mod corpus;
 mod date_forms;
 mod dates;
 mod details;
+mod event_titles;
 mod group_context;
 mod group_roles;
 mod layout;

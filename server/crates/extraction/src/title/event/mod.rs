@@ -2,6 +2,7 @@
 
 mod expansion;
 mod fallback;
+mod remark;
 mod topic;
 
 use std::ops::Range;
@@ -47,7 +48,8 @@ pub fn name_event(document: &Document, mention: &Mention, earlier: &[Draft]) -> 
         earlier,
         is_row: sentence.role != Role::Prose,
     };
-    let mut found = namer.add_topic(namer.complete_venue(namer.find_name()?));
+    let found = namer.complete_venue(namer.find_name()?);
+    let mut found = namer.add_remark(namer.add_topic(found));
     // A "holiday club" is no closure.
     if found.name.tags.contains(Tag::CLOSURE) && !is_closure(&found.name.text) {
         found.name.tags.remove(Tag::CLOSURE);

@@ -96,7 +96,9 @@ pub(super) fn score_phrase(words: &[Token], tokens: Range<usize>) -> Phrase {
     let is_body = !run[head].is_plural
         && run[head].is_any(&["club", "choir", "orchestra", "parent council", "forum"])
         && words.at(end).is_any(&["have", "are"]);
-    score -= 3 * i32::from(is_body);
+    if is_body {
+        score = 1;
+    }
     score -= 2 * i32::from(is_modifier) + 2 * i32::from(is_bracketed(words, tokens.start));
     score -= if governor.has(Tag::BACKGROUND) {
         4

@@ -1,0 +1,147 @@
+//! How an event's title is chosen from its clause, its row and its topic.
+
+use bookbag_extraction::{ItemType, Letter, extract_items};
+
+use crate::support::{build_household, build_letter};
+
+fn list_titles(subject: &str, text: &str) -> Vec<String> {
+    let letter = Letter {
+        subject: Some(subject),
+        ..build_letter(text)
+    };
+    extract_items(&letter, &build_household())
+        .into_iter()
+        .filter(|item| item.item_type == ItemType::Event)
+        .map(|item| item.title)
+        .collect()
+}
+
+#[test]
+fn dependent_event_keeps_the_topic() {
+    let text = "The trip is on 12 March. There is a parents' meeting on 4 November at 6pm.";
+    assert_eq!(
+        list_titles("Ski trip", text),
+        ["Ski trip", "Ski trip: parents' meeting"]
+    );
+}
+
+#[test]
+fn main_event_keeps_the_topic() {
+    let titles = list_titles("Egyptians", "We are going to Derby Museum on 4 November.");
+    assert_eq!(titles, ["Egyptians: trip to Derby Museum"]);
+}
+
+#[test]
+fn self_contained_second_event_omits_the_topic() {
+    let text = "The concert is on 9 December.\n\nThe cake sale is on 12 December.";
+    assert_eq!(
+        list_titles("Winter concert", text),
+        ["Winter concert", "Cake sale"]
+    );
+}
+
+#[test]
+fn subject_without_an_event_is_not_added_to_a_full_name() {
+    assert_eq!(
+        list_titles("Boo", "The spooky disco is on 4 November."),
+        ["Spooky disco"]
+    );
+}
+
+#[test]
+fn request_names_the_event_without_its_topic() {
+    let letter = Letter {
+        subject: Some("Egyptians"),
+        ..build_letter("We are going to Derby Museum on 4 November. Please pay £8 by 30 October.")
+    };
+    let items = extract_items(&letter, &build_household());
+    assert_eq!(items[1].title, "Pay £8 for trip to Derby Museum");
+}
+
+#[test]
+fn name_is_not_borrowed_from_the_paragraph_of_another_event() {
+    let text = "The book fair is on 3 November.\n\nOn 6 November Year 3 will be building rafts.";
+    assert_eq!(
+        list_titles("Newsletter", text),
+        ["Book fair", "Building rafts"]
+    );
+}
+
+#[test]
+fn row_omits_its_bracketed_remark() {
+    let text = "3 November - Science fair\n6 November - Robots (times nearer the day)";
+    assert_eq!(list_titles("", text), ["Science fair", "Robots"]);
+}
+
+#[test]
+fn venue_row_takes_the_name_of_its_heading() {
+    let text = "Festival of Choirs\nTuesday 4 November 6pm - Riverside Theatre";
+    assert_eq!(list_titles("", text), ["Festival of Choirs"]);
+}
+
+#[test]
+fn venue_alone_becomes_a_trip() {
+    let text = "3 November - Science fair\n6 November - Transport Museum";
+    assert_eq!(
+        list_titles("", text),
+        ["Science fair", "Transport Museum trip"]
+    );
+}
+
+#[test]
+fn club_that_organises_an_event_is_not_the_event() {
+    let titles = list_titles(
+        "",
+        "The Garden Club have planned a table quiz on 4 November.",
+    );
+    assert_eq!(titles, ["Table quiz"]);
+}
+
+#[test]
+fn quoted_name_is_a_title() {
+    assert_eq!(
+        list_titles("", "On 4 November we have 'Look at Me' at 3pm."),
+        ["Look at Me"]
+    );
+}
+
+#[test]
+fn talk_keeps_its_theme() {
+    let titles = list_titles(
+        "",
+        "There will be a talk about online safety on 4 November.",
+    );
+    assert_eq!(titles, ["Talk about online safety"]);
+}
+
+#[test]
+fn closure_keeps_its_reason() {
+    let titles = list_titles("", "School will be closed on 4 November for roof repairs.");
+    assert_eq!(titles, ["School closed (roof repairs)"]);
+}
+
+#[test]
+fn end_of_term_names_its_holiday() {
+    let titles = list_titles("", "We finish for Christmas on Friday 19 December.");
+    assert_eq!(titles, ["School finishes for Christmas (end of term)"]);
+}
+
+#[test]
+fn late_morning_opening_is_a_late_start() {
+    let titles = list_titles("", "School opens at 10.30am on 4 November.");
+    assert_eq!(titles, ["School opens late (late start)"]);
+}
+
+#[test]
+fn return_of_a_club_is_not_a_return_to_school() {
+    assert_eq!(
+        list_titles("Judo club", "It will be back on 4 November."),
+        ["Judo club"]
+    );
+}
+
+#[test]
+fn afternoon_return_is_not_the_start_of_term() {
+    let titles = list_titles("", "We will get back at 5.15pm on 4 November.");
+    assert_eq!(titles, ["Return time (back at school)"]);
+}
