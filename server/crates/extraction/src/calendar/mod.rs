@@ -21,9 +21,10 @@ use crate::segment::{Role, Sentence};
 use crate::token::{Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
-pub use tense::is_past_tense;
+pub use tense::{is_past_tense, is_record};
 
 const MAX_RANGE_DAYS: i64 = 200;
+const MIN_AGE_RANGE_DAYS: i64 = 84;
 
 /// How the text states a date.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
@@ -328,8 +329,13 @@ impl Context {
                 date
             });
         };
-        let end = year::find_day_after(last, date.start)
-            .filter(|end| (1..=MAX_RANGE_DAYS).contains(&(*end - date.start).num_days()));
+        let end = year::find_day_after(last, date.start);
+        let length = end.map_or(0, |end| (end - date.start).num_days());
+        // "Children born between 1 April and 31 August" gives an age.
+        if length > MIN_AGE_RANGE_DAYS && position.words.before(position.index, 1).is("between") {
+            return None;
+        }
+        let end = end.filter(|_| (1..=MAX_RANGE_DAYS).contains(&length));
         let range = ResolvedDate { end, ..date };
         Some(match end {
             Some(end) if last.weekday.is_some_and(|weekday| weekday != end.weekday()) => {

@@ -74,10 +74,14 @@ impl Position<'_> {
         let (unit, next) = (self.words.at(unit_index), self.words.at(unit_index + 1));
         let follows_date = index == self.index + 2 && self.words.before(index, 1).is("for");
         let is_stay = (2..=5).contains(&count) && !next.has(Tag::BY);
+        let is_school_weeks = first_weekday == Weekday::Mon
+            && (1..=2).contains(&count)
+            && index > self.index
+            && self.words.before(index, 1).is("for");
         match unit.term.text {
             "night" if is_stay => Some(count),
             "day" if is_stay && (follows_date || next.has(Tag::TRIP)) => Some(count - 1),
-            "week" if follows_date && count == 1 && first_weekday == Weekday::Mon => Some(4),
+            "week" if is_school_weeks => Some(7 * count - 3),
             _ => None,
         }
     }

@@ -66,7 +66,7 @@ fn starts_clause(words: &[Token], index: usize) -> bool {
 }
 
 /// Whether the date at `index` records when something was done: "Deposit paid 6/2", "Issued: 3 May".
-fn is_record(words: &[Token], index: usize) -> bool {
+pub fn is_record(words: &[Token], index: usize) -> bool {
     let distance = 1 + usize::from(words.before(index, 1).is_symbol(':'));
     words.before(index, distance).has(Tag::COMPLETED)
         && !words.collect_tags().intersects(Tag::CLAUSE_WORD)

@@ -21,12 +21,24 @@ const OBJECT_TOKEN_COUNT: usize = 5;
 pub(super) fn is_cancelled(document: &Document, mention: &Mention, passage: &[usize]) -> bool {
     let words = &document.tokens[mention.clause.clone()];
     if is_cancellation(words) || is_withheld(words) {
-        return true;
+        return !is_resumption(mention.get_lead(document));
     }
     if document.sentences[mention.sentence].role == Role::Row {
         return is_in_cancelled_list(document, mention);
     }
     shares_cancellation(document, mention) || is_cancelled_later(document, mention, passage)
+}
+
+/// Whether the date after `lead` is when the event is on again: "no swimming this week; it restarts on".
+fn is_resumption(lead: &[Token]) -> bool {
+    let is_cue = |token: &Token| token.has(Tag::CANCEL) || token.is_any(&["no", "off"]);
+    let Some(cue) = lead.iter().position(is_cue) else {
+        return false;
+    };
+    let mut later_clause = lead[cue..]
+        .iter()
+        .skip_while(|token| !token.has(Tag::CONJUNCTION) && !token.is_any_symbol(&[';', ',', '-']));
+    later_clause.any(|token| token.has(Tag::START | Tag::RETURN) || token.is("again"))
 }
 
 /// Whether the clause has no verb, and is one of several things that its sentence cancels.
@@ -171,14 +183,22 @@ fn is_hypothetical(words: &[Token], cue: usize) -> bool {
 
 /// Whether `words` say "there will be no swimming".
 fn is_withheld(words: &[Token]) -> bool {
-    words.iter().any(|token| token.is("no"))
+    let is_none = |index: usize| {
+        words[index].is("no")
+            || (words[index].is("any")
+                && (1..=2).any(|distance| words.before(index, distance).has(Tag::NEGATION)))
+    };
+    (0..words.len()).any(is_none)
         && find_event_phrase(words).is_some_and(|phrase| {
             let is_meal = words[phrase.tokens.end - 1].is_any(&["dinner", "lunch", "meal"]);
-            let negated = words[..phrase.tokens.start]
-                .iter()
-                .rev()
-                .find(|token| !token.has(Tag::GROUP | Tag::ADVERB));
-            negated.is_some_and(|token| token.is("no"))
+            let is_event = phrase.score >= CLEAR_SCORE
+                || words[phrase.tokens.clone()]
+                    .collect_tags()
+                    .intersects(Tag::ANY_EVENT);
+            let determiner = (0..phrase.tokens.start)
+                .rfind(|&index| !words[index].has(Tag::GROUP | Tag::ADVERB));
+            determiner.is_some_and(is_none)
+                && is_event
                 && !is_meal
                 && !(words
                     .collect_tags()

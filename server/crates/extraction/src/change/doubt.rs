@@ -50,7 +50,7 @@ pub fn read_doubt(
         document.sentences[index].has(Tag::TENTATIVE)
             && words
                 .iter()
-                .any(|token| token.is_any(&["date", "this", "tbc", "provisional"]))
+                .any(|token| token.is_any(&["date", "this", "tbc", "provisional", "confirm"]))
             && document.share_paragraph(index, mention.sentence)
     });
     let is_under_tentative_heading = document.sentences[mention.sentence]

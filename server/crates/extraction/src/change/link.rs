@@ -82,16 +82,27 @@ pub fn apply_subject_change(document: &Document, events: &mut [Draft]) {
         return;
     }
     let words = document.get_words(subject);
+    let is_named = |event: &Draft| event.name.count_shared_words(&document.text, words) > 0;
+    // "Change of date" names no event, and so is about the first.
+    let Some(changed) = events
+        .iter()
+        .find(|event| is_named(event))
+        .or(events.first())
+    else {
+        return;
+    };
+    let is_called_off = is_named(changed) && is_explicit_cancellation(words);
+    let name = changed.name.clone();
     let mut affected: Vec<_> = events
         .iter_mut()
-        .filter(|event| !event.name.tags.intersects(Tag::SCHOOL_CALENDAR))
-        .filter(|event| event.name.count_shared_words(&document.text, words) > 0)
+        .filter(|event| {
+            !event.name.tags.intersects(Tag::SCHOOL_CALENDAR) && event.name.is_related(&name)
+        })
         .collect();
     let get_day = |event: &Draft| event.date.map(|date| date.start);
     let has_rival_dates = affected.windows(2).any(|pair| {
         get_day(pair[0]) != get_day(pair[1]) && pair[0].addressees == pair[1].addressees
     });
-    let is_called_off = is_explicit_cancellation(words);
     // After "postponed" a lone date can be the old one or the new one.
     let is_final = is_called_off && !document.sentences[subject].has(Tag::MOVE);
     for event in &mut affected {

@@ -122,7 +122,9 @@ fn precedes_move(document: &Document, mention: &Mention) -> bool {
         .iter()
         .skip_while(|token| token.has(Tag::DATE) || token.is_and())
         .any(|token| token.has(Tag::DATE));
-    let has_new_date = rest[verb..].collect_tags().contains(Tag::DATE);
+    let has_new_date = (verb..rest.len())
+        .find(|&index| rest[index].has(Tag::DATE))
+        .is_some_and(|date| is_move_to_date(&rest[verb..date]));
     let is_passive = rest.before(verb, 1).is_any(&["be", "been", "being"]);
     let is_undated_move =
         is_passive && rest[verb].has(Tag::RESCHEDULE) && !mention.has(Tag::TENTATIVE);

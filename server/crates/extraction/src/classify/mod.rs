@@ -33,15 +33,15 @@ pub fn classify_mentions(document: &Document, mentions: Vec<Mention>) -> Vec<(Me
         let follows_deadline = classified.last().is_some_and(|(previous, reading)| {
             previous.sentence == mention.sentence && *reading == Reading::Deadline
         });
-        let reading = if follows_deadline && mention.is_bare(document) {
-            Reading::Deadline
-        } else if classified
-            .last()
-            .is_some_and(|previous| ends_previous(document, previous, &mention))
-        {
-            Reading::End
-        } else {
-            classify_mention(document, &mention)
+        let continues_event = || {
+            classified
+                .last()
+                .is_some_and(|previous| ends_previous(document, previous, &mention))
+        };
+        let reading = match classify_mention(document, &mention) {
+            _ if follows_deadline && mention.is_bare(document) => Reading::Deadline,
+            Reading::Event | Reading::None if continues_event() => Reading::End,
+            reading => reading,
         };
         classified.push((mention, reading));
     }
@@ -92,7 +92,8 @@ fn ends_previous(
         return false;
     }
     let is_stay = previous.has(Tag::TRIP | Tag::DEPARTURE | Tag::TRAVEL);
-    let is_course = previous.has(Tag::START) && previous.has(Tag::ANY_EVENT);
+    let is_about_people = previous.has(Tag::PERSON | Tag::GROUP | Tag::PRONOUN | Tag::SCHOOL_TYPE);
+    let is_course = previous.has(Tag::START) && (previous.has(Tag::ANY_EVENT) || !is_about_people);
     let is_school_calendar =
         (previous.tags | mention.tags).intersects(Tag::SCHOOL_CALENDAR | Tag::TERM);
     let mut words = mention
@@ -219,7 +220,7 @@ fn is_end(document: &Document, mention: &Mention, preposition: &Token) -> bool {
     }
     let is_last_session = words.windows(2).any(|pair| {
         pair[0].is_any(&["last", "final"])
-            && pair[1].is_any(&["one", "session", "lesson", "week", "class"])
+            && pair[1].is_any(&["one", "session", "lesson", "week", "class", "paper", "exam"])
     });
     let is_under_term = || {
         sentence
@@ -239,7 +240,12 @@ fn is_end(document: &Document, mention: &Mention, preposition: &Token) -> bool {
         && !(preposition.is("to")
             && lead.last().is_some_and(|token| token.is("on"))
             && !lead.before(lead.len(), 2).has(Tag::TIME));
-    is_range_end || is_last_session || ((mention.has(Tag::RETURN) || is_ending) && !is_named_row())
+    // "The nurses are not coming until 3 May" gives their first day.
+    let is_first_day =
+        preposition.is_any(&["until", "till"]) && lead.iter().any(|token| token.is("not"));
+    (is_range_end && !is_first_day)
+        || is_last_session
+        || ((mention.has(Tag::RETURN) || is_ending) && !is_named_row())
 }
 
 /// Whether the date is when the school will write or decide, and not that of what it announces.

@@ -1,10 +1,10 @@
 //! Recognises the dates that a letter gives without announcing anything.
 
-use crate::calendar::Basis;
+use crate::calendar::{Basis, is_record};
 use crate::document::Document;
 use crate::mention::Mention;
 use crate::segment::Role;
-use crate::token::{Case, Gap, Token};
+use crate::token::{Case, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// How many tokens before a date the quotation that holds it can open.
@@ -26,9 +26,20 @@ pub(super) fn is_said_in_passing(
         && mention.date.basis == Basis::Weekday;
     let is_reference = preposition.is_any(&["since", "after", "dated", "as of", "following"])
         && !mention.has(Tag::REQUEST);
+    let sentence = &document.sentences[mention.sentence];
+    let is_example = sentence.has(Tag::EXAMPLE_CUE)
+        && document.tokens[sentence.tokens.start..mention.date_token]
+            .collect_tags()
+            .contains(Tag::EXAMPLE_CUE);
+    let is_exception = preposition.is("except") && mention.date.basis == Basis::Weekday;
+    let lead = mention.get_lead(document);
     is_in_title
         || is_reference
+        || is_example
+        || is_exception
+        || is_record(&document.tokens[mention.clause.clone()], lead.len())
         || is_open_question(document, mention, preposition)
+        || is_ordinary_day(document, mention)
         || is_decision_day(document, mention)
         || is_bill_line(document, mention)
         || is_empty_cell(document, mention)
@@ -55,6 +66,14 @@ fn is_open_question(document: &Document, mention: &Mention, preposition: &Token)
                     .any(|token| token.has(Tag::AFFIRMATION))
             });
     !is_proposal && !is_confirmed
+}
+
+/// "School is open as usual on Monday".
+fn is_ordinary_day(document: &Document, mention: &Mention) -> bool {
+    !mention.has(Tag::EVENT | Tag::RETURN | Tag::TIME)
+        && document.tokens[mention.clause.clone()]
+            .windows(2)
+            .any(|pair| pair[0].is("open") && pair[1].is_any(&["as usual", "as normal"]))
 }
 
 /// "We will make a decision on Monday".

@@ -12,7 +12,7 @@ use crate::LetterKind;
 use crate::calendar::Basis;
 use crate::document::Document;
 use crate::mention::Mention;
-use crate::segment::Role;
+use crate::segment::{Role, Sentence};
 use crate::token::Gap;
 use crate::vocabulary::Tag;
 
@@ -65,9 +65,8 @@ pub fn list_passage(
     let following = (index + 1..sentences.len().min(index + 1 + MAX_PASSAGE_SENTENCE_COUNT))
         .skip_while(is_sibling)
         .take_while(|&other| {
-            let is_new_section = sentences[other].role == Role::Heading
-                && !sentences[other]
-                    .has(Tag::KIT | Tag::PREPARE | Tag::FIELD | Tag::ROOM | Tag::GROUP);
+            let is_new_section =
+                sentences[other].role == Role::Heading && !introduces_details(&sentences[other]);
             !is_new_section
                 && (!is_listed || !has_own_name || is_attached(other))
                 && (is_undated(&other)
@@ -90,4 +89,10 @@ pub fn list_passage(
         .chain(preceding)
         .filter(|&other| sentences[other].role != Role::Boilerplate)
         .collect()
+}
+
+/// Whether `heading` goes on about the event above it: "What to bring", "Year 3", but not "Year 3 trip".
+fn introduces_details(heading: &Sentence) -> bool {
+    heading.has(Tag::KIT | Tag::PREPARE | Tag::FIELD | Tag::ROOM)
+        || (heading.has(Tag::GROUP) && !heading.has(Tag::EVENT))
 }

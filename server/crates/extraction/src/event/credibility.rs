@@ -11,8 +11,6 @@ use crate::token::Token;
 use crate::vocabulary::Tag;
 use crate::{LetterKind, change};
 
-const MIN_AGE_RANGE_DAYS: i64 = 84;
-
 /// Whether the mention is a standing arrangement such as "PE is on Mondays" in a newsletter.
 pub(super) fn is_routine(document: &Document, mention: &Mention) -> bool {
     let sentence = &document.sentences[mention.sentence];
@@ -61,9 +59,6 @@ pub(super) fn is_routine(document: &Document, mention: &Mention) -> bool {
 
 /// A weekday or "today" is often said in passing, so it needs more than a guess at a name.
 pub(super) fn is_credible(document: &Document, mention: &Mention, name: &EventName) -> bool {
-    if is_age_range(document, mention) {
-        return false;
-    }
     if document.kind == LetterKind::Text && document.sentences.len() == 1 {
         return true;
     }
@@ -116,16 +111,6 @@ fn is_reminder(document: &Document, mention: &Mention) -> bool {
         && !mention.has(Tag::STANDING)
 }
 
-/// "Children born between 1 April and 31 August".
-fn is_age_range(document: &Document, mention: &Mention) -> bool {
-    let length = (mention.date.get_last_day() - mention.date.start).num_days();
-    length > MIN_AGE_RANGE_DAYS
-        && mention
-            .get_lead(document)
-            .last()
-            .is_some_and(|token| token.is("between"))
-}
-
 /// Whether a date that has not passed is spoken of as past: "last year's group left on 20 March".
 fn is_reported(document: &Document, mention: &Mention, has_own_name: bool) -> bool {
     let lead = mention.get_lead(document);
@@ -149,6 +134,7 @@ fn is_relative_day_stated(document: &Document, mention: &Mention, name: &EventNa
         return false;
     }
     let is_stated = mention.has(Tag::SCHEDULE | Tag::TIME | Tag::MOVE | Tag::CANCEL | Tag::PREPARE)
+        || mention.date.end.is_some()
         || lead.last().is_none_or(|token| token.has(Tag::AUXILIARY));
     (name.support > Support::Guess && is_stated)
         || (name.support == Support::Likely && name.source == mention.sentence)

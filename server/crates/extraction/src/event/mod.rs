@@ -1,6 +1,7 @@
 //! Builds the drafts of events from their mentions.
 
 mod credibility;
+mod last_day;
 
 use chrono::Timelike;
 
@@ -11,16 +12,12 @@ use crate::detail::{amount, list_passage, location, notes, recurrence, time};
 use crate::document::Document;
 use crate::draft::{Draft, Support};
 use crate::mention::Mention;
-use crate::segment::Role;
 use crate::title::{EventName, name_event, name_term_day};
-use crate::token::TokenSlice;
 use crate::vocabulary::Tag;
 use crate::{ItemType, ReviewReason, change};
 use credibility::{is_credible, is_routine};
+use last_day::{MAX_STAY_DAYS, can_stand_alone, end_overnight_stay, extend_event};
 
-/// The longest stay whose return day the text can give in a later clause.
-const MAX_STAY_DAYS: i64 = 21;
-const MAX_END_SENTENCE_DISTANCE: usize = 4;
 /// A text with at most this many sentences is a message, which states no routine without a reason.
 const MAX_MESSAGE_SENTENCE_COUNT: usize = 5;
 const USUAL_FINISH_HOUR: u32 = 15;
@@ -33,15 +30,11 @@ pub fn draft_events(
     let mut events: Vec<Draft> = Vec::new();
     for (mention, reading) in mentions {
         let is_event = match reading {
-            Reading::Event => true,
+            Reading::Event => !end_overnight_stay(document, events.last_mut(), mention),
             Reading::End => {
-                !events
-                    .last_mut()
-                    .is_some_and(|event| extend_event(document, event, mention))
-                    && (mention.has(Tag::RETURN | Tag::EVENT | Tag::SHUT)
-                        || mention.has(Tag::END)
-                            && (mention.has(Tag::TIME | Tag::WEAK_EVENT)
-                                || document.sentences[mention.sentence].role == Role::Row))
+                !end_overnight_stay(document, events.last_mut(), mention)
+                    && !extend_event(document, events.last_mut(), mention)
+                    && can_stand_alone(document, mention)
             }
             Reading::Deadline | Reading::None => false,
         };
@@ -95,57 +88,6 @@ fn split_term(event: Draft) -> [Option<Draft>; 2] {
             ..event.clone()
         })
     })
-}
-
-/// Makes the date of `mention` the last day of `event`, if it can be.
-fn extend_event(document: &Document, event: &mut Draft, mention: &Mention) -> bool {
-    let Some(date) = &mut event.date else {
-        return false;
-    };
-    let length = (mention.date.start - date.start).num_days();
-    let distance = mention.sentence - event.sentence;
-    if date.end == Some(mention.date.start) && !event.name.tags.intersects(Tag::SCHOOL_CALENDAR) {
-        return true;
-    }
-    if length < 0 || distance > MAX_END_SENTENCE_DISTANCE {
-        return false;
-    }
-    if let Some(recurrence) = &mut event.recurrence {
-        recurrence.last_date = Some(mention.date.start);
-        return true;
-    }
-    let words = &document.tokens[mention.clause.clone()];
-    let is_field = words.at(1).is_symbol(':') && words[0].has(Tag::END | Tag::RANGE);
-    let is_continued = is_field
-        || (document.share_paragraph(event.sentence, mention.sentence) && !mention.has(Tag::TIME));
-    let is_stay = event.name.tags.contains(Tag::TRIP)
-        || document.sentences[event.sentence].has(Tag::DEPARTURE)
-        || distance == 0
-        || mention.date.basis == Basis::Anchored;
-    let is_end = if mention.has(Tag::RETURN) {
-        let is_closing = document.tokens[event.clause.clone()]
-            .collect_tags()
-            .intersects(Tag::SHUT | Tag::BREAK_UP | Tag::TERM_BOUNDARY);
-        let is_reopening = words
-            .iter()
-            .any(|token| token.term.label == "School reopens");
-        is_stay
-            && !is_closing
-            && !is_reopening
-            && !event.name.tags.intersects(Tag::SCHOOL_CALENDAR)
-            && length <= MAX_STAY_DAYS
-            && (distance == 0
-                || document.sentences[mention.sentence].role == Role::Prose
-                || !mention.has(Tag::TERM_BOUNDARY | Tag::PERSON))
-    } else {
-        !event.name.tags.contains(Tag::TERM_BOUNDARY)
-            && (distance == 0 || (!mention.has(Tag::EVENT) && is_continued))
-    };
-    if is_end && length > 0 && date.end.is_none() {
-        date.end = Some(mention.date.start);
-        date.doubt = date.doubt.or(mention.date.doubt);
-    }
-    is_end
 }
 
 fn draft_event(
@@ -239,12 +181,23 @@ fn draft_event(
     if slots.is_empty() {
         return events.push(event);
     }
-    events.extend(slots.into_iter().map(|slot| Draft {
-        time: Some(slot.time),
-        addressees: slot.scope.map_or_else(
-            || event.addressees.clone(),
-            |scope| audience.select_children(scope),
-        ),
-        ..event.clone()
-    }));
+    let mut sittings: Vec<_> = slots
+        .into_iter()
+        .map(|slot| Draft {
+            time: Some(slot.time),
+            addressees: slot.scope.map_or_else(
+                || event.addressees.clone(),
+                |scope| audience.select_children(scope),
+            ),
+            ..event.clone()
+        })
+        .collect();
+    // Once a child has a sitting, those of other groups are no items.
+    let has_child = |sitting: &Draft| !sitting.addressees.children.is_empty();
+    if sittings.iter().any(has_child) {
+        sittings.retain(|sitting| {
+            has_child(sitting) || sitting.addressees.doubt == Some(ReviewReason::UnknownChild)
+        });
+    }
+    events.extend(sittings);
 }

@@ -5,6 +5,7 @@ use crate::token::{BULLET, Case, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const MAX_HEADING_TOKEN_COUNT: usize = 12;
+const MIN_PROSE_FUNCTION_WORD_COUNT: usize = 3;
 const MAX_SIGNATURE_LINE_COUNT: usize = 4;
 
 pub fn assign_roles(tokens: &[Token], sentences: &mut [Sentence], body_start: usize) {
@@ -147,9 +148,19 @@ fn is_clause(words: &[Token]) -> bool {
     let has_verb = words
         .iter()
         .any(|token| token.has(Tag::VERB) && !token.is_capitalised() && !token.has(Tag::ANY_EVENT));
+    let is_running_text = || {
+        let is_function_word =
+            |token: &&Token| token.has(Tag::FUNCTION_WORD) && !token.is_capitalised();
+        words.iter().filter(is_function_word).count() >= MIN_PROSE_FUNCTION_WORD_COUNT
+            && !words
+                .iter()
+                .any(|token| token.is_any_symbol(&['-', ':', '|', BULLET]) && !token.is_attached())
+    };
     match date_count {
         0 => words.len() > 8 || has_verb,
-        _ => !words[0].has(Tag::DATE) && (is_date_governed || (has_verb && date_count < 3)),
+        _ if words[0].has(Tag::DATE) => false,
+        1 | 2 => is_date_governed || has_verb || is_running_text(),
+        _ => is_date_governed,
     }
 }
 

@@ -344,9 +344,14 @@ pub fn parse_month_heading(tokens: &[Token], index: usize) -> Option<u32> {
             && tokens.before(index, 2).starts_line()
             && !is_month(tokens.before(index, 2))
     };
+    // "Dates for December".
+    let follows_list_title = || {
+        tokens.before(index, 1).is_any(&["for", "in"])
+            && tokens.before(index, 2).has(Tag::LIST_HEADING)
+    };
     if !(is_month(token)
         && token.is_capitalised()
-        && (token.starts_line() || follows_translation()))
+        && (token.starts_line() || follows_translation() || follows_list_title()))
     {
         return None;
     }

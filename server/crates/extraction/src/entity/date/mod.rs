@@ -205,8 +205,14 @@ fn join_elements(elements: Elements, is_week: bool) -> Dates {
                 *last = Some(day);
                 range.end = tokens.end;
             }
-            _ if is_week && !ends_range => dates.push((DateExpression::Week(day), tokens)),
-            Some((_, range)) if is_week => range.end = tokens.end,
+            Some((week, range)) if ends_range && let DateExpression::Week(first) = *week => {
+                *week = DateExpression::Calendar {
+                    first,
+                    last: Some(day),
+                };
+                range.end = tokens.end;
+            }
+            _ if is_week => dates.push((DateExpression::Week(day), tokens)),
             _ => dates.push((
                 DateExpression::Calendar {
                     first: day,
@@ -337,7 +343,13 @@ fn parse_elements(tokens: &[Token], start: usize, heading_month: Option<u32>) ->
             && (previous.day.month.is_none()
                 || !tokens.at(last.tokens.end).is_word()
                 || tokens.at(last.tokens.end).has(Tag::FUNCTION_WORD));
+        // "October 12 and 14".
+        let continues_month_first = tokens[previous.tokens.start].has(Tag::MONTH)
+            && previous.day.year.is_none()
+            && last.day.day > previous.day.day
+            && tokens[previous.tokens.end].is_and();
         if last.day.month.is_some()
+            || continues_month_first
             || last.day.weekday.is_some()
             || is_listed_ordinal
             || is_tight_range

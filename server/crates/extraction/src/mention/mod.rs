@@ -1,9 +1,12 @@
 //! Splits each sentence that has dates into clauses, so that every date gets the words about it.
 
+mod entry;
+
 use std::cell::LazyCell;
 use std::cmp::Reverse;
 use std::ops::Range;
 
+use chrono::NaiveDate;
 use smallvec::SmallVec;
 
 use crate::calendar::{Basis, ResolvedDate};
@@ -11,6 +14,7 @@ use crate::document::Document;
 use crate::segment::Role;
 use crate::token::{BULLET, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
+use entry::{find_substitute, split_by_group, split_entries};
 
 /// How many tokens of its clause ("and on") can stand before a date that comes first.
 const MAX_DATE_LEAD_TOKEN_COUNT: usize = 3;
@@ -60,7 +64,16 @@ pub fn find_mentions(document: &Document) -> Vec<Mention> {
             mentions.extend(find_substitute(document, index, mentions.last()));
             continue;
         }
-        let lists = find_date_lists(document, sentence.tokens.clone());
+        let mut lists = find_date_lists(document, sentence.tokens.clone());
+        let range_end = match lists.as_slice() {
+            [first, second] if first.len() == 1 && second.len() == 1 => {
+                find_range_end(document, index, first.start, second.start)
+            }
+            _ => None,
+        };
+        if range_end.is_some() {
+            lists.truncate(1);
+        }
         let is_date_first = is_date_first(&document.tokens, &sentence.tokens, &lists);
         let mut start = sentence.tokens.start;
         for (position, list) in lists.iter().enumerate() {
@@ -87,7 +100,10 @@ pub fn find_mentions(document: &Document) -> Vec<Mention> {
                         clause: clause.clone(),
                         date_token,
                         list_start: list.start,
-                        date,
+                        date: ResolvedDate {
+                            end: date.end.or(range_end),
+                            ..date
+                        },
                         tags,
                     })
                 }));
@@ -122,7 +138,10 @@ fn find_date_lists(document: &Document, sentence: Range<usize>) -> TokenRanges {
                 || token.is_any_symbol(&[',', '/'])
         };
         match lists.last_mut() {
-            Some(list) if list.end < index && tokens[list.end..index].iter().all(is_joint) => {
+            Some(list)
+                if (list.end < index || tokens[index].gap == Gap::Space)
+                    && tokens[list.end..index].iter().all(is_joint) =>
+            {
                 list.end = index + 1
             }
             _ => lists.push(index..index + 1),
@@ -275,88 +294,45 @@ impl DateGap<'_> {
     }
 }
 
-/// Splits "2 July: Y1 farm trip; Y5 safety talk" into its entries.
-fn split_entries(
-    tokens: &[Token],
-    clause: Range<usize>,
-    has_entries: bool,
-) -> impl Iterator<Item = Range<usize>> {
-    let is_separator = move |index: usize| {
-        tokens[index].is_any_symbol(&[';', BULLET]) || tokens[index].gap >= Gap::Line
-    };
-    let mut start = clause.start;
-    std::iter::from_fn(move || {
-        if start == clause.end {
-            return None;
-        }
-        let starts_entry = |&index: &usize| {
-            if !has_entries || !is_separator(index) {
-                return false;
-            }
-            let entry_end = (index + 1..clause.end)
-                .find(|&next| is_separator(next))
-                .unwrap_or(clause.end);
-            let tags = tokens[index..entry_end].collect_tags();
-            let is_entry = (tags.intersects(Tag::EVENT)
-                || tags.contains(Tag::WEAK_EVENT | Tag::GROUP))
-                && (!tags.intersects(Tag::CLAUSE_WORD) || tokens[index].is_symbol(BULLET))
-                || tokens[index].is_symbol(BULLET) && tags.intersects(Tag::GROUP | Tag::WEAK_EVENT);
-            is_entry
-                && !tags.intersects(Tag::DATE)
-                && tokens[start..index]
-                    .collect_tags()
-                    .intersects(Tag::ANY_EVENT)
-        };
-        let end = (start + 1..clause.end)
-            .find(starts_entry)
-            .unwrap_or(clause.end);
-        Some(std::mem::replace(&mut start, end)..end)
-    })
-}
-
-/// "There is no swimming on Friday. Instead we are going to a tournament" dates the tournament too.
-fn find_substitute(
+/// Returns the date at `second` where it ends a range from `first` that has times or a column rule in it:
+/// "3 May (9am) - 5 May (4pm)", or "3 May | 5 May" under the titles "From" and "To".
+fn find_range_end(
     document: &Document,
-    index: usize,
-    previous: Option<&Mention>,
-) -> Option<Mention> {
-    let previous = previous.filter(|previous| {
-        previous.sentence + 1 == index && previous.has(Tag::CANCEL | Tag::NEGATION)
-    })?;
-    let sentence = &document.sentences[index];
-    let is_substitute = sentence.has(Tag::EVENT)
-        && document
-            .get_words(index)
-            .iter()
-            .any(|token| token.is("instead"));
-    is_substitute.then(|| Mention {
-        sentence: index,
-        clause: sentence.tokens.clone(),
-        tags: sentence.tags,
-        ..previous.clone()
-    })
-}
-
-/// Splits "On 6 May, Year 3 have a workshop and Year 6 will visit the library" into its two events.
-fn split_by_group(tokens: &[Token], clause: Range<usize>, date: usize) -> TokenRanges {
-    let is_second_subject = |index: &usize| {
-        let (link, group, verb) = (&tokens[*index], tokens.at(index + 1), tokens.at(index + 2));
-        let has_own_verb = verb.has(Tag::AUXILIARY | Tag::MODAL) && !verb.has(Tag::NEGATION);
-        let first = || tokens[date + 1..*index].collect_tags();
-        (link.is_and() || link.is_any(&["while", "whilst"]))
-            && group.has(Tag::GROUP)
-            && has_own_verb
-            && first().contains(Tag::GROUP)
-            && first().intersects(Tag::CLAUSE_WORD)
-            && tokens[*index..clause.end]
-                .collect_tags()
-                .intersects(Tag::ANY_EVENT)
+    sentence: usize,
+    first: usize,
+    second: usize,
+) -> Option<NaiveDate> {
+    let [start, end] = [first, second].map(|index| document.get_date(&document.tokens[index]));
+    let (start, end) = (start?, end?);
+    let sentence = &document.sentences[sentence];
+    if start.end.is_some()
+        || end.start <= start.start
+        || sentence.role != Role::Row
+        || sentence.has(Tag::MOVE)
+    {
+        return None;
+    }
+    let mut joints = document.tokens[first + 1..second].iter().filter(|token| {
+        !token.has(Tag::TIME) && !token.is("at") && !token.is_any_symbol(&['(', ')', ','])
+    });
+    let has_end_column = || {
+        sentence.heading.is_some_and(|titles| {
+            let last = document.get_words(titles).iter().rev().take(3);
+            last.into_iter()
+                .any(|token| token.has(Tag::END | Tag::RANGE))
+        })
     };
-    let split = (date + 1..clause.end)
-        .find(is_second_subject)
-        .unwrap_or(clause.end);
-    [clause.start..split, split..clause.end]
-        .into_iter()
-        .filter(|part| !part.is_empty())
-        .collect()
+    let is_range = match (joints.next(), joints.next()) {
+        (Some(joint), None) if joint.is_symbol('|') => has_end_column(),
+        (Some(joint), None) => {
+            joint.has(Tag::RANGE)
+                || (joint.is_symbol('-')
+                    && document.tokens[second + 1..sentence.tokens.end]
+                        .collect_tags()
+                        .contains(Tag::TIME))
+        }
+        (None, _) => document.tokens[second].gap == Gap::Wide && has_end_column(),
+        _ => false,
+    };
+    is_range.then_some(end.start)
 }

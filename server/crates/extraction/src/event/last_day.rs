@@ -1,0 +1,141 @@
+//! Joins a last day that the text gives in a later clause to its event.
+
+use crate::calendar::Basis;
+use crate::document::Document;
+use crate::draft::Draft;
+use crate::mention::Mention;
+use crate::segment::Role;
+use crate::token::TokenSlice;
+use crate::vocabulary::Tag;
+
+/// The longest stay whose return day the text can give in a later clause.
+pub(super) const MAX_STAY_DAYS: i64 = 21;
+/// The longest stay whose return day the text can give in any later sentence of its section.
+const MAX_OVERNIGHT_DAYS: i64 = 8;
+const MAX_END_SENTENCE_DISTANCE: usize = 4;
+
+/// Makes the date of `mention` the last day of `event`, where that is a stay and this its homecoming.
+pub(super) fn end_overnight_stay(
+    document: &Document,
+    event: Option<&mut Draft>,
+    mention: &Mention,
+) -> bool {
+    let is_homecoming = mention.has(Tag::RETURN | Tag::END | Tag::HOMECOMING)
+        && !mention.has(Tag::SCHOOL_CALENDAR | Tag::TERM | Tag::MOVE | Tag::CANCEL);
+    let Some(event) = event.filter(|_| is_homecoming) else {
+        return false;
+    };
+    let sentences = &document.sentences;
+    let heading = sentences[event.sentence].heading;
+    let is_overnight = event.name.tags.contains(Tag::OVERNIGHT)
+        || document
+            .get_subject()
+            .chain(heading)
+            .chain([event.sentence])
+            .any(|index| sentences[index].has(Tag::OVERNIGHT));
+    let is_other_event = mention.has(Tag::EVENT) && !mention.has(Tag::TRIP);
+    let is_stay = is_overnight
+        && !event
+            .name
+            .tags
+            .intersects(Tag::SITTING | Tag::SCHOOL_CALENDAR);
+    is_stay
+        && !is_other_event
+        && sentences[mention.sentence].heading == heading
+        && count_days(event, mention).is_some_and(|count| (1..=MAX_OVERNIGHT_DAYS).contains(&count))
+        && set_last_day(event, mention)
+}
+
+/// Makes the date of `mention`, which ends something, the last day of `event` if it can be.
+pub(super) fn extend_event(
+    document: &Document,
+    event: Option<&mut Draft>,
+    mention: &Mention,
+) -> bool {
+    let Some(event) = event else {
+        return false;
+    };
+    let is_restated = event
+        .date
+        .is_some_and(|date| date.end == Some(mention.date.start));
+    if is_restated && !event.name.tags.intersects(Tag::SCHOOL_CALENDAR) {
+        return true;
+    }
+    let is_near = mention.sentence - event.sentence <= MAX_END_SENTENCE_DISTANCE;
+    let Some(day_count) = count_days(event, mention).filter(|count| *count >= 0 && is_near) else {
+        return false;
+    };
+    if let Some(recurrence) = &mut event.recurrence {
+        recurrence.last_date = Some(mention.date.start);
+        return true;
+    }
+    let is_end = if mention.has(Tag::RETURN) {
+        day_count <= MAX_STAY_DAYS && is_return_from(document, event, mention)
+    } else {
+        is_end_of(document, event, mention)
+    };
+    if is_end && day_count > 0 {
+        set_last_day(event, mention);
+    }
+    is_end
+}
+
+/// Whether a last day that ends no event of the letter is an event itself.
+pub(super) fn can_stand_alone(document: &Document, mention: &Mention) -> bool {
+    let is_row = document.sentences[mention.sentence].role == Role::Row;
+    let is_range_end = mention
+        .get_lead(document)
+        .collect_tags()
+        .contains(Tag::RANGE);
+    mention.has(Tag::RETURN | Tag::EVENT | Tag::SHUT)
+        || (mention.has(Tag::END) && (is_row || mention.has(Tag::TIME | Tag::WEAK_EVENT)))
+        || (mention.has(Tag::WEAK_EVENT) && !is_range_end)
+}
+
+/// Counts the days from the start of `event` to the date of `mention`.
+fn count_days(event: &Draft, mention: &Mention) -> Option<i64> {
+    Some((mention.date.start - event.date?.start).num_days())
+}
+
+/// Returns whether `event` now ends on the date of `mention`. An end that it has already stays.
+fn set_last_day(event: &mut Draft, mention: &Mention) -> bool {
+    let Some(date) = &mut event.date else {
+        return false;
+    };
+    if date.end.is_none() {
+        date.end = Some(mention.date.start);
+        date.doubt = date.doubt.or(mention.date.doubt);
+    }
+    date.end == Some(mention.date.start)
+}
+
+/// Whether `mention` is the return from `event`, and not the first day after a holiday.
+fn is_return_from(document: &Document, event: &Draft, mention: &Mention) -> bool {
+    let is_same_sentence = mention.sentence == event.sentence;
+    let is_stay = is_same_sentence
+        || event.name.tags.contains(Tag::TRIP)
+        || document.sentences[event.sentence].has(Tag::DEPARTURE)
+        || mention.date.basis == Basis::Anchored;
+    let is_closing = event.name.tags.intersects(Tag::SCHOOL_CALENDAR)
+        || document.tokens[event.clause.clone()]
+            .collect_tags()
+            .intersects(Tag::SHUT | Tag::BREAK_UP | Tag::TERM_BOUNDARY);
+    let is_reopening = document.tokens[mention.clause.clone()]
+        .iter()
+        .any(|token| token.term.label == "School reopens");
+    let is_diary_entry = !is_same_sentence
+        && document.sentences[mention.sentence].role != Role::Prose
+        && mention.has(Tag::TERM_BOUNDARY | Tag::PERSON);
+    is_stay && !is_closing && !is_reopening && !is_diary_entry
+}
+
+/// Whether `mention` is the "until 12 May" or the "End date: 12 May" of `event`.
+fn is_end_of(document: &Document, event: &Draft, mention: &Mention) -> bool {
+    let words = &document.tokens[mention.clause.clone()];
+    let is_field = words[0].has(Tag::END | Tag::RANGE)
+        && words.iter().take(3).any(|token| token.is_symbol(':'));
+    let is_continued = is_field
+        || (document.share_paragraph(event.sentence, mention.sentence) && !mention.has(Tag::TIME));
+    !event.name.tags.contains(Tag::TERM_BOUNDARY)
+        && (mention.sentence == event.sentence || (is_continued && !mention.has(Tag::EVENT)))
+}

@@ -1,0 +1,99 @@
+//! Finds the further events that share a date with the first.
+
+use std::ops::Range;
+
+use super::{Mention, TokenRanges};
+use crate::document::Document;
+use crate::token::{BULLET, Gap, Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+/// Splits "2 July: Y1 farm trip; Y5 safety talk" into its entries.
+pub(super) fn split_entries(
+    tokens: &[Token],
+    clause: Range<usize>,
+    has_entries: bool,
+) -> impl Iterator<Item = Range<usize>> {
+    let is_separator = move |index: usize| {
+        tokens[index].is_any_symbol(&[';', BULLET]) || tokens[index].gap >= Gap::Line
+    };
+    let mut start = clause.start;
+    std::iter::from_fn(move || {
+        if start == clause.end {
+            return None;
+        }
+        let starts_entry = |&index: &usize| {
+            if !has_entries || !is_separator(index) {
+                return false;
+            }
+            let entry_end = (index + 1..clause.end)
+                .find(|&next| is_separator(next))
+                .unwrap_or(clause.end);
+            let tags = tokens[index..entry_end].collect_tags();
+            let is_qualified = tags.contains(Tag::GROUP)
+                || (tags.contains(Tag::TIME) && tokens[index].starts_line());
+            let names_event =
+                tags.contains(Tag::EVENT) || (tags.contains(Tag::WEAK_EVENT) && is_qualified);
+            let is_entry = if tokens[index].is_symbol(BULLET) {
+                tags.intersects(Tag::ANY_EVENT | Tag::GROUP)
+            } else {
+                names_event && !tags.intersects(Tag::CLAUSE_WORD)
+            };
+            is_entry
+                && !tags.intersects(Tag::DATE)
+                && tokens[start..index]
+                    .collect_tags()
+                    .intersects(Tag::ANY_EVENT)
+        };
+        let end = (start + 1..clause.end)
+            .find(starts_entry)
+            .unwrap_or(clause.end);
+        Some(std::mem::replace(&mut start, end)..end)
+    })
+}
+
+/// "There is no swimming on Friday. Instead we are going to a tournament" dates the tournament too.
+pub(super) fn find_substitute(
+    document: &Document,
+    index: usize,
+    previous: Option<&Mention>,
+) -> Option<Mention> {
+    let previous = previous.filter(|previous| {
+        previous.sentence + 1 == index && previous.has(Tag::CANCEL | Tag::NEGATION)
+    })?;
+    let sentence = &document.sentences[index];
+    let is_substitute = sentence.has(Tag::EVENT)
+        && document
+            .get_words(index)
+            .iter()
+            .any(|token| token.is("instead"));
+    is_substitute.then(|| Mention {
+        sentence: index,
+        clause: sentence.tokens.clone(),
+        tags: sentence.tags,
+        ..previous.clone()
+    })
+}
+
+/// Splits "On 6 May, Year 3 have a workshop and Year 6 will visit the library" into its two events.
+pub(super) fn split_by_group(tokens: &[Token], clause: Range<usize>, date: usize) -> TokenRanges {
+    let is_second_subject = |index: &usize| {
+        let (link, group, verb) = (&tokens[*index], tokens.at(index + 1), tokens.at(index + 2));
+        let has_own_verb = verb.has(Tag::AUXILIARY | Tag::MODAL) && !verb.has(Tag::NEGATION);
+        let first = || tokens[date + 1..*index].collect_tags();
+        (link.is_and() || link.is_any(&["while", "whilst"]))
+            && group.has(Tag::GROUP)
+            && has_own_verb
+            && first().contains(Tag::GROUP)
+            && first().intersects(Tag::CLAUSE_WORD)
+            && tokens[*index..clause.end]
+                .collect_tags()
+                .intersects(Tag::ANY_EVENT)
+    };
+    let split = (date + 1..clause.end)
+        .find(is_second_subject)
+        .unwrap_or(clause.end);
+    [clause.start..split, split..clause.end]
+        .into_iter()
+        .filter(|part| !part.is_empty())
+        .collect()
+}
