@@ -3,11 +3,12 @@
 use super::Name;
 use super::phrase::{CLEAR_SCORE, Phrase, find_governor, list_event_phrases};
 use super::row::find_heading_phrase;
+use crate::LetterKind;
 use crate::calendar::is_past_tense;
 use crate::document::Document;
 use crate::mention::Mention;
 use crate::segment::Role;
-use crate::token::{Gap, Token, TokenSlice};
+use crate::token::{Case, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const MIN_NEWSLETTER_SECTION_COUNT: usize = 3;
@@ -80,16 +81,12 @@ pub fn list_candidates<'a>(
 ) -> impl Iterator<Item = Candidate<'a>> + use<'a> {
     let index = mention.sentence;
     let is_row = document.sentences[index].role == Role::Row;
-    let opens_paragraph = is_row && document.tokens[mention.clause.start].gap == Gap::Paragraph;
+
     let headings = document
         .list_headings(index)
         .zip(0..)
         .filter_map(move |(heading, depth)| {
-            read_candidate(
-                document,
-                heading,
-                i32::from(depth == 0 && document.sentences[heading].has(Tag::ANY_EVENT)),
-            )
+            read_candidate(document, heading, rate_heading(document, heading, depth))
         });
     let subject = document
         .get_subject()
@@ -132,16 +129,55 @@ pub fn list_candidates<'a>(
                 }
         });
     let following = next.filter_map(move |source| {
-        let is_below_date = opens_paragraph
-            && source == index + 1
-            && document.get_words(source)[0].gap == Gap::Line;
-        read_candidate(document, source, if is_below_date { 1 } else { -2 })
+        read_candidate(document, source, rate_following(document, index, source))
     });
     headings
         .chain(subject)
         .chain(same_sentence)
         .chain(preceding)
         .chain(following)
+}
+
+/// Returns the bonus for `heading`, which has `depth` other headings between it and the date.
+fn rate_heading(document: &Document, heading: usize, depth: usize) -> i32 {
+    let is_capitals = |index: usize| {
+        document
+            .get_words(index)
+            .iter()
+            .all(|token| !token.is_word() || token.case == Case::Upper)
+    };
+    if !document.sentences[heading].has(Tag::ANY_EVENT) {
+        return 0;
+    }
+    // A poster gives its name in capitals, and its organiser or attractions below.
+    let is_poster_title = document.kind == LetterKind::Photo
+        && depth == 1
+        && is_capitals(heading)
+        && !is_capitals(heading + 1);
+    if is_poster_title {
+        3
+    } else {
+        i32::from(depth == 0)
+    }
+}
+
+/// Returns the bonus for the sentence `source`, which comes after the dated sentence `index`.
+fn rate_following(document: &Document, index: usize, source: usize) -> i32 {
+    let row = document.get_words(index);
+    if document.sentences[index].role != Role::Row || source != index + 1 {
+        return -2;
+    }
+    if row[row.len() - 1].is_symbol(':') {
+        return 5;
+    }
+    let is_lone_date =
+        row.len() == 1 && document.sentences[index.saturating_sub(1)].role != Role::Heading;
+    let is_below_date = document.get_words(source)[0].gap == Gap::Line || is_lone_date;
+    if row[0].gap == Gap::Paragraph && is_below_date {
+        1
+    } else {
+        -2
+    }
 }
 
 /// Returns the bonus for the sentence `source`, which is `distance` sentences before the one before `index`.
@@ -245,11 +281,14 @@ pub fn find_topic(document: &Document, sentence: usize) -> Option<Name> {
 fn find_antecedent(words: &[Token]) -> Option<Phrase> {
     let rescore = |phrase: Phrase| {
         let run = &words[phrase.tokens.clone()];
-        // "After half term" dates its own sentence, and names nothing for a later one.
+        // "After half term" and "no breakfast club" name nothing for another sentence.
         let governor = find_governor(words, phrase.tokens.start);
-        if governor.has(Tag::PREPOSITION)
+        let is_time_reference = governor.has(Tag::PREPOSITION)
             && !governor.is_any(&["for", "of", "as"])
-            && run.collect_tags().intersects(Tag::SCHOOL_CALENDAR)
+            && run.collect_tags().intersects(Tag::SCHOOL_CALENDAR);
+        if is_time_reference
+            || words.before(phrase.tokens.start, 1).is("no")
+                && run.collect_tags().contains(Tag::SIDE_ACTIVITY)
         {
             return Phrase { score: 0, ..phrase };
         }

@@ -2,6 +2,7 @@
 
 use smallvec::SmallVec;
 
+use crate::lexer::repair_word;
 use crate::token::{Case, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -142,7 +143,7 @@ impl Name {
                 self.text.push(' ');
             }
             let start = self.text.len();
-            push_word(&mut self.text, &text[token.span()]);
+            push_token(&mut self.text, text, token);
             let is_common_word = !token.term.tags.is_empty()
                 && token.is_word()
                 && !token.has(Tag::ACRONYM | Tag::HONORIFIC | Tag::PLATFORM | Tag::MONTH);
@@ -231,9 +232,23 @@ pub fn render_text(text: &str, tokens: &[Token]) -> String {
         if !rendered.is_empty() && !token.is_attached() {
             rendered.push(' ');
         }
-        push_word(&mut rendered, &text[token.span()]);
+        push_token(&mut rendered, text, token);
     }
     rendered
+}
+
+/// Appends the text of `token`, with its recognition errors repaired.
+fn push_token(output: &mut String, text: &str, token: &Token) {
+    let source = &text[token.span()];
+    if !token.is_word() || source.contains('\n') {
+        return push_word(output, source);
+    }
+    for (index, word) in source.split(' ').enumerate() {
+        if index > 0 {
+            output.push(' ');
+        }
+        output.push_str(&repair_word(word));
+    }
 }
 
 /// Appends `word` without the line breaks that wrapping put inside it.

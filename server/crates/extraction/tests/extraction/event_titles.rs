@@ -145,3 +145,34 @@ fn afternoon_return_is_not_the_start_of_term() {
     let titles = list_titles("", "We will get back at 5.15pm on 4 November.");
     assert_eq!(titles, ["Return time (back at school)"]);
 }
+
+#[test]
+fn midday_dismissal_is_an_early_finish() {
+    let titles = list_titles(
+        "",
+        "Year 3 go home at 12.15pm on 4 November as teachers are training.",
+    );
+    assert_eq!(titles, ["School finishes early"]);
+}
+
+#[test]
+fn committee_that_meets_has_a_meeting() {
+    assert_eq!(
+        list_titles("", "The PTA next meets on 4 November."),
+        ["PTA meeting"]
+    );
+}
+
+#[test]
+fn ticket_sale_names_its_event() {
+    let titles = list_titles("", "Raffle tickets go on sale on 4 November.");
+    assert_eq!(titles, ["Raffle tickets go on sale"]);
+}
+
+#[test]
+fn recognition_error_is_repaired_in_the_title() {
+    assert_eq!(
+        list_titles("", "The spooky disc0 is on 4 November."),
+        ["Spooky disco"]
+    );
+}

@@ -14,7 +14,7 @@ impl Namer<'_> {
         let document = self.document;
         if own.name.word_count() > 1
             || own.name.tags.intersects(Tag::SCHOOL_CALENDAR)
-            || (self.is_row && own.support == Support::Own)
+            || (self.is_row && own.support == Support::Own && !self.mention.has(Tag::DATE_FIELD))
         {
             return own;
         }
@@ -91,6 +91,20 @@ impl Namer<'_> {
             name.push_name(&Name::from_label("trip", Tag::EVENT | Tag::TRIP));
         }
         event
+    }
+
+    /// Names "the PTA next meets on Thursday".
+    pub(super) fn name_host_meeting(&self) -> Option<Name> {
+        let words = self.words;
+        let host = words.iter().position(|token| token.has(Tag::HOST))?;
+        let verb = words[host + 1..]
+            .iter()
+            .find(|token| !token.has(Tag::ADVERB | Tag::MODAL | Tag::AUXILIARY))?;
+        verb.is("meet").then(|| {
+            let mut name = Name::from_tokens(&self.document.text, &words[host..=host]);
+            name.push_name(&Name::from_label("meeting", Tag::WEAK_EVENT | Tag::SITTING));
+            name
+        })
     }
 
     /// Returns the "PTFA" or "Governors" of the heading above, whose meeting or sale the event is.

@@ -10,7 +10,7 @@ use crate::title::Name;
 use crate::title::context::{Candidate, find_topic, list_candidates, read_candidate};
 use crate::title::phrase::{CLEAR_SCORE, Phrase, find_noun_phrases, is_distinctive};
 use crate::title::school_calendar::name_school_calendar_event;
-use crate::token::TokenSlice;
+use crate::token::{Case, TokenSlice};
 use crate::vocabulary::Tag;
 
 const MAX_TITLE_LINE_TOKEN_COUNT: usize = 4;
@@ -152,7 +152,14 @@ impl Namer<'_> {
             return Some(self.expand(self.accept(own, support)));
         };
         if let Some(line) = self.find_next_title_line(&best) {
-            name.push_name(&line);
+            // "SUMMER" over "FAIR" is one name, and "NATIVITY" over "The Sleepy Shepherd" is two.
+            if name.tags.intersects(Tag::ANY_EVENT)
+                && self.document.get_words(best.source + 1)[0].case != Case::Upper
+            {
+                name.push_detail(&line);
+            } else {
+                name.push_name(&line);
+            }
         }
         let mut support = self.rate_borrowed_name(&name, &best);
         let is_title = self.document.sentences[best.source].role != Role::Prose;
@@ -311,7 +318,16 @@ impl Namer<'_> {
             // The first date under a title is the title's own, unless a meeting about it comes first.
             candidate.phrase.score
                 + if self.is_taken(name) {
-                    -2 * i32::from(!self.is_row)
+                    // In a list of dates with names below them, the name above belongs to the date before.
+                    let is_previous_entry = self.earlier.last().is_some_and(|event| {
+                        event.sentence + 1 == candidate.source
+                            && candidate.source + 1 == self.mention.sentence
+                    });
+                    if is_previous_entry && self.is_row {
+                        -5
+                    } else {
+                        -2 * i32::from(!self.is_row)
+                    }
                 } else {
                     3 * i32::from(is_title || is_gathering)
                 }

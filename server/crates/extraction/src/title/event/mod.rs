@@ -1,5 +1,6 @@
 //! Names an event: from its own clause, or else from the heading, the subject or a nearby sentence.
 
+mod booking;
 mod expansion;
 mod fallback;
 mod remark;
@@ -173,8 +174,12 @@ impl Namer<'_> {
             .rev()
             .take(2)
             .any(|token| token.has(Tag::RETURN));
+        let is_term_subject = words.windows(2).any(|pair| {
+            pair[0].is("term") && pair[1].has(Tag::START | Tag::END) && pair[1].is_plural
+        });
         let is_dominant = phrase.is_some_and(|phrase| phrase.score >= DOMINANT_SCORE)
             && !is_return_date
+            && !is_term_subject
             && !words
                 .collect_tags()
                 .intersects(Tag::SHUT | Tag::CLOSE | Tag::BREAK_UP | Tag::EARLY_FINISH);
@@ -183,26 +188,6 @@ impl Namer<'_> {
             document.share_paragraph(event.sentence, self.mention.sentence)
                 && !event.name.tags.intersects(Tag::SCHOOL_CALENDAR)
         });
-        let opens_booking = words
-            .iter()
-            .any(|token| token.has(Tag::PLATFORM) || token.is_any(&["booking", "ticket"]))
-            && !is_dominant
-            && (0..words.len()).any(|index| {
-                words[index].is_any(&["open", "go live", "goes live", "on sale"])
-                    && !words.before(index, 1).is_any(&["now", "is now", "are now"])
-            });
-        let opens_booking = opens_booking
-            || (words
-                .collect_tags()
-                .intersects(Tag::BOOKING | Tag::PLATFORM)
-                && self
-                    .mention
-                    .get_lead(document)
-                    .windows(2)
-                    .any(|pair| pair[0].is("from") || pair[1].is("from"))
-                && words
-                    .iter()
-                    .any(|token| token.is_any(&["booked", "book"]) && token.has(Tag::ACTION)));
         name_term(document, self.mention, words)
             .or_else(|| {
                 if is_named_row || is_dominant {
@@ -219,19 +204,8 @@ impl Namer<'_> {
                     !(is_implied && (follows_activity || self.find_section_event().is_some()))
                 })
             })
-            .or_else(|| opens_booking.then(|| self.name_booking_opening()))
-    }
-
-    fn name_booking_opening(&self) -> Name {
-        let is_sale = self.words.iter().any(|token| token.is("ticket"));
-        Name::from_label(
-            if is_sale {
-                "Tickets go on sale"
-            } else {
-                "Booking opens"
-            },
-            Tag::BOOKING,
-        )
+            .or_else(|| self.name_booking_opening(is_dominant))
+            .or_else(|| self.name_host_meeting())
     }
 
     /// Names the event from a clear `phrase` of its own clause.
@@ -264,6 +238,7 @@ impl Namer<'_> {
         {
             name.push_name(&Name::from_label("(school closed)", Tag::SHUT));
         }
+
         let is_known = name.tags.intersects(Tag::ANY_EVENT | Tag::SCHOOL_CALENDAR)
             || (self.is_row && self.document.kind == LetterKind::Text);
         let is_diary_entry = self.is_row

@@ -2,6 +2,7 @@
 
 use super::{EventName, Namer};
 use crate::title::Name;
+use crate::title::context::read_candidate;
 use crate::title::phrase::{
     CLEAR_SCORE, Phrase, choose_best, find_governor, is_distinctive, list_event_phrases,
 };
@@ -26,33 +27,62 @@ const DETAIL_NOUN: Tag = Tag::ROOM
 impl Namer<'_> {
     /// Adds the clause's second event, the reason for a closure, or what a borrowed name leaves out.
     pub(super) fn add_remark(&self, mut event: EventName) -> EventName {
-        let name = &event.name;
-        let is_borrowed = event.source != self.mention.sentence || self.is_taken(name);
-        let is_borrowed =
-            is_borrowed && name.count_shared_words(&self.document.text, self.words) == 0;
-        if name.text.contains('(') || (self.is_row && !is_borrowed) {
-            return event;
-        }
-        let remarks = list_event_phrases(self.words)
-            .filter(|phrase| self.is_new_noun(phrase, name))
-            .filter(|phrase| {
-                self.is_second_event(phrase)
-                    || (name.tags.intersects(Tag::SHUT | Tag::EARLY_FINISH)
-                        && self.is_reason(phrase))
-                    || (is_borrowed
-                        && !name.tags.intersects(Tag::SCHOOL_CALENDAR)
-                        && self.is_subject_or_object(phrase))
-            });
-        let remark = choose_best(remarks)
-            .map(|phrase| phrase.to_name(&self.document.text, self.words))
-            .filter(|remark| {
-                name.text.len() + remark.text.len() <= MAX_REMARKED_LENGTH
-                    && !name.text.eq_ignore_ascii_case(&remark.text)
-            });
-        if let Some(remark) = remark {
+        if let Some(remark) = self.find_remark(&event) {
             event.name.push_remark(&remark);
         }
         event
+    }
+
+    fn find_remark(&self, event: &EventName) -> Option<Name> {
+        let (name, text) = (&event.name, &self.document.text);
+        let is_borrowed = (event.source != self.mention.sentence || self.is_taken(name))
+            && name.count_shared_words(text, self.words) == 0;
+        let is_incomplete = is_borrowed && !name.tags.intersects(Tag::SCHOOL_CALENDAR);
+        let is_closure = name.tags.intersects(Tag::SHUT | Tag::EARLY_FINISH);
+        let event_noun_count = self
+            .words
+            .iter()
+            .filter(|token| token.has(Tag::ANY_EVENT))
+            .count();
+        let may_have_second_event =
+            event_noun_count > usize::from(name.tags.intersects(Tag::ANY_EVENT));
+        let may_have_remark =
+            is_borrowed || (!self.is_row && (is_closure || may_have_second_event));
+        if !may_have_remark || name.text.contains('(') {
+            return None;
+        }
+        let phrases = list_event_phrases(self.words).filter(|phrase| {
+            self.is_new_noun(phrase, name)
+                && (self.is_second_event(phrase)
+                    || (is_closure && self.is_reason(phrase))
+                    || (is_incomplete && self.is_subject_or_object(phrase)))
+        });
+        let remark = match choose_best(phrases) {
+            Some(phrase) => phrase.to_name(text, self.words),
+            None if is_incomplete && !self.mention.has(Tag::GROUP) => {
+                self.find_adjacent_event(name)?
+            }
+            None => return None,
+        };
+        let fits = name.text.len() + remark.text.len() <= MAX_REMARKED_LENGTH;
+        (fits && !name.text.eq_ignore_ascii_case(&remark.text)).then_some(remark)
+    }
+
+    /// Returns the event of the undated sentence just before, unless `name` already has a word of it.
+    fn find_adjacent_event(&self, name: &Name) -> Option<Name> {
+        let (document, index) = (self.document, self.mention.sentence);
+        let source = document.list_preceding(index, 1).find(|&source| {
+            let sentence = &document.sentences[source];
+            document.share_paragraph(source, index) && !sentence.has(Tag::DATE | Tag::PAST)
+        })?;
+        let other = read_candidate(document, source, 0)
+            .filter(|candidate| candidate.phrase.score >= CLEAR_SCORE)?
+            .to_name(document);
+        let is_new = !other.is_related(name) && !name.includes(&other);
+        (is_new
+            && other.tags.intersects(Tag::ANY_EVENT)
+            && !other.tags.intersects(Tag::SCHOOL_CALENDAR))
+        .then_some(other)
     }
 
     /// Whether `phrase` is affirmed, is no mere detail and shares no word with `name`.

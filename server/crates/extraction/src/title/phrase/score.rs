@@ -63,9 +63,11 @@ pub(super) fn score_phrase(words: &[Token], tokens: Range<usize>) -> Phrase {
         (false, false) => 2,
     };
     let is_place = governor.is_any(&["at", "in"])
-        && run[head].is_any(&["club", "course", "market", "exchange", "surgery"])
+        && (run[head].has(Tag::VENUE)
+            || run[head].is_any(&["club", "course", "market", "exchange", "surgery"]))
         && words[..tokens.start].iter().any(|token| {
-            token.has(Tag::EVENT | Tag::MOVE) || token.is_any(&["is", "held", "be", "see"])
+            token.has(Tag::EVENT | Tag::MOVE | Tag::SITTING)
+                || token.is_any(&["is", "held", "be", "see"])
         });
     if is_place
         || run[0].has(Tag::HONORIFIC)
@@ -100,7 +102,7 @@ pub(super) fn score_phrase(words: &[Token], tokens: Range<usize>) -> Phrase {
         score = 1;
     }
     score -= 2 * i32::from(is_modifier) + 2 * i32::from(is_bracketed(words, tokens.start));
-    score -= if governor.has(Tag::BACKGROUND) {
+    score -= if governor.has(Tag::BACKGROUND) || governor.is("in place of") {
         4
     } else {
         i32::from(governor.is_any(&["for", "of", "with", "from", "in", "at"]))
@@ -324,6 +326,19 @@ fn find_complement_end(words: &[Token], end: usize) -> Option<usize> {
     let (head, link) = (&words[end - 1], words.at(end));
     let is_trip_link = (head.has(Tag::TRIP) || head.is_any(&["walk", "ride", "tour"]))
         && link.is_any(&["to", "from", "at"]);
+    // "An evening for new parents".
+    let is_lone_day_part = head.has(Tag::DAY_PART) && words.before(end, 2).is_any(&["a", "an"]);
+    if is_lone_day_part && link.is("for") && is_nominal(words, end + 1) {
+        let audience_end = find_phrase_end(words, end + 1);
+        let is_for_adults = words[audience_end - 1].is_any(&[
+            "parent",
+            "family",
+            "carer",
+            "grandparent",
+            "volunteer",
+        ]);
+        return is_for_adults.then_some(audience_end);
+    }
     let is_theme_link = head.has(Tag::SITTING | Tag::SUBSIDIARY)
         && !head.has(Tag::DAY_PART)
         && (link.is_any(&["about", "on"]) || (link.is("of") && words.at(end + 1).is_capitalised()));

@@ -1,9 +1,15 @@
 //! Titles for the days on which school is closed, finishes early or finishes for a holiday.
 
+use std::ops::Range;
+
+use chrono::Timelike;
+
 use crate::classify::is_about_school;
 use crate::title::{Name, find_noun_phrases};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
+
+const EARLY_FINISH_HOURS: Range<u32> = 11..15;
 
 /// Whether the clause `words` says that the school closes or finishes.
 pub(super) fn is_closing(words: &[Token]) -> bool {
@@ -87,6 +93,30 @@ pub(super) fn name_closing(text: &str, words: &[Token]) -> Option<Name> {
     } else {
         name_closure(text, words)
     })
+}
+
+/// Names "students will be sent home at 12.15pm".
+pub(super) fn name_early_dismissal(words: &[Token]) -> Option<Name> {
+    let verb = words
+        .iter()
+        .position(|token| token.is_any(&["go home", "sent home", "dismissed"]))?;
+    let (lead, rest) = words.split_at(verb);
+    let is_early = |token: &Token| {
+        token.is("early")
+            || token
+                .as_time()
+                .is_some_and(|time| EARLY_FINISH_HOURS.contains(&time.start.hour()))
+    };
+    let is_dismissal = rest.iter().take(3).any(is_early)
+        && lead
+            .collect_tags()
+            .intersects(Tag::SCHOOL_BODY | Tag::GROUP | Tag::EVERYONE)
+        && !lead
+            .collect_tags()
+            .intersects(Tag::ANY_EVENT | Tag::OBJECT | Tag::TERM)
+        && find_holiday(words).is_none();
+
+    is_dismissal.then(|| Name::from_label("School finishes early", Tag::EARLY_FINISH))
 }
 
 /// Returns `lead` with the holiday that `words` name: "School finishes for Easter (end of term)".

@@ -8,7 +8,7 @@ use super::Name;
 use super::phrase::is_bracketed;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
-use closing::{is_closing, name_closing, name_end_of_term, name_last_day};
+use closing::{is_closing, name_closing, name_early_dismissal, name_end_of_term, name_last_day};
 use opening::{name_late_start, name_opening};
 use term::{name_term_boundary, name_term_edge};
 
@@ -27,12 +27,14 @@ const CALENDAR_WORD: Tag = Tag::SCHOOL_CALENDAR
 pub fn name_school_calendar_event(text: &str, words: &[Token], sentence: &[Token]) -> Option<Name> {
     let words = skip_opening_clause(words);
     let tags = words.collect_tags();
-    let is_candidate = |token: &Token| token.is_any(&["day", "training", "train", "again"]);
+    let is_candidate =
+        |token: &Token| token.is_any(&["day", "training", "train", "again", "sent home"]);
     if !tags.intersects(CALENDAR_WORD) && !words.iter().any(is_candidate) {
         return None;
     }
     let named = name_changed_hours(text, words)
         .or_else(|| name_late_start(words))
+        .or_else(|| name_early_dismissal(words))
         .or_else(|| name_staff_training(words))
         .or_else(|| name_stated_boundary(text, words))
         .or_else(|| {

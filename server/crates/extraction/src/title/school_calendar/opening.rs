@@ -3,7 +3,7 @@
 use chrono::Timelike;
 
 use crate::title::{Name, find_noun_phrases};
-use crate::token::{Token, TokenSlice};
+use crate::token::{Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// School that opens from this hour until noon opens late.
@@ -24,7 +24,9 @@ pub(super) fn name_late_start(words: &[Token]) -> Option<Name> {
             || (token.is_any(&["open", "start"])
                 && is_school_subject(&words[..index])
                 && (words.at(index + 1).is("late")
-                    || (words[..index].iter().any(|token| token.is("school"))
+                    || (words[..index]
+                        .iter()
+                        .any(|token| token.has(Tag::SCHOOL_TYPE) || token.kind == Kind::School)
                         && words[index..].iter().take(3).any(is_late_time))))
     };
     (0..words.len())
