@@ -59,10 +59,9 @@ pub fn rate_relevance(words: &[Token], index: usize) -> Relevance {
         {
             Relevance::None
         }
-        _ if next.is("sibling") => Relevance::None,
+        _ if is_not_restriction(words, index) => Relevance::None,
         _ if next.has(Tag::ROOM | Tag::VENUE)
             && !next.has(Tag::EVENT)
-            && !next.is_plural
             && governor.is_some_and(|token| token.has(Tag::PREPOSITION)) =>
         {
             Relevance::Weak
@@ -97,6 +96,21 @@ pub fn rate_relevance(words: &[Token], index: usize) -> Relevance {
         }
         _ => Relevance::Strong,
     }
+}
+
+/// Whether the group at `index` only adds to a wider audience or stands in a remark: "the school
+/// and nursery", "Nursery included", "pre-school siblings", "depending on how fast Reception walk".
+fn is_not_restriction(words: &[Token], index: usize) -> bool {
+    let next = words.at(index + 1);
+    let follows_school = words.before(index, 1).is_and() && words.before(index, 2).is("school");
+    let mut clause = words[..index]
+        .iter()
+        .rev()
+        .take(MAX_VERB_DISTANCE)
+        .take_while(|token| !token.is_punctuation() && !token.has(Tag::DATE));
+    follows_school
+        || next.is_any(&["included", "sibling", "brother", "sister"])
+        || clause.any(|token| token.is_any(&["depending on", "unless", "whilst", "while"]))
 }
 
 /// Whether the group at `index` is in a clause of reason or time: "following the Year 5 trip".

@@ -2,7 +2,7 @@
 
 use std::ops::{BitOr, Range};
 
-use super::relevance::{Relevance, is_organiser, rate_relevance};
+use super::relevance::{Relevance, is_absent, is_organiser, rate_relevance};
 use super::{ChildSet, Roster, YearSet};
 use crate::ReviewReason;
 use crate::document::Document;
@@ -88,7 +88,7 @@ impl Scope {
             let serves_school = tags.contains(Tag::WHOLE_SCHOOL | Tag::ORGANISER)
                 || is_organiser
                     && tags.intersects(Tag::EVERYONE | Tag::WHOLE_SCHOOL | Tag::FUNDRAISER);
-            if is_excluding {
+            if is_excluding || tags.contains(Tag::NEGATION) && is_absent(words, index) {
                 scope.excluded |= group.children;
             } else if Some(rate_relevance(words, index)) != best_relevance {
                 continue;
@@ -155,6 +155,11 @@ impl Scope {
 
     pub fn is_whole_school(&self) -> bool {
         self.named.is_empty() && self.label.is_none()
+    }
+
+    /// Whether it is limited to years or classes.
+    pub fn names_group(&self) -> bool {
+        self.named.is_empty() && self.label.is_some()
     }
 
     pub fn has_names(&self) -> bool {

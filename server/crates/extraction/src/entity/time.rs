@@ -202,7 +202,11 @@ fn parse_clock(tokens: &[Token], start: usize) -> Parsed<Clock> {
     };
     if number.digit_count > 2 {
         // "330pm" and "0900hrs" have no separator.
-        let is_cued = is_compact_time(tokens, start);
+        let is_short = number.digit_count == 3
+            && matches!(number.value % 100, 15 | 30 | 45)
+            && tokens.before(start, 1).is("at")
+            && ends_hour(tokens.at(index));
+        let is_cued = is_short || is_compact_time(tokens, start);
         clock.is_marked = is_cued;
         if !is_cued && !tokens.at(index).has(Tag::MERIDIEM | Tag::CLOCK_UNIT) {
             return None;

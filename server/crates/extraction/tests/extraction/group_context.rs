@@ -146,3 +146,27 @@ fn an_unknown_name_in_a_column_of_classes_is_another_class() {
         &[&[AMY], &[]],
     );
 }
+
+#[test]
+fn a_group_that_is_added_to_the_school_is_no_restriction() {
+    assert_children(
+        "The school and nursery will be closed on 14 November.",
+        &[&[AMY, LEO]],
+    );
+}
+
+#[test]
+fn an_absent_group_is_not_the_audience_of_a_later_request() {
+    let items = extract_all(
+        "The harvest service is on 14 November. Year 3 do not take part. Please send in a tin by 7 November.",
+    );
+    assert_eq!(items[1].child_ids, [LEO]);
+}
+
+#[test]
+fn an_access_code_is_no_form_group() {
+    assert_children(
+        "Access code 7HG4-22K. Please order your photos by 14 November.",
+        &[&[AMY, LEO]],
+    );
+}

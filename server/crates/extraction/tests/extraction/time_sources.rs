@@ -85,3 +85,11 @@ fn a_time_line_is_for_the_group_on_the_next_line() {
         ]
     );
 }
+
+#[test]
+fn an_evening_event_takes_no_time_from_the_morning() {
+    assert_start_times(
+        "Our open evening is on 14 November. Buses will leave at 12.20pm. The evening runs from 6pm.",
+        &[Some("18:00")],
+    );
+}

@@ -12,6 +12,8 @@ use crate::vocabulary::Tag;
 
 /// The salutation and the letter's title stand among this many sentences at its top.
 const OPENING_SENTENCE_COUNT: usize = 16;
+/// A text with at most this many sentences can be a list of unrelated reminders.
+const MAX_MESSAGE_SENTENCE_COUNT: usize = 8;
 const SIGNATURE_LINE_COUNT: usize = 2;
 /// A letter on one topic names its group within this many sentences of prose.
 const INTRODUCTION_SENTENCE_COUNT: usize = 3;
@@ -104,22 +106,32 @@ fn read_introduction(document: &Document) -> Option<Scope> {
         .take(INTRODUCTION_SENTENCE_COUNT)
         .find(|&index| sentences[index].has(Tag::GROUP) || states_item(index))?;
     let scope = Scope::read_sentence(document, source)
-        .filter(|scope| !scope.is_doubtful && !scope.has_names())?;
+        .filter(|scope| !scope.is_doubtful && scope.names_group())?;
     let is_same_audience = |index: usize| {
         sentences[index].role == Role::Boilerplate
             || Scope::read_sentence(document, index).is_none_or(|other| {
                 other.years == scope.years && other.get_members() == scope.get_members()
             })
     };
+    let announces_outing = || {
+        sentences[source].has(Tag::TRIP | Tag::VENUE)
+            && document.has_future_date(source)
+            && sentences.len() > MAX_MESSAGE_SENTENCE_COUNT
+            && sentences[source..]
+                .iter()
+                .all(|sentence| sentence.role != Role::Heading)
+            && !sentences[..source]
+                .iter()
+                .any(|sentence| sentence.has(Tag::PUBLICATION))
+    };
+    let has_one_topic = || find_topic(document, source).is_some() || announces_outing();
     let is_in_section = sentences[source].heading.is_some()
         && prose.any(|index| sentences[index].heading != sentences[source].heading)
         && document
             .get_subject()
             .all(|subject| find_topic(document, subject).is_none());
-    ((0..sentences.len()).all(is_same_audience)
-        && !is_in_section
-        && find_topic(document, source).is_some())
-    .then_some(scope)
+    ((0..sentences.len()).all(is_same_audience) && !is_in_section && has_one_topic())
+        .then_some(scope)
 }
 
 /// Reads the year in the sender's name of the first pasted chat message: "Shona Y3 rep:".

@@ -296,8 +296,14 @@ impl<'a> AudienceReader<'a> {
         let document = self.document;
         // The last line of a list of awards ("Year 3 Marcus") looks like a heading above the next one.
         let is_list_entry = |heading: usize| {
-            Some(heading) != document.sentences[subject.sentence].heading
-                && continues_group_list(document, heading)
+            let has_value = || {
+                let words = document.get_words(heading);
+                words
+                    .windows(2)
+                    .any(|pair| pair[0].is_symbol(':') && pair[1].is_word())
+            };
+            continues_group_list(document, heading)
+                && (Some(heading) != document.sentences[subject.sentence].heading || has_value())
         };
         document
             .list_headings(subject.sentence)

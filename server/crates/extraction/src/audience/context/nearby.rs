@@ -60,7 +60,7 @@ impl AudienceReader<'_> {
         Some(
             if scope.is_doubtful || document.sentences[index].has(Tag::AS_USUAL) {
                 (scope, false)
-            } else if is_same_paragraph(index) {
+            } else if is_same_paragraph(index) && !continues_group_list(document, index) {
                 (scope, !states_other_event(document, subject, index))
             } else {
                 (
@@ -188,7 +188,7 @@ fn introduces_item(document: &Document, subject: &Subject, index: usize) -> bool
 /// with: "Infants make a bonnet. Juniors decorate an egg."
 fn add_parallel_groups(document: &Document, sentence: usize, scope: Scope) -> Scope {
     let is_parallel = |&index: &usize| {
-        document.share_paragraph(index, sentence)
+        (document.share_paragraph(index, sentence) || continues_group_list(document, index + 1))
             && document.get_words(index)[0].has(Tag::GROUP)
             && !document.sentences[index].has(Tag::DATE | Tag::NEGATION | Tag::PAST)
     };

@@ -59,9 +59,13 @@ impl AudienceReader<'_> {
         let scope = self.complete_scope(subject, words, scope);
         let own = self.select_children(scope.clone());
         if own.children.is_empty()
+            && sentence.role != Role::Row
             && let Some(readers) = self.find_readers_instead(subject, &scope)
         {
             return Some(readers);
+        }
+        if own.children.is_empty() && scope.is_doubtful {
+            return Some(self.read_context(subject).with_doubt());
         }
         let is_remark = sentence.role == Role::Row && is_group_in_remark(words);
         Some(if is_remark && own.children != self.pupils {
@@ -79,9 +83,7 @@ impl AudienceReader<'_> {
         scope: &Scope,
     ) -> Option<Addressees> {
         let letter = self.letter_scope.as_ref()?;
-        if !scope.has_other_years(letter)
-            || self.document.sentences[subject.sentence].role == Role::Row
-        {
+        if !scope.has_other_years(letter) {
             return None;
         }
         let readers = self.select_children(letter.clone());

@@ -8,7 +8,7 @@ use crate::entity::Time;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
-const CUE_DISTANCE: usize = 6;
+const CUE_DISTANCE: usize = 8;
 /// Without am or pm, a coach that leaves in these hours may leave at dawn or at dusk.
 const AMBIGUOUS_DEPARTURE_HOURS: RangeInclusive<u32> = 17..=18;
 
@@ -42,7 +42,7 @@ pub fn read_cue(words: &[Token], index: usize) -> Cue {
         .any(|token| token.has(Tag::RETURN | Tag::END) && !token.has(Tag::WEAK_EVENT));
     let cue = lead.find(|token| {
         token.has(Tag::START | Tag::DEPARTURE | Tag::END | Tag::RETURN | Tag::ARRIVAL | Tag::BY)
-            || token.is_any(&["until", "till"])
+            || token.is_any(&["until", "till", "stop"])
     });
     match cue {
         _ if next.is("start") => Cue::Start,
@@ -67,7 +67,8 @@ pub fn read_cue(words: &[Token], index: usize) -> Cue {
             Cue::Arrival
         }
         Some(token)
-            if token.has(Tag::END | Tag::RETURN | Tag::RANGE) && !token.has(Tag::WEAK_EVENT) =>
+            if token.has(Tag::END | Tag::CLOSE | Tag::RETURN | Tag::RANGE)
+                && !token.has(Tag::WEAK_EVENT) =>
         {
             Cue::End
         }
@@ -83,11 +84,12 @@ pub fn read_cue(words: &[Token], index: usize) -> Cue {
         {
             Cue::Arrival
         }
+        Some(token) if token.has(Tag::BY) && is_after_return => Cue::End,
         Some(_) if is_after_doors => Cue::Admission,
         Some(_) if is_after_arrival => Cue::Arrival,
-        Some(token) if token.has(Tag::BY) && is_after_return => Cue::End,
         Some(token) if token.has(Tag::BY) => Cue::Arrival,
         Some(token) if token.has(Tag::START | Tag::DEPARTURE) => Cue::Start,
+        None if words.before(index, 2).has(Tag::SCHEDULE) => Cue::Start,
         _ => Cue::None,
     }
 }
@@ -120,6 +122,7 @@ fn is_former(words: &[Token], index: usize) -> bool {
         token.is_any(&["not", "instead of", "rather than"])
             || is_replaced
                 && (token.has(Tag::FORMER)
+                    || token.is("was")
                     || token.is("from") && words.before(index, 2).has(Tag::MOVE))
     })
 }
@@ -139,9 +142,11 @@ fn is_routine(words: &[Token], index: usize) -> bool {
     };
     let before = words[..index].iter().rev().take_while(is_in_part);
     let after = words[index + 1..].iter().take_while(is_in_part);
-    before
-        .chain(after)
-        .any(|token| token.has(Tag::STANDING | Tag::COURTESY | Tag::AS_USUAL))
+    let part = before.chain(after);
+    let tags = part.fold(Tag::empty(), |tags, token| tags | token.term.tags);
+    // "Curtain up is at 6.30 each night" is no routine.
+    tags.intersects(Tag::COURTESY | Tag::AS_USUAL)
+        || tags.contains(Tag::STANDING) && read_cue(words, index) != Cue::Start
 }
 
 fn list_current_times(words: &[Token]) -> impl Iterator<Item = (usize, Time)> {

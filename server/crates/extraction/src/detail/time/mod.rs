@@ -22,6 +22,7 @@ pub use slot::find_slots;
 
 /// Without am or pm, only a journey or a breakfast club starts in this hour of the morning.
 const BEFORE_SCHOOL_HOUR: u32 = 7;
+const NOON_HOUR: u32 = 12;
 
 /// A time that may be an event's start or end.
 struct Candidate {
@@ -79,10 +80,13 @@ pub fn find_event_time(
         let distant = list_distant_sentences(document, mention);
         candidates.extend(list_candidates(document, mention, &distant));
     }
-    let time = move_to_evening(
-        choose_start(&candidates)?,
-        collect_event_tags(document, mention, name_tags),
-    );
+    let tags = collect_event_tags(document, mention, name_tags);
+    if name_tags.contains(Tag::EVENING) {
+        candidates.retain(|candidate| {
+            candidate.is_own || move_to_evening(candidate.time, tags).start.hour() > NOON_HOUR
+        });
+    }
+    let time = move_to_evening(choose_start(&candidates)?, tags);
     let stated_end = candidates
         .iter()
         .find(|end| end.cue == Cue::End && end.time.start > time.start);
@@ -194,7 +198,7 @@ fn move_to_evening(time: Time, tags: Tag) -> Time {
         return time;
     }
     let end = time.end.map(|end| {
-        if end.hour() < 12 {
+        if end.hour() < NOON_HOUR {
             end + TimeDelta::hours(12)
         } else {
             end

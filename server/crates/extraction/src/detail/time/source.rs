@@ -1,9 +1,9 @@
 //! Finds the words outside an event's own clause that can state its time.
 
-use chrono::Datelike;
+use chrono::{Datelike, NaiveDate};
 use smallvec::SmallVec;
 
-use crate::calendar::Basis;
+use crate::calendar::{Basis, ResolvedDate};
 use crate::document::Document;
 use crate::mention::Mention;
 use crate::segment::Role;
@@ -13,7 +13,7 @@ use crate::vocabulary::Tag;
 /// How many sentences from an event's date its time can stand.
 const MAX_SENTENCE_DISTANCE: usize = 16;
 /// How many sentences before or after a list can give the time of all its rows.
-const MAX_LIST_NOTE_COUNT: usize = 3;
+const MAX_LIST_NOTE_COUNT: usize = 4;
 /// How many tokens at the start of a sentence can say that it covers a whole list.
 const MAX_LIST_REFERENCE_TOKEN_COUNT: usize = 3;
 
@@ -37,23 +37,32 @@ fn read_matter(document: &Document, mention: &Mention, index: usize) -> Matter {
     let first_day = document
         .get_date(&document.tokens[mention.list_start])
         .map_or(mention.date.start, |date| date.start);
-    let other_date = document
+    let last_day = mention.date.get_last_day();
+    let is_on = |date: &ResolvedDate, day: NaiveDate| match date.basis {
+        Basis::Weekday | Basis::Weekly { .. } => date.start.weekday() == day.weekday(),
+        _ => date.start == day,
+    };
+    let is_start = |date: &ResolvedDate| is_on(date, first_day) || date.start == mention.date.start;
+    let is_during = |date: &ResolvedDate| {
+        is_start(date) || is_on(date, last_day) || (first_day..last_day).contains(&date.start)
+    };
+    let mut dates = document
         .get_words(index)
         .iter()
-        .filter_map(|token| document.get_date(token))
-        .find(|date| match date.basis {
-            Basis::Weekday | Basis::Weekly { .. } => date.start.weekday() != first_day.weekday(),
-            _ => date.start != first_day && date.start != mention.date.start,
-        });
-    let is_aside = sentence.has(Tag::BY | Tag::DUE | Tag::RESERVE | Tag::CONDITION);
-    match other_date {
-        None if names_other_event(document, mention, index) => Matter::OtherEvent,
-        None => Matter::Event,
-        Some(date) if is_aside || date.start <= document.today => Matter::Aside,
-        Some(date) if (first_day..=mention.date.get_last_day()).contains(&date.start) => {
-            Matter::Aside
-        }
-        Some(_) => Matter::OtherEvent,
+        .filter_map(|token| document.get_date(token));
+    let Some(other_date) = dates.clone().find(|date| !is_during(date)) else {
+        return match dates.next() {
+            Some(date) if !is_start(&date) => Matter::Aside,
+            Some(_) if names_other_event(document, mention, index) => Matter::OtherEvent,
+            _ => Matter::Event,
+        };
+    };
+    let is_aside = sentence.has(Tag::BY | Tag::DUE | Tag::RESERVE | Tag::CONDITION)
+        || other_date.start <= document.today;
+    if is_aside {
+        Matter::Aside
+    } else {
+        Matter::OtherEvent
     }
 }
 
@@ -62,6 +71,10 @@ fn names_other_event(document: &Document, mention: &Mention, sentence: usize) ->
     let clause = &document.tokens[mention.clause.clone()];
     let is_shared =
         |token: &Token| token.has(Tag::EVENT) && clause.iter().any(|own| own.is(token.term.text));
+    // A change of the school's hours is often explained by an event on the same day.
+    if mention.has(Tag::EARLY_FINISH) {
+        return false;
+    }
     let other = &document.sentences[sentence];
     let changes_hours =
         other.has(Tag::SCHOOL_CALENDAR) && !mention.has(Tag::SCHOOL_CALENDAR | Tag::END);
@@ -149,7 +162,7 @@ pub fn list_distant_sentences(document: &Document, mention: &Mention) -> Sentenc
     if is_row(index)
         && neighbours.any(|other| other != index && is_row(other) && is_other_event(other))
     {
-        return list_shared_notes(document, index);
+        return list_shared_notes(document, mention);
     }
     let is_only_event = !earlier.clone().chain(later.clone()).any(is_other_event);
     let continues_topic = |&other: &usize| match sentences[other].role {
@@ -157,7 +170,8 @@ pub fn list_distant_sentences(document: &Document, mention: &Mention) -> Sentenc
         _ => !is_other_event(other),
     };
     let is_earlier_detail = |&other: &usize| {
-        sentences[other].role == Role::Row || sentences[other].has(Tag::START | Tag::DEPARTURE)
+        sentences[other].role == Role::Row
+            || sentences[other].has(Tag::START | Tag::DEPARTURE | Tag::ARRIVAL)
     };
     let preceding = document
         .list_preceding(index, MAX_SENTENCE_DISTANCE)
@@ -167,6 +181,12 @@ pub fn list_distant_sentences(document: &Document, mention: &Mention) -> Sentenc
         .chain(preceding)
         .filter(has_time)
         .filter(|&other| {
+            let sentence = &sentences[other];
+            sentence.heading == sentences[index].heading
+                || sentence.role == Role::Row
+                || sentence.has(Tag::DATE | Tag::DEPARTURE | Tag::END | Tag::ANY_EVENT)
+        })
+        .filter(|&other| {
             sentences[other].role != Role::Boilerplate
                 && read_matter(document, mention, other) == Matter::Event
                 && !is_about_other_matter(document, mention, other)
@@ -174,22 +194,27 @@ pub fn list_distant_sentences(document: &Document, mention: &Mention) -> Sentenc
         .collect()
 }
 
-/// Lists the sentences that give one time for the whole list of `row`: "All clubs run 3.15 to 4.15."
-fn list_shared_notes(document: &Document, row: usize) -> Sentences {
+/// Lists the sentences that give one time for the whole list of `mention`: "All clubs run 3.15 to 4.15."
+fn list_shared_notes(document: &Document, mention: &Mention) -> Sentences {
+    let row = mention.sentence;
     let is_note = |&index: &usize| {
         let sentence = &document.sentences[index];
         sentence.role != Role::Row || !sentence.has(Tag::DATE)
     };
     let covers_list = |&index: &usize| {
-        let mut opening = document
-            .get_words(index)
-            .iter()
-            .take(MAX_LIST_REFERENCE_TOKEN_COUNT);
-        document.sentences[index].has(Tag::TIME)
-            && opening.any(|token| {
-                let is_plural_noun = token.is_plural && !token.has(Tag::VERB);
-                token.has(Tag::LIST_REFERENCE) || is_plural_noun && token.has(Tag::WEAK_EVENT)
-            })
+        let words = document.get_words(index);
+        let mut opening = words.iter().take(MAX_LIST_REFERENCE_TOKEN_COUNT);
+        let refers_to_rows = opening.any(|token| {
+            let is_plural_noun = token.is_plural && !token.has(Tag::VERB);
+            token.has(Tag::LIST_REFERENCE) || is_plural_noun && token.has(Tag::WEAK_EVENT)
+        });
+        // The rows of a rota name only classes, so their event is the one above them.
+        let introduces_rota = index < row
+            && document.sentences[index].has(Tag::ANY_EVENT)
+            && !mention.has(Tag::ANY_EVENT | Tag::SCHOOL_CALENDAR)
+            && mention.has(Tag::GROUP);
+        (refers_to_rows || introduces_rota)
+            && read_matter(document, mention, index) == Matter::Event
     };
     let before = (row.saturating_sub(MAX_SENTENCE_DISTANCE)..row)
         .rev()
@@ -202,14 +227,8 @@ fn list_shared_notes(document: &Document, row: usize) -> Sentences {
         .filter(is_note)
         .take(MAX_LIST_NOTE_COUNT)
         .chain(after.filter(is_note).take(MAX_LIST_NOTE_COUNT))
+        .filter(|&index| document.sentences[index].has(Tag::TIME))
         .filter(covers_list)
-        .filter(|&index| {
-            let mut dates = document
-                .get_words(index)
-                .iter()
-                .filter_map(|token| document.get_date(token));
-            dates.all(|date| matches!(date.basis, Basis::Weekly { .. }))
-        })
         .collect()
 }
 
@@ -238,6 +257,7 @@ pub fn is_about_other_matter(document: &Document, mention: &Mention, sentence: u
                 && pair[1].has(Tag::START)
         });
     is_side_activity && !states_start
+        || words[0].has(Tag::CONDITION)
         || words
             .iter()
             .filter_map(|token| document.get_date(token))

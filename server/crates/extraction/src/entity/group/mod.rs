@@ -87,6 +87,9 @@ fn parse_form_group(text: &str, tokens: &[Token], start: usize, roster: &Roster)
     if !(number.is_ordinal || (suffix.is_word() && suffix.is_attached())) {
         return None;
     }
+    // "10B1" has the number of a set.
+    let has_set_number = tokens.at(end).is_attached() && tokens.at(end).as_count().is_some();
+    let end = end + usize::from(has_set_number && !number.is_ordinal);
     let children = roster.find_children_in_class(&text[first.start..tokens[end - 1].end])
         | roster.find_children_in_class(&text[tokens[index].start..tokens[end - 1].end]);
     let follows_letters = first.is_attached()
@@ -101,7 +104,9 @@ fn parse_form_group(text: &str, tokens: &[Token], start: usize, roster: &Roster)
             .find_children_in(YearSet::from_number(number.value))
             .is_empty()
         || tokens.at(end).is_any(&["pitch", "astro", "astroturf"]);
-    if children.is_empty() && (!is_form_name || is_measure) {
+    let is_reference = tokens.before(start, 1).has(Tag::CODE_LEAD)
+        || has_set_number && tokens.at(end).is_symbol('-') && tokens.at(end).is_attached();
+    if is_reference || children.is_empty() && (!is_form_name || is_measure) {
         return None;
     }
     let years = if has_prefix {

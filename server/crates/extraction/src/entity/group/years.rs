@@ -86,7 +86,7 @@ pub(super) fn is_next_school_year(tokens: &[Token], range: Range<usize>) -> bool
         && tokens.at(range.end).is_any(&["in", "next", "this"])
         && tokens.at(range.end + 1).is_any(&["august", "september"]);
     let is_next_years = previous.is_possessive && (previous.is("next year") || earlier.is("next"));
-    is_moving_up || is_entering || is_next_years
+    is_moving_up || is_entering || is_next_years || previous.is_any(&["prospective", "incoming"])
 }
 
 /// Whether the initial and number in `range` label a paper, a room or a seat: "Biology P1", "room S6".
@@ -153,7 +153,7 @@ fn is_other_sense(tokens: &[Token], index: usize) -> bool {
         &tokens[index],
         tokens.at(index + 1),
     );
-    if describes_thing(token, next) {
+    if describes_thing(token, next) && !tokens.at(index + 2).has(Tag::ANY_EVENT) {
         return true;
     }
     if !token.has(Tag::HOMOGRAPH) || next.has(Tag::PERSON | Tag::CLASS_WORD) {
