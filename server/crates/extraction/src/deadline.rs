@@ -10,7 +10,7 @@ use crate::draft::{Draft, Support, get_neighbours};
 use crate::mention::Mention;
 use crate::purpose::{Purpose, find_purpose, find_request_topic, is_concrete, read_subject_line};
 use crate::segment::Role;
-use crate::title::{CLEAR_SCORE, Name, Request, read_candidate, read_request};
+use crate::title::{CLEAR_SCORE, Name, Request, read_candidate, read_request, takes_topic};
 use crate::token::TokenSlice;
 use crate::vocabulary::Tag;
 use crate::{Change, ItemType, ReviewReason, change};
@@ -26,9 +26,12 @@ pub fn draft_deadline(
     events: &[Draft],
 ) -> Option<Draft> {
     let request = read_deadline_request(document, mention);
-    if is_condition(document, mention)
+    let is_example =
+        document.get_words(mention.sentence)[0].is_any(&["for instance", "for example"]);
+    if is_example
+        || is_condition(document, mention)
         || is_paid_row(document, mention)
-        || is_event_kit(&request, mention, events)
+        || is_event_detail(&request, mention, events)
     {
         return None;
     }
@@ -75,20 +78,23 @@ fn is_paid_row(document: &Document, mention: &Mention) -> bool {
     lead.before(lead.len(), 1).is("paid") && !mention.has(Tag::CLAUSE_WORD | Tag::DUE)
 }
 
-/// Whether `request` only says what to bring on the day of one of `events`.
-fn is_event_kit(request: &Request, mention: &Mention, events: &[Draft]) -> bool {
-    let is_brought = matches!(request.verb, "Bring in" | "Send in" | "Provide")
-        && !request.is_payment
-        && !request.has_object(Tag::OBJECT)
-        && !mention.has(Tag::BY | Tag::DUE);
-    is_brought
+/// Whether `request` only says what to bring, pay or do on the day of one of `events`.
+fn is_event_detail(request: &Request, mention: &Mention, events: &[Draft]) -> bool {
+    let is_for_the_day = match request.verb {
+        "Bring in" | "Provide" => true,
+        "Send in" => !request.has_object(Tag::OBJECT),
+        verb => request.is_payment || takes_topic(verb),
+    };
+    let is_event_day = |event: &Draft| {
+        event
+            .date
+            .is_some_and(|date| date.start == mention.date.start)
+    };
+    is_for_the_day
+        && !mention.has(Tag::BY | Tag::DUE | Tag::CLOSE | Tag::PAYMENT_STAGE)
         && get_neighbours(events, mention.sentence)
             .iter()
-            .any(|event| {
-                event
-                    .date
-                    .is_some_and(|date| date.start == mention.date.start)
-            })
+            .any(is_event_day)
 }
 
 fn read_deadline_request(document: &Document, mention: &Mention) -> Request {
@@ -172,23 +178,25 @@ fn find_amount(
     purpose: Option<&Purpose>,
 ) -> Option<i32> {
     let tags = document.tokens[clause.clone()].collect_tags();
-    // The price goes in with the slip, unless the letter gives it a date of its own.
-    let is_slip_with_price = || {
-        let is_slip = request.has_object(Tag::FORM) || request.object.is_none();
-        is_slip
-            && matches!(request.verb, "" | "Return" | "Sign")
-            && !has_other_deadline(document, sentence)
-    };
-    let own_amount = amount::find_own_amount(document, clause);
-    own_amount
-        .filter(|_| request.is_purchase() || request.states_cost)
-        .or_else(|| {
-            let is_priced =
-                request.is_purchase() || tags.contains(Tag::BOOKING) || is_slip_with_price();
-            let event_sentence = purpose.and_then(|purpose| purpose.sentence);
-            is_priced
-                .then(|| amount::find_nearby_amount(document, sentence, request, event_sentence))?
-        })
+    let own_amount = amount::find_own_amount(document, clause)
+        .filter(|_| request.is_purchase() || request.states_cost);
+    if own_amount.is_some() {
+        return own_amount;
+    }
+    let is_slip = (request.has_object(Tag::FORM) || request.object.is_none())
+        && matches!(request.verb, "" | "Return" | "Sign");
+    let follows_price = request.verb == "Send in"
+        && document.list_preceding(sentence, 1).any(|index| {
+            document.share_paragraph(index, sentence) && document.sentences[index].has(Tag::AMOUNT)
+        });
+    // The money goes in with the slip or the thing, unless the letter gives it a date of its own.
+    let carries_money = (is_slip || follows_price) && !has_other_deadline(document, sentence);
+    if !(request.is_purchase() || tags.contains(Tag::BOOKING) || carries_money) {
+        return None;
+    }
+    let event_sentence = purpose.and_then(|purpose| purpose.sentence);
+    amount::find_nearby_amount(document, sentence, request, event_sentence)
+        .or_else(|| is_slip.then(|| amount::find_slip_amount(document, sentence))?)
 }
 
 /// Whether the text around `sentence` has another deadline, which may be the one for paying.

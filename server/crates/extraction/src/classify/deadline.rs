@@ -128,10 +128,12 @@ fn is_counted_request(document: &Document, mention: &Mention) -> bool {
     let is_request = (has_action(words) && !mention.has(Tag::NOTICE))
         || (mention.has(OBJECT_OR_MONEY) && mention.has(Tag::MODAL))
         || words.iter().any(|token| token.is("payment"));
+    let is_offer = words.iter().any(|token| token.is_any(&["can", "may"]))
+        && !mention.has(Tag::REQUEST | Tag::RANGE | Tag::PAYMENT_STAGE);
     document
         .get_text(&document.tokens[mention.date_token])
         .starts_with("within")
-        || (is_request && !mention.has(Tag::SCHEDULE | Tag::END))
+        || (is_request && !is_offer && !mention.has(Tag::SCHEDULE | Tag::END))
 }
 
 /// "Deposit £40 10 October".
@@ -216,15 +218,16 @@ fn is_thing_arriving(lead: &[Token]) -> bool {
 
 /// Whether `lead` asks for a thing on a day for which it names no event: "please send a carrier bag on".
 fn is_asked_to_bring(lead: &[Token]) -> bool {
-    let Some(verb) = lead.iter().rposition(|token| {
-        token.has(Tag::ACTION) && matches!(token.term.label, "Send in" | "Bring in")
-    }) else {
+    let Some(verb) = lead
+        .iter()
+        .rposition(|token| token.is("need") || matches!(token.term.label, "Send in" | "Bring in"))
+    else {
         return false;
     };
     let object_tags = lead[verb + 1..].collect_tags();
     let is_thing = lead.at(verb + 1).is_any(&["a", "an", "some"]) || object_tags.contains(Tag::KIT);
     is_thing
-        && is_action(lead, verb)
+        && (is_action(lead, verb) || (lead[verb].is("need") && object_tags.contains(Tag::OBJECT)))
         && !lead
             .collect_tags()
             .intersects(Tag::ANY_EVENT | Tag::NOTICE | Tag::AMOUNT)
@@ -237,6 +240,9 @@ fn is_hand_in(words: &[Token]) -> bool {
         let token = &words[index];
         let is_return = token.has(Tag::RETURN)
             && (words.at(index + 1).is_any(&["it", "them"])
+                || (token.is("back")
+                    && words.before(index, 1).is_any(&["it", "them"])
+                    && words.collect_tags().contains(Tag::REQUEST))
                 || words
                     .iter()
                     .any(|token| token.has(Tag::OBJECT) && !token.has(Tag::BOOKING)));

@@ -16,6 +16,8 @@ const CUE_DISTANCE: usize = 4;
 /// How many priced lines can stand between a price per child and the request to pay it.
 const MAX_BREAKDOWN_LENGTH: usize = 5;
 const SUPPLIER_DISTANCE: usize = 7;
+const MAX_SLIP_SENTENCE_COUNT: usize = 6;
+const MAX_PASSAGE_SENTENCE_COUNT: usize = 6;
 const MAX_SMALL_CHANGE_PENCE: i32 = 500;
 const MIN_GROUP_TOTAL_PENCE: i32 = 10_000;
 
@@ -283,6 +285,16 @@ pub fn find_nearby_amount(
     choose_cost(document.get_words(index))
 }
 
+/// Returns the sum that the reply slip below `sentence` states: "I have paid £14".
+pub fn find_slip_amount(document: &Document, sentence: usize) -> Option<i32> {
+    (sentence + 1..document.sentences.len())
+        .take(MAX_SLIP_SENTENCE_COUNT)
+        .filter(|&index| document.sentences[index].has(Tag::AMOUNT))
+        .map(|index| document.get_words(index))
+        .filter(|words| words.iter().any(|token| token.is("i")))
+        .find_map(choose_cost)
+}
+
 /// Returns the money that a child brings on the day of an event.
 pub fn find_amount_on_the_day(
     document: &Document,
@@ -310,7 +322,7 @@ pub fn find_amount_on_the_day(
     };
     let nearby = passage
         .iter()
-        .take(4)
+        .take(MAX_PASSAGE_SENTENCE_COUNT)
         .filter(|&&index| document.sentences[index].has(Tag::AMOUNT))
         .map(|&index| document.get_words(index))
         .filter(|words| !is_for_sale(words));
@@ -335,6 +347,7 @@ pub fn find_amount_on_the_day(
                         .collect_tags()
                         .intersects(Tag::COST | Tag::REQUEST | Tag::ACTION)
                 })
+                .chain([clause])
                 .find_map(choose_cost)
                 .filter(|pence| *pence <= MAX_SMALL_CHANGE_PENCE && !is_paid_in_advance())
         })

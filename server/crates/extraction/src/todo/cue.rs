@@ -55,10 +55,11 @@ pub(super) fn find_request_start(document: &Document, sentence: usize) -> Option
     else {
         return is_implied_request(document, sentence).then_some(0);
     };
-    let is_prohibition = words[start + 1..]
-        .iter()
-        .take(2)
-        .any(|token| token.has(Tag::NEGATION) && !token.has(Tag::REQUEST));
+    let is_prohibition = words.before(start, 1).is("nothing")
+        || words[start + 1..]
+            .iter()
+            .take(2)
+            .any(|token| token.has(Tag::NEGATION) && !token.has(Tag::REQUEST));
     if is_prohibition || is_hypothetical(document, sentence) {
         return None;
     }
@@ -143,7 +144,8 @@ fn is_request_cue(words: &[Token], index: usize) -> bool {
             && !words.at(verb + 2).has(Tag::PERSON))
         || words.at(verb + 1).term.label == "Send in"
         || has_later_action(words, verb);
-    !is_school_duty && (asks_for_thing || asks_for_action)
+    let is_thanks = words.before(index, 1).is_any(&["have", "has"]);
+    !is_school_duty && !is_thanks && (asks_for_thing || asks_for_action)
 }
 
 /// Whether an action is joined to the verb at `verb`: "log in to Arbor and check your details".
@@ -151,7 +153,7 @@ fn has_later_action(words: &[Token], verb: usize) -> bool {
     (verb + 1..words.len()).any(|index| {
         let previous = &words[index - 1];
         let is_infinitive = previous.is("to") && index <= verb + MAX_INFINITIVE_DISTANCE;
-        (previous.is_and() || is_infinitive) && is_action(words, index)
+        (previous.is_and() || previous.is("be") || is_infinitive) && is_action(words, index)
     })
 }
 

@@ -8,7 +8,7 @@ use crate::deadline::draft_request;
 use crate::document::Document;
 use crate::draft::{Draft, Support, get_neighbours};
 use crate::segment::Role;
-use crate::title::{Request, read_request, takes_topic};
+use crate::title::{Request, is_enrolment, read_request, takes_topic};
 use crate::token::Token;
 use crate::vocabulary::Tag;
 use cue::{find_request_start, is_message, is_obligation};
@@ -57,7 +57,8 @@ fn may_be_optional(document: &Document, request: &Request, index: usize) -> bool
         || is_indirect
         || !sentence.has(Tag::REQUEST | Tag::ACTION | Tag::DEBT | Tag::PREPARE)
         || sentence.has(Tag::CONDITION)
-        || matches!(request.verb, "Donate" | "Book" | "Order" | "Sign up for")
+        || matches!(request.verb, "Donate" | "Book" | "Order")
+        || is_enrolment(request.verb)
 }
 
 /// Whether `request` is a task of its own, and not what to bring to an event.
@@ -72,12 +73,12 @@ fn is_errand(document: &Document, request: &Request, sentence: usize, events: &[
         "Top up" | "Activate" => true,
         _ if request.is_payment => {
             let has_pay_verb = words.iter().any(|token| token.term.label == "Pay");
-            has_pay_verb
+            (has_pay_verb && (own.has(Tag::AMOUNT | Tag::PAYMENT) || !is_duty_of_others(words)))
                 || own.has(Tag::DEBT | Tag::DUE)
                 || (own.has(Tag::AMOUNT | Tag::ACTION) && !is_event_detail)
         }
         "" | "Enter" | "Collect" | "Request" => false,
-        "Sign up for" => request.object.is_some(),
+        verb if is_enrolment(verb) => request.object.is_some(),
         verb if takes_topic(verb) => {
             is_message(document) && events.is_empty() && !own.has(Tag::CONDITION)
         }
@@ -139,20 +140,20 @@ fn is_covered(
     sentence: usize,
     deadlines: &[Draft],
 ) -> bool {
+    let is_singled_out = document.sentences[sentence].has(Tag::ONE_OFF | Tag::ASIDE);
     get_neighbours(deadlines, sentence).iter().any(|deadline| {
-        let is_same_section =
-            document.sentences[deadline.sentence].heading == document.sentences[sentence].heading;
+        let is_payment = deadline.name.tags.contains(Tag::PAYMENT);
         let is_same_object = request
             .object
             .as_ref()
             .is_some_and(|object| deadline.name.is_related(object))
-            && (request.is_payment || !deadline.name.tags.contains(Tag::PAYMENT));
-        let is_same_payment = request.is_payment
-            && (deadline.amount_pence.is_some() || deadline.name.tags.contains(Tag::PAYMENT));
-        is_same_object
-            || is_same_payment
-            || (!request.is_specific && (is_same_section || deadline.sentence < sentence))
-            || document.share_paragraph(deadline.sentence, sentence)
-                && !deadline.name.tags.contains(Tag::PAYMENT)
+            && (request.is_payment || !is_payment);
+        let is_same_payment = request.is_payment && (deadline.amount_pence.is_some() || is_payment);
+        let is_in_scope = deadline.sentence < sentence
+            || document.sentences[deadline.sentence].heading
+                == document.sentences[sentence].heading;
+        let is_step_towards = (!request.is_specific && is_in_scope)
+            || (document.share_paragraph(deadline.sentence, sentence) && !is_payment);
+        is_same_object || is_same_payment || (is_step_towards && !is_singled_out)
     })
 }

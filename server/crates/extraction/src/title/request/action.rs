@@ -132,8 +132,19 @@ fn is_delivery(verb: &str) -> bool {
 
 /// Whether the title's `verb` is completed by the letter's topic and not by an object.
 pub fn takes_topic(verb: &str) -> bool {
-    matches!(
-        verb,
-        "Sign up for" | "Tell school about" | "Let school know about" | "Contact school about"
-    )
+    is_enrolment(verb)
+        || matches!(
+            verb,
+            "Tell school about" | "Let school know about" | "Contact school about"
+        )
+}
+
+/// Whether the title's `verb` asks for a place.
+pub fn is_enrolment(verb: &str) -> bool {
+    matches!(verb, "Sign up for" | "Register for" | "Enrol for")
+}
+
+/// Whether the title's `verb` asks for something that can have a price.
+pub(super) fn is_purchase(verb: &str) -> bool {
+    is_enrolment(verb) || matches!(verb, "Buy" | "Order" | "Book" | "Top up")
 }

@@ -16,17 +16,17 @@ pub(super) struct Antecedent<'a> {
     pub verb: Option<&'static str>,
 }
 
-/// Returns the thing that `lead`, the start of `sentence`, or else its paragraph last spoke of.
-pub(super) fn find_antecedent<'a>(
+/// Lists the things that `lead`, the start of `sentence`, and then its paragraph spoke of, nearest first.
+pub(super) fn list_antecedents<'a>(
     document: &'a Document,
     sentence: usize,
     lead: &'a [Token],
-) -> Option<Antecedent<'a>> {
+) -> impl Iterator<Item = Antecedent<'a>> {
     let earlier = list_earlier(document, sentence).map(|index| document.get_words(index));
     [(lead, score::SUBJECT)]
         .into_iter()
         .chain(earlier.map(|words| (words, score::KNOWN)))
-        .find_map(|(words, min_score)| {
+        .filter_map(|(words, min_score)| {
             let verb = find_action(words);
             Some(Antecedent {
                 object: find_object(words, verb, min_score)?,

@@ -13,10 +13,12 @@ use crate::detail::amount::has_cost;
 use crate::document::Document;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
-use action::{find_action, get_action_label, has_new_object, is_pro_form, narrow_to_request};
-pub use action::{is_action, takes_topic};
+use action::{
+    find_action, get_action_label, has_new_object, is_pro_form, is_purchase, narrow_to_request,
+};
+pub use action::{is_action, is_enrolment, takes_topic};
 use antecedent::{
-    expand_object, find_antecedent, find_condition_object, find_earlier_verb, find_heading_object,
+    expand_object, find_condition_object, find_earlier_verb, find_heading_object, list_antecedents,
     refers_to_money,
 };
 use object::{find_object, score};
@@ -41,6 +43,8 @@ pub struct Request {
     /// Whether `object` says what the request is about without a topic.
     pub is_specific: bool,
     pub is_payment: bool,
+    /// Whether `object` is a slip or a form to send back, and not an entry or an application.
+    is_reply_form: bool,
     /// Whether a sum stands in the request itself, and not only in the reason for it.
     pub states_cost: bool,
     /// "Deposit", "balance" and the like.
@@ -139,6 +143,7 @@ impl<'a> Reader<'a> {
         let mut object = find_object(self.core, self.verb_index, score::CONTAINER)
             .or_else(|| find_object(self.words, self.verb_index, score::KNOWN));
         let is_payment = self.is_payment(verb, object);
+        let is_closing = self.words.collect_tags().intersects(Tag::CLOSE | Tag::END);
         if is_payment {
             object = object.filter(|object| !is_means_of_payment(object));
         } else if object.is_none_or(is_envelope)
@@ -146,8 +151,8 @@ impl<'a> Reader<'a> {
             && !self
                 .verb_index
                 .is_some_and(|index| has_new_object(self.core, index))
-            && let Some(antecedent) = find_antecedent(self.document, self.sentence, self.lead)
-            && suits_verb(antecedent.object, verb)
+            && let Some(antecedent) = list_antecedents(self.document, self.sentence, self.lead)
+                .find(|antecedent| suits_verb(antecedent.object, verb, is_closing))
         {
             object = Some(antecedent.object);
             verb = antecedent.verb.filter(|_| verb.is_empty()).unwrap_or(verb);
@@ -175,13 +180,32 @@ impl<'a> Reader<'a> {
             }),
             object: object.map(|object| Name::from_tokens(&self.document.text, object)),
             is_payment,
-            states_cost: has_cost(self.words),
-            payment_stage: self
-                .words
+            is_reply_form: object
+                .unwrap_or_default()
                 .iter()
-                .find(|token| token.has(Tag::PAYMENT_STAGE))
-                .map(|token| token.term.text),
+                .any(|token| token.has(Tag::FORM) && token.term.object_label == "Return"),
+            states_cost: has_cost(self.words),
+            payment_stage: self.read_payment_stage(),
         }
+    }
+
+    /// Reads "deposit" or the like from the request, or from the price that it refers back to.
+    fn read_payment_stage(&self) -> Option<&'static str> {
+        let refers_back = (0..self.core.len()).any(|index| is_pro_form(self.core, index))
+            && !has_cost(self.words);
+        let previous = self
+            .document
+            .list_preceding(self.sentence, usize::from(refers_back))
+            .filter(|&index| {
+                let other = &self.document.sentences[index];
+                other.has(Tag::AMOUNT) && !other.has(Tag::DATE)
+            })
+            .flat_map(|index| self.document.get_words(index));
+        self.words
+            .iter()
+            .chain(previous)
+            .find(|token| token.has(Tag::PAYMENT_STAGE))
+            .map(|token| token.term.text)
     }
 
     fn read_verb(&self) -> &'static str {
@@ -210,8 +234,9 @@ impl<'a> Reader<'a> {
         let is_delivered = || {
             object.is_some_and(|object| {
                 object.collect_tags().contains(Tag::KIT)
-                    || self.core.collect_tags().contains(Tag::DELIVERY)
-                        && !object.collect_tags().intersects(Tag::ANY_EVENT)
+                    || self.core.iter().any(|token| {
+                        token.has(Tag::DELIVERY) || token.is_any(&["due", "last day for"])
+                    }) && !object.collect_tags().intersects(Tag::ANY_EVENT)
             })
         };
         match (verb, usual_verb) {
@@ -243,11 +268,8 @@ impl<'a> Reader<'a> {
                 let head = &object[object.len() - 1];
                 head.is("booking") || (head.has(Tag::BOOKING) && head.term.object_label != "Book")
             });
-        let is_purchase = matches!(
-            verb,
-            "Book" | "Order" | "Buy" | "Top up" | "Sign up for" | "Activate"
-        );
-        has_pay_verb || (!is_handed_back && !is_order && !is_purchase && self.is_priced(object))
+        let is_other_action = is_handed_back || is_order || is_purchase(verb) || verb == "Activate";
+        has_pay_verb || (!is_other_action && self.is_priced(object))
     }
 
     /// Whether the request speaks of money that is still to be paid, or refers back to a price.
@@ -289,11 +311,12 @@ impl<'a> Reader<'a> {
     }
 }
 
-/// Whether `object`, which stands in another clause, can be what `verb` is done to.
-fn suits_verb(object: &[Token], verb: &str) -> bool {
+/// Whether `object`, which stands in another clause, can be what `verb` is done to, or what closes.
+fn suits_verb(object: &[Token], verb: &str, is_closing: bool) -> bool {
     let tags = object.collect_tags();
     match verb {
-        "Book" => tags.contains(Tag::BOOKING),
+        "Book" => object[object.len() - 1].has(Tag::BOOKING),
+        "" if is_closing => tags.intersects(Tag::OBJECT | Tag::KIT),
         "Order" | "Choose" | "Confirm" | "Reply about" => tags.intersects(Tag::OBJECT | Tag::KIT),
         _ => true,
     }
@@ -312,11 +335,11 @@ fn is_means_of_payment(object: &[Token]) -> bool {
 fn drop_action_noun(object: &[Token]) -> &[Token] {
     match object {
         [rest @ .., last]
-            if last.is_any(&["booking", "reply", "response", "sign up", "registration"]) =>
+            if last.is_any(&["booking", "order", "reply", "response"])
+                || is_enrolment(last.term.object_label) =>
         {
             rest
         }
-        [rest @ .., last] if last.is("order") => rest,
         _ => object,
     }
 }

@@ -75,6 +75,10 @@ fn score_object(words: &[Token], verb: Option<usize>, phrase: &Range<usize>) -> 
     {
         return score::NONE;
     }
+    let is_channel = head.has(Tag::CLOSABLE) && words.at(phrase.end).has(Tag::CLOSE | Tag::END);
+    if is_channel && !tags.contains(Tag::OBJECT) && (head.is_plural || !head.has(Tag::EVENT)) {
+        return score::NONE;
+    }
     if head.is("envelope") {
         return score::CONTAINER;
     }
@@ -96,7 +100,8 @@ fn score_object(words: &[Token], verb: Option<usize>, phrase: &Range<usize>) -> 
     }
     let has_topic_verb =
         verb.is_some_and(|verb| takes_topic(words[verb].term.label) && !words[verb].is_past_form);
-    let is_addressee = has_topic_verb && is_direct_object && head.is_capitalised();
+    let is_addressee =
+        has_topic_verb && is_direct_object && (head.is_capitalised() || governor.is("tell"));
     let is_asked_detail =
         is_direct_object && !has_topic_verb && follows_verb && head.has(Tag::ASKED_DETAIL);
     if is_asked_detail {
@@ -108,7 +113,9 @@ fn score_object(words: &[Token], verb: Option<usize>, phrase: &Range<usize>) -> 
         score::NONE
     } else if is_direct_object {
         score::DIRECT
-    } else if governor.is_any(&["for", "towards", "about", "which"]) {
+    } else if governor.is_any(&["for", "towards", "about", "which"])
+        || (has_topic_verb && governor.is("of"))
+    {
         score::PURPOSE
     } else if is_oblique || follows_verb {
         score::NONE
@@ -160,6 +167,11 @@ fn trim_phrase(words: &[Token], mut phrase: Range<usize>) -> Range<usize> {
     if phrase.len() > 1
         && words[phrase.end - 1].is_any(&["sale", "shop", "deadline", "date", "system", "window"])
     {
+        phrase.end -= 1;
+    }
+    let is_participle =
+        words[phrase.end - 1].is_ing_form && !words[phrase.end - 1].has(Tag::OBJECT);
+    if phrase.len() > 1 && is_participle && words[phrase.end - 2].has(Tag::FORM) {
         phrase.end -= 1;
     }
     phrase

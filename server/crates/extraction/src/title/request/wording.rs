@@ -1,5 +1,6 @@
 //! Words a request as a title.
 
+use super::action::is_purchase;
 use super::{PAY, Request};
 use crate::title::Name;
 use crate::vocabulary::Tag;
@@ -12,11 +13,7 @@ impl Request {
 
     /// Whether the request can have a price.
     pub fn is_purchase(&self) -> bool {
-        self.is_payment
-            || matches!(
-                self.verb,
-                "Buy" | "Order" | "Book" | "Top up" | "Sign up for"
-            )
+        self.is_payment || is_purchase(self.verb)
     }
 
     /// Words the request. `topic` is the event or subject that it belongs to.
@@ -86,10 +83,7 @@ impl Request {
     fn name_payment(&self, amount_pence: Option<i32>, topic: Option<&Name>) -> Name {
         let mut name = Name::from_label(PAY, Tag::PAYMENT);
         name.push_text(&amount_pence.map(format_amount).unwrap_or_default());
-        let form = self
-            .object
-            .as_ref()
-            .filter(|object| object.tags.contains(Tag::FORM));
+        let form = self.object.as_ref().filter(|_| self.is_reply_form);
         let is_better_than_topic = |object: &&Name| {
             let is_thing = object
                 .tags
