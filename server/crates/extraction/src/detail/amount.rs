@@ -182,7 +182,14 @@ fn choose_cost(words: &[Token]) -> Option<i32> {
             || is_owed
             || words.before(*index, 1).has(Tag::FINAL_SUM)
     };
-    words[costs.into_iter().find(is_chosen)?].as_amount()
+    // "£16, or £4 for those on free school meals".
+    let standard_price = match costs[..] {
+        [first, second] if words.before(second, 1).is("or") && words.at(second + 1).is("for") => {
+            Some(first)
+        }
+        _ => None,
+    };
+    words[costs.into_iter().find(is_chosen).or(standard_price)?].as_amount()
 }
 
 /// Returns the amount in `clause` itself.

@@ -24,23 +24,35 @@ pub fn draft_todos(
     events: &[Draft],
     deadlines: &[Draft],
 ) -> Vec<Draft> {
-    let draft = |index: usize| {
-        let sentence = &document.sentences[index];
-        let start = sentence.tokens.start + find_request_start(document, index)?;
-        let request = read_request(document, index, start..sentence.tokens.end);
+    let mut todos: Vec<Draft> = Vec::new();
+    for (index, sentence) in document.sentences.iter().enumerate() {
+        let Some(start) = find_request_start(document, index) else {
+            continue;
+        };
+        let words = sentence.tokens.start + start..sentence.tokens.end;
+        let request = read_request(document, index, words);
         if !is_errand(document, &request, index, events)
             || is_covered(document, &request, index, deadlines)
+            || todos
+                .last()
+                .is_some_and(|last| repeats_form(&request, last))
         {
-            return None;
+            continue;
         }
         let clause = sentence.tokens.clone();
-        let mut todo = draft_request(document, audience, &request, index, clause, events)?;
-        if may_be_optional(document, &request, index) {
-            todo.support = todo.support.min(Support::Likely);
+        if let Some(mut todo) = draft_request(document, audience, &request, index, clause, events) {
+            if may_be_optional(document, &request, index) {
+                todo.support = todo.support.min(Support::Likely);
+            }
+            todos.push(todo);
         }
-        Some(todo)
-    };
-    (0..document.sentences.len()).filter_map(draft).collect()
+    }
+    todos
+}
+
+/// Whether `request` asks for "the form" that `previous` already asks for.
+fn repeats_form(request: &Request, previous: &Draft) -> bool {
+    !request.is_specific && request.has_object(Tag::FORM) && previous.name.tags.contains(Tag::FORM)
 }
 
 /// Whether `request` may be an offer or a standing rule that no word marks as such.

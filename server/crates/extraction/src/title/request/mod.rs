@@ -160,8 +160,10 @@ impl<'a> Reader<'a> {
         if object.is_none() && verb.is_empty() && !is_payment {
             verb = find_earlier_verb(self.document, self.sentence).unwrap_or_default();
         }
-        if object.is_none() && takes_topic(verb) {
-            object = find_condition_object(self.document.get_words(self.sentence));
+        if takes_topic(verb) {
+            object = object
+                .filter(|object| !object[object.len() - 1].is("form"))
+                .or_else(|| find_condition_object(self.document.get_words(self.sentence)));
         }
         if !is_payment && object.is_none_or(|object| self.is_closing_channel(verb, object)) {
             object = find_heading_object(self.document, self.sentence).or(object);
@@ -200,7 +202,8 @@ impl<'a> Reader<'a> {
                 let other = &self.document.sentences[index];
                 other.has(Tag::AMOUNT) && !other.has(Tag::DATE)
             })
-            .flat_map(|index| self.document.get_words(index));
+            .flat_map(|index| self.document.get_words(index))
+            .filter(|token| token.is_any(&["deposit", "balance", "instalment"]));
         self.words
             .iter()
             .chain(previous)
