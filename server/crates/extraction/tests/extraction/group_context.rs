@@ -170,3 +170,11 @@ fn an_access_code_is_no_form_group() {
         &[&[AMY, LEO]],
     );
 }
+
+#[test]
+fn a_request_keeps_the_group_of_its_paragraph() {
+    let items = extract_all(
+        "Year 6 have two lessons left. Please pay the bus money by 7 November.\n\nYear 3 visit the farm on 14 November.",
+    );
+    assert_eq!(items[0].child_ids, [LEO]);
+}

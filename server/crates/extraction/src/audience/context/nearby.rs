@@ -114,7 +114,8 @@ impl AudienceReader<'_> {
                 let is_open_to = is_offered_to_group(words) || words[0].has(Tag::OTHER_FIELD);
                 let is_subject = words[0].has(Tag::GROUP)
                     && (words.at(1).has(Tag::MODAL | Tag::AUXILIARY) || !subject.is_event);
-                (is_open_to || is_subject || scope.has_names()).then_some((scope, is_open_to))
+                let is_certain = is_open_to && !scope.is_doubtful;
+                (is_open_to || is_subject || scope.has_names()).then_some((scope, is_certain))
             })
     }
 

@@ -1,6 +1,6 @@
 //! Reads the audience that an item's own clause names.
 
-use super::{AudienceReader, MAX_SIBLING_DISTANCE, Subject};
+use super::{AudienceReader, MAX_SIBLING_DISTANCE, Subject, changes_topic};
 use crate::audience::{Addressees, ChildSet, Scope, YearSet};
 use crate::segment::Role;
 use crate::token::{Token, TokenSlice};
@@ -10,8 +10,29 @@ use crate::vocabulary::Tag;
 const FINAL_YEARS: &str = "N Y2 Y6 Y11 P7";
 
 impl AudienceReader<'_> {
-    /// Returns the audience that the item's own clause, or its sentence, names.
+    /// Returns the audience that the item's own sentence names, or for a request its paragraph.
     pub fn read_own(&self, subject: &Subject) -> Option<Addressees> {
+        self.read_sentence(subject)
+            .or_else(|| (!subject.is_event).then(|| self.read_paragraph(subject))?)
+    }
+
+    /// Returns the audience of a request whose paragraph opens with a group and has no event of its
+    /// own, or which changes the topic. An event elsewhere in the letter says nothing about either.
+    fn read_paragraph(&self, subject: &Subject) -> Option<Addressees> {
+        let document = self.document;
+        let mut paragraph = document
+            .list_preceding(subject.sentence, MAX_SIBLING_DISTANCE)
+            .take_while(|&index| document.share_paragraph(index, subject.sentence));
+        let opens_with_group = paragraph
+            .clone()
+            .last()
+            .is_some_and(|first| document.get_words(first)[0].has(Tag::GROUP));
+        let stands_alone = changes_topic(document, subject.sentence) && !self.is_about_one_group()
+            || opens_with_group && !paragraph.any(|index| document.sentences[index].has(Tag::DATE));
+        stands_alone.then(|| self.read_context(subject))
+    }
+
+    fn read_sentence(&self, subject: &Subject) -> Option<Addressees> {
         let document = self.document;
         let sentence = &document.sentences[subject.sentence];
         let names_audience = sentence.has(Tag::GROUP | Tag::WHOLE_SCHOOL | Tag::EVERYONE);

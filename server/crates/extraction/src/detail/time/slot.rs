@@ -7,9 +7,10 @@ use crate::audience::{ChildSet, Scope};
 use crate::document::Document;
 use crate::entity::Time;
 use crate::mention::Mention;
-use crate::segment::Role;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
+
+const MAX_TIMETABLE_SLOT_COUNT: usize = 16;
 
 /// One sitting of an event, for a group or for the event's whole audience.
 pub struct Slot {
@@ -41,8 +42,10 @@ pub fn find_slots(
     let mut slots: Vec<_> = runs
         .flat_map(|words| pair_groups_with_times(words, name_tags.intersects(Tag::SCHOOL_CALENDAR)))
         .collect();
-    if slots.is_empty() {
-        slots = pair_lines(document, mention, &later);
+    if slots.is_empty()
+        && let Some(&first) = later.first()
+    {
+        slots = pair_lines(document, first);
     }
     let tags = collect_event_tags(document, mention, name_tags);
     for slot in &mut slots {
@@ -83,32 +86,32 @@ pub fn find_slots(
     }
 }
 
-/// Pairs each of `time_lines` with the group on the line above it, or else with that on the line below.
-fn pair_lines(document: &Document, mention: &Mention, time_lines: &[usize]) -> Vec<Slot> {
+/// Reads the timetable whose first time is on the line `first`, and whose lines are by turns a
+/// time and a group, in either order.
+fn pair_lines(document: &Document, first: usize) -> Vec<Slot> {
+    let is_undated = |index: usize| {
+        let line = document.sentences.get(index);
+        line.is_some_and(|line| !line.has(Tag::DATE | Tag::CLAUSE_WORD))
+    };
     let read_group_line = |index: usize| {
-        let line = document.sentences.get(index)?;
-        let is_label = matches!(line.role, Role::Heading | Role::Row)
-            && !line.has(Tag::DATE | Tag::TIME)
-            && index > mention.sentence;
+        let is_label = is_undated(index) && !document.sentences[index].has(Tag::TIME);
         is_label.then(|| Scope::read_sentence(document, index))?
     };
-    let is_group_above = time_lines
-        .first()
-        .is_some_and(|&first| first > 0 && read_group_line(first - 1).is_some());
-    let read_slot = |&index: &usize| {
-        let group_line = if is_group_above {
-            index.checked_sub(1)?
-        } else {
-            index + 1
-        };
-        let scope = read_group_line(group_line)?;
+    let is_group_above = first > 0 && read_group_line(first - 1).is_some();
+    let read_slot = |index: usize| {
+        let scope = read_group_line(if is_group_above { index - 1 } else { index + 1 })?;
         let (time, _) = list_times(document.get_words(index)).find(|(_, cue)| *cue != Cue::End)?;
         Some(Slot {
             time,
             scope: Some(scope),
         })
     };
-    time_lines.iter().filter_map(read_slot).collect()
+    (first..)
+        .step_by(2)
+        .take(MAX_TIMETABLE_SLOT_COUNT)
+        .take_while(|&index| is_undated(index))
+        .map_while(read_slot)
+        .collect()
 }
 
 /// `counts_finishes` is for days on which the time that matters is when school ends.

@@ -38,10 +38,6 @@ fn read_matter(document: &Document, mention: &Mention, index: usize) -> Matter {
         .get_date(&document.tokens[mention.list_start])
         .map_or(mention.date.start, |date| date.start);
     let last_day = mention.date.get_last_day();
-    let is_on = |date: &ResolvedDate, day: NaiveDate| match date.basis {
-        Basis::Weekday | Basis::Weekly { .. } => date.start.weekday() == day.weekday(),
-        _ => date.start == day,
-    };
     let is_start = |date: &ResolvedDate| is_on(date, first_day) || date.start == mention.date.start;
     let is_during = |date: &ResolvedDate| {
         is_start(date) || is_on(date, last_day) || (first_day..last_day).contains(&date.start)
@@ -63,6 +59,14 @@ fn read_matter(document: &Document, mention: &Mention, index: usize) -> Matter {
         Matter::Aside
     } else {
         Matter::OtherEvent
+    }
+}
+
+/// Whether `date` is `day`, or a weekday alone that `day` falls on.
+fn is_on(date: &ResolvedDate, day: NaiveDate) -> bool {
+    match date.basis {
+        Basis::Weekday | Basis::Weekly { .. } => date.start.weekday() == day.weekday(),
+        _ => date.start == day,
     }
 }
 
@@ -213,8 +217,8 @@ fn list_shared_notes(document: &Document, mention: &Mention) -> Sentences {
             && document.sentences[index].has(Tag::ANY_EVENT)
             && !mention.has(Tag::ANY_EVENT | Tag::SCHOOL_CALENDAR)
             && mention.has(Tag::GROUP);
-        (refers_to_rows || introduces_rota)
-            && read_matter(document, mention, index) == Matter::Event
+        let mut dates = words.iter().filter_map(|token| document.get_date(token));
+        (refers_to_rows || introduces_rota) && dates.all(|date| is_on(&date, mention.date.start))
     };
     let before = (row.saturating_sub(MAX_SENTENCE_DISTANCE)..row)
         .rev()
