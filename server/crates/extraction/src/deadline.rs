@@ -238,8 +238,13 @@ fn add_context(
     support: Support,
     name: &mut Name,
 ) {
+    let is_only_clue = |section: &Name| {
+        !document.get_subject().is_empty()
+            && (section.word_count() > 1
+                || !(request.is_specific || name.tags.contains(Tag::EVENT)))
+    };
     if let Some(section) = find_section_name(document, sentence)
-        .filter(|section| is_concrete(section) || !document.get_subject().is_empty())
+        .filter(|section| is_concrete(section) || is_only_clue(section))
     {
         return push_context(name, &section);
     }

@@ -73,6 +73,12 @@ pub fn find_purpose(
                 .find_map(|index| read_subject_matter(document, index))
                 .map(|name| from_name(name, false))
         })
+        .or_else(|| {
+            let event = finder
+                .find_only_event()
+                .filter(|_| request.is_payment && !request.is_specific)?;
+            Some(from_name(event.qualify_name(document), false))
+        })
         .or_else(|| read_subject_line(document).map(|name| from_name(name, false)))
 }
 
@@ -350,6 +356,12 @@ impl Finder<'_> {
             || (self.events.len() == 1
                 && !self.document.share_paragraph(heading, self.sentence)
                 && !sentence.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PERSON))
+    }
+
+    fn find_only_event(&self) -> Option<&Draft> {
+        let mut events = self.list_events();
+        let first = events.next().filter(|event| !event.is_cancelled());
+        first.filter(|_| events.next().is_none())
     }
 
     fn find_later_event(&self) -> Option<&Draft> {

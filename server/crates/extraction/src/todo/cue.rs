@@ -29,6 +29,16 @@ const REQUEST_CONTENT: Tag = Tag::REQUEST
     .union(Tag::SUBSTITUTE)
     .union(Tag::AMOUNT);
 
+/// Nor does a sentence with none of these.
+const REQUEST_SIGN: Tag = Tag::REQUEST
+    .union(Tag::ACTION)
+    .union(Tag::PREPARE)
+    .union(Tag::SUPPLY)
+    .union(Tag::DEBT)
+    .union(Tag::DUE)
+    .union(Tag::SHORTAGE)
+    .union(Tag::FORM);
+
 /// Whether the letter is a short message, which has few standing rules.
 pub(super) fn is_message(document: &Document) -> bool {
     document.sentences.len() <= MAX_MESSAGE_SENTENCE_COUNT
@@ -42,6 +52,7 @@ pub(super) fn is_obligation(token: &Token) -> bool {
 pub(super) fn find_request_start(document: &Document, sentence: usize) -> Option<usize> {
     let (own, words) = (&document.sentences[sentence], document.get_words(sentence));
     if !own.has(REQUEST_CONTENT)
+        || !own.has(REQUEST_SIGN)
         || !matches!(own.role, Role::Prose | Role::Row | Role::Heading)
         || document.has_future_date(sentence)
         || is_standing_rule(document, sentence)

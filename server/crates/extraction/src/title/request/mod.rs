@@ -18,8 +18,8 @@ use action::{
 };
 pub use action::{is_action, is_enrolment, takes_topic};
 use antecedent::{
-    expand_object, find_condition_object, find_earlier_verb, find_heading_object, list_antecedents,
-    refers_to_money,
+    Antecedent, expand_object, find_condition_object, find_earlier_verb, find_heading_object,
+    list_antecedents, refers_to_money,
 };
 use object::{find_object, score};
 
@@ -139,39 +139,19 @@ impl<'a> Reader<'a> {
     }
 
     fn read(&self) -> Request {
-        let mut verb = self.read_verb();
-        let mut object = find_object(self.core, self.verb_index, score::CONTAINER)
+        let verb = self.read_verb();
+        let object = find_object(self.core, self.verb_index, score::CONTAINER)
             .or_else(|| find_object(self.words, self.verb_index, score::KNOWN));
         let is_payment = self.is_payment(verb, object);
-        let is_closing = self.words.collect_tags().intersects(Tag::CLOSE | Tag::END);
-        if is_payment {
-            object = object.filter(|object| !is_means_of_payment(object));
-        } else if object.is_none_or(is_envelope)
-            && !takes_topic(verb)
-            && !self
-                .verb_index
-                .is_some_and(|index| has_new_object(self.core, index))
-            && let Some(antecedent) = list_antecedents(self.document, self.sentence, self.lead)
-                .find(|antecedent| suits_verb(antecedent.object, verb, is_closing))
-        {
-            object = Some(antecedent.object);
-            verb = antecedent.verb.filter(|_| verb.is_empty()).unwrap_or(verb);
-        }
-        if object.is_none() && verb.is_empty() && !is_payment {
-            verb = find_earlier_verb(self.document, self.sentence).unwrap_or_default();
-        }
-        if takes_topic(verb) {
-            object = object
-                .filter(|object| !object[object.len() - 1].is("form"))
-                .or_else(|| find_condition_object(self.document.get_words(self.sentence)));
-        }
-        if !is_payment && object.is_none_or(|object| self.is_closing_channel(verb, object)) {
-            object = find_heading_object(self.document, self.sentence).or(object);
-        }
+        let (verb, object) = if is_payment {
+            (verb, object.filter(|object| !is_means_of_payment(object)))
+        } else {
+            self.resolve_from_context(verb, object)
+        };
         let object = object.map(|object| expand_object(self.document, self.sentence, object));
         let verb = self.complete_verb(verb, object);
         let object = object
-            .map(drop_action_noun)
+            .map(|object| drop_action_noun(object, verb))
             .filter(|object| !object.is_empty());
         Request {
             verb,
@@ -189,6 +169,45 @@ impl<'a> Reader<'a> {
             states_cost: has_cost(self.words),
             payment_stage: self.read_payment_stage(),
         }
+    }
+
+    /// Fills in the `verb` or the `object` that the clause leaves to the text before it.
+    fn resolve_from_context(
+        &self,
+        mut verb: &'static str,
+        mut object: Option<&'a [Token]>,
+    ) -> (&'static str, Option<&'a [Token]>) {
+        let (document, sentence) = (self.document, self.sentence);
+        if object.is_none_or(is_envelope)
+            && let Some(antecedent) = self.find_antecedent(verb)
+        {
+            object = Some(antecedent.object);
+            verb = antecedent.verb.filter(|_| verb.is_empty()).unwrap_or(verb);
+        }
+        if object.is_none() && verb.is_empty() {
+            verb = find_earlier_verb(document, sentence).unwrap_or_default();
+        }
+        if takes_topic(verb) {
+            object = object
+                .filter(|object| !object[object.len() - 1].is("form"))
+                .or_else(|| find_condition_object(document.get_words(sentence)));
+        }
+        if object.is_none_or(|object| self.is_closing_channel(verb, object)) {
+            object = find_heading_object(document, sentence).or(object);
+        }
+        (verb, object)
+    }
+
+    fn find_antecedent(&self, verb: &str) -> Option<Antecedent<'a>> {
+        let has_own_object = self
+            .verb_index
+            .is_some_and(|index| has_new_object(self.core, index));
+        if has_own_object || takes_topic(verb) {
+            return None;
+        }
+        let is_closing = self.words.collect_tags().intersects(Tag::CLOSE | Tag::END);
+        list_antecedents(self.document, self.sentence, self.lead)
+            .find(|antecedent| suits_verb(antecedent.object, verb, is_closing))
     }
 
     /// Reads "deposit" or the like from the request, or from the price that it refers back to.
@@ -335,14 +354,14 @@ fn is_means_of_payment(object: &[Token]) -> bool {
 }
 
 /// Drops a last noun that the verb repeats, as in "Book bookings" and "Order photo orders".
-fn drop_action_noun(object: &[Token]) -> &[Token] {
+fn drop_action_noun<'a>(object: &'a [Token], verb: &str) -> &'a [Token] {
+    let repeats_verb = |last: &Token| {
+        last.is_any(&["booking", "order", "reply", "response"])
+            || is_enrolment(last.term.object_label)
+            || (last.is("application") && verb == "Apply for")
+    };
     match object {
-        [rest @ .., last]
-            if last.is_any(&["booking", "order", "reply", "response"])
-                || is_enrolment(last.term.object_label) =>
-        {
-            rest
-        }
+        [rest @ .., last] if repeats_verb(last) => rest,
         _ => object,
     }
 }

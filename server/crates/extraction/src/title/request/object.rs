@@ -169,6 +169,12 @@ fn trim_phrase(words: &[Token], mut phrase: Range<usize>) -> Range<usize> {
     {
         phrase.end -= 1;
     }
+    if phrase.len() > 1
+        && words[phrase.end - 1].is("cost")
+        && words[phrase.end - 2].has(Tag::BOOKING)
+    {
+        phrase.end -= 1;
+    }
     let is_participle =
         words[phrase.end - 1].is_ing_form && !words[phrase.end - 1].has(Tag::OBJECT);
     if phrase.len() > 1 && is_participle && words[phrase.end - 2].has(Tag::FORM) {
