@@ -1,6 +1,6 @@
 //! Reads the audience of a whole letter.
 
-use super::{MAX_PERSONAL_SENTENCE_COUNT, is_past_news};
+use super::{MAX_PERSONAL_SENTENCE_COUNT, is_past_news, is_report};
 use crate::audience::Scope;
 use crate::document::Document;
 use crate::entity::{GroupKind, parse_years};
@@ -107,6 +107,14 @@ fn read_introduction(document: &Document) -> Option<Scope> {
         .find(|&index| sentences[index].has(Tag::GROUP) || states_item(index))?;
     let scope = Scope::read_sentence(document, source)
         .filter(|scope| !scope.is_doubtful && scope.names_group())?;
+    let has_earlier_item = (0..source).any(|index| {
+        sentences[index].role == Role::Row
+            && sentences[index].has(Tag::TIME)
+            && document.has_future_date(index)
+    });
+    if has_earlier_item {
+        return None;
+    }
     let is_same_audience = |index: usize| {
         sentences[index].role == Role::Boilerplate
             || Scope::read_sentence(document, index).is_none_or(|other| {
@@ -115,7 +123,7 @@ fn read_introduction(document: &Document) -> Option<Scope> {
     };
     let announces_outing = || {
         sentences[source].has(Tag::TRIP | Tag::VENUE)
-            && document.has_future_date(source)
+            && !is_report(document, source)
             && sentences.len() > MAX_MESSAGE_SENTENCE_COUNT
             && sentences[source..]
                 .iter()

@@ -251,8 +251,7 @@ impl<'a> AudienceReader<'a> {
             .find(|&index| document.sentences[index].has(Tag::GROUP))?;
         let words = document.get_words(first);
         let scope = Scope::read(words).filter(|_| {
-            (self.is_about_one_group() || prose.next().is_none())
-                && !is_past_tense(words, words.len() - 1)
+            (self.is_about_one_group() || prose.next().is_none()) && !is_report(document, first)
         })?;
         Some(self.select_children(scope).with_doubt())
     }
@@ -303,7 +302,9 @@ impl<'a> AudienceReader<'a> {
                     .any(|pair| pair[0].is_symbol(':') && pair[1].is_word())
             };
             continues_group_list(document, heading)
-                && (Some(heading) != document.sentences[subject.sentence].heading || has_value())
+                && (Some(heading) != document.sentences[subject.sentence].heading
+                    || has_value()
+                    || continues_group_list(document, heading - 1))
         };
         document
             .list_headings(subject.sentence)
@@ -313,6 +314,12 @@ impl<'a> AudienceReader<'a> {
                 Scope::read_sentence(document, heading).or_else(|| is_everyone.then(Scope::default))
             })
     }
+}
+
+/// Whether `sentence` is in the past tense.
+fn is_report(document: &Document, sentence: usize) -> bool {
+    let words = document.get_words(sentence);
+    is_past_tense(words, words.len() - 1)
 }
 
 /// Whether a heading reports what a group did: "Year 2 won the attendance cup".

@@ -2,11 +2,10 @@
 
 use super::{
     AudienceReader, LOOKBACK_SENTENCE_COUNT, MAX_SIBLING_DISTANCE, Subject, changes_topic,
-    continues_group_list,
+    continues_group_list, is_report,
 };
 use crate::audience::relevance::is_absent;
 use crate::audience::{ChildSet, Scope};
-use crate::calendar::is_past_tense;
 use crate::document::Document;
 use crate::segment::Role;
 use crate::title::find_topic;
@@ -127,11 +126,6 @@ impl AudienceReader<'_> {
             .filter_map(|index| words[index].as_group())
             .fold(ChildSet::default(), |set, group| set | group.children)
     }
-}
-
-fn is_report(document: &Document, sentence: usize) -> bool {
-    let words = document.get_words(sentence);
-    is_past_tense(words, words.len() - 1)
 }
 
 /// Whether `sentence` leads into the lines below it: "Year 3 dates:", "Who: Year 3".

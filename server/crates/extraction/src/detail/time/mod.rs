@@ -150,16 +150,20 @@ fn find_calendar_time(
     }
     let is_return = mention.has(Tag::RETURN);
     let is_start = is_return || (name_tags | mention.tags).contains(Tag::LATE_START);
+    let is_changed = |(_, cue): &(Time, Cue)| match cue {
+        Cue::End => !is_start,
+        Cue::None => false,
+        Cue::Arrival | Cue::Admission | Cue::Start => is_start,
+    };
     let find_changed_time = |sentences: &[usize]| {
         sentences
             .iter()
             .filter(|&&index| index > mention.sentence && document.sentences[index].has(Tag::TIME))
             .filter(|&&index| !is_about_other_matter(document, mention, index))
-            .flat_map(|&index| list_special_times(document.get_words(index)))
-            .find(|(_, cue)| match cue {
-                Cue::End => !is_start,
-                Cue::None => false,
-                Cue::Arrival | Cue::Admission | Cue::Start => is_start,
+            .find_map(|&index| {
+                list_special_times(document.get_words(index))
+                    .filter(is_changed)
+                    .last()
             })
             .map(|(time, _)| time)
     };
