@@ -75,6 +75,15 @@ fn is_echo_of(document: &Document, draft: &Draft, other: &Draft) -> bool {
     {
         return false;
     }
+    // The text names `draft` itself, and `other` only borrows that name afterwards.
+    let is_announced =
+        date.basis == Basis::Calendar || document.sentences[draft.sentence].has(Tag::MODAL);
+    let is_named_first = draft.support == Support::Own
+        && other.support != Support::Own
+        && draft.sentence < other.sentence;
+    if is_announced && is_named_first {
+        return false;
+    }
     let is_same_section =
         document.sentences[draft.sentence].heading == document.sentences[other.sentence].heading;
     let is_same_event =
@@ -135,7 +144,7 @@ fn join_consecutive(document: &Document, previous: &mut Draft, draft: &Draft) ->
         && previous.clause == draft.clause
         && (previous_date.end.is_some()
             || !draft.name.tags.contains(Tag::CLOSURE)
-            || ["weekend", "break"]
+            || ["weekend", "break", "local holiday"]
                 .iter()
                 .any(|word| draft.name.text.contains(word)));
     let gap = (date.start - previous_date.get_last_day()).num_days();
@@ -203,6 +212,14 @@ fn are_sittings(document: &Document, first: &Draft, second: &Draft) -> bool {
 }
 
 fn is_same_event(document: &Document, first: &Draft, second: &Draft) -> bool {
+    // "The same day is Christmas jumper day" adds an event to the Christmas lunch.
+    let is_added = second
+        .date
+        .is_some_and(|date| date.basis == Basis::Anchored)
+        && first.support.min(second.support) == Support::Own;
+    if is_added && !first.name.tags.intersects(Tag::SCHOOL_CALENDAR) {
+        return first.name.includes(&second.name) || second.name.includes(&first.name);
+    }
     if first.name.is_related(&second.name) {
         return true;
     }

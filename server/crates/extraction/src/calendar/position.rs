@@ -30,7 +30,11 @@ impl Position<'_> {
         let is_choice = self
             .sentence
             .has(Tag::SITTING | Tag::BOOKING | Tag::PRONOUN | Tag::ACTION | Tag::TIME);
-        previous.is_any(&["around", "approx", "approximately"]) || (has_alternative && !is_choice)
+        let is_allocated =
+            previous.is("either") && !self.sentence.has(Tag::SITTING | Tag::BOOKING | Tag::TIME);
+        previous.is_any(&["around", "approx", "approximately"])
+            || is_allocated
+            || (has_alternative && !is_choice)
     }
 
     /// Whether the date is when something that the text has dated is over: "children return on Tuesday".

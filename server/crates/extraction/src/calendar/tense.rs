@@ -77,7 +77,7 @@ fn follows_noun_subject(words: &[Token], index: usize) -> bool {
     let previous = words.before(index, 1);
     let is_noun = previous.is_word() && !previous.has(Tag::FUNCTION_WORD | Tag::VERB);
     let clause_end = (index..words.len())
-        .find(|&position| words[position].is_punctuation())
+        .find(|&position| words[position].is_punctuation() || words[position].has(Tag::CONJUNCTION))
         .unwrap_or(words.len());
     let has_present_verb = words[..clause_end].iter().any(|token| {
         token.has(Tag::AUXILIARY | Tag::MODAL) || (token.has(Tag::VERB) && token.is_plural)
@@ -99,6 +99,9 @@ fn may_mark_tense(token: &Token) -> bool {
 /// Returns whether the word at `index` marks the past, or `None` if it marks no tense.
 fn read_tense(words: &[Token], index: usize) -> Option<bool> {
     let token = &words[index];
+    if token.is_any(&["being", "having"]) {
+        return None;
+    }
     let previous = words.before(
         index,
         if words.before(index, 1).has(Tag::ADVERB) {
@@ -128,7 +131,7 @@ fn read_tense(words: &[Token], index: usize) -> Option<bool> {
         return (!is_participle).then_some(true);
     }
     if (token.is_past_form || token.is("sent"))
-        && previous.is_any(&["we", "i", "they", "you", "he", "she"])
+        && previous.is_any(&["we", "i", "they", "you", "he", "she", "letter", "email"])
     {
         return Some(true);
     }

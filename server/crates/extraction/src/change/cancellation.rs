@@ -197,7 +197,13 @@ fn is_withheld(words: &[Token]) -> bool {
                     .intersects(Tag::ANY_EVENT);
             let determiner = (0..phrase.tokens.start)
                 .rfind(|&index| !words[index].has(Tag::GROUP | Tag::ADVERB));
-            determiner.is_some_and(is_none)
+            // "School closes at 2pm (no clubs)" only remarks on another event.
+            let is_remark = |index: usize| {
+                words.before(index, 1).is_symbol('(')
+                    || words.before(index, 1).is_any(&["with", "when"])
+            };
+            determiner.is_some_and(|index| is_none(index) && !is_remark(index))
+                && !words[phrase.tokens.end - 1].is("uniform")
                 && is_event
                 && !is_meal
                 && !(words

@@ -26,12 +26,15 @@ pub fn read_doubt(
     let words = document.get_words(mention.sentence);
     let clause = &document.tokens[mention.clause.clone()];
     let is_about_other_detail = |words: &[Token], index: usize| {
-        words[..index]
+        let mut subject = words[..index]
             .iter()
             .rev()
             .take(3)
-            .take_while(|token| !token.has(Tag::DATE) && !token.is_and())
+            .take_while(|token| !token.has(Tag::DATE));
+        subject
+            .clone()
             .any(|token| token.has(Tag::PLACE_FIELD | Tag::COST) || token.is("detail"))
+            && !subject.any(|token| token.is("date") || token.has(Tag::TIME_FIELD))
     };
     let is_tentative = mention.has(Tag::RESERVE | Tag::TENTATIVE)
         && (0..clause.len()).any(|index| {

@@ -97,7 +97,12 @@ fn is_move_to_date(words: &[Token]) -> bool {
                     || token.is_past_form
             })
         }
-        text if text.ends_with("date") || text == "try again" || text.starts_with("should") => true,
+        text if text.ends_with("date")
+            || matches!(text, "try again" | "forward to" | "back on for")
+            || text.starts_with("should") =>
+        {
+            true
+        }
         _ => {
             last.is_any(&["to", "until", "till"])
                 || (last.is("for") && words.len() <= 3 && !words[0].has(Tag::CANCEL))

@@ -62,10 +62,13 @@ fn classify_mention(document: &Document, mention: &Mention) -> Reading {
     {
         Reading::None
     } else if is_last_acceptance(mention, preposition)
-        || (is_deadline(document, mention, preposition) && !is_called_off_event(document, mention))
+        || (is_deadline(document, mention, preposition) && !is_expected_event(document, mention))
     {
         let is_weekly = matches!(mention.date.basis, Basis::Weekly { .. });
-        if is_weekly || is_task_of_school(document, mention, preposition) {
+        if is_weekly
+            || is_casual_reference(mention)
+            || is_task_of_school(document, mention, preposition)
+        {
             Reading::None
         } else {
             Reading::Deadline
@@ -113,11 +116,26 @@ fn is_last_acceptance(mention: &Mention, preposition: &Token) -> bool {
         && !mention.has(Tag::SETTLED)
 }
 
-/// "The gala, due on 3 May, is postponed" has a word of deadlines, and asks for nothing.
-fn is_called_off_event(document: &Document, mention: &Mention) -> bool {
-    mention.tags.contains(Tag::CALLED_OFF | Tag::EVENT)
+/// "The nurses are due on 3 May" has a word of deadlines, and asks for nothing.
+fn is_expected_event(document: &Document, mention: &Mention) -> bool {
+    let lead = mention.get_lead(document);
+    let is_expected = lead.iter().any(|token| token.is("due"))
+        && lead.collect_tags().intersects(Tag::EVENT | Tag::PERSON)
+        && document.sentences[mention.sentence].role == Role::Prose;
+    let is_called_off = mention.tags.contains(Tag::CALLED_OFF | Tag::EVENT)
+        && is_explicit_cancellation(&document.tokens[mention.clause.clone()]);
+    (is_expected || is_called_off)
         && !mention.has(Tag::BY | Tag::PAYMENT | Tag::AMOUNT | Tag::OBJECT)
-        && is_explicit_cancellation(&document.tokens[mention.clause.clone()])
+}
+
+/// Whether a day such as "the day before" or "on the Friday" comes with no firm request.
+fn is_casual_reference(mention: &Mention) -> bool {
+    let is_required =
+        mention.has(Tag::BY | Tag::REQUEST | Tag::DUE | Tag::CLOSE | Tag::PAYMENT | Tag::AMOUNT);
+    let has_object = mention
+        .has(Tag::OBJECT | Tag::PAYMENT | Tag::AMOUNT | Tag::PLATFORM | Tag::CLOSE)
+        || (mention.has(Tag::REQUEST) && mention.has(Tag::ACTION | Tag::BY));
+    mention.date.basis == Basis::Anchored && !(is_required && has_object)
 }
 
 /// Whether it is the school that must act by the date: "We'll write by Friday."
@@ -280,7 +298,8 @@ fn is_notice(document: &Document, mention: &Mention) -> bool {
         .any(|token| token.is("report") && token.is_plural || token.is("results"));
     !introduces_news
         && !is_school_report
-        && !mention.has(Tag::TIME | Tag::SHUT | Tag::SCHEDULE | Tag::CLOSURE)
+        && !mention.has(Tag::SHUT | Tag::SCHEDULE | Tag::CLOSURE)
+        && !(mention.has(Tag::TIME) && mention.has(Tag::PERSON | Tag::GROUP))
 }
 
 /// Whether the letter's bare weekdays set out an ordinary week: it says "Wednesdays" too, and has many.

@@ -7,6 +7,7 @@ use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const MAX_COUNT: u32 = 100;
+const WORKING_DAYS_PER_WEEK: u32 = 5;
 /// How many tokens before "that day" its "will close" can stand.
 const SAME_DAY_DISTANCE: usize = 7;
 
@@ -167,12 +168,16 @@ fn parse_qualified_weekday(tokens: &[Token], start: usize) -> Parsed<DateExpress
             WeekdayQualifier::WeeksAfter(first.as_count().unwrap_or(1)),
             start + 3,
         ),
+        // "The day itself is a Sunday".
+        "a" if !tokens.before(start, 1).is("on") => (WeekdayQualifier::Unresolvable, start + 1),
         "every" | "each" | "a" => (WeekdayQualifier::Every { interval_weeks: 1 }, start + 1),
         "the" if second.is("following") => (WeekdayQualifier::AfterAnchor, start + 2),
         "the" if second.is_any(&["previous", "preceding"]) => {
             (WeekdayQualifier::BeforeAnchor, start + 2)
         }
-        "that" if !tokens.before(start, 1).has(Tag::PREPOSITION) => return None,
+        "that" if !tokens.before(start, 1).has(Tag::PREPOSITION) && !first.is_capitalised() => {
+            return None;
+        }
         "the" | "that" => (WeekdayQualifier::WithinAnchor, start + 1),
         _ if first.has(Tag::RECURRING) => (
             WeekdayQualifier::Every {
@@ -214,8 +219,9 @@ fn parse_qualified_weekday(tokens: &[Token], start: usize) -> Parsed<DateExpress
             index + 1,
         ));
     }
-    // "Mrs Friday", "the Friday blog".
+    // "Mrs Friday", "Happy Friday", "the Friday blog".
     let is_in_name = tokens.before(index, 1).has(Tag::HONORIFIC)
+        || tokens.before(index, 1).is("happy")
         || (next.has(Tag::PUBLICATION) && !next.starts_line() && !is_cued);
     if is_other_word
         || is_modifier
@@ -281,14 +287,22 @@ fn parse_counted_date(tokens: &[Token], start: usize) -> Parsed<DateExpression> 
     } else {
         tokens.at(index).as_count()?
     };
+    let skips_weekends = tokens.at(index + 1).is("working");
+    let index = index + usize::from(skips_weekends);
     let unit = tokens.at(index + 1);
     let day_count = match unit.term.text {
         _ if count > MAX_COUNT => return None,
+        "day" if skips_weekends => i64::from(count + count / WORKING_DAYS_PER_WEEK * 2),
         "hours" if count % 24 == 0 => i64::from(count / 24),
         _ if unit.has(Tag::PERIOD) => i64::from(count) * i64::from(unit.term.value),
         _ => return None,
     };
     let next = tokens.at(index + 2);
+    let is_restated = |distance: usize| {
+        let rest = tokens.iter().skip(index + 3).take(distance);
+        rest.take_while(|token| !token.is_symbol('.'))
+            .any(|token| token.has(Tag::WEEKDAY) || token.as_number().is_some())
+    };
     if is_limit {
         let is_from_letter = next.is("of")
             && tokens[index + 3..]
@@ -300,11 +314,7 @@ fn parse_counted_date(tokens: &[Token], start: usize) -> Parsed<DateExpression> 
         next.is("time")
             .then_some((DateExpression::FromToday(day_count), index + 3))
     } else if next.is("later") {
-        let is_restated = tokens[index + 3..]
-            .iter()
-            .take(3)
-            .any(|token| token.has(Tag::WEEKDAY) || token.as_number().is_some());
-        (!is_restated).then_some((DateExpression::FromAnchor(day_count), index + 3))
+        (!is_restated(3)).then_some((DateExpression::FromAnchor(day_count), index + 3))
     } else {
         // "48 hours before each match" is a rule, and "the three days before" is a period.
         let is_general = tokens
@@ -312,7 +322,8 @@ fn parse_counted_date(tokens: &[Token], start: usize) -> Parsed<DateExpression> 
             .is_any(&["each", "every", "any", "a", "an"])
             || tokens.before(start, 1).is("the");
         (next.is_any(&["before", "beforehand", "prior to", "in advance", "ahead of"])
-            && !is_general)
-            .then_some((DateExpression::FromAnchor(-day_count), index + 3))
+            && !is_general
+            && !(skips_weekends && is_restated(5)))
+        .then_some((DateExpression::FromAnchor(-day_count), index + 3))
     }
 }

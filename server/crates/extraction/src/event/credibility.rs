@@ -63,7 +63,15 @@ pub(super) fn is_credible(document: &Document, mention: &Mention, name: &EventNa
         return true;
     }
     let is_own = name.support == Support::Own;
-    if !is_own && is_in_condition(mention.get_lead(document)) && !mention.has(Tag::CONTINGENCY) {
+    if is_day_of_writing(document, mention) {
+        return false;
+    }
+    let is_dated_event = mention.date.basis == Basis::Calendar && mention.has(Tag::EVENT);
+    if !is_own
+        && !is_dated_event
+        && is_in_condition(mention.get_lead(document))
+        && !mention.has(Tag::CONTINGENCY)
+    {
         return false;
     }
     match mention.date.basis {
@@ -92,6 +100,30 @@ pub(super) fn is_credible(document: &Document, mention: &Mention, name: &EventNa
             is_own || is_weekday_stated(document, mention, name)
         }
     }
+}
+
+/// Whether a longer letter gives the day of its receipt with nothing to say that something happens on it.
+fn is_day_of_writing(document: &Document, mention: &Mention) -> bool {
+    let is_news = mention.has(
+        Tag::TIME
+            | Tag::CANCEL
+            | Tag::MOVE
+            | Tag::SHUT
+            | Tag::CLOSE
+            | Tag::CLOSURE
+            | Tag::EARLY_FINISH
+            | Tag::SCHEDULE
+            | Tag::REQUEST
+            | Tag::BREAK_UP
+            | Tag::MODAL
+            | Tag::GROUP,
+    );
+    let is_diary_entry = document.sentences[mention.sentence].role == Role::Row
+        && document.is_in_dated_list(mention.sentence);
+    mention.date.get_last_day() == document.today
+        && document.sentences.len() > 2 * MAX_MESSAGE_SENTENCE_COUNT
+        && !is_news
+        && !is_diary_entry
 }
 
 /// Whether the letter is a short message that asks for something on the day: "Wellies on Friday please".

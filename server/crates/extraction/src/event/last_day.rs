@@ -52,7 +52,8 @@ pub(super) fn extend_event(
     event: Option<&mut Draft>,
     mention: &Mention,
 ) -> bool {
-    let Some(event) = event else {
+    let Some(event) = event.filter(|event| !(event.is_cancelled() && mention.has(Tag::RETURN)))
+    else {
         return false;
     };
     let is_restated = event

@@ -62,6 +62,9 @@ pub(super) fn find_substitute(
     })?;
     let sentence = &document.sentences[index];
     let is_substitute = sentence.has(Tag::EVENT)
+        && !sentence.has(
+            Tag::TERM | Tag::TERM_SPAN | Tag::SEASON | Tag::MONTH | Tag::NEXT_WEEK | Tag::MOVE,
+        )
         && document
             .get_words(index)
             .iter()

@@ -122,3 +122,15 @@ fn a_bilingual_month_heading_governs_its_rows() {
 fn the_name_tomos_is_not_tomorrow() {
     assert_days("Tomos has a concert on 14 November.", "2025-11-14", None);
 }
+
+#[test]
+fn an_ordinal_can_be_spelled_out() {
+    let item = extract_one("The fair is on the twenty-first of November.");
+    assert_eq!(item.date, Some(parse_date("2025-11-21")));
+}
+
+#[test]
+fn a_month_in_the_title_of_a_list_governs_its_rows() {
+    let item = extract_one("Dates for December\n3rd Nativity");
+    assert_eq!(item.date, Some(parse_date("2025-12-03")));
+}

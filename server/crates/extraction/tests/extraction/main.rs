@@ -2,6 +2,7 @@
 
 mod amounts;
 mod audience;
+mod cancellations;
 mod case;
 mod changes;
 mod corpus;
@@ -11,7 +12,9 @@ mod details;
 mod event_titles;
 mod group_context;
 mod group_roles;
+mod last_days;
 mod layout;
+mod passing_dates;
 mod preparation;
 mod properties;
 mod request_titles;

@@ -55,3 +55,23 @@ fn a_series_skips_closures() {
         ["2025-10-21", "2025-11-04"].map(parse_date)
     );
 }
+
+#[test]
+fn a_series_for_this_half_term_ends_before_the_holiday() {
+    let items = extract_all("Choir is every Thursday this half term. Half term is 17-21 November.");
+    assert_eq!(
+        items[0].recurrence.unwrap().last_date,
+        Some(parse_date("2025-11-16"))
+    );
+}
+
+#[test]
+fn a_series_for_this_term_runs_past_half_term_to_the_last_day() {
+    let items = extract_all(
+        "Choir is every Thursday this term. Half term is 27-31 October. We break up on 19 December.",
+    );
+    assert_eq!(
+        items[0].recurrence.unwrap().last_date,
+        Some(parse_date("2025-12-19"))
+    );
+}

@@ -1,13 +1,14 @@
 //! Parses calendar dates, with their ranges and lists, as written. `calendar` fills in what they omit.
 
 mod day;
+mod list;
 
 use std::ops::Range;
 
 use chrono::Weekday;
 use smallvec::{SmallVec, smallvec};
 
-use self::day::parse_element;
+use self::list::{parse_elements, share_months};
 use super::relative_date::{WeekdayQualifier, parse_relative_date, parse_weekday};
 use crate::token::{Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
@@ -29,9 +30,6 @@ pub const FIRST_WORD: Tag = Tag::WEEKDAY
     .union(Tag::RECURRING)
     .union(Tag::NAMED_DAY);
 const MAX_ROW_TOKEN_COUNT: usize = 8;
-const MAX_LIST_LENGTH: usize = 16;
-/// How many tokens before "from" a verb such as "moved" can stand.
-const MOVE_CUE_DISTANCE: usize = 8;
 
 #[derive(Debug, Clone, Copy, Default, PartialEq, Eq)]
 pub struct DayReference {
@@ -261,141 +259,4 @@ fn is_lone_ordinal(tokens: &[Token], element: &Element) -> bool {
     let ends_phrase =
         !next.is_word() || next.starts_line() || (next.has(Tag::FUNCTION_WORD) && !next.is("of"));
     element.is_ordinal && is_cued && ends_phrase
-}
-
-fn parse_elements(tokens: &[Token], start: usize, heading_month: Option<u32>) -> Option<Elements> {
-    let first = parse_element(tokens, start, heading_month, false)?;
-    let mut elements = Elements::new();
-    elements.push(first);
-    let opener = tokens.before(start, 1 + usize::from(tokens.before(start, 1).is("the")));
-    let is_move = opener.is("from")
-        && (2..MOVE_CUE_DISTANCE + 2).any(|distance| tokens.before(start, distance).has(Tag::MOVE));
-    while elements.len() < MAX_LIST_LENGTH {
-        let mut index = elements[elements.len() - 1].tokens.end;
-        let joint = tokens.at(index);
-        let is_between = joint.is_and() && opener.is("between");
-        let ends_range = !is_move
-            && (joint.has(Tag::RANGE)
-                || is_between
-                || (joint.is_symbol('-') && !joint.starts_line()));
-        // A term's row has a column for its first day and one for its last.
-        let is_next_column = elements.len() == 1
-            && (joint.is_symbol('|') || joint.gap == Gap::Wide)
-            && tokens[..start]
-                .iter()
-                .rev()
-                .take(4)
-                .take_while(|token| !token.has(Tag::MONTH | Tag::WEEKDAY))
-                .any(|token| token.has(Tag::TERM | Tag::CLOSURE | Tag::SEASON))
-            && !tokens[start].starts_line()
-            && !tokens.at(index + 1).starts_line();
-        if is_next_column
-            && let Some(element) = parse_element(
-                tokens,
-                index + usize::from(joint.is_symbol('|')),
-                heading_month,
-                true,
-            )
-        {
-            elements.push(Element {
-                ends_range: true,
-                ..element
-            });
-            break;
-        }
-        // "Saturday 9th Sunday 10th May" has lost its joint.
-        let is_run_on = joint.has(Tag::WEEKDAY)
-            && joint.gap == Gap::Space
-            && elements[elements.len() - 1].day.month.is_none();
-        if ends_range || joint.is_and() || joint.is("or") || joint.is_any_symbol(&[',', '/']) {
-            index += 1 + usize::from(joint.is_symbol(',') && tokens.at(index + 1).is_and());
-        } else if !is_run_on {
-            break;
-        }
-        index += usize::from(tokens.at(index).is("the"));
-        match parse_element(tokens, index, heading_month, ends_range) {
-            Some(element) if tokens[index].gap < Gap::Paragraph => elements.push(Element {
-                ends_range,
-                ..element
-            }),
-            _ => break,
-        }
-    }
-    // In "Issue 2 - Friday 19 May" and "Unit 12, 3 May" the first number is no day.
-    if let [first, second, ..] = elements.as_slice()
-        && first.tokens.len() == 1
-        && !first.is_ordinal
-        && (second.day.weekday.is_some()
-            || (second.day.day < first.day.day
-                && !tokens[second.tokens.start].is_attached()
-                && !second.ends_range))
-    {
-        elements.truncate(1);
-    }
-    let is_under_heading = heading_month.is_some() && is_row_start(tokens, start);
-    // A bare number at the end is not a day, except in "March 3-5", "Mon 3-5" and a month's row "3-5".
-    while let [.., previous, last] = elements.as_slice() {
-        let is_tight_range = last.ends_range
-            && tokens[last.tokens.start].is_attached()
-            && (previous.tokens.len() > 1 || is_under_heading)
-            && tokens[previous.tokens.end - 1].as_number().is_some();
-        let is_listed_ordinal = last.is_ordinal
-            && (previous.day.month.is_none()
-                || !tokens.at(last.tokens.end).is_word()
-                || tokens.at(last.tokens.end).has(Tag::FUNCTION_WORD));
-        // "October 12 and 14".
-        let continues_month_first = tokens[previous.tokens.start].has(Tag::MONTH)
-            && previous.day.year.is_none()
-            && last.day.day > previous.day.day
-            && tokens[previous.tokens.end].is_and();
-        if last.day.month.is_some()
-            || continues_month_first
-            || last.day.weekday.is_some()
-            || is_listed_ordinal
-            || is_tight_range
-        {
-            break;
-        }
-        elements.pop();
-    }
-    Some(elements)
-}
-
-/// Gives each day without a month that of the next day in its list, or else of the previous one.
-fn share_months(elements: &mut [Element]) {
-    for index in (1..elements.len()).rev() {
-        let next = elements[index].day;
-        let day = &mut elements[index - 1].day;
-        if day.month.is_none() {
-            day.month = next.month.map(|month| {
-                if day.day > next.day {
-                    (month + 10) % 12 + 1
-                } else {
-                    month
-                }
-            });
-        }
-        if day.year.is_none() && day.month.is_some() {
-            day.year = next
-                .year
-                .map(|year| year - i32::from(day.month > next.month));
-        }
-    }
-    for index in 1..elements.len() {
-        let previous = elements[index - 1].day;
-        let Element {
-            day, ends_range, ..
-        } = &mut elements[index];
-        // In "Tuesday 3 November, Monday 2nd being a holiday" only the weekday tells the month.
-        let may_step_back = day.weekday.is_some() && day.day < previous.day && !*ends_range;
-        if day.month.is_none() && !may_step_back {
-            day.month = previous.month.map(|month| {
-                if day.day < previous.day {
-                    month % 12 + 1
-                } else {
-                    month
-                }
-            });
-        }
-    }
 }

@@ -1,0 +1,139 @@
+//! How far a cancellation reaches, and the old dates that a letter only implies.
+
+use bookbag_extraction::{Change, Letter, ReviewReason, extract_items};
+
+use crate::support::*;
+
+fn list_cancelled_dates(text: &str) -> Vec<String> {
+    extract_all(text)
+        .iter()
+        .filter(|item| item.change == Some(Change::Cancelled))
+        .map(|item| item.date.unwrap().to_string())
+        .collect()
+}
+
+#[test]
+fn a_negated_verb_of_happening_cancels() {
+    assert_eq!(
+        list_cancelled_dates("The zoo trip on 7 November can't happen after all."),
+        ["2025-11-07"]
+    );
+}
+
+#[test]
+fn a_reader_who_cannot_come_cancels_nothing() {
+    assert_eq!(
+        extract_one("The quiz is on 7 November, and we are sorry for those who cannot come.")
+            .change,
+        None
+    );
+}
+
+#[test]
+fn a_cancellation_covers_its_later_objects() {
+    assert_eq!(
+        list_cancelled_dates(
+            "We have cancelled the disco on 7 November and the quiz on 12 November."
+        ),
+        ["2025-11-07", "2025-11-12"]
+    );
+}
+
+#[test]
+fn a_cancellation_covers_its_earlier_subjects() {
+    assert_eq!(
+        list_cancelled_dates(
+            "The disco on 7 November and the quiz on 12 November have been cancelled."
+        ),
+        ["2025-11-07", "2025-11-12"]
+    );
+}
+
+#[test]
+fn a_cancellation_covers_the_list_that_it_introduces() {
+    assert_eq!(
+        list_cancelled_dates("We are cancelling:\n- Disco on 7 November\n- Quiz on 12 November"),
+        ["2025-11-07", "2025-11-12"]
+    );
+}
+
+#[test]
+fn a_cancellation_spares_the_day_on_which_the_event_resumes() {
+    assert_eq!(
+        extract_one("There is no swimming this week; it begins again on 6 November.").change,
+        None
+    );
+}
+
+#[test]
+fn a_remark_in_brackets_does_not_cancel_its_row() {
+    assert_eq!(
+        extract_one("Fri 19 Dec - School closes at 2pm (no after school club)").change,
+        None
+    );
+}
+
+#[test]
+fn people_who_are_off_are_not_cancelled() {
+    assert_eq!(
+        extract_one("We are off from 27 October to 31 October for half term.").change,
+        None
+    );
+}
+
+#[test]
+fn a_rescheduled_event_leaves_its_day_without_a_new_date() {
+    assert_eq!(
+        list_cancelled_dates("The quiz on 7 November has been rescheduled."),
+        ["2025-11-07"]
+    );
+}
+
+#[test]
+fn a_change_of_venue_keeps_the_date() {
+    assert_eq!(
+        extract_all("The quiz on 7 November has moved to the hall, so please pay by 5 November.")
+            [0]
+        .change,
+        None
+    );
+}
+
+#[test]
+fn a_past_plan_before_a_move_is_the_old_date() {
+    assert_eq!(
+        list_cancelled_dates("Parents' evening was on 4 November. It is now on 11 November."),
+        ["2025-11-04"]
+    );
+}
+
+#[test]
+fn a_subject_can_cancel_the_event_of_the_body() {
+    let letter = Letter {
+        subject: Some("Disco cancelled"),
+        ..build_letter("Sorry to all who were looking forward to the disco on 7 November.")
+    };
+    let item = take_only(extract_items(&letter, &build_household()));
+    assert_eq!(item.change, Some(Change::Cancelled));
+}
+
+#[test]
+fn two_dates_under_a_change_of_date_are_never_both_confirmed() {
+    let letter = Letter {
+        subject: Some("Change of date"),
+        ..build_letter(
+            "The concert planned for 4 November clashes with exams. It will take place on 11 November.",
+        )
+    };
+    let reasons: Vec<_> = extract_items(&letter, &build_household())
+        .iter()
+        .map(get_reason)
+        .collect();
+    assert_eq!(reasons, [Some(ReviewReason::AmbiguousDate); 2]);
+}
+
+#[test]
+fn a_time_to_be_confirmed_needs_review() {
+    let item = extract_one("Dance competition 26 November, times to be confirmed.");
+    assert_eq!(get_reason(&item), Some(ReviewReason::ToBeConfirmed));
+}

@@ -1,0 +1,98 @@
+//! Last days that the text gives apart from the first.
+
+use crate::support::*;
+
+#[track_caller]
+fn assert_range(text: &str, first_day: &str, last_day: &str) {
+    let item = extract_one(text);
+    assert_eq!(
+        (item.date, item.end_date),
+        (Some(parse_date(first_day)), Some(parse_date(last_day)))
+    );
+}
+
+#[test]
+fn collection_ends_an_overnight_stay() {
+    assert_range(
+        "The Year 6 residential starts on 10 November. Please collect your child at 4pm on 12 November.",
+        "2025-11-10",
+        "2025-11-12",
+    );
+}
+
+#[test]
+fn a_verb_of_ending_shares_the_subject_before_it() {
+    assert_range(
+        "Exams begin on 10 November and finish on 21 November.",
+        "2025-11-10",
+        "2025-11-21",
+    );
+}
+
+#[test]
+fn a_count_of_nights_gives_the_last_day() {
+    assert_range(
+        "Year 6 leave for two nights at camp on 10 November.",
+        "2025-11-10",
+        "2025-11-12",
+    );
+}
+
+#[test]
+fn a_range_can_have_a_time_on_each_day() {
+    assert_range(
+        "Monday 10 November (9am) - Friday 14 November (3pm): Year 6 residential",
+        "2025-11-10",
+        "2025-11-14",
+    );
+}
+
+#[test]
+fn a_column_of_end_dates_ends_each_row() {
+    assert_range(
+        "Event | From | To\nBook fair | 10 November | 14 November",
+        "2025-11-10",
+        "2025-11-14",
+    );
+}
+
+#[test]
+fn an_end_date_field_ends_the_event_above_it() {
+    assert_range(
+        "Book fair\nStart date: 10 November\nEnd date: 14 November",
+        "2025-11-10",
+        "2025-11-14",
+    );
+}
+
+#[test]
+fn a_range_of_weekdays_is_dated_by_its_week() {
+    assert_range(
+        "The book fair runs Monday to Wednesday next week.",
+        "2025-10-27",
+        "2025-10-29",
+    );
+}
+
+#[test]
+fn a_list_of_days_can_follow_its_month() {
+    assert_range("Nov 3 & 4 - INSET days", "2025-11-03", "2025-11-04");
+}
+
+#[test]
+fn consecutive_days_that_are_repeated_stay_one_event() {
+    assert_range(
+        "Bikeability - 10th and 11th November\n\nBikeability will take place on 10th and 11th November.",
+        "2025-11-10",
+        "2025-11-11",
+    );
+}
+
+#[test]
+fn a_range_can_be_spelled_out() {
+    assert_range(
+        "The book fair runs from the third to the fifth of November.",
+        "2025-11-03",
+        "2025-11-05",
+    );
+}

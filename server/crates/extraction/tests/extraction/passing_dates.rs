@@ -1,0 +1,55 @@
+//! Dates and weekdays that announce nothing.
+
+use crate::support::*;
+
+#[track_caller]
+fn assert_no_event(text: &str) {
+    let items = extract_all(text);
+    assert!(items.iter().all(|item| item.date.is_none()), "{items:#?}");
+}
+
+#[test]
+fn a_date_in_quoted_schoolwork_is_no_event() {
+    assert_no_event(
+        "We tried this question: \"Tom's party is on 14 November. How many days is that?\"",
+    );
+}
+
+#[test]
+fn a_date_in_an_example_is_no_event() {
+    assert_no_event("For example, a trip on 14 November would count as one session.");
+}
+
+#[test]
+fn a_record_of_payment_is_no_deadline() {
+    assert_no_event("Deposit £20 PAID 6/2");
+}
+
+#[test]
+fn a_weekday_in_a_name_is_no_date() {
+    assert_no_event("Mrs Friday is running the choir.");
+}
+
+#[test]
+fn a_regular_past_verb_puts_a_weekday_in_the_past() {
+    assert_no_event("On Tuesday the chicks hatched during assembly.");
+}
+
+#[test]
+fn a_day_that_is_as_usual_is_no_event() {
+    assert_no_event("School is open as usual on 6 November.");
+}
+
+#[test]
+fn a_past_clause_does_not_put_the_next_in_the_past() {
+    let item = extract_one(
+        "We learned about Romans last term, and on 14 November we will visit the museum.",
+    );
+    assert_eq!(item.date, Some(parse_date("2025-11-14")));
+}
+
+#[test]
+fn a_question_that_is_answered_yes_gives_an_event() {
+    let item = extract_one("Is the disco on Friday?\nYes!");
+    assert_eq!(item.date, Some(parse_date("2025-10-24")));
+}
