@@ -21,7 +21,10 @@ const OBJECT_TOKEN_COUNT: usize = 5;
 pub(super) fn is_cancelled(document: &Document, mention: &Mention, passage: &[usize]) -> bool {
     let words = &document.tokens[mention.clause.clone()];
     if is_cancellation(words) || is_withheld(words) {
-        return !is_resumption(mention.get_lead(document));
+        let lead = mention.get_lead(document);
+        return !is_resumption(lead)
+            && !cancels_as_background(lead)
+            && !cancels_other_event(words, lead.len());
     }
     if document.sentences[mention.sentence].role == Role::Row {
         return is_in_cancelled_list(document, mention);
@@ -39,6 +42,56 @@ fn is_resumption(lead: &[Token]) -> bool {
         .iter()
         .skip_while(|token| !token.has(Tag::CONJUNCTION) && !token.is_any_symbol(&[';', ',', '-']));
     later_clause.any(|token| token.has(Tag::START | Tag::RETURN) || token.is("again"))
+}
+
+/// Whether the cancellation in `lead` only explains the date after it:
+/// "the postponed fair is on", "as the fair was rained off, we are holding a sale on".
+fn cancels_as_background(lead: &[Token]) -> bool {
+    let Some(cue) = lead.iter().rposition(|token| token.has(Tag::CANCEL)) else {
+        return false;
+    };
+    let (before, after) = (&lead[..cue], &lead[cue + 1..]);
+    let is_modifier = before
+        .last()
+        .is_some_and(|token| token.is_any(&["the", "our"]));
+    let is_subordinate = before.at(0).is_any(&["as", "because", "since", "although"])
+        && !before.iter().any(|token| token.is_symbol(','));
+    let is_relative = before.iter().rev().take(3).any(|token| token.is("which"));
+    let is_closed = after.iter().any(|token| token.is_symbol(','));
+    let has_main_verb = after
+        .iter()
+        .take_while(|token| !token.is_any(&["that", "which", "as", "because"]))
+        .any(|token| token.has(Tag::CLAUSE_WORD) && !token.has(Tag::PAST));
+    has_main_verb && (is_modifier || ((is_subordinate || is_relative) && is_closed))
+}
+
+/// Whether `words` go on from their date, at `date_index`, to cancel something else: "but the quiz is off".
+fn cancels_other_event(words: &[Token], date_index: usize) -> bool {
+    let Some(joint) = (date_index..words.len())
+        .find(|&index| words[index].is("but") || words[index].is_symbol(';'))
+    else {
+        return false;
+    };
+    let (own, other) = words.split_at(joint);
+    let is_new_event = |token: &Token| {
+        token.has(Tag::EVENT)
+            && !token.has(Tag::TRIP)
+            && !own.iter().any(|word| word.is(token.term.text))
+    };
+    let mut subject = other
+        .iter()
+        .take_while(|token| !token.has(Tag::CLAUSE_WORD | Tag::CANCEL));
+    !is_cancellation(own) && !is_withheld(own) && subject.any(is_new_event)
+}
+
+/// Whether the clause of a closure takes it back: "school will no longer be closed".
+pub(super) fn is_closure_withdrawn(words: &[Token]) -> bool {
+    let is_denied = |index: usize| {
+        let distance = 1 + usize::from(words.before(index, 1).is("be"));
+        let negation = words.before(index, distance);
+        negation.has(Tag::NEGATION) && !negation.has(Tag::DETERMINER)
+    };
+    (0..words.len()).any(|index| words[index].is_any(&["closed", "shut"]) && is_denied(index))
 }
 
 /// Whether the clause has no verb, and is one of several things that its sentence cancels.
@@ -96,7 +149,11 @@ fn is_cancelled_later(document: &Document, mention: &Mention, passage: &[usize])
 
 fn is_cancellation(words: &[Token]) -> bool {
     let is_cue = |index: &usize| {
-        words[*index].has(Tag::CANCEL) || is_off(words, *index) || negates_occurrence(words, *index)
+        // "Cancellations" are a policy.
+        let is_policy = words[*index].is("cancellation") && words[*index].is_plural;
+        (words[*index].has(Tag::CANCEL) && !is_policy)
+            || is_off(words, *index)
+            || negates_occurrence(words, *index)
     };
     let is_denied =
         |cue: usize| {
@@ -171,7 +228,9 @@ fn is_hypothetical(words: &[Token], cue: usize) -> bool {
     };
     let has_would = (0..cue)
         .any(|index| before[index].is("would") && !before.at(index + 1).is_any(&["like", "have"]));
+    let is_reserved_right = before.before(cue, 2).is("right");
     has_would
+        || is_reserved_right
         || after
             .iter()
             .any(|token| token.has(Tag::CONDITION) || token.is("without"))

@@ -16,11 +16,22 @@ pub use link::{apply_subject_change, link_moves};
 pub use movement::read_move;
 
 /// Returns what the words of `mention`, and the sentences after it, say has happened to its event.
-pub fn read_change(document: &Document, mention: &Mention, passage: &[usize]) -> Option<Change> {
+/// `name_tags` are the tags of that event's name.
+pub fn read_change(
+    document: &Document,
+    mention: &Mention,
+    passage: &[usize],
+    name_tags: Tag,
+) -> Option<Change> {
     if document.sentences[mention.sentence].has(Tag::CONDITION)
         && doubt::is_conditional(document.get_words(mention.sentence))
     {
         return None;
+    }
+    // "Clubs are cancelled as school is closed" is no change to the closure.
+    if name_tags.contains(Tag::SHUT) {
+        let words = &document.tokens[mention.clause.clone()];
+        return cancellation::is_closure_withdrawn(words).then_some(Change::Cancelled);
     }
     read_move(document, mention).or_else(|| {
         cancellation::is_cancelled(document, mention, passage).then_some(Change::Cancelled)

@@ -296,10 +296,9 @@ fn is_notice(document: &Document, mention: &Mention) -> bool {
         .iter()
         .chain(heading)
         .any(|token| token.is("report") && token.is_plural || token.is("results"));
-    !introduces_news
-        && !is_school_report
-        && !mention.has(Tag::SHUT | Tag::SCHEDULE | Tag::CLOSURE)
-        && !(mention.has(Tag::TIME) && mention.has(Tag::PERSON | Tag::GROUP))
+    let is_occasion = mention.has(Tag::SHUT | Tag::SCHEDULE | Tag::CLOSURE)
+        || (mention.has(Tag::TIME) && mention.has(Tag::PERSON | Tag::GROUP));
+    !introduces_news && !is_school_report && !is_occasion
 }
 
 /// Whether the letter's bare weekdays set out an ordinary week: it says "Wednesdays" too, and has many.

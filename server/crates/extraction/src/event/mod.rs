@@ -140,8 +140,7 @@ fn draft_event(
         location: location::find_location(document, mention, &passage),
         notes: notes::find_notes(document, mention, &passage),
         doubt: change::read_doubt(document, mention, &passage),
-        change: change::read_change(document, mention, &passage)
-            .filter(|_| !tags.intersects(Tag::SHUT)),
+        change: change::read_change(document, mention, &passage, tags),
         ..Draft::new(
             ItemType::Event,
             name.name,

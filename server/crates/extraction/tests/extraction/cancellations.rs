@@ -137,3 +137,25 @@ fn a_time_to_be_confirmed_needs_review() {
     let item = extract_one("Dance competition 26 November, times to be confirmed.");
     assert_eq!(get_reason(&item), Some(ReviewReason::ToBeConfirmed));
 }
+
+#[test]
+fn an_earlier_cancellation_does_not_reach_the_date_that_replaces_it() {
+    assert_eq!(
+        extract_one("The postponed sports day will be held on 7 November.").change,
+        None
+    );
+}
+
+#[test]
+fn the_cancellation_of_another_event_does_not_reach_the_date() {
+    let text = "The disco on 7 November is going ahead, but the quiz has been cancelled.";
+    assert_eq!(list_cancelled_dates(text), [""; 0]);
+}
+
+#[test]
+fn a_closure_can_be_taken_back() {
+    assert_eq!(
+        list_cancelled_dates("School will no longer be closed on 5 November."),
+        ["2025-11-05"]
+    );
+}
