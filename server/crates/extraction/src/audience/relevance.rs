@@ -11,7 +11,7 @@ const MAX_VERB_DISTANCE: usize = 5;
 pub enum Relevance {
     /// A beneficiary, an opponent or a comparison: "in aid of the Year 6 trip".
     None,
-    /// It describes a room, a teacher or one entry of a list, so it only suggests the audience.
+    /// It describes a room, a teacher, a performer or one entry of a list, so it only suggests the audience.
     Weak,
     /// It is the topic or the background: "about the Year 6 trip". Any other group outranks it.
     Topic,
@@ -80,6 +80,7 @@ pub fn rate_relevance(words: &[Token], index: usize) -> Relevance {
         {
             Relevance::None
         }
+        Some(token) if token.has(Tag::CONTRIBUTOR_CUE) => Relevance::Weak,
         _ if is_listed_thing || (previous.is("with") && words.before(index, 2).has(Tag::START)) => {
             Relevance::Weak
         }

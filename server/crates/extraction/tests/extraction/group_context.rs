@@ -178,3 +178,21 @@ fn a_request_keeps_the_group_of_its_paragraph() {
     );
     assert_eq!(items[0].child_ids, [LEO]);
 }
+
+#[test]
+fn a_group_that_only_performs_at_an_event_needs_review() {
+    let item = take_only(extract_all(
+        "The concert is on 14 November, featuring the Year 3 choir.",
+    ));
+    assert_eq!(get_reason(&item), Some(ReviewReason::UnknownChild));
+}
+
+#[test]
+fn the_first_heading_of_a_newsletter_covers_only_its_section() {
+    let letter = Letter {
+        subject: Some("Newsletter"),
+        ..build_letter("Year 6 news\nWe loved the museum.\n\nDiary\n14 November - Disco")
+    };
+    let item = take_only(extract_items(&letter, &build_household()));
+    assert_eq!(item.child_ids, [AMY, LEO]);
+}

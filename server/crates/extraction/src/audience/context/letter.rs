@@ -79,6 +79,11 @@ fn read_opening(document: &Document) -> Option<Scope> {
             .skip_while(|sentence| sentence.role != Role::Prose)
             .any(|sentence| sentence.role == Role::Heading && sentence.has(Tag::GROUP))
     };
+    let is_newsletter = || {
+        document
+            .get_subject()
+            .any(|index| sentences[index].has(Tag::PUBLICATION))
+    };
     let mut titles = with_role(Role::Heading).filter(|&index| {
         !is_past_news(document, index)
             && salutation.is_none_or(|salutation| index <= salutation + 1)
@@ -91,7 +96,11 @@ fn read_opening(document: &Document) -> Option<Scope> {
         .chain(document.get_subject())
         .chain(recipients)
         .find_map(read)
-        .or_else(|| titles.find_map(read).filter(|_| !has_many_group_headings()))
+        .or_else(|| {
+            titles
+                .find_map(read)
+                .filter(|_| !is_newsletter() && !has_many_group_headings())
+        })
 }
 
 /// Reads the group that a letter on one topic names in its first sentences, where it names no other.

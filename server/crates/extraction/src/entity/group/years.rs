@@ -131,7 +131,10 @@ fn parse_cohort(tokens: &[Token], start: usize) -> Parsed<YearSet> {
                     && tokens[start + 1].is_attached(),
         );
     let number = tokens.at(index);
-    let is_spaced_year = token.is("y") && token.is_capitalised() && number.as_number().is_some();
+    let is_spaced_year = token.is_any(&["y", "p"])
+        && token.is_capitalised()
+        && number.as_number().is_some()
+        && number.gap == Gap::Space;
     let is_initial = token.term.text.len() == 1 && !is_spaced_year;
     if number.gap > Gap::Line
         || (is_initial && !number.is_attached())
