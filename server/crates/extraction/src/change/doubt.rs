@@ -64,7 +64,7 @@ pub fn read_doubt(
         .any(|token| token.is_any(&["strike", "industrial action"]))
         && !mention.has(Tag::SHUT | Tag::CLOSE);
     let is_proposal = words[words.len() - 1].is_symbol('?')
-        && words[0].has(Tag::MODAL | Tag::AUXILIARY)
+        && words[0].has(Tag::MODAL | Tag::AUXILIARY | Tag::DATE)
         && !mention.has(Tag::REQUEST);
     (is_tentative
         || is_proposal

@@ -106,7 +106,7 @@ pub fn apply_subject_change(document: &Document, events: &mut [Draft]) {
     // After "postponed" a lone date can be the old one or the new one.
     let is_final = is_called_off && !document.sentences[subject].has(Tag::MOVE);
     for event in &mut affected {
-        if is_final && !has_rival_dates {
+        if is_final && !has_rival_dates && event.doubt.is_none() {
             event.change = Some(Change::Cancelled);
         } else if is_called_off || has_rival_dates {
             event.doubt = event.doubt.or(Some(ReviewReason::AmbiguousDate));

@@ -86,8 +86,14 @@ fn is_new_date(document: &Document, mention: &Mention) -> bool {
 fn is_move_to_date(words: &[Token]) -> bool {
     let last = &words[words.len() - 1];
     let is_filler = |token: &Token| {
-        token.has(Tag::FUNCTION_WORD | Tag::SCHEDULE | Tag::TIME | Tag::START)
-            || token.is_punctuation()
+        token.has(
+            Tag::FUNCTION_WORD
+                | Tag::SCHEDULE
+                | Tag::TIME
+                | Tag::START
+                | Tag::OCCURRENCE
+                | Tag::VISITOR,
+        ) || token.is_punctuation()
     };
     match words[0].term.text {
         "is now" | "are now" | "it's now" | "will now" | "now on" => {

@@ -297,7 +297,7 @@ fn is_notice(document: &Document, mention: &Mention) -> bool {
         .chain(heading)
         .any(|token| token.is("report") && token.is_plural || token.is("results"));
     let is_occasion = mention.has(Tag::SHUT | Tag::SCHEDULE | Tag::CLOSURE)
-        || (mention.has(Tag::TIME) && mention.has(Tag::PERSON | Tag::GROUP));
+        || (mention.has(Tag::TIME) && mention.has(Tag::PERSON | Tag::GROUP | Tag::EVERYONE));
     !introduces_news && !is_school_report && !is_occasion
 }
 

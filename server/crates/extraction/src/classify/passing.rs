@@ -49,7 +49,10 @@ pub(super) fn is_said_in_passing(
 /// Whether the sentence is a question that neither asks for something nor gets a "yes".
 fn is_open_question(document: &Document, mention: &Mention, preposition: &Token) -> bool {
     let sentence = &document.sentences[mention.sentence];
-    if !document.tokens[sentence.tokens.end - 1].is_symbol('?') {
+    let is_diary_entry = sentence.role == Role::Row
+        && mention.date_token == sentence.tokens.start
+        && document.is_in_dated_list(mention.sentence);
+    if !document.tokens[sentence.tokens.end - 1].is_symbol('?') || is_diary_entry {
         return false;
     }
     let is_proposal = sentence.has(Tag::REQUEST)
@@ -68,12 +71,15 @@ fn is_open_question(document: &Document, mention: &Mention, preposition: &Token)
     !is_proposal && !is_confirmed
 }
 
-/// "School is open as usual on Monday".
+/// "School is open as usual on Monday", unless that ends a closure.
 fn is_ordinary_day(document: &Document, mention: &Mention) -> bool {
     !mention.has(Tag::EVENT | Tag::RETURN | Tag::TIME)
         && document.tokens[mention.clause.clone()]
             .windows(2)
             .any(|pair| pair[0].is("open") && pair[1].is_any(&["as usual", "as normal"]))
+        && !document
+            .list_preceding(mention.sentence, 1)
+            .any(|index| document.sentences[index].has(Tag::SHUT | Tag::CLOSURE))
 }
 
 /// "We will make a decision on Monday".

@@ -123,6 +123,10 @@ fn is_day_of_writing(document: &Document, mention: &Mention) -> bool {
     mention.date.get_last_day() == document.today
         && document.sentences.len() > 2 * MAX_MESSAGE_SENTENCE_COUNT
         && !is_news
+        && !mention
+            .get_lead(document)
+            .last()
+            .is_some_and(|token| token.is_any(&["is", "are"]))
         && !is_diary_entry
 }
 

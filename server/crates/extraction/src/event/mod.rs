@@ -12,7 +12,8 @@ use crate::detail::{amount, list_passage, location, notes, recurrence, time};
 use crate::document::Document;
 use crate::draft::{Draft, Support};
 use crate::mention::Mention;
-use crate::title::{EventName, name_event, name_term_day};
+use crate::segment::Role;
+use crate::title::{EventName, Name, name_event, name_term_day};
 use crate::vocabulary::Tag;
 use crate::{ItemType, ReviewReason, change};
 use credibility::{is_credible, is_routine};
@@ -20,6 +21,7 @@ use last_day::{MAX_STAY_DAYS, can_stand_alone, end_overnight_stay, extend_event}
 
 /// A text with at most this many sentences is a message, which states no routine without a reason.
 const MAX_MESSAGE_SENTENCE_COUNT: usize = 5;
+const MAX_ENTRY_TOKEN_COUNT: usize = 7;
 const USUAL_FINISH_HOUR: u32 = 15;
 
 pub fn draft_events(
@@ -41,6 +43,7 @@ pub fn draft_events(
         if is_event
             && !is_routine(document, mention)
             && let Some(name) = name_event(document, mention, &events)
+                .or_else(|| name_diary_entry(document, mention))
             && is_credible(document, mention, &name)
         {
             draft_event(document, audience, mention, name, &mut events);
@@ -56,6 +59,25 @@ pub fn draft_events(
         return events;
     }
     events.into_iter().flat_map(split_term).flatten().collect()
+}
+
+/// Names a row of a diary by its own words, where none of them is a known name: "Full days begin".
+fn name_diary_entry(document: &Document, mention: &Mention) -> Option<EventName> {
+    let is_entry = document.sentences[mention.sentence].role == Role::Row
+        && matches!(mention.date.basis, Basis::Calendar | Basis::Week)
+        && document.is_in_dated_list(mention.sentence)
+        && !mention.has(Tag::LIST_HEADING | Tag::NEGATION);
+    if !is_entry {
+        return None;
+    }
+    let words = document.tokens[mention.clause.clone()]
+        .split(|token| token.is_punctuation() || token.has(Tag::DATE | Tag::TIME))
+        .find(|cell| (2..=MAX_ENTRY_TOKEN_COUNT).contains(&cell.len()))?;
+    Some(EventName {
+        name: Name::from_tokens(&document.text, words),
+        support: Support::Likely,
+        source: mention.sentence,
+    })
 }
 
 /// Turns a whole term into its first day and its last day.

@@ -2,10 +2,15 @@
 
 use std::ops::Range;
 
+use chrono::Timelike;
+
 use super::{Mention, TokenRanges};
 use crate::document::Document;
 use crate::token::{BULLET, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
+
+const EARLY_DISMISSAL_HOURS: Range<u32> = 11..14;
+const MAX_DISMISSAL_SENTENCE_DISTANCE: usize = 4;
 
 /// Splits "2 July: Y1 farm trip; Y5 safety talk" into its entries.
 pub(super) fn split_entries(
@@ -51,30 +56,51 @@ pub(super) fn split_entries(
     })
 }
 
-/// "There is no swimming on Friday. Instead we are going to a tournament" dates the tournament too.
-pub(super) fn find_substitute(
+/// Gives the undated sentence `index` the date of `previous`, where it adds an event to that day.
+pub(super) fn find_same_day_event(
     document: &Document,
     index: usize,
     previous: Option<&Mention>,
 ) -> Option<Mention> {
-    let previous = previous.filter(|previous| {
-        previous.sentence + 1 == index && previous.has(Tag::CANCEL | Tag::NEGATION)
-    })?;
+    let previous = previous?;
     let sentence = &document.sentences[index];
-    let is_substitute = sentence.has(Tag::EVENT)
-        && !sentence.has(
-            Tag::TERM | Tag::TERM_SPAN | Tag::SEASON | Tag::MONTH | Tag::NEXT_WEEK | Tag::MOVE,
-        )
+    (is_substitute(document, index, previous) || is_early_dismissal(document, index, previous))
+        .then(|| Mention {
+            sentence: index,
+            clause: sentence.tokens.clone(),
+            tags: sentence.tags,
+            ..previous.clone()
+        })
+}
+
+/// "There is no swimming on Friday. Instead we are going to a tournament."
+fn is_substitute(document: &Document, index: usize, previous: &Mention) -> bool {
+    let sentence = &document.sentences[index];
+    let is_for_later = sentence
+        .has(Tag::TERM | Tag::TERM_SPAN | Tag::SEASON | Tag::MONTH | Tag::NEXT_WEEK | Tag::MOVE);
+    previous.sentence + 1 == index
+        && previous.has(Tag::CANCEL | Tag::NEGATION)
+        && sentence.has(Tag::EVENT)
+        && !is_for_later
         && document
             .get_words(index)
             .iter()
-            .any(|token| token.is("instead"));
-    is_substitute.then(|| Mention {
-        sentence: index,
-        clause: sentence.tokens.clone(),
-        tags: sentence.tags,
-        ..previous.clone()
-    })
+            .any(|token| token.is("instead"))
+}
+
+/// "Open evening is on 6 May. So that staff can set up, students will be dismissed at 12.10."
+fn is_early_dismissal(document: &Document, index: usize, previous: &Mention) -> bool {
+    let sentence = &document.sentences[index];
+    let states_own_finish = previous
+        .has(Tag::TERM_BOUNDARY | Tag::SHUT | Tag::END | Tag::BREAK_UP | Tag::TERM | Tag::TRIP);
+    let mut times = document.get_words(index).iter().filter_map(Token::as_time);
+    sentence.has(Tag::DISMISSAL)
+        && sentence.has(Tag::PERSON | Tag::EVERYONE)
+        && index - previous.sentence <= MAX_DISMISSAL_SENTENCE_DISTANCE
+        && previous.has(Tag::EVENT)
+        && !previous.has(Tag::BY)
+        && !states_own_finish
+        && times.any(|time| EARLY_DISMISSAL_HOURS.contains(&time.start.hour()))
 }
 
 /// Splits "On 6 May, Year 3 have a workshop and Year 6 will visit the library" into its two events.

@@ -14,7 +14,7 @@ use crate::document::Document;
 use crate::segment::Role;
 use crate::token::{BULLET, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
-use entry::{find_substitute, split_by_group, split_entries};
+use entry::{find_same_day_event, split_by_group, split_entries};
 
 /// How many tokens of its clause ("and on") can stand before a date that comes first.
 const MAX_DATE_LEAD_TOKEN_COUNT: usize = 3;
@@ -61,7 +61,7 @@ pub fn find_mentions(document: &Document) -> Vec<Mention> {
             continue;
         }
         if !sentence.has(Tag::DATE) {
-            mentions.extend(find_substitute(document, index, mentions.last()));
+            mentions.extend(find_same_day_event(document, index, mentions.last()));
             continue;
         }
         let mut lists = find_date_lists(document, sentence.tokens.clone());
@@ -167,9 +167,9 @@ fn is_date_first(tokens: &[Token], sentence: &Range<usize>, lists: &[Range<usize
     is_introduced
         || (follows_heading
             && lists.len() > 1
-            && tail
-                .iter()
-                .any(|token| token.is_word() && !token.has(Tag::FUNCTION_WORD)))
+            && tail.iter().any(|token| {
+                token.has(Tag::GROUP) || (token.is_word() && !token.has(Tag::FUNCTION_WORD))
+            }))
 }
 
 /// Returns the index at which the next clause starts, among the tokens `between` two dates.

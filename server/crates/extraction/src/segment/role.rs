@@ -57,6 +57,7 @@ fn is_boilerplate(sentence: &Sentence, words: &[Token]) -> bool {
             Tag::DATE
                 | Tag::TIME
                 | Tag::EVENT
+                | Tag::GROUP
                 | Tag::CLAUSE_WORD
                 | Tag::PLACE_FIELD
                 | Tag::SALUTATION,

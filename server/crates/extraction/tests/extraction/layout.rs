@@ -135,3 +135,20 @@ fn a_later_sentence_on_another_matter_keeps_its_own_name() {
     );
     assert_eq!(items[1].title, "Year 6 reports");
 }
+
+#[test]
+fn a_diary_row_with_no_known_name_keeps_its_own_words() {
+    let items = summarise_items("3 Nov - Book fair\n10 Nov - Full days begin");
+    assert_eq!(items[1], "2025-11-10 Full days begin");
+}
+
+#[test]
+fn an_early_dismissal_takes_the_date_of_the_event_before_it() {
+    let items = extract_all(
+        "Open Evening is on 6 November. So that staff can set up, students will be dismissed at 12.10pm.",
+    );
+    assert_eq!(
+        (items[1].date, items[1].start_time),
+        (Some(parse_date("2025-11-06")), Some(parse_time("12:10")))
+    );
+}
