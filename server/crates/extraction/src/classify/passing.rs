@@ -4,7 +4,7 @@ use crate::calendar::{Basis, is_record};
 use crate::document::Document;
 use crate::mention::Mention;
 use crate::segment::Role;
-use crate::token::{Case, Gap, Token, TokenSlice};
+use crate::token::{Case, Gap, Token};
 use crate::vocabulary::Tag;
 
 /// How many tokens before a date the quotation that holds it can open.
@@ -28,9 +28,8 @@ pub(super) fn is_said_in_passing(
         && !mention.has(Tag::REQUEST);
     let sentence = &document.sentences[mention.sentence];
     let is_example = sentence.has(Tag::EXAMPLE_CUE)
-        && document.tokens[sentence.tokens.start..mention.date_token]
-            .collect_tags()
-            .contains(Tag::EXAMPLE_CUE);
+        && (sentence.tokens.start..mention.date_token)
+            .any(|index| document.tokens[index].has(Tag::EXAMPLE_CUE));
     let is_exception = preposition.is("except") && mention.date.basis == Basis::Weekday;
     let lead = mention.get_lead(document);
     is_in_title

@@ -53,3 +53,11 @@ fn a_question_that_is_answered_yes_gives_an_event() {
     let item = extract_one("Is the disco on Friday?\nYes!");
     assert_eq!(item.date, Some(parse_date("2025-10-24")));
 }
+
+#[test]
+fn an_example_after_a_borrowed_date_keeps_the_event() {
+    let items = extract_all(
+        "There is no swimming on 7 November. Instead we have a tournament, for example in netball.",
+    );
+    assert_eq!(items[1].date, Some(parse_date("2025-11-07")));
+}
