@@ -19,7 +19,7 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   const { hideSplashScreen, storage } = useServices();
   useEffect(() => hideSplashScreen(), [hideSplashScreen]);
   // Cached data that broke a screen would break it again. Queued edits are stored apart, and stay.
-  const restart = () => void clearCache(storage).finally(resetErrorBoundary);
+  const restartApp = () => void clearCache(storage).finally(resetErrorBoundary);
   return (
     <Screen>
       <EmptyState
@@ -28,7 +28,7 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps) {
         title="Something went wrong"
         message="Sorry. Your plan and letters are safe."
       >
-        <Button label="Back to Bookbag" onPress={restart} />
+        <Button label="Back to Bookbag" onPress={restartApp} />
       </EmptyState>
     </Screen>
   );

@@ -12,7 +12,7 @@ function getReport(thrown) {
   return recordError.mock.calls[0][0];
 }
 
-const serialise = (error) => JSON.stringify(error, Object.getOwnPropertyNames(error));
+const serializeError = (error) => JSON.stringify(error, Object.getOwnPropertyNames(error));
 
 function createHermesError(message) {
   return Object.assign(new TypeError(message), { stack: `TypeError: ${message}\n${FRAME}` });
@@ -29,7 +29,7 @@ test.each([
   ["a thrown string", PERSONAL_TEXT],
   ["a thrown object", { message: PERSONAL_TEXT }],
 ])("no name, address or letter text in %s reaches a report", (_, thrown) => {
-  expect(serialise(getReport(thrown))).not.toMatch(/Amy|Taylor|sam@|trip/);
+  expect(serializeError(getReport(thrown))).not.toMatch(/Amy|Taylor|sam@|trip/);
 });
 
 test("a report holds the type and the frames, whatever the message", () => {

@@ -1,12 +1,12 @@
 import { z } from "zod";
 
 /** Trimmed text of at most `maxLength` characters. */
-export function optionalText(maxLength: number) {
+export function createOptionalTextSchema(maxLength: number) {
   return z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer.`);
 }
 
-export function requiredText(maxLength: number, emptyMessage: string) {
-  return optionalText(maxLength).min(1, emptyMessage);
+export function createRequiredTextSchema(maxLength: number, emptyMessage: string) {
+  return createOptionalTextSchema(maxLength).min(1, emptyMessage);
 }
 
 export const emailSchema = z

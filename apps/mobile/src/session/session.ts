@@ -101,7 +101,7 @@ function createSession(services: Services) {
     },
 
     /** Removes the household's data from the phone and stays signed in. */
-    async forgetHousehold(): Promise<void> {
+    async clearHouseholdData(): Promise<void> {
       const state = store.getState();
       if (state.status !== "signed_in") return;
       store.setState({ status: "loading" }, true);

@@ -36,7 +36,7 @@ export function SyncProvider({ userId, children }: SyncProviderProps) {
       });
   }, [api, network, storage, userId]);
 
-  // The lasting notice may be scrolled out of view.
+  // `RejectionNotice` may be scrolled out of view.
   useEffect(
     () =>
       session?.queue.subscribe(({ rejections }, previous) => {

@@ -62,14 +62,14 @@ export async function startSyncSession({ api, network, storage, userId }: SyncSe
   const sender = createEditSender({ api, queryClient, queue, getIsOnline: () => connectivity.getState().isOnline });
 
   /** Sends the queued edits and refetches everything on screen. */
-  function synchronise(): void {
+  function synchronize(): void {
     void sender.flush();
     void queryClient.invalidateQueries();
   }
 
   const unsubscribeFunctions = [
     persistQueryClientSubscribe(persistOptions),
-    connectivity.subscribe(({ isOnline }, previous) => isOnline && !previous.isOnline && synchronise()),
+    connectivity.subscribe(({ isOnline }, previous) => isOnline && !previous.isOnline && synchronize()),
     network.subscribe((isOnline) => connectivity.setState({ isOnline })),
   ];
   void sender.flush();
@@ -80,5 +80,5 @@ export async function startSyncSession({ api, network, storage, userId }: SyncSe
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }
 
-  return { api, queryClient, queue, connectivity, flushEdits: sender.flush, synchronise, stop };
+  return { api, queryClient, queue, connectivity, flushEdits: sender.flush, synchronize, stop };
 }

@@ -13,7 +13,7 @@ function subscribeToAppState(onChange: () => void): () => void {
 /** Keeps the cache current while the app is open and online. Called once, while the user has a household. */
 export function useLiveUpdates(): void {
   const { openWebSocket } = useServices();
-  const { api, queryClient, flushEdits, synchronise } = useSyncSession();
+  const { api, queryClient, flushEdits, synchronize } = useSyncSession();
   const isOnline = useIsOnline();
   const isInBackground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState === "background");
 
@@ -24,12 +24,12 @@ export function useLiveUpdates(): void {
     return connectLive({
       api,
       openWebSocket,
-      onReady: synchronise,
+      onReady: synchronize,
       onChanged: (topics) => {
         // A renewed subscription releases the edits that met a 402.
         if (topics.includes("household")) void flushEdits();
         for (const topic of topics) void queryClient.invalidateQueries({ queryKey: [topic] });
       },
     });
-  }, [api, openWebSocket, queryClient, flushEdits, synchronise, isOnline, isInBackground]);
+  }, [api, openWebSocket, queryClient, flushEdits, synchronize, isOnline, isInBackground]);
 }

@@ -18,15 +18,15 @@ export function usePlanEdits() {
   const { memberId } = useHousehold().household;
 
   /** Returns the items as they now appear, in the order of `operations`. */
-  function submit(operations: Operation[]): PlanItem[] {
+  function submitOperations(operations: Operation[]): PlanItem[] {
     enqueueOperations(queue, operations);
     void flushEdits();
     return applyOperations([], operations);
   }
 
   return {
-    createItem: (fields: Omit<NewItem, "id">) => submit([buildCreate(fields, memberId, clock.now())]),
+    createItem: (fields: Omit<NewItem, "id">) => submitOperations([buildCreate(fields, memberId, clock.now())]),
     updateItems: (updates: readonly ItemUpdate[]) =>
-      submit(updates.map(({ item, changes }) => buildUpdate(item, changes, memberId, clock.now()))),
+      submitOperations(updates.map(({ item, changes }) => buildUpdate(item, changes, memberId, clock.now()))),
   };
 }

@@ -44,7 +44,7 @@ function removeHousehold({ database }: RouteContext<unknown>): void {
   database.household = null;
 }
 
-function append<Row>(rows: Row[], row: Row): Row {
+function appendRow<Row>(rows: Row[], row: Row): Row {
   rows.push(row);
   return row;
 }
@@ -68,13 +68,13 @@ export const householdRoutes: Routes = {
   "GET /household/export.ics": () => "BEGIN:VCALENDAR\r\nEND:VCALENDAR\r\n",
 
   "POST /children": ({ database, body }: RouteContext<ChildInput>): Child =>
-    append(requireHousehold(database).children, buildChild({ ...body, id: createId() })),
+    appendRow(requireHousehold(database).children, buildChild({ ...body, id: createId() })),
   "PUT /children/:id": ({ database, params, body }: RouteContext<ChildInput>): Child =>
     Object.assign(findById(requireHousehold(database).children, params.id), body),
   "DELETE /children/:id": ({ database, params }) => deleteById(requireHousehold(database).children, params.id),
 
   "POST /schools": ({ database, body }: RouteContext<SchoolInput>): School =>
-    append(requireHousehold(database).schools, buildSchool({ ...body, id: createId() })),
+    appendRow(requireHousehold(database).schools, buildSchool({ ...body, id: createId() })),
   "PUT /schools/:id": ({ database, params, body }: RouteContext<SchoolInput>): School =>
     Object.assign(findById(requireHousehold(database).schools, params.id), body),
   "DELETE /schools/:id": ({ database, params }) => deleteById(requireHousehold(database).schools, params.id),
@@ -82,7 +82,7 @@ export const householdRoutes: Routes = {
     Object.assign(findById(requireHousehold(database).schools, params.id), { isFeedPending: true }),
 
   "POST /invites": ({ database, body }: RouteContext<NewInvite>): Invite =>
-    append(requireHousehold(database).invites, buildInvite({ ...body, id: createId() })),
+    appendRow(requireHousehold(database).invites, buildInvite({ ...body, id: createId() })),
   "POST /invites/accept": acceptInvite,
   "POST /invites/:id/resend": ({ database, params }): Invite =>
     Object.assign(findById(requireHousehold(database).invites, params.id), { status: "pending" as const }),

@@ -20,13 +20,13 @@ test("black on white has the maximum contrast", () => {
 describe.each(["light", "dark"])("%s scheme", (scheme) => {
   const palette = palettes[scheme];
 
-  describe.each(["background", "surface"])("on %s", (ground) => {
+  describe.each(["background", "surface"])("on %s", (background) => {
     test.each(["text", "textMuted", "primary", "danger"])("%s reaches 4.5:1", (role) => {
-      expect(getContrast(palette[role], palette[ground])).toBeGreaterThanOrEqual(4.5);
+      expect(getContrast(palette[role], palette[background])).toBeGreaterThanOrEqual(4.5);
     });
 
     test.each(childColours)("$name reaches 4.5:1", (colour) => {
-      expect(getContrast(colour[scheme].solid, palette[ground])).toBeGreaterThanOrEqual(4.5);
+      expect(getContrast(colour[scheme].solid, palette[background])).toBeGreaterThanOrEqual(4.5);
     });
   });
 
@@ -41,8 +41,8 @@ describe.each(["light", "dark"])("%s scheme", (scheme) => {
     ["textMuted", "border"],
     ["background", "text"],
     ["primaryTint", "text"],
-  ])("%s on %s reaches 4.5:1", (foreground, ground) => {
-    expect(getContrast(palette[foreground], palette[ground])).toBeGreaterThanOrEqual(4.5);
+  ])("%s on %s reaches 4.5:1", (foreground, background) => {
+    expect(getContrast(palette[foreground], palette[background])).toBeGreaterThanOrEqual(4.5);
   });
 
   test.each(childColours)("$name on its tint reaches 4.5:1", (colour) => {

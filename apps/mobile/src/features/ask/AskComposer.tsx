@@ -8,9 +8,10 @@ const LENGTH_NOTICE_THRESHOLD = 50;
 const COUNT_NOTICE_THRESHOLD = 5;
 
 function getLimitNotice({ draft, remainingCount }: Ask): string | undefined {
-  const spareLength = MAX_QUESTION_LENGTH - draft.trim().length;
-  if (spareLength < 0) return `${formatCount(-spareLength, "character")} over the limit of ${MAX_QUESTION_LENGTH}`;
-  if (spareLength <= LENGTH_NOTICE_THRESHOLD) return `${formatCount(spareLength, "character")} left`;
+  const remainingLength = MAX_QUESTION_LENGTH - draft.trim().length;
+  if (remainingLength < 0)
+    return `${formatCount(-remainingLength, "character")} over the limit of ${MAX_QUESTION_LENGTH}`;
+  if (remainingLength <= LENGTH_NOTICE_THRESHOLD) return `${formatCount(remainingLength, "character")} left`;
   if (remainingCount && remainingCount <= COUNT_NOTICE_THRESHOLD)
     return `${formatCount(remainingCount, "question")} left today`;
   return undefined;

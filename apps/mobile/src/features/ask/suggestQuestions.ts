@@ -19,7 +19,9 @@ export function suggestQuestions(items: readonly PlanItem[], household: Househol
   // Weeks run from Monday.
   const daysToNextWeek = 7 - ((new Date(today).getUTCDay() + 6) % 7);
   const nextWeekItems = upcoming.filter(({ dayCount }) => dayCount >= daysToNextWeek && dayCount < daysToNextWeek + 7);
-  const busyChild = household.children.find(({ id }) => nextWeekItems.some(({ item }) => item.childIds.includes(id)));
+  const childWithItems = household.children.find(({ id }) =>
+    nextWeekItems.some(({ item }) => item.childIds.includes(id)),
+  );
   const laterEvent = upcoming.find(
     ({ item, dayCount }) => item.type === "event" && dayCount > 1 && item.title.length <= MAX_TITLE_LENGTH,
   );
@@ -27,7 +29,7 @@ export function suggestQuestions(items: readonly PlanItem[], household: Househol
   return [
     upcoming.some(({ dayCount }) => dayCount === 1) && "What’s on tomorrow?",
     items.some(isOpenPayment) && "What do I need to pay?",
-    busyChild && `What’s on for ${busyChild.firstName} next week?`,
+    childWithItems && `What’s on for ${childWithItems.firstName} next week?`,
     laterEvent && `When is ${laterEvent.item.title}?`,
   ].filter((question) => typeof question === "string");
 }

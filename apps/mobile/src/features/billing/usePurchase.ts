@@ -21,7 +21,7 @@ export function usePurchase() {
     meta: { persist: false },
   });
 
-  async function redeem(signedTransaction: string): Promise<void> {
+  async function redeemTransaction(signedTransaction: string): Promise<void> {
     const updated = await api.submitTransaction(signedTransaction);
     queryClient.setQueryData(householdKey, updated);
     if (updated.subscriptionState === "expired") return showToast({ message: "That subscription has ended." });
@@ -34,7 +34,7 @@ export function usePurchase() {
       const signedTransaction = await (choice === "restore"
         ? billing.restore()
         : billing.purchase(choice, household.id));
-      if (signedTransaction) await redeem(signedTransaction);
+      if (signedTransaction) await redeemTransaction(signedTransaction);
       else if (choice === "restore") showToast({ message: "We found no purchase to restore." });
     },
   });

@@ -52,7 +52,7 @@ function isInSyncRange({ schedule }: EventContent, from: string): boolean {
   return lastDate > addDays(start, 2) && lastDate < addDays(end, -2);
 }
 
-/** Groups the household's own events by item id. Nobody else's event gets past this function. */
+/** Groups the household's own events by item id. Events without the household's tag are dropped. */
 function groupTaggedEvents<Event extends EventSummary>(events: Event[], householdId: string): Map<string, Event[]> {
   const eventsByItemId = new Map<string, Event[]>();
   // Ids differ between phones and notes do not, so two phones that share a calendar keep the same duplicate.

@@ -86,9 +86,9 @@ async function writePlan({ calendar, storage, clock }: CalendarServices, plan: P
     }
     const { links, errors } = await writeCalendar(calendar, calendarId, plan, previousLinks);
     const emptyPlan = { ...plan, items: plan.items.map((item) => ({ ...item, isDeleted: true })) };
-    for (const earlierId of writableIds) {
-      if (earlierId === calendarId || !previousLinks.some((link) => link.calendarId === earlierId)) continue;
-      const removal = await writeCalendar(calendar, earlierId, emptyPlan, previousLinks);
+    for (const previousId of writableIds) {
+      if (previousId === calendarId || !previousLinks.some((link) => link.calendarId === previousId)) continue;
+      const removal = await writeCalendar(calendar, previousId, emptyPlan, previousLinks);
       // The remaining links make the next sync try the removal again.
       if (removal.errors.length > 0) links.push(...removal.links);
       errors.push(...removal.errors);

@@ -11,7 +11,7 @@ const MAX_PHOTO_EDGE = 2400;
 type PageServices = Pick<Services, "storage" | "files" | "images" | "textRecognition">;
 
 /** The picker and the manipulator write to the cache directory, which the system may empty. */
-async function keepImage({ files }: PageServices, pageId: string, uri: string): Promise<string> {
+async function storeDraftImage({ files }: PageServices, pageId: string, uri: string): Promise<string> {
   // A new name each time, because images are cached by URI.
   const path = getDraftPath(pageId, `${createUuid()}.jpg`);
   await files.copyFrom(uri, path);
@@ -36,22 +36,25 @@ export async function addPages(services: PageServices, imageUris: string[]): Pro
   for (const imageUri of imageUris) {
     const id = createUuid();
     const { uri, width, height } = await services.images.normalize(imageUri, MAX_PHOTO_EDGE);
-    const photo = { path: await keepImage(services, id, uri), width, height };
+    const photo = { path: await storeDraftImage(services, id, uri), width, height };
     store.setState(({ pages }) => ({ pages: [...pages, { id, photo, cropArea: fullCropArea, result: null }] }));
   }
 }
 
 export async function rotatePage(services: PageServices, page: DraftPage): Promise<void> {
   const { uri, width, height } = await services.images.rotateClockwise(getPhotoUri(services, page));
-  const photo = { path: await keepImage(services, page.id, uri), width, height };
+  const photo = { path: await storeDraftImage(services, page.id, uri), width, height };
   await updatePage(services, page.id, { photo, cropArea: fullCropArea, result: null });
 }
 
 /** Crops the page and recognises its text. */
-export async function readPage(services: PageServices, page: DraftPage, cropArea: CropArea): Promise<void> {
+export async function recognizePage(services: PageServices, page: DraftPage, cropArea: CropArea): Promise<void> {
   const { uri } = await services.images.crop(getPhotoUri(services, page), toPixelRectangle(cropArea, page.photo));
   const text = assembleText(await services.textRecognition.recognizeLines(uri));
-  await updatePage(services, page.id, { cropArea, result: { path: await keepImage(services, page.id, uri), text } });
+  await updatePage(services, page.id, {
+    cropArea,
+    result: { path: await storeDraftImage(services, page.id, uri), text },
+  });
 }
 
 /** Returns the page to the crop step. */

@@ -5,7 +5,7 @@ import { reportError } from "../../errors/reportError";
 import { useServices } from "../../services/context";
 import { addPages } from "./pages";
 
-/** Resumes Snap letter when the system closed the app to give its memory to the camera. */
+/** Resumes Snap letter when the system killed the app to free memory for the camera. */
 export function useInterruptedPhotos(): void {
   const services = useServices();
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { reportError } from "../../errors/reportError";
 import { useServices } from "../../services/context";
 import { draftStore, removeDraftEntries, type DraftPage } from "./draftStore";
 import { hasEnoughText, MAX_FILE_COUNT } from "./limits";
-import { addPages, readPage, reopenPage, rotatePage } from "./pages";
+import { addPages, recognizePage, reopenPage, rotatePage } from "./pages";
 import { useSourceUpload } from "./useSourceUpload";
 
 export type SnapLetter = ReturnType<typeof useSnapLetter>;
@@ -42,8 +42,8 @@ export function useSnapLetter(opensCamera: boolean) {
 
   async function addFromLibrary(): Promise<void> {
     // Some Android pickers ignore the selection limit.
-    const freeCount = MAX_FILE_COUNT - pages.length;
-    await addPages(services, (await services.images.pickFromLibrary(freeCount)).slice(0, freeCount));
+    const remainingCount = MAX_FILE_COUNT - pages.length;
+    await addPages(services, (await services.images.pickFromLibrary(remainingCount)).slice(0, remainingCount));
   }
 
   const takePhoto = () => pageTask.mutate(() => addPhoto());
@@ -68,7 +68,7 @@ export function useSnapLetter(opensCamera: boolean) {
     takePhoto,
     pickFromLibrary: () => pageTask.mutate(addFromLibrary),
     rotatePage: (page: DraftPage) => pageTask.mutate(() => rotatePage(services, page)),
-    acceptCrop: (page: DraftPage, area: CropArea) => pageTask.mutate(() => readPage(services, page, area)),
+    acceptCrop: (page: DraftPage, area: CropArea) => pageTask.mutate(() => recognizePage(services, page, area)),
     adjustPage: (page: DraftPage) => void reopenPage(services, page),
     removePage: (page: DraftPage) => void removeDraftEntries(services, [page]),
     discardPages: () => void discardPages(),

@@ -45,7 +45,7 @@ function InviteDetail({ invite }: { invite: Invite }) {
   const isPending = invite.status === "pending";
   const shareText = `Join ${household.name} on Bookbag. Sign in with ${invite.email} and enter the invite code ${invite.code}.`;
 
-  async function revoke(): Promise<void> {
+  async function revokeInvite(): Promise<void> {
     await api.revokeInvite(invite.id);
     navigation.goBack();
     void refreshHousehold();
@@ -90,7 +90,7 @@ function InviteDetail({ invite }: { invite: Invite }) {
           message={`The code sent to ${invite.email} will stop working.`}
           confirmLabel="Yes, cancel it"
           cancelLabel="Keep it"
-          action={revoke}
+          action={revokeInvite}
           onClose={() => setIsRevoking(false)}
         />
       )}

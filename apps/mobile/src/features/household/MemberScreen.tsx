@@ -27,7 +27,7 @@ export function MemberScreen({ navigation, route }: StackScreenProps<"Member">) 
   }
 
   const name = member.displayName;
-  const finish = () => {
+  const closeAndRefresh = () => {
     navigation.goBack();
     void refreshHousehold();
   };
@@ -55,7 +55,7 @@ export function MemberScreen({ navigation, route }: StackScreenProps<"Member">) 
           message={`${name} will manage members and the subscription. You’ll stay in the household, and only ${name} can hand it back.`}
           confirmLabel="Hand over"
           isDestructive={false}
-          action={() => api.transferOwnership(member.id).then(finish)}
+          action={() => api.transferOwnership(member.id).then(closeAndRefresh)}
           onClose={() => setDialog(null)}
         />
       )}
@@ -64,7 +64,7 @@ export function MemberScreen({ navigation, route }: StackScreenProps<"Member">) 
           title={`Remove ${name}?`}
           message={`${name} will lose the plan, the letters and their reminders straight away. Letters they sent stay here.`}
           confirmLabel="Remove"
-          action={() => api.removeMember(member.id).then(finish)}
+          action={() => api.removeMember(member.id).then(closeAndRefresh)}
           onClose={() => setDialog(null)}
         />
       )}

@@ -13,7 +13,7 @@ const SYSTEMS = [
 export function YearGroupField({ value, onChange }: { value: string; onChange: (value: string) => void }) {
   const [isOpen, setIsOpen] = useState(false);
 
-  function choose(yearGroup: string): void {
+  function selectYearGroup(yearGroup: string): void {
     onChange(yearGroup);
     setIsOpen(false);
   }
@@ -32,13 +32,13 @@ export function YearGroupField({ value, onChange }: { value: string; onChange: (
                   isStretched
                   label={yearGroup}
                   isSelected={yearGroup === value}
-                  onPress={() => choose(yearGroup)}
+                  onPress={() => selectYearGroup(yearGroup)}
                 />
               ))}
             </ChipGrid>
           </Section>
         ))}
-        {value ? <Button label="No year group" variant="text" size="md" onPress={() => choose("")} /> : null}
+        {value ? <Button label="No year group" variant="text" size="md" onPress={() => selectYearGroup("")} /> : null}
       </Sheet>
     </>
   );

@@ -1,28 +1,31 @@
 import { childColours } from "@bookbag/ui";
 import { z } from "zod";
 
-import { optionalText, requiredText } from "../../forms/schemas";
+import { createOptionalTextSchema, createRequiredTextSchema } from "../../forms/schemas";
 
 export const MAX_ADULT_COUNT = 5;
 export const MAX_CHILD_COUNT = 12;
 export const MAX_SCHOOL_COUNT = 10;
 export const MAX_HOUSEHOLD_NAME_LENGTH = 60;
 
-export const displayNameSchema = requiredText(40, "Enter your name.");
-export const householdNameSchema = requiredText(MAX_HOUSEHOLD_NAME_LENGTH, "Enter a name for your household.");
+export const displayNameSchema = createRequiredTextSchema(40, "Enter your name.");
+export const householdNameSchema = createRequiredTextSchema(
+  MAX_HOUSEHOLD_NAME_LENGTH,
+  "Enter a name for your household.",
+);
 
 const toNullable = (text: string) => text || null;
 
 /** People paste a calendar's address with `webcal://`, or with no scheme. */
-function normaliseFeedUrl(text: string): string {
+function normalizeFeedUrl(text: string): string {
   if (text === "" || /^https?:\/\//i.test(text)) return text;
   return text.includes("://") ? text.replace(/^webcals?:/i, "https:") : `https://${text}`;
 }
 
 export const schoolSchema = z.object({
-  name: requiredText(100, "Enter the school’s name."),
-  calendarFeedUrl: optionalText(2000)
-    .transform(normaliseFeedUrl)
+  name: createRequiredTextSchema(100, "Enter the school’s name."),
+  calendarFeedUrl: createOptionalTextSchema(2000)
+    .transform(normalizeFeedUrl)
     .refine(
       (url) => url === "" || /^https?:\/\/[^\s/.]+\S*[.:]\S+$/i.test(url),
       "That doesn’t look like a web address.",
@@ -31,9 +34,9 @@ export const schoolSchema = z.object({
 });
 
 export const childSchema = z.object({
-  firstName: requiredText(30, "Enter their first name."),
-  yearGroup: optionalText(30).transform(toNullable),
-  className: optionalText(30).transform(toNullable),
+  firstName: createRequiredTextSchema(30, "Enter their first name."),
+  yearGroup: createOptionalTextSchema(30).transform(toNullable),
+  className: createOptionalTextSchema(30).transform(toNullable),
   colour: z.string(),
   schoolId: z.string().min(1, "Choose a school."),
 });

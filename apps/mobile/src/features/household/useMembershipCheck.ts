@@ -11,7 +11,7 @@ export function useMembershipCheck(): void {
       session.onApiError((error) => {
         if (error.code !== "no_household") return;
         showError(error);
-        void session.forgetHousehold();
+        void session.clearHouseholdData();
       }),
     [session],
   );

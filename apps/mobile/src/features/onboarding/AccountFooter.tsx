@@ -6,7 +6,7 @@ import { useSession } from "../../session/context";
 import { useAccount } from "../auth/useAccount";
 import { DeleteAccountDialog } from "../settings/exitDialogs";
 
-/** The ways out for a user who has no household, and so no Settings. */
+/** Sign-out and account deletion for a user who has no household, and so no Settings. */
 export function AccountFooter() {
   const email = useAccount().data?.email;
   const signOut = useMutation({ mutationFn: useSession().signOut });

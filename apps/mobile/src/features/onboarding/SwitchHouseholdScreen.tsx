@@ -6,7 +6,7 @@ import { JoinScreen } from "./JoinScreen";
 
 const PREFACE = "You can be in only one household at a time. Your invite stays valid.";
 
-/** Join, for someone who must first get out of their current household. */
+/** Join, for someone who must first leave their current household. */
 export function SwitchHouseholdScreen() {
   const { household, member, isOwner } = useHousehold();
   const [isExitOffered, setIsExitOffered] = useState(false);

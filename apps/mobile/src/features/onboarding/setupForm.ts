@@ -2,7 +2,7 @@ import type { NewHousehold } from "@bookbag/api";
 import { v4 as createId } from "uuid";
 import { z } from "zod";
 
-import { optionalText } from "../../forms/schemas";
+import { createOptionalTextSchema } from "../../forms/schemas";
 import {
   childSchema,
   createChildValues,
@@ -18,7 +18,7 @@ export function getDefaultHouseholdName(displayName: string): string {
 export const setupSchema = z
   .object({
     displayName: displayNameSchema,
-    name: optionalText(MAX_HOUSEHOLD_NAME_LENGTH),
+    name: createOptionalTextSchema(MAX_HOUSEHOLD_NAME_LENGTH),
     // `draftId` lets a child refer to a school that is not saved yet.
     schools: z.array(schoolSchema.extend({ draftId: z.string() })),
     children: z.array(childSchema),

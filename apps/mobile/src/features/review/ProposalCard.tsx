@@ -23,7 +23,7 @@ export function ProposalCard({ item, proposal }: { item: PlanItem; proposal: Pro
   const name = target?.title ?? item.title;
   const formatWhen = (datedItem: PlanItem) => formatSchedule(getSchedule(datedItem, timeZone), today, "short");
 
-  function accept() {
+  function acceptProposal() {
     haptics.playSuccess();
     updateItems([{ item, changes: { isConfirmed: true } }]);
     showToast({
@@ -48,7 +48,7 @@ export function ProposalCard({ item, proposal }: { item: PlanItem; proposal: Pro
       acceptLabel={isMove ? "Move it" : "Cancel it"}
       onDiscard={() => updateWithUndo([{ item, changes: { isDeleted: true } }], `Kept “${name}” as it was`)}
       onEdit={isMove ? () => navigation.navigate("ItemEditor", { itemId: item.id }) : undefined}
-      onAccept={accept}
+      onAccept={acceptProposal}
     >
       <Inline canWrap>
         {target && (

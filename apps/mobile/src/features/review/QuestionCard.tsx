@@ -52,7 +52,7 @@ export function QuestionCard({ item, seriesItems }: ReviewEntry) {
     };
   }
 
-  function accept() {
+  function acceptItems() {
     haptics.playSuccess();
     const updates = seriesItems.map((target) => ({ item: target, changes: getAnswer(target) }));
     updateWithUndo(updates, `Accepted ${formatItemsName(seriesItems)}`);
@@ -66,7 +66,7 @@ export function QuestionCard({ item, seriesItems }: ReviewEntry) {
       canAccept={!needsChild || childIds.length > 0}
       onDiscard={() => deleteItems(seriesItems, "Discarded")}
       onEdit={() => navigation.navigate("ItemEditor", { itemId: item.id })}
-      onAccept={accept}
+      onAccept={acceptItems}
     >
       {!hasDayChoice && (
         <Inline>

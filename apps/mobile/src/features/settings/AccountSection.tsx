@@ -13,7 +13,7 @@ export function AccountSection() {
     null,
   );
   const isSoleMember = household.members.length === 1;
-  const close = () => setDialog(null);
+  const closeDialog = () => setDialog(null);
 
   return (
     <Section
@@ -42,16 +42,16 @@ export function AccountSection() {
           onPress={() => setDialog(isOwner && !isSoleMember ? "handOver" : "deleteAccount")}
         />
       </List>
-      {dialog === "signOut" && <SignOutDialog onClose={close} />}
-      {dialog === "leave" && <LeaveDialog onClose={close} />}
-      {dialog === "handOver" && <HandOverDialog onClose={close} />}
-      {dialog === "deleteHousehold" && <DeleteHouseholdDialog onClose={close} />}
+      {dialog === "signOut" && <SignOutDialog onClose={closeDialog} />}
+      {dialog === "leave" && <LeaveDialog onClose={closeDialog} />}
+      {dialog === "handOver" && <HandOverDialog onClose={closeDialog} />}
+      {dialog === "deleteHousehold" && <DeleteHouseholdDialog onClose={closeDialog} />}
       {dialog === "deleteAccount" && (
         <DeleteAccountDialog
           preface={
             isSoleMember ? `You’re the only adult in ${household.name}, so its plan and letters go too.` : undefined
           }
-          onClose={close}
+          onClose={closeDialog}
         />
       )}
     </Section>

@@ -78,7 +78,7 @@ export function ChoiceSetting<Value extends string>({
   const { mutate, isPending, variables } = useHouseholdMutation(save, showError);
   const shownValue = isPending ? variables : value;
 
-  function choose(chosenValue: Value): void {
+  function selectValue(chosenValue: Value): void {
     setIsOpen(false);
     if (chosenValue !== value) mutate(chosenValue);
   }
@@ -93,7 +93,7 @@ export function ChoiceSetting<Value extends string>({
         onPress={isEditable ? () => setIsOpen(true) : undefined}
       />
       <Sheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
-        <OptionList options={options} selectedValue={shownValue} onSelect={choose} />
+        <OptionList options={options} selectedValue={shownValue} onSelect={selectValue} />
       </Sheet>
     </>
   );

@@ -1,4 +1,4 @@
-/** The confirmations for each way out of a household or an account. Each is open while it is mounted. */
+/** The confirmations for signing out, and for leaving or deleting a household or an account. Each is open while it is mounted. */
 import { ConfirmDialog, showToast } from "@bookbag/ui";
 import { useNavigation } from "@react-navigation/native";
 
@@ -35,7 +35,7 @@ export function SignOutDialog({ onClose }: ExitDialogProps) {
 }
 
 export function LeaveDialog({ preface, onClose }: ExitDialogProps) {
-  const { api, forgetHousehold } = useSession();
+  const { api, clearHouseholdData } = useSession();
   const { household } = useHousehold();
   return (
     <ActionDialog
@@ -45,14 +45,14 @@ export function LeaveDialog({ preface, onClose }: ExitDialogProps) {
         "You’ll lose its plan, letters and reminders, and need a new invite to come back.",
       )}
       confirmLabel="Leave"
-      action={() => api.leaveHousehold().then(forgetHousehold)}
+      action={() => api.leaveHousehold().then(clearHouseholdData)}
       onClose={onClose}
     />
   );
 }
 
 export function DeleteHouseholdDialog({ preface, onClose }: ExitDialogProps) {
-  const { api, forgetHousehold } = useSession();
+  const { api, clearHouseholdData } = useSession();
   const { household } = useHousehold();
   return (
     <ActionDialog
@@ -63,7 +63,7 @@ export function DeleteHouseholdDialog({ preface, onClose }: ExitDialogProps) {
         household.subscriptionPlan !== null && "Cancel your subscription in your phone’s settings too.",
       )}
       confirmLabel="Delete everything"
-      action={() => api.deleteHousehold().then(forgetHousehold)}
+      action={() => api.deleteHousehold().then(clearHouseholdData)}
       onClose={onClose}
     />
   );
@@ -89,7 +89,7 @@ export function DeleteAccountDialog({ preface, onClose }: ExitDialogProps) {
   );
 }
 
-/** For an owner who cannot go while others remain. */
+/** For an owner, who must transfer ownership before leaving other members. */
 export function HandOverDialog({ preface, onClose }: ExitDialogProps) {
   const navigation = useNavigation();
   const { household } = useHousehold();

@@ -8,7 +8,7 @@ import { usePlan } from "../../sync";
 import { deleteCachedSource, ensureFileCached, readCachedSource, writeCachedSource } from "./sourceCache";
 import { sourceKeys } from "./sourceKeys";
 
-/** Sources leave memory soon after their screen closes. Their lasting copies are files. */
+/** Evicted from memory a minute after the screen closes. The persistent copy is a file. */
 const fileBackedOptions = { gcTime: 60_000, meta: { persist: false } };
 
 /** The data is null when the source has been deleted. */

@@ -47,7 +47,7 @@ function toEntries(section: AgendaSection): Entry[] {
   return [{ kind: "heading", key: section.key, section }, ...rows];
 }
 
-const MemoisedHeading = memo(AgendaHeading);
+const MemoizedHeading = memo(AgendaHeading);
 
 export function AgendaList({ sections, today, header, scrollTarget, onTopDayChange, onRefresh }: AgendaListProps) {
   const list = useRef<VirtualListRef<Entry>>(null);
@@ -75,7 +75,7 @@ export function AgendaList({ sections, today, header, scrollTarget, onTopDayChan
       getItemType={({ kind }) => kind}
       renderItem={({ item: entry }) =>
         entry.kind === "heading" ? (
-          <MemoisedHeading {...getHeading(entry.section, today)} />
+          <MemoizedHeading {...getHeading(entry.section, today)} />
         ) : (
           <ListSegment isFirst={entry.isFirst} isLast={entry.isLast}>
             <PlanItemRow item={entry.item} day={entry.section.day} />

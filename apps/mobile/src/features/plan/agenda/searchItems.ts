@@ -3,7 +3,7 @@ import type { Household, PlanItem } from "@bookbag/api";
 import { getItemChildren } from "../item/itemDetails";
 
 /** Ignores case, accents and apostrophes, so "parents evening" finds "Parents’ evening". */
-function normalise(text: string): string {
+function normalizeText(text: string): string {
   return text
     .normalize("NFD")
     .replace(/[\u0300-\u036f'‘’]/g, "")
@@ -12,7 +12,7 @@ function normalise(text: string): string {
 
 /** The items that contain every word of `searchText`. */
 export function searchItems(items: readonly PlanItem[], searchText: string, household: Household): readonly PlanItem[] {
-  const words = normalise(searchText)
+  const words = normalizeText(searchText)
     .split(/[\s-]+/)
     .filter(Boolean);
   if (words.length === 0) return items;
@@ -20,7 +20,7 @@ export function searchItems(items: readonly PlanItem[], searchText: string, hous
   return items.filter((item) => {
     const schoolName = household.schools.find(({ id }) => id === item.schoolId)?.name;
     const childNames = getItemChildren(item, household).map(({ firstName }) => firstName);
-    const text = normalise([item.title, item.notes, item.location, schoolName, ...childNames].join(" "));
+    const text = normalizeText([item.title, item.notes, item.location, schoolName, ...childNames].join(" "));
     return words.every((word) => text.includes(word));
   });
 }

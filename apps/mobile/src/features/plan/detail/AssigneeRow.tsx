@@ -17,7 +17,7 @@ export function AssigneeRow({ item }: { item: PlanItem }) {
   }));
   const assignee = memberOptions.find(({ value }) => value === item.assigneeId);
 
-  function assign(assigneeId: string | null) {
+  function setAssignee(assigneeId: string | null) {
     setIsOpen(false);
     updateItems([{ item, changes: { assigneeId } }]);
   }
@@ -30,13 +30,13 @@ export function AssigneeRow({ item }: { item: PlanItem }) {
         value={assignee?.label ?? "I’ll do it"}
         tone={assignee ? "default" : "primary"}
         isDisabled={isReadOnly}
-        onPress={() => (assignee ? setIsOpen(true) : assign(memberId))}
+        onPress={() => (assignee ? setIsOpen(true) : setAssignee(memberId))}
       />
       <Sheet isOpen={isOpen} title="Who’s doing it?" onClose={() => setIsOpen(false)}>
         <OptionList
           options={[...memberOptions, { value: null, label: "Nobody yet" }]}
           selectedValue={item.assigneeId}
-          onSelect={assign}
+          onSelect={setAssignee}
         />
       </Sheet>
     </>

@@ -13,8 +13,10 @@ export function ItemFooter({ item }: { item: PlanItem }) {
   const { toggleDone, updateWithUndo } = useItemActions();
 
   if (item.isCancelled) {
-    const restore = () => updateWithUndo([{ item, changes: { isCancelled: false } }], `“${item.title}” is back on`);
-    return <Button icon="undo" label="It’s back on" variant="secondary" isDisabled={isDisabled} onPress={restore} />;
+    const restoreItem = () => updateWithUndo([{ item, changes: { isCancelled: false } }], `“${item.title}” is back on`);
+    return (
+      <Button icon="undo" label="It’s back on" variant="secondary" isDisabled={isDisabled} onPress={restoreItem} />
+    );
   }
   if (!isInAgenda(item)) {
     return (
@@ -22,8 +24,8 @@ export function ItemFooter({ item }: { item: PlanItem }) {
     );
   }
   if (isAwaitingReview(item)) {
-    const confirm = () => updateWithUndo([{ item, changes: { isConfirmed: true } }], `Confirmed “${item.title}”`);
-    return <Button icon="check" label="Confirm" isDisabled={isDisabled} onPress={confirm} />;
+    const confirmItem = () => updateWithUndo([{ item, changes: { isConfirmed: true } }], `Confirmed “${item.title}”`);
+    return <Button icon="check" label="Confirm" isDisabled={isDisabled} onPress={confirmItem} />;
   }
   return (
     <Button

@@ -14,7 +14,7 @@ export function ReminderRow({ item }: { item: PlanItem }) {
   // An event that needs no preparation has no `dueAt`, and reminds only a member who asks.
   const offsets = item.reminderOffsetDays ?? (item.dueAt ? member.reminderOffsetDays : []);
 
-  function save(reminderOffsetDays: number[] | null) {
+  function saveOffsets(reminderOffsetDays: number[] | null) {
     setIsOpen(false);
     updateItems([{ item, changes: { reminderOffsetDays } }]);
   }
@@ -32,8 +32,8 @@ export function ReminderRow({ item }: { item: PlanItem }) {
         <ReminderOffsetsSheet
           initialOffsets={offsets}
           message="Just for you, and just for this item."
-          onSave={save}
-          onReset={item.reminderOffsetDays && item.dueAt ? () => save(null) : undefined}
+          onSave={saveOffsets}
+          onReset={item.reminderOffsetDays && item.dueAt ? () => saveOffsets(null) : undefined}
           onClose={() => setIsOpen(false)}
         />
       )}

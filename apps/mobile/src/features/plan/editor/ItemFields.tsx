@@ -20,10 +20,10 @@ export function ItemFields({ form, isNew }: { form: UseFormReturn<ItemFormValues
     { value: null, label: "No school" },
   ];
 
-  function suggestSchool(childIds: string[]) {
+  function inferSchool(childIds: string[]) {
     const schoolId = getSharedSchoolId(childIds, household);
-    const isOpenToSuggestion = !form.formState.defaultValues?.schoolId && !form.getFieldState("schoolId").isDirty;
-    if (isOpenToSuggestion) form.setValue("schoolId", schoolId);
+    const canInferSchool = !form.formState.defaultValues?.schoolId && !form.getFieldState("schoolId").isDirty;
+    if (canInferSchool) form.setValue("schoolId", schoolId);
   }
 
   return (
@@ -63,7 +63,7 @@ export function ItemFields({ form, isNew }: { form: UseFormReturn<ItemFormValues
               childIds={field.value}
               onChange={(childIds) => {
                 field.onChange(childIds);
-                suggestSchool(childIds);
+                inferSchool(childIds);
               }}
             />
           </Field>

@@ -127,11 +127,11 @@ export function toSiblingChanges(
 ): ItemChanges {
   const siblingDay = getSchedule(sibling, timeZone)?.firstDay;
   const dayCount = siblingDay && initial.firstDay ? countDaysBetween(initial.firstDay, siblingDay) : 0;
-  const shift = (day: LocalDate | null) => day && addLocalDays(day, dayCount);
+  const shiftDay = (day: LocalDate | null) => day && addLocalDays(day, dayCount);
   const shiftValues = (source: ItemFormValues) => ({
     ...source,
-    firstDay: shift(source.firstDay),
-    lastDay: shift(source.lastDay),
+    firstDay: shiftDay(source.firstDay),
+    lastDay: shiftDay(source.lastDay),
   });
   return toChanges(shiftValues(initial), shiftValues(values), timeZone);
 }

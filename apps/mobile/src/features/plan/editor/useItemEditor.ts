@@ -55,7 +55,7 @@ export function useItemEditor({ item, sourceId, date, childId }: ItemEditorOptio
     setIsSaved(true);
   }
 
-  function save(values: ItemFormValues) {
+  function saveForm(values: ItemFormValues) {
     if (!item) {
       createItem({ ...toNewItem(values, timeZone), sourceId });
       showToast({ message: `Added “${values.title}”` });
@@ -71,7 +71,7 @@ export function useItemEditor({ item, sourceId, date, childId }: ItemEditorOptio
   return {
     form,
     isSaved,
-    submit: form.handleSubmit(save, () =>
+    submit: form.handleSubmit(saveForm, () =>
       showToast({ message: "Not saved yet. Check the marked fields.", isError: true }),
     ),
     seriesSheet: {

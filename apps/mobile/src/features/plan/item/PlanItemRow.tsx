@@ -36,10 +36,10 @@ export const PlanItemRow = memo(function PlanItemRow({ item, day }: PlanItemRowP
   const names = formatList(itemChildren.map(({ firstName }) => firstName));
   const spokenParts = [item.title, ITEM_TYPE_LABELS[item.type], startTime, names, ...details.map(({ text }) => text)];
 
-  const toggle = () => toggleDone(item);
+  const toggleItem = () => toggleDone(item);
   const doneAction = item.isDone
-    ? ({ label: "Not done", icon: "undo", onTrigger: toggle } as const)
-    : ({ label: "Done", icon: "check", onTrigger: toggle } as const);
+    ? ({ label: "Not done", icon: "undo", onTrigger: toggleItem } as const)
+    : ({ label: "Done", icon: "check", onTrigger: toggleItem } as const);
 
   return (
     <AgendaRow
@@ -52,7 +52,9 @@ export const PlanItemRow = memo(function PlanItemRow({ item, day }: PlanItemRowP
       startTime={startTime}
       endTime={endTime}
       checkbox={
-        hasCheckbox ? { label: item.title, isChecked: item.isDone, isDisabled: isReadOnly, onPress: toggle } : undefined
+        hasCheckbox
+          ? { label: item.title, isChecked: item.isDone, isDisabled: isReadOnly, onPress: toggleItem }
+          : undefined
       }
       leadingAction={hasCheckbox && !isReadOnly ? doneAction : undefined}
       trailingAction={

@@ -12,7 +12,7 @@ export interface SeriesSheetProps {
 
 export function SeriesSheet({ isOpen, verb, seriesItems, onChoose, onClose }: SeriesSheetProps) {
   const tone = verb === "Delete" ? "danger" : "primary";
-  function choose(items: readonly PlanItem[]) {
+  function selectItems(items: readonly PlanItem[]) {
     onClose();
     onChoose(items);
   }
@@ -23,13 +23,13 @@ export function SeriesSheet({ isOpen, verb, seriesItems, onChoose, onClose }: Se
           icon="event"
           tone={tone}
           title={`${verb} just this one`}
-          onPress={() => choose(seriesItems.slice(0, 1))}
+          onPress={() => selectItems(seriesItems.slice(0, 1))}
         />
         <ListRow
           icon="repeat"
           tone={tone}
           title={`${verb} all ${seriesItems.length}`}
-          onPress={() => choose(seriesItems)}
+          onPress={() => selectItems(seriesItems)}
         />
       </List>
     </Sheet>

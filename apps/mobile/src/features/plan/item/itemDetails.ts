@@ -30,11 +30,13 @@ export function getItemColour(item: PlanItem, household: Household): string | un
 
 /** "Oakfield" for "Oakfield Primary School", unless another of the household's schools shortens to the same. */
 export function getSchoolLabel(schoolId: string | null, { schools }: Household): string | undefined {
-  const shorten = (name: string) => name.replace(SCHOOL_SUFFIX, "");
+  const removeSuffix = (name: string) => name.replace(SCHOOL_SUFFIX, "");
   const name = schools.find(({ id }) => id === schoolId)?.name;
   if (!name) return undefined;
-  const isUnique = schools.every((school) => school.id === schoolId || shorten(school.name) !== shorten(name));
-  return isUnique ? shorten(name) : name;
+  const isUnique = schools.every(
+    (school) => school.id === schoolId || removeSuffix(school.name) !== removeSuffix(name),
+  );
+  return isUnique ? removeSuffix(name) : name;
 }
 
 function getMemberName(memberId: string | null, household: Household): string | undefined {

@@ -10,7 +10,7 @@ function getPreviousValues({ item, changes }: ItemUpdate): ItemChanges {
   return Object.fromEntries(fields.map((field) => [field, item[field]]));
 }
 
-/** Edits that answer with a toast and its Undo. */
+/** Edits that show a toast with an Undo action. */
 export function useItemActions() {
   const { haptics } = useServices();
   const { updateItems } = usePlanEdits();
