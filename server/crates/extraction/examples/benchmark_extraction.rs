@@ -38,7 +38,7 @@ fn main() -> anyhow::Result<()> {
     Ok(())
 }
 
-/// Returns the mean time per letter in the fastest pass, with each body repeated `length_factor` times.
+/// Returns the mean time per letter in the median pass, with each body repeated `length_factor` times.
 fn measure_microseconds(cases: &[Case], length_factor: usize) -> f64 {
     let prepare = |case: &Case| {
         let mut body = strip_forward_headers(&case.body_text);
@@ -61,11 +61,6 @@ fn measure_microseconds(cases: &[Case], length_factor: usize) -> f64 {
     while durations.iter().sum::<Duration>() < MEASURING_TIME {
         durations.push(run_pass());
     }
-    durations
-        .into_iter()
-        .min()
-        .unwrap_or_default()
-        .as_secs_f64()
-        * 1e6
-        / cases.len() as f64
+    durations.sort();
+    durations[durations.len() / 2].as_secs_f64() * 1e6 / cases.len() as f64
 }
