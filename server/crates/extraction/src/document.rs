@@ -5,7 +5,7 @@ use std::ops::Range;
 
 use chrono::NaiveDate;
 
-use crate::audience::{Roster, find_school};
+use crate::audience::{ChildSet, Roster, find_school};
 use crate::calendar::{ResolvedDate, resolve_dates};
 use crate::entity::fold_entities;
 use crate::lexer::tokenize;
@@ -67,6 +67,14 @@ impl<'a> Document<'a> {
             today,
             kind: letter.kind,
         }
+    }
+
+    /// The children at the letter's school, or all of them where it is unknown.
+    pub fn get_pupils(&self) -> ChildSet {
+        self.school
+            .map_or(self.roster.get_all_children(), |school| {
+                self.roster.schools[school].children
+            })
     }
 
     pub fn get_words(&self, sentence: usize) -> &[Token] {

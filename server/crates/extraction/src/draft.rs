@@ -74,12 +74,6 @@ impl Draft {
 
     /// Returns the name, with a short group before it where it is one common word: "Year 3 trip".
     pub fn qualify_name(&self, document: &Document) -> Name {
-        self.prefix_group(document)
-            .unwrap_or_else(|| self.name.clone())
-    }
-
-    /// Returns what `qualify_name` does where that is longer than the name.
-    pub fn prefix_group(&self, document: &Document) -> Option<Name> {
         let is_common_word = || {
             self.name.word_count() == 1
                 && self.name.tags.intersects(Tag::ANY_EVENT)
@@ -89,11 +83,14 @@ impl Draft {
             self.item_type == ItemType::Event
                 && is_common_word()
                 && span.len() <= MAX_TITLE_GROUP_LENGTH
-        })?;
+        });
+        let Some(label) = label else {
+            return self.name.clone();
+        };
         let mut name = Name::default();
         name.push_text(&document.get_line(label));
         name.push_name(&self.name);
-        Some(name)
+        name
     }
 
     pub fn is_cancelled(&self) -> bool {

@@ -7,7 +7,7 @@ use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 /// The lowest `confidence` at which an item with a matched child starts as confirmed.
-const CONFIRMATION_THRESHOLD: f32 = 0.8;
+pub(crate) const CONFIRMATION_THRESHOLD: f32 = 0.8;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
 pub enum LetterKind {
@@ -31,7 +31,7 @@ pub struct Letter<'a> {
     pub original_date: Option<NaiveDate>,
 }
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash)]
 pub enum ItemType {
     Event,
     Deadline,

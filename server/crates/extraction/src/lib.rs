@@ -6,7 +6,6 @@ mod audience;
 mod calendar;
 mod change;
 mod classify;
-mod confidence;
 mod deadline;
 mod detail;
 mod document;
@@ -21,6 +20,8 @@ mod merge;
 mod pipeline;
 mod preparation;
 mod purpose;
+mod review;
+mod scoring;
 mod search;
 mod segment;
 mod series;
@@ -34,8 +35,9 @@ pub use household::{Child, Household, School};
 pub use item::{
     Change, ExtractedItem, ItemType, Letter, LetterKind, Recurrence, Review, ReviewReason,
 };
-pub use pipeline::{extract_items, identify_school};
+pub use pipeline::{describe_items, extract_items, identify_school};
 pub use preparation::{is_closure, needs_preparation};
+pub use scoring::{Feature, ItemFeature, ItemFeatures, Weights};
 pub use search::{
     DateRange, Spanned, TimeRange, find_amounts, find_dates, find_times, split_sentences,
 };

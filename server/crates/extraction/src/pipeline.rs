@@ -7,13 +7,14 @@ use uuid::Uuid;
 use crate::audience::{AudienceReader, Subject};
 use crate::change::{find_undated_cancellations, link_moves};
 use crate::classify::{Reading, classify_mentions};
-use crate::confidence::score_draft;
 use crate::deadline::draft_deadline;
 use crate::document::Document;
 use crate::draft::Draft;
 use crate::event::draft_events;
 use crate::mention::find_mentions;
 use crate::merge::merge_drafts;
+use crate::review::review_draft;
+use crate::scoring::{ItemFeatures, Score, Scorer, Weights};
 use crate::todo::{draft_fallback, draft_todos};
 use crate::vocabulary::Tag;
 use crate::{ExtractedItem, Household, ItemType, Letter};
@@ -21,47 +22,28 @@ use crate::{ExtractedItem, Household, ItemType, Letter};
 /// Returns the events, deadlines and to-dos of `letter`, in the order of its text.
 pub fn extract_items(letter: &Letter, household: &Household) -> Vec<ExtractedItem> {
     let document = Document::parse(letter, household);
-    let audience = AudienceReader::new(&document);
-    let mentions = classify_mentions(&document, find_mentions(&document));
+    let drafts = draft_items(&document);
+    let mut scorer = Scorer::new(&document, Weights::get_trained(), &drafts);
+    let finish = |draft| finish_item(&document, draft, scorer.score(draft));
+    drafts.iter().map(finish).collect()
+}
 
-    let events = merge_drafts(&document, draft_events(&document, &audience, &mentions));
-    let deadline_mentions = mentions
-        .iter()
-        .filter(|(_, reading)| *reading == Reading::Deadline);
-    let deadlines = deadline_mentions
-        .filter_map(|(mention, _)| draft_deadline(&document, &audience, mention, &events));
-    let mut deadlines: Vec<_> = deadlines.collect();
-    link_moves(&mut deadlines);
-    let deadlines = merge_drafts(&document, deadlines);
-    let todos = merge_drafts(
-        &document,
-        draft_todos(&document, &audience, &events, &deadlines),
-    );
-    let cancellations = find_undated_cancellations(&document, &events, |sentence| {
-        let subject = Subject::from_clause(sentence, document.sentences[sentence].tokens.clone());
-        audience
-            .read_own(&subject)
-            .unwrap_or_else(|| audience.read_context(&subject))
-    });
-
-    let mut drafts = events;
-    drafts.extend(deadlines);
-    drafts.extend(todos);
-    drafts.extend(merge_drafts(&document, cancellations));
-    drafts.retain(|draft| {
-        draft.is_cancelled()
-            || draft
-                .date
-                .is_none_or(|date| date.get_last_day() >= document.today)
-    });
-    if drafts.is_empty() {
-        drafts.extend(draft_fallback(&document, &audience));
-    }
-    drafts.sort_by_key(|draft| draft.clause.start);
-    drafts
-        .into_iter()
-        .map(|draft| finish_item(&document, draft))
-        .collect()
+/// Returns what `extract_items` would with `weights`, and the features of each item. For training.
+pub fn describe_items(
+    letter: &Letter,
+    household: &Household,
+    weights: &Weights,
+) -> Vec<(ExtractedItem, ItemFeatures)> {
+    let document = Document::parse(letter, household);
+    let drafts = draft_items(&document);
+    let mut scorer = Scorer::new(&document, weights, &drafts);
+    let describe = |draft| {
+        (
+            finish_item(&document, draft, scorer.score(draft)),
+            scorer.describe(draft),
+        )
+    };
+    drafts.iter().map(describe).collect()
 }
 
 /// Returns the school that sent `letter`, where the letter or the household singles one out.
@@ -71,8 +53,49 @@ pub fn identify_school(letter: &Letter, household: &Household) -> Option<Uuid> {
         .map(|index| household.schools[index].id)
 }
 
-fn finish_item(document: &Document, draft: Draft) -> ExtractedItem {
-    let (confidence, review) = score_draft(document, &draft);
+fn draft_items(document: &Document) -> Vec<Draft> {
+    let audience = AudienceReader::new(document);
+    let mentions = classify_mentions(document, find_mentions(document));
+
+    let events = merge_drafts(document, draft_events(document, &audience, &mentions));
+    let deadline_mentions = mentions
+        .iter()
+        .filter(|(_, reading)| *reading == Reading::Deadline);
+    let deadlines = deadline_mentions
+        .filter_map(|(mention, _)| draft_deadline(document, &audience, mention, &events));
+    let mut deadlines: Vec<_> = deadlines.collect();
+    link_moves(&mut deadlines);
+    let deadlines = merge_drafts(document, deadlines);
+    let todos = merge_drafts(
+        document,
+        draft_todos(document, &audience, &events, &deadlines),
+    );
+    let cancellations = find_undated_cancellations(document, &events, |sentence| {
+        let subject = Subject::from_clause(sentence, document.sentences[sentence].tokens.clone());
+        audience
+            .read_own(&subject)
+            .unwrap_or_else(|| audience.read_context(&subject))
+    });
+
+    let mut drafts = events;
+    drafts.extend(deadlines);
+    drafts.extend(todos);
+    drafts.extend(merge_drafts(document, cancellations));
+    drafts.retain(|draft| {
+        draft.is_cancelled()
+            || draft
+                .date
+                .is_none_or(|date| date.get_last_day() >= document.today)
+    });
+    if drafts.is_empty() {
+        drafts.extend(draft_fallback(document, &audience));
+    }
+    drafts.sort_by_key(|draft| draft.clause.start);
+    drafts
+}
+
+fn finish_item(document: &Document, draft: &Draft, score: Score) -> ExtractedItem {
+    let (confidence, review) = review_draft(document, draft, score.confidence);
     let roster = &document.roster;
     let letter_school = document.school.map(|index| roster.schools[index].school.id);
     ExtractedItem {
@@ -91,16 +114,13 @@ fn finish_item(document: &Document, draft: Draft) -> ExtractedItem {
         school_id: letter_school.or_else(|| roster.find_shared_school(draft.addressees.children)),
         amount_pence: draft.amount_pence,
         confidence,
-        evidence: document.get_body_span(find_evidence(document, &draft)),
+        evidence: document.get_body_span(find_evidence(document, draft)),
         review,
         change: draft.change,
         recurrence: draft.recurrence,
-        title: draft
-            .prefix_group(document)
-            .unwrap_or(draft.name)
-            .into_title(),
-        location: draft.location,
-        notes: draft.notes,
+        title: score.title,
+        location: draft.location.clone(),
+        notes: draft.notes.clone(),
     }
 }
 

@@ -58,6 +58,10 @@ define_bit_set! {
 }
 
 impl ChildSet {
+    pub fn count(self) -> u32 {
+        self.0.count_ones()
+    }
+
     pub fn from_index(index: usize) -> Self {
         Self(if index < 32 { 1 << index } else { 0 })
     }

@@ -51,9 +51,9 @@ pub fn read_doubt(
     let is_qualified_later = passage.iter().take(2).any(|&index| {
         let words = document.get_words(index);
         document.sentences[index].has(Tag::TENTATIVE)
-            && words
-                .iter()
-                .any(|token| token.is_any(&["date", "this", "tbc", "provisional", "confirm"]))
+            && words.iter().any(|token| {
+                token.is_any(&["date", "this", "tbc", "provisional", "confirm", "whether"])
+            })
             && document.share_paragraph(index, mention.sentence)
     });
     let is_under_tentative_heading = document.sentences[mention.sentence]

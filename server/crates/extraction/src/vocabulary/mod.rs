@@ -12,7 +12,7 @@ use std::sync::LazyLock;
 use rustc_hash::FxHashMap;
 use smallvec::SmallVec;
 
-pub use tag::Tag;
+pub use tag::{Tag, TagName};
 
 const TABLES: [&str; 7] = [
     include_str!("../../vocabulary/grammar.txt"),

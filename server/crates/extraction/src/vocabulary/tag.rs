@@ -2,17 +2,23 @@
 
 use std::ops::{BitAnd, BitOr, BitOrAssign};
 
+use serde::{Deserialize, Serialize};
+
 /// A set of up to 192 tags. A test against a constant reads only the 64-bit words that hold its tags.
 #[derive(Debug, Clone, Copy, Default, PartialEq, Eq)]
 pub struct Tag([u64; 3]);
 
 macro_rules! define_tags {
     ($($name:ident)*) => {
+        /// One tag. Its discriminant is the index of its bit.
         #[allow(non_camel_case_types, clippy::upper_case_acronyms)]
-        enum BitIndex { $($name),* }
+        #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
+        pub enum TagName { $($name),* }
+
+        const TAG_NAMES: &[TagName] = &[$(TagName::$name),*];
 
         impl Tag {
-            $(pub const $name: Tag = Tag::from_bit_index(BitIndex::$name as usize);)*
+            $(pub const $name: Tag = Tag::from_bit_index(TagName::$name as usize);)*
 
             pub fn from_name(name: &str) -> Option<Tag> {
                 match name {
@@ -116,6 +122,15 @@ impl Tag {
     #[inline]
     pub fn contains(self, other: Tag) -> bool {
         other.subtract(self).is_empty()
+    }
+
+    pub fn list_names(mut self) -> impl Iterator<Item = TagName> {
+        std::iter::from_fn(move || {
+            let word_index = self.0.iter().position(|word| *word != 0)?;
+            let bit_index = self.0[word_index].trailing_zeros() as usize;
+            self.0[word_index] &= !(1 << bit_index);
+            Some(TAG_NAMES[word_index * 64 + bit_index])
+        })
     }
 
     pub fn remove(&mut self, other: Tag) {

@@ -4,7 +4,7 @@ use std::path::Path;
 
 use anyhow::Context;
 use bookbag_extraction::{
-    Change, Child, Household, ItemType, Letter, LetterKind, School, extract_items,
+    Change, Child, ExtractedItem, Household, ItemType, Letter, LetterKind, School, extract_items,
 };
 use bookbag_mail_reader::{ForwardedText, strip_forward_headers};
 use chrono::{DateTime, NaiveDate, Utc};
@@ -114,7 +114,11 @@ impl Case {
     pub fn predict_items(&self) -> Vec<Prediction> {
         let body = strip_forward_headers(&self.body_text);
         let items = extract_items(&self.build_letter(&body), &self.build_household());
-        let predictions = items.into_iter().map(|item| Prediction {
+        items.iter().map(|item| self.to_prediction(item)).collect()
+    }
+
+    pub fn to_prediction(&self, item: &ExtractedItem) -> Prediction {
+        Prediction {
             item_type: match item.item_type {
                 ItemType::Event => "event",
                 ItemType::Deadline => "deadline",
@@ -135,8 +139,7 @@ impl Case {
                 .map(|child| child.id.clone())
                 .collect(),
             amount_pence: item.amount_pence,
-            title: item.title,
-        });
-        predictions.collect()
+            title: item.title.clone(),
+        }
     }
 }

@@ -1,0 +1,174 @@
+//! Fits the weights of the scorer to labelled letters, and prints the content of `weights.jsonl`.
+//!
+//! CALIBRATION holds letters that no rule was written for, on which the rules err as often as on new
+//! ones, so they set the level of the confidence. The rules err less on the letters of the OTHER files,
+//! which `ItemFeature::KnownLetter` accounts for.
+
+#[expect(
+    dead_code,
+    reason = "training describes items and does not predict them"
+)]
+#[path = "../../tests/extraction/case.rs"]
+mod case;
+#[path = "../../tests/extraction/label.rs"]
+mod label;
+mod regression;
+
+use std::io::Write;
+use std::path::{Path, PathBuf};
+
+use anyhow::Context;
+use bookbag_extraction::{
+    Change, ExtractedItem, Feature, ItemFeature, ItemFeatures, ReviewReason, Weights,
+    describe_items,
+};
+use bookbag_mail_reader::strip_forward_headers;
+
+use case::{Case, read_lines};
+use label::{Labels, take_match};
+use regression::{Example, fit_weights};
+
+const FOLD_COUNT: usize = 5;
+const KEYWORD_PENALTY: f32 = 2.0;
+const KEYWORD_PASS_COUNT: usize = 20;
+const CONFIDENCE_PASS_COUNT: usize = 300;
+/// The odds that an item is right are divided by this, so that a confidence of 0.8 is a cautious one.
+const ERROR_COST: f32 = 2.0;
+const MIN_STORED_WEIGHT: f32 = 0.03;
+
+type LabelledCase = (Case, Labels);
+
+fn main() -> anyhow::Result<()> {
+    let mut paths = std::env::args_os().skip(1).map(PathBuf::from);
+    let calibration_path = paths
+        .next()
+        .context("usage: train_weights CALIBRATION [OTHER...]")?;
+    let mut cases = read_labelled_cases(&calibration_path)?;
+    let calibration_count = cases.len();
+    for path in paths {
+        cases.extend(read_labelled_cases(&path)?);
+    }
+    let word_examples: Vec<_> = cases.iter().map(list_word_examples).collect();
+
+    // An item's features come from keyword weights that were fitted without its letter.
+    let mut item_examples = Vec::new();
+    for fold in 0..FOLD_COUNT {
+        let is_held_out = |index: usize| index % FOLD_COUNT == fold;
+        let weights = fit_keywords(&word_examples, |index| !is_held_out(index));
+        let weights = Weights::from_iter(weights);
+        for index in (0..cases.len()).filter(|&index| is_held_out(index)) {
+            for mut example in list_item_examples(&cases[index], &weights) {
+                if index >= calibration_count {
+                    example
+                        .features
+                        .push(Feature::Item(ItemFeature::KnownLetter));
+                }
+                item_examples.push(example);
+            }
+        }
+    }
+
+    let mut weights = fit_keywords(&word_examples, |_| true);
+    weights.extend(fit_confidence(&item_examples));
+    print_weights(weights)
+}
+
+fn read_labelled_cases(path: &Path) -> anyhow::Result<Vec<LabelledCase>> {
+    let cases: Vec<Case> = read_lines(path)?;
+    Ok(cases.into_iter().zip(read_lines(path)?).collect())
+}
+
+fn describe_live_items(case: &Case, weights: &Weights) -> Vec<(ExtractedItem, ItemFeatures)> {
+    let body = strip_forward_headers(&case.body_text);
+    let mut items = describe_items(&case.build_letter(&body), &case.build_household(), weights);
+    items.retain(|(item, _)| item.change != Some(Change::Cancelled));
+    items
+}
+
+/// A word is positive if it has a keyword of the item's label: the one that its title matches, or else any of its date.
+fn list_word_examples((case, labels): &LabelledCase) -> Vec<Example> {
+    let mut examples = Vec::new();
+    for (item, features) in describe_live_items(case, &Weights::default()) {
+        let same_date = labels
+            .expected_items
+            .iter()
+            .filter(|label| label.date == item.date);
+        let (matched, others): (Vec<_>, Vec<_>) =
+            same_date.partition(|label| label.has_keyword_in(&features.draft_title));
+        let item_labels = if matched.is_empty() { others } else { matched };
+        if item_labels.is_empty() {
+            continue;
+        }
+        examples.extend(features.words.into_iter().map(|(word, features)| Example {
+            features,
+            is_positive: item_labels.iter().any(|label| label.has_keyword_in(&word)),
+        }));
+    }
+    examples
+}
+
+fn fit_keywords(
+    examples: &[Vec<Example>],
+    is_included: impl Fn(usize) -> bool,
+) -> Vec<(Feature, f32)> {
+    let indexes = (0..examples.len()).filter(|&index| is_included(index));
+    let included: Vec<_> = indexes.flat_map(|index| &examples[index]).collect();
+    fit_weights(&included, KEYWORD_PASS_COUNT, |_| KEYWORD_PENALTY)
+}
+
+/// An item is positive if it may be confirmed. One that a rule sends to review is no example.
+fn list_item_examples((case, labels): &LabelledCase, weights: &Weights) -> Vec<Example> {
+    let mut unmatched: Vec<_> = labels.expected_items.iter().collect();
+    let mut examples = Vec::new();
+    for (item, features) in describe_live_items(case, weights) {
+        let prediction = case.to_prediction(&item);
+        let label = take_match(&mut unmatched, &prediction);
+        let is_positive = label.is_some_and(|label| label.allows_confirming(&prediction));
+        if item
+            .review
+            .is_none_or(|review| review.reason == ReviewReason::LowConfidence)
+        {
+            examples.push(Example {
+                features: features.item,
+                is_positive,
+            });
+        }
+    }
+    examples
+}
+
+fn fit_confidence(examples: &[Example]) -> Vec<(Feature, f32)> {
+    let examples: Vec<_> = examples.iter().collect();
+    let mut weights = fit_weights(&examples, CONFIDENCE_PASS_COUNT, get_confidence_penalty);
+    for (feature, weight) in &mut weights {
+        if *feature == Feature::Item(ItemFeature::Bias) {
+            *weight -= ERROR_COST.ln();
+        }
+    }
+    weights
+}
+
+/// Tags are many and each says little, so their weights are held nearer to 0.
+fn get_confidence_penalty(feature: &Feature) -> f32 {
+    use ItemFeature::{ClauseTag, NameTag};
+    match feature {
+        Feature::Item(ClauseTag(_) | NameTag(_)) => 50.0,
+        Feature::ItemOf(_, ClauseTag(_) | NameTag(_)) => 100.0,
+        Feature::ItemOf(..) => 12.0,
+        _ => 5.0,
+    }
+}
+
+fn print_weights(weights: Vec<(Feature, f32)>) -> anyhow::Result<()> {
+    let mut lines = Vec::new();
+    for (feature, weight) in weights {
+        if weight.abs() >= MIN_STORED_WEIGHT {
+            lines.push(format!(
+                "[{},{weight:.2}]",
+                serde_json::to_string(&feature)?
+            ));
+        }
+    }
+    lines.sort();
+    Ok(writeln!(std::io::stdout(), "{}", lines.join("\n"))?)
+}

@@ -1,0 +1,42 @@
+//! Says why a member should review a draft.
+
+use crate::document::Document;
+use crate::draft::{Draft, Support};
+use crate::item::CONFIRMATION_THRESHOLD;
+use crate::{Review, ReviewReason};
+
+/// The highest confidence of an item that has a reason for review.
+const DOUBTED_CONFIDENCE: f32 = 0.6;
+
+/// Returns the confidence of `draft`, and its review unless it can be confirmed. `estimate` is the scorer's confidence.
+pub fn review_draft(document: &Document, draft: &Draft, estimate: f32) -> (f32, Option<Review>) {
+    let has_no_child = draft.addressees.children.is_empty();
+    let audience_doubt = draft
+        .addressees
+        .doubt
+        .or(has_no_child.then_some(ReviewReason::OtherYearGroup));
+    let is_unsure = estimate < CONFIRMATION_THRESHOLD || draft.support == Support::Guess;
+    let reasons = [
+        audience_doubt.filter(|_| has_no_child),
+        draft.date.and_then(|date| date.doubt),
+        draft.doubt,
+        audience_doubt,
+        is_unsure.then_some(ReviewReason::LowConfidence),
+    ];
+    let Some(reason) = reasons.into_iter().flatten().next() else {
+        return (estimate, None);
+    };
+    let candidate_dates = draft.date.and_then(|date| {
+        let alternative = date.alternative.filter(|other| *other != date.start)?;
+        Some(vec![date.start, alternative])
+    });
+    let label = draft.addressees.label.clone();
+    let review = Review {
+        reason,
+        candidate_dates: candidate_dates.unwrap_or_default(),
+        audience_label: label
+            .filter(|_| audience_doubt.is_some())
+            .map(|span| document.get_line(span)),
+    };
+    (estimate.min(DOUBTED_CONFIDENCE), Some(review))
+}

@@ -1,0 +1,234 @@
+//! Lists the features from which an item's confidence is computed.
+
+use chrono::{Datelike, Weekday};
+use smallvec::SmallVec;
+
+use super::Scorer;
+use super::feature::{
+    Coverage, Feature, Flag, GroupSource, ItemClass, ItemFeature, Zone, find_bucket,
+};
+use super::title::TitleRating;
+use crate::ItemType;
+use crate::audience::ChildSet;
+use crate::document::Document;
+use crate::draft::{Draft, get_neighbours};
+use crate::segment::Role;
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+const DAYS_AHEAD_LIMITS: [i64; 5] = [1, 2, 7, 60, 200];
+const DATE_COUNT_LIMITS: [usize; 3] = [1, 2, 3];
+const CLAUSE_LENGTH_LIMITS: [usize; 4] = [6, 12, 20, 30];
+const SENTENCE_COUNT_LIMITS: [usize; 3] = [4, 8, 16];
+const TITLE_LENGTH_LIMITS: [usize; 4] = [8, 16, 28, 40];
+const TITLE_RATING_LIMITS: [f32; 6] = [0.3, 0.5, 0.7, 0.85, 0.93, 0.97];
+const MISSED_KEYWORD_LIMITS: [f32; 4] = [0.15, 0.3, 0.5, 0.75];
+const MAX_GROUP_COUNT: usize = 8;
+
+const CHANGE_TAGS: Tag = Tag::CANCEL
+    .union(Tag::MOVE)
+    .union(Tag::TENTATIVE)
+    .union(Tag::FORMER)
+    .union(Tag::RESERVE);
+
+/// What the features of all the items of one letter share.
+pub struct LetterSummary {
+    change_tags: Tag,
+    pupils: ChildSet,
+    /// The distinct sets of children that the letter's groups select.
+    groups: SmallVec<[ChildSet; MAX_GROUP_COUNT]>,
+}
+
+impl LetterSummary {
+    pub fn new(document: &Document) -> Self {
+        let mut summary = Self {
+            change_tags: Tag::empty(),
+            pupils: document.get_pupils(),
+            groups: SmallVec::new(),
+        };
+        for (index, sentence) in document.sentences.iter().enumerate() {
+            summary.change_tags |= sentence.tags & CHANGE_TAGS;
+            if !sentence.has(Tag::GROUP) {
+                continue;
+            }
+            for group in document.get_words(index).iter().filter_map(Token::as_group) {
+                if summary.groups.len() < MAX_GROUP_COUNT
+                    && !summary.groups.contains(&group.children)
+                {
+                    summary.groups.push(group.children);
+                }
+            }
+        }
+        summary
+    }
+}
+
+impl Scorer<'_> {
+    pub(super) fn visit_item_features(
+        &self,
+        draft: &Draft,
+        title: &str,
+        rating: TitleRating,
+        mut visit: impl FnMut(Feature),
+    ) {
+        let (document, class) = (self.document, classify_item(self.document, draft));
+        let mut visit = |feature| {
+            visit(Feature::Item(feature));
+            visit(Feature::ItemOf(class, feature));
+        };
+        visit(ItemFeature::Bias);
+        visit(ItemFeature::Support(draft.support));
+        visit(ItemFeature::SentenceRole(
+            document.sentences[draft.sentence].role,
+        ));
+        visit(ItemFeature::LetterKind(document.kind));
+        visit(ItemFeature::ClauseLength(find_bucket(
+            draft.clause.len(),
+            &CLAUSE_LENGTH_LIMITS,
+        )));
+        visit(ItemFeature::SentenceCount(find_bucket(
+            document.sentences.len(),
+            &SENTENCE_COUNT_LIMITS,
+        )));
+        visit(ItemFeature::TitleRating(find_bucket(
+            rating.probability,
+            &TITLE_RATING_LIMITS,
+        )));
+        visit(ItemFeature::MissedKeyword(find_bucket(
+            rating.missed_probability,
+            &MISSED_KEYWORD_LIMITS,
+        )));
+        visit(ItemFeature::TitleLength(find_bucket(
+            title.len(),
+            &TITLE_LENGTH_LIMITS,
+        )));
+        visit(ItemFeature::TitleZone(rating.zone));
+        let words = document.get_words(draft.sentence);
+        let date_count = words.iter().filter(|token| token.has(Tag::DATE)).count();
+        visit(ItemFeature::DateCount(find_bucket(
+            date_count,
+            &DATE_COUNT_LIMITS,
+        )));
+        if let Some(date) = draft.date {
+            let days_ahead = (date.start - document.today).num_days();
+            visit(ItemFeature::DateBasis(date.basis));
+            visit(ItemFeature::DaysAhead(find_bucket(
+                days_ahead,
+                &DAYS_AHEAD_LIMITS,
+            )));
+        }
+        for tag in draft.name.tags.list_names() {
+            visit(ItemFeature::NameTag(tag));
+        }
+        for tag in document.tokens[draft.clause.clone()]
+            .collect_tags()
+            .list_names()
+        {
+            visit(ItemFeature::ClauseTag(tag));
+        }
+        for tag in self.letter.change_tags.list_names() {
+            visit(ItemFeature::LetterTag(tag));
+        }
+        self.visit_audience_features(draft, &mut visit);
+        for (flag, is_set) in self.list_flags(draft, rating) {
+            if is_set {
+                visit(ItemFeature::Flag(flag));
+            }
+        }
+    }
+
+    fn visit_audience_features(&self, draft: &Draft, mut visit: impl FnMut(ItemFeature)) {
+        let (document, children) = (self.document, draft.addressees.children);
+        let coverage = match (children == self.letter.pupils, self.letter.pupils.count()) {
+            (true, 1) => Coverage::OnlyChild,
+            (true, _) => Coverage::All,
+            (false, _) => Coverage::Some,
+        };
+        let clause = document.tokens[draft.clause.clone()].get_span();
+        let source = match &draft.addressees.label {
+            None => GroupSource::None,
+            Some(label) if label.start < clause.start => GroupSource::Before,
+            Some(label) if label.start < clause.end => GroupSource::Clause,
+            Some(_) => GroupSource::After,
+        };
+        visit(ItemFeature::Children(coverage, source));
+        if self.letter.groups.iter().all(|group| *group == children) {
+            return;
+        }
+        let next = document.list_following(draft.sentence, 1).map(|index| {
+            (
+                index,
+                document.sentences[index].tokens.clone(),
+                Zone::NextSentence,
+            )
+        });
+        let nearest_zone = self.list_zones(draft).chain(next).find(|(_, tokens, _)| {
+            let mut groups = document.tokens[tokens.clone()]
+                .iter()
+                .filter_map(Token::as_group);
+            groups.any(|group| group.children != children)
+        });
+        let zone = nearest_zone.map_or(Zone::Elsewhere, |(_, _, zone)| zone);
+        visit(ItemFeature::OtherGroup(zone, coverage));
+    }
+
+    fn list_flags(&self, draft: &Draft, rating: TitleRating) -> [(Flag, bool); 15] {
+        let start = draft.date.map(|date| date.start);
+        let words = self.document.get_words(draft.sentence);
+        let time_count = words.iter().filter(|token| token.has(Tag::TIME)).count();
+        let others = || {
+            let neighbours = get_neighbours(self.drafts, draft.sentence).iter();
+            neighbours.filter(|other| !std::ptr::eq(*other, draft))
+        };
+        let other_dates = || others().filter_map(|other| other.date);
+        [
+            (Flag::HasTime, draft.time.is_some()),
+            (Flag::HasSeveralTimes, time_count > 1),
+            (
+                Flag::HasEndDate,
+                draft.date.is_some_and(|date| date.end.is_some()),
+            ),
+            (Flag::HasAmount, draft.amount_pence.is_some()),
+            (Flag::HasLocation, draft.location.is_some()),
+            (Flag::HasNotes, draft.notes.is_some()),
+            (Flag::IsMoved, draft.change.is_some()),
+            (Flag::IsSeries, draft.recurrence.is_some()),
+            (
+                Flag::IsAtWeekend,
+                start.is_some_and(|day| matches!(day.weekday(), Weekday::Sat | Weekday::Sun)),
+            ),
+            (Flag::IsSchoolUnknown, self.document.school.is_none()),
+            (Flag::IsTitleCompleted, rating.is_completed),
+            (
+                Flag::SharesName,
+                others().any(|other| other.name.text == draft.name.text),
+            ),
+            (
+                Flag::SharesSentence,
+                others().any(|other| other.sentence == draft.sentence),
+            ),
+            (
+                Flag::SharesDate,
+                other_dates().any(|date| Some(date.start) == start),
+            ),
+            (
+                Flag::IsLastDayOfOther,
+                start.is_some() && other_dates().any(|date| date.end == start),
+            ),
+        ]
+    }
+}
+
+fn classify_item(document: &Document, draft: &Draft) -> ItemClass {
+    match draft.item_type {
+        ItemType::Deadline => ItemClass::Deadline,
+        ItemType::Todo => ItemClass::Todo,
+        ItemType::Event if draft.name.tags.intersects(Tag::SCHOOL_CALENDAR) => {
+            ItemClass::SchoolCalendar
+        }
+        ItemType::Event if document.sentences[draft.sentence].role == Role::Row => {
+            ItemClass::EventInRow
+        }
+        ItemType::Event => ItemClass::EventInProse,
+    }
+}

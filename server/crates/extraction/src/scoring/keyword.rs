@@ -1,0 +1,221 @@
+//! Rates each word near an item by the probability that a parent would know the item by it.
+
+use std::ops::Range;
+
+use super::Scorer;
+use super::feature::{Feature, Purpose, WordClass, WordFeature, Zone, find_bucket};
+use super::stem::Stem;
+use super::weights::to_probability;
+use crate::ItemType;
+use crate::draft::Draft;
+use crate::segment::Role;
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+/// Bounds the work for an item in a long sentence.
+const MAX_CANDIDATE_COUNT: usize = 32;
+const MIN_NEWSLETTER_ITEM_COUNT: usize = 4;
+const DATE_DISTANCE_LIMITS: [usize; 4] = [2, 4, 7, 12];
+
+/// A word that may identify an item.
+pub struct Candidate {
+    stem: Stem,
+    /// The sentence and the token. `None` for a word that only the title has.
+    pub position: Option<(usize, usize)>,
+    pub zone: Zone,
+    second_zone: Option<Zone>,
+    pub is_in_title: bool,
+    pub probability: f32,
+}
+
+impl Scorer<'_> {
+    /// Fills `candidates` with the words of `title` and those around `draft`.
+    pub(super) fn rate_keywords(&mut self, draft: &Draft, title: &str) {
+        let mut candidates = std::mem::take(&mut self.candidates);
+        candidates.clear();
+        for (sentence, tokens, zone) in self.list_zones(draft) {
+            for index in tokens.filter(|&index| is_candidate(&self.document.tokens[index])) {
+                let stem = Stem::from_word(self.document.get_text(&self.document.tokens[index]));
+                match candidates.iter().position(|other| other.stem == stem) {
+                    Some(seen) => candidates[seen].repeat_in(zone),
+                    None if candidates.len() < MAX_CANDIDATE_COUNT => {
+                        candidates.push(Candidate::new(stem, Some((sentence, index)), zone));
+                    }
+                    None => {}
+                }
+            }
+        }
+        mark_title_words(&mut candidates, title);
+        let context = WordContext::new(self, draft);
+        for candidate in &mut candidates {
+            let mut logit = 0.0;
+            self.visit_word_features(&context, candidate, |feature| {
+                logit += self.weights.get(feature);
+            });
+            candidate.probability = to_probability(logit);
+        }
+        self.candidates = candidates;
+    }
+
+    /// Lists the sentence, the tokens and the zone of each part of the text around `draft`, nearest first.
+    pub(super) fn list_zones(
+        &self,
+        draft: &Draft,
+    ) -> impl Iterator<Item = (usize, Range<usize>, Zone)> + use<'_> {
+        let (document, index) = (self.document, draft.sentence);
+        let sentence = &document.sentences[index];
+        let own = [
+            (draft.clause.clone(), Zone::Clause),
+            (sentence.tokens.start..draft.clause.start, Zone::Sentence),
+            (draft.clause.end..sentence.tokens.end, Zone::Sentence),
+        ];
+        let subject_zone = if self.drafts.len() < MIN_NEWSLETTER_ITEM_COUNT {
+            Zone::Subject
+        } else {
+            Zone::NewsletterSubject
+        };
+        let heading = sentence.heading.map(|heading| (heading, Zone::Heading));
+        let subject = document
+            .get_subject()
+            .filter(move |source| *source != index)
+            .map(move |source| (source, subject_zone));
+        let previous = document
+            .list_preceding(index, usize::from(sentence.role == Role::Prose))
+            .map(
+                move |source| match document.share_paragraph(source, index) {
+                    true => (source, Zone::PreviousSentence),
+                    false => (source, Zone::PreviousParagraph),
+                },
+            );
+        let others = heading.into_iter().chain(subject).chain(previous);
+        own.into_iter()
+            .map(move |(tokens, zone)| (index, tokens, zone))
+            .chain(
+                others.map(|(source, zone)| {
+                    (source, document.sentences[source].tokens.clone(), zone)
+                }),
+            )
+    }
+
+    #[inline(always)]
+    pub(super) fn visit_word_features(
+        &self,
+        context: &WordContext,
+        candidate: &Candidate,
+        mut visit: impl FnMut(Feature),
+    ) {
+        let mut visit = |feature| visit(Feature::Word(feature));
+        let (purpose, role, zone) = (context.purpose, context.role, candidate.zone);
+        visit(WordFeature::Stem(candidate.stem));
+        visit(WordFeature::StemFor(purpose, candidate.stem));
+        visit(WordFeature::Zone(purpose, zone, role, context.clause_class));
+        if let Some(second_zone) = candidate.second_zone {
+            visit(WordFeature::RepeatedIn(purpose, second_zone));
+        }
+        let Some((sentence, index)) = candidate.position else {
+            return;
+        };
+        let words = self.document.get_words(sentence);
+        let offset = index - self.document.sentences[sentence].tokens.start;
+        visit(WordFeature::Class(
+            purpose,
+            zone,
+            WordClass::from_token(&words[offset]),
+        ));
+        visit(WordFeature::Follows(Stem::from_neighbour(
+            words.before(offset, 1),
+        )));
+        visit(WordFeature::Precedes(Stem::from_neighbour(
+            words.at(offset + 1),
+        )));
+        if let (Zone::Clause, Some(date)) = (zone, context.date_token) {
+            let distance = find_bucket(index.abs_diff(date), &DATE_DISTANCE_LIMITS);
+            visit(match index < date {
+                true => WordFeature::TokensBeforeDate(purpose, role, distance),
+                false => WordFeature::TokensAfterDate(purpose, role, distance),
+            });
+        }
+    }
+
+    pub(super) fn get_candidate_text(&self, candidate: &Candidate) -> String {
+        match candidate.position {
+            Some((_, index)) => self
+                .document
+                .get_text(&self.document.tokens[index])
+                .to_owned(),
+            None => candidate.stem.into(),
+        }
+    }
+}
+
+/// What the features of all the candidates of one item share.
+pub struct WordContext {
+    purpose: Purpose,
+    role: Role,
+    clause_class: WordClass,
+    date_token: Option<usize>,
+}
+
+impl WordContext {
+    pub fn new(scorer: &Scorer, draft: &Draft) -> Self {
+        let tokens = &scorer.document.tokens;
+        let nouns =
+            tokens[draft.clause.clone()].collect_tags() & (Tag::EVENT | Tag::OBJECT | Tag::KIT);
+        Self {
+            purpose: match draft.item_type {
+                ItemType::Event => Purpose::Event,
+                ItemType::Deadline | ItemType::Todo => Purpose::Request,
+            },
+            role: scorer.document.sentences[draft.sentence].role,
+            clause_class: WordClass::from_tags(nouns),
+            date_token: draft
+                .clause
+                .clone()
+                .find(|&index| tokens[index].has(Tag::DATE)),
+        }
+    }
+}
+
+impl Candidate {
+    fn new(stem: Stem, position: Option<(usize, usize)>, zone: Zone) -> Self {
+        Self {
+            stem,
+            position,
+            zone,
+            second_zone: None,
+            is_in_title: false,
+            probability: 0.0,
+        }
+    }
+
+    fn repeat_in(&mut self, zone: Zone) {
+        if zone != self.zone {
+            self.second_zone.get_or_insert(zone);
+        }
+    }
+}
+
+fn is_candidate(token: &Token) -> bool {
+    let empty_word = Tag::FUNCTION_WORD
+        | Tag::GENERIC
+        | Tag::PERSON
+        | Tag::ADJECTIVE
+        | Tag::PERIOD
+        | Tag::DAY_PART;
+    token.is_word() && (!token.has(empty_word) || token.has(Tag::EVENT))
+}
+
+/// Marks the candidates that `title` has, and adds its other words.
+fn mark_title_words(candidates: &mut Vec<Candidate>, title: &str) {
+    let words = title.split(|letter: char| !letter.is_ascii_alphabetic());
+    for stem in words.filter(|word| word.len() > 1).map(Stem::from_word) {
+        let index = candidates
+            .iter()
+            .position(|candidate| candidate.stem == stem);
+        let index = index.unwrap_or_else(|| {
+            candidates.push(Candidate::new(stem, None, Zone::Elsewhere));
+            candidates.len() - 1
+        });
+        candidates[index].is_in_title = true;
+    }
+}

@@ -1,0 +1,83 @@
+//! Two logistic models, whose weights the example `train_weights` fits to labelled letters.
+//!
+//! `keyword` rates each word near an item as a word that identifies it, and `title` adds a missed
+//! one to the title. `item` lists the features from which the item's confidence is computed.
+
+mod feature;
+mod item;
+mod keyword;
+mod stem;
+mod title;
+mod weights;
+
+use crate::document::Document;
+use crate::draft::Draft;
+
+pub use feature::{Feature, ItemFeature};
+pub use weights::Weights;
+
+pub struct Score {
+    pub title: String,
+    /// The estimate that the item is right, between 0 and 1.
+    pub confidence: f32,
+}
+
+/// The features from which one item was scored.
+#[derive(Debug, Default)]
+pub struct ItemFeatures {
+    /// The title before a keyword was added to it.
+    pub draft_title: String,
+    /// Each candidate keyword, with its features.
+    pub words: Vec<(String, Vec<Feature>)>,
+    pub item: Vec<Feature>,
+}
+
+/// Scores the drafts of one letter. The buffers are reused from one draft to the next.
+pub struct Scorer<'a> {
+    document: &'a Document<'a>,
+    weights: &'a Weights,
+    drafts: &'a [Draft],
+    letter: item::LetterSummary,
+    candidates: Vec<keyword::Candidate>,
+}
+
+impl<'a> Scorer<'a> {
+    pub fn new(document: &'a Document, weights: &'a Weights, drafts: &'a [Draft]) -> Self {
+        Self {
+            document,
+            weights,
+            drafts,
+            letter: item::LetterSummary::new(document),
+            candidates: Vec::new(),
+        }
+    }
+
+    pub fn score(&mut self, draft: &Draft) -> Score {
+        let (title, rating) = self.complete_title(draft);
+        let mut logit = 0.0;
+        self.visit_item_features(draft, &title, rating, |feature| {
+            logit += self.weights.get(feature);
+        });
+        Score {
+            title,
+            confidence: weights::to_probability(logit),
+        }
+    }
+
+    pub fn describe(&mut self, draft: &Draft) -> ItemFeatures {
+        let (title, rating) = self.complete_title(draft);
+        let mut item = Vec::new();
+        self.visit_item_features(draft, &title, rating, |feature| item.push(feature));
+        let context = keyword::WordContext::new(self, draft);
+        let words = self.candidates.iter().map(|candidate| {
+            let mut features = Vec::new();
+            self.visit_word_features(&context, candidate, |feature| features.push(feature));
+            (self.get_candidate_text(candidate), features)
+        });
+        ItemFeatures {
+            draft_title: draft.qualify_name(self.document).into_title(),
+            words: words.collect(),
+            item,
+        }
+    }
+}

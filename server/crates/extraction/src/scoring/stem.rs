@@ -1,0 +1,57 @@
+//! The key by which a word has a weight.
+
+use serde::{Deserialize, Serialize};
+
+use crate::token::{Kind, Token};
+
+const STEM_LENGTH: usize = 6;
+
+/// The first letters of a word in lower case, without a final "s".
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
+#[serde(into = "String", from = "String")]
+pub struct Stem(u64);
+
+impl Stem {
+    /// Reads the word that `text` starts with.
+    pub fn from_word(text: &str) -> Self {
+        let letters = text.bytes().take(STEM_LENGTH + 1);
+        let length = letters.take_while(u8::is_ascii_alphabetic).count();
+        let word = match &text.as_bytes()[..length] {
+            [singular @ .., b's' | b'S'] => singular,
+            word => word,
+        };
+        Self::pack(&word[..word.len().min(STEM_LENGTH)])
+    }
+
+    /// Stands for `token` beside a word: a known word or a symbol for itself, any other by its kind.
+    pub fn from_neighbour(token: &Token) -> Self {
+        match token.kind {
+            Kind::Word if token.term.text.is_empty() => Self::pack(b"<word>"),
+            Kind::Word => Self::from_word(token.term.text),
+            Kind::Symbol(symbol) if symbol.is_ascii() => Self::pack(&[symbol as u8]),
+            Kind::Symbol(_) | Kind::Boundary => Self::pack(b"<edge>"),
+            Kind::Date(_) => Self::pack(b"<date>"),
+            Kind::Time(_) => Self::pack(b"<time>"),
+            Kind::Group(_) => Self::pack(b"<group>"),
+            _ => Self::pack(b"<value>"),
+        }
+    }
+
+    fn pack(bytes: &[u8]) -> Self {
+        let append = |packed: u64, byte: &u8| packed << 8 | u64::from(byte.to_ascii_lowercase());
+        Self(bytes.iter().fold(0, append))
+    }
+}
+
+impl From<String> for Stem {
+    fn from(text: String) -> Self {
+        Self::pack(text.as_bytes())
+    }
+}
+
+impl From<Stem> for String {
+    fn from(stem: Stem) -> Self {
+        let bytes = stem.0.to_be_bytes().into_iter();
+        bytes.filter(|byte| *byte != 0).map(char::from).collect()
+    }
+}

@@ -1,0 +1,54 @@
+//! What the trained weights decide: an item's confidence, and the words added to its title.
+
+use bookbag_extraction::{
+    Letter, LetterKind, ReviewReason, Weights, describe_items, extract_items,
+};
+
+use crate::support::*;
+
+#[test]
+fn a_plainly_named_event_is_confirmed() {
+    assert!(extract_one("The school disco is on Friday 14 November at 6pm.").is_confirmed());
+}
+
+#[test]
+fn a_typed_note_is_confirmed() {
+    let letter = Letter {
+        kind: LetterKind::Text,
+        ..build_letter("Amy dentist 14 Nov 3.30pm")
+    };
+    assert!(take_only(extract_items(&letter, &build_household())).is_confirmed());
+}
+
+#[test]
+fn an_event_with_no_clear_name_needs_review() {
+    let item = extract_one(
+        "Dear Parents,\n\nWe expect the scaffolding to be down on Friday 14 November at 2pm, all being well.",
+    );
+    assert_eq!(get_reason(&item), Some(ReviewReason::LowConfidence));
+}
+
+#[test]
+fn an_item_for_review_is_below_the_threshold() {
+    let item = extract_one("The school disco is on Monday 14 November at 6pm.");
+    assert!(item.confidence < 0.8, "{item:?}");
+}
+
+#[test]
+fn training_sees_the_items_that_extraction_returns() {
+    let text = "Year 3 trip Fri 14 Nov, £5 by 7 Nov";
+    let described = describe_items(
+        &build_letter(text),
+        &build_household(),
+        Weights::get_trained(),
+    );
+    let items: Vec<_> = described.into_iter().map(|(item, _)| item).collect();
+    assert_eq!(items, extract_all(text));
+}
+
+#[test]
+fn a_title_gains_the_keyword_that_it_lacks() {
+    let text =
+        "Year 3 - National Space Centre\nWe will be travelling to Leicester on Friday 14 November.";
+    assert!(extract_one(text).title.contains("National Space Centre"));
+}
