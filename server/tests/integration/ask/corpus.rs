@@ -1,12 +1,17 @@
 //! Holds Ask to its bars on the labelled cases in `tests/fixtures/ask`.
 
+use std::ops::RangeInclusive;
+
 use bookbag_extraction::{find_amounts, find_dates, find_times};
 use chrono::NaiveDate;
+use futures::{StreamExt, stream};
 use serde_json::{Value, json};
 
 use super::case::{Case, Prediction};
 use crate::support::TestApp;
 
+const STUDIED_ROUNDS: RangeInclusive<u32> = 1..=19;
+const CONCURRENT_FILE_COUNT: usize = 4;
 const MIN_ANSWER_ACCURACY: f64 = 0.92;
 const MIN_REFUSAL_ACCURACY: f64 = 0.97;
 const MAX_WRONG_ANSWER_RATE: f64 = 0.02;
@@ -20,39 +25,42 @@ struct Outcome {
 
 #[tokio::test]
 async fn shared_cases_meet_the_bars() {
-    assert_bars(&["shared"]).await;
+    assert_bars(&judge_file("shared".to_owned()).await);
 }
 
-#[tokio::test]
+#[tokio::test(flavor = "multi_thread")]
 async fn studied_rounds_meet_the_bars() {
-    assert_bars(&["round_1", "round_2", "round_3", "round_4"]).await;
+    let outcomes: Vec<_> = stream::iter(STUDIED_ROUNDS)
+        .map(|number| tokio::spawn(judge_file(format!("round_{number}"))))
+        .buffered(CONCURRENT_FILE_COUNT)
+        .flat_map(|outcomes| stream::iter(outcomes.unwrap()))
+        .collect()
+        .await;
+    assert_bars(&outcomes);
 }
 
-async fn assert_bars(file_names: &[&str]) {
+async fn judge_file(name: String) -> Vec<Outcome> {
     let app = TestApp::start().await;
+    let path = format!(
+        "{}/tests/fixtures/ask/{name}.jsonl",
+        env!("CARGO_MANIFEST_DIR")
+    );
     let mut outcomes = Vec::new();
-    for name in file_names {
-        let text = std::fs::read_to_string(format!(
-            "{}/tests/fixtures/ask/{name}.jsonl",
-            env!("CARGO_MANIFEST_DIR")
-        ))
-        .unwrap();
-        for line in text.lines() {
-            let (case, labels): (Case, Value) = (
-                serde_json::from_str(line).unwrap(),
-                serde_json::from_str(line).unwrap(),
-            );
-            let today = case.asked_at[..10].parse().unwrap();
-            let pairs = case
-                .predict_answers(&app)
-                .await
-                .into_iter()
-                .zip(labels["questions"].as_array().unwrap());
-            outcomes.extend(
-                pairs.map(|(prediction, label)| judge_prediction(prediction, label, today)),
-            );
-        }
+    for line in std::fs::read_to_string(path).unwrap().lines() {
+        let case: Case = serde_json::from_str(line).unwrap();
+        let labels: Value = serde_json::from_str(line).unwrap();
+        let today = case.asked_at[..10].parse().unwrap();
+        let predictions = case.predict_answers(&app).await;
+        let pairs = predictions
+            .into_iter()
+            .zip(labels["questions"].as_array().unwrap());
+        outcomes
+            .extend(pairs.map(|(prediction, label)| judge_prediction(prediction, label, today)));
     }
+    outcomes
+}
+
+fn assert_bars(outcomes: &[Outcome]) {
     let compute_share = |is_counted: fn(&Outcome) -> bool, is_hit: fn(&Outcome) -> bool| {
         let counted: Vec<_> = outcomes
             .iter()

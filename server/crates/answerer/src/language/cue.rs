@@ -40,6 +40,8 @@ pub enum Cue {
     AsksOverview,
     AsksAgenda,
     AsksNext,
+    AsksDelivery,
+    AsksNewDate,
     AsksLastSession,
     AsksHistory,
     AsksOpinion,
@@ -47,6 +49,8 @@ pub enum Cue {
     Due,
     Paying,
     Paperwork,
+    Booking,
+    Request,
     Former,
     NewDate,
     TermEnd,
@@ -66,6 +70,7 @@ pub enum Cue {
     Cancelled,
     Absence,
     Changed,
+    Unchanged,
     Conditional,
     Unsettled,
     Ending,
@@ -89,13 +94,15 @@ pub enum Cue {
     Clothing,
     Journey,
     Invitation,
+    ForParents,
     Located,
     Hosting,
     VenueLabel,
     Venue,
-    TimeOfDay,
+    VenuePhrase,
     StageRole,
     Reason,
+    Obstacle,
     ReasonClause,
     Rule,
     Admission,
@@ -109,6 +116,7 @@ pub enum Cue {
     TopicShift,
     BackReference,
     SameDay,
+    KnownDay,
     Newsletter,
     Calendar,
 }
@@ -137,7 +145,7 @@ impl Cues {
             matches.iter().any(|(cue, outer)| match cue {
                 // "Due to illness" and "in due course" give no deadline.
                 Cue::ReasonClause | Cue::Unsettled => {
-                    found == Cue::Due && outer.contains(&range.start)
+                    matches!(found, Cue::Due | Cue::AsksDeadline) && outer.contains(&range.start)
                 }
                 // "Put back a week" is not a return.
                 Cue::Changed => {

@@ -254,6 +254,20 @@ mod tests {
     }
 
     #[test]
+    fn no_general_word_is_also_a_named_thing() {
+        let words = read_table(GENERAL_WORD_TABLE)
+            .into_iter()
+            .flat_map(|(_, line)| split_words(line));
+        let clashes: Vec<_> = words
+            .filter(|word| {
+                classify_word(&word.stem) == WordClass::General && is_named_thing(&word.stem)
+            })
+            .map(|word| word.text)
+            .collect();
+        assert_eq!(clashes, [""; 0]);
+    }
+
+    #[test]
     fn the_longest_phrase_wins() {
         assert_eq!(
             find_concepts(&split_words("book fair")),

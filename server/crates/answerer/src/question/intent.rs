@@ -71,7 +71,7 @@ pub fn classify_intent(words: &[Word], cues: &Cues) -> Option<Intent> {
         ),
         (cues.has(Cue::AsksTime), Intent::Time),
         (
-            cues.has(Cue::AsksCost) && !(asks_date && asks_deadline),
+            (cues.has(Cue::AsksCost) || ends_with(Cue::NoCharge)) && !(asks_date && asks_deadline),
             Intent::Cost,
         ),
         (cues.has(Cue::AsksLocation), Intent::Location),

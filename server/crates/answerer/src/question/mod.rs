@@ -15,8 +15,14 @@ use uuid::Uuid;
 
 use crate::{
     Knowledge,
-    language::{Cue, Cues, LetterWords, Word, is_table_word, list_word_texts, split_words},
+    language::{
+        Cue, Cues, LetterWords, Word, WordList, is_table_word, list_word_texts, split_words,
+        stem_word,
+    },
 };
+
+/// The term that "what time do they have to be in?" asks about without naming it.
+pub const SCHOOL_HOURS: &str = "school-hours";
 
 #[derive(Debug)]
 pub struct Question {
@@ -37,31 +43,43 @@ impl Question {
         let letter_words = collect_letter_words(knowledge);
         let text = normalise_text(typed_text, &knowledge.household, &letter_words);
         let words = split_words(&text);
-        let cues = Cues::find(&words);
         let people = people::find_people(&text, &words, &knowledge.household);
+        let cues = Cues::find(&mask_first_names(&words, &knowledge.household));
         let mut terms =
             term::list_question_terms(&words, &people.word_indexes, &letter_words.list_stems());
         let period =
             period::find_period(&text, &words, knowledge.today, &knowledge.list_name_stems());
         let stated_intent = intent::classify_intent(&words, &cues);
         // With no clear question about what is to come, any unmatched word may be the real subject.
-        if stated_intent.is_none() || cues.has(Cue::AsksHistory) {
+        if stated_intent.is_none()
+            || cues.has(Cue::AsksHistory)
+            || matches!(stated_intent, Some(Intent::Person | Intent::Reason))
+                && terms.iter().any(|term| term.role == TermRole::Descriptive)
+        {
             let is_content = |term: &&mut Term| term.is_topical() || term.is_general();
             for term in terms.iter_mut().filter(is_content) {
                 term.role = TermRole::Essential;
             }
         }
         let mut intent = stated_intent.unwrap_or(Intent::Date);
-        // "Is it non-uniform on Friday?" asks what to wear that day, whatever the letter calls it.
-        if period.is_some()
-            && matches!(intent, Intent::Detail | Intent::Kit)
-            && !terms.is_empty()
-            && terms.iter().all(|term| term.text.ends_with("uniform"))
+        // "Is it non-uniform on Friday?" asks what to wear, whatever the letter calls it.
+        let is_uniform = |term: &Term| term.text.ends_with("uniform");
+        let is_for_day = period.is_some() && terms.iter().all(is_uniform);
+        let is_for_event = cues.has(Cue::AsksClothing)
+            && terms
+                .iter()
+                .any(|term| term.is_topical() && !is_uniform(term));
+        if matches!(intent, Intent::Detail | Intent::Kit)
+            && terms.iter().any(is_uniform)
+            && (is_for_day || is_for_event)
         {
-            terms
-                .iter_mut()
-                .for_each(|term| term.role = TermRole::Optional);
+            for term in terms.iter_mut().filter(|term| is_uniform(term)) {
+                term.role = TermRole::Optional;
+            }
             intent = Intent::Kit;
+        }
+        if intent == Intent::Time && terms.is_empty() && period.is_none() {
+            terms.push(Term::from_key(SCHOOL_HOURS));
         }
         Self {
             intent,
@@ -101,6 +119,15 @@ impl Question {
         self.words.iter().any(|word| word.text == text)
     }
 
+    /// Whether it is about a stage that a child is moving up to, whose letters address another group.
+    pub fn names_next_school(&self) -> bool {
+        let is_other_group = matches!(self.subjects[..], [Subject::OtherGroup(_)]);
+        self.terms.iter().any(|term| {
+            WordList::NextSchool.contains(&term.text)
+                || is_other_group && term.text == stem_word("apply")
+        })
+    }
+
     pub fn has_topic(&self) -> bool {
         self.terms.iter().any(Term::is_topical)
     }
@@ -108,6 +135,21 @@ impl Question {
     pub fn list_topical_terms(&self) -> impl Iterator<Item = &Term> {
         self.terms.iter().filter(|term| term.is_topical())
     }
+}
+
+/// Replaces each child's name with a pronoun, so that "Max" is not a limit nor "Bill" a cost.
+fn mask_first_names(words: &[Word], household: &Household) -> Vec<Word> {
+    let mut masked = words.to_vec();
+    for word in &mut masked {
+        if household
+            .children
+            .iter()
+            .any(|child| child.first_name.eq_ignore_ascii_case(&word.text))
+        {
+            "she".clone_into(&mut word.text);
+        }
+    }
+    masked
 }
 
 /// Returns `typed_text` with nicknames, abbreviations and typing mistakes replaced.

@@ -56,7 +56,10 @@ pub fn match_first_name<'a>(
             let is_misspelling =
                 typed.len() >= 4 && shared_count >= 1 && strsim::osa_distance(name, typed) == 1;
             !is_other_word
-                && (is_nickname || is_misspelling || core.len() >= 3 && name.contains(core))
+                && (is_nickname
+                    || word.text.len() >= 3 && name.starts_with(&word.text)
+                    || is_misspelling
+                    || core.len() >= 3 && name.contains(core))
         })
     })
 }

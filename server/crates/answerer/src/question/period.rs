@@ -90,6 +90,7 @@ fn read_span(words: &[&str], today: NaiveDate) -> Option<Period> {
         ["next", "weekend", ..] if is_weekend => {
             Period::from_day_count(next_monday + Days::new(5), 2)
         }
+        [_, "weekend", "of", ..] => return None,
         ["this" | "the" | "at" | "next", "weekend", ..] => {
             Period::from_day_count(next_monday - Days::new(2), 2)
         }

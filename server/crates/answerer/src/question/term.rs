@@ -16,7 +16,7 @@ const MAX_CODE_LETTER_COUNT: usize = 5;
 /// What it means when a topic lacks a term.
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum TermRole {
-    /// Nothing: "what time do they *perform* the nativity".
+    /// Nothing: "how much do I *fork* out for the play".
     Optional,
     /// Nothing, if another term singles the topic out: "the *steam* railway".
     Descriptive,
@@ -35,9 +35,26 @@ pub struct Term {
 }
 
 impl Term {
+    pub fn from_key(key: &str) -> Self {
+        Self {
+            text: key.to_owned(),
+            stems: Vec::new(),
+            role: TermRole::Optional,
+        }
+    }
+
     pub fn is_in(&self, terms: &Terms) -> bool {
         terms.contains(&self.text)
             || self.stems.len() > 1 && self.stems.iter().all(|stem| terms.contains(stem))
+    }
+
+    /// Whether `terms` has its last word and `name_terms` the others: "hats" in a letter about swimming are swimming hats.
+    pub fn is_completed_by(&self, terms: &Terms, name_terms: &Terms) -> bool {
+        self.stems.split_last().is_some_and(|(head, modifiers)| {
+            !modifiers.is_empty()
+                && terms.contains(head)
+                && modifiers.iter().all(|stem| name_terms.contains(stem))
+        })
     }
 
     /// Whether it is an everyday verb, adjective or adverb.
@@ -79,7 +96,7 @@ pub fn list_question_terms(
         let is_first_topical = !terms.iter().any(Term::is_topical);
         let term = Term {
             text: unit.text.clone(),
-            stems: if has_own_word || !is_occasion(&unit.text) {
+            stems: if has_own_word && !unit.text.ends_with("-club") || !is_occasion(&unit.text) {
                 stems
             } else {
                 Vec::new()
@@ -98,8 +115,9 @@ fn list_units(words: &[Word], people_indexes: &[usize]) -> Vec<Unit> {
     let read_unit = |index: usize| {
         let word = &words[index];
         let concept = concepts.iter().find(|(_, range)| range.contains(&index));
-        let is_skipped =
-            classify_word(&word.stem) == WordClass::Ignored || names_group_or_day(word);
+        let is_skipped = classify_word(&word.stem) == WordClass::Ignored
+            || names_group_or_day(word)
+            || is_time_of_day(words, index);
         let (text, range) = match (name_numbered_noun(&words[index..]), concept) {
             (Some(name), _) => (name, index..index + 1),
             (None, Some((text, _))) if classify_word(text) == WordClass::Ignored => return None,
@@ -130,6 +148,9 @@ fn choose_role(
 ) -> TermRole {
     let unit = &units[index];
     let class = classify_word(&unit.text);
+    let asks_for_fact = words
+        .iter()
+        .any(|word| WordList::QuestionWord.contains(&word.text));
     let is_modified = index > 0 && units[index - 1].range.end == unit.range.start;
     let is_modifier = units
         .get(index + 1)
@@ -166,6 +187,8 @@ fn choose_role(
         _ if !is_first_topical && !is_modifier && is_in_phrase(units, index, words) => {
             TermRole::Descriptive
         }
+        // "When will the hoodies be *engraved*" asks about another event.
+        _ if !is_first_topical && asks_for_fact && !text.ends_with("ed") => TermRole::Descriptive,
         _ => TermRole::Essential,
     }
 }
@@ -183,6 +206,16 @@ fn is_in_story(unit: &Unit, words: &[Word]) -> bool {
         .iter()
         .position(|word| WordList::QuestionWord.contains(&word.text))
         .is_some_and(|start| start > MAX_TOPIC_WORD_COUNT && unit.range.start < start)
+}
+
+/// "In the morning" and "which night" say when, and "progress evening" says what.
+fn is_time_of_day(words: &[Word], index: usize) -> bool {
+    let is_adverbial = match &words[..index] {
+        [.., preposition, article] if preposition.text == "in" => article.text == "the",
+        [.., previous] => WordList::QuestionWord.contains(&previous.text),
+        [] => false,
+    };
+    is_adverbial && WordList::TimeOfDay.contains(&words[index].text)
 }
 
 fn names_group_or_day(word: &Word) -> bool {

@@ -3,7 +3,7 @@
 use bookbag_extraction::{Audience, Household};
 
 use super::{Statement, letter::Line};
-use crate::language::{Cue, split_words};
+use crate::language::{Cue, Word, WordList, split_words};
 
 /// A group that has more words than this before it is not the subject of its sentence.
 const MAX_LEADING_WORD_COUNT: usize = 2;
@@ -21,11 +21,33 @@ pub fn discount_passing_groups(lines: &mut [Line], household: &Household, title_
         let label = statement.audience.other_group_label.as_ref();
         let offset = label.and_then(|label| statement.text.find(label));
         if offset.is_some_and(|offset| {
-            is_personal && offset > 0 || is_passing_mention(statement, offset)
+            is_personal && offset > 0
+                || is_passing_mention(statement, offset)
+                || is_unlikely_class(statement)
         }) {
             statement.audience = Audience::default();
         }
     }
+}
+
+/// A capitalised bird or tree in a sentence with no date is a class only where the sentence says so.
+fn is_unlikely_class(statement: &Statement) -> bool {
+    let label = statement
+        .audience
+        .other_group_label
+        .as_deref()
+        .unwrap_or_default();
+    let is_year_group = |word: &Word| {
+        word.text.contains(char::is_numeric)
+            || WordList::SchoolStage.contains(&word.text)
+            || word.text == "sixth"
+    };
+    !split_words(label).iter().any(is_year_group)
+        && statement.dates.is_empty()
+        && !statement.terms.contains("class")
+        && !statement.text.contains(&format!("{label}:"))
+        && !statement.cues.has(Cue::Greeting)
+        && statement.text != label
 }
 
 /// `offset` is that of the group's name in `statement`.

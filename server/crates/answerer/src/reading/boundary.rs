@@ -16,6 +16,8 @@ pub struct Outline<'t> {
     pub title: Option<&'t Theme>,
     /// Whether it has rows that each give an event.
     pub has_diary: bool,
+    /// Whether it is a few sentences on one subject.
+    pub is_short_note: bool,
     /// Whether its sentences give at most one event's date.
     pub has_one_event: bool,
 }
@@ -33,7 +35,13 @@ pub fn choose_section(
     if outline.has_diary && line.is_diary_entry() && (title.is_none() || current.is_dated()) {
         return None;
     }
-    if !current.has_sentence {
+    let continues_note = outline.is_short_note
+        && !statement.is_dated_event()
+        && !statement.is_cancellation()
+        && !statement.cues.has(Cue::TopicShift)
+        && (statement.theme.occasions.is_empty()
+            || statement.amounts.is_empty() && statement.dates.is_empty());
+    if !current.has_sentence || continues_note && sections.len() == 1 {
         return Some(current_index);
     }
     if statement.is_dated_event() {
@@ -83,7 +91,7 @@ pub fn choose_section(
     } else if statement.cues.has(Cue::TopicShift) {
         true
     } else if outline.has_one_event
-        && !line.is_row
+        && (!line.is_row || current.is_dated() && !statement.times.is_empty())
         && !statement.is_change()
         && (!line.starts_paragraph || title.is_some() && !names_other_occasion)
     {
@@ -174,7 +182,18 @@ fn continues_with_date(line: &Line, current: &Section, title: Option<&Theme>) ->
         .all(|earlier| earlier.dates.is_empty())
         && statement.weekdays.is_empty()
         && (theme.refers_to(&current.theme) || theme.count_shared_terms(&current.theme) > 0);
-    if is_return && !line.is_row || starts_series {
+    let is_within_dates = |date: &DateMention| {
+        let mut earlier_dates = current.statements.iter().flat_map(|earlier| &earlier.dates);
+        earlier_dates
+            .any(|earlier| (earlier.dates.start..=earlier.last_day()).contains(&date.dates.start))
+    };
+    let repeats_date = statement.dates.iter().any(is_within_dates);
+    // "Amy's appointment is on Tuesday" singles one child out of the days just given.
+    let is_own_slot = repeats_date
+        && statement.audience.is_named
+        && theme.occasions.is_empty()
+        && title.is_some();
+    if (is_return || is_own_slot) && !line.is_row || starts_series {
         return true;
     }
     let has_own_event = statement
@@ -189,11 +208,6 @@ fn continues_with_date(line: &Line, current: &Section, title: Option<&Theme>) ->
     {
         return false;
     }
-    let earlier_dates = || current.statements.iter().flat_map(|earlier| &earlier.dates);
-    let repeats_date = statement.dates.iter().any(|date| {
-        earlier_dates()
-            .any(|earlier| (earlier.dates.start..=earlier.last_day()).contains(&date.dates.start))
-    });
     let is_unnamed = theme.terms.is_empty()
         && !(line.is_row && line.starts_paragraph && !statement.audience.is_named);
     if line.is_row {

@@ -76,7 +76,8 @@ fn read_weak_cues(line: &mut Line, is_holiday_list: bool) {
             .cues
             .find_last(&[Cue::WeakTermEnd, Cue::WeakTermStart], &label)
             .filter(|_| names_nothing_else);
-        let is_listed = line.is_row && statement.theme.occasions.is_empty();
+        let is_listed =
+            line.is_row && statement.theme.occasions.is_empty() && statement.times.is_empty();
         let is_season_only = !words.is_empty() && words.iter().all(|word| is_season(&word.stem));
         date.role = match (date.role, cue) {
             (DateRole::Event, Some(Cue::WeakTermEnd)) => DateRole::TermEnd,

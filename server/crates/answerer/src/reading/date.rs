@@ -104,6 +104,11 @@ pub fn read_dates(
     });
     // "It will be on 14 July, as the hall is booked on the 9th" moves it from the 9th.
     let reason_index = find_reason(text, cues)
+        .or_else(|| {
+            text.find(", so ")
+                .filter(|_| !cues.has(Cue::Kit))
+                .map(|end| 0..end)
+        })
         .filter(|_| found.len() == 2)
         .and_then(|reason| {
             let is_inside = |index: &usize| reason.contains(&found[*index].span.start);

@@ -24,7 +24,9 @@ pub struct Line<'a> {
 
 impl Line<'_> {
     pub fn is_greeting(&self) -> bool {
-        self.statement.cues.has_within(Cue::Greeting, &(0..1)) && self.has_no_facts()
+        self.statement.cues.has_within(Cue::Greeting, &(0..1))
+            && self.has_no_facts()
+            && !(self.statement.is_sentence() && self.statement.text.ends_with('.'))
     }
 
     /// Whether it is a diary's row that gives its own date and its own name.
@@ -219,8 +221,9 @@ fn split_events(statement: &Statement) -> Vec<Range<usize>> {
 
 fn introduces_kit_list(line: &Line) -> bool {
     let statement = &line.statement;
-    let is_introduction =
-        statement.text.ends_with(':') || line.is_heading() && statement.terms.contains("list");
+    let is_introduction = statement.text.ends_with(':')
+        || line.is_heading()
+            && (statement.terms.contains("list") || statement.theme.terms.is_empty());
     is_introduction
         && statement
             .cues
@@ -283,6 +286,7 @@ fn attach_item<'a>(item: &'a Item, lines: &mut [Line<'a>], household_stems: &Ter
     if let Some(dates) = item.dates.filter(|_| {
         statement.dates.is_empty()
             && statement.weekdays.is_empty()
+            && !statement.cues.has(Cue::KnownDay)
             && !item.is_cancellation()
             && item.edits.is_empty()
     }) {
@@ -303,11 +307,16 @@ fn attach_item<'a>(item: &'a Item, lines: &mut [Line<'a>], household_stems: &Ter
             date.dates = dates;
         }
     }
+    // Extraction's deadline stands only where the sentence asks for something.
     let is_request = !statement.amounts.is_empty()
-        || statement
-            .cues
-            .has_any(&[Cue::Paying, Cue::Paperwork, Cue::Kit, Cue::Due]);
-    let is_announcement = statement.cues.has(Cue::Beginning);
+        || statement.cues.has_any(&[
+            Cue::Paying,
+            Cue::Paperwork,
+            Cue::Kit,
+            Cue::Due,
+            Cue::AsksDeadline,
+            Cue::Request,
+        ]);
     let has_several_dates = statement.dates.len() > 1;
     for date in statement
         .dates
@@ -322,9 +331,7 @@ fn attach_item<'a>(item: &'a Item, lines: &mut [Line<'a>], household_stems: &Ter
             date.child_ids
                 .get_or_insert_default()
                 .extend(&item.child_ids);
-        } else if item.item_type == ItemType::Deadline
-            && date.role == DateRole::Event
-            && (is_request || !is_announcement && !date.is_replacement)
+        } else if item.item_type == ItemType::Deadline && date.role == DateRole::Event && is_request
         {
             date.role = DateRole::Deadline;
         }
@@ -345,7 +352,8 @@ fn attach_item<'a>(item: &'a Item, lines: &mut [Line<'a>], household_stems: &Ter
     }
     adopt_audience(statement, item);
     if item.item_type == ItemType::Event {
-        let words = split_words(&item.title);
+        // "Exams: revision evening" is not itself the exams.
+        let words = split_words(item.title.rsplit(": ").next().unwrap_or_default());
         let title_terms = TextTerms::find(&words);
         let title = Theme::read(&words, &title_terms, household_stems);
         // "This is on Tuesday" takes its name from elsewhere in the letter, as extraction found it.

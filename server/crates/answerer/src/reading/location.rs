@@ -44,7 +44,19 @@ pub fn has_destination(words: &[Word], cues: &Cues) -> bool {
 
 fn is_location(text: &str, words: &[Word], index: usize, cues: &Cues) -> bool {
     let word = &words[index];
+    let is_clothing = words[index..]
+        .iter()
+        .take(2)
+        .any(|next| cues.has_within(Cue::Clothing, &next.span));
+    if is_clothing && !cues.has_within(Cue::Venue, &word.span)
+        || text[..word.span.start].ends_with(['"', '“', '\'', '‘'])
+    {
+        return false;
+    }
     let preceding = &words[index.saturating_sub(4)..index];
+    if cues.has_within(Cue::VenuePhrase, &word.span) {
+        return true;
+    }
     if cues.has_within(Cue::Venue, &word.span)
         || LOCATION_SUFFIXES
             .iter()
@@ -70,9 +82,13 @@ fn is_location(text: &str, words: &[Word], index: usize, cues: &Cues) -> bool {
                 .is_some_and(|previous| previous.is_capitalised);
         let is_listed = following.is_none()
             && (words.len() <= preceding.len() + 1
+                || text[..word.span.start].ends_with('(')
                 || preceding
                     .iter()
                     .any(|previous| text[previous.span.end..].starts_with(',')));
+        let is_label = index <= 1 && text[word.span.end..].starts_with(',')
+            || word.is_capitalised
+                && following.is_some_and(|next| next.text.parse::<u32>().is_ok());
         let is_introduced = preceding
             .iter()
             .any(|previous| WordList::LocationPreposition.contains(&previous.text));
@@ -81,7 +97,7 @@ fn is_location(text: &str, words: &[Word], index: usize, cues: &Cues) -> bool {
             .is_some_and(|previous| previous.text == "same");
         return !is_modifier
             && !is_same_as_before
-            && (is_name || is_listed || is_introduced)
+            && (is_name || is_listed || is_label || is_introduced)
             && !cues.has_within(
                 Cue::PaymentMethod,
                 &(word.span.start.saturating_sub(8)..word.span.start),
@@ -98,13 +114,20 @@ fn is_location(text: &str, words: &[Word], index: usize, cues: &Cues) -> bool {
     // "At 6pm in the P7 mobile": whatever follows a time and "in" is where it happens.
     if let [.., time, preposition] = preceding
         && preposition.text == "in"
-        && time.text.starts_with(char::is_numeric)
-        && (time.text.ends_with("am") || time.text.ends_with("pm"))
+        && is_time(time)
         && (word.is_capitalised || word.text == "the")
         && !words[index..]
             .iter()
             .take(2)
-            .any(|next| cues.has_within(Cue::TimeOfDay, &next.span) || next.text == "same")
+            .any(|next| WordList::TimeOfDay.contains(&next.text) || next.text == "same")
+    {
+        return true;
+    }
+    // "Concert, 6pm, Capel Seion": a row gives its venue after its time.
+    if let Some(time) = preceding.last().filter(|previous| is_time(previous))
+        && text[time.span.end..word.span.start].trim() == ","
+        && word.is_capitalised
+        && is_content_word(word)
     {
         return true;
     }
@@ -128,6 +151,11 @@ fn is_location(text: &str, words: &[Word], index: usize, cues: &Cues) -> bool {
                 "at" | "in" | "to" | "visit" | "visiting" | "use" | "round" | "around"
             )
         })
+}
+
+fn is_time(word: &Word) -> bool {
+    word.text.starts_with(char::is_numeric)
+        && (word.text.ends_with("am") || word.text.ends_with("pm"))
 }
 
 fn is_content_word(word: &Word) -> bool {

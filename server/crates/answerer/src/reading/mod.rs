@@ -6,6 +6,7 @@ mod boundary;
 mod calendar;
 mod date;
 mod letter;
+mod link;
 mod location;
 mod plan;
 mod section;
@@ -53,8 +54,14 @@ fn list_surroundings<'a>(
 /// Returns the byte range of a sentence's first clause that gives a reason.
 fn find_reason(text: &str, cues: &Cues) -> Option<Range<usize>> {
     let start = cues.list_spans(Cue::ReasonClause).next()?.start;
-    let length = text[start..].find([',', ';']);
-    Some(start..length.map_or(text.len(), |length| start + length))
+    let end = text[start..]
+        .find([',', ';'])
+        .map_or(text.len(), |length| start + length);
+    // "Because so many are coming we are moving it" has no comma.
+    let change = cues
+        .list_spans(Cue::Changed)
+        .find(|span| start == 0 && span.start < end);
+    Some(start..change.map_or(end, |span| span.start))
 }
 
 /// Returns the last `byte_count` bytes of `window`.

@@ -6,19 +6,22 @@ use std::rc::Rc;
 use bookbag_extraction::{Audience, resolve_audience};
 
 use super::{
-    Statement,
+    DateMention, Statement, TimeRole,
     audience::discount_passing_groups,
     boundary::{Outline, choose_section, turns_to_earlier_topic},
     calendar::revise_term_dates,
     letter::{Line, read_lines},
     sharing::{join_loose_sections, share_closing_sentences},
     theme::Theme,
-    title::Title,
+    title::{Title, list_naming_stems},
 };
 use crate::{
     Knowledge, Source,
-    language::{Cue, Terms},
+    language::{Cue, Terms, stem_word},
 };
+
+const MAX_NOTE_LINE_COUNT: usize = 5;
+const MIN_RESIDENTIAL_PENCE: i32 = 10_000;
 
 #[derive(Default)]
 pub struct Section<'a> {
@@ -33,6 +36,8 @@ pub struct Section<'a> {
     heading: Option<Statement<'a>>,
     /// The parts of the letter's title that name it.
     titles: Vec<Statement<'a>>,
+    /// The words by which its letter's title may name an earlier topic.
+    pub title_stems: Vec<String>,
 }
 
 impl<'a> Section<'a> {
@@ -92,8 +97,57 @@ impl<'a> Section<'a> {
         }
     }
 
+    /// An event with a coach is a trip, one of several days with a large price is a residential, and a
+    /// note of a child's part and clothes is about a performance.
+    fn list_implied_terms(&self) -> Vec<String> {
+        let has_any = |is_met: fn(&Statement) -> bool| self.statements.iter().any(is_met);
+        let has_transport = has_any(|statement| statement.terms.contains("coach"));
+        let has_departure = has_any(|statement| {
+            statement
+                .times
+                .iter()
+                .any(|time| time.role == TimeRole::Departure)
+        });
+        let has_return = has_any(|statement| {
+            statement
+                .times
+                .iter()
+                .any(|time| time.role == TimeRole::End)
+        });
+        let has_destination =
+            has_any(|statement| statement.is_dated_event() && statement.location_offset.is_some());
+        let is_trip = (has_departure && (has_transport || has_return)
+            || has_transport && has_destination)
+            && !has_any(|statement| statement.dates.iter().any(DateMention::is_term_date));
+        let is_residential =
+            has_any(|statement| statement.dates.iter().any(|date| date.dates.end.is_some()))
+                && has_any(|statement| {
+                    statement
+                        .amounts
+                        .iter()
+                        .any(|amount| amount.pence >= Some(MIN_RESIDENTIAL_PENCE))
+                })
+                && self.theme.has_only_activities();
+        let is_cast = has_any(|statement| statement.broader_terms.contains("stage-role"))
+            && has_any(|statement| statement.cues.has(Cue::Clothing))
+            && !self.is_dated();
+        [
+            (is_cast, "production"),
+            (is_cast, "concert"),
+            (is_cast, "nativity"),
+            (is_trip || is_residential, "trip"),
+            (is_residential, "residential"),
+        ]
+        .into_iter()
+        .filter(|(is_implied, _)| *is_implied)
+        .map(|(_, word)| stem_word(word))
+        .collect()
+    }
+
     /// Gives each statement the terms that name the section.
     fn name_statements(&mut self) {
+        let implied_terms = self.list_implied_terms();
+        self.theme.add_broader_occasions(&implied_terms);
         let naming = || {
             self.statements[..self.name_count]
                 .iter()
@@ -104,6 +158,7 @@ impl<'a> Section<'a> {
             .collect();
         let broader_name_terms: Terms = naming()
             .flat_map(|statement| statement.broader_terms.iter().cloned())
+            .chain(implied_terms.iter().cloned())
             .collect();
         let (name_terms, broader_name_terms) = (Rc::new(name_terms), Rc::new(broader_name_terms));
         for statement in &mut self.statements {
@@ -171,9 +226,11 @@ pub fn read_sections<'a>(
     let outline = Outline {
         title: title.get_subject_theme(),
         has_diary: lines.iter().filter(|line| line.is_diary_entry()).count() > 1,
+        is_short_note: title.is_on_one_subject && lines.len() <= MAX_NOTE_LINE_COUNT,
         has_one_event: event_count <= 1 && !title.whole.cues.has(Cue::Newsletter),
     };
-    let is_diary = title.whole.cues.has_any(&[Cue::Calendar, Cue::Newsletter]);
+    let is_diary = title.whole.cues.has_any(&[Cue::Calendar, Cue::Newsletter])
+        && title.whole.theme.occasions.is_empty();
     let mut sections = divide_lines(lines, &outline, earlier_sections);
     if (title.is_on_one_subject || source.subject.is_none()) && !is_diary {
         share_closing_sentences(&mut sections);
@@ -197,7 +254,17 @@ fn attach_title<'a>(sections: &mut [Section<'a>], title: &Title<'a>) {
         let index = find_main_section(sections, &part.theme).or(default_index);
         if let Some(section) = index.and_then(|index| sections.get_mut(index)) {
             section.titles.push(part.clone());
+            section.title_stems.extend(list_naming_stems(part));
         }
+    }
+    let is_unnamed =
+        |section: &&mut Section| section.titles.is_empty() && section.theme.occasions.is_empty();
+    for section in sections
+        .iter_mut()
+        .filter(is_unnamed)
+        .filter(|_| title.is_on_one_subject)
+    {
+        section.title_stems = list_naming_stems(&title.whole);
     }
 }
 

@@ -17,10 +17,14 @@ use super::{
 };
 use crate::{
     Item, ItemState, Source,
-    language::{Cue, Cues, Terms, TextTerms, Word, split_words, stem_word},
+    language::{
+        Cue, Cues, Terms, TextTerms, Word, WordClass, classify_word, split_words, stem_word,
+    },
     question::Term,
 };
 
+/// The subject of a clause is among its first words: "so the summer fair".
+const SUBJECT_WORD_COUNT: usize = 4;
 const MAX_SIGNATURE_WORD_COUNT: usize = 6;
 
 /// When a letter arrived or an item was changed.
@@ -82,6 +86,22 @@ impl<'a> Statement<'a> {
         };
         if let Some(reason) = find_reason(&text, &cues).filter(is_beside_change) {
             words.retain(|word| !reason.contains(&word.span.start));
+        }
+        // "The hall is needed for breakfast club, so gymnastics will run later" is about gymnastics.
+        if let Some(cause) = text
+            .find(", so ")
+            .map(|end| 0..end)
+            .filter(is_beside_change)
+        {
+            let effect = words.split_off(words.partition_point(|word| word.span.start < cause.end));
+            let names_subject = effect
+                .iter()
+                .take(SUBJECT_WORD_COUNT)
+                .any(|word| classify_word(&word.stem) == WordClass::Distinctive);
+            if names_subject {
+                words.clear();
+            }
+            words.extend(effect);
         }
         let dates = read_dates(&text, &cues, reference_date, household_stems);
         // "Confession is on 14 March; the date of the Mass is to follow" does not date the Mass.
@@ -161,7 +181,9 @@ impl<'a> Statement<'a> {
     }
 
     pub fn mentions(&self, term: &Term) -> bool {
-        term.is_in(&self.terms) || term.is_in(&self.broader_terms)
+        term.is_in(&self.terms)
+            || term.is_in(&self.broader_terms)
+            || term.is_completed_by(&self.terms, &self.name_terms)
     }
 
     /// `label` is as somebody wrote it, so "Year 5" and "y5" are compared by their numbers.
@@ -180,6 +202,10 @@ impl<'a> Statement<'a> {
                         .iter()
                         .any(|number| list_numbers(label).contains(number))
             })
+    }
+
+    pub fn is_about_trip(&self) -> bool {
+        self.name_terms.contains("trip") || self.broader_name_terms.contains("trip")
     }
 
     pub fn has_date(&self, role: DateRole) -> bool {
@@ -242,13 +268,12 @@ fn list_implied_terms(
     let implications = [
         (is_dated && has_destination(words, cues), "trip".to_owned()),
         (
-            cues.has(Cue::Clothing) && cues.has_any(&[Cue::Need, Cue::Kit]),
+            cues.has(Cue::Clothing)
+                && cues.has_any(&[Cue::Need, Cue::Kit, Cue::Deadline])
+                && words.iter().all(|word| word.stem != "uniform"),
             stem_word("costume"),
         ),
-        (
-            cues.has(Cue::Departure) && !cues.has(Cue::TermEnd),
-            "trip".to_owned(),
-        ),
+        (is_dated && cues.has(Cue::ForParents), stem_word("meeting")),
         (gives_role, "stage-role".to_owned()),
         (is_cast, stem_word("production")),
     ];

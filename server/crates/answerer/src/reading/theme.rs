@@ -75,6 +75,10 @@ impl Theme {
         self.names.extend(names.cloned().collect::<Vec<_>>());
     }
 
+    pub fn add_broader_occasions(&mut self, terms: &[String]) {
+        self.broader_occasions.extend(terms.iter().cloned());
+    }
+
     pub fn extend(&mut self, other: &Self) {
         self.occasions.extend(other.occasions.iter().cloned());
         self.broader_occasions
@@ -82,6 +86,21 @@ impl Theme {
         self.qualifiers.extend(other.qualifiers.iter().cloned());
         self.names.extend(other.names.iter().cloned());
         self.terms.extend(other.terms.iter().cloned());
+    }
+
+    pub fn shares_name(&self, other: &Self) -> bool {
+        !self.names.is_disjoint(&other.names)
+    }
+
+    pub fn has_name_outside(&self, terms: &Terms) -> bool {
+        !self.names.is_subset(terms)
+    }
+
+    /// Whether this text names a kind of occasion, and `other` only a broader kind.
+    pub fn is_narrower_than(&self, other: &Self) -> bool {
+        self.occasions.is_disjoint(&other.occasions)
+            && self.occasions.is_disjoint(&other.broader_occasions)
+            && !self.broader_occasions.is_disjoint(&other.occasions)
     }
 
     pub fn count_shared_terms(&self, other: &Self) -> usize {

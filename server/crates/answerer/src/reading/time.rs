@@ -39,7 +39,12 @@ pub fn read_times(text: &str, cues: &Cues, dates: &[DateMention]) -> Vec<TimeMen
         .map(|(time, (before, after))| {
             let cue = cues
                 .find_last(&ROLE_CUES, &keep_end(&before, 90))
-                .or_else(|| cues.find_first(&ROLE_CUES, &keep_start(&after, 3)));
+                .or_else(|| {
+                    // In "9.30 until 11.30", the word belongs to the second time.
+                    let is_last = after.end == text.len() || after.len() > " until about ".len();
+                    cues.find_first(&ROLE_CUES, &keep_start(&after, 3))
+                        .filter(|_| is_last)
+                });
             let role = match cue {
                 _ if time.value.end.is_some() => TimeRole::Range,
                 _ if has_only(DateRole::Deadline) => TimeRole::Deadline,

@@ -3,11 +3,13 @@
 use super::{Statement, letter::Line, theme::Theme};
 use crate::{
     Source,
-    language::{Cue, Terms, is_activity},
+    language::{Cue, Terms, Word, WordClass, WordList, classify_word, is_activity, split_words},
 };
 
 /// A letter with this many dated events is a newsletter, whatever its title.
 const NEWSLETTER_EVENT_COUNT: usize = 4;
+
+const MAX_NOTICE_LINE_COUNT: usize = 6;
 
 pub struct Title<'a> {
     pub whole: Statement<'a>,
@@ -64,9 +66,13 @@ impl<'a> Title<'a> {
         self.is_on_one_subject.then_some(&self.whole.theme)
     }
 
-    /// Under a title that announces a change, marks the sentences that may be that change.
+    /// Where the title or a short letter announces a change, marks the sentences that may be that change.
     pub fn mark_updates(&self, lines: &mut [Line]) {
-        if !self.whole.is_change() {
+        let is_notice = lines.len() <= MAX_NOTICE_LINE_COUNT
+            && lines
+                .iter()
+                .any(|line| line.statement.cues.has(Cue::Unchanged));
+        if !self.whole.is_change() && !is_notice {
             return;
         }
         let theme = &self.whole.theme;
@@ -78,4 +84,21 @@ impl<'a> Title<'a> {
                 || statement.theme.refers_to(theme);
         }
     }
+}
+
+/// Returns the stems of `title`, apart from those that announce a change. Empty if it names only a group.
+pub fn list_naming_stems(title: &Statement) -> Vec<String> {
+    let mut words = split_words(&title.text);
+    words.retain(|word| {
+        let is_cue = |cue: &Cue| title.cues.has_within(*cue, &word.span);
+        classify_word(&word.stem) != WordClass::Ignored
+            && ![Cue::Changed, Cue::Cancelled].iter().any(is_cue)
+    });
+    let names_group = |word: &Word| {
+        word.text.contains(char::is_numeric) || WordList::SchoolStage.contains(&word.text)
+    };
+    if words.iter().all(names_group) {
+        return Vec::new();
+    }
+    words.into_iter().map(|word| word.stem).collect()
 }

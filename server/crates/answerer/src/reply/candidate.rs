@@ -8,6 +8,7 @@ use super::{
     view::View,
 };
 use crate::{
+    language::Cue,
     question::{Intent, Question, Term, TermRole},
     reading::Statement,
 };
@@ -115,6 +116,16 @@ pub fn quote_best<'a>(
     let later_change = view.statements.iter().rfind(|later| {
         later.stated_at > best.stated_at && (later.is_change() || later.span.is_none())
     });
+    // The change may be to this very fact, in words that were not understood.
+    if let Some(statement) = find_later_mention(question, view, best) {
+        finding.quotes.insert(
+            1,
+            Quote {
+                statement,
+                offset: 0,
+            },
+        );
+    }
     let note = match later_change {
         Some(_) => Some(Note::ChangedLater),
         None => is_changed.then_some(Note::Changed),
@@ -124,6 +135,35 @@ pub fn quote_best<'a>(
         finding.quotes.len() == 1 && matches!(question.intent, Intent::Time | Intent::Cost)
     });
     Some(finding.with_note(note))
+}
+
+/// Finds a sentence of a later letter that may revise the time, amount or location in `answer`.
+fn find_later_mention<'a>(
+    question: &Question,
+    view: &View<'a>,
+    answer: &Statement,
+) -> Option<&'a Statement<'a>> {
+    let details = list_details(question, view);
+    view.statements.iter().copied().rfind(|later| {
+        let may_revise = match question.intent {
+            Intent::Time => !later.times.is_empty(),
+            Intent::Cost => later.is_change() && !later.amounts.is_empty(),
+            Intent::Location => {
+                (later.location_offset.is_some() || has_new_name(later, answer))
+                    && (!later.cues.has(Cue::Obstacle) || later.cues.has(Cue::Hosting))
+            }
+            _ => false,
+        };
+        later.stated_at > answer.stated_at
+            && later.span.is_some()
+            && may_revise
+            && details.is_empty()
+    })
+}
+
+/// Whether `later` has a proper name, other than a person's, that `earlier` lacks.
+fn has_new_name(later: &Statement, earlier: &Statement) -> bool {
+    later.is_sentence() && later.theme.has_name_outside(&earlier.name_terms)
 }
 
 /// Returns the index in `roles` of the best of `mentions`, and that mention's offset.

@@ -44,7 +44,10 @@ pub fn fit_amount(question: &Question, view: &View, statement: &Statement) -> Fi
 
 /// Whether the clause before `offset` prices something ("sweets are 50p") that is neither the topic nor in the question.
 fn is_price_of_extra(question: &Question, statement: &Statement, offset: usize) -> bool {
-    let clause = statement.text[..offset].rsplit([',', ';']).next();
+    let clause = statement.text[..offset]
+        .rsplit([',', ';', '\n'])
+        .next()
+        .and_then(|clause| clause.rsplit(" but ").next());
     let mut words = split_words(clause.unwrap_or_default());
     // "A free breakfast" names what is free after the word.
     if let [free, thing, ..] = split_words(&statement.text[offset..]).as_slice()
@@ -67,7 +70,12 @@ fn is_price_of_extra(question: &Question, statement: &Statement, offset: usize) 
             .iter()
             .any(|item| item.amount_pence.is_some())
         || clause_terms.iter().any(names_topic);
-    !is_topic_price
+    // A costume levy is not the price of a ticket.
+    let asks_for_ticket = question
+        .terms
+        .iter()
+        .any(|term| term.text == "ticket" && !statement.mentions(term));
+    (!is_topic_price || asks_for_ticket && !clause_terms.iter().any(names_topic))
         && !clause_terms.is_disjoint(&statement.theme.terms)
         && !question.terms.iter().any(|term| term.is_in(&clause_terms))
 }

@@ -6,8 +6,8 @@ use chrono::{Datelike, NaiveDate};
 use super::view::View;
 use crate::{
     language::{
-        Cue, TextTerms, find_concepts, get_season_terms, is_generic, is_occasion, is_preparation,
-        is_season, split_words,
+        Cue, TextTerms, WordList, find_concepts, get_season_terms, is_generic, is_occasion,
+        is_preparation, is_season, split_words,
     },
     question::{Intent, Question, Term, TermRole},
     reading::Statement,
@@ -25,6 +25,8 @@ pub enum Presence {
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
 pub struct Rank {
+    /// Otherwise only its letter's title matches, and it can only add to another topic's answer.
+    pub is_named: bool,
     /// Whether it has every topical term.
     pub is_complete: bool,
     is_current: bool,
@@ -62,11 +64,16 @@ pub fn rank_view(question: &Question, view: &View, today: NaiveDate) -> Option<R
     // A question with no topical term and no period has only its optional terms to go by.
     let has_only_optional_terms = !question.has_topic() && question.period.is_none();
     let deciding = || {
-        presences
-            .iter()
-            .filter(|(term, _)| term.is_topical() || has_only_optional_terms)
+        presences.iter().filter(|(term, _)| {
+            term.is_topical()
+                || has_only_optional_terms
+                    && (question.terms.len() == 1 || !WordList::NextSchool.contains(&term.text))
+        })
     };
-    let is_named = deciding().any(|(_, presence)| *presence >= Presence::Body)
+    let is_only_in_title =
+        question.has_topic() && deciding().all(|(_, presence)| *presence < Presence::Body);
+    let has_terms = deciding().any(|(_, presence)| *presence > Presence::Absent)
+        && (question.has_topic() || deciding().any(|(_, presence)| *presence >= Presence::Body))
         && deciding().all(|(term, presence)| {
             *presence > Presence::Absent || may_lack(term, view, &presences)
         });
@@ -75,9 +82,11 @@ pub fn rank_view(question: &Question, view: &View, today: NaiveDate) -> Option<R
         .is_some_and(|period| view.is_in_period(period));
     let is_past = view.is_past(today);
     let is_match = match question.period {
-        None => is_named || question.terms.is_empty() && question.intent == Intent::Kit && !is_past,
+        None => {
+            has_terms || question.terms.is_empty() && question.intent == Intent::Kit && !is_past
+        }
         Some(_) if question.has_topic() => {
-            is_named && (is_in_period || may_ignore_period(question, view, today))
+            has_terms && (is_in_period || may_ignore_period(question, view, today))
         }
         Some(_) => is_in_period,
     };
@@ -112,6 +121,7 @@ pub fn rank_view(question: &Question, view: &View, today: NaiveDate) -> Option<R
             .any(|statement| term.is_in(&statement.terms) || term.is_in(&statement.name_terms))
     };
     Some(Rank {
+        is_named: !is_only_in_title,
         is_complete: deciding().all(|(_, presence)| *presence > Presence::Absent),
         is_current: is_in_period || !is_past && question.period.is_none(),
         match_count: present()
@@ -202,7 +212,11 @@ pub fn find_presence(term: &Term, view: &View) -> Presence {
         Presence::Name
     } else if is_in_any(&|statement| term.is_in(&statement.context_terms)) || is_seasonal() {
         Presence::Context
-    } else if is_in_any(&|statement| statement.mentions(term)) {
+    } else if is_in_any(&|statement| {
+        // A barbecue at the fair does not make it a party.
+        term.is_in(&statement.terms)
+            || statement.mentions(term) && !(is_generic(&term.text) && view.names_occasion())
+    }) {
         Presence::Body
     } else {
         Presence::Absent

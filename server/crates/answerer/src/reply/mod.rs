@@ -3,9 +3,11 @@
 mod agenda;
 mod candidate;
 mod cost;
+mod detail;
 mod fact;
 mod finding;
 mod listing;
+mod location;
 mod matching;
 mod payments;
 mod ranking;

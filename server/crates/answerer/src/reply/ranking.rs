@@ -11,8 +11,9 @@ use super::{
     view::View,
 };
 use crate::{
+    language::is_generic,
     question::{Intent, Question, Subject},
-    reading::Topic,
+    reading::{Statement, Topic},
 };
 
 /// A later letter that gives a date this near for a like event may have moved it without saying so.
@@ -29,8 +30,10 @@ pub fn find_answers<'a>(
         .filter_map(|subject| rank_views(question, subject, topics, today))
         .collect();
     if ranked.is_empty()
-        && (!question.names_subject || question.intent == Intent::Admission)
-        && question.has_topic()
+        && (!question.names_subject
+            || question.intent == Intent::Admission
+            || question.names_next_school())
+        && !question.terms.is_empty()
     {
         ranked.extend(rank_views(question, &Subject::Anyone, topics, today));
     }
@@ -49,36 +52,91 @@ fn select_findings<'a>(
     ranked: &[(Rank, View<'a>)],
     today: NaiveDate,
 ) -> Vec<Finding<'a>> {
-    let best_rank = ranked[0].0;
-    let mut found = ranked
+    let (best_rank, best_view) = &ranked[0];
+    let mut candidates: Vec<_> = ranked
         .iter()
-        .filter_map(|(rank, view)| Some((*rank, view, find_fact(question, view, today)?)));
-    let Some((_, first, first_finding)) = found.next().filter(|(rank, ..)| *rank == best_rank)
-    else {
+        .filter_map(|(rank, view)| {
+            Some(Candidate {
+                rank: *rank,
+                view,
+                finding: find_fact(question, view, today)?,
+            })
+        })
+        .collect();
+    let first_index = candidates.iter().position(|candidate| {
+        candidate.rank.is_named
+            && (candidate.rank == *best_rank
+                || candidate.may_stand_for(question, *best_rank, best_view))
+    });
+    let Some(first) = first_index.map(|index| candidates.remove(index)) else {
         return Vec::new();
     };
-    let first_statement = first_finding.quotes[0].statement;
-    let is_rival = |(rank, view, finding): &(Rank, &View, Finding)| {
-        let statement = finding.quotes[0].statement;
-        let days = view.find_next_day(today).zip(first.find_next_day(today));
-        let is_near =
-            days.map(|(day, first_day)| (day - first_day).num_days().abs() <= MAX_RIVAL_DAY_COUNT);
-        let is_named = question
-            .list_topical_terms()
-            .any(|term| statement.mentions(term));
-        statement.stated_at > first_statement.stated_at
-            && rank.is_complete >= best_rank.is_complete
-            && (*rank == best_rank && is_near == Some(true)
-                || is_named && statement.is_change()
-                || is_named && statement.dates.is_empty() && question.intent == Intent::Cost)
-    };
     // "What does she need tomorrow?" is about everything on that day.
-    let others =
-        found.filter(|entry| question.terms.is_empty() && entry.0 == best_rank || is_rival(entry));
-    [first_finding]
+    candidates.retain(|other| {
+        question.terms.is_empty() && other.rank == first.rank
+            || other.may_supersede(question, &first, today)
+    });
+    [first]
         .into_iter()
-        .chain(others.map(|(_, _, finding)| finding))
+        .chain(candidates)
+        .map(|candidate| candidate.finding)
         .collect()
+}
+
+/// A matching view that holds the fact.
+struct Candidate<'v, 'a> {
+    rank: Rank,
+    view: &'v View<'a>,
+    finding: Finding<'a>,
+}
+
+impl<'a> Candidate<'_, 'a> {
+    fn get_statement(&self) -> &'a Statement<'a> {
+        self.finding.quotes[0].statement
+    }
+
+    /// Whether it may be about the same event as `best_view`, which lacks the fact.
+    fn may_stand_for(&self, question: &Question, best_rank: Rank, best_view: &View) -> bool {
+        let statement = self.get_statement();
+        // "Tickets for all concerts are £3" names no one concert, but it does answer.
+        let is_direct = statement.stated_at > best_view.statements[0].stated_at
+            && question
+                .list_topical_terms()
+                .all(|term| term.is_in(&statement.terms));
+        // A note with no date and the event that it is about may not have been joined.
+        let is_other_half = self.rank.get_strength() == best_rank.get_strength()
+            && self.view.occurrence.is_none() != best_view.occurrence.is_none();
+        question.has_topic() && (is_direct || is_other_half)
+    }
+
+    /// Whether it is from a later letter that may change the fact of `earlier`.
+    fn may_supersede(&self, question: &Question, earlier: &Self, today: NaiveDate) -> bool {
+        let statement = self.get_statement();
+        let days = self
+            .view
+            .find_next_day(today)
+            .zip(earlier.view.find_next_day(today));
+        let is_near = days.is_some_and(|(day, other_day)| {
+            (day - other_day).num_days().abs() <= MAX_RIVAL_DAY_COUNT
+        });
+        let is_named = question.list_topical_terms().any(|term| {
+            let is_narrower = statement.mentions(term) || term.is_in(&statement.broader_name_terms);
+            [
+                &statement.terms,
+                &statement.name_terms,
+                &statement.context_terms,
+            ]
+            .into_iter()
+            .any(|terms| term.is_in(terms))
+                || is_narrower && !is_generic(&term.text)
+        });
+        let is_note = self.view.occurrence.is_none()
+            || self.view.statements.iter().any(|other| other.is_change());
+        statement.stated_at > earlier.get_statement().stated_at
+            && (self.rank.is_complete >= earlier.rank.is_complete || statement.is_cancellation())
+            && (self.rank.get_strength() == earlier.rank.get_strength() && is_near
+                || is_named && is_note)
+    }
 }
 
 /// Returns the views that match `question`, best first and then soonest first, or `None` if none does.
@@ -108,7 +166,7 @@ fn rank_views<'a>(
             Reverse(latest_word),
         )
     });
-    (!ranked.is_empty()).then_some(ranked)
+    ranked.first()?.0.is_named.then_some(ranked)
 }
 
 /// An undated change or kit note may share too few words with its event to have been linked to it.

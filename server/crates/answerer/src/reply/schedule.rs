@@ -9,12 +9,11 @@ use super::{
 };
 use crate::{
     language::{Cue, is_occasion},
-    question::{Intent, Question},
+    question::{Intent, Question, SCHOOL_HOURS},
     reading::{DateMention, DateRole, Statement, TimeRole},
 };
 
 const MAX_CHANGE_COUNT: usize = 3;
-const SCHOOL_HOURS: &str = "school-hours";
 
 pub fn find_date<'a>(
     question: &Question,
@@ -37,8 +36,10 @@ pub fn find_date<'a>(
             return find_time(question, view)
                 .or_else(|| find_last_day(question, view))
                 .or_else(|| {
+                    // A bag collection is an event, and not the end of one.
+                    let is_collection = question.has_word("collection") && !view.names_occasion();
                     find_occurrence(question, view, today)
-                        .filter(|_| view.is_weekly() && question.has_word("back"))
+                        .filter(|_| is_collection || view.is_weekly() && question.has_word("back"))
                 })
                 .or_else(|| {
                     find_deadline(question, view, today).filter(|_| {
@@ -54,7 +55,7 @@ pub fn find_date<'a>(
     }
     // "Order photographs by Friday" does not say when the photographs are taken.
     let may_mean_deadline = cues.has(Cue::AsksKit)
-        || !cues.has(Cue::Arrival)
+        || !cues.has_any(&[Cue::Arrival, Cue::AsksDelivery])
             && (!question.terms.iter().any(|term| is_occasion(&term.text))
                 || list_details(question, view)
                     .iter()
@@ -98,9 +99,20 @@ fn find_occurrence<'a>(
             None => Finding::about_event(view, vec![quote]),
         });
     }
+    if view
+        .occurrence
+        .is_some_and(|occurrence| dates_other_stage(question, occurrence.statement))
+    {
+        return None;
+    }
     let Some(occurrence) = view.occurrence else {
         return quote_best(question, view, &|statement| {
-            (!statement.weekdays.is_empty()).then_some((0, 0))
+            // "Monday: choir", in a list of clubs.
+            let is_labelled = statement
+                .dates
+                .first()
+                .is_some_and(|date| date.is_relative && date.offset == 0);
+            (!statement.weekdays.is_empty() || is_labelled).then_some((0, 0))
         });
     };
     let mut quotes = vec![Quote {
@@ -114,7 +126,8 @@ fn find_occurrence<'a>(
         let is_same_letter = statement.stated_at == occurrence.statement.stated_at;
         let is_later_change = statement.stated_at > occurrence.origin.stated_at
             && statement.stated_at >= occurrence.statement.stated_at
-            && statement.is_change();
+            && (statement.is_change()
+                || question.intent == Intent::Status && statement.span.is_some());
         !std::ptr::eq(**statement, occurrence.statement)
             && (is_later_change
                 || !statement.weekdays.is_empty()
@@ -136,6 +149,21 @@ fn find_occurrence<'a>(
             }),
     );
     Some(Finding::about_event(view, quotes).with_note(occurrence.is_moved.then_some(Note::Changed)))
+}
+
+/// The day on which clubs finish is not when they start, and the day to order blazers is not when they arrive.
+fn dates_other_stage(question: &Question, statement: &Statement) -> bool {
+    let (asked, stated) = (&question.cues, &statement.cues);
+    let is_only_end = stated.has(Cue::WeakTermEnd)
+        && !stated.has(Cue::Beginning)
+        && statement.times.is_empty()
+        && statement.dates.iter().all(|date| date.dates.end.is_none());
+    let asks_of_thing = !question.terms.iter().any(|term| is_occasion(&term.text));
+    asked.has(Cue::Beginning) && is_only_end
+        || asked.has_any(&[Cue::Arrival, Cue::AsksDelivery])
+            && asks_of_thing
+            && !stated.has(Cue::Arrival)
+            && stated.has(Cue::AsksDeadline)
 }
 
 /// Finds the date on which a series or a stay ends.
@@ -170,7 +198,9 @@ pub fn find_deadline<'a>(
             || statement.is_change() && is_only_request
             || is_errand
             || question.terms.iter().any(|term| {
-                !term.is_topical() && statement.mentions(term) && !term.is_in(&statement.name_terms)
+                !term.is_topical()
+                    && statement.mentions(term)
+                    && (!term.is_in(&statement.name_terms) || statement.cues.has(Cue::Beginning))
             });
         let dates = view.list_dates(statement).filter(|date| {
             date.role == DateRole::Deadline
@@ -265,9 +295,22 @@ pub fn find_time<'a>(question: &Question, view: &View<'a>) -> Option<Finding<'a>
     {
         return None;
     }
+    // "Booking opens on 10 March at 7am" does not time the event that is booked.
+    let is_about_booking = |statement: &Statement| {
+        let is_earlier = |date: &DateMention| {
+            date.role == DateRole::Event
+                && view
+                    .occurrence
+                    .is_some_and(|occurrence| date.dates.start < occurrence.dates.start)
+        };
+        statement.cues.has(Cue::Booking)
+            && !question.cues.has(Cue::Booking)
+            && statement.dates.iter().any(is_earlier)
+    };
     quote_best(question, view, &|statement| {
-        fit_time(question, statement)
-            .filter(|_| !(names_event && statement.has_date(DateRole::TermEnd)))
+        fit_time(question, statement).filter(|_| {
+            !(is_about_booking(statement) || names_event && statement.has_date(DateRole::TermEnd))
+        })
     })
 }
 
@@ -285,7 +328,12 @@ pub fn fit_time(question: &Question, statement: &Statement) -> Fit {
     } else if cues.has(Cue::Arrival) {
         &[&[Arrival], &[Start, Range, Departure]]
     } else if cues.has(Cue::Beginning) {
-        &[&[Start, Range, Arrival], &[Departure]]
+        // A walk starts when it sets off. A play does not start when the coach leaves.
+        if !statement.is_about_trip() {
+            &[&[Start, Range, Arrival], &[Departure]]
+        } else {
+            &[&[Start, Range, Arrival]]
+        }
     } else {
         &[&[Start, Range], &[Departure, Arrival], &[End]]
     };

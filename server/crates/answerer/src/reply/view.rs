@@ -148,16 +148,28 @@ impl<'a> View<'a> {
 
     /// Returns the statement that calls something off, unless a later one gives a new date.
     pub fn find_cancellation(&self) -> Option<&'a Statement<'a>> {
-        let index = self
-            .statements
-            .iter()
-            .rposition(|statement| statement.is_cancellation())?;
+        let index = self.statements.iter().rposition(|statement| {
+            statement.is_cancellation() && !self.cancels_other_occasion(statement)
+        })?;
         let cancellation = self.statements[index];
         let is_reinstated = self.statements[index + 1..].iter().any(|later| {
             let is_decisive = later.stated_at > cancellation.stated_at || later.is_change();
             is_decisive && self.list_dates(later).any(DateMention::is_occurrence)
         });
         (!is_reinstated).then_some(cancellation)
+    }
+
+    /// "The staff match is off", in a letter headed "Activities Week", does not cancel the week.
+    fn cancels_other_occasion(&self, cancellation: &Statement) -> bool {
+        let first = self.statements[0];
+        let is_known = |term: &String| {
+            first.name_terms.contains(term) || first.broader_name_terms.contains(term)
+        };
+        cancellation.dates.is_empty()
+            && cancellation.items.is_empty()
+            && !cancellation.theme.occasions.is_empty()
+            && !cancellation.theme.terms.iter().any(is_known)
+            && !cancellation.theme.refers_to(&first.theme)
     }
 
     /// Returns the cancellation of the whole event, as opposed to one session of a series.

@@ -69,7 +69,7 @@ fn later_price_supersedes_and_says_so() {
 }
 
 #[test]
-fn cancellation_answers_any_question_about_the_event() {
+fn cancellation_supersedes_the_time_of_the_event() {
     assert_answer(
         &[DIARY, "The disco on Thursday 5 November is cancelled."],
         "what time is the disco",

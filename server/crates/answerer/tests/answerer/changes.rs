@@ -86,3 +86,17 @@ fn one_missed_session_does_not_cancel_a_club() {
     assert_answer(&letters, "is hurling on", "No hurling");
     assert_answer(&letters, "how much is hurling", "£9");
 }
+
+#[test]
+fn cancellation_does_not_stand_in_for_a_price_that_was_never_given() {
+    assert_refusal(&[DISCO, "The disco is cancelled."], "how much is the disco");
+}
+
+#[test]
+fn short_letter_under_an_events_name_is_about_that_event() {
+    let letters = [
+        "Year 4 play in the five-a-side on Monday 2 November, starting at 1pm.",
+        "Subject: Five-a-side\nThe organisers have pushed the start back to 2pm.",
+    ];
+    assert_answer(&letters, "what time is the five a side", "2pm");
+}

@@ -165,7 +165,11 @@ impl Request {
             let is_same_day = |entry: &&Entry| entry.date.dates.start == latest.date.dates.start;
             let statements = entries.iter().filter(is_same_day).flat_map(|entry| {
                 entry.view.statements.iter().filter(|statement| {
-                    std::ptr::eq(**statement, entry.statement) || statement.dates.is_empty()
+                    std::ptr::eq(**statement, entry.statement)
+                        || statement
+                            .dates
+                            .iter()
+                            .all(|date| date.dates.start == entry.date.dates.start)
                 })
             });
             let is_asked = |statement: &&&Statement| {
