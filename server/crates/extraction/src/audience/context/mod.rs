@@ -66,13 +66,9 @@ pub struct AudienceReader<'a> {
 
 impl<'a> AudienceReader<'a> {
     pub fn new(document: &'a Document) -> Self {
-        let roster = &document.roster;
-        let pupils = document.school.map_or(roster.get_all_children(), |school| {
-            roster.schools[school].children
-        });
         Self {
             document,
-            pupils,
+            pupils: document.get_pupils(),
             letter_scope: read_letter_scope(document),
             is_about_one_group: OnceCell::new(),
         }
