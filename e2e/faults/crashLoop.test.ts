@@ -8,7 +8,7 @@ import { ApiError } from "@bookbag/api";
 import { waitUntil } from "@bookbag/dev/stack/wait";
 
 import { startCluster } from "./support/cluster";
-import { addDeadline, addTodo, buildLetter, createOwner, makeRemindersDue } from "./support/family";
+import { addDeadline, addTodo, ATTACHMENT, buildLetter, createOwner, makeRemindersDue } from "./support/family";
 import { startPostgres } from "./support/postgres";
 import { startPushGateway } from "./support/standIns";
 
@@ -62,9 +62,11 @@ async function createFamily() {
   return { owner, deadlines, todo: await addTodo(owner.apis[0]), edits: [] };
 }
 
+/** Every other letter has an attachment, so that the faults interrupt jobs as well as deliveries. */
 async function sendLetters({ owner }, round) {
   for (const offset of listIndexes(WRITES_PER_ROUND)) {
-    const letter = buildLetter(owner, round * WRITES_PER_ROUND + offset);
+    const index = round * WRITES_PER_ROUND + offset;
+    const letter = { ...buildLetter(owner, index), attachments: index % 2 === 0 ? [ATTACHMENT] : [] };
     await sendUntilAcknowledged(offset, (serverIndex) => cluster.servers[serverIndex].sendMail(letter));
     acceptedLetterCount += 1;
   }

@@ -9,8 +9,11 @@ import { LOOPBACK } from "@bookbag/dev/stack/ports";
 import { waitUntil } from "@bookbag/dev/stack/wait";
 
 import { startCluster } from "./support/cluster";
-import { addDeadline, addTodo, buildLetter, createOwner, makeRemindersDue } from "./support/family";
+import { addDeadline, addTodo, ATTACHMENT, buildLetter, createOwner, makeRemindersDue } from "./support/family";
 import { startPushGateway } from "./support/standIns";
+
+const BLOCKED_SESSIONS = "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+const ORPHAN_TIMEOUT_MS = 60_000;
 
 async function startTestCluster(context, environment) {
   const cluster = await startCluster(environment);
@@ -42,6 +45,28 @@ describe("SIGKILL", () => {
     await waitUntil("the reminder is marked as sent", () => cluster.countRows("reminder WHERE sent"));
     assert.equal(gateway.countPushes(deadline.title), 2);
   });
+
+  test("a job in progress is resumed within a minute, by the other process", async (context) => {
+    const cluster = await startTestCluster(context);
+    const owner = await createOwner(cluster);
+    const [receiver, successor] = cluster.servers;
+    await successor.stop("SIGKILL");
+    const lockHolder = await connectToDatabase(cluster.databaseUrl);
+    await lockHolder.query("BEGIN; LOCK TABLE plan_item_source");
+    await receiver.sendMail({ ...buildLetter(owner, 0), attachments: [ATTACHMENT] });
+    await waitUntil("the job waits for the lock", () => cluster.countRows(BLOCKED_SESSIONS));
+
+    await receiver.stop("SIGKILL");
+    await lockHolder.end();
+    await successor.start();
+
+    await waitUntil(
+      "the letter is processed",
+      () => cluster.countRows("source WHERE status = 'done'"),
+      ORPHAN_TIMEOUT_MS,
+    );
+    assert.equal(await cluster.countRows("plan_item"), 1);
+  });
 });
 
 describe("SIGTERM", () => {
@@ -52,8 +77,7 @@ describe("SIGTERM", () => {
     const lockHolder = await connectToDatabase(cluster.databaseUrl);
     await lockHolder.query("BEGIN; SELECT FROM household FOR UPDATE");
     const writes = Promise.all([addTodo(owner.apis[0]), server.sendMail(buildLetter(owner, 0))]);
-    const blockedSessions = "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
-    await waitUntil("both writes wait for the lock", async () => (await cluster.countRows(blockedSessions)) === 2);
+    await waitUntil("both writes wait for the lock", async () => (await cluster.countRows(BLOCKED_SESSIONS)) === 2);
 
     const exit = server.stop("SIGTERM");
     await waitUntil("the server refuses new requests", async () => !(await isServing(server)));

@@ -18,7 +18,7 @@ pub struct Config {
     #[arg(long, env, hide_env_values = true)]
     pub database_url: String,
 
-    /// The size of this process's connection pool.
+    /// The size of this process's main connection pool. Inbound mail has up to 8 further connections.
     #[arg(long, env, default_value_t = 24, value_parser = clap::value_parser!(u32).range(10..))]
     pub database_pool_size: u32,
 

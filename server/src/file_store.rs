@@ -9,12 +9,13 @@ use std::time::Duration;
 
 use anyhow::Context;
 use bytes::Bytes;
+use futures::TryStreamExt;
 use object_store::aws::AmazonS3Builder;
 use object_store::local::LocalFileSystem;
 use object_store::path::Path;
 use object_store::prefix::PrefixStore;
 use object_store::{ObjectStore, ObjectStoreExt};
-use sea_orm::{ConnectionTrait, DbErr};
+use sea_orm::{ConnectionTrait, DatabaseTransaction, DbErr, sqlx};
 use tokio::time::timeout;
 use url::Url;
 use uuid::Uuid;
@@ -24,6 +25,8 @@ use crate::state::App;
 
 const OPERATION_TIMEOUT: Duration = Duration::from_secs(10);
 const BATCH_SIZE: i32 = 200;
+/// The driver copies a parameter several times, so a file is staged in chunks of this size.
+const CHUNK_BYTES: usize = 1024 * 1024;
 
 /// `location` is a directory, or `s3://bucket/prefix` with the `AWS_*` environment variables.
 pub fn open_object_store(location: &str) -> anyhow::Result<Arc<dyn ObjectStore>> {
@@ -46,14 +49,18 @@ pub fn open_object_store(location: &str) -> anyhow::Result<Arc<dyn ObjectStore>>
 }
 
 pub async fn stage_file(
-    connection: &impl ConnectionTrait,
+    transaction: &DatabaseTransaction,
     file_id: Uuid,
-    content: Vec<u8>,
+    content: &[u8],
 ) -> Result<(), DbErr> {
-    let sql = "INSERT INTO staged_file (file_id, content) VALUES ($1, $2)";
-    connection
-        .execute_raw(build_statement(sql, [file_id.into(), content.into()]))
-        .await?;
+    let sql = "INSERT INTO staged_file (file_id, chunk_index, content) VALUES ($1, $2, $3)";
+    let empty_chunk = content.is_empty().then_some(content);
+    for (index, chunk) in (0_i32..).zip(content.chunks(CHUNK_BYTES).chain(empty_chunk)) {
+        let values = [file_id.into(), index.into(), chunk.into()];
+        transaction
+            .execute_raw(build_statement(sql, values))
+            .await?;
+    }
     Ok(())
 }
 
@@ -77,7 +84,7 @@ pub async fn upload_staged_files(app: &App) -> anyhow::Result<()> {
     let sql = "SELECT file_id FROM staged_file
                JOIN source_file ON source_file.id = file_id
                JOIN source ON source.id = source_id
-               WHERE source.status <> 'processing' LIMIT $1";
+               WHERE chunk_index = 0 AND source.status <> 'processing' LIMIT $1";
     for row in app
         .database
         .query_all_raw(build_statement(sql, [BATCH_SIZE.into()]))
@@ -130,13 +137,20 @@ pub async fn delete_unused_objects(app: &App) -> anyhow::Result<()> {
     Ok(())
 }
 
-async fn load_staged_file(app: &App, file_id: Uuid) -> Result<Option<Vec<u8>>, DbErr> {
-    let statement = build_statement(
-        "SELECT content FROM staged_file WHERE file_id = $1",
-        [file_id.into()],
-    );
-    let row = app.database.query_one_raw(statement).await?;
-    row.map(|row| row.try_get_by_index(0)).transpose()
+/// Streams the chunks, so that the file is in memory only once.
+async fn load_staged_file(app: &App, file_id: Uuid) -> sqlx::Result<Option<Vec<u8>>> {
+    let sql = "SELECT byte_count, content FROM staged_file JOIN source_file ON id = file_id
+               WHERE file_id = $1 ORDER BY chunk_index";
+    let mut chunks = sqlx::query_as::<_, (i32, Vec<u8>)>(sql)
+        .bind(file_id)
+        .fetch(app.database.get_postgres_connection_pool());
+    let mut content = None;
+    while let Some((byte_count, chunk)) = chunks.try_next().await? {
+        content
+            .get_or_insert_with(|| Vec::with_capacity(byte_count as usize))
+            .extend(chunk);
+    }
+    Ok(content)
 }
 
 /// The id's last two digits are random, and spread a local store over 256 directories.

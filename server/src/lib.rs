@@ -21,6 +21,7 @@ pub mod live_update;
 pub mod local_time;
 pub mod mailer;
 pub mod monitoring;
+pub mod notification;
 pub mod plan;
 pub mod rate_limit;
 pub mod reminder;

@@ -18,7 +18,7 @@ use crate::file_store::open_object_store;
 use crate::inbound_mail::SmtpListener;
 use crate::mailer::SmtpMailer;
 use crate::state::{App, AppState, Services};
-use crate::{database, http, job, live_update, monitoring};
+use crate::{database, http, job, monitoring, notification};
 
 /// Longer than a request to the push gateway or the mail relay, and shorter than the 30 seconds
 /// after which orchestrators usually send SIGKILL.
@@ -40,7 +40,8 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
         "INBOUND_SMTP_ADDRESS",
     )
     .await?;
-    let app = App::new(config, database, services)?;
+    let inbound_database = database::connect_for_inbound_mail(&config.database_url).await?;
+    let app = App::new(config, database, inbound_database, services)?;
 
     let shutdown = CancellationToken::new();
     let smtp_listener = SmtpListener::new(app.clone(), shutdown.clone())?;
@@ -56,7 +57,7 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
     tracing::info!(http_address = %http_listener.local_addr()?, smtp_address = %smtp_socket.local_addr()?, "server started");
     let tasks = join5(
         serve_http(app.clone(), http_listener, shutdown.clone()),
-        tokio::spawn(live_update::relay_notifications(
+        tokio::spawn(notification::relay_notifications(
             app.clone(),
             shutdown.clone(),
         )),

@@ -14,6 +14,7 @@ use crate::auth::key_set::KeySetCache;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::feed::FeedClient;
+use crate::job::JobSignals;
 use crate::live_update::Hub;
 use crate::mailer::Mailer;
 use crate::reminder::PushGateway;
@@ -30,12 +31,15 @@ pub struct Services {
 pub struct App {
     pub config: Config,
     pub database: DatabaseConnection,
+    /// The same database, for looking up a mail's sender and processing a plain email.
+    pub inbound_database: DatabaseConnection,
     pub services: Services,
     pub access_token_keys: AccessTokenKeys,
     pub apple_keys: KeySetCache,
     pub google_keys: KeySetCache,
     pub apple_client: Option<AppleClient>,
     pub hub: Hub,
+    pub job_signals: JobSignals,
     pub feed_client: FeedClient,
     pub push_gateway: Option<PushGateway>,
     pub language_model: Option<LanguageModel>,
@@ -47,6 +51,7 @@ impl App {
     pub fn new(
         config: Config,
         database: DatabaseConnection,
+        inbound_database: DatabaseConnection,
         services: Services,
     ) -> anyhow::Result<AppState> {
         Ok(Arc::new(Self {
@@ -55,11 +60,13 @@ impl App {
             google_keys: KeySetCache::new(config.google_key_set_url.clone()),
             apple_client: AppleClient::from_config(&config.apple)?,
             hub: Hub::default(),
+            job_signals: JobSignals::default(),
             feed_client: FeedClient::new(&config.feed_allowed_networks)?,
             push_gateway: PushGateway::from_config(&config)?,
             language_model: LanguageModel::from_config(&config.language_model)?,
             config,
             database,
+            inbound_database,
             services,
         }))
     }

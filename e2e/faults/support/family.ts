@@ -43,6 +43,9 @@ export async function makeRemindersDue(databaseUrl: string, items: PlanItem[]): 
   );
 }
 
+/** A file that the server cannot read. With it, a letter is processed by a job and not as it is received. */
+export const ATTACHMENT = { filename: "menu.bin", content: Buffer.alloc(16) };
+
 /** A letter with exactly one event. Each `index` gives another date and Message-ID. */
 export function buildLetter({ email, household }: Owner, index: number) {
   const date = format(addDays(new Date(), 7 + index), "EEEE d MMMM yyyy");
@@ -50,6 +53,8 @@ export function buildLetter({ email, household }: Owner, index: number) {
     from: email,
     to: household.inboundAddress,
     messageId: `<${index}.${household.id}@example.com>`,
+    // A mail server resends the same bytes, whereas nodemailer would choose another MIME boundary.
+    baseBoundary: "letter",
     subject: `Letter ${index}`,
     text: `The Year 3 museum trip is on ${date}.`,
   };

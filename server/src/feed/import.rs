@@ -78,7 +78,8 @@ async fn find_or_insert_source(
         status: SourceStatus::Empty,
         ..build_source(household, SourceKind::Feed, String::new(), now)
     };
-    store_source(transaction, source).await
+    store_source(transaction, &source).await?;
+    Ok(source)
 }
 
 /// The items that the feed tracks, and the school's other items on the dates of `parsed`.

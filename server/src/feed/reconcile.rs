@@ -75,6 +75,7 @@ pub fn reconcile_feed(feed: &Feed, context: &Context) -> Changes {
     let (body_text, extracted_items) =
         describe_occurrences(&occurrences, &context.household, Some(context.school_id));
     let text = EvidenceText::new(&body_text);
+    reconciler.changes.items.reserve(occurrences.len());
     for ((occurrence, listing), extracted) in occurrences.iter().zip(listings).zip(&extracted_items)
     {
         reconciler.handle_occurrence(occurrence, listing, extracted, &text);

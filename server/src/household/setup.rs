@@ -1,9 +1,7 @@
 //! Creates a household with its owner, schools and children, and starts its trial.
 
 use rand::seq::IndexedRandom;
-use sea_orm::{
-    ActiveModelTrait, DatabaseTransaction, DbErr, IntoActiveModel, Set, TransactionTrait,
-};
+use sea_orm::{ActiveModelTrait, DatabaseTransaction, DbErr, Set, TransactionTrait};
 use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -13,6 +11,8 @@ use super::member::{DisplayName, insert_member};
 use super::school::{MAX_SCHOOL_COUNT, SchoolInput, insert_school};
 use crate::auth::CurrentMember;
 use crate::billing::TRIAL_PERIOD;
+use crate::database::upsert_rows;
+use crate::entity::child;
 use crate::entity::household::{self, Region};
 use crate::entity::member::Role;
 use crate::error::{ApiError, ApiResult};
@@ -70,19 +70,15 @@ pub async fn set_up_household(
                 .id,
         );
     }
-    for NewChild {
-        details,
-        school_index,
-    } in input.children
-    {
-        let school_id = school_ids.get(school_index).ok_or_else(|| {
-            ApiError::invalid_input(format!(
-                "schoolIndex {school_index} is not an index into schools"
-            ))
+    let mut children = Vec::new();
+    for child in input.children {
+        let index = child.school_index;
+        let &school_id = school_ids.get(index).ok_or_else(|| {
+            ApiError::invalid_input(format!("schoolIndex {index} is not an index into schools"))
         })?;
-        let child = details.into_model(&household, *school_id, app.now());
-        child.into_active_model().insert(&transaction).await?;
+        children.push(child.details.into_model(&household, school_id, app.now()));
     }
+    upsert_rows::<child::Entity>(&transaction, &children).await?;
     transaction.commit().await?;
     Ok(CurrentMember { member, household })
 }

@@ -84,28 +84,32 @@ pub async fn load_extraction_household(
     connection: &impl ConnectionTrait,
     household: &household::Model,
 ) -> Result<extraction::Household, DbErr> {
-    let schools = list_schools(connection, household.id)
-        .await?
-        .into_iter()
-        .map(|school| extraction::School {
+    let rows = school::Entity::find()
+        .filter(school::Column::HouseholdId.eq(household.id))
+        .find_with_related(child::Entity)
+        .all(connection)
+        .await?;
+    let (mut schools, mut children) = (Vec::new(), Vec::new());
+    for (school, school_children) in rows {
+        schools.push(extraction::School {
             id: school.id,
             name: school.name,
             sender_domains: school.sender_domains,
         });
-    let children = list_children(connection, household.id)
-        .await?
-        .into_iter()
-        .map(|child| extraction::Child {
+        children.extend(school_children.into_iter().map(|child| extraction::Child {
             id: child.id,
             first_name: child.first_name,
             year_group: child.year_group,
             class_name: child.class_name,
             school_id: child.school_id,
-        });
+        }));
+    }
+    schools.sort_by_key(|school| school.id);
+    children.sort_by_key(|child| child.id);
     Ok(extraction::Household {
         time_zone: household.get_time_zone(),
-        schools: schools.collect(),
-        children: children.collect(),
+        schools,
+        children,
     })
 }
 

@@ -2,7 +2,6 @@
 
 use bookbag_extraction::next_year_group;
 use chrono::{DateTime, Datelike, Utc};
-use sea_orm::{ActiveModelTrait, Set};
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -11,6 +10,7 @@ use super::change::HouseholdChange;
 use super::child::GroupName;
 use super::store::list_children;
 use crate::auth::CurrentMember;
+use crate::database::upsert_rows;
 use crate::entity::{child, household};
 use crate::error::ApiResult;
 use crate::local_time::to_local_date;
@@ -31,24 +31,28 @@ pub fn get_school_year(household: &household::Model, now: DateTime<Utc>) -> i32 
     today.year() - i32::from(today.month() < AUGUST)
 }
 
-/// A child whose year group was entered since 1 August is left out.
 pub fn list_rollover_entries(
     household: &household::Model,
     children: &[child::Model],
     now: DateTime<Utc>,
 ) -> Vec<YearRolloverEntry> {
     let school_year = get_school_year(household, now);
-    children
-        .iter()
-        .filter(|child| child.school_year < school_year)
-        .filter_map(|child| {
-            let name = GroupName::try_from(next_year_group(child.year_group.as_deref()?)?).ok()?;
-            Some(YearRolloverEntry {
-                child_id: child.id,
-                next_year_group: name.0,
-            })
+    let build_entry = |child: &child::Model| {
+        Some(YearRolloverEntry {
+            child_id: child.id,
+            next_year_group: find_next_year_group(child, school_year)?,
         })
-        .collect()
+    };
+    children.iter().filter_map(build_entry).collect()
+}
+
+/// `None` also for a child whose year group was entered in `school_year`.
+fn find_next_year_group(child: &child::Model, school_year: i32) -> Option<String> {
+    if child.school_year >= school_year {
+        return None;
+    }
+    let name = next_year_group(child.year_group.as_deref()?)?;
+    Some(GroupName::try_from(name).ok()?.0)
 }
 
 /// Either answer closes the offer until next August, so a repeated request moves nobody twice.
@@ -58,21 +62,21 @@ pub async fn answer_rollover(
     is_accepted: bool,
 ) -> ApiResult<CurrentMember> {
     let change = HouseholdChange::begin(app, caller).await?;
-    let (household, now) = (&change.caller.household, app.now());
-    let children = list_children(&change.transaction, household.id).await?;
-    for entry in list_rollover_entries(household, &children, now) {
-        let mut child = child::ActiveModel {
-            id: Set(entry.child_id),
-            school_year: Set(get_school_year(household, now)),
-            ..Default::default()
+    let household = &change.caller.household;
+    let school_year = get_school_year(household, app.now());
+    let mut children = list_children(&change.transaction, household.id).await?;
+    for child in &mut children {
+        let Some(year_group) = find_next_year_group(child, school_year) else {
+            continue;
         };
+        child.school_year = school_year;
         if is_accepted {
-            child.year_group = Set(Some(entry.next_year_group));
+            child.year_group = Some(year_group);
             // Last year's class name now belongs to other children, whose letters must not match.
-            child.class_name = Set(None);
+            child.class_name = None;
         }
-        child.update(&change.transaction).await?;
     }
+    upsert_rows::<child::Entity>(&change.transaction, &children).await?;
     if is_accepted {
         change.refresh_feeds().await?;
     }

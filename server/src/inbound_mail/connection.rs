@@ -134,6 +134,9 @@ impl<'a> MessageData<'a> {
             let block = memory.try_acquire_many(MEMORY_BLOCK_BYTES);
             self.memory_blocks
                 .push(block.map_err(|_| reply::OUT_OF_MEMORY)?);
+            // Reserved pages are not resident until written, whereas each outgrown buffer would be.
+            self.bytes
+                .reserve_exact(MAX_MESSAGE_BYTES - self.bytes.len());
         }
         self.bytes.extend_from_slice(line);
         Ok(self)

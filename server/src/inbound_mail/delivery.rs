@@ -33,7 +33,7 @@ struct Sender {
     address: String,
 }
 
-/// Answers 250 only after the source and its job are committed.
+/// Answers 250 only after the source is committed, with its items or its job.
 pub async fn deliver_message(app: &App, envelope: &Envelope, raw_message: Bytes) -> Reply {
     try_delivery(app, envelope, raw_message)
         .await
@@ -63,12 +63,8 @@ async fn try_delivery(app: &App, envelope: &Envelope, raw_message: Bytes) -> any
     if is_automatic_forward {
         mail.take_origin_from_headers();
     }
-    receive_source(
-        app,
-        &sender.membership,
-        build_source(mail, sender.address, delivery_hash),
-    )
-    .await?;
+    let source = build_source(mail, sender.address, delivery_hash);
+    receive_source(app, &sender.membership, source).await?;
     Ok(reply::ACCEPTED)
 }
 
@@ -127,7 +123,7 @@ async fn find_addressed_member(
         .filter(member::Column::UserId.in_subquery(owner_id))
         .find_also_related(household::Entity)
         .filter(household::Column::DeletedAt.is_null())
-        .one(&app.database)
+        .one(&app.inbound_database)
         .await?;
     let Some((member, Some(household))) = row else {
         return Ok(None);

@@ -97,10 +97,10 @@ impl<'a> Session<'a> {
         let is_tls_offered = self.listener.tls_acceptor.is_some() && !is_encrypted;
         let reply = match Request::parse(&mut line.iter()) {
             Ok(Request::Ehlo { host }) => {
-                self.greet(&host);
+                self.handle_greeting(&host);
                 return Action::Reply(self.list_extensions(is_tls_offered).into());
             }
-            Ok(Request::Helo { host }) => self.greet(&host),
+            Ok(Request::Helo { host }) => self.handle_greeting(&host),
             Ok(Request::Mail { from }) => self.start_transaction(&from.address, from.size),
             Ok(Request::Rcpt { to }) => self.add_recipient(&to.address),
             Ok(Request::Data) => match self
@@ -127,7 +127,7 @@ impl<'a> Session<'a> {
         Action::Reply(reply.into())
     }
 
-    fn greet(&mut self, helo_domain: &str) -> Reply {
+    fn handle_greeting(&mut self, helo_domain: &str) -> Reply {
         self.helo_domain = Some(helo_domain.to_owned());
         self.envelope = None;
         reply::OK

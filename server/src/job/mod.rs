@@ -3,6 +3,7 @@
 mod notification_strategy;
 mod periodic;
 mod queue;
+mod signal;
 mod worker;
 
 use serde::{Deserialize, Serialize};
@@ -10,6 +11,7 @@ use uuid::Uuid;
 
 pub use self::periodic::{purge_expired_rows, run_periodic_tasks};
 pub use self::queue::{JobAttempt, Queue, enqueue_job, enqueue_jobs, run_attempt};
+pub use self::signal::{CHANNEL_NAME, JobSignals};
 pub use self::worker::run_workers;
 use crate::state::App;
 use crate::{ask, auth, feed, household, source};

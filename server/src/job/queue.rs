@@ -9,7 +9,7 @@ use tokio_util::task::AbortOnDropHandle;
 use ulid::Ulid;
 
 use super::Job;
-use crate::database::build_statement;
+use crate::database::{build_statement, encode_json};
 use crate::state::AppState;
 
 /// The delay before each retry. apalis itself retries at once, so a short outage would use up its attempts.
@@ -86,8 +86,7 @@ async fn insert_attempts(
         .iter()
         .map(|attempt| attempt.job.get_queue().get_name().to_owned())
         .collect();
-    let payloads: Result<Vec<String>, _> = attempts.iter().map(serde_json::to_string).collect();
-    let payloads = payloads.map_err(|error| DbErr::Json(error.to_string()))?;
+    let payloads: Vec<String> = attempts.iter().map(encode_json).collect::<Result<_, _>>()?;
     let statement = build_statement(
         "INSERT INTO apalis.jobs (id, job_type, job, run_at)
          SELECT id, queue_name, convert_to(payload, 'UTF8'), now() + make_interval(secs => $4)

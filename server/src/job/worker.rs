@@ -3,12 +3,9 @@
 use std::time::Duration;
 
 use apalis::prelude::*;
-use apalis_postgres::{Config, PostgresStorage, Pubsub};
-use futures::StreamExt;
-use futures::channel::mpsc;
+use apalis_postgres::{Config, PostgresStorage};
 use futures::future::join_all;
 use tokio_util::sync::CancellationToken;
-use tokio_util::task::AbortOnDropHandle;
 use uuid::Uuid;
 
 use super::notification_strategy::NotificationStrategy;
@@ -54,10 +51,7 @@ async fn run_worker(
         .heartbeat_interval(HEARTBEAT_INTERVAL)
         .missed_heartbeats(MISSED_HEARTBEAT_LIMIT);
     let pool = app.database.get_postgres_connection_pool();
-    // All queues share one channel. Listening on another task keeps the others' jobs from waking this one.
-    let pubsub = Pubsub::new(pool.clone(), queue.get_name().to_owned());
-    let (sender, notifications) = mpsc::unbounded();
-    let _listener = AbortOnDropHandle::new(tokio::spawn(pubsub.map(|_| Ok(())).forward(sender)));
+    let notifications = app.job_signals.subscribe(queue);
     let backend = PostgresStorage::<JobAttempt>::new(pool)
         .with_config(config)
         .poll_with_strategy(NotificationStrategy::new(notifications))

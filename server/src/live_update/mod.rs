@@ -8,11 +8,11 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-pub use self::hub::{Hub, relay_notifications};
+pub use self::hub::Hub;
 pub use self::socket::{ServerMessage, build_router};
-use crate::database::build_statement;
+use crate::database::{build_statement, encode_json};
 
-const CHANNEL_NAME: &str = "household_change";
+pub(crate) const CHANNEL_NAME: &str = "household_change";
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -27,7 +27,7 @@ impl Topic {
 }
 
 #[derive(Serialize, Deserialize)]
-struct Notification {
+pub(crate) struct Notification {
     household_id: Uuid,
     topics: Vec<Topic>,
 }
@@ -42,8 +42,7 @@ pub async fn notify_household(
         household_id,
         topics: topics.to_vec(),
     };
-    let payload =
-        serde_json::to_string(&notification).map_err(|error| DbErr::Json(error.to_string()))?;
+    let payload = encode_json(&notification)?;
     connection
         .execute_raw(build_statement(
             "SELECT pg_notify($1, $2)",

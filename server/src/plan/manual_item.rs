@@ -54,7 +54,8 @@ pub async fn add_item(app: &App, caller: &CurrentMember, input: NewItem) -> ApiR
             source.school_id = item.school_id;
             source.subject = Some(item.title.clone());
             source.body_text = describe_item(&item, household.get_time_zone());
-            (store_source(&transaction, source).await?.id, item)
+            store_source(&transaction, &source).await?;
+            (source.id, item)
         }
     };
     save_items(

@@ -89,7 +89,7 @@ async fn load_comparable_items(
         .iter()
         .filter_map(|item| item.date)
         .collect();
-    condition = condition.add(Column::ExtractedDate.is_in(dates));
+    condition = condition.add(Column::ExtractedDate.eq_any(dates));
     let in_household = || plan_item::Entity::find().filter(Column::HouseholdId.eq(household.id));
     let mut items = in_household().filter(condition).all(transaction).await?;
 
@@ -101,7 +101,7 @@ async fn load_comparable_items(
     if !missing_target_ids.is_empty() {
         items.extend(
             in_household()
-                .filter(Column::Id.is_in(missing_target_ids))
+                .filter(Column::Id.eq_any(missing_target_ids))
                 .all(transaction)
                 .await?,
         );

@@ -7,7 +7,7 @@ use serde::Serialize;
 use uuid::Uuid;
 
 use super::subject::is_item_past;
-use crate::database::build_statement;
+use crate::database::{build_statement, encode_json};
 use crate::entity::{household, member, plan_item, reminder};
 use crate::local_time::{to_instant, to_local_date, to_start_of_day};
 use crate::plan::listing::list_plan_items;
@@ -23,6 +23,8 @@ const RETENTION: Days = Days::new(16);
 
 #[derive(Serialize)]
 struct ExpectedReminder {
+    /// Time-ordered, so that an insert writes one page of the primary key and not one for each row.
+    id: Uuid,
     plan_item_id: Uuid,
     member_id: Uuid,
     offset_minutes: i32,
@@ -51,8 +53,7 @@ pub async fn reschedule_reminders(
         })
         .collect();
     let item_ids: Vec<Uuid> = items.iter().map(|item| item.id).collect();
-    let expected_json =
-        serde_json::to_string(&expected).map_err(|error| DbErr::Json(error.to_string()))?;
+    let expected_json = encode_json(&expected)?;
     let statement = build_statement(
         "WITH expected AS (SELECT * FROM json_populate_recordset(NULL::reminder, $2::json)),
          deleted AS (
@@ -61,8 +62,8 @@ pub async fn reschedule_reminders(
                  WHERE plan_item_id = ANY ($1) AND NOT sent AND (plan_item_id, member_id, fire_at)
                      NOT IN (SELECT plan_item_id, member_id, fire_at FROM expected)
                  FOR UPDATE SKIP LOCKED)))
-         INSERT INTO reminder (plan_item_id, member_id, offset_minutes, fire_at, next_attempt_at)
-         SELECT plan_item_id, member_id, offset_minutes, fire_at, fire_at FROM expected WHERE fire_at > $3
+         INSERT INTO reminder (id, plan_item_id, member_id, offset_minutes, fire_at, next_attempt_at)
+         SELECT id, plan_item_id, member_id, offset_minutes, fire_at, fire_at FROM expected WHERE fire_at > $3
          ON CONFLICT DO NOTHING",
         [item_ids.into(), expected_json.into(), now.into()],
     );
@@ -108,6 +109,7 @@ fn list_expected_reminders(
         .unwrap_or(&member.reminder_offset_days)
         .iter()
         .map(|&offset_days| ExpectedReminder {
+            id: Uuid::now_v7(),
             plan_item_id: item.id,
             member_id: member.id,
             offset_minutes: i32::from(offset_days) * MINUTES_PER_DAY,

@@ -1,18 +1,15 @@
-//! Stores what a member mailed or uploaded: the source, its files and its job, in one transaction.
+//! Stores what a member mailed or uploaded, in one transaction with its job or with its items.
 
 use bookbag_mail_reader::FileKind;
 use chrono::NaiveDate;
-use sea_orm::sea_query::ExprTrait;
-use sea_orm::{
-    ColumnTrait, Condition, DatabaseTransaction, DbErr, EntityTrait, QueryFilter, SelectExt,
-    TransactionTrait,
-};
+use sea_orm::{DatabaseTransaction, DbErr, TransactionTrait};
 use uuid::Uuid;
 
+use super::process::process_new_source;
 use super::store::{build_source, store_source};
 use crate::auth::CurrentMember;
 use crate::database::upsert_rows;
-use crate::entity::source::{self, Column, SourceKind, SourceStatus};
+use crate::entity::source::{self, SourceKind, SourceStatus};
 use crate::entity::source_file;
 use crate::error::ApiResult;
 use crate::file_store::stage_file;
@@ -24,6 +21,7 @@ use crate::state::App;
 pub(super) const MAX_BODY_LENGTH: usize = 100_000;
 const MAX_HEADER_LENGTH: usize = 250;
 
+#[derive(Clone)]
 pub struct NewSource {
     pub id: Uuid,
     pub kind: SourceKind,
@@ -36,6 +34,7 @@ pub struct NewSource {
     pub files: Vec<NewFile>,
 }
 
+#[derive(Clone)]
 pub struct NewFile {
     pub name: Option<String>,
     pub kind: FileKind,
@@ -44,25 +43,38 @@ pub struct NewFile {
     pub needs_reading: bool,
 }
 
+#[derive(Clone, Copy, PartialEq)]
+enum Processing {
+    /// In the transaction that stores the source.
+    Immediate,
+    InJob,
+}
+
 /// Does nothing if a source with this `id` or `delivery_hash` is already stored.
+///
+/// An email with no files is processed at once, which costs less than its job would. If that
+/// fails, it gets a job like any other source, and so retries and the `failed` status.
 pub async fn receive_source(app: &App, sender: &CurrentMember, new: NewSource) -> ApiResult<()> {
-    let transaction = app.database.begin().await?;
-    let household = lock_household(&transaction, sender.household.id).await?;
-    let is_redelivery = |hash| {
-        Column::HouseholdId
-            .eq(household.id)
-            .and(Column::DeliveryHash.eq(hash))
-    };
-    let is_repeat = Condition::any()
-        .add(Column::Id.eq(new.id))
-        .add_option(new.delivery_hash.clone().map(is_redelivery));
-    if source::Entity::find()
-        .filter(is_repeat)
-        .exists(&transaction)
-        .await?
-    {
-        return Ok(());
+    if new.kind == SourceKind::Email && new.files.is_empty() {
+        match store_new_source(app, sender, new.clone(), Processing::Immediate).await {
+            Ok(()) => return Ok(()),
+            Err(error) => tracing::warn!(%error, "cannot process an email on receipt"),
+        }
     }
+    store_new_source(app, sender, new, Processing::InJob).await
+}
+
+async fn store_new_source(
+    app: &App,
+    sender: &CurrentMember,
+    new: NewSource,
+    processing: Processing,
+) -> ApiResult<()> {
+    let transaction = match processing {
+        Processing::Immediate => app.inbound_database.begin().await?,
+        Processing::InJob => app.database.begin().await?,
+    };
+    let household = lock_household(&transaction, sender.household.id).await?;
     let source = source::Model {
         id: new.id,
         member_id: Some(sender.member.id),
@@ -78,11 +90,14 @@ pub async fn receive_source(app: &App, sender: &CurrentMember, new: NewSource) -
             app.now(),
         )
     };
-    if source.status == SourceStatus::Queued {
-        notify_household(&transaction, household.id, &[Topic::Household]).await?;
+    if source.status == SourceStatus::Processing && processing == Processing::Immediate {
+        process_new_source(app, &transaction, &household, source).await?;
+    } else if store_source(&transaction, &source).await? {
+        store_files(&transaction, source.id, new.files).await?;
+        if source.status == SourceStatus::Queued {
+            notify_household(&transaction, household.id, &[Topic::Household]).await?;
+        }
     }
-    store_source(&transaction, source).await?;
-    store_files(&transaction, new.id, new.files).await?;
     Ok(transaction.commit().await?)
 }
 
@@ -102,7 +117,7 @@ async fn store_files(
                 .clone()
                 .and_then(clean_header)
                 .unwrap_or_else(|| format!("Attachment {position}")),
-            content_type: file.kind.content_type().to_owned(),
+            content_type: file.kind.get_content_type().to_owned(),
             byte_count: file.content.len() as i32,
             needs_reading: file.needs_reading,
             error: None,
@@ -110,7 +125,7 @@ async fn store_files(
         .collect();
     upsert_rows::<source_file::Entity>(transaction, &rows).await?;
     for (row, file) in rows.iter().zip(files) {
-        stage_file(transaction, row.id, file.content).await?;
+        stage_file(transaction, row.id, &file.content).await?;
     }
     Ok(())
 }

@@ -3,9 +3,10 @@
 use std::collections::HashMap;
 
 use chrono::{DateTime, Utc};
+use sea_orm::sea_query::OnConflict;
 use sea_orm::{
-    ActiveModelTrait, ColumnTrait, ConnectionTrait, DatabaseTransaction, DbErr, EntityTrait,
-    IntoActiveModel, QueryFilter, QueryOrder, QuerySelect, QueryTrait,
+    ColumnTrait, ConnectionTrait, DatabaseTransaction, DbErr, EntityTrait, IntoActiveModel,
+    QueryFilter, QueryOrder, QuerySelect, QueryTrait,
 };
 use uuid::Uuid;
 
@@ -46,12 +47,19 @@ pub fn build_source(
     }
 }
 
-/// Inserts `source`, and queues its processing if its status is `Processing`.
+/// Inserts `source`, and queues its processing if its status is `Processing`. Returns false, and
+/// does nothing, if a source with its `id` or its `delivery_hash` is already stored.
 pub async fn store_source(
     transaction: &DatabaseTransaction,
-    source: source::Model,
-) -> Result<source::Model, DbErr> {
-    let source = source.into_active_model().insert(transaction).await?;
+    source: &source::Model,
+) -> Result<bool, DbErr> {
+    let row_count = source::Entity::insert(source.clone().into_active_model())
+        .on_conflict(OnConflict::new().do_nothing().to_owned())
+        .exec_without_returning(transaction)
+        .await?;
+    if row_count == 0 {
+        return Ok(false);
+    }
     if source.status == SourceStatus::Processing {
         enqueue_job(
             transaction,
@@ -62,7 +70,7 @@ pub async fn store_source(
         .await?;
     }
     notify_household(transaction, source.household_id, &[Topic::Sources]).await?;
-    Ok(source)
+    Ok(true)
 }
 
 pub(super) async fn find_source(

@@ -3,7 +3,7 @@
 use chrono::{Days, NaiveDate};
 use serde_json::json;
 
-use crate::support::{Client, TestApp};
+use crate::support::{Client, TestApp, assert_reply};
 
 const FIRST_DATE: NaiveDate = NaiveDate::from_ymd_opt(2026, 11, 2).unwrap();
 
@@ -73,6 +73,19 @@ async fn processing_a_letter() {
     assert_constant_count(async |Scenario { app, owner, .. }, size| {
         app.add_letter(owner, &list_diary_lines("Cake sale", size).join("\n"))
             .await;
+    })
+    .await;
+}
+
+#[tokio::test]
+async fn receiving_an_email() {
+    assert_constant_count(async |Scenario { app, owner, .. }, size| {
+        let address = owner.get_inbound_address().await;
+        let letter = list_diary_lines("Cake sale", size).join("\n");
+        let reply = app
+            .forward_letter("sam@example.com", &address, &letter)
+            .await;
+        assert_reply(&reply, "250");
     })
     .await;
 }

@@ -33,7 +33,7 @@ pub struct Document {
 }
 
 /// Returns `None` when `bytes` holds no calendar.
-pub fn normalize_document(bytes: &[u8]) -> Option<Document> {
+pub fn normalise_document(bytes: &[u8]) -> Option<Document> {
     let unfolded_lines = unfold_lines(&transcode_utf16(bytes));
     let mut decoded_lines = unfolded_lines.iter().map(|line| decode_line(line));
     // PHP warnings and blank space often precede the calendar.

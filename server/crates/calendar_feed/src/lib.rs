@@ -93,7 +93,7 @@ pub enum ParseError {
 
 /// Reads the occurrences of `bytes` that overlap `window`, as local times in `time_zone`.
 pub fn parse_feed(bytes: &[u8], time_zone: Tz, window: DateWindow) -> Result<Feed, ParseError> {
-    let document = content_lines::normalize_document(bytes).ok_or(ParseError::NotACalendar)?;
+    let document = content_lines::normalise_document(bytes).ok_or(ParseError::NotACalendar)?;
     let mut skipped_events = SkippedEvents::default();
     let events = event::parse_events(&document.text, time_zone, window, &mut skipped_events);
     Ok(Feed {

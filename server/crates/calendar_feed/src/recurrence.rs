@@ -20,7 +20,7 @@ impl Budget {
         Self(FEED_BUDGET)
     }
 
-    pub fn spend(&mut self, cost: u64) -> Result<(), ParseError> {
+    pub fn charge_cost(&mut self, cost: u64) -> Result<(), ParseError> {
         self.0 = (self.0.checked_sub(cost)).ok_or(ParseError::TooManyOccurrences)?;
         Ok(())
     }
@@ -88,10 +88,10 @@ impl Rule {
         let mut previous_instance = start;
         for _ in 1..self.count.unwrap_or(u32::MAX) {
             let Some(instance) = generated.next() else {
-                budget.spend(EXHAUSTED_RULE_COST)?;
+                budget.charge_cost(EXHAUSTED_RULE_COST)?;
                 break;
             };
-            budget.spend(1 + (instance - previous_instance).num_days().unsigned_abs())?;
+            budget.charge_cost(1 + (instance - previous_instance).num_days().unsigned_abs())?;
             if instance > latest {
                 break;
             }

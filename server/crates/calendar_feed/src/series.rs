@@ -137,7 +137,7 @@ impl Expansion {
     fn add_master(&mut self, group: &Group, master: &Event) -> Result<(), ParseError> {
         let mut starts = self.list_starts(master)?;
         let override_count = group.overrides.len() as u64;
-        (self.budget).spend(override_count * (starts.len() as u64 + 1))?;
+        (self.budget).charge_cost(override_count * (starts.len() as u64 + 1))?;
         let replaced_starts = group.overrides.iter().map(|(start, _)| start);
         for start in master.excluded_starts.iter().chain(replaced_starts) {
             remove_start(&mut starts, self.align_to_series(*start, master));

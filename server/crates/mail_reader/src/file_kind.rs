@@ -44,7 +44,7 @@ impl FileKind {
         }
     }
 
-    pub fn content_type(self) -> &'static str {
+    pub fn get_content_type(self) -> &'static str {
         match self {
             Self::Pdf => "application/pdf",
             Self::Docx => "application/vnd.openxmlformats-officedocument.wordprocessingml.document",

@@ -36,10 +36,12 @@ CREATE TABLE source_file (
     UNIQUE (source_id, position)
 );
 
--- A file's bytes until they are in the object store.
+-- A file's bytes until they are in the object store, in chunks that are numbered from 0.
 CREATE TABLE staged_file (
-    file_id uuid PRIMARY KEY REFERENCES source_file ON DELETE CASCADE,
-    content bytea NOT NULL
+    file_id uuid NOT NULL REFERENCES source_file ON DELETE CASCADE,
+    chunk_index integer NOT NULL,
+    content bytea NOT NULL,
+    PRIMARY KEY (file_id, chunk_index)
 );
 -- Images and PDFs are already compressed.
 ALTER TABLE staged_file ALTER content SET STORAGE EXTERNAL;

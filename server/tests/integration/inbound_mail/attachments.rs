@@ -2,7 +2,6 @@
 
 use base64::prelude::{BASE64_STANDARD, Engine};
 use bookbag_mail_reader::MAX_ATTACHMENT_BYTES;
-use sea_orm::ConnectionTrait;
 use serde_json::Value;
 
 use super::{Inbox, LETTER, MEMBER, build_message};
@@ -170,6 +169,11 @@ async fn image_with_too_many_pixels_fails_alone() {
 }
 
 #[tokio::test]
+async fn empty_file_fails_alone() {
+    assert_file_fails_alone("letter.pdf", &[], "corrupt").await;
+}
+
+#[tokio::test]
 async fn attachment_at_the_size_limit_is_accepted() {
     assert_file_fails_alone("winmail.dat", &vec![7; MAX_ATTACHMENT_BYTES], "unsupported").await;
 }
@@ -184,6 +188,17 @@ async fn attachment_above_the_size_limit_is_refused() {
 }
 
 #[tokio::test]
+async fn email_with_a_file_is_stored_with_its_job_before_the_reply() {
+    let inbox = Inbox::start().await;
+    let message = build_message_with_file(LETTER, "Menu.bin", &[7; 10]);
+
+    assert_reply(&inbox.send(MEMBER, message).await, "250");
+
+    assert_eq!(inbox.owner.list_sources().await[0]["status"], "processing");
+    assert_eq!(inbox.app.count_rows("apalis.jobs").await, 1);
+}
+
+#[tokio::test]
 async fn plain_email_does_not_wait_for_the_attachment_queue() {
     let inbox = Inbox::start().await;
     // Postponing the queue's jobs stands for its workers being busy.
@@ -191,13 +206,7 @@ async fn plain_email_does_not_wait_for_the_attachment_queue() {
                    AS 'BEGIN NEW.run_at = now() + interval ''1 day''; RETURN NEW; END';
                CREATE TRIGGER postpone BEFORE INSERT ON apalis.jobs
                    FOR EACH ROW WHEN (NEW.job_type = 'attachments') EXECUTE FUNCTION postpone()";
-    inbox
-        .app
-        .state
-        .database
-        .execute_unprepared(sql)
-        .await
-        .unwrap();
+    inbox.app.execute_sql(sql).await;
 
     let with_file = inbox
         .forward(build_message_with_file(

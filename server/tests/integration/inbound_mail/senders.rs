@@ -4,7 +4,6 @@ use base64::prelude::{BASE64_STANDARD, Engine};
 use mail_auth::common::crypto::Ed25519Key;
 use mail_auth::common::headers::HeaderWriter;
 use mail_auth::dkim::DkimSigner;
-use sea_orm::ConnectionTrait;
 
 use super::{Inbox, LETTER, MEMBER, build_message};
 use crate::support::{TestApp, assert_reply};
@@ -193,13 +192,7 @@ async fn further_verified_address_is_accepted() {
     let inbox = Inbox::start().await;
     let sql = "INSERT INTO user_email (email, user_id, is_primary, verified_at)
                SELECT 'sam.work@example.com', user_id, false, verified_at FROM user_email";
-    inbox
-        .app
-        .state
-        .database
-        .execute_unprepared(sql)
-        .await
-        .unwrap();
+    inbox.app.execute_sql(sql).await;
 
     let reply = inbox
         .send(
@@ -228,11 +221,8 @@ async fn alias_of_a_deleted_household_is_refused() {
     let inbox = Inbox::start().await;
     inbox
         .app
-        .state
-        .database
-        .execute_unprepared("UPDATE household SET deleted_at = now()")
-        .await
-        .unwrap();
+        .execute_sql("UPDATE household SET deleted_at = now()")
+        .await;
     assert_reply(
         &inbox.send(MEMBER, build_message(MEMBER, LETTER)).await,
         "550",

@@ -3,7 +3,7 @@
 use bookbag_extraction::{ExtractedItem, ItemType};
 use serde_json::json;
 
-use super::fixture::{Fixture, at_time};
+use super::fixture::{Fixture, with_start_time};
 
 const DATE: &str = "2026-11-13";
 
@@ -13,7 +13,10 @@ async fn repeated_letter_updates_the_item_and_becomes_its_newest_source() {
     plan.merge_letter([plan.build_event("Parents' evening", DATE)])
         .await;
     let source_id = plan
-        .merge_letter([at_time(plan.build_event("Parents Evening", DATE), "16:30")])
+        .merge_letter([with_start_time(
+            plan.build_event("Parents Evening", DATE),
+            "16:30",
+        )])
         .await;
     let item = plan.get_only_item().await;
     assert_eq!(item["startAt"], "2026-11-13T16:30:00Z");
@@ -24,7 +27,7 @@ async fn repeated_letter_updates_the_item_and_becomes_its_newest_source() {
 #[tokio::test]
 async fn repeat_with_no_time_keeps_the_known_time() {
     let plan = Fixture::start().await;
-    plan.merge_letter([at_time(plan.build_event("Disco", DATE), "17:00")])
+    plan.merge_letter([with_start_time(plan.build_event("Disco", DATE), "17:00")])
         .await;
     plan.merge_letter([plan.build_event("Disco", DATE)]).await;
     assert_eq!(
@@ -39,7 +42,7 @@ async fn doubtful_repeat_changes_nothing_in_a_confirmed_item() {
     plan.merge_letter([plan.build_event("Disco", DATE)]).await;
     plan.merge_letter([ExtractedItem {
         confidence: 0.5,
-        ..at_time(plan.build_event("Disco", DATE), "17:00")
+        ..with_start_time(plan.build_event("Disco", DATE), "17:00")
     }])
     .await;
     let item = plan.get_only_item().await;
@@ -67,8 +70,8 @@ async fn two_performances_on_one_day_are_two_items() {
     let plan = Fixture::start().await;
     let nativity = plan.build_event("Nativity", DATE);
     plan.merge_letter([
-        at_time(nativity.clone(), "10:00"),
-        at_time(nativity, "14:00"),
+        with_start_time(nativity.clone(), "10:00"),
+        with_start_time(nativity, "14:00"),
     ])
     .await;
     assert_eq!(plan.owner.list_items().await.len(), 2);

@@ -86,7 +86,7 @@ impl Fixture {
         );
         source.status = SourceStatus::Done;
         let transaction = state.database.begin().await.unwrap();
-        let source = store_source(&transaction, source).await.unwrap();
+        store_source(&transaction, &source).await.unwrap();
         merge_items(&transaction, &household, &source, items.into(), state.now())
             .await
             .unwrap();
@@ -110,7 +110,7 @@ impl Fixture {
     }
 }
 
-pub fn at_time(item: ExtractedItem, time: &str) -> ExtractedItem {
+pub fn with_start_time(item: ExtractedItem, time: &str) -> ExtractedItem {
     ExtractedItem {
         start_time: Some(time.parse().unwrap()),
         ..item

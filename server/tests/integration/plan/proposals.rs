@@ -3,7 +3,7 @@
 use bookbag_extraction::{Change, ExtractedItem};
 use serde_json::{Value, json};
 
-use super::fixture::{Fixture, at_time};
+use super::fixture::{Fixture, with_start_time};
 
 const OLD_DATE: &str = "2026-11-20";
 const NEW_DATE: &str = "2026-11-27";
@@ -30,7 +30,7 @@ fn build_move(plan: &Fixture) -> [ExtractedItem; 2] {
 
 async fn start_with_assembly() -> Fixture {
     let plan = Fixture::start().await;
-    plan.merge_letter([at_time(
+    plan.merge_letter([with_start_time(
         plan.build_event("Class assembly", OLD_DATE),
         "09:15",
     )])

@@ -5,7 +5,6 @@ use std::sync::Arc;
 use bookbag_server::entity::member::Role;
 use bookbag_server::reminder::deliver_due_reminders;
 use chrono::TimeDelta;
-use sea_orm::ConnectionTrait;
 use serde_json::{Value, json};
 
 use super::gateway::Gateway;
@@ -358,13 +357,7 @@ async fn concurrent_senders_push_once_to_each_device() {
                INSERT INTO device (token, platform, user_id, session_id, registered_at)
                SELECT new_user.id || suffix, 'ios', new_user.id, session.id, now()
                FROM new_user, session, unnest(ARRAY['-phone', '-tablet']) AS suffix";
-    scenario
-        .app
-        .state
-        .database
-        .execute_unprepared(sql)
-        .await
-        .unwrap();
+    scenario.app.execute_sql(sql).await;
     add_deadline(&scenario.owner, THURSDAY).await;
     add_deadline(&scenario.owner, THURSDAY).await;
     scenario.app.clock.set(TUESDAY_EVENING);

@@ -4,19 +4,21 @@ use std::fs;
 
 use bookbag_server::file_store::{delete_unused_objects, upload_staged_files};
 use futures::StreamExt;
-use reqwest::Method;
-use sea_orm::ConnectionTrait;
+use reqwest::{Method, Response};
 use serde_json::Value;
 
-use super::{add_photo, get_file_path, get_source_path, read_photo, start_household};
+use super::{
+    LETTER, add_photo, get_file_path, get_source_path, read_photo, start_household, upload,
+};
 use crate::support::{Client, TestApp};
 
+async fn download_file(client: &Client, source: &Value) -> Response {
+    let request = client.build_request(Method::GET, &get_file_path(source));
+    request.send().await.unwrap()
+}
+
 async fn assert_photo_is_served(client: &Client, source: &Value) {
-    let response = client
-        .build_request(Method::GET, &get_file_path(source))
-        .send()
-        .await
-        .unwrap();
+    let response = download_file(client, source).await;
     assert_eq!(response.headers()["content-type"], "image/png");
     assert_eq!(response.bytes().await.unwrap(), read_photo());
 }
@@ -34,6 +36,20 @@ async fn file_is_served_from_the_object_store_once_moved() {
 
     assert_eq!(app.count_rows("staged_file").await, 0);
     assert_photo_is_served(&owner, &source).await;
+}
+
+#[tokio::test]
+async fn file_of_several_megabytes_is_served_unchanged() {
+    let (_app, owner) = start_household().await;
+    let mut photo = read_photo();
+    photo.extend((0..700_000_u32).flat_map(u32::to_be_bytes));
+    upload(&owner, "photo", LETTER, vec![photo.clone()])
+        .await
+        .expect_success();
+
+    let response = download_file(&owner, &owner.get_newest_source().await).await;
+
+    assert!(response.bytes().await.unwrap() == photo);
 }
 
 #[tokio::test]
@@ -74,11 +90,7 @@ async fn deleting_a_household_deletes_its_objects() {
     add_photo(&app, &owner).await;
     upload_staged_files(&app.state).await.unwrap();
 
-    app.state
-        .database
-        .execute_unprepared("DELETE FROM household")
-        .await
-        .unwrap();
+    app.execute_sql("DELETE FROM household").await;
     delete_unused_objects(&app.state).await.unwrap();
 
     assert_eq!(count_objects(&app).await, 0);

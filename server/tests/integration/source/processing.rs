@@ -1,7 +1,6 @@
 //! A source's status, retries and school.
 
 use bookbag_server::file_store::upload_staged_files;
-use sea_orm::ConnectionTrait;
 use serde_json::json;
 
 use super::{LETTER, get_source_path, start_household, upload};
@@ -9,11 +8,8 @@ use crate::support::{Client, TestApp, build_new_household, read_fixture};
 
 /// Uploads a PDF while no item can be stored, and uses up the job's retries.
 async fn add_failing_source(app: &TestApp, owner: &Client) {
-    let database = &app.state.database;
-    database
-        .execute_unprepared("ALTER TABLE plan_item ADD CONSTRAINT outage CHECK (false)")
-        .await
-        .unwrap();
+    app.execute_sql("ALTER TABLE plan_item ADD CONSTRAINT outage CHECK (false)")
+        .await;
     upload(
         owner,
         "text",
@@ -25,10 +21,8 @@ async fn add_failing_source(app: &TestApp, owner: &Client) {
     while app.count_rows("apalis.jobs").await > 0 {
         app.run_retries().await;
     }
-    database
-        .execute_unprepared("ALTER TABLE plan_item DROP CONSTRAINT outage")
-        .await
-        .unwrap();
+    app.execute_sql("ALTER TABLE plan_item DROP CONSTRAINT outage")
+        .await;
 }
 
 #[tokio::test]

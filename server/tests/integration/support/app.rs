@@ -5,11 +5,11 @@ use std::sync::Arc;
 use std::sync::atomic::{AtomicUsize, Ordering};
 
 use bookbag_server::config::Config;
-use bookbag_server::database::{build_statement, connect, migrate};
+use bookbag_server::database::{build_statement, connect, connect_for_inbound_mail, migrate};
 use bookbag_server::file_store::open_object_store;
 use bookbag_server::inbound_mail::SmtpListener;
 use bookbag_server::state::{App, AppState, Services};
-use bookbag_server::{job, live_update, server};
+use bookbag_server::{job, notification, server};
 use clap::Parser;
 use sea_orm::ConnectionTrait;
 use tempfile::TempDir;
@@ -55,11 +55,16 @@ impl TestApp {
         configure(&mut config);
         let mut database = connect(&config.database_url, 6).await.unwrap();
         migrate(&database).await.unwrap();
+        let mut inbound_database = connect_for_inbound_mail(&config.database_url)
+            .await
+            .unwrap();
         let statement_count = Arc::new(AtomicUsize::new(0));
-        let counter = statement_count.clone();
-        database.set_metric_callback(move |_| {
-            counter.fetch_add(1, Ordering::Relaxed);
-        });
+        for pool in [&mut database, &mut inbound_database] {
+            let counter = statement_count.clone();
+            pool.set_metric_callback(move |_| {
+                counter.fetch_add(1, Ordering::Relaxed);
+            });
+        }
 
         let clock = Arc::new(TestClock::new(DEFAULT_NOW.parse().unwrap()));
         let mailer = Arc::new(TestMailer::default());
@@ -72,7 +77,7 @@ impl TestApp {
             resolver: dns.build_resolver(),
             object_store: open_object_store(file_directory.path().to_str().unwrap()).unwrap(),
         };
-        let state = App::new(config, database, services).unwrap();
+        let state = App::new(config, database, inbound_database, services).unwrap();
 
         let shutdown = CancellationToken::new();
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
@@ -82,7 +87,7 @@ impl TestApp {
             listener,
             shutdown.clone(),
         ));
-        tokio::spawn(live_update::relay_notifications(
+        tokio::spawn(notification::relay_notifications(
             state.clone(),
             shutdown.clone(),
         ));
@@ -116,11 +121,8 @@ impl TestApp {
 
     /// Makes each waiting retry due, then runs the jobs.
     pub async fn run_retries(&self) {
-        self.state
-            .database
-            .execute_unprepared("UPDATE apalis.jobs SET run_at = now()")
-            .await
-            .unwrap();
+        self.execute_sql("UPDATE apalis.jobs SET run_at = now()")
+            .await;
         self.run_jobs().await;
     }
 
@@ -151,6 +153,10 @@ impl TestApp {
         let statement_count = self.statement_count.load(Ordering::Relaxed);
         assert_ne!(statement_count, 0, "action ran no statement");
         statement_count
+    }
+
+    pub async fn execute_sql(&self, sql: &str) {
+        self.state.database.execute_unprepared(sql).await.unwrap();
     }
 
     /// `rows` is what follows FROM: a table name, with an optional WHERE clause.

@@ -113,7 +113,7 @@ impl TestApp {
         );
         source.member_id = Some(caller.member.id);
         let transaction = self.state.database.begin().await.unwrap();
-        let source = store_source(&transaction, source).await.unwrap();
+        store_source(&transaction, &source).await.unwrap();
         transaction.commit().await.unwrap();
         self.run_jobs().await;
         source.id

@@ -6,7 +6,6 @@ use std::path::Path;
 use anyhow::Context;
 use chrono::{DateTime, Utc};
 use chrono_tz::Europe::London;
-use sea_orm::ConnectionTrait;
 use serde_json::{Map, Value, json};
 
 use super::{TestApp, build_new_household};
@@ -28,11 +27,8 @@ pub async fn evaluate_mail_case(case: &Value, message: &[u8]) -> Value {
     let mut household = build_new_household();
     household["children"].as_array_mut().unwrap().truncate(1);
     owner.post("/households", household).await.expect_success();
-    app.state
-        .database
-        .execute_unprepared("UPDATE household SET inbound_alias = 'testhome'")
-        .await
-        .unwrap();
+    app.execute_sql("UPDATE household SET inbound_alias = 'testhome'")
+        .await;
     let [envelope_from, envelope_to] =
         ["envelopeFrom", "envelopeTo"].map(|key| case[key].as_str().unwrap());
     if let Some((_, domain)) = envelope_from.rsplit_once('@') {
