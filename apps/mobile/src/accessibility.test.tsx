@@ -60,7 +60,7 @@ const cases = [
   { name: "Plan with the add sheet", steps: ["Add"], text: "Add by hand" },
   { name: "Plan with a toast", steps: [PAYMENT, "Delete"], text: "Undo" },
   { name: "ItemDetail", steps: [PAYMENT], text: "View source" },
-  { name: "ItemDetail with the reminder sheet", steps: [PAYMENT, "Remind me"], text: "On the day" },
+  { name: "ItemDetail with the reminder sheet", steps: [PAYMENT, "Remind me"], text: "Same day" },
   { name: "ItemEditor", steps: ["Parents’ evening,", "Edit"], text: "Ends" },
   { name: "ReviewQueue", steps: ["Needs review"], text: "Other year groups" },
   { name: "Payments", steps: ["To pay"], text: /^2 payments/ },

@@ -28,6 +28,7 @@ export type { IconName } from "./data/icons";
 export * from "./data/List";
 export * from "./data/ListRow";
 export * from "./data/Logo";
+export * from "./data/Overline";
 export * from "./data/Point";
 export * from "./data/StatusRow";
 export * from "./layout/Header";

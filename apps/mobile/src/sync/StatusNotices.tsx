@@ -41,7 +41,12 @@ export function StatusNotices({ query, offlineMessage }: StatusNoticesProps) {
     <>
       <RejectionNotice />
       {!isOnline && (
-        <Banner icon="offline" tone="default" title="You’re offline" message={offlineMessage ?? syncMessage} />
+        <Banner
+          icon="offline"
+          tone="default"
+          title="You’re offline"
+          message={offlineMessage ?? (syncMessage || "Ticks and edits will be sent later.")}
+        />
       )}
       {isOutOfDate && (
         <Banner

@@ -3,7 +3,7 @@ import { ScrollView, View } from "react-native-css/components";
 
 import { useLineWidth } from "../theme/useLineWidth";
 
-/** The line width that one column of a `ChipGrid` needs for a label such as "On the day". */
+/** The line width that one column of a `ChipGrid` needs for a label such as "Reception". */
 const MIN_COLUMN_WIDTH = 88;
 
 /** Chips that wrap. With `isScrollable` they stay on one line, which spans an unpadded parent. */

@@ -1,4 +1,5 @@
 import { BackHeader, Banner, Button, Intro, Logo, Point, Screen, Stack } from "@bookbag/ui";
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 
 import { formatCount } from "../../format/text";
@@ -12,13 +13,14 @@ import { describeSubscription } from "./describeSubscription";
 export function PaywallScreen({ navigation }: StackScreenProps<"Paywall">) {
   const { household, isOwner, isReadOnly } = useHousehold();
   const { title, detail } = describeSubscription(household, useToday());
+  const isFocused = useIsFocused();
   const { queuedSourceCount } = household;
   const hasSpaceForLogo = !isOwner || !isReadOnly;
 
   // Once the owner has subscribed, this screen has nothing for anyone else.
   useEffect(() => {
-    if (!isOwner && !isReadOnly) navigation.goBack();
-  }, [isOwner, isReadOnly, navigation]);
+    if (isFocused && !isOwner && !isReadOnly) navigation.goBack();
+  }, [isFocused, isOwner, isReadOnly, navigation]);
 
   return (
     <Screen
@@ -26,8 +28,8 @@ export function PaywallScreen({ navigation }: StackScreenProps<"Paywall">) {
       footer={isReadOnly && <Button label="Just read my plan" variant="secondary" onPress={navigation.goBack} />}
     >
       {hasSpaceForLogo && (
-        <Stack align="center" justify="center" canGrow>
-          <Logo size={72} />
+        <Stack paddingX="xs" paddingTop="md">
+          <Logo size={56} />
         </Stack>
       )}
       <Intro title={title} message={detail} />
@@ -38,7 +40,7 @@ export function PaywallScreen({ navigation }: StackScreenProps<"Paywall">) {
           message="Kept safe, and read as soon as you’re subscribed."
         />
       )}
-      <Stack gap="lg" canGrow={!hasSpaceForLogo}>
+      <Stack gap="lg" paddingTop="xs" canGrow>
         <Point
           icon="mail"
           title="Every letter, read for you"

@@ -18,12 +18,7 @@ export function SharedDocumentsScreen({ navigation }: StackScreenProps<"SharedDo
   if (documents.length === 0) {
     return (
       <Screen header={header}>
-        <EmptyState
-          icon="file"
-          tone="muted"
-          title="Nothing to upload"
-          message="Share a PDF from any app and it will appear here."
-        >
+        <EmptyState icon="file" tone="muted" title="Nothing to upload" message="A PDF that you share will appear here.">
           <Button label="Done" onPress={() => navigation.goBack()} />
         </EmptyState>
       </Screen>

@@ -24,7 +24,7 @@ export function HouseholdScreen({ navigation }: TabScreenProps<"Household">) {
       header={<LargeTitleHeader title={household.name} actions={settingsButton} />}
       onRefresh={query.refetch}
     >
-      <StatusNotices query={query} />
+      <StatusNotices query={query} offlineMessage="Changes here need a connection." />
       {failingSchools.map((school) => (
         <Banner
           key={school.id}

@@ -1,5 +1,5 @@
 import type { SourceDetail } from "@bookbag/api";
-import { BackHeader, Button, EmptyState, IconTile, Inline, LetterReader, Screen, Stack, Text } from "@bookbag/ui";
+import { BackHeader, Button, EmptyState, LetterReader, Overline, Screen, Stack, Text } from "@bookbag/ui";
 
 import { formatDateFrom, toLocalDate } from "../../format/dates";
 import type { StackScreenProps } from "../../navigation/types";
@@ -80,14 +80,7 @@ function SourceHeading({ source }: { source: SourceDetail }) {
     .join(" · ");
   return (
     <Stack gap="sm" paddingX="xs">
-      <Inline>
-        <IconTile name={icon} />
-        <Stack isFlexible>
-          <Text variant="bodyStrong" tone="primary">
-            {describeOrigin(source, household)} · {receivedOn}
-          </Text>
-        </Stack>
-      </Inline>
+      <Overline tile={{ name: icon }} text={`${describeOrigin(source, household)} · ${receivedOn}`} tone="primary" />
       <Text variant={title.length <= MAX_LARGE_TITLE_LENGTH ? "largeTitle" : "title"}>{title}</Text>
       {original ? (
         <Text variant="secondary" tone="muted">

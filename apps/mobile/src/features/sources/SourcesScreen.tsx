@@ -40,7 +40,7 @@ export function SourcesScreen() {
   );
   const notices = (
     <Stack gap="sm">
-      <StatusNotices query={query} />
+      <StatusNotices query={query} offlineMessage="New letters will appear when you’re back online." />
       <DraftBanners />
     </Stack>
   );

@@ -1,5 +1,5 @@
 import type { PlanItem } from "@bookbag/api";
-import { IconTile, Inline, Stack, Text } from "@bookbag/ui";
+import { Overline, Stack, Text } from "@bookbag/ui";
 
 import { useToday } from "../../../sync";
 import { useHousehold } from "../../household/useHousehold";
@@ -14,12 +14,11 @@ export function ItemHeading({ item }: { item: PlanItem }) {
   const status = isUncertain(item) && !item.isDone ? countdown : (getStatus(item, household) ?? countdown);
   return (
     <Stack gap="sm" paddingX="xs">
-      <Inline>
-        <IconTile name={item.type} tone="muted" childColour={getItemColour(item, household)} />
-        <Text variant="bodyStrong" tone={status?.tone ?? "muted"}>
-          {[ITEM_TYPE_LABELS[item.type], status?.text].filter(Boolean).join(" · ")}
-        </Text>
-      </Inline>
+      <Overline
+        tile={{ name: item.type, tone: "muted", childColour: getItemColour(item, household) }}
+        text={[ITEM_TYPE_LABELS[item.type], status?.text].filter(Boolean).join(" · ")}
+        tone={status?.tone ?? "muted"}
+      />
       <Text variant="largeTitle" isStruck={item.isCancelled} isSelectable>
         {item.title}
       </Text>

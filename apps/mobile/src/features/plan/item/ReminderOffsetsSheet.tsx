@@ -42,7 +42,7 @@ export function ReminderOffsetsSheet({ initialOffsets, message, onSave, onReset,
             key={offset}
             role="checkbox"
             isStretched
-            label={offset === 0 ? "On the day" : formatCount(offset, "day")}
+            label={offset === 0 ? "Same day" : formatCount(offset, "day")}
             accessibilityLabel={formatReminderOffsets([offset])}
             isSelected={offsets.includes(offset)}
             onPress={() => toggleOffset(offset)}
