@@ -23,6 +23,8 @@ pub struct Document<'a> {
     pub body_start: usize,
     pub tokens: Vec<Token>,
     pub sentences: Vec<Sentence>,
+    /// The union of the sentences' tags.
+    pub tags: Tag,
     dates: Vec<Option<ResolvedDate>>,
     /// The phrase that each sentence offers as a name, found when first asked for.
     pub phrases: Vec<OnceCell<Option<Phrase>>>,
@@ -60,6 +62,9 @@ impl<'a> Document<'a> {
             text,
             body_start,
             tokens,
+            tags: sentences
+                .iter()
+                .fold(Tag::empty(), |tags, sentence| tags | sentence.tags),
             sentences,
             dates,
             roster,
@@ -81,6 +86,16 @@ impl<'a> Document<'a> {
         &self.tokens[self.sentences[sentence].tokens.clone()]
     }
 
+    /// Counts the tokens of `sentence` that have any of `tags`.
+    #[inline]
+    pub fn count_tagged_tokens(&self, sentence: usize, tags: Tag) -> usize {
+        if !self.sentences[sentence].has(tags) {
+            return 0;
+        }
+        let words = self.get_words(sentence).iter();
+        words.filter(|token| token.has(tags)).count()
+    }
+
     pub fn get_text(&self, token: &Token) -> &str {
         &self.text[token.span()]
     }
@@ -91,6 +106,10 @@ impl<'a> Document<'a> {
             .split_whitespace()
             .collect::<Vec<_>>()
             .join(" ")
+    }
+
+    pub fn count_dates(&self) -> usize {
+        self.dates.len()
     }
 
     pub fn get_date(&self, token: &Token) -> Option<ResolvedDate> {
@@ -175,12 +194,7 @@ impl<'a> Document<'a> {
                 && self.sentences[index].has(Tag::DATE)
         };
         (sentence.saturating_sub(2)..self.sentences.len().min(sentence + 3)).any(is_dated_row)
-            || self
-                .get_words(sentence)
-                .iter()
-                .filter(|token| token.has(Tag::DATE))
-                .count()
-                > 1
+            || self.count_tagged_tokens(sentence, Tag::DATE) > 1
     }
 
     /// The words of `clause`, or of all of `sentence` where its clauses only repeat one day.

@@ -1,5 +1,6 @@
 //! An item while the stages are still working on it.
 
+use std::borrow::Cow;
 use std::ops::Range;
 
 use serde::{Deserialize, Serialize};
@@ -73,7 +74,7 @@ impl Draft {
     }
 
     /// Returns the name, with a short group before it where it is one common word: "Year 3 trip".
-    pub fn qualify_name(&self, document: &Document) -> Name {
+    pub fn qualify_name(&self, document: &Document) -> Cow<'_, Name> {
         let is_common_word = || {
             self.name.word_count() == 1
                 && self.name.tags.intersects(Tag::ANY_EVENT)
@@ -85,12 +86,12 @@ impl Draft {
                 && span.len() <= MAX_TITLE_GROUP_LENGTH
         });
         let Some(label) = label else {
-            return self.name.clone();
+            return Cow::Borrowed(&self.name);
         };
         let mut name = Name::default();
         name.push_text(&document.get_line(label));
         name.push_name(&self.name);
-        name
+        Cow::Owned(name)
     }
 
     pub fn is_cancelled(&self) -> bool {

@@ -127,12 +127,7 @@ fn finish_item(document: &Document, draft: &Draft, score: Score) -> ExtractedIte
 /// The whole sentence, unless it is a long list of which the item is one entry.
 fn find_evidence(document: &Document, draft: &Draft) -> Range<usize> {
     let sentence = &document.sentences[draft.sentence].tokens;
-    let date_count = document
-        .get_words(draft.sentence)
-        .iter()
-        .filter(|token| token.has(Tag::DATE))
-        .count();
-    if date_count > 2 {
+    if document.count_tagged_tokens(draft.sentence, Tag::DATE) > 2 {
         draft.clause.clone()
     } else {
         sentence.clone()

@@ -144,9 +144,10 @@ fn resolve_in_order(
                 && words
                     .last()
                     .is_some_and(|token| token.is_any_symbol(&[':', '?']));
-        if let Some(week) = words
-            .iter()
-            .find(|token| introduces_list && token.is_any(&["this week", "next week"]))
+        if introduces_list
+            && let Some(week) = words
+                .iter()
+                .find(|token| token.is_any(&["this week", "next week"]))
         {
             let is_coming_week =
                 week.has(Tag::NEXT_WEEK) || context.today.weekday().number_from_monday() > 5;

@@ -35,12 +35,12 @@ pub(super) fn resolve_day(
     context: &Context,
     position: &Position,
 ) -> Option<ResolvedDate> {
-    let is_past = is_past_tense(position.words, position.index);
+    let is_past = || is_past_tense(position.words, position.index);
     let start = match (day.month, day.year) {
         (Some(month), Some(year)) => {
             let stated = NaiveDate::from_ymd_opt(year, month, day.day)?;
             if let Some(intended) =
-                correct_year(stated, day, context, position).filter(|_| !is_past)
+                correct_year(stated, day, context, position).filter(|_| !is_past())
             {
                 return Some(
                     ResolvedDate::new(intended, Basis::Calendar)
@@ -49,13 +49,13 @@ pub(super) fn resolve_day(
             }
             stated
         }
-        (Some(month), None) => infer_year(day, month, is_past, context, position)?,
+        (Some(month), None) => infer_year(day, month, context, position)?,
         (None, _) if let Some(month) = find_named_month(position) => {
-            infer_year(day, month, is_past, context, position)?
+            infer_year(day, month, context, position)?
         }
         (None, _) => infer_month(
             day,
-            is_past,
+            is_past(),
             position.words.before(position.index, 2).has(Tag::BY),
             context,
         )?,
@@ -110,7 +110,6 @@ fn measure_distance(day_count: i64, is_past: bool) -> i64 {
 fn infer_year(
     day: DayReference,
     month: u32,
-    is_past: bool,
     context: &Context,
     position: &Position,
 ) -> Option<NaiveDate> {
@@ -123,9 +122,9 @@ fn infer_year(
         .filter(|previous| *previous > context.today)
         .map(count_days);
     let named_year = find_named_year(position);
-    let compute_cost = |date: &NaiveDate| {
+    let rate_candidate = |date: NaiveDate| {
         let academic_year = date.year() - i32::from(month < 8);
-        let day_count = count_days(*date);
+        let day_count = count_days(date);
         let continues_list = previous_day_count
             .is_some_and(|previous| (0..=MAX_SEQUENCE_STEP_DAYS).contains(&(day_count - previous)));
         let credits = [
@@ -137,13 +136,22 @@ fn infer_year(
             (is_listed && continues_list, SEQUENCE_CREDIT),
             (named_year == Some(date.year()), NAMED_YEAR_CREDIT),
         ];
-        measure_distance(day_count, is_past) - sum_credits(&credits)
+        (date, day_count, sum_credits(&credits))
     };
-    (-1..=2)
-        .filter_map(|shift| {
-            NaiveDate::from_ymd_opt(context.written_on.year() + shift, month, day.day)
-        })
-        .min_by_key(compute_cost)
+    let year = context.written_on.year();
+    let candidates = [year - 1, year, year + 1, year + 2]
+        .map(|year| NaiveDate::from_ymd_opt(year, month, day.day).map(rate_candidate));
+    let find_cheapest = |is_past: bool| {
+        let cheapest = candidates
+            .iter()
+            .flatten()
+            .min_by_key(|(_, day_count, credit)| measure_distance(*day_count, is_past) - credit);
+        cheapest.map(|(date, _, _)| *date)
+    };
+    // The past tense lowers only the cost of past days, so a coming day that wins with it wins in any tense.
+    find_cheapest(true)
+        .filter(|date| *date >= context.written_on || is_past_tense(position.words, position.index))
+        .or_else(|| find_cheapest(false))
 }
 
 fn infer_month(

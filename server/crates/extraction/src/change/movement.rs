@@ -59,7 +59,7 @@ fn follows_former_cue(document: &Document, mention: &Mention) -> bool {
             .iter()
             .rfind(|token| token.has(Tag::MOVE))
             .is_some_and(|verb| !verb.is_any(&["is now", "are now", "will now"]));
-    ends_in_former_plan(lead) || last.is("not") || is_moved_from
+    (mention.has(Tag::FORMER) && ends_in_former_plan(lead)) || last.is("not") || is_moved_from
 }
 
 /// "Moved to 5 May", "will now be on 5 May", "on 5 May instead".
@@ -75,10 +75,11 @@ fn is_new_date(document: &Document, mention: &Mention) -> bool {
         .iter()
         .any(|token| token.is("instead"))
         && !mention.has(Tag::CANCEL | Tag::AMOUNT);
-    let follows_move = lead
-        .iter()
-        .rposition(|token| token.has(Tag::MOVE))
-        .is_some_and(|index| is_move_to_date(&lead[index..]));
+    let follows_move = sentence.has(Tag::MOVE)
+        && lead
+            .iter()
+            .rposition(|token| token.has(Tag::MOVE))
+            .is_some_and(|index| is_move_to_date(&lead[index..]));
     continues_move || is_substitute || follows_move
 }
 
@@ -165,12 +166,13 @@ fn is_superseded(document: &Document, mention: &Mention) -> bool {
 }
 
 fn is_change_nearby(document: &Document, sentence: usize) -> bool {
-    let states_change =
-        |index: usize| document.sentences[index].has(Tag::MOVE | Tag::CANCEL | Tag::CORRECTION);
-    document
-        .get_subject()
-        .chain(document.sentences[sentence].heading)
-        .chain([sentence])
-        .chain(document.list_following(sentence, CHANGE_SENTENCE_DISTANCE))
-        .any(states_change)
+    let change_tags = Tag::MOVE | Tag::CANCEL | Tag::CORRECTION;
+    let states_change = |index: usize| document.sentences[index].has(change_tags);
+    document.tags.intersects(change_tags)
+        && document
+            .get_subject()
+            .chain(document.sentences[sentence].heading)
+            .chain([sentence])
+            .chain(document.list_following(sentence, CHANGE_SENTENCE_DISTANCE))
+            .any(states_change)
 }

@@ -109,6 +109,9 @@ fn is_empty_cell(document: &Document, mention: &Mention) -> bool {
 
 /// Whether the date is inside a quotation from a child's diary entry or a maths question.
 fn is_in_quoted_schoolwork(document: &Document, mention: &Mention) -> bool {
+    if !document.tags.contains(Tag::QUOTATION_CUE) {
+        return false;
+    }
     let tokens = &document.tokens;
     let is_quotation_mark = |index: &usize| tokens[*index].is_symbol('"');
     let opening = (mention.date_token.saturating_sub(MAX_QUOTATION_TOKEN_COUNT)

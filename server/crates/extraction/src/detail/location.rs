@@ -14,9 +14,10 @@ pub fn find_location(document: &Document, mention: &Mention, passage: &[usize]) 
         .find_map(|&index| read_field(document.get_words(index)));
     let location_tokens =
         field.or_else(|| find_location_tokens(&document.tokens[mention.clause.clone()]))?;
-    let mut location = Name::default();
-    location.text = render_text(&document.text, location_tokens);
-    Some(location.into_title())
+    Some(Name::format_title(render_text(
+        &document.text,
+        location_tokens,
+    )))
 }
 
 /// Reads the value of "Where: Lower field".
@@ -34,9 +35,10 @@ fn read_field(words: &[Token]) -> Option<&[Token]> {
 
 /// Finds the "main hall" of "in the main hall" and the "Ottersley Baths" of "at Ottersley Baths".
 fn find_location_tokens(words: &[Token]) -> Option<&[Token]> {
-    words
-        .iter()
-        .find(|token| token.has(Tag::ROOM | Tag::VENUE) || token.is("at"))?;
+    let has_place = |pair: &[Token]| {
+        pair[1].has(Tag::ROOM | Tag::VENUE) || pair[0].is("at") && !pair[1].has(Tag::TIME)
+    };
+    words.windows(2).find(|pair| has_place(pair))?;
     find_noun_phrases(words).find_map(|phrase| {
         let tags = words[phrase.clone()].collect_tags();
         let lead_length = words[..phrase.start]

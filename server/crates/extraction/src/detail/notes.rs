@@ -23,17 +23,17 @@ pub fn find_notes(document: &Document, mention: &Mention, passage: &[usize]) -> 
         .chain(others.map(|&index| document.get_words(index)))
         .filter(|words| is_preparation(words))
     {
-        let note = render_text(&document.text, trim_symbols(words));
+        let mut note = render_text(&document.text, trim_symbols(words));
         if notes.len() + note.len() > MAX_NOTES_LENGTH {
             break;
         }
-        if !notes.is_empty() {
-            notes.push_str(". ");
-        }
-        let start = notes.len();
-        notes.push_str(&note);
-        if let Some(initial) = notes.get_mut(start..=start) {
+        if let Some(initial) = note.get_mut(..1) {
             initial.make_ascii_uppercase();
+        }
+        if notes.is_empty() {
+            notes = note;
+        } else {
+            notes.extend([". ", &note]);
         }
     }
     (!notes.is_empty()).then_some(notes)

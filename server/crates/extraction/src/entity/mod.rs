@@ -31,7 +31,7 @@ pub fn fold_entities(
     roster: &Roster,
 ) -> (Vec<Token>, Vec<DateExpression>) {
     let mut folded: Vec<Token> = Vec::with_capacity(tokens.len());
-    let mut expressions = Vec::new();
+    let mut expressions = Vec::with_capacity(tokens.len() / 16);
     let mut heading_month = None;
     let mut index = 0;
     while let Some(start) = find_value_start(text, tokens, index, roster) {
@@ -64,11 +64,18 @@ pub fn fold_entities(
 
 /// Returns the first index from `start` at which a value may start.
 fn find_value_start(text: &str, tokens: &[Token], start: usize, roster: &Roster) -> Option<usize> {
-    (start..tokens.len())
-        .find(|&index| can_start_value(text, &tokens[index], tokens.at(index + 1), roster))
+    let rest = &tokens[start..];
+    let last = rest.last()?;
+    rest.windows(2)
+        .position(|pair| can_start_value(text, &pair[0], &pair[1], roster))
+        .or_else(|| {
+            can_start_value(text, last, tokens.at(tokens.len()), roster).then(|| rest.len() - 1)
+        })
+        .map(|offset| start + offset)
 }
 
 /// Rules out most words at once, since trying every parser on each takes most of the time.
+#[inline(always)]
 fn can_start_value(text: &str, token: &Token, next: &Token, roster: &Roster) -> bool {
     let first_word = date::FIRST_WORD
         | Tag::NAMED_TIME

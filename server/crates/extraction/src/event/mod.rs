@@ -29,7 +29,7 @@ pub fn draft_events(
     audience: &AudienceReader,
     mentions: &[(Mention, Reading)],
 ) -> Vec<Draft> {
-    let mut events: Vec<Draft> = Vec::new();
+    let mut events: Vec<Draft> = Vec::with_capacity(mentions.len());
     for (mention, reading) in mentions {
         let is_event = match reading {
             Reading::Event => !end_overnight_stay(document, events.last_mut(), mention),

@@ -107,11 +107,11 @@ fn is_early_dismissal(document: &Document, index: usize, previous: &Mention) -> 
 pub(super) fn split_by_group(tokens: &[Token], clause: Range<usize>, date: usize) -> TokenRanges {
     let is_second_subject = |index: &usize| {
         let (link, group, verb) = (&tokens[*index], tokens.at(index + 1), tokens.at(index + 2));
-        let has_own_verb = verb.has(Tag::AUXILIARY | Tag::MODAL) && !verb.has(Tag::NEGATION);
+        let has_own_verb = || verb.has(Tag::AUXILIARY | Tag::MODAL) && !verb.has(Tag::NEGATION);
         let first = || tokens[date + 1..*index].collect_tags();
-        (link.is_and() || link.is_any(&["while", "whilst"]))
-            && group.has(Tag::GROUP)
-            && has_own_verb
+        group.has(Tag::GROUP)
+            && (link.is_and() || link.is_any(&["while", "whilst"]))
+            && has_own_verb()
             && first().contains(Tag::GROUP)
             && first().intersects(Tag::CLAUSE_WORD)
             && tokens[*index..clause.end]

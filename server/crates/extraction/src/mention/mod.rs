@@ -55,7 +55,7 @@ impl Mention {
 }
 
 pub fn find_mentions(document: &Document) -> Vec<Mention> {
-    let mut mentions = Vec::new();
+    let mut mentions = Vec::with_capacity(document.count_dates());
     for (index, sentence) in document.sentences.iter().enumerate() {
         if sentence.role == Role::Boilerplate {
             continue;

@@ -37,19 +37,19 @@ pub(super) fn read_object_of_for(document: &Document, words: &[Token]) -> Option
 /// Reads the event or the thing ("milk account", "reading book") that `sentence` speaks of.
 pub(super) fn read_subject_matter(document: &Document, sentence: usize) -> Option<Name> {
     let (own, words) = (&document.sentences[sentence], document.get_words(sentence));
-    let is_history = !own.has(Tag::DUE | Tag::DEBT | Tag::REQUEST)
-        && words
-            .iter()
-            .any(|token| token.is_any(&["last year", "last term"]));
-    if is_history || !own.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT) {
+    let is_history = || {
+        !own.has(Tag::DUE | Tag::DEBT | Tag::REQUEST)
+            && words
+                .iter()
+                .any(|token| token.is_any(&["last year", "last term"]))
+    };
+    if !own.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT) || is_history() {
         return None;
     }
     let is_over = own.has(Tag::DATE) && !document.has_future_date(sentence);
     let is_event = |phrase: &Range<usize>| {
         let tags = words[phrase.clone()].collect_tags();
-        !is_over
-            && tags.intersects(Tag::ANY_EVENT)
-            && !tags.intersects(Tag::SCHOOL_CALENDAR | Tag::OBJECT)
+        tags.intersects(Tag::ANY_EVENT) && !tags.intersects(Tag::SCHOOL_CALENDAR | Tag::OBJECT)
     };
     let is_thing = |phrase: &Range<usize>| {
         let run = &words[phrase.clone()];
@@ -64,7 +64,9 @@ pub(super) fn read_subject_matter(document: &Document, sentence: usize) -> Optio
             && !is_verb
             && run.iter().any(is_specific)
     };
-    let event = find_event_phrase(words)
+    let event = (own.has(Tag::ANY_EVENT) && !is_over)
+        .then(|| find_event_phrase(words))
+        .flatten()
         .filter(|phrase| phrase.score >= MIN_EVENT_SCORE)
         .map(|phrase| phrase.tokens)
         .filter(is_event);

@@ -77,7 +77,7 @@ pub fn find_purpose(
             let event = finder
                 .find_only_event()
                 .filter(|_| request.is_payment && !request.is_specific)?;
-            Some(from_name(event.qualify_name(document), false))
+            Some(from_name(event.qualify_name(document).into_owned(), false))
         })
         .or_else(|| read_subject_line(document).map(|name| from_name(name, false)))
 }
@@ -119,7 +119,7 @@ impl Finder<'_> {
             .doubt
             .filter(|_| children == event.addressees.children);
         Purpose {
-            name: event.qualify_name(self.document),
+            name: event.qualify_name(self.document).into_owned(),
             addressees: Some(Addressees {
                 children,
                 doubt,

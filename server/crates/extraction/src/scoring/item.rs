@@ -4,9 +4,7 @@ use chrono::{Datelike, Weekday};
 use smallvec::SmallVec;
 
 use super::Scorer;
-use super::feature::{
-    Coverage, Feature, Flag, GroupSource, ItemClass, ItemFeature, Zone, find_bucket,
-};
+use super::feature::{Coverage, Flag, GroupSource, ItemClass, ItemFeature, Zone, find_bucket};
 use super::title::TitleRating;
 use crate::ItemType;
 use crate::audience::ChildSet;
@@ -33,7 +31,6 @@ const CHANGE_TAGS: Tag = Tag::CANCEL
 
 /// What the features of all the items of one letter share.
 pub struct LetterSummary {
-    change_tags: Tag,
     pupils: ChildSet,
     /// The distinct sets of children that the letter's groups select.
     groups: SmallVec<[ChildSet; MAX_GROUP_COUNT]>,
@@ -42,12 +39,10 @@ pub struct LetterSummary {
 impl LetterSummary {
     pub fn new(document: &Document) -> Self {
         let mut summary = Self {
-            change_tags: Tag::empty(),
             pupils: document.get_pupils(),
             groups: SmallVec::new(),
         };
         for (index, sentence) in document.sentences.iter().enumerate() {
-            summary.change_tags |= sentence.tags & CHANGE_TAGS;
             if !sentence.has(Tag::GROUP) {
                 continue;
             }
@@ -69,13 +64,9 @@ impl Scorer<'_> {
         draft: &Draft,
         title: &str,
         rating: TitleRating,
-        mut visit: impl FnMut(Feature),
+        mut visit: impl FnMut(ItemFeature),
     ) {
-        let (document, class) = (self.document, classify_item(self.document, draft));
-        let mut visit = |feature| {
-            visit(Feature::Item(feature));
-            visit(Feature::ItemOf(class, feature));
-        };
+        let document = self.document;
         visit(ItemFeature::Bias);
         visit(ItemFeature::Support(draft.support));
         visit(ItemFeature::SentenceRole(
@@ -103,8 +94,7 @@ impl Scorer<'_> {
             &TITLE_LENGTH_LIMITS,
         )));
         visit(ItemFeature::TitleZone(rating.zone));
-        let words = document.get_words(draft.sentence);
-        let date_count = words.iter().filter(|token| token.has(Tag::DATE)).count();
+        let date_count = document.count_tagged_tokens(draft.sentence, Tag::DATE);
         visit(ItemFeature::DateCount(find_bucket(
             date_count,
             &DATE_COUNT_LIMITS,
@@ -126,7 +116,7 @@ impl Scorer<'_> {
         {
             visit(ItemFeature::ClauseTag(tag));
         }
-        for tag in self.letter.change_tags.list_names() {
+        for tag in (document.tags & CHANGE_TAGS).list_names() {
             visit(ItemFeature::LetterTag(tag));
         }
         self.visit_audience_features(draft, &mut visit);
@@ -162,23 +152,28 @@ impl Scorer<'_> {
                 Zone::NextSentence,
             )
         });
-        let nearest_zone = self.list_zones(draft).chain(next).find(|(_, tokens, _)| {
-            let mut groups = document.tokens[tokens.clone()]
-                .iter()
-                .filter_map(Token::as_group);
-            groups.any(|group| group.children != children)
-        });
+        let nearest_zone = self
+            .list_zones(draft)
+            .chain(next)
+            .find(|(sentence, tokens, _)| {
+                let mut groups = document.tokens[tokens.clone()]
+                    .iter()
+                    .filter_map(Token::as_group);
+                document.sentences[*sentence].has(Tag::GROUP)
+                    && groups.any(|group| group.children != children)
+            });
         let zone = nearest_zone.map_or(Zone::Elsewhere, |(_, _, zone)| zone);
         visit(ItemFeature::OtherGroup(zone, coverage));
     }
 
     fn list_flags(&self, draft: &Draft, rating: TitleRating) -> [(Flag, bool); 15] {
         let start = draft.date.map(|date| date.start);
-        let words = self.document.get_words(draft.sentence);
-        let time_count = words.iter().filter(|token| token.has(Tag::TIME)).count();
+        let time_count = self.document.count_tagged_tokens(draft.sentence, Tag::TIME);
+        let neighbours = get_neighbours(self.drafts, draft.sentence);
         let others = || {
-            let neighbours = get_neighbours(self.drafts, draft.sentence).iter();
-            neighbours.filter(|other| !std::ptr::eq(*other, draft))
+            neighbours
+                .iter()
+                .filter(|other| !std::ptr::eq(*other, draft))
         };
         let other_dates = || others().filter_map(|other| other.date);
         [
@@ -219,7 +214,7 @@ impl Scorer<'_> {
     }
 }
 
-fn classify_item(document: &Document, draft: &Draft) -> ItemClass {
+pub fn classify_item(document: &Document, draft: &Draft) -> ItemClass {
     match draft.item_type {
         ItemType::Deadline => ItemClass::Deadline,
         ItemType::Todo => ItemClass::Todo,

@@ -3,17 +3,17 @@
 use std::ops::Range;
 
 use super::Scorer;
-use super::feature::{Feature, Purpose, WordClass, WordFeature, Zone, find_bucket};
+use super::feature::{Purpose, WordClass, WordFeature, Zone, find_bucket};
 use super::stem::Stem;
 use super::weights::to_probability;
 use crate::ItemType;
 use crate::draft::Draft;
 use crate::segment::Role;
-use crate::token::{Token, TokenSlice};
+use crate::token::TokenSlice;
 use crate::vocabulary::Tag;
 
 /// Bounds the work for an item in a long sentence.
-const MAX_CANDIDATE_COUNT: usize = 32;
+pub const MAX_CANDIDATE_COUNT: usize = 32;
 const MIN_NEWSLETTER_ITEM_COUNT: usize = 4;
 const DATE_DISTANCE_LIMITS: [usize; 4] = [2, 4, 7, 12];
 
@@ -25,7 +25,7 @@ pub struct Candidate {
     pub zone: Zone,
     second_zone: Option<Zone>,
     pub is_in_title: bool,
-    pub probability: f32,
+    pub logit: f32,
 }
 
 impl Scorer<'_> {
@@ -33,13 +33,18 @@ impl Scorer<'_> {
     pub(super) fn rate_keywords(&mut self, draft: &Draft, title: &str) {
         let mut candidates = std::mem::take(&mut self.candidates);
         candidates.clear();
+        let text = self.document.text.as_bytes();
         for (sentence, tokens, zone) in self.list_zones(draft) {
-            for index in tokens.filter(|&index| is_candidate(&self.document.tokens[index])) {
-                let stem = Stem::from_word(self.document.get_text(&self.document.tokens[index]));
+            for (offset, token) in self.document.tokens[tokens.clone()].iter().enumerate() {
+                if !token.is_content_word() {
+                    continue;
+                }
+                let stem = Stem::from_word(&text[token.span()]);
                 match candidates.iter().position(|other| other.stem == stem) {
                     Some(seen) => candidates[seen].repeat_in(zone),
                     None if candidates.len() < MAX_CANDIDATE_COUNT => {
-                        candidates.push(Candidate::new(stem, Some((sentence, index)), zone));
+                        let position = (sentence, tokens.start + offset);
+                        candidates.push(Candidate::new(stem, Some(position), zone));
                     }
                     None => {}
                 }
@@ -49,10 +54,15 @@ impl Scorer<'_> {
         let context = WordContext::new(self, draft);
         for candidate in &mut candidates {
             let mut logit = 0.0;
-            self.visit_word_features(&context, candidate, |feature| {
-                logit += self.weights.get(feature);
-            });
-            candidate.probability = to_probability(logit);
+            self.visit_word_features(
+                &context,
+                candidate,
+                #[inline(always)]
+                |feature| {
+                    logit += self.weights.words.get(feature);
+                },
+            );
+            candidate.logit = logit;
         }
         self.candidates = candidates;
     }
@@ -102,9 +112,8 @@ impl Scorer<'_> {
         &self,
         context: &WordContext,
         candidate: &Candidate,
-        mut visit: impl FnMut(Feature),
+        mut visit: impl FnMut(WordFeature),
     ) {
-        let mut visit = |feature| visit(Feature::Word(feature));
         let (purpose, role, zone) = (context.purpose, context.role, candidate.zone);
         visit(WordFeature::Stem(candidate.stem));
         visit(WordFeature::StemFor(purpose, candidate.stem));
@@ -184,8 +193,12 @@ impl Candidate {
             zone,
             second_zone: None,
             is_in_title: false,
-            probability: 0.0,
+            logit: 0.0,
         }
+    }
+
+    pub fn get_probability(&self) -> f32 {
+        to_probability(self.logit)
     }
 
     fn repeat_in(&mut self, zone: Zone) {
@@ -195,19 +208,9 @@ impl Candidate {
     }
 }
 
-fn is_candidate(token: &Token) -> bool {
-    let empty_word = Tag::FUNCTION_WORD
-        | Tag::GENERIC
-        | Tag::PERSON
-        | Tag::ADJECTIVE
-        | Tag::PERIOD
-        | Tag::DAY_PART;
-    token.is_word() && (!token.has(empty_word) || token.has(Tag::EVENT))
-}
-
 /// Marks the candidates that `title` has, and adds its other words.
 fn mark_title_words(candidates: &mut Vec<Candidate>, title: &str) {
-    let words = title.split(|letter: char| !letter.is_ascii_alphabetic());
+    let words = title.as_bytes().split(|byte| !byte.is_ascii_alphabetic());
     for stem in words.filter(|word| word.len() > 1).map(Stem::from_word) {
         let index = candidates
             .iter()

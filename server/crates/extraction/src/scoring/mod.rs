@@ -48,16 +48,24 @@ impl<'a> Scorer<'a> {
             weights,
             drafts,
             letter: item::LetterSummary::new(document),
-            candidates: Vec::new(),
+            candidates: Vec::with_capacity(keyword::MAX_CANDIDATE_COUNT),
         }
     }
 
     pub fn score(&mut self, draft: &Draft) -> Score {
         let (title, rating) = self.complete_title(draft);
+        let class = item::classify_item(self.document, draft);
+        let class_weights = self.weights.get_item_weights(class);
         let mut logit = 0.0;
-        self.visit_item_features(draft, &title, rating, |feature| {
-            logit += self.weights.get(feature);
-        });
+        self.visit_item_features(
+            draft,
+            &title,
+            rating,
+            #[inline(always)]
+            |feature| {
+                logit += class_weights.get(feature);
+            },
+        );
         Score {
             title,
             confidence: weights::to_probability(logit),
@@ -66,16 +74,21 @@ impl<'a> Scorer<'a> {
 
     pub fn describe(&mut self, draft: &Draft) -> ItemFeatures {
         let (title, rating) = self.complete_title(draft);
+        let class = item::classify_item(self.document, draft);
         let mut item = Vec::new();
-        self.visit_item_features(draft, &title, rating, |feature| item.push(feature));
+        self.visit_item_features(draft, &title, rating, |feature| {
+            item.extend([Feature::Item(feature), Feature::ItemOf(class, feature)]);
+        });
         let context = keyword::WordContext::new(self, draft);
         let words = self.candidates.iter().map(|candidate| {
             let mut features = Vec::new();
-            self.visit_word_features(&context, candidate, |feature| features.push(feature));
+            self.visit_word_features(&context, candidate, |feature| {
+                features.push(Feature::Word(feature));
+            });
             (self.get_candidate_text(candidate), features)
         });
         ItemFeatures {
-            draft_title: draft.qualify_name(self.document).into_title(),
+            draft_title: draft.qualify_name(self.document).to_title(),
             words: words.collect(),
             item,
         }

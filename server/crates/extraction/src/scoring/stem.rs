@@ -5,6 +5,7 @@ use serde::{Deserialize, Serialize};
 use crate::token::{Kind, Token};
 
 const STEM_LENGTH: usize = 6;
+const LOWER_CASE_BIT: u8 = 0x20;
 
 /// The first letters of a word in lower case, without a final "s".
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
@@ -13,21 +14,30 @@ pub struct Stem(u64);
 
 impl Stem {
     /// Reads the word that `text` starts with.
-    pub fn from_word(text: &str) -> Self {
-        let letters = text.bytes().take(STEM_LENGTH + 1);
-        let length = letters.take_while(u8::is_ascii_alphabetic).count();
-        let word = match &text.as_bytes()[..length] {
-            [singular @ .., b's' | b'S'] => singular,
-            word => word,
-        };
-        Self::pack(&word[..word.len().min(STEM_LENGTH)])
+    #[inline]
+    pub fn from_word(text: &[u8]) -> Self {
+        let (mut packed, mut length) = (0, 0);
+        for byte in text.iter().take(STEM_LENGTH + 1) {
+            let letter = byte | LOWER_CASE_BIT;
+            if !letter.is_ascii_lowercase() {
+                break;
+            }
+            (packed, length) = (packed << 8 | u64::from(letter), length + 1);
+        }
+        let drops_last_letter = length > STEM_LENGTH || packed as u8 == b's';
+        Self(if drops_last_letter {
+            packed >> 8
+        } else {
+            packed
+        })
     }
 
     /// Stands for `token` beside a word: a known word or a symbol for itself, any other by its kind.
+    #[inline]
     pub fn from_neighbour(token: &Token) -> Self {
         match token.kind {
             Kind::Word if token.term.text.is_empty() => Self::pack(b"<word>"),
-            Kind::Word => Self::from_word(token.term.text),
+            Kind::Word => Self::from_word(token.term.text.as_bytes()),
             Kind::Symbol(symbol) if symbol.is_ascii() => Self::pack(&[symbol as u8]),
             Kind::Symbol(_) | Kind::Boundary => Self::pack(b"<edge>"),
             Kind::Date(_) => Self::pack(b"<date>"),

@@ -34,28 +34,39 @@ impl Scorer<'_> {
         self.rate_keywords(draft, &name.text);
         let title_words = || self.candidates.iter().filter(|word| word.is_in_title);
         let other_words = || self.candidates.iter().filter(|word| !word.is_in_title);
-        let miss_probability: f32 = title_words().map(|word| 1.0 - word.probability).product();
+        let miss_probability: f32 = title_words()
+            .map(|word| 1.0 - word.get_probability())
+            .product();
         let rating = TitleRating {
             probability: 1.0 - miss_probability,
             zone: find_likeliest(title_words()).map_or(Zone::Elsewhere, |word| word.zone),
-            missed_probability: find_likeliest(other_words()).map_or(0.0, |word| word.probability),
+            missed_probability: find_likeliest(other_words())
+                .map_or(0.0, Candidate::get_probability),
             is_completed: false,
         };
         let min_probability = MIN_KEYWORD_PROBABILITY.max(MIN_GAIN / miss_probability);
+        if rating.missed_probability < min_probability {
+            return (name.to_title(), rating);
+        }
         let completions = other_words()
-            .filter(|word| word.probability >= min_probability)
-            .filter_map(|word| Some((word.probability, self.join_phrase(draft, &name, word)?)));
+            .filter(|word| word.get_probability() >= min_probability)
+            .filter_map(|word| {
+                Some((
+                    word.get_probability(),
+                    self.join_phrase(draft, &name, word)?,
+                ))
+            });
         let Some((probability, completed)) =
             completions.max_by(|first, second| first.0.total_cmp(&second.0))
         else {
-            return (name.into_title(), rating);
+            return (name.to_title(), rating);
         };
         let rating = TitleRating {
             probability: rating.probability + miss_probability * probability,
             is_completed: true,
             ..rating
         };
-        (completed.into_title(), rating)
+        (Name::format_title(completed.text), rating)
     }
 
     /// Joins `name` and the noun phrase of `keyword`, if the result reads as a title.
@@ -99,5 +110,5 @@ impl Scorer<'_> {
 }
 
 fn find_likeliest<'a>(words: impl Iterator<Item = &'a Candidate>) -> Option<&'a Candidate> {
-    words.max_by(|first, second| first.probability.total_cmp(&second.probability))
+    words.max_by(|first, second| first.logit.total_cmp(&second.logit))
 }

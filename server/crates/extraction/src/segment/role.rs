@@ -92,8 +92,10 @@ fn classify_sentence(sentence: &Sentence, words: &[Token], next: &Token) -> Role
         .all(|token| !token.is_word() || token.case == Case::Upper);
     let has_full_stop = last.is_any_symbol(&['.', '?']) && !(is_capitals && words.len() <= 4);
     let is_bulleted = first.is_symbol('-') || (first.is_symbol(BULLET) && !is_capitals);
-    let has_value = sentence.has(Tag::DATE | Tag::TIME | Tag::AMOUNT | Tag::LINK)
-        || words.iter().any(|token| token.is_symbol('%'));
+    let has_value = || {
+        sentence.has(Tag::DATE | Tag::TIME | Tag::AMOUNT | Tag::LINK)
+            || words.iter().any(|token| token.is_symbol('%'))
+    };
     let is_group_row = first.has(Tag::GROUP)
         && words
             .iter()
@@ -105,7 +107,7 @@ fn classify_sentence(sentence: &Sentence, words: &[Token], next: &Token) -> Role
         (first.starts_line() || first.is_attached()) && (next.starts_line() || is_capitals);
     if has_full_stop && is_clause(words) {
         Role::Prose
-    } else if has_value || is_group_row || (is_bulleted && !is_run_in_heading(words, next)) {
+    } else if has_value() || is_group_row || (is_bulleted && !is_run_in_heading(words, next)) {
         Role::Row
     } else if (words.len() <= MAX_HEADING_TOKEN_COUNT && fills_line && !has_full_stop)
         || is_run_in_heading(words, next)
@@ -143,12 +145,16 @@ fn has_main_clause(words: &[Token]) -> bool {
 /// Whether a line with a full stop is a clause ("Term ends on 3 May.") and not a row or a list of rows.
 fn is_clause(words: &[Token]) -> bool {
     let date_count = words.iter().filter(|token| token.has(Tag::DATE)).count();
-    let is_date_governed = words
-        .windows(2)
-        .any(|pair| pair[0].has(Tag::PREPOSITION) && pair[1].has(Tag::DATE));
-    let has_verb = words
-        .iter()
-        .any(|token| token.has(Tag::VERB) && !token.is_capitalised() && !token.has(Tag::ANY_EVENT));
+    let is_date_governed = || {
+        words
+            .windows(2)
+            .any(|pair| pair[0].has(Tag::PREPOSITION) && pair[1].has(Tag::DATE))
+    };
+    let has_verb = || {
+        words.iter().any(|token| {
+            token.has(Tag::VERB) && !token.is_capitalised() && !token.has(Tag::ANY_EVENT)
+        })
+    };
     let is_running_text = || {
         let is_function_word =
             |token: &&Token| token.has(Tag::FUNCTION_WORD) && !token.is_capitalised();
@@ -158,10 +164,10 @@ fn is_clause(words: &[Token]) -> bool {
                 .any(|token| token.is_any_symbol(&['-', ':', '|', BULLET]) && !token.is_attached())
     };
     match date_count {
-        0 => words.len() > 8 || has_verb,
+        0 => words.len() > 8 || has_verb(),
         _ if words[0].has(Tag::DATE) => false,
-        1 | 2 => is_date_governed || has_verb || is_running_text(),
-        _ => is_date_governed,
+        1 | 2 => is_date_governed() || has_verb() || is_running_text(),
+        _ => is_date_governed(),
     }
 }
 

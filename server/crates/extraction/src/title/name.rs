@@ -13,7 +13,7 @@ const SPARE_LENGTH: usize = 24;
 const MAX_JOINED_LENGTH: usize = 54;
 const MAX_TITLE_LENGTH: usize = 120;
 
-/// The first letters of a word, packed into an integer.
+/// The first letters of a word, packed into an integer with the initial in its lowest byte.
 type Stem = u64;
 
 /// The small words inside vocabulary phrases such as "last day of term".
@@ -41,8 +41,10 @@ pub struct Name {
 
 impl Name {
     pub fn from_label(label: &str, tags: Tag) -> Self {
+        let mut text = String::with_capacity(label.len() + SPARE_LENGTH);
+        text.push_str(label);
         Self {
-            text: label.to_owned(),
+            text,
             tags,
             stems: label
                 .as_bytes()
@@ -61,6 +63,9 @@ impl Name {
     }
 
     pub fn push_text(&mut self, text: &str) {
+        if self.text.is_empty() {
+            self.text.reserve(text.len() + SPARE_LENGTH);
+        }
         if !self.text.is_empty() && !text.is_empty() {
             self.text.push(' ');
         }
@@ -119,16 +124,19 @@ impl Name {
 
     pub fn push_tokens(&mut self, text: &str, tokens: &[Token]) {
         self.text.reserve(tokens.get_span().len() + SPARE_LENGTH);
-        let is_capitals = tokens
-            .iter()
-            .all(|token| !token.is_word() || token.case == Case::Upper);
-        let is_title_case = tokens
-            .iter()
-            .skip(1)
-            .any(|token| token.is_word() && token.is_capitalised() && !token.has(Tag::ACRONYM))
-            && !tokens
-                .get(1)
-                .is_some_and(|token| token.has(Tag::PREPOSITION));
+        let is_capitals = || {
+            tokens
+                .iter()
+                .all(|token| !token.is_word() || token.case == Case::Upper)
+        };
+        let is_title_case =
+            || {
+                tokens.iter().skip(1).any(|token| {
+                    token.is_word() && token.is_capitalised() && !token.has(Tag::ACRONYM)
+                }) && !tokens
+                    .get(1)
+                    .is_some_and(|token| token.has(Tag::PREPOSITION))
+            };
         for (index, token) in tokens
             .iter()
             .enumerate()
@@ -150,10 +158,10 @@ impl Name {
             let is_shouted = token.case == Case::Upper
                 && token.is_word()
                 && !token.has(Tag::ACRONYM)
-                && (is_common_word || (is_capitals && token.span().len() > 3));
+                && (is_common_word || (is_capitals() && token.span().len() > 3));
             let is_sentence_case = index == 0
                 && is_common_word
-                && !is_title_case
+                && !is_title_case()
                 && !self.text[start..].chars().skip(1).any(char::is_uppercase)
                 && !token.has(Tag::PROPER_NOUN);
             if is_shouted || is_sentence_case {
@@ -164,7 +172,7 @@ impl Name {
                 lower_case_from(&mut self.text, start + initial.map_or(0, char::len_utf8));
             }
             self.tags |= token.term.tags;
-            if is_content_word(token) {
+            if token.is_content_word() {
                 for stem in list_stems(text, token) {
                     self.stems.push(stem);
                 }
@@ -196,18 +204,28 @@ impl Name {
 
     /// Counts the words of `tokens` that this name has.
     pub fn count_shared_words(&self, text: &str, tokens: &[Token]) -> usize {
+        // Comparing initials first saves stemming most words.
+        let may_share_stem = |token: &Token| {
+            let initial = text.as_bytes()[token.start].to_ascii_lowercase();
+            token.term.is_phrase || self.stems.iter().any(|stem| *stem as u8 == initial)
+        };
         tokens
             .iter()
             .filter(|token| {
                 (self.tags.contains(Tag::TRIP) && token.is_any(&["trip", "visit"]))
-                    || (is_content_word(token)
+                    || (token.is_content_word()
+                        && may_share_stem(token)
                         && list_stems(text, token).any(|stem| self.stems.contains(&stem)))
             })
             .count()
     }
 
-    pub fn into_title(self) -> String {
-        let mut title = self.text;
+    pub fn to_title(&self) -> String {
+        Self::format_title(self.text.clone())
+    }
+
+    /// Shortens `title` at a space to `MAX_TITLE_LENGTH` characters, and capitalises it.
+    pub fn format_title(mut title: String) -> String {
         if title.len() > MAX_TITLE_LENGTH
             && let Some((end, _)) = title.char_indices().nth(MAX_TITLE_LENGTH)
         {
@@ -240,10 +258,10 @@ pub fn render_text(text: &str, tokens: &[Token]) -> String {
 /// Appends the text of `token`, with its recognition errors repaired.
 fn push_token(output: &mut String, text: &str, token: &Token) {
     let source = &text[token.span()];
-    if !token.is_word() || source.contains('\n') {
+    if !token.is_word() || source.bytes().any(|byte| byte == b'\n') {
         return push_word(output, source);
     }
-    for (index, word) in source.split(' ').enumerate() {
+    for (index, word) in source.split([' ']).enumerate() {
         if index > 0 {
             output.push(' ');
         }
@@ -268,17 +286,6 @@ fn push_word(output: &mut String, word: &str) {
     output.truncate(output.trim_end().len());
 }
 
-/// Whether `token` says what a name is about.
-fn is_content_word(token: &Token) -> bool {
-    let empty_word = Tag::FUNCTION_WORD
-        | Tag::GENERIC
-        | Tag::PERSON
-        | Tag::ADJECTIVE
-        | Tag::PERIOD
-        | Tag::DAY_PART;
-    token.is_word() && (!token.has(empty_word) || token.has(Tag::EVENT))
-}
-
 fn list_stems<'a>(text: &'a str, token: &Token) -> impl Iterator<Item = Stem> + use<'a> {
     let max_word_count = if token.term.is_phrase { usize::MAX } else { 1 };
     text.as_bytes()[token.span()]
@@ -294,7 +301,7 @@ const fn pack_stem(word: &[u8]) -> Stem {
     };
     let (mut stem, mut index) = (0, 0);
     while index < word.len() && index < STEM_LENGTH && word[index].is_ascii_alphanumeric() {
-        stem = stem << 8 | word[index].to_ascii_lowercase() as Stem;
+        stem |= (word[index].to_ascii_lowercase() as Stem) << (8 * index);
         index += 1;
     }
     stem

@@ -85,6 +85,8 @@ impl Tag {
 }
 
 impl Tag {
+    pub const CAPACITY: usize = 8 * size_of::<Tag>();
+
     pub const fn empty() -> Tag {
         Tag([0; 3])
     }

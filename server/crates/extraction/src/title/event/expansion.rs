@@ -41,17 +41,17 @@ impl Namer<'_> {
                 ..own
             };
         }
-        if let Some(place) = find_named_place(self.words)
-            .filter(|_| own.support == Support::Own && own.name.tags.contains(Tag::TRIP))
+        if own.support == Support::Own
+            && own.name.tags.contains(Tag::TRIP)
+            && let Some(place) = find_named_place(self.words)
         {
             let mut name = own.name;
             name.push_text("to");
             name.push_tokens(&document.text, place);
             return EventName { name, ..own };
         }
-        if let Some(mut name) = self
-            .find_host()
-            .filter(|_| own.name.tags.intersects(Tag::ANY_EVENT))
+        if own.name.tags.intersects(Tag::ANY_EVENT)
+            && let Some(mut name) = self.find_host()
         {
             name.push_name(&own.name);
             return EventName { name, ..own };
@@ -62,9 +62,11 @@ impl Namer<'_> {
                 .earlier
                 .iter()
                 .all(|event| event.name.text != own.name.text);
+        if !is_vague {
+            return own;
+        }
         match find_topic(document, self.mention.sentence).filter(|topic| {
-            is_vague
-                && !topic.includes(&own.name)
+            !topic.includes(&own.name)
                 && topic.has_room_for(&own.name)
                 && !topic
                     .tags

@@ -167,19 +167,22 @@ impl Namer<'_> {
     fn name_by_rule(&self, phrase: Option<&Phrase>) -> Option<Name> {
         let (document, words) = (self.document, self.words);
         let is_lone_verb = |phrase: &Phrase| matches!(&words[phrase.tokens.clone()], [verb] if verb.has(Tag::RETURN | Tag::BREAK_UP | Tag::CLOSE));
-        let is_return_date = self
-            .mention
-            .get_lead(document)
-            .iter()
-            .rev()
-            .take(2)
-            .any(|token| token.has(Tag::RETURN));
-        let is_term_subject = words.windows(2).any(|pair| {
-            pair[0].is("term") && pair[1].has(Tag::START | Tag::END) && pair[1].is_plural
-        });
+        let is_return_date = || {
+            self.mention
+                .get_lead(document)
+                .iter()
+                .rev()
+                .take(2)
+                .any(|token| token.has(Tag::RETURN))
+        };
+        let is_term_subject = || {
+            words.windows(2).any(|pair| {
+                pair[0].is("term") && pair[1].has(Tag::START | Tag::END) && pair[1].is_plural
+            })
+        };
         let is_dominant = phrase.is_some_and(|phrase| phrase.score >= DOMINANT_SCORE)
-            && !is_return_date
-            && !is_term_subject
+            && !is_return_date()
+            && !is_term_subject()
             && !words
                 .collect_tags()
                 .intersects(Tag::SHUT | Tag::CLOSE | Tag::BREAK_UP | Tag::EARLY_FINISH);

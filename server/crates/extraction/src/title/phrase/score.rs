@@ -282,6 +282,9 @@ fn is_destination(words: &[Token], tokens: &Range<usize>) -> bool {
             && !run
                 .collect_tags()
                 .intersects(Tag::ANY_EVENT | Tag::PLATFORM | Tag::PERSON));
+    if !is_place {
+        return false;
+    }
     let is_travel = |index: usize| {
         words[index].has(Tag::TRAVEL)
             && (words[index].has(Tag::ADVERB | Tag::PREPOSITION) || is_verb(words, index))
@@ -298,10 +301,9 @@ fn is_destination(words: &[Token], tokens: &Range<usize>) -> bool {
         && words[..governor]
             .iter()
             .any(|token| token.is_any(&["spend", "spending", "going", "out"]));
-    is_place
-        && (follows_travel
-            || is_day_out
-            || (words[governor].is_any(&["visit", "visiting"]) && is_verb(words, governor)))
+    follows_travel
+        || is_day_out
+        || (words[governor].is_any(&["visit", "visiting"]) && is_verb(words, governor))
 }
 
 /// Whether the name at `start` follows "rehearsals for" or "tickets for" in a clause with no date.

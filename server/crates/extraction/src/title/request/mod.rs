@@ -114,13 +114,13 @@ impl<'a> Reader<'a> {
             words.any(|token| token.term.text.starts_with("sponsor"))
         };
         let nearby = self.document.list_preceding(self.sentence, 2);
-        let is_sponsor_money = self.clause.iter().any(names_money)
+        let is_sponsor_money = nearby.chain([self.sentence]).any(is_sponsored)
+            && self.clause.iter().any(names_money)
             && !has_cost(self.clause)
             && !self
                 .clause
                 .iter()
-                .any(|token| token.is_any(&["raffle", "stub"]))
-            && nearby.chain([self.sentence]).any(is_sponsored);
+                .any(|token| token.is_any(&["raffle", "stub"]));
         is_sponsor_money.then(|| Request {
             verb: "Hand in",
             object: Some(Name::from_label("sponsor money", Tag::OBJECT)),
