@@ -134,3 +134,13 @@ fn a_month_in_the_title_of_a_list_governs_its_rows() {
     let item = extract_one("Dates for December\n3rd Nativity");
     assert_eq!(item.date, Some(parse_date("2025-12-03")));
 }
+
+#[test]
+fn a_dot_can_separate_day_and_month_after_a_weekday() {
+    assert_days("Disco Fri 7.11", "2025-11-07", None);
+}
+
+#[test]
+fn a_round_time_after_a_weekday_is_no_date() {
+    assert_days("Disco Fri 7.10", "2025-10-24", None);
+}

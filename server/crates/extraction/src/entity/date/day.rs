@@ -182,11 +182,16 @@ pub fn parse_numeric_date(tokens: &[Token], start: usize) -> Parsed<DayReference
             .filter(|number| is_joined && !number.is_ordinal)
     };
     let month = parse_part(start + 1)?.value;
+    // In "Fri 7.11" the minutes would be no multiple of 5.
+    let is_dotted_day = separator == '.'
+        && tokens.before(start, 1).has(Tag::WEEKDAY)
+        && month % 5 != 0
+        && !tokens.at(start + 3).has(Tag::MERIDIEM);
     let (day, year, end) = match parse_part(start + 3) {
         Some(third) if first.digit_count == 4 => (third.value, Some(first.value), start + 5),
         Some(third) if third.digit_count == 4 => (first.value, Some(third.value), start + 5),
         Some(third) if third.digit_count == 2 => (first.value, Some(2000 + third.value), start + 5),
-        None if separator == '/' && !tokens.at(start + 3).has(Tag::MONTH) => {
+        None if (separator == '/' || is_dotted_day) && !tokens.at(start + 3).has(Tag::MONTH) => {
             (first.value, None, start + 3)
         }
         _ => return None,
