@@ -7,10 +7,16 @@ const text = "Dear parents,\n\nPay by Friday.";
 
 beforeEach(() => jest.clearAllMocks());
 
-/** A layout event bubbles to the nearest view that listens for it. */
+function findLayoutListener(element) {
+  return element.props.onLayout ? element : findLayoutListener(element.parent);
+}
+
+/** Reports the layout of the card, then of the second paragraph. */
 async function reportLayouts() {
-  await fireEvent(screen.getByText("Dear parents,"), "layout", { nativeEvent: { layout: { y: 600, height: 900 } } });
-  await fireEvent(screen.getByText("Pay by Friday."), "layout", { nativeEvent: { layout: { y: 400, height: 100 } } });
+  const reportLayout = (paragraph, layout) =>
+    fireEvent(findLayoutListener(screen.getByText(paragraph)), "layout", { nativeEvent: { layout } });
+  await reportLayout("Dear parents,", { y: 600, height: 900 });
+  await reportLayout("Pay by Friday.", { y: 400, height: 100 });
 }
 
 test("opens with the highlight near the top", async () => {

@@ -49,7 +49,7 @@ test("a member sets their own reminders for the item", async () => {
 
   await user.press(await findButton(/^Remind me/));
   await user.press(screen.getByRole("checkbox", { name: "2 days before" }));
-  await user.press(screen.getByRole("checkbox", { name: "On the day" }));
+  await user.press(screen.getByRole("checkbox", { name: "Same day" }));
   await user.press(await findButton("Save"));
 
   await waitForItems(database, [{ reminderOffsetDays: [1, 0] }]);

@@ -22,7 +22,7 @@ test("new default offsets are saved and the schedule is fetched again", async ()
     date: "2026-11-05",
   };
   await user.press(await findButton(/^Remind me/));
-  await user.press(await screen.findByRole("checkbox", { name: "On the day" }));
+  await user.press(await screen.findByRole("checkbox", { name: "Same day" }));
   database.reminders = { delivery: "local", notifications: [notification] };
 
   await user.press(await findButton("Save"));

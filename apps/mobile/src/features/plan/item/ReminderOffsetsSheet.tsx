@@ -43,7 +43,7 @@ export function ReminderOffsetsSheet({ initialOffsets, message, onSave, onReset,
             role="checkbox"
             isStretched
             label={offset === 0 ? "Same day" : formatCount(offset, "day")}
-            accessibilityLabel={formatReminderOffsets([offset])}
+            accessibilityLabel={offset === 0 ? undefined : formatReminderOffsets([offset])}
             isSelected={offsets.includes(offset)}
             onPress={() => toggleOffset(offset)}
           />
