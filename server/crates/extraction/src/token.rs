@@ -78,6 +78,8 @@ pub struct Token {
     pub is_past_form: bool,
     /// The word is in lower case and ends in "ing".
     pub is_ing_form: bool,
+    /// The token is one word of ASCII letters, lower case after the first, that needs no repair.
+    pub is_plain: bool,
 }
 
 static BOUNDARY: Token = Token::new(Kind::Boundary, 0..0, Gap::Paragraph);
@@ -95,6 +97,7 @@ impl Token {
             is_possessive: false,
             is_past_form: false,
             is_ing_form: false,
+            is_plain: false,
         }
     }
 

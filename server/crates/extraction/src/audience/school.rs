@@ -137,7 +137,7 @@ fn infer_taught_years(roster: &Roster, school: &RosterSchool) -> YearSet {
     };
     stages
         .iter()
-        .map(|codes| YearSet::parse(codes))
+        .map(YearSet::parse)
         .filter(|years| roster.find_children_in(*years).intersects(school.children))
         .fold(YearSet::default(), |all, years| all | years)
 }

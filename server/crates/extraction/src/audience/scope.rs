@@ -75,13 +75,15 @@ impl Scope {
         let mut is_excluding = false;
         for (index, token) in words.iter().enumerate() {
             let Some(group) = token.as_group() else {
-                let is_list_word = token.is_and()
-                    || token.has(Tag::DETERMINER | Tag::PERSON)
-                    || token.is_any(&["in", "for", "or"])
-                    || token.is_symbol(',') && words.at(index + 1).has(Tag::GROUP);
+                let is_list_word = || {
+                    token.is_and()
+                        || token.has(Tag::DETERMINER | Tag::PERSON)
+                        || token.is_any(&["in", "for", "or"])
+                        || token.is_symbol(',') && words.at(index + 1).has(Tag::GROUP)
+                };
                 is_excluding = token.has(Tag::EXCLUSION)
                     || (token.is("not") && words.at(index + 1).has(Tag::GROUP))
-                    || (is_excluding && is_list_word);
+                    || (is_excluding && is_list_word());
                 continue;
             };
             let is_organiser = group.kind != GroupKind::Name && is_organiser(words, index);

@@ -81,21 +81,26 @@ const BEFORE_S1_BIT: u32 = 22;
 
 impl YearSet {
     /// Parses a label of the vocabulary, such as "R Y1 Y2" or "P1/P2".
-    pub fn parse(codes: &str) -> Self {
-        let to_bit = |code: &str| {
-            let number: u32 = code[1..].parse().unwrap_or(0);
-            match code.as_bytes()[0] {
+    pub fn parse(codes: impl AsRef<[u8]>) -> Self {
+        let to_bit = |code: &[u8]| {
+            let (system, digits) = code.split_first()?;
+            let append = |number: u32, digit: &u8| 10 * number + u32::from(digit - b'0');
+            let number = digits
+                .iter()
+                .take_while(|byte| byte.is_ascii_digit())
+                .fold(0, append);
+            Some(match system {
                 b'N' => 0,
                 b'P' => BEFORE_P1_BIT + number,
                 b'S' => BEFORE_S1_BIT + number,
                 _ => RECEPTION_BIT + number,
-            }
+            })
         };
+        let codes = codes.as_ref().split(|byte| matches!(byte, b' ' | b'/'));
         Self(
             codes
-                .split([' ', '/'])
-                .filter(|code| !code.is_empty())
-                .fold(0, |bits, code| bits | 1 << to_bit(code)),
+                .filter_map(to_bit)
+                .fold(0, |bits, bit| bits | 1 << bit),
         )
     }
 

@@ -35,9 +35,11 @@ pub(super) fn find_letter_dates(
         .filter(|(index, sentence)| is_at_edge(*index) && sentence.has(Tag::DATE))
     {
         let words = &tokens[sentence.tokens.clone()];
-        let is_masthead = words
-            .iter()
-            .any(|token| token.is_any(&["newsletter", "bulletin", "issue", "news"]));
+        let is_masthead = || {
+            words
+                .iter()
+                .any(|token| token.is_any(&["newsletter", "bulletin", "issue", "news"]))
+        };
         let names_item = sentence.has(
             Tag::EVENT
                 | Tag::CLAUSE_WORD
@@ -47,8 +49,11 @@ pub(super) fn find_letter_dates(
                 | Tag::OBJECT
                 | Tag::GROUP
                 | Tag::AMOUNT,
-        ) || (sentence.has(Tag::WEAK_EVENT) && !is_masthead);
-        for (word_index, token) in words.iter().enumerate().filter(|_| !names_item) {
+        ) || (sentence.has(Tag::WEAK_EVENT) && !is_masthead());
+        if names_item {
+            continue;
+        }
+        for (word_index, token) in words.iter().enumerate() {
             let Kind::Date(id) = token.kind else { continue };
             let DateExpression::Calendar { first, last: None } = expressions[id] else {
                 continue;
@@ -68,7 +73,7 @@ pub(super) fn find_letter_dates(
             let is_above_salutation = salutation.is_some_and(|salutation| index < salutation)
                 && sentence.role != Role::Subject
                 && words.len() <= 3;
-            let earliest_age = if is_masthead || is_above_salutation {
+            let earliest_age = if is_masthead() || is_above_salutation {
                 -MAX_POSTDATING_DAYS
             } else {
                 0
@@ -77,7 +82,7 @@ pub(super) fn find_letter_dates(
                 age == 0 && sentence.has(Tag::TIME) && !words.iter().any(|token| token.is("sent"));
             if (earliest_age..=MAX_LETTER_AGE_DAYS).contains(&age)
                 && !is_today_at_time
-                && (words.len() <= 4 || is_masthead || age == 0)
+                && (words.len() <= 4 || is_masthead() || age == 0)
             {
                 found.push((id, date.start));
             }

@@ -60,6 +60,9 @@ impl Position<'_> {
 
     /// Counts the days after the date that "for three days", "two nights" or "for a week" adds.
     pub fn count_extra_days(&self, first_weekday: Weekday) -> Option<i64> {
+        if !self.sentence.has(Tag::PERIOD | Tag::DAY_PART) {
+            return None;
+        }
         let mut lengths =
             (0..self.words.len()).filter_map(|index| self.read_length(index, first_weekday));
         let has_one_date = || {

@@ -96,6 +96,10 @@ pub(super) fn is_closure_withdrawn(words: &[Token]) -> bool {
 
 /// Whether the clause has no verb, and is one of several things that its sentence cancels.
 fn shares_cancellation(document: &Document, mention: &Mention) -> bool {
+    let sentence = &document.sentences[mention.sentence].tokens;
+    if mention.clause == *sentence {
+        return false;
+    }
     let words = &document.tokens[mention.clause.clone()];
     let has_verb = words.iter().any(|token| {
         token.has(Tag::CLAUSE_WORD | Tag::VERB) && !token.has(Tag::ANY_EVENT | Tag::SCHEDULE)
@@ -103,7 +107,6 @@ fn shares_cancellation(document: &Document, mention: &Mention) -> bool {
     if has_verb {
         return false;
     }
-    let sentence = &document.sentences[mention.sentence].tokens;
     let before = &document.tokens[sentence.start..mention.clause.start];
     let after = &document.tokens[mention.clause.end..sentence.end];
     let is_joint = |words: &[Token]| {

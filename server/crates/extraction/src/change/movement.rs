@@ -59,7 +59,9 @@ fn follows_former_cue(document: &Document, mention: &Mention) -> bool {
             .iter()
             .rfind(|token| token.has(Tag::MOVE))
             .is_some_and(|verb| !verb.is_any(&["is now", "are now", "will now"]));
-    (mention.has(Tag::FORMER) && ends_in_former_plan(lead)) || last.is("not") || is_moved_from
+    (document.sentences[mention.sentence].has(Tag::FORMER) && ends_in_former_plan(lead))
+        || last.is("not")
+        || is_moved_from
 }
 
 /// "Moved to 5 May", "will now be on 5 May", "on 5 May instead".

@@ -159,6 +159,7 @@ fn join_tokens(parts: &[Token], kind: Kind) -> Token {
         term,
         end: parts.get_span().end,
         is_plural: false,
+        is_plain: false,
         ..parts[0]
     }
 }

@@ -51,16 +51,22 @@ pub fn measure_misread_word(text: &str) -> Option<usize> {
         .take(MAX_MISREAD_LENGTH + 1)
         .take_while(u8::is_ascii_alphanumeric)
         .count();
+    let bytes = &text.as_bytes()[..length];
+    if !(3..=MAX_MISREAD_LENGTH).contains(&length)
+        || bytes.iter().any(|byte| matches!(byte, b'2'..=b'9'))
+    {
+        return None;
+    }
+    let head_length = bytes.iter().position(u8::is_ascii_digit)?;
     let word = &text[..length];
-    let (head, rest) = word.split_at(word.find(['0', '1'])?);
+    let (head, rest) = word.split_at(head_length);
     let tail = rest.trim_start_matches(['0', '1']);
     let is_number = !tail.is_empty() && is_number_end(tail)
-        || word.bytes().any(|byte| matches!(byte, b'2'..=b'9'))
         || matches!(
             text.as_bytes()[length..],
             [b'.' | b':' | b'/', b'0'..=b'9', ..]
         );
-    if is_number || !(3..=MAX_MISREAD_LENGTH).contains(&length) || head.len() + tail.len() == 0 {
+    if is_number || head.len() + tail.len() == 0 {
         return None;
     }
     let head_tags = find_word(head).map_or(Tag::empty(), |term| term.tags);

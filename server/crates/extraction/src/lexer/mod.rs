@@ -33,6 +33,11 @@ pub fn tokenize(text: &str) -> Vec<Token> {
 /// Scans the token at `start`, which is before the end of `text`.
 fn scan_token(text: &str, start: usize, gap: Gap) -> Token {
     let rest = &text[start..];
+    if rest.starts_with(|character| matches!(character, '2'..='9'))
+        && let Some(token) = number::scan_number(text, start, gap)
+    {
+        return token;
+    }
     let character = rest.chars().next().unwrap_or_default();
     if !character.is_ascii_digit() && !character.is_alphabetic() {
         let span = start..start + character.len_utf8();
@@ -66,7 +71,9 @@ fn scan_token(text: &str, start: usize, gap: Gap) -> Token {
 fn skip_gap(text: &str, end: usize) -> (usize, Gap) {
     match text.as_bytes()[end..] {
         [b' ', b'a'..=b'z' | b'A'..=b'Z' | b'0'..=b'9', ..] => (end + 1, Gap::Space),
-        [b','..=b';' | b'a'..=b'z', ..] | [] => (end, Gap::None),
+        [b','..=b';' | b'a'..=b'z' | b'A'..=b'Z' | b')', ..] | [] => (end, Gap::None),
+        [b'\n', b'a'..=b'z' | b'A'..=b'Z' | b'0'..=b'9', ..] => (end + 1, Gap::Line),
+        [b'\n', b'\n', b'a'..=b'z' | b'A'..=b'Z' | b'0'..=b'9', ..] => (end + 2, Gap::Paragraph),
         _ => skip_space(text, end, Gap::None),
     }
 }

@@ -17,6 +17,7 @@ pub fn join_phrases(tokens: &mut Vec<Token>) {
             term: &phrase.term,
             is_plural: last.is_plural,
             is_possessive: last.is_possessive,
+            is_plain: false,
             ..first
         };
         joined_count += 1;

@@ -27,11 +27,7 @@ pub fn scan_plain_word(bytes: &[u8], start: usize, gap: Gap) -> Option<Token> {
     let length = 1 + window[1..]
         .iter()
         .position(|byte| !byte.is_ascii_lowercase())?;
-    let is_whole = window[length] == b' '
-        || matches!(
-            window[length..],
-            [b',' | b'\n' | b')' | b'!' | b'?' | b';', ..] | [b'.' | b':', b' ' | b'\n', ..]
-        );
+    let is_whole = window[length] == b' ' || ends_plain_word(&window[length..]);
     if !is_whole {
         return None;
     }
@@ -49,9 +45,24 @@ pub fn scan_plain_word(bytes: &[u8], start: usize, gap: Gap) -> Option<Token> {
     };
     let token = Token {
         case,
+        is_plain: true,
         ..Token::new(Kind::Word, start..start + length, gap)
     };
     Some(describe_word(token, key, found))
+}
+
+/// Whether `rest` starts with a sign that continues neither an address nor a word that was wrapped.
+#[inline(always)]
+fn ends_plain_word(rest: &[u8]) -> bool {
+    match rest {
+        [
+            b',' | b'\n' | b'\r' | b'\t' | b'(' | b')' | b'!' | b'?' | b';' | b'/' | b'"',
+            ..,
+        ] => true,
+        [b'.' | b':', next, ..] => !matches!(next, b'a'..=b'z' | b'/'),
+        [b'-', next, ..] => !matches!(next, b'\n' | b'\r'),
+        _ => false,
+    }
 }
 
 /// Returns the first bytes of `bytes`, padded with spaces.

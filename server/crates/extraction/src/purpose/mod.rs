@@ -210,9 +210,9 @@ impl Finder<'_> {
             };
             let words = document.get_words(index);
             let object_phrase = find_noun_phrases(words)
+                .take_while(|_| index != event.sentence)
                 .map(|phrase| Name::from_tokens(&document.text, &words[phrase]))
-                .find(is_other_thing)
-                .filter(|_| index != event.sentence);
+                .find(is_other_thing);
             return Some(Purpose {
                 name: object_phrase.unwrap_or(purpose.name),
                 ..purpose

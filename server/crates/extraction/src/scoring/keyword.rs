@@ -33,13 +33,12 @@ impl Scorer<'_> {
     pub(super) fn rate_keywords(&mut self, draft: &Draft, title: &str) {
         let mut candidates = std::mem::take(&mut self.candidates);
         candidates.clear();
-        let text = self.document.text.as_bytes();
         for (sentence, tokens, zone) in self.list_zones(draft) {
             for (offset, token) in self.document.tokens[tokens.clone()].iter().enumerate() {
                 if !token.is_content_word() {
                     continue;
                 }
-                let stem = Stem::from_word(&text[token.span()]);
+                let stem = Stem::from_token(&self.document.text, token);
                 match candidates.iter().position(|other| other.stem == stem) {
                     Some(seen) => candidates[seen].repeat_in(zone),
                     None if candidates.len() < MAX_CANDIDATE_COUNT => {

@@ -14,6 +14,7 @@ use crate::document::Document;
 use crate::draft::Draft;
 
 pub use feature::{Feature, ItemFeature};
+pub use stem::Stem;
 pub use weights::Weights;
 
 pub struct Score {

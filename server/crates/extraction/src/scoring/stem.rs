@@ -15,14 +15,11 @@ pub struct Stem(u64);
 impl Stem {
     /// Reads the word that `text` starts with.
     #[inline]
-    pub fn from_word(text: &[u8]) -> Self {
+    pub const fn from_word(text: &[u8]) -> Self {
         let (mut packed, mut length) = (0, 0);
-        for byte in text.iter().take(STEM_LENGTH + 1) {
-            let letter = byte | LOWER_CASE_BIT;
-            if !letter.is_ascii_lowercase() {
-                break;
-            }
-            (packed, length) = (packed << 8 | u64::from(letter), length + 1);
+        while length <= STEM_LENGTH && length < text.len() && text[length].is_ascii_alphabetic() {
+            packed = packed << 8 | (text[length] | LOWER_CASE_BIT) as u64;
+            length += 1;
         }
         let drops_last_letter = length > STEM_LENGTH || packed as u8 == b's';
         Self(if drops_last_letter {
@@ -32,12 +29,22 @@ impl Stem {
         })
     }
 
+    /// Reads the word `token` of `text`.
+    #[inline]
+    pub fn from_token(text: &str, token: &Token) -> Self {
+        if token.is_plain && !token.is_plural && !token.term.text.is_empty() {
+            token.term.stem
+        } else {
+            Self::from_word(&text.as_bytes()[token.span()])
+        }
+    }
+
     /// Stands for `token` beside a word: a known word or a symbol for itself, any other by its kind.
     #[inline]
     pub fn from_neighbour(token: &Token) -> Self {
         match token.kind {
             Kind::Word if token.term.text.is_empty() => Self::pack(b"<word>"),
-            Kind::Word => Self::from_word(token.term.text.as_bytes()),
+            Kind::Word => token.term.stem,
             Kind::Symbol(symbol) if symbol.is_ascii() => Self::pack(&[symbol as u8]),
             Kind::Symbol(_) | Kind::Boundary => Self::pack(b"<edge>"),
             Kind::Date(_) => Self::pack(b"<date>"),

@@ -51,7 +51,7 @@ impl Sentence {
 /// Segments `tokens`, of which those before the byte offset `body_start` are the subject.
 pub fn segment(text: &str, tokens: &[Token], body_start: usize) -> Vec<Sentence> {
     let mut sentences = split_tokens(text, tokens, body_start);
-    role::assign_roles(tokens, &mut sentences, body_start);
+    role::assign_roles(text, tokens, &mut sentences, body_start);
     let mut sentences = table::join_cells(tokens, sentences);
     role::link_headings(tokens, &mut sentences);
     sentences

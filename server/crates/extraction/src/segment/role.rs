@@ -8,7 +8,8 @@ const MAX_HEADING_TOKEN_COUNT: usize = 12;
 const MIN_PROSE_FUNCTION_WORD_COUNT: usize = 3;
 const MAX_SIGNATURE_LINE_COUNT: usize = 4;
 
-pub fn assign_roles(tokens: &[Token], sentences: &mut [Sentence], body_start: usize) {
+pub fn assign_roles(text: &str, tokens: &[Token], sentences: &mut [Sentence], body_start: usize) {
+    let may_have_tick_boxes = memchr::memchr(b'[', text.as_bytes()).is_some();
     let mut signature_line_count = 0;
     let mut skipped_paragraph = None;
     for sentence in sentences {
@@ -18,7 +19,10 @@ pub fn assign_roles(tokens: &[Token], sentences: &mut [Sentence], body_start: us
         }
         sentence.role = if words[0].start < body_start {
             Role::Subject
-        } else if skipped_paragraph == Some(sentence.paragraph) || is_boilerplate(sentence, words) {
+        } else if skipped_paragraph == Some(sentence.paragraph)
+            || is_boilerplate(sentence, words)
+            || (may_have_tick_boxes && has_tick_box(words))
+        {
             Role::Boilerplate
         } else {
             classify_sentence(sentence, words, tokens.at(sentence.tokens.end))
@@ -45,13 +49,16 @@ pub fn assign_roles(tokens: &[Token], sentences: &mut [Sentence], body_start: us
     }
 }
 
+fn has_tick_box(words: &[Token]) -> bool {
+    words
+        .windows(2)
+        .any(|pair| pair[0].is_symbol('[') && pair[1].is_symbol(']'))
+}
+
 fn is_boilerplate(sentence: &Sentence, words: &[Token]) -> bool {
     let is_welsh = sentence.has(Tag::WELSH)
         && !sentence.has(Tag::DATE | Tag::AUXILIARY | Tag::MODAL | Tag::EVENT | Tag::PERSON);
-    let has_tick_box = words
-        .windows(2)
-        .any(|pair| pair[0].is_symbol('[') && pair[1].is_symbol(']'));
-    let is_slip_wording = has_tick_box || words[0].has(Tag::REPLY_SLIP);
+    let is_slip_wording = words[0].has(Tag::REPLY_SLIP);
     let is_address = sentence.has(Tag::ADDRESS)
         && !sentence.has(
             Tag::DATE

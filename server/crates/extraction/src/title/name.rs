@@ -162,7 +162,7 @@ impl Name {
             let is_sentence_case = index == 0
                 && is_common_word
                 && !is_title_case()
-                && !self.text[start..].chars().skip(1).any(char::is_uppercase)
+                && (token.is_plain || !self.text[start..].chars().skip(1).any(char::is_uppercase))
                 && !token.has(Tag::PROPER_NOUN);
             if is_shouted || is_sentence_case {
                 let initial = self.text[start..]
@@ -258,6 +258,9 @@ pub fn render_text(text: &str, tokens: &[Token]) -> String {
 /// Appends the text of `token`, with its recognition errors repaired.
 fn push_token(output: &mut String, text: &str, token: &Token) {
     let source = &text[token.span()];
+    if token.is_plain {
+        return output.push_str(source);
+    }
     if !token.is_word() || source.bytes().any(|byte| byte == b'\n') {
         return push_word(output, source);
     }

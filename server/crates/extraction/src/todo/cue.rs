@@ -127,6 +127,7 @@ fn is_implied_request(document: &Document, sentence: usize) -> bool {
 }
 
 /// Whether the word at `index` asks for the action, or the thing, that follows it.
+#[inline]
 fn is_request_cue(words: &[Token], index: usize) -> bool {
     let (cue, next) = (&words[index], words.at(index + 1));
     let is_question = cue.is_any(&["could", "can"])

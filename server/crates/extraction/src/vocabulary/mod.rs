@@ -12,6 +12,7 @@ use std::sync::LazyLock;
 use rustc_hash::FxHashMap;
 use smallvec::SmallVec;
 
+use crate::scoring::Stem;
 pub use tag::{Tag, TagName};
 
 const TABLES: [&str; 7] = [
@@ -40,6 +41,8 @@ pub struct Term {
     pub value: u8,
     /// Whether `text` has several words.
     pub is_phrase: bool,
+    /// The key of `text` in the scorer's weights.
+    pub stem: Stem,
     /// The label from the section of `Tag::OBJECT`, which a word can have beside a verb's label.
     pub object_label: &'static str,
     pub label: &'static str,
@@ -69,6 +72,7 @@ impl Term {
             prefix: pack_prefix(text),
             filter_index: compute_filter_index(text),
             is_phrase: false,
+            stem: Stem::from_word(text.as_bytes()),
         }
     }
 

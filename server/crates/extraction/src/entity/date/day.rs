@@ -340,6 +340,7 @@ fn parse_year(tokens: &[Token], start: usize, reference: DayReference) -> (DayRe
 }
 
 /// Returns the month of a line such as "DECEMBER", "March 2026" or "March:", which governs the rows below.
+#[inline]
 pub fn parse_month_heading(tokens: &[Token], index: usize) -> Option<u32> {
     let token = tokens.at(index);
     // "HYDREF / OCTOBER".

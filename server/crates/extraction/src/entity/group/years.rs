@@ -211,7 +211,8 @@ pub(super) fn find_numbered_years(prefix: &Token, number: &Token) -> Option<Year
     prefix
         .term
         .label
-        .split(['/'])
+        .as_bytes()
+        .split(|byte| *byte == b'/')
         .nth(index)
         .map(YearSet::parse)
 }

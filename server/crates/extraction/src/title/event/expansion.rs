@@ -1,7 +1,7 @@
 //! Lengthens a one-word name ("the trip") with what the context knows of it.
 
 use super::{EventName, Namer};
-use crate::draft::Support;
+use crate::draft::{Support, get_neighbours};
 use crate::segment::Role;
 use crate::title::Name;
 use crate::title::context::{Candidate, find_topic, list_candidates};
@@ -58,8 +58,7 @@ impl Namer<'_> {
         }
         // "The visit" under the heading "An Inspector Calls".
         let is_vague = own.name.tags.intersects(Tag::TRIP | Tag::SITTING)
-            && self
-                .earlier
+            && get_neighbours(self.earlier, self.mention.sentence)
                 .iter()
                 .all(|event| event.name.text != own.name.text);
         if !is_vague {

@@ -39,15 +39,12 @@ impl Namer<'_> {
             && name.count_shared_words(text, self.words) == 0;
         let is_incomplete = is_borrowed && !name.tags.intersects(Tag::SCHOOL_CALENDAR);
         let is_closure = name.tags.intersects(Tag::SHUT | Tag::EARLY_FINISH);
-        let event_noun_count = self
-            .words
-            .iter()
-            .filter(|token| token.has(Tag::ANY_EVENT))
-            .count();
-        let may_have_second_event =
-            event_noun_count > usize::from(name.tags.intersects(Tag::ANY_EVENT));
+        let may_have_second_event = || {
+            let event_nouns = self.words.iter().filter(|token| token.has(Tag::ANY_EVENT));
+            event_nouns.count() > usize::from(name.tags.intersects(Tag::ANY_EVENT))
+        };
         let may_have_remark =
-            is_borrowed || (!self.is_row && (is_closure || may_have_second_event));
+            is_borrowed || (!self.is_row && (is_closure || may_have_second_event()));
         if !may_have_remark || name.text.contains('(') {
             return None;
         }

@@ -79,6 +79,7 @@ pub fn is_verb(words: &[Token], index: usize) -> bool {
     may_be_verb && is_in_verb_position(words, index)
 }
 
+#[inline(never)]
 fn is_in_verb_position(words: &[Token], index: usize) -> bool {
     let (token, next) = (&words[index], words.at(index + 1));
     let skipped = words[..index]
@@ -124,6 +125,7 @@ fn is_in_verb_position(words: &[Token], index: usize) -> bool {
     (follows_subject && !token.is_capitalised()) || is_infinitive || is_participle || is_bare_verb
 }
 
+#[inline]
 fn is_nominal(words: &[Token], index: usize) -> bool {
     let token = words.at(index);
     token.is_word()
@@ -170,6 +172,7 @@ fn find_phrase_end(words: &[Token], start: usize) -> usize {
         let joint_length = match () {
             () if token.gap == Gap::Wide || token.gap == Gap::Paragraph => break,
             () if is_nominal(words, end) => 0,
+            () if token.is_word() && !is_between_names && !token.is("and") => break,
             () if token
                 .as_number()
                 .is_some_and(|number| !number.is_ordinal && number.digit_count == 1)

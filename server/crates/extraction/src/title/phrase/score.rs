@@ -29,7 +29,6 @@ const LINK_WORD: Tag = Tag::FUNCTION_WORD
 
 pub(super) fn score_phrase(words: &[Token], tokens: Range<usize>) -> Phrase {
     let run = &words[tokens.clone()];
-    let governor = find_governor(words, tokens.start);
     let is_named = run
         .iter()
         .filter(|token| token.case == Case::Capitalised)
@@ -42,6 +41,7 @@ pub(super) fn score_phrase(words: &[Token], tokens: Range<usize>) -> Phrase {
     else {
         return score_headless_phrase(words, tokens, is_named);
     };
+    let governor = find_governor(words, tokens.start);
     let has_modifier = run[..head]
         .iter()
         .any(|token| is_event_modifier(token, &run[head]));
@@ -127,7 +127,8 @@ fn score_headless_phrase(words: &[Token], tokens: Range<usize>, is_named: bool) 
         || words.before(tokens.start, 2).has(Tag::HONORIFIC)
             && words.before(tokens.start, 1).is_symbol('.');
     let is_venue = run.collect_tags().contains(Tag::VENUE) && is_destination(words, &tokens);
-    let journey = if find_governor(words, tokens.start).has(Tag::PREPOSITION) {
+    let governor = find_governor(words, tokens.start);
+    let journey = if governor.has(Tag::PREPOSITION) {
         "trip to"
     } else {
         "visit to"
@@ -145,7 +146,7 @@ fn score_headless_phrase(words: &[Token], tokens: Range<usize>, is_named: bool) 
         ("", 0)
     } else if is_destination(words, &tokens) {
         (journey, CLEAR_SCORE)
-    } else if find_governor(words, tokens.start).is_any(&["welcome", "welcoming", "joined by"]) {
+    } else if governor.is_any(&["welcome", "welcoming", "joined by"]) {
         ("visit from", CLEAR_SCORE)
     } else if is_visitor(words, tokens.end) {
         ("visit from", 4)
@@ -153,7 +154,7 @@ fn score_headless_phrase(words: &[Token], tokens: Range<usize>, is_named: bool) 
         ("", 1)
     } else if is_named && is_show_name(words, tokens.start) {
         ("", SHOW_NAME_SCORE)
-    } else if is_named && !find_governor(words, tokens.start).has(Tag::PREPOSITION) {
+    } else if is_named && !governor.has(Tag::PREPOSITION) {
         ("", if run.len() > 1 { 4 } else { 2 })
     } else {
         (

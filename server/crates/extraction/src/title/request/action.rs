@@ -62,11 +62,17 @@ pub(super) fn find_action(words: &[Token]) -> Option<usize> {
 }
 
 /// Whether the word at `index` is a verb for something that the reader does.
+#[inline]
 pub fn is_action(words: &[Token], index: usize) -> bool {
+    let token = &words[index];
+    token.has(Tag::ACTION | Tag::RETURN)
+        && !token.has(Tag::PAST)
+        && !token.is_plural
+        && is_asked_of_reader(words, index)
+}
+
+fn is_asked_of_reader(words: &[Token], index: usize) -> bool {
     let (token, previous) = (&words[index], words.before(index, 1));
-    if !token.has(Tag::ACTION | Tag::RETURN) || token.has(Tag::PAST) || token.is_plural {
-        return false;
-    }
     let next = words.at(index + 1);
     let is_adjective = token.has(Tag::ADJECTIVE) && !previous.has(Tag::AUXILIARY);
     let is_imperative = (previous.is_punctuation() || previous.is_any(&["so", "then", "also"]))
