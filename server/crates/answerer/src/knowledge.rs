@@ -84,6 +84,11 @@ impl Item {
         )
     }
 
+    /// Returns the title without the context that extraction adds in brackets.
+    pub(crate) fn get_bare_title(&self) -> &str {
+        self.title.split(" (").next().unwrap_or_default()
+    }
+
     /// Whether it is still to happen or to be done.
     pub fn is_open(&self) -> bool {
         matches!(self.state, ItemState::NeedsReview | ItemState::Confirmed)

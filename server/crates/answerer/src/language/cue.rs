@@ -45,6 +45,7 @@ pub enum Cue {
     AsksLastSession,
     AsksHistory,
     AsksOpinion,
+    Aside,
     Deadline,
     Due,
     Paying,

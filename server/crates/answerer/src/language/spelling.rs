@@ -137,6 +137,7 @@ impl LetterWords {
         // A short word that is near a table's noun is usually a word of its own ("steam", "stream").
         let table_words = TABLE_WORDS.iter().filter(|word| {
             typed.len() > MAX_SHORT_WORD_LENGTH
+                || is_transposition(typed, &word.text)
                 || classify_word(&word.stem) != WordClass::Distinctive
         });
         let candidates = self
@@ -169,24 +170,32 @@ fn is_typo_of(typed: &str, candidate: &str) -> bool {
     {
         return false;
     }
-    let is_transposition =
-        || typed.len() == candidate.len() && strsim::levenshtein(typed, candidate) == 2;
     match (typed.len(), strsim::osa_distance(typed, candidate)) {
-        (3, 1) => is_transposition(),
+        (3, 1) => {
+            is_transposition(typed, candidate)
+                || candidate.len() == 4
+                    && classify_word(&stem_word(candidate)) == WordClass::Ignored
+        }
         (4..=MAX_SHORT_WORD_LENGTH, 1) => {
-            is_transposition()
+            is_transposition(typed, candidate)
                 || typed.len() < candidate.len()
-                || has_doubled_letter(typed, candidate)
+                || collapse_doubled_letters(typed) == collapse_doubled_letters(candidate)
         }
         (6.., 1) | (8.., 2) => true,
         _ => false,
     }
 }
 
-fn has_doubled_letter(typed: &str, candidate: &str) -> bool {
-    let mut letters: Vec<_> = typed.chars().collect();
+fn is_transposition(typed: &str, candidate: &str) -> bool {
+    typed.len() == candidate.len()
+        && strsim::levenshtein(typed, candidate) == 2
+        && strsim::osa_distance(typed, candidate) == 1
+}
+
+fn collapse_doubled_letters(word: &str) -> Vec<char> {
+    let mut letters: Vec<_> = word.chars().collect();
     letters.dedup();
-    letters.into_iter().eq(candidate.chars())
+    letters
 }
 
 #[cfg(test)]

@@ -37,7 +37,9 @@ pub fn is_yes_or_no(words: &[Word], cues: &Cues) -> bool {
         let next_word = words.iter().find(|word| word.span.start >= span.end);
         let is_inverted =
             next_word.is_some_and(|word| WordList::SubjectPronoun.contains(&word.text));
-        span.start == 0
+        words
+            .first()
+            .is_some_and(|word| word.span.start == span.start)
             || !has_question_word
                 && (is_inverted
                     || earlier_words
@@ -63,6 +65,14 @@ pub fn classify_intent(words: &[Word], cues: &Cues) -> Option<Intent> {
     let asks_deadline = cues.has(Cue::AsksDeadline) || ends_with(Cue::Deadline);
     let rules = [
         (cues.has(Cue::AsksPaymentMethod), Intent::PaymentMethod),
+        // "Any forms or payments due?" asks for both kinds of deadline.
+        (
+            cues.has(Cue::AsksExistence)
+                && cues.has(Cue::Paperwork)
+                && cues.has(Cue::Paying)
+                && cues.has(Cue::Due),
+            Intent::Deadline,
+        ),
         (cues.has(Cue::AsksReason), Intent::Reason),
         (cues.has(Cue::AsksContact), Intent::Contact),
         (

@@ -1,9 +1,12 @@
 //! Parses a question into an intent, the children and period that it names, and its topic's terms.
 
+mod clause;
 mod intent;
 mod people;
 mod period;
 mod term;
+
+use std::ops::Range;
 
 use bookbag_extraction::Household;
 use chrono::Weekday;
@@ -36,6 +39,7 @@ pub struct Question {
     pub words: Vec<Word>,
     pub typed_words: Vec<String>,
     pub cues: Cues,
+    pub is_yes_or_no: bool,
 }
 
 impl Question {
@@ -43,44 +47,44 @@ impl Question {
         let letter_words = collect_letter_words(knowledge);
         let text = normalise_text(typed_text, &knowledge.household, &letter_words);
         let words = split_words(&text);
+        let known_stems = letter_words.list_stems();
         let people = people::find_people(&text, &words, &knowledge.household);
-        let cues = Cues::find(&mask_first_names(&words, &knowledge.household));
-        let mut terms =
-            term::list_question_terms(&words, &people.word_indexes, &letter_words.list_stems());
-        let period =
-            period::find_period(&text, &words, knowledge.today, &knowledge.list_name_stems());
-        let stated_intent = intent::classify_intent(&words, &cues);
-        // With no clear question about what is to come, any unmatched word may be the real subject.
-        if stated_intent.is_none()
-            || cues.has(Cue::AsksHistory)
-            || matches!(stated_intent, Some(Intent::Person | Intent::Reason))
-                && terms.iter().any(|term| term.role == TermRole::Descriptive)
-        {
-            let is_content = |term: &&mut Term| term.is_topical() || term.is_general();
-            for term in terms.iter_mut().filter(is_content) {
-                term.role = TermRole::Essential;
-            }
-        }
-        let mut intent = stated_intent.unwrap_or(Intent::Date);
-        // "Is it non-uniform on Friday?" asks what to wear, whatever the letter calls it.
-        let is_uniform = |term: &Term| term.text.ends_with("uniform");
-        let is_for_day = period.is_some() && terms.iter().all(is_uniform);
-        let is_for_event = cues.has(Cue::AsksClothing)
-            && terms
+        let masked_words = mask_first_names(&words, &knowledge.household);
+        let clause = clause::find_main_clause(&text, &masked_words, &Cues::find(&masked_words));
+        let list_terms = |range: Range<usize>| {
+            let people_indexes: Vec<_> = people
+                .word_indexes
                 .iter()
-                .any(|term| term.is_topical() && !is_uniform(term));
-        if matches!(intent, Intent::Detail | Intent::Kit)
-            && terms.iter().any(is_uniform)
-            && (is_for_day || is_for_event)
+                .filter_map(|index| index.checked_sub(range.start))
+                .collect();
+            term::list_question_terms(&words[range], &people_indexes, &known_stems)
+        };
+        let find_period = |words: &[Word]| {
+            let span = words.first()?.span.start..words.last()?.span.end;
+            period::find_period(
+                &text[span],
+                words,
+                knowledge.today,
+                &knowledge.list_name_stems(),
+            )
+        };
+        let mut terms = list_terms(0..words.len());
+        let mut period = find_period(&words);
+        let mut asking_words = masked_words.as_slice();
+        // A clause that has its own topic or day is read without the rest.
+        let clause_terms = list_terms(clause.clone());
+        let clause_period = find_period(&words[clause.clone()]);
+        if clause.len() < words.len()
+            && term::is_self_contained(&clause_terms, clause_period.is_some(), &terms)
         {
-            for term in terms.iter_mut().filter(|term| is_uniform(term)) {
-                term.role = TermRole::Optional;
-            }
-            intent = Intent::Kit;
+            terms = clause_terms;
+            period = clause_period;
+            asking_words = &masked_words[clause];
         }
-        if intent == Intent::Time && terms.is_empty() && period.is_none() {
-            terms.push(Term::from_key(SCHOOL_HOURS));
-        }
+        let cues = Cues::find(asking_words);
+        let stated_intent = intent::classify_intent(asking_words, &cues);
+        let is_yes_or_no = intent::is_yes_or_no(asking_words, &cues);
+        let intent = settle_terms(&mut terms, stated_intent, &cues, period.is_some());
         Self {
             intent,
             period,
@@ -90,11 +94,8 @@ impl Question {
             words,
             typed_words: list_word_texts(typed_text).map(|(text, _)| text).collect(),
             cues,
+            is_yes_or_no,
         }
-    }
-
-    pub fn is_yes_or_no(&self) -> bool {
-        intent::is_yes_or_no(&self.words, &self.cues)
     }
 
     /// Whether it says "on Wednesday" with no date, which may be any Wednesday.
@@ -135,6 +136,48 @@ impl Question {
     pub fn list_topical_terms(&self) -> impl Iterator<Item = &Term> {
         self.terms.iter().filter(|term| term.is_topical())
     }
+}
+
+/// Revises `terms` for the kind of question, and returns its intent.
+fn settle_terms(
+    terms: &mut Vec<Term>,
+    stated_intent: Option<Intent>,
+    cues: &Cues,
+    has_period: bool,
+) -> Intent {
+    let intent = stated_intent.unwrap_or(Intent::Date);
+    // With no clear question about what is to come, any unmatched word may be the real subject.
+    let is_unclear = stated_intent.is_none()
+        || cues.has(Cue::AsksHistory)
+        || matches!(intent, Intent::Person | Intent::Reason)
+            && terms.iter().any(|term| term.role == TermRole::Descriptive);
+    for term in terms
+        .iter_mut()
+        .filter(|term| is_unclear && (term.is_topical() || term.is_general()))
+    {
+        term.role = TermRole::Essential;
+    }
+    if intent == Intent::Time && terms.is_empty() && !has_period {
+        terms.push(Term::from_key(SCHOOL_HOURS));
+    }
+
+    // "Is it non-uniform on Friday?" asks what to wear, whatever the letter calls it.
+    let is_uniform = |term: &Term| term.text.ends_with("uniform");
+    let is_for_day = has_period && terms.iter().all(is_uniform);
+    let is_for_event = cues.has(Cue::AsksClothing)
+        && terms
+            .iter()
+            .any(|term| term.is_topical() && !is_uniform(term));
+    let asks_what_to_wear = matches!(intent, Intent::Detail | Intent::Kit)
+        && terms.iter().any(is_uniform)
+        && (is_for_day || is_for_event);
+    if !asks_what_to_wear {
+        return intent;
+    }
+    for term in terms.iter_mut().filter(|term| is_uniform(term)) {
+        term.role = TermRole::Optional;
+    }
+    Intent::Kit
 }
 
 /// Replaces each child's name with a pronoun, so that "Max" is not a limit nor "Bill" a cost.

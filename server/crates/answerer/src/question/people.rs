@@ -53,8 +53,11 @@ pub fn match_first_name<'a>(
             let is_nickname = shared_count >= 2
                 && shared_count + 1 >= typed.len().min(4)
                 && (3..=5).contains(&typed.len());
-            let is_misspelling =
-                typed.len() >= 4 && shared_count >= 1 && strsim::osa_distance(name, typed) == 1;
+            let is_misspelling = typed.len() >= 4
+                && shared_count >= 1
+                && [typed, &word.text]
+                    .iter()
+                    .any(|form| strsim::osa_distance(name, form) == 1);
             !is_other_word
                 && (is_nickname
                     || word.text.len() >= 3 && name.starts_with(&word.text)

@@ -47,6 +47,12 @@ pub fn find_period(
         .find_map(|text| text.parse::<Weekday>().ok());
     let span = (0..texts.len()).find_map(|index| read_span(&texts[index..], today));
     let period = match (span, weekday) {
+        (_, Some(_))
+            if let Some(days) =
+                find_weekday_range(&texts, span.map_or(today, |span| span.first_day)) =>
+        {
+            days
+        }
         (Some(span), Some(weekday)) => {
             Period::from_day_count(span.list_days().find(|day| day.weekday() == weekday)?, 1)
         }
@@ -128,6 +134,25 @@ fn find_days(text: &str, today: NaiveDate, name_stems: &Terms) -> Option<Period>
         first_day: first.start,
         last_day: last.end.unwrap_or(last.start).max(first.start),
     })
+}
+
+/// Finds "monday to friday", from `first_day` on.
+fn find_weekday_range(words: &[&str], first_day: NaiveDate) -> Option<Period> {
+    let (first, last) = words.windows(3).find_map(|window| match window {
+        [first, "to" | "till" | "until", last] => first
+            .parse::<Weekday>()
+            .ok()
+            .zip(last.parse::<Weekday>().ok()),
+        _ => None,
+    })?;
+    let start = first_day
+        .iter_days()
+        .take(7)
+        .find(|day| day.weekday() == first)?;
+    Some(Period::from_day_count(
+        start,
+        u64::from(last.days_since(first)) + 1,
+    ))
 }
 
 /// Finds "monday" or "the 14th" where nothing around it marks it as a date.
@@ -212,6 +237,14 @@ mod tests {
         assert_eq!(
             find("friday next week", "2026-11-04"),
             "2026-11-13 2026-11-13"
+        );
+    }
+
+    #[test]
+    fn two_weekdays_make_a_range() {
+        assert_eq!(
+            find("what is on monday to friday", "2026-11-08"),
+            "2026-11-09 2026-11-13"
         );
     }
 

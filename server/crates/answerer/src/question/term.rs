@@ -110,6 +110,17 @@ pub fn list_question_terms(
     terms
 }
 
+/// Whether a clause with `clause_terms` can be answered without the other clauses, whose terms are in `all_terms` too.
+pub fn is_self_contained(clause_terms: &[Term], has_period: bool, all_terms: &[Term]) -> bool {
+    let is_specific = |term: &Term| term.is_topical() && !is_generic(&term.text);
+    // In "about the SATs, when is the meeting", the first clause says which meeting.
+    let names_occasion_elsewhere = all_terms.iter().any(|term| {
+        is_occasion(&term.text) && clause_terms.iter().all(|own| own.text != term.text)
+    });
+    clause_terms.iter().any(is_specific)
+        || !names_occasion_elsewhere && (has_period || clause_terms.iter().any(Term::is_topical))
+}
+
 fn list_units(words: &[Word], people_indexes: &[usize]) -> Vec<Unit> {
     let concepts = find_concepts(words);
     let read_unit = |index: usize| {

@@ -353,7 +353,12 @@ fn attach_item<'a>(item: &'a Item, lines: &mut [Line<'a>], household_stems: &Ter
     adopt_audience(statement, item);
     if item.item_type == ItemType::Event {
         // "Exams: revision evening" is not itself the exams.
-        let words = split_words(item.title.rsplit(": ").next().unwrap_or_default());
+        let words = split_words(
+            item.get_bare_title()
+                .rsplit(": ")
+                .next()
+                .unwrap_or_default(),
+        );
         let title_terms = TextTerms::find(&words);
         let title = Theme::read(&words, &title_terms, household_stems);
         // "This is on Tuesday" takes its name from elsewhere in the letter, as extraction found it.

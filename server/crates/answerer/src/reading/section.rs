@@ -215,6 +215,7 @@ pub fn read_sections<'a>(
     discount_passing_groups(&mut lines, &knowledge.household, &title.whole.text);
     revise_term_dates(&mut lines, &title);
     title.mark_updates(&mut lines);
+    mark_reasons(&mut lines);
 
     let greeting = lines.iter().find(|line| line.is_greeting());
     let letter_audience = greeting
@@ -223,14 +224,14 @@ pub fn read_sections<'a>(
         .unwrap_or_else(|| {
             resolve_audience(&title.whole.text, source.school_id, &knowledge.household)
         });
+    let is_diary = title.whole.cues.has_any(&[Cue::Calendar, Cue::Newsletter])
+        && title.whole.theme.occasions.is_empty();
     let outline = Outline {
         title: title.get_subject_theme(),
         has_diary: lines.iter().filter(|line| line.is_diary_entry()).count() > 1,
         is_short_note: title.is_on_one_subject && lines.len() <= MAX_NOTE_LINE_COUNT,
         has_one_event: event_count <= 1 && !title.whole.cues.has(Cue::Newsletter),
     };
-    let is_diary = title.whole.cues.has_any(&[Cue::Calendar, Cue::Newsletter])
-        && title.whole.theme.occasions.is_empty();
     let mut sections = divide_lines(lines, &outline, earlier_sections);
     if (title.is_on_one_subject || source.subject.is_none()) && !is_diary {
         share_closing_sentences(&mut sections);
@@ -245,6 +246,18 @@ pub fn read_sections<'a>(
         section.assign_audience(&letter_audience);
     }
     sections
+}
+
+/// "The hall is booked on 13 July" cancels nothing when the next sentence gives a new date.
+fn mark_reasons(lines: &mut [Line]) {
+    for index in 1..lines.len() {
+        let has_new_date = lines[index]
+            .statement
+            .dates
+            .iter()
+            .any(|date| date.is_replacement);
+        lines[index - 1].statement.precedes_new_date = has_new_date;
+    }
 }
 
 /// Gives each part of `title` to the section that it names.

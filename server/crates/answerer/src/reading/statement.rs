@@ -49,6 +49,8 @@ pub struct Statement<'a> {
     pub audience: Audience,
     /// Whether its letter's title announces a change, and it may be that change.
     pub is_in_update: bool,
+    /// Whether the next sentence gives a date in place of another.
+    pub precedes_new_date: bool,
 
     pub cues: Cues,
     pub dates: Vec<DateMention>,
@@ -134,6 +136,7 @@ impl<'a> Statement<'a> {
             items: Vec::new(),
             audience: Audience::default(),
             is_in_update: false,
+            precedes_new_date: false,
             weekdays: weekdays.collect(),
             times: read_times(&text, &cues, &dates),
             amounts: read_amounts(&text, &words, &cues),
@@ -217,6 +220,7 @@ impl<'a> Statement<'a> {
         // A sentence that gives a time is arranging the event, and not calling it off.
         let is_extracted = self.span.is_some()
             && self.times.is_empty()
+            && !self.precedes_new_date
             && self.items.iter().any(|item| item.is_cancellation());
         let is_absence =
             self.cues.has_within(Cue::Absence, &(0..1)) && self.has_date(DateRole::Former);

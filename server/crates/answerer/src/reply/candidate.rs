@@ -38,14 +38,14 @@ pub fn list_candidates<'a>(
     let details = list_details(question, view);
     let has_details = |statement: &Statement| match question.intent {
         // "Can I put sesame in the dish?" is answered by "No sesame".
-        Intent::Detail | Intent::Kit if question.is_yes_or_no() => {
+        Intent::Detail | Intent::Kit if question.is_yes_or_no => {
             details.first().is_none_or(|term| statement.mentions(term))
         }
         _ => details.iter().all(|term| statement.mentions(term)),
     };
     // "What do I send for the lanterns" calls the topic by one of its parts, and asks about the whole.
     let names_whole = matches!(question.intent, Intent::Kit | Intent::Deadline)
-        && !question.is_yes_or_no()
+        && !question.is_yes_or_no
         && details.len() == question.list_topical_terms().count()
         && !view.statements.iter().any(|statement| {
             has_details(statement) && fit(statement).is_some_and(|(rank, _)| rank < FALLBACK_RANK)

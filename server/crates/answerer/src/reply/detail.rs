@@ -48,7 +48,7 @@ pub fn find_detail<'a>(
             Presence::Name | Presence::Context
         )
     });
-    if !names_topic && !question.is_yes_or_no() && !question.names_subject {
+    if !names_topic && !question.is_yes_or_no && !question.names_subject {
         return None;
     }
     let quoted = quote_best(question, view, &|statement| {
@@ -57,7 +57,7 @@ pub fn find_detail<'a>(
             .list_topical_terms()
             .all(|term| statement.mentions(term));
         let has_every_term = question.terms.iter().all(|term| statement.mentions(term));
-        let is_enough = if question.is_yes_or_no() {
+        let is_enough = if question.is_yes_or_no {
             topical_count > 0
                 && statement.cues.has(Cue::Rule)
                 && !(statement.is_dated_event() && view.names_occasion())
@@ -75,7 +75,7 @@ pub fn find_detail<'a>(
         )
     });
     let asks_for_event = question.period.is_some()
-        || question.cues.has(if question.is_yes_or_no() {
+        || question.cues.has(if question.is_yes_or_no {
             Cue::AsksOccurrence
         } else {
             Cue::AsksOverview

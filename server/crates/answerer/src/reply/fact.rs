@@ -29,7 +29,7 @@ pub fn find_fact<'a>(
     let needs_own_fact = matches!(
         question.intent,
         Intent::Cost | Intent::Time | Intent::Location | Intent::Duration
-    ) && !question.is_yes_or_no();
+    ) && !question.is_yes_or_no;
     match find_cancellation(question, view) {
         Some(_) if question.cues.has(Cue::AsksNewDate) || needs_own_fact && finding.is_none() => {
             None
@@ -49,7 +49,7 @@ fn find_stated_fact<'a>(
     match question.intent {
         Intent::Date | Intent::Status => schedule::find_date(question, view, today).or_else(|| {
             find_detail(question, view, today)
-                .filter(|_| question.is_yes_or_no() && !question.cues.has(Cue::AsksDate))
+                .filter(|_| question.is_yes_or_no && !question.cues.has(Cue::AsksDate))
         }),
         Intent::Deadline => schedule::find_deadline(question, view, today)
             .or_else(|| find_request(question, view))
@@ -65,7 +65,7 @@ fn find_stated_fact<'a>(
             fit_location(question, statement)
         }),
         Intent::Admission => quote_best(question, view, &find_cue(Cue::Admission)),
-        Intent::Kit if question.is_yes_or_no() => {
+        Intent::Kit if question.is_yes_or_no => {
             confirm_kit(question, view).or_else(|| find_detail(question, view, today))
         }
         Intent::Kit => find_kit(question, view),
@@ -89,7 +89,7 @@ fn find_stated_fact<'a>(
 
 /// A cancelled event may answer any question about it. One cancelled session answers only "is it on?".
 fn find_cancellation<'a>(question: &Question, view: &View<'a>) -> Option<Finding<'a>> {
-    let cancellation = if question.intent == Intent::Status || question.is_yes_or_no() {
+    let cancellation = if question.intent == Intent::Status || question.is_yes_or_no {
         view.find_cancellation()
     } else {
         view.find_full_cancellation()

@@ -100,7 +100,7 @@ pub fn rank_view(question: &Question, view: &View, today: NaiveDate) -> Option<R
 
     let title_words: Vec<_> = view
         .list_items()
-        .flat_map(|item| split_words(&item.title))
+        .flat_map(|item| split_words(item.get_bare_title()))
         .collect();
     let title_terms = TextTerms::find(&title_words).into_all();
     let present = || {
@@ -142,7 +142,7 @@ pub fn rank_view(question: &Question, view: &View, today: NaiveDate) -> Option<R
 fn may_ignore_period(question: &Question, view: &View, today: NaiveDate) -> bool {
     // "Is the trip on Friday?" is answered with the day that it is on.
     let may_be_on_other_day = question.intent == Intent::Status
-        || question.is_yes_or_no() && !question.cues.has(Cue::AsksExistence);
+        || question.is_yes_or_no && !question.cues.has(Cue::AsksExistence);
     let is_undated = view.list_all_dates().next().is_none() && !view.is_weekly();
     let is_on_weekday = view.list_all_dates().any(|(_, date)| {
         date.dates.start >= today && question.names_only_weekday(date.dates.start.weekday())
@@ -157,7 +157,8 @@ fn asks_for_main_event(question: &Question, presences: &[(&Term, Presence)]) -> 
     });
     !names_detail
         && !matches!(question.intent, Intent::Detail | Intent::Kit)
-        && question.terms.iter().any(|term| is_occasion(&term.text))
+        && (question.cues.has(Cue::Journey)
+            || question.terms.iter().any(|term| is_occasion(&term.text)))
 }
 
 /// Whether `view` is the question's topic even though it lacks `term`.

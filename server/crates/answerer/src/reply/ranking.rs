@@ -46,7 +46,7 @@ pub fn find_answers<'a>(
         .collect()
 }
 
-/// Takes the first of the best views that holds the fact, and any view that a later letter may have put in its place.
+/// Takes the first of the best views that holds the fact, and any view that a later letter may have replaced it with.
 fn select_findings<'a>(
     question: &Question,
     ranked: &[(Rank, View<'a>)],

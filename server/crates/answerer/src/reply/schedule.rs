@@ -9,7 +9,7 @@ use super::{
 };
 use crate::{
     language::{Cue, is_occasion},
-    question::{Intent, Question, SCHOOL_HOURS},
+    question::{Intent, Question, SCHOOL_HOURS, Term},
     reading::{DateMention, DateRole, Statement, TimeRole},
 };
 
@@ -54,12 +54,17 @@ pub fn find_date<'a>(
         return Some(finding);
     }
     // "Order photographs by Friday" does not say when the photographs are taken.
+    let names_occasion = |term: &Term| is_occasion(&term.text);
+    let is_about_thing = list_details(question, view)
+        .iter()
+        .any(|term| !names_occasion(term))
+        || !question.terms.iter().any(names_occasion)
+            && !view
+                .statements
+                .iter()
+                .any(|statement| statement.is_about_trip());
     let may_mean_deadline = cues.has(Cue::AsksKit)
-        || !cues.has_any(&[Cue::Arrival, Cue::AsksDelivery])
-            && (!question.terms.iter().any(|term| is_occasion(&term.text))
-                || list_details(question, view)
-                    .iter()
-                    .any(|term| !is_occasion(&term.text)));
+        || is_about_thing && !cues.has_any(&[Cue::Arrival, Cue::AsksDelivery]);
     let find_deadline = || find_deadline(question, view, today).filter(|_| may_mean_deadline);
     let is_errand = cues.has(Cue::AsksKit)
         && view.statements.iter().any(|statement| {

@@ -130,3 +130,22 @@ fn long_sentence_is_cut_around_the_fact() {
         "{answer}"
     );
 }
+
+#[test]
+fn day_to_pay_is_not_the_day_of_the_trip() {
+    assert_refusal(
+        &["Subject: Aquarium\nPlease pay £11 for the aquarium by Friday 6 November."],
+        "when is the aquarium",
+    );
+}
+
+#[test]
+fn childs_name_is_not_read_as_a_cue() {
+    let mut knowledge = crate::build_knowledge(&[MUSEUM]);
+    knowledge.household.children[0].first_name = "Max".to_owned();
+    let answer = bookbag_answerer::answer_question("what does max need for the trip", &knowledge);
+    assert_eq!(
+        answer.citations[0].quotation.as_deref(),
+        Some("Children need a packed lunch.")
+    );
+}

@@ -100,3 +100,30 @@ fn short_letter_under_an_events_name_is_about_that_event() {
     ];
     assert_answer(&letters, "what time is the five a side", "2pm");
 }
+
+#[test]
+fn letter_that_says_what_stays_the_same_changes_the_rest() {
+    assert_answer(
+        &[
+            DISCO,
+            "The disco will be on Thursday 19 November. Everything else is the same.",
+        ],
+        "when is the disco",
+        "Thursday 19 November. This has changed.",
+    );
+}
+
+#[test]
+fn later_venue_is_quoted_and_not_the_reason_for_it() {
+    let answer = crate::ask(
+        &[
+            DISCO,
+            "Subject: Disco\nThe floor in the hall is flooded. We will use the library.",
+        ],
+        "where is the disco",
+    );
+    assert!(
+        answer.contains("library") && !answer.contains("flooded"),
+        "{answer}"
+    );
+}

@@ -76,3 +76,17 @@ fn exact_title_of_an_item_is_answered() {
     let title = &crate::build_knowledge(&letters).items[0].title;
     assert_answer(&letters, &format!("When is {title}?"), "Friday 6 November");
 }
+
+#[test]
+fn remarks_around_the_question_name_no_topic() {
+    assert_answer(
+        &[PLAY],
+        "my brain is mush today, when is the play because I need childcare",
+        "Tuesday 8 December",
+    );
+}
+
+#[test]
+fn remark_that_says_which_occasion_is_kept() {
+    assert_refusal(&[RAILWAY], "about the residential, how much is the trip");
+}
