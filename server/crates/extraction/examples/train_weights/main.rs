@@ -33,7 +33,7 @@ const KEYWORD_PENALTY: f32 = 2.0;
 const KEYWORD_PASS_COUNT: usize = 20;
 const CONFIDENCE_PASS_COUNT: usize = 300;
 /// The odds that an item is right are divided by this, so that a confidence of 0.8 is a cautious one.
-const ERROR_COST: f32 = 2.0;
+const ERROR_COST: f32 = 1.8;
 const MIN_STORED_WEIGHT: f32 = 0.03;
 
 type LabelledCase = (Case, Labels);

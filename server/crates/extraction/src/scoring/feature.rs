@@ -170,6 +170,12 @@ pub enum Flag {
     SharesSentence,
     SharesDate,
     IsLastDayOfOther,
+    /// The letter names groups that have some of the item's children, and none that has the others.
+    IsWiderThanGroups,
+    /// The letter names a group that has a child of another school.
+    NamesOtherSchool,
+    /// The item is for only some of the children in the letter's groups.
+    IsNarrowerThanGroups,
 }
 
 /// Returns how many of the ascending `limits` are at most `value`.

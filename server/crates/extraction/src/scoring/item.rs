@@ -145,6 +145,28 @@ impl Scorer<'_> {
         if self.letter.groups.iter().all(|group| *group == children) {
             return;
         }
+        let members = self
+            .letter
+            .groups
+            .iter()
+            .fold(ChildSet::default(), |all, group| all | *group);
+        let flags = [
+            (
+                Flag::IsWiderThanGroups,
+                children.intersects(members) && !(children - members).is_empty(),
+            ),
+            (
+                Flag::NamesOtherSchool,
+                !(members - self.letter.pupils).is_empty(),
+            ),
+            (
+                Flag::IsNarrowerThanGroups,
+                (members - children).intersects(self.letter.pupils),
+            ),
+        ];
+        for (flag, _) in flags.into_iter().filter(|(_, is_set)| *is_set) {
+            visit(ItemFeature::Flag(flag));
+        }
         let next = document.list_following(draft.sentence, 1).map(|index| {
             (
                 index,
