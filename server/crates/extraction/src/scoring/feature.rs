@@ -174,8 +174,6 @@ pub enum Flag {
     IsWiderThanGroups,
     /// The letter names a group that has a child of another school.
     NamesOtherSchool,
-    /// The item is for only some of the children in the letter's groups.
-    IsNarrowerThanGroups,
 }
 
 /// Returns how many of the ascending `limits` are at most `value`.

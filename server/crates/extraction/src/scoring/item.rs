@@ -150,22 +150,11 @@ impl Scorer<'_> {
             .groups
             .iter()
             .fold(ChildSet::default(), |all, group| all | *group);
-        let flags = [
-            (
-                Flag::IsWiderThanGroups,
-                children.intersects(members) && !(children - members).is_empty(),
-            ),
-            (
-                Flag::NamesOtherSchool,
-                !(members - self.letter.pupils).is_empty(),
-            ),
-            (
-                Flag::IsNarrowerThanGroups,
-                (members - children).intersects(self.letter.pupils),
-            ),
-        ];
-        for (flag, _) in flags.into_iter().filter(|(_, is_set)| *is_set) {
-            visit(ItemFeature::Flag(flag));
+        if children.intersects(members) && !(children - members).is_empty() {
+            visit(ItemFeature::Flag(Flag::IsWiderThanGroups));
+        }
+        if !(members - self.letter.pupils).is_empty() {
+            visit(ItemFeature::Flag(Flag::NamesOtherSchool));
         }
         let next = document.list_following(draft.sentence, 1).map(|index| {
             (

@@ -88,3 +88,8 @@ fn the_base_cases_meet_their_bars() {
 fn the_later_rounds_do_not_regress() {
     assert_bars("rounds", 0.94, 0.02, 0.70);
 }
+
+#[test]
+fn the_held_out_cases_meet_the_bars_for_unseen_letters() {
+    assert_bars("held_out", 0.86, 0.04, 0.65);
+}
