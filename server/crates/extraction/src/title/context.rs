@@ -1,8 +1,8 @@
 //! Lists the names that the text around a date offers: headings, the subject and nearby sentences.
 
 use super::Name;
+use super::heading::{find_heading_phrase, is_generic_heading};
 use super::phrase::{CLEAR_SCORE, Phrase, find_governor, list_event_phrases};
-use super::row::find_heading_phrase;
 use crate::LetterKind;
 use crate::calendar::is_past_tense;
 use crate::document::Document;
@@ -11,7 +11,6 @@ use crate::segment::Role;
 use crate::token::{Case, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
-const MIN_NEWSLETTER_SECTION_COUNT: usize = 3;
 const LOOKBACK_SENTENCE_COUNT: usize = 10;
 /// The score of a phrase in a sentence with a date of its own counts up to this much.
 const MAX_SENTENCE_SCORE: i32 = 8;
@@ -30,7 +29,7 @@ impl Candidate<'_> {
         !self.phrase.prefix.is_empty() || tags.intersects(Tag::ANY_EVENT)
     }
 
-    /// Whether the phrase names two things: "Cake sale and forest day".
+    /// Whether the phrase names two events or objects: "Cake sale and forest day".
     pub fn is_list(&self) -> bool {
         let words = &self.words[self.phrase.tokens.clone()];
         words.iter().position(Token::is_and).is_some_and(|index| {
@@ -52,15 +51,9 @@ pub fn read_candidate<'a>(
 ) -> Option<Candidate<'a>> {
     let words = document.get_words(source);
     let find_phrase = || match document.sentences[source].role {
-        Role::Heading | Role::Subject if is_masthead(document, source) => None,
+        Role::Heading | Role::Subject if is_generic_heading(document, source) => None,
         Role::Heading | Role::Subject => find_heading_phrase(words),
-        Role::Row
-            if words[0].has(Tag::FIELD)
-                && !words[0].has(Tag::NAME_FIELD)
-                && words.at(1).is_punctuation() =>
-        {
-            None
-        }
+        Role::Row if is_detail_field(words) => None,
         _ => find_antecedent(words),
     };
     let phrase = document.phrases[source].get_or_init(find_phrase).clone()?;
@@ -72,6 +65,11 @@ pub fn read_candidate<'a>(
         },
         source,
     })
+}
+
+/// Whether the row `words` is a field other than the event's name: "Cost: £5".
+fn is_detail_field(words: &[Token]) -> bool {
+    words[0].has(Tag::FIELD) && !words[0].has(Tag::NAME_FIELD) && words.at(1).is_punctuation()
 }
 
 /// Lists the candidates for the event of `mention`, the most trusted kinds first.
@@ -111,7 +109,20 @@ pub fn list_candidates<'a>(
             }
             Some(candidate)
         });
-    let next = (index + 1..document.sentences.len())
+    let following = list_following_sources(document, index).filter_map(move |source| {
+        read_candidate(document, source, rate_following(document, index, source))
+    });
+    headings
+        .chain(subject)
+        .chain(same_sentence)
+        .chain(preceding)
+        .chain(following)
+}
+
+/// Lists the undated sentences after the dated sentence `index` that can name its event.
+fn list_following_sources(document: &Document, index: usize) -> impl Iterator<Item = usize> {
+    let is_row = document.sentences[index].role == Role::Row;
+    (index + 1..document.sentences.len())
         .take(LOOKBACK_SENTENCE_COUNT)
         .skip_while(move |&source| {
             is_row
@@ -127,15 +138,7 @@ pub fn list_candidates<'a>(
                     Role::Heading => is_row,
                     _ => true,
                 }
-        });
-    let following = next.filter_map(move |source| {
-        read_candidate(document, source, rate_following(document, index, source))
-    });
-    headings
-        .chain(subject)
-        .chain(same_sentence)
-        .chain(preceding)
-        .chain(following)
+        })
 }
 
 /// Returns the bonus for `heading`, which has `depth` other headings between it and the date.
@@ -197,68 +200,6 @@ fn rate_preceding(document: &Document, index: usize, source: usize, distance: i3
     Some(proximity - penalty)
 }
 
-/// Whether a heading names a newsletter, a list or the school, and not a topic.
-fn is_masthead(document: &Document, heading: usize) -> bool {
-    let (sentence, words) = (&document.sentences[heading], document.get_words(heading));
-    let names_school = words
-        .iter()
-        .any(|token| token.is_any(&["school", "primary", "academy"]));
-    let is_letterhead = sentence.role == Role::Heading
-        && document.sentences[heading..]
-            .iter()
-            .take(6)
-            .skip(2)
-            .any(|later| later.role == Role::Salutation);
-    let is_list = words.iter().any(|token| {
-        (token.is_plural && token.is_any(&["date", "event"]))
-            || token.is_any(&["calendar", "diary", "key dates", "at a glance"])
-    }) && !sentence.has(Tag::EVENT)
-        || words
-            .iter()
-            .any(|token| token.is_any(&["next week", "this week"]))
-            && !sentence.has(Tag::ANY_EVENT | Tag::OBJECT);
-    let count_sections = || {
-        document
-            .sentences
-            .iter()
-            .skip_while(|other| other.role != Role::Prose)
-            .filter(|other| other.role == Role::Heading)
-            .count()
-    };
-    let is_newsletter_subject = sentence.role == Role::Subject
-        && !sentence.has(Tag::EVENT | Tag::OBJECT)
-        && count_sections() >= MIN_NEWSLETTER_SECTION_COUNT;
-    let is_note = sentence.role == Role::Heading
-        && (words[0].is_any(&["from", "forwarding"])
-            || (!words[0].is_capitalised() && words[0].has(Tag::FUNCTION_WORD)));
-    let is_topic_noun = |token: &Token| {
-        token.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT) && !token.is_any(&["class", "week"])
-    };
-    let is_column_titles = words[0].is("date")
-        && words.len() > 2
-        && words
-            .iter()
-            .all(|token| token.is_word() && token.is_capitalised());
-    // "Michaelmas Week 9".
-    let is_week_number = words
-        .windows(2)
-        .any(|pair| pair[0].is("week") && pair[1].as_count().is_some())
-        && !sentence.has(Tag::EVENT);
-    let is_list_title = words.iter().all(|token| {
-        token.has(Tag::LIST_HEADING | Tag::FUNCTION_WORD) || token.is("event") || !token.is_word()
-    });
-    is_list
-        || is_column_titles
-        || is_week_number
-        || is_list_title
-        || is_newsletter_subject
-        || is_note
-        || !words.iter().any(is_topic_noun)
-            && (names_school
-                || is_letterhead
-                || sentence.has(Tag::PUBLICATION | Tag::PLATFORM | Tag::PERSON | Tag::HONORIFIC))
-}
-
 /// Returns what the heading above `sentence`, or else the subject, says that the text is about.
 pub fn find_topic(document: &Document, sentence: usize) -> Option<Name> {
     let sources = document
@@ -279,42 +220,35 @@ pub fn find_topic(document: &Document, sentence: usize) -> Option<Name> {
 
 /// Returns the event that a later sentence can mean by "it" or "the show".
 fn find_antecedent(words: &[Token]) -> Option<Phrase> {
-    let rescore = |phrase: Phrase| {
-        let run = &words[phrase.tokens.clone()];
-        // "After half term" and "no breakfast club" name nothing for another sentence.
-        let governor = find_governor(words, phrase.tokens.start);
-        let is_time_reference = governor.has(Tag::PREPOSITION)
-            && !governor.is_any(&["for", "of", "as"])
-            && run.collect_tags().intersects(Tag::SCHOOL_CALENDAR);
-        if is_time_reference
-            || words.before(phrase.tokens.start, 1).is("no")
-                && run.collect_tags().contains(Tag::SIDE_ACTIVITY)
-        {
-            return Phrase { score: 0, ..phrase };
-        }
-        let is_known = !phrase.prefix.is_empty()
-            || run.collect_tags().intersects(Tag::ANY_EVENT)
-            || run[0].is_ing_form
-            || (phrase.tokens.start > 0
-                && run[0].is_capitalised()
-                && !run[run.len() - 1].has(Tag::SEASON));
-        let floor = if run.collect_tags().contains(Tag::EVENT)
-            && !run.collect_tags().intersects(Tag::SCHOOL_CALENDAR)
-        {
-            CLEAR_SCORE - 1
-        } else {
-            0
-        };
-        Phrase {
-            score: if is_known {
-                phrase.score.max(floor)
-            } else {
-                phrase.score.min(2)
-            },
-            ..phrase
-        }
-    };
     list_event_phrases(words)
-        .map(rescore)
+        .map(|phrase| Phrase {
+            score: score_antecedent(words, &phrase),
+            ..phrase
+        })
         .reduce(|best, next| if next.score > best.score { next } else { best })
+}
+
+/// Returns the score of `phrase` as the name of another sentence's event.
+fn score_antecedent(words: &[Token], phrase: &Phrase) -> i32 {
+    let (start, run) = (phrase.tokens.start, &words[phrase.tokens.clone()]);
+    let (tags, governor) = (run.collect_tags(), find_governor(words, start));
+    // "After half term" and "no breakfast club" name nothing for another sentence.
+    let is_time_reference = governor.has(Tag::PREPOSITION)
+        && !governor.is_any(&["for", "of", "as"])
+        && tags.intersects(Tag::SCHOOL_CALENDAR);
+    let is_negated_activity = words.before(start, 1).is("no") && tags.contains(Tag::SIDE_ACTIVITY);
+    if is_time_reference || is_negated_activity {
+        return 0;
+    }
+    let is_known = !phrase.prefix.is_empty()
+        || tags.intersects(Tag::ANY_EVENT)
+        || run[0].is_ing_form
+        || (start > 0 && run[0].is_capitalised() && !run[run.len() - 1].has(Tag::SEASON));
+    if !is_known {
+        phrase.score.min(2)
+    } else if tags.contains(Tag::EVENT) && !tags.intersects(Tag::SCHOOL_CALENDAR) {
+        phrase.score.max(CLEAR_SCORE - 1)
+    } else {
+        phrase.score.max(0)
+    }
 }

@@ -2,6 +2,7 @@
 
 mod context;
 mod event;
+mod heading;
 mod name;
 mod phrase;
 mod request;

@@ -7,7 +7,7 @@ use crate::token::{Case, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const STEM_LENGTH: usize = 5;
-/// Room for the words that a title adds to a phrase, to save growing the string.
+/// Extra capacity for the words that a title adds to a phrase, to avoid a reallocation.
 const SPARE_LENGTH: usize = 24;
 /// Two names are joined into one title up to this many bytes.
 const MAX_JOINED_LENGTH: usize = 54;
@@ -16,7 +16,7 @@ const MAX_TITLE_LENGTH: usize = 120;
 /// The first letters of a word, packed into an integer with the initial in its lowest byte.
 type Stem = u64;
 
-/// The small words inside vocabulary phrases such as "last day of term".
+/// The function words inside vocabulary phrases such as "last day of term".
 const FILLER_STEMS: [Stem; 9] = [
     0,
     pack_stem(b"day"),
@@ -124,52 +124,26 @@ impl Name {
 
     pub fn push_tokens(&mut self, text: &str, tokens: &[Token]) {
         self.text.reserve(tokens.get_span().len() + SPARE_LENGTH);
-        let is_capitals = || {
-            tokens
-                .iter()
-                .all(|token| !token.is_word() || token.case == Case::Upper)
-        };
-        let is_title_case =
-            || {
-                tokens.iter().skip(1).any(|token| {
-                    token.is_word() && token.is_capitalised() && !token.has(Tag::ACRONYM)
-                }) && !tokens
-                    .get(1)
-                    .is_some_and(|token| token.has(Tag::PREPOSITION))
-            };
         for (index, token) in tokens
             .iter()
             .enumerate()
             .filter(|(_, token)| !is_quotation_mark(token))
         {
             let previous = tokens.before(index, 1);
-            if !self.text.is_empty()
-                && (index == 0
-                    || !token.is_attached()
-                    || (is_quotation_mark(previous) && !previous.is_attached()))
-            {
+            let follows_space = index == 0
+                || !token.is_attached()
+                || (is_quotation_mark(previous) && !previous.is_attached());
+            if follows_space && !self.text.is_empty() {
                 self.text.push(' ');
             }
             let start = self.text.len();
             push_token(&mut self.text, text, token);
-            let is_common_word = !token.term.tags.is_empty()
-                && token.is_word()
-                && !token.has(Tag::ACRONYM | Tag::HONORIFIC | Tag::PLATFORM | Tag::MONTH);
-            let is_shouted = token.case == Case::Upper
-                && token.is_word()
-                && !token.has(Tag::ACRONYM)
-                && (is_common_word || (is_capitals() && token.span().len() > 3));
-            let is_sentence_case = index == 0
-                && is_common_word
-                && !is_title_case()
-                && (token.is_plain || !self.text[start..].chars().skip(1).any(char::is_uppercase))
-                && !token.has(Tag::PROPER_NOUN);
-            if is_shouted || is_sentence_case {
+            if needs_lower_case(tokens, index, &self.text[start..]) {
                 let initial = self.text[start..]
                     .chars()
                     .next()
                     .filter(|_| token.has(Tag::PROPER_NOUN));
-                lower_case_from(&mut self.text, start + initial.map_or(0, char::len_utf8));
+                make_lower_case_from(&mut self.text, start + initial.map_or(0, char::len_utf8));
             }
             self.tags |= token.term.tags;
             if token.is_content_word() {
@@ -314,7 +288,35 @@ fn is_quotation_mark(token: &Token) -> bool {
     token.is_any_symbol(&['\'', '"'])
 }
 
-fn lower_case_from(text: &mut String, start: usize) {
+/// Whether the token at `index`, written as `rendered`, has capitals only for emphasis or to start a sentence.
+fn needs_lower_case(tokens: &[Token], index: usize, rendered: &str) -> bool {
+    let token = &tokens[index];
+    if !token.is_word() || token.has(Tag::ACRONYM) {
+        return false;
+    }
+    let is_all_capitals = || {
+        tokens
+            .iter()
+            .all(|token| !token.is_word() || token.case == Case::Upper)
+    };
+    let is_title_case = || {
+        let is_capitalised_word =
+            |token: &Token| token.is_word() && token.is_capitalised() && !token.has(Tag::ACRONYM);
+        tokens[1..].iter().any(is_capitalised_word) && !tokens.at(1).has(Tag::PREPOSITION)
+    };
+    let is_common_word =
+        !token.term.tags.is_empty() && !token.has(Tag::HONORIFIC | Tag::PLATFORM | Tag::MONTH);
+    let is_emphasised = token.case == Case::Upper
+        && (is_common_word || (is_all_capitals() && token.span().len() > 3));
+    let is_sentence_case = index == 0
+        && is_common_word
+        && !is_title_case()
+        && (token.is_plain || !rendered.chars().skip(1).any(char::is_uppercase))
+        && !token.has(Tag::PROPER_NOUN);
+    is_emphasised || is_sentence_case
+}
+
+fn make_lower_case_from(text: &mut String, start: usize) {
     if text[start..].is_ascii() {
         text[start..].make_ascii_lowercase();
     } else {

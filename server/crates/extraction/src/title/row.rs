@@ -1,4 +1,4 @@
-//! Takes the title of a diary row or heading from its own words.
+//! Takes the title of a diary row from its own words.
 
 use std::ops::Range;
 
@@ -9,11 +9,6 @@ use crate::token::{Gap, Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const MAX_CELL_TOKEN_COUNT: usize = 8;
-const MAX_HEADING_LENGTH: usize = 48;
-/// "Meeting" says more as a heading than in a sentence.
-const LONE_NOUN_HEADING_SCORE: i32 = 4;
-/// "Clear out your wardrobes!"
-const SLOGAN_SCORE: i32 = 3;
 
 /// Returns the cell of the row `words` that best names its event.
 pub fn find_row_phrase(words: &[Token]) -> Option<Phrase> {
@@ -32,17 +27,18 @@ pub fn find_row_phrase(words: &[Token]) -> Option<Phrase> {
     };
     list_cell_phrases(words)
         .map(rate_remark)
-        .reduce(keep_better)
+        .reduce(choose_better)
 }
 
-fn list_cell_phrases(words: &[Token]) -> impl Iterator<Item = Phrase> {
+/// Lists the cells of `words` that can name an event, trimmed and scored.
+pub(super) fn list_cell_phrases(words: &[Token]) -> impl Iterator<Item = Phrase> {
     split_cells(words)
-        .filter(|cell| !is_place_cell(&words[cell.clone()]) && !is_time_remark(words, cell))
+        .filter(|cell| !is_location_cell(&words[cell.clone()]) && !is_time_remark(words, cell))
         .filter_map(|cell| score_cell(words, trim_cell(words, cell)))
 }
 
 /// The first cell that names an event wins over later ones, which are remarks.
-fn keep_better(best: Phrase, next: Phrase) -> Phrase {
+pub(super) fn choose_better(best: Phrase, next: Phrase) -> Phrase {
     if next.score > best.score && best.score <= CLEAR_SCORE {
         next
     } else {
@@ -81,71 +77,30 @@ fn split_cells(words: &[Token]) -> impl Iterator<Item = Range<usize>> {
     })
 }
 
-/// Drops the group and the small words at the edges of a cell, and a place in school at its end.
+/// Drops the group and the function words at the edges of `cell`, and the remark at its end.
 fn trim_cell(words: &[Token], mut cell: Range<usize>) -> Range<usize> {
-    let is_padding = |token: &Token| {
-        let is_small_word = token.has(
-            Tag::DETERMINER
-                | Tag::PREPOSITION
-                | Tag::CONJUNCTION
-                | Tag::AUXILIARY
-                | Tag::GROUP
-                | Tag::EVERYONE
-                | Tag::WHOLE_SCHOOL
-                | Tag::WEEK_START
-                | Tag::RECURRING,
-        );
-        (is_small_word && !token.has(Tag::EVENT))
-            || token.is_punctuation()
-            || token.has(Tag::TITLE_PREFIX | Tag::MERIDIEM)
-    };
+    // "Payment for the zoo trip" is about the trip.
     if words[cell.start].has(Tag::PAYMENT | Tag::FORM)
         && let Some(link) = cell.clone().take(3).find(|&index| words[index].is("for"))
         && !words.collect_tags().contains(Tag::DATE)
     {
         cell.start = link;
     }
-    let is_room = |index: usize| {
-        words[index].is_any(&["in", "on", "at"])
-            && words[index..cell.end]
-                .iter()
-                .take(4)
-                .any(|token| token.has(Tag::ROOM))
+    cell.end = find_remark_start(words, &cell).unwrap_or(cell.end);
+    let is_leading_noise = |index: usize| {
+        let (token, next) = (&words[index], words.at(index + 1));
+        let is_date_label = token.is("date") && next.has(Tag::PREPOSITION);
+        let is_list_number = token.as_number().is_some() && next.is_punctuation();
+        is_padding(token) || is_date_label || is_list_number
     };
-    let is_predicate = |index: usize| {
-        (words[index].has(Tag::SCHEDULE | Tag::AUXILIARY | Tag::MODAL)
-            || words[index].has(Tag::START)
-                && !words[cell.start..index]
-                    .collect_tags()
-                    .intersects(Tag::CLOSURE | Tag::TERM)
-                && words[index - 1].has(Tag::ANY_EVENT))
-            && !words[index].is_capitalised()
-            && words[cell.start..index]
-                .collect_tags()
-                .intersects(Tag::ANY_EVENT)
-            && (words[index].is_plural || !words[index].has(Tag::WEAK_EVENT))
-    };
-    let is_duration = |index: usize| {
-        words[index].as_number().is_some()
-            && words
-                .at(index + 1)
-                .is_any(&["h", "hr", "hrs", "hours", "min", "minute"])
-    };
-    cell.end = (cell.start + 1..cell.end)
-        .find(|&index| is_room(index) || is_duration(index) || is_predicate(index))
-        .unwrap_or(cell.end);
-    while !cell.is_empty()
-        && (is_padding(&words[cell.start])
-            || (words[cell.start].is("date") && words.at(cell.start + 1).has(Tag::PREPOSITION))
-            || words[cell.start].as_number().is_some() && words.at(cell.start + 1).is_punctuation())
-    {
+    while !cell.is_empty() && is_leading_noise(cell.start) {
         cell.start += 1;
     }
     let is_trailing_noise = |token: &Token| {
-        token.has(Tag::TITLE_SUFFIX | Tag::CANCEL | Tag::MOVE)
-            || token
-                .as_number()
-                .is_some_and(|number| number.digit_count == 4)
+        let is_year = token
+            .as_number()
+            .is_some_and(|number| number.digit_count == 4);
+        is_padding(token) || token.has(Tag::TITLE_SUFFIX | Tag::CANCEL | Tag::MOVE) || is_year
     };
     // "Last day for" and "next year's" need the group after them.
     let is_needed = |index: usize| {
@@ -153,96 +108,131 @@ fn trim_cell(words: &[Token], mut cell: Range<usize>) -> Range<usize> {
         words[index].has(Tag::GROUP)
             && (previous.is_possessive || previous.term.text.ends_with(" for"))
     };
-    while !cell.is_empty()
-        && !is_needed(cell.end - 1)
-        && (is_padding(&words[cell.end - 1]) || is_trailing_noise(&words[cell.end - 1]))
-    {
+    while !cell.is_empty() && !is_needed(cell.end - 1) && is_trailing_noise(&words[cell.end - 1]) {
         cell.end -= 1;
     }
     cell
 }
 
+/// Whether `token` adds nothing to a title at either edge of a cell.
+fn is_padding(token: &Token) -> bool {
+    let is_function_word = token.has(
+        Tag::DETERMINER
+            | Tag::PREPOSITION
+            | Tag::CONJUNCTION
+            | Tag::AUXILIARY
+            | Tag::GROUP
+            | Tag::EVERYONE
+            | Tag::WHOLE_SCHOOL
+            | Tag::WEEK_START
+            | Tag::RECURRING,
+    );
+    (is_function_word && !token.has(Tag::EVENT))
+        || token.is_punctuation()
+        || token.has(Tag::TITLE_PREFIX | Tag::MERIDIEM)
+}
+
+/// Returns the index at which a room, a duration or a predicate follows the name in `cell`.
+fn find_remark_start(words: &[Token], cell: &Range<usize>) -> Option<usize> {
+    let is_room = |index: usize| {
+        words[index].is_any(&["in", "on", "at"])
+            && words[index..cell.end]
+                .iter()
+                .take(4)
+                .any(|token| token.has(Tag::ROOM))
+    };
+    let is_duration = |index: usize| {
+        words[index].as_number().is_some()
+            && words
+                .at(index + 1)
+                .is_any(&["h", "hr", "hrs", "hours", "min", "minute"])
+    };
+    let is_predicate = |index: usize| {
+        let (token, subject) = (&words[index], &words[cell.start..index]);
+        let starts_event = token.has(Tag::START)
+            && !subject.collect_tags().intersects(Tag::CLOSURE | Tag::TERM)
+            && words[index - 1].has(Tag::ANY_EVENT);
+        (token.has(Tag::SCHEDULE | Tag::AUXILIARY | Tag::MODAL) || starts_event)
+            && !token.is_capitalised()
+            && subject.collect_tags().intersects(Tag::ANY_EVENT)
+            && (token.is_plural || !token.has(Tag::WEAK_EVENT))
+    };
+    (cell.start + 1..cell.end)
+        .find(|&index| is_room(index) || is_duration(index) || is_predicate(index))
+}
+
 fn score_cell(words: &[Token], cell: Range<usize>) -> Option<Phrase> {
     let tokens = &words[cell.clone()];
-    let tags = tokens.collect_tags();
+    let (tags, last) = (tokens.collect_tags(), tokens.last()?);
     let is_label = tokens.len() == 1
         && tags.intersects(Tag::FIELD)
         && words.at(cell.end).is_any_symbol(&[':', '?']);
-    let is_people = tokens
-        .last()
-        .is_some_and(|token| token.has(Tag::PERSON) && !token.has(Tag::EVENT) && !token.is_plural)
+    let is_organiser = last.has(Tag::PERSON)
+        && !last.has(Tag::EVENT)
+        && !last.is_plural
         && tokens.len() <= 3
         && !tags.intersects(Tag::FUNCTION_WORD | Tag::VERB)
-        && tokens[tokens.len() - 1].is_any(&["team", "department", "office", "committee"]);
-    if tokens.is_empty()
-        || is_people
-        || is_label
-        || (tags.contains(Tag::WELSH) && !tags.intersects(Tag::ANY_EVENT))
-        || (tokens[tokens.len() - 1].has(Tag::ROOM)
-            && tokens.len() <= 2
-            && !tags.intersects(Tag::EVENT))
-    {
+        && last.is_any(&["team", "department", "office", "committee"]);
+    let is_welsh_text = tags.contains(Tag::WELSH) && !tags.intersects(Tag::ANY_EVENT);
+    let is_room = last.has(Tag::ROOM) && tokens.len() <= 2 && !tags.intersects(Tag::EVENT);
+    if is_organiser || is_label || is_welsh_text || is_room {
         return None;
     }
-    if tags.intersects(Tag::CLAUSE_WORD)
+    let is_clause = tags.intersects(Tag::CLAUSE_WORD)
         && tokens
             .iter()
-            .any(|token| token.has(Tag::CLAUSE_WORD) && !token.is_capitalised())
-        || tokens.len() > MAX_CELL_TOKEN_COUNT
-    {
+            .any(|token| token.has(Tag::CLAUSE_WORD) && !token.is_capitalised());
+    if is_clause || tokens.len() > MAX_CELL_TOKEN_COUNT {
         let phrase = find_event_phrase(tokens)?;
         return Some(Phrase {
             tokens: cell.start + phrase.tokens.start..cell.start + phrase.tokens.end,
             ..phrase
         });
     }
-    let is_calendar_change = is_term_boundary(tokens);
-    let distinctive_count = tokens
+    Some(Phrase {
+        prefix: "",
+        tokens: cell,
+        score: score_name(tokens, tags)?,
+    })
+}
+
+/// Returns the score of the whole cell `tokens`, which has `tags`, as the name of an event.
+fn score_name(tokens: &[Token], tags: Tag) -> Option<i32> {
+    if tags.intersects(Tag::EVENT) {
+        return Some(7);
+    }
+    if tags.contains(Tag::SHUT) {
+        // A reason beside it ("INSET day") is the better name.
+        return Some(CLEAR_SCORE);
+    }
+    let unspecific = Tag::WEAK_EVENT
+        | Tag::START
+        | Tag::END
+        | Tag::DEPARTURE
+        | Tag::MOVE
+        | Tag::RESERVE
+        | Tag::FORMER
+        | Tag::CANCEL;
+    let has_specific_word = tokens
         .iter()
-        .filter(|token| {
-            is_distinctive(token)
-                && !token.has(
-                    Tag::WEAK_EVENT
-                        | Tag::START
-                        | Tag::END
-                        | Tag::DEPARTURE
-                        | Tag::MOVE
-                        | Tag::RESERVE
-                        | Tag::FORMER
-                        | Tag::CANCEL,
-                )
-        })
-        .count();
+        .any(|token| is_distinctive(token) && !token.has(unspecific));
     let is_compound = tokens.windows(2).any(|pair| {
         pair[1].has(Tag::WEAK_EVENT)
             && (is_event_modifier(&pair[0], &pair[1]) || pair[0].has(Tag::ROOM))
     });
-    let score = if tags.intersects(Tag::EVENT) {
-        7
-    } else if tags.contains(Tag::SHUT) {
-        // A reason beside it ("INSET day") is the better name.
-        CLEAR_SCORE
-    } else if is_calendar_change
-        || (tags.intersects(Tag::WEAK_EVENT) && (distinctive_count > 0 || is_compound))
-    {
-        6
-    } else if distinctive_count > 0
-        || (tokens.len() > 1 && tags.contains(Tag::SITTING) && !tokens[0].has(Tag::GENERIC))
-    {
-        CLEAR_SCORE
-    } else if tokens
-        .iter()
-        .any(|token| token.has(Tag::WEAK_EVENT) && is_distinctive(token))
-    {
-        2
+    let is_modified_event = tags.intersects(Tag::WEAK_EVENT) && (has_specific_word || is_compound);
+    let is_modified_meeting =
+        tokens.len() > 1 && tags.contains(Tag::SITTING) && !tokens[0].has(Tag::GENERIC);
+    if is_modified_event || is_term_boundary(tokens) {
+        Some(6)
+    } else if has_specific_word || is_modified_meeting {
+        Some(CLEAR_SCORE)
     } else {
-        return None;
-    };
-    Some(Phrase {
-        prefix: "",
-        tokens: cell,
-        score,
-    })
+        tokens
+            .iter()
+            .any(|token| token.has(Tag::WEAK_EVENT) && is_distinctive(token))
+            .then_some(2)
+    }
 }
 
 /// Whether a cell says that school starts or stops: "Pupils return", "School closes", "Finish for summer".
@@ -269,67 +259,13 @@ pub fn is_term_boundary(cell: &[Token]) -> bool {
         })
 }
 
-/// Returns the topic of a heading or subject. One that names no event is taken with its subtitle.
-pub fn find_heading_phrase(words: &[Token]) -> Option<Phrase> {
-    let is_topic = |phrase: &Phrase| {
-        !words[phrase.tokens.clone()]
-            .iter()
-            .all(|token| token.has(Tag::SEASON | Tag::GENERIC | Tag::TERM) || !token.is_word())
-    };
-    let best = list_cell_phrases(words)
-        .filter(is_topic)
-        .reduce(keep_better)?;
-    let tags = words[best.tokens.clone()].collect_tags();
-    let last = &words[best.tokens.end - 1];
-    if tags.contains(Tag::WEAK_EVENT)
-        && !tags.contains(Tag::EVENT)
-        && (last.has(Tag::GENERIC) || last.is_past_form)
-        && !last.has(Tag::WEAK_EVENT)
-    {
-        return Some(Phrase {
-            score: LONE_NOUN_HEADING_SCORE,
-            ..best
-        });
-    }
-    if tags.intersects(Tag::ANY_EVENT) {
-        return Some(Phrase {
-            score: best.score.max(LONE_NOUN_HEADING_SCORE),
-            ..best
-        });
-    }
-    if words[0].has(Tag::ACTION | Tag::MODAL) && words.at(1).has(Tag::FUNCTION_WORD)
-        || tags.intersects(Tag::SALUTATION)
-        || words[0].is("welcome")
-    {
-        return Some(Phrase {
-            score: SLOGAN_SCORE,
-            ..best
-        });
-    }
-    let subtitle = list_cell_phrases(words)
-        .find(|cell| cell.tokens.start > best.tokens.start && cell.score >= CLEAR_SCORE);
-    let joined = subtitle
-        .map(|subtitle| best.tokens.start..subtitle.tokens.end)
-        .filter(|joined| {
-            words[joined.clone()].get_span().len() <= MAX_HEADING_LENGTH
-                && !words[joined.clone()]
-                    .collect_tags()
-                    .intersects(Tag::DATE | Tag::TIME | Tag::AMOUNT)
-                && words[best.tokens.end].is_symbol(':')
-        });
-    Some(Phrase {
-        tokens: joined.unwrap_or(best.tokens),
-        ..best
-    })
-}
-
 /// Whether `cell` only says where: "in the hall", "at the rugby club".
-fn is_place_cell(cell: &[Token]) -> bool {
+fn is_location_cell(cell: &[Token]) -> bool {
     let tags = cell.collect_tags();
-    let is_definite_place = cell.at(1).is("the") && cell[0].is("at");
+    let is_definite_location = cell.at(1).is("the") && cell[0].is("at");
     cell[0].is_any(&["in", "at"])
         && !tags.intersects(Tag::CLAUSE_WORD)
-        && (is_definite_place || !tags.intersects(Tag::ANY_EVENT))
+        && (is_definite_location || !tags.intersects(Tag::ANY_EVENT))
 }
 
 /// Whether `cell` only says when, by another event: "(after the leavers' breakfast)".

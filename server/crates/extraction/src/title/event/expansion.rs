@@ -5,7 +5,7 @@ use crate::draft::{Support, get_neighbours};
 use crate::segment::Role;
 use crate::title::Name;
 use crate::title::context::{Candidate, find_topic, list_candidates};
-use crate::title::phrase::{CLEAR_SCORE, find_named_place};
+use crate::title::phrase::{CLEAR_SCORE, find_named_location};
 use crate::vocabulary::Tag;
 
 impl Namer<'_> {
@@ -43,11 +43,11 @@ impl Namer<'_> {
         }
         if own.support == Support::Own
             && own.name.tags.contains(Tag::TRIP)
-            && let Some(place) = find_named_place(self.words)
+            && let Some(location) = find_named_location(self.words)
         {
             let mut name = own.name;
             name.push_text("to");
-            name.push_tokens(&document.text, place);
+            name.push_tokens(&document.text, location);
             return EventName { name, ..own };
         }
         if own.name.tags.intersects(Tag::ANY_EVENT)

@@ -1,6 +1,7 @@
 //! Finds the noun phrases of a clause and scores each as the name of an event.
 
 mod activity;
+mod position;
 mod proper_name;
 mod score;
 
@@ -10,8 +11,9 @@ use super::Name;
 use crate::token::{Case, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 use activity::find_activity;
+use position::rate_position;
 use proper_name::{find_quoted_name, find_slogan_name};
-use score::{rate_position, score_phrase};
+use score::score_phrase;
 
 /// From this score a phrase names an event without help from its context.
 pub const CLEAR_SCORE: i32 = 5;
@@ -135,7 +137,7 @@ fn is_nominal(words: &[Token], index: usize) -> bool {
         && !is_verb(words, index)
 }
 
-/// Whether `token` says something about which event or thing is meant.
+/// Whether `token` says something about which event or object is meant.
 pub fn is_distinctive(token: &Token) -> bool {
     token.is_word()
         && (token.has(Tag::EVENT) || !token.has(EMPTY_NOUN | Tag::FUNCTION_WORD))
@@ -149,12 +151,13 @@ pub fn find_noun_phrases(words: &[Token]) -> impl Iterator<Item = Range<usize>> 
         let start = (position..words.len()).find(|&index| is_nominal(words, index))?;
         position = find_phrase_end(words, start);
         let is_padding = |token: &Token| {
-            token.has(Tag::ADJECTIVE | Tag::EVERYONE | Tag::WHOLE_SCHOOL)
-                && (!token.is_capitalised() || token.has(Tag::WHOLE_SCHOOL) || token.is("annual"))
-                || ((token.is_any(&["school", "minute", "hour", "min"])
-                    || token.has(Tag::CARDINAL)
-                        && !words.iter().any(|other| other.start == token.end))
-                    && !token.is_capitalised())
+            let is_common_adjective = token.has(Tag::ADJECTIVE | Tag::EVERYONE | Tag::WHOLE_SCHOOL)
+                && (!token.is_capitalised() || token.has(Tag::WHOLE_SCHOOL) || token.is("annual"));
+            let is_count =
+                || token.has(Tag::CARDINAL) && !words.iter().any(|other| other.start == token.end);
+            is_common_adjective
+                || (!token.is_capitalised()
+                    && (token.is_any(&["school", "minute", "hour", "min"]) || is_count()))
         };
         let padding_count = words[start..position - 1]
             .iter()
@@ -164,60 +167,67 @@ pub fn find_noun_phrases(words: &[Token]) -> impl Iterator<Item = Range<usize>> 
     })
 }
 
+/// Returns the end of the noun phrase that begins at `start`.
 fn find_phrase_end(words: &[Token], start: usize) -> usize {
     let mut end = start + 1;
-    while end - start < MAX_PHRASE_TOKEN_COUNT {
-        let (last, token, next) = (&words[end - 1], words.at(end), words.at(end + 1));
-        let is_between_names = last.case == Case::Capitalised && end > 1 && !last.has(Tag::EVENT);
-        let joint_length = match () {
-            () if token.gap == Gap::Wide || token.gap == Gap::Paragraph => break,
-            () if is_nominal(words, end) => 0,
-            () if token.is_word() && !is_between_names && !token.is("and") => break,
-            () if token
-                .as_number()
-                .is_some_and(|number| !number.is_ordinal && number.digit_count == 1)
-                && last.is_capitalised()
-                && !next.is_plural | next.has(Tag::OBJECT) | words.at(end + 2).has(Tag::OBJECT) =>
-            {
-                0
-            }
-            () if token.is_any_symbol(&['-', '/', '\''])
-                && token.is_attached()
-                && next.is_word()
-                && (next.is_attached() || token.is_symbol('\'') && is_nominal(words, end + 1)) =>
-            {
-                1
-            }
-            () if token.is_and()
-                && is_nominal(words, end + 1)
-                && !last.has(NOUN)
-                && (is_between_names && next.is_capitalised()
-                    || words.at(end + 2).has(Tag::ANY_EVENT)) =>
-            {
-                1
-            }
-            () if is_between_names
-                && token.is_any(&["of", "the", "for", "in"])
-                && next.case == Case::Capitalised
-                && is_nominal(words, end + 1)
-                && (!last.has(Tag::WEAK_EVENT) || token.is("of")) =>
-            {
-                1
-            }
-            () if is_between_names
-                && (token.is_any(&["of", "in"]) || token.is_and())
-                && next.is_any(&["the", "a"])
-                && words.at(end + 2).case == Case::Capitalised
-                && words.at(end + 2).is_word()
-                && !last.has(Tag::WEAK_EVENT) =>
-            {
-                2
-            }
-            () => break,
-        };
-        end += joint_length + 1;
+    while end - start < MAX_PHRASE_TOKEN_COUNT
+        && let Some(token_count) = count_continuation(words, end)
+    {
+        end += token_count;
     }
     end
+}
+
+/// Returns how many tokens from `end` continue the phrase before it, or `None` if the phrase stops there.
+#[inline]
+fn count_continuation(words: &[Token], end: usize) -> Option<usize> {
+    let (last, token, next) = (&words[end - 1], words.at(end), words.at(end + 1));
+    if token.gap == Gap::Wide || token.gap == Gap::Paragraph {
+        return None;
+    }
+    if is_nominal(words, end) {
+        return Some(1);
+    }
+    let follows_name = last.case == Case::Capitalised && end > 1 && !last.has(Tag::EVENT);
+    if token.is_word() && !follows_name && !token.is("and") {
+        return None;
+    }
+    let after_next = words.at(end + 2);
+    // "Level 2 course".
+    let is_numbered = token
+        .as_number()
+        .is_some_and(|number| !number.is_ordinal && number.digit_count == 1)
+        && last.is_capitalised()
+        && (!next.is_plural || next.has(Tag::OBJECT) || after_next.has(Tag::OBJECT));
+    if is_numbered {
+        return Some(1);
+    }
+    let is_compound = token.is_any_symbol(&['-', '/', '\''])
+        && token.is_attached()
+        && next.is_word()
+        && (next.is_attached() || (token.is_symbol('\'') && is_nominal(words, end + 1)));
+    // "Bring and buy sale".
+    let is_joined_modifier = token.is_and()
+        && is_nominal(words, end + 1)
+        && !last.has(NOUN)
+        && ((follows_name && next.is_capitalised()) || after_next.has(Tag::ANY_EVENT));
+    // "Tower of London".
+    let is_linked_name = follows_name
+        && token.is_any(&["of", "the", "for", "in"])
+        && next.case == Case::Capitalised
+        && is_nominal(words, end + 1)
+        && (!last.has(Tag::WEAK_EVENT) || token.is("of"));
+    if is_compound || is_joined_modifier || is_linked_name {
+        return Some(2);
+    }
+    // "Beauty and the Beast".
+    let is_name_with_article = follows_name
+        && (token.is_any(&["of", "in"]) || token.is_and())
+        && next.is_any(&["the", "a"])
+        && after_next.case == Case::Capitalised
+        && after_next.is_word()
+        && !last.has(Tag::WEAK_EVENT);
+    is_name_with_article.then_some(3)
 }
 
 /// Returns the phrase of `words` that best names an event. The earlier of two equals wins.
@@ -269,9 +279,16 @@ fn count_determiners(words: &[Token], start: usize) -> usize {
         .count()
 }
 
+/// Returns the first token from `end` that is no auxiliary, modal or adverb.
+fn find_main_verb(words: &[Token], end: usize) -> Option<&Token> {
+    words[end..]
+        .iter()
+        .find(|token| !token.has(Tag::AUXILIARY | Tag::MODAL | Tag::ADVERB))
+}
+
 /// Whether `modifier` makes a name of the common noun `head`: "Viking day", "information evening".
 pub fn is_event_modifier(modifier: &Token, head: &Token) -> bool {
-    let is_gathering = head.is_any(&[
+    let is_meeting = head.is_any(&[
         "evening",
         "meeting",
         "session",
@@ -281,15 +298,15 @@ pub fn is_event_modifier(modifier: &Token, head: &Token) -> bool {
     ]);
     let is_audience = modifier.has(Tag::PERSON) && !modifier.is_any(&["child", "children"]);
     let is_subject =
-        modifier.has(Tag::GENERIC) && is_gathering && !modifier.is_any(&["school", "following"]);
+        modifier.has(Tag::GENERIC) && is_meeting && !modifier.is_any(&["school", "following"]);
     let is_proper_adjective =
         modifier.is_capitalised() && modifier.has(Tag::ADJECTIVE) && head.is_capitalised();
     is_distinctive(modifier) || is_audience || is_subject || is_proper_adjective
 }
 
-/// Finds the place after "to" or "at": "the Folk Park", "Fairholme care home".
-pub fn find_named_place(words: &[Token]) -> Option<&[Token]> {
-    let is_place = |phrase: &Range<usize>| {
+/// Finds the location after "to" or "at": "the Folk Park", "Fairholme care home".
+pub fn find_named_location(words: &[Token]) -> Option<&[Token]> {
+    let is_location = |phrase: &Range<usize>| {
         let tags = words[phrase.clone()].collect_tags();
         let is_name = words[phrase.start].case == Case::Capitalised
             && !tags.intersects(Tag::PLATFORM | Tag::HONORIFIC | Tag::PERSON);
@@ -297,6 +314,6 @@ pub fn find_named_place(words: &[Token]) -> Option<&[Token]> {
             && (is_name || tags.contains(Tag::VENUE))
     };
     find_noun_phrases(words)
-        .find(is_place)
+        .find(is_location)
         .map(|phrase| &words[phrase])
 }

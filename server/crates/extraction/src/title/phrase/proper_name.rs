@@ -21,9 +21,9 @@ pub(super) fn find_quoted_name(words: &[Token]) -> Option<Phrase> {
         .filter(|&length| length > 0 && is_mark(&words[start + length]))?;
     let end = start + length;
     // "Our topic 'Rocks'" and "the 'All About Me' form" name no event.
-    let is_other_thing = words.before(start, 2).has(Tag::GENERIC | Tag::BACKGROUND)
+    let is_other_object = words.before(start, 2).has(Tag::GENERIC | Tag::BACKGROUND)
         || words.at(end + 1).has(Tag::OBJECT | Tag::GENERIC);
-    (!is_other_thing).then_some(Phrase {
+    (!is_other_object).then_some(Phrase {
         prefix: "",
         tokens: start..end,
         score: CLEAR_SCORE,

@@ -1,0 +1,175 @@
+//! Adjusts the score of a phrase by its position in the clause.
+
+use std::ops::Range;
+
+use super::{CLEAR_SCORE, Phrase, find_governor, find_main_verb};
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+/// Words that can stand between an event's name and its date.
+const LINK_WORD: Tag = Tag::FUNCTION_WORD
+    .union(Tag::SCHEDULE)
+    .union(Tag::START)
+    .union(Tag::TIME)
+    .union(Tag::GROUP)
+    .union(Tag::ROOM)
+    .union(Tag::PERSON)
+    .union(Tag::EVERYONE)
+    .union(Tag::DAY_PART)
+    .union(Tag::ADJECTIVE)
+    .union(Tag::CANCEL)
+    .union(Tag::MOVE)
+    .union(Tag::TENTATIVE)
+    .union(Tag::DATE);
+
+/// Adds to the positive score of a phrase that the grammar ties to the date, or to a verb such as "hold".
+pub(super) fn rate_position(words: &[Token], phrase: Phrase) -> Phrase {
+    let Range { start, end } = phrase.tokens;
+    let position = Position {
+        words,
+        start,
+        end,
+        governor: find_governor(words, start),
+        date: words.iter().position(|token| token.has(Tag::DATE)),
+    };
+    let has_event_noun =
+        !phrase.prefix.is_empty() || words[start..end].collect_tags().intersects(Tag::ANY_EVENT);
+    let is_kit = words[end - 1].has(Tag::KIT) && !has_event_noun;
+    let is_background = position.governor.has(Tag::BACKGROUND) && !position.governor.is("as");
+    let score = if position.is_in_later_clause() || position.is_time_reference() {
+        phrase.score - 4
+    } else if is_kit || is_background {
+        phrase.score
+    } else if has_event_noun {
+        position.rate_event_noun(phrase.score)
+    } else {
+        position.rate_other_noun(phrase.score)
+    };
+    Phrase { score, ..phrase }
+}
+
+/// The phrase `words[start..end]` in its clause.
+struct Position<'a> {
+    words: &'a [Token],
+    start: usize,
+    end: usize,
+    governor: &'a Token,
+    /// The index of the clause's first date.
+    date: Option<usize>,
+}
+
+impl Position<'_> {
+    fn rate_event_noun(&self, score: i32) -> i32 {
+        if score >= 3 {
+            let is_dated = self.is_tied_to_date() || self.is_scheduled_subject();
+            return score
+                + i32::from(is_dated && score >= 4)
+                + i32::from(is_dated || self.is_hosted());
+        }
+        let follows_scheduling_verb =
+            self.governor.is("for") && self.words.before(self.start, 2).has(Tag::SCHEDULE);
+        let opens_clause = self.start <= 2
+            && self.date.is_some_and(|date| date > self.end)
+            && !self.governor.has(Tag::PREPOSITION);
+        if follows_scheduling_verb {
+            score + 2
+        } else if opens_clause {
+            3
+        } else {
+            score
+        }
+    }
+
+    fn rate_other_noun(&self, score: i32) -> i32 {
+        if self.is_scheduled_subject() || self.is_hosted() {
+            return score.max(CLEAR_SCORE);
+        }
+        if !self.is_tied_to_date() {
+            return score;
+        }
+        let is_dated_by_copula = find_main_verb(self.words, self.end).is_some_and(|verb| {
+            verb.has(Tag::DATE | Tag::START) || verb.is_any(&["on", "at", "from"])
+        });
+        if is_dated_by_copula && self.is_subject() {
+            score.max(CLEAR_SCORE)
+        } else if !self.governor.has(Tag::PREPOSITION) || self.governor.is("for") {
+            score.max(3)
+        } else {
+            score
+        }
+    }
+
+    /// Whether only link words stand between the phrase and the date.
+    fn is_tied_to_date(&self) -> bool {
+        let is_link = |token: &Token| {
+            token.is_any_symbol(&[',', '(', ')', '\'', '"'])
+                || (token.has(LINK_WORD) && !token.has(Tag::CONJUNCTION | Tag::EVENT))
+                || token.is("which")
+        };
+        match self.date {
+            Some(date) if date >= self.end => self.words[self.end..date].iter().all(is_link),
+            Some(date) if date < self.start => {
+                self.words[date + 1..self.start].iter().all(is_link)
+                    && !self.governor.has(Tag::PREPOSITION)
+            }
+            _ => false,
+        }
+    }
+
+    fn is_subject(&self) -> bool {
+        !self.governor.has(Tag::PREPOSITION | Tag::VERB)
+            && self.words[self.end..].iter().take(3).any(|token| {
+                token.has(Tag::AUXILIARY | Tag::SCHEDULE | Tag::START | Tag::MOVE | Tag::CANCEL)
+            })
+    }
+
+    /// Whether the phrase is the subject of "will be held on" or "has moved to" and the date.
+    fn is_scheduled_subject(&self) -> bool {
+        self.is_subject()
+            && self.date.is_some_and(|date| date >= self.end)
+            && find_main_verb(self.words, self.end).is_some_and(|verb| {
+                verb.has(Tag::SCHEDULE | Tag::MOVE | Tag::CANCEL | Tag::TENTATIVE)
+                    || verb.is_any(&["celebrated", "staged", "performed"])
+            })
+    }
+
+    /// Whether the phrase is the object of "we are holding" or "there will be a".
+    fn is_hosted(&self) -> bool {
+        self.governor.has(Tag::SCHEDULE)
+            || (self.governor.is_any(&["be", "have", "having"])
+                && self.words.before(self.start, 1).has(Tag::DETERMINER))
+    }
+
+    /// Whether the phrase is in a clause after the date, which already has an event before it.
+    fn is_in_later_clause(&self) -> bool {
+        let starts_clause = |token: &Token| {
+            token.is_symbol(';')
+                || token.is_any(&["when", "where", "which", "so", "because", "but"])
+        };
+        self.date.is_some_and(|date| {
+            (3..self.start).contains(&date)
+                && self.words[date..self.start].iter().any(starts_clause)
+                && self.words[..date].collect_tags().intersects(Tag::ANY_EVENT)
+        })
+    }
+
+    /// Whether the phrase only says when another event happens: "in half term", "into the holidays".
+    fn is_time_reference(&self) -> bool {
+        let (words, governor) = (self.words, self.governor);
+        if !governor.has(Tag::PREPOSITION)
+            || !words[self.start..self.end]
+                .collect_tags()
+                .contains(Tag::CLOSURE)
+        {
+            return false;
+        }
+        if governor.is_any(&["of", "for", "on", "as"]) {
+            words.at(0).has(Tag::PRONOUN)
+                && !words
+                    .collect_tags()
+                    .intersects(Tag::SHUT | Tag::CLOSE | Tag::END)
+        } else {
+            governor.is_any(&["in", "into"])
+        }
+    }
+}
