@@ -207,7 +207,10 @@ impl<'a> Document<'a> {
             .iter()
             .filter(|token| token.has(Tag::DATE))
             .map(|token| self.get_date(token).map(|date| (date.start, date.basis)));
-        let is_repeated = matches!((days.next(), days.next(), days.next()), (Some(Some(first)), Some(Some(second)), None) if first == second);
+        let is_repeated = match (days.next(), days.next(), days.next()) {
+            (Some(Some(first)), Some(Some(second)), None) => first == second,
+            _ => false,
+        };
         let has_details = self.tokens[clause.clone()]
             .collect_tags()
             .intersects(Tag::GROUP | Tag::TIME);

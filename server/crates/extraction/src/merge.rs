@@ -4,7 +4,7 @@ use chrono::{Datelike, NaiveDate, Weekday};
 use rustc_hash::{FxBuildHasher, FxHashMap};
 use smallvec::SmallVec;
 
-use crate::calendar::Basis;
+use crate::calendar::{Basis, ResolvedDate};
 use crate::document::Document;
 use crate::draft::{Draft, Support, get_neighbours};
 use crate::segment::Role;
@@ -23,13 +23,13 @@ pub fn merge_drafts(document: &Document, mut drafts: Vec<Draft>) -> Vec<Draft> {
         return drafts;
     }
     drafts.dedup_by(|draft, previous| join_consecutive(document, previous, draft));
-    let is_echo: Vec<_> = drafts
+    let is_reference: Vec<_> = drafts
         .iter()
         .map(|draft| {
             draft.item_type == ItemType::Event
                 && get_neighbours(&drafts, draft.sentence)
                     .iter()
-                    .any(|other| is_echo_of(document, draft, other))
+                    .any(|other| is_reference_to(document, draft, other))
         })
         .collect();
     let mut merged: Vec<Draft> = Vec::with_capacity(drafts.len());
@@ -37,8 +37,8 @@ pub fn merge_drafts(document: &Document, mut drafts: Vec<Draft>) -> Vec<Draft> {
         FxHashMap::with_capacity_and_hasher(drafts.len(), FxBuildHasher);
     for (draft, _) in drafts
         .into_iter()
-        .zip(is_echo)
-        .filter(|(_, is_echo)| !is_echo)
+        .zip(is_reference)
+        .filter(|(_, is_reference)| !is_reference)
     {
         let indexes = indexes_by_date
             .entry(draft.date.map(|date| date.start))
@@ -49,7 +49,7 @@ pub fn merge_drafts(document: &Document, mut drafts: Vec<Draft>) -> Vec<Draft> {
             .take(MAX_COMPARISON_COUNT)
             .find(|&&index| is_same_item(document, &merged[index], &draft))
         {
-            Some(&index) => absorb(document, &mut merged[index], draft),
+            Some(&index) => merge_into(document, &mut merged[index], draft),
             None => {
                 indexes.push(merged.len());
                 merged.push(draft);
@@ -61,21 +61,17 @@ pub fn merge_drafts(document: &Document, mut drafts: Vec<Draft>) -> Vec<Draft> {
     merged
 }
 
-/// Whether `draft` only refers to the better dated event `other`: "on Friday", or a day within its range.
-fn is_echo_of(document: &Document, draft: &Draft, other: &Draft) -> bool {
+/// Whether the event `draft` only refers to the better dated event `other`: "on Friday", or a day within its range.
+fn is_reference_to(document: &Document, draft: &Draft, other: &Draft) -> bool {
     let (Some(date), Some(other_date)) = (draft.date, other.date) else {
         return false;
     };
     let is_dated_better =
         matches!(other_date.basis, Basis::Calendar | Basis::Week) && date.start != other_date.start;
-    if draft.item_type != ItemType::Event
-        || !is_dated_better
-        || draft.change.is_some()
-        || other.is_cancelled()
-    {
+    if !is_dated_better || draft.change.is_some() || other.is_cancelled() {
         return false;
     }
-    // The text names `draft` itself, and `other` only borrows that name afterwards.
+    // The text names `draft` itself, and `other` only inherits that name afterwards.
     let is_announced =
         date.basis == Basis::Calendar || document.sentences[draft.sentence].has(Tag::MODAL);
     let is_named_first = draft.support == Support::Own
@@ -90,17 +86,12 @@ fn is_echo_of(document: &Document, draft: &Draft, other: &Draft) -> bool {
         || (draft.support != Support::Own && is_same_section) || other.name.includes(&draft.name);
     match date.basis {
         Basis::Weekday | Basis::Weekly { .. } => {
-            let mut days = other_date
-                .start
-                .iter_days()
-                .take_while(|day| *day <= other_date.get_last_day())
-                .take(7);
             let is_settled = other.doubt.is_none() || draft.support != Support::Own;
             let is_itinerary = document.sentences[draft.sentence].role == Role::Row
                 && other.name.tags.contains(Tag::TRIP)
                 && other_date.end.is_some();
             is_settled
-                && days.any(|day| day.weekday() == date.start.weekday())
+                && includes_weekday(other_date, date.start.weekday())
                 && (is_same_event() || other.name.is_related(&draft.name) || is_itinerary)
         }
         _ => {
@@ -121,21 +112,25 @@ fn is_echo_of(document: &Document, draft: &Draft, other: &Draft) -> bool {
     }
 }
 
+fn includes_weekday(date: ResolvedDate, weekday: Weekday) -> bool {
+    i64::from(weekday.days_since(date.start.weekday()))
+        <= (date.get_last_day() - date.start).num_days()
+}
+
 /// Extends `previous` over the day of `draft` where the two are consecutive days of one event.
 fn join_consecutive(document: &Document, previous: &mut Draft, draft: &Draft) -> bool {
     let (Some(previous_date), Some(date)) = (&mut previous.date, draft.date) else {
         return false;
     };
     let is_closure = draft.name.tags.intersects(Tag::CLOSURE | Tag::SHUT);
+    // Two days of a parents' evening are alternatives, and more are one event.
+    let are_alternatives = || {
+        let words = document.tokens[draft.clause.clone()].iter();
+        draft.name.tags.contains(Tag::SITTING)
+            && words.filter(|token| token.has(Tag::DATE)).count() <= 2
+    };
     let is_one_event = is_closure
-        || (previous.clause == draft.clause
-            && (!draft.name.tags.contains(Tag::SITTING)
-                || document.tokens[draft.clause.clone()]
-                    .iter()
-                    .filter(|token| token.has(Tag::DATE))
-                    .count()
-                    > 2)
-            && draft.recurrence.is_none());
+        || (previous.clause == draft.clause && !are_alternatives() && draft.recurrence.is_none());
     let is_alike = previous.name.text == draft.name.text
         && previous.addressees.children == draft.addressees.children
         && previous.time == draft.time
@@ -226,10 +221,10 @@ fn is_same_event(document: &Document, first: &Draft, second: &Draft) -> bool {
     match [first, second].map(|draft| draft.name.tags.intersects(Tag::SCHOOL_CALENDAR)) {
         [true, true] => true,
         [false, false] => {
-            let is_afterthought = are_close(first, second)
+            let is_follow_up = are_close(first, second)
                 && first.sentence != second.sentence
                 && second.time.is_none();
-            is_afterthought
+            is_follow_up
                 || first.support.min(second.support) != Support::Own
                 || document.sentences[first.sentence].role == Role::Subject
         }
@@ -243,31 +238,33 @@ fn is_same_deadline(document: &Document, first: &Draft, second: &Draft) -> bool 
         .zip(second.amount_pence)
         .is_some_and(|(first, second)| first != second);
     // "We also need the form by the same date" is a request of its own.
-    let is_afterthought =
+    let is_follow_up =
         are_close(first, second) && second.date.is_none_or(|date| date.basis != Basis::Anchored);
-    let is_repeat = first.name.is_related(&second.name)
+    let is_repetition = first.name.is_related(&second.name)
         || (first.name.tags & second.name.tags).contains(Tag::FORM)
         || second.support == Support::Guess
         || document.sentences[first.sentence].role == Role::Subject;
-    !have_two_amounts && (is_afterthought || is_repeat)
+    !have_two_amounts && (is_follow_up || is_repetition)
 }
 
-/// Adds what `repeat` knows to `item`.
-fn absorb(document: &Document, item: &mut Draft, repeat: Draft) {
+/// Merges the details of `repetition` into `item`.
+fn merge_into(document: &Document, item: &mut Draft, repetition: Draft) {
     if document.sentences[item.sentence].role == Role::Subject {
-        (item.sentence, item.clause) = (repeat.sentence, repeat.clause);
+        (item.sentence, item.clause) = (repetition.sentence, repetition.clause);
     }
-    if repeat.support > item.support
-        || (item.amount_pence.is_none()
-            && repeat.amount_pence.is_some()
-            && item.item_type == ItemType::Deadline)
+    let adds_amount = item.item_type == ItemType::Deadline
+        && item.amount_pence.is_none()
+        && repetition.amount_pence.is_some();
+    if repetition.support > item.support || adds_amount {
+        (item.name, item.support) = (repetition.name, repetition.support);
+    }
+    if item.addressees.label.is_none()
+        && repetition.addressees.label.is_some()
+        && item.time.is_none()
     {
-        (item.name, item.support) = (repeat.name, repeat.support);
+        item.addressees = repetition.addressees;
     }
-    if item.addressees.label.is_none() && repeat.addressees.label.is_some() && item.time.is_none() {
-        item.addressees = repeat.addressees;
-    }
-    if let (Some(date), Some(repeated)) = (&mut item.date, repeat.date) {
+    if let (Some(date), Some(repeated)) = (&mut item.date, repetition.date) {
         date.end = date.end.or(repeated.end);
         let is_settled = repeated.basis == Basis::Calendar && date.basis != Basis::Calendar;
         if is_settled || (date.doubt.is_none() && repeated.basis == Basis::Calendar) {
@@ -275,13 +272,13 @@ fn absorb(document: &Document, item: &mut Draft, repeat: Draft) {
                 (repeated.basis, repeated.doubt, repeated.alternative);
         }
     }
-    item.time = item.time.or(repeat.time);
-    item.amount_pence = item.amount_pence.or(repeat.amount_pence);
-    item.location = item.location.take().or(repeat.location);
-    item.notes = item.notes.take().or(repeat.notes);
-    item.doubt = item.doubt.or(repeat.doubt);
-    item.change = item.change.or(repeat.change);
-    item.recurrence = item.recurrence.or(repeat.recurrence);
+    item.time = item.time.or(repetition.time);
+    item.amount_pence = item.amount_pence.or(repetition.amount_pence);
+    item.location = item.location.take().or(repetition.location);
+    item.notes = item.notes.take().or(repetition.notes);
+    item.doubt = item.doubt.or(repetition.doubt);
+    item.change = item.change.or(repetition.change);
+    item.recurrence = item.recurrence.or(repetition.recurrence);
 }
 
 /// Where the subject and the body give one event different dates, keeps the body's for review.
@@ -294,7 +291,7 @@ fn doubt_contradicted_subject(document: &Document, drafts: &mut Vec<Draft>) {
     }) else {
         return;
     };
-    let mut rivals = body.iter_mut().filter(|draft| {
+    let mut namesakes = body.iter_mut().filter(|draft| {
         draft.change.is_none()
             && (draft.name.includes(&subject.name) || subject.name.includes(&draft.name))
     });
@@ -303,7 +300,7 @@ fn doubt_contradicted_subject(document: &Document, drafts: &mut Vec<Draft>) {
             date: Some(date), ..
         }),
         None,
-    ) = (rivals.next(), rivals.next())
+    ) = (namesakes.next(), namesakes.next())
         && date.start != subject_date.start
     {
         (date.doubt, date.alternative) =

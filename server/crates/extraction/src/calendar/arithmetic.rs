@@ -11,11 +11,23 @@ pub(super) fn find_weekday_from(date: NaiveDate, weekday: Weekday) -> Option<Nai
     add_days(date, weekday.days_since(date.weekday()).into())
 }
 
+/// The first `weekday` after `date`.
+pub(super) fn find_weekday_after(date: NaiveDate, weekday: Weekday) -> Option<NaiveDate> {
+    find_weekday_from(date.succ_opt()?, weekday)
+}
+
 /// The last day of the first `month` that has not ended before `date`.
 pub(super) fn find_month_end(date: NaiveDate, month: u32) -> Option<NaiveDate> {
     date.with_day(1)?
         .checked_add_months(Months::new((month + 12 - date.month()) % 12 + 1))?
         .pred_opt()
+}
+
+/// Day number `day` of the month that is `month_count` months after that of `date`.
+pub(super) fn find_day_of_month(date: NaiveDate, month_count: u32, day: u32) -> Option<NaiveDate> {
+    date.with_day(1)?
+        .checked_add_months(Months::new(month_count))?
+        .with_day(day)
 }
 
 /// The `ordinal`th `weekday`, or else the last, of the first `month` that has not ended before `date`.

@@ -35,58 +35,66 @@ pub(super) fn find_letter_dates(
         .filter(|(index, sentence)| is_at_edge(*index) && sentence.has(Tag::DATE))
     {
         let words = &tokens[sentence.tokens.clone()];
-        let is_masthead = || {
-            words
-                .iter()
-                .any(|token| token.is_any(&["newsletter", "bulletin", "issue", "news"]))
-        };
-        let names_item = sentence.has(
-            Tag::EVENT
-                | Tag::CLAUSE_WORD
-                | Tag::SHUT
-                | Tag::BY
-                | Tag::DUE
-                | Tag::OBJECT
-                | Tag::GROUP
-                | Tag::AMOUNT,
-        ) || (sentence.has(Tag::WEAK_EVENT) && !is_masthead());
-        if names_item {
+        if names_item(sentence, words) {
             continue;
         }
+        let is_above_salutation = salutation.is_some_and(|salutation| index < salutation)
+            && sentence.role != Role::Subject
+            && words.len() <= 3;
         for (word_index, token) in words.iter().enumerate() {
             let Kind::Date(id) = token.kind else { continue };
             let DateExpression::Calendar { first, last: None } = expressions[id] else {
                 continue;
             };
-            let Some(date) = year::resolve_day(
-                first,
-                context,
-                &Position {
-                    sentence,
-                    words,
-                    index: word_index,
-                },
-            ) else {
-                continue;
+            let position = Position {
+                sentence,
+                words,
+                index: word_index,
             };
-            let age = (context.today - date.start).num_days();
-            let is_above_salutation = salutation.is_some_and(|salutation| index < salutation)
-                && sentence.role != Role::Subject
-                && words.len() <= 3;
-            let earliest_age = if is_masthead() || is_above_salutation {
-                -MAX_POSTDATING_DAYS
-            } else {
-                0
-            };
-            let is_today_at_time =
-                age == 0 && sentence.has(Tag::TIME) && !words.iter().any(|token| token.is("sent"));
-            if (earliest_age..=MAX_LETTER_AGE_DAYS).contains(&age)
-                && !is_today_at_time
-                && (words.len() <= 4 || is_masthead() || age == 0)
+            if let Some(date) = year::resolve_day(first, context, &position)
+                && is_date_line(
+                    &position,
+                    (context.today - date.start).num_days(),
+                    is_above_salutation,
+                )
             {
                 found.push((id, date.start));
             }
         }
     }
     found
+}
+
+/// Whether a line with a date `age_days` before the day of receipt can be the letter's date line.
+fn is_date_line(line: &Position, age_days: i64, is_above_salutation: bool) -> bool {
+    let is_masthead = is_masthead(line.words);
+    let min_age_days = if is_masthead || is_above_salutation {
+        -MAX_POSTDATING_DAYS
+    } else {
+        0
+    };
+    let is_today_at_time = age_days == 0
+        && line.sentence.has(Tag::TIME)
+        && !line.words.iter().any(|token| token.is("sent"));
+    (min_age_days..=MAX_LETTER_AGE_DAYS).contains(&age_days)
+        && !is_today_at_time
+        && (line.words.len() <= 4 || is_masthead || age_days == 0)
+}
+
+fn names_item(sentence: &Sentence, words: &[Token]) -> bool {
+    let item_tags = Tag::EVENT
+        | Tag::CLAUSE_WORD
+        | Tag::SHUT
+        | Tag::BY
+        | Tag::DUE
+        | Tag::OBJECT
+        | Tag::GROUP
+        | Tag::AMOUNT;
+    sentence.has(item_tags) || (sentence.has(Tag::WEAK_EVENT) && !is_masthead(words))
+}
+
+fn is_masthead(words: &[Token]) -> bool {
+    words
+        .iter()
+        .any(|token| token.is_any(&["newsletter", "bulletin", "issue", "news"]))
 }

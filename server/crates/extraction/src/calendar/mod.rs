@@ -7,11 +7,12 @@ mod tense;
 mod weekday;
 mod year;
 
-use chrono::{Datelike, Months, NaiveDate, Weekday};
+use chrono::{Datelike, NaiveDate, Weekday};
 use serde::{Deserialize, Serialize};
 
 use self::arithmetic::{
-    add_days, find_monday, find_month_end, find_weekday_from, find_weekday_of_month,
+    add_days, find_day_of_month, find_monday, find_month_end, find_weekday_from,
+    find_weekday_of_month,
 };
 use self::letter_date::find_letter_dates;
 use self::position::Position;
@@ -139,21 +140,7 @@ fn resolve_in_order(
             context.written_on = date.min(context.today);
         }
         let words = &tokens[sentence.tokens.clone()];
-        let introduces_list = sentence.role == Role::Heading
-            || words.len() <= 8
-                && words
-                    .last()
-                    .is_some_and(|token| token.is_any_symbol(&[':', '?']));
-        if introduces_list
-            && let Some(week) = words
-                .iter()
-                .find(|token| token.is_any(&["this week", "next week"]))
-        {
-            let is_coming_week =
-                week.has(Tag::NEXT_WEEK) || context.today.weekday().number_from_monday() > 5;
-            context.week_start = find_monday(context.today)
-                .and_then(|monday| add_days(monday, if is_coming_week { 7 } else { 0 }));
-        }
+        context.record_week_heading(sentence, words);
         if sentence.role == Role::Prose && !sentence.has(Tag::DATE | Tag::LIST_HEADING) {
             continue;
         }
@@ -175,7 +162,7 @@ fn resolve_in_order(
                         date.basis != Basis::Calendar
                             || matches!(expressions[id], DateExpression::Calendar { .. })
                     }) {
-                        context.record(date, &position);
+                        context.record_date(date, &position);
                     }
                 }
                 _ => {}
@@ -197,15 +184,24 @@ impl Context {
         }
     }
 
-    fn record(&mut self, date: ResolvedDate, position: &Position) {
-        if !matches!(
-            date.basis,
-            Basis::Calendar
-                | Basis::Week
-                | Basis::Relative
-                | Basis::Weekday
-                | Basis::QualifiedWeekday
-        ) {
+    /// Sets `week_start` where `sentence` introduces a list with "this week" or "next week".
+    fn record_week_heading(&mut self, sentence: &Sentence, words: &[Token]) {
+        let is_prompt =
+            || words.len() <= 8 && words.before(words.len(), 1).is_any_symbol(&[':', '?']);
+        if (sentence.role == Role::Heading || is_prompt())
+            && let Some(week) = words
+                .iter()
+                .find(|token| token.is_any(&["this week", "next week"]))
+        {
+            let is_coming_week =
+                week.has(Tag::NEXT_WEEK) || self.today.weekday().number_from_monday() > 5;
+            self.week_start = find_monday(self.today)
+                .and_then(|monday| add_days(monday, if is_coming_week { 7 } else { 0 }));
+        }
+    }
+
+    fn record_date(&mut self, date: ResolvedDate, position: &Position) {
+        if matches!(date.basis, Basis::Anchored | Basis::Weekly { .. }) {
             return;
         }
         if matches!(date.basis, Basis::Calendar | Basis::Week) {
@@ -232,6 +228,8 @@ impl Context {
     }
 
     fn resolve(&self, expression: DateExpression, position: &Position) -> Option<ResolvedDate> {
+        let to_anchored = |day| ResolvedDate::new(day, Basis::Anchored);
+        let to_calendar = |day| ResolvedDate::new(day, Basis::Calendar);
         match expression {
             DateExpression::Calendar { first, last } => self.resolve_range(first, last, position),
             DateExpression::Week(day) => Some(ResolvedDate {
@@ -244,32 +242,11 @@ impl Context {
             DateExpression::FromToday(day_count) => {
                 self.resolve_relative(Basis::Relative, position, |day| add_days(day, day_count))
             }
-            DateExpression::FromAnchor(day_count @ 1..)
-                if position.words[..position.index]
-                    .collect_tags()
-                    .contains(Tag::DATE) =>
-            {
-                Some(ResolvedDate::new(
-                    add_days(self.previous?, day_count)?,
-                    Basis::Anchored,
-                ))
+            DateExpression::FromAnchor(day_count) => self.resolve_offset(day_count, position),
+            DateExpression::FromWriting(day_count) => {
+                add_days(self.written_on, day_count).map(to_anchored)
             }
-            DateExpression::FromAnchor(day_count) => self
-                .resolve_anchored(|anchor| add_days(anchor, day_count))
-                .map(|date| {
-                    if day_count < 0 {
-                        mark_ambiguous(date)
-                    } else {
-                        date
-                    }
-                }),
-            DateExpression::FromWriting(day_count) => Some(ResolvedDate::new(
-                add_days(self.written_on, day_count)?,
-                Basis::Anchored,
-            )),
-            DateExpression::Repeated => self
-                .previous
-                .map(|date| ResolvedDate::new(date, Basis::Anchored)),
+            DateExpression::Repeated => self.previous.map(to_anchored),
             DateExpression::WeekEnd(day_count) => self
                 .resolve_relative(Basis::Relative, position, |day| {
                     add_days(find_weekday_from(day, Weekday::Fri)?, day_count)
@@ -280,34 +257,38 @@ impl Context {
                     find_month_end(day, day.month())
                 })
             }
-            DateExpression::MonthEnd(Some(month)) => Some(ResolvedDate::new(
-                find_month_end(self.written_on, month)?,
-                Basis::Calendar,
-            )),
-            DateExpression::DayOfMonth { day, months_ahead } => Some(ResolvedDate::new(
-                self.written_on
-                    .with_day(1)?
-                    .checked_add_months(Months::new(months_ahead))?
-                    .with_day(day)?,
-                Basis::Calendar,
-            )),
-            DateExpression::WeekdayOfMonth { .. }
-                if is_past_tense(position.words, position.index) =>
-            {
-                None
+            DateExpression::MonthEnd(Some(month)) => {
+                find_month_end(self.written_on, month).map(to_calendar)
+            }
+            DateExpression::DayOfMonth { day, months_ahead } => {
+                find_day_of_month(self.written_on, months_ahead, day).map(to_calendar)
             }
             DateExpression::WeekdayOfMonth {
                 weekday,
                 ordinal,
                 month,
-            } => Some(mark_ambiguous(ResolvedDate::new(
-                find_weekday_of_month(self.today, weekday, ordinal, month)?,
-                Basis::Anchored,
-            ))),
+            } => find_weekday_of_month(self.today, weekday, ordinal, month)
+                .filter(|_| !is_past_tense(position.words, position.index))
+                .map(|day| mark_ambiguous(to_anchored(day))),
             DateExpression::WeekdayRange(first, last) => {
                 self.resolve_weekday_range(first, last, position)
             }
         }
+    }
+
+    /// Resolves "two days later" or "the day before". A later day counts from a date in its own sentence first.
+    fn resolve_offset(&self, day_count: i64, position: &Position) -> Option<ResolvedDate> {
+        let lead = &position.words[..position.index];
+        if day_count > 0 && lead.collect_tags().contains(Tag::DATE) {
+            let day = add_days(self.previous?, day_count)?;
+            return Some(ResolvedDate::new(day, Basis::Anchored));
+        }
+        let date = self.resolve_anchored(|anchor| add_days(anchor, day_count))?;
+        Some(if day_count < 0 {
+            mark_ambiguous(date)
+        } else {
+            date
+        })
     }
 
     fn resolve_range(

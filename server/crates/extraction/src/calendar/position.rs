@@ -42,7 +42,7 @@ impl Position<'_> {
         let lead = &self.words[self.index.saturating_sub(RETURN_CUE_DISTANCE)..self.index];
         let follows_start = self.words[..self.index].collect_tags().contains(Tag::DATE);
         let is_end = follows_start && lead.collect_tags().intersects(Tag::END);
-        // "Could I have it back on Friday" is about a thing.
+        // "Could I have it back on Friday" is about an object.
         let has_object = lead.iter().any(|token| token.is_any(&["it", "them"]));
         (lead.collect_tags().contains(Tag::RETURN) || is_end)
             && !has_object

@@ -104,11 +104,7 @@ fn read_tense(words: &[Token], index: usize) -> Option<bool> {
     }
     let previous = words.before(
         index,
-        if words.before(index, 1).has(Tag::ADVERB) {
-            2
-        } else {
-            1
-        },
+        1 + usize::from(words.before(index, 1).has(Tag::ADVERB)),
     );
     if token.has(Tag::CANCEL)
         && previous.term.tags.contains(Tag::AUXILIARY | Tag::PAST)
@@ -136,16 +132,7 @@ fn read_tense(words: &[Token], index: usize) -> Option<bool> {
         return Some(true);
     }
     if token.is_past_form && !token.has(Tag::SCHEDULE | Tag::SHUT | Tag::ACTION | Tag::ADJECTIVE) {
-        // In "parents can see it unveiled" the pronoun is an object.
-        let is_object = previous.is("it") && words.before(index, 2).has(Tag::VERB);
-        let has_subject = (previous.has(Tag::PRONOUN | Tag::PERSON | Tag::GROUP) && !is_object)
-            || previous.is_any(&["who", "which"])
-            || follows_noun_subject(words, index);
-        let has_complement = !words.at(index + 1).is_word()
-            || words.at(index + 1).has(Tag::FUNCTION_WORD | Tag::CARDINAL)
-            || previous.has(Tag::PRONOUN);
-        return (has_subject && has_complement && !previous.has(Tag::AUXILIARY | Tag::MODAL))
-            .then_some(true);
+        return is_main_verb(words, index, previous).then_some(true);
     }
     let is_present_verb =
         token.is_plural && token.has(Tag::START | Tag::END | Tag::RETURN | Tag::PREPARE);
@@ -155,4 +142,17 @@ fn read_tense(words: &[Token], index: usize) -> Option<bool> {
     (token.has(Tag::MODAL | Tag::AUXILIARY | Tag::DUE | Tag::REQUEST | Tag::BREAK_UP)
         || is_present_verb)
         .then_some(false)
+}
+
+/// Whether the "-ed" word at `index`, which follows `previous`, is a main verb and not a participle.
+fn is_main_verb(words: &[Token], index: usize, previous: &Token) -> bool {
+    // In "parents can see it unveiled" the pronoun is an object.
+    let is_object = previous.is("it") && words.before(index, 2).has(Tag::VERB);
+    let has_subject = (previous.has(Tag::PRONOUN | Tag::PERSON | Tag::GROUP) && !is_object)
+        || previous.is_any(&["who", "which"])
+        || follows_noun_subject(words, index);
+    let has_complement = !words.at(index + 1).is_word()
+        || words.at(index + 1).has(Tag::FUNCTION_WORD | Tag::CARDINAL)
+        || previous.has(Tag::PRONOUN);
+    has_subject && has_complement && !previous.has(Tag::AUXILIARY | Tag::MODAL)
 }

@@ -2,6 +2,7 @@
 
 use chrono::{Datelike, NaiveDate, Weekday};
 
+use super::arithmetic::find_weekday_after;
 use super::{Basis, Context, Position, ResolvedDate, add_days, find_monday, find_weekday_from};
 use crate::ReviewReason;
 use crate::entity::WeekdayQualifier;
@@ -16,10 +17,9 @@ impl Context {
         qualifier: WeekdayQualifier,
         position: &Position,
     ) -> Option<ResolvedDate> {
-        let find_next = |day: NaiveDate| find_weekday_from(day.succ_opt()?, weekday);
+        let find_next = |day: NaiveDate| find_weekday_after(day, weekday);
         let find_in_next_week =
             |day: NaiveDate| find_weekday_from(add_days(find_monday(day)?, 7)?, weekday);
-        let heads_row = position.index == 0 || position.sentence.role == Role::Row;
         match qualifier {
             WeekdayQualifier::Last | WeekdayQualifier::Unresolvable => None,
             WeekdayQualifier::BeforeAnchor => {
@@ -47,15 +47,9 @@ impl Context {
             _ if position.sentence.has(Tag::NEXT_WEEK) => {
                 self.resolve_relative(Basis::Weekday, position, find_in_next_week)
             }
-            WeekdayQualifier::None
-                if let Some(week_start) = self
-                    .week_start
-                    .filter(|start| heads_row && (self.today - *start).num_days() < 5) =>
-            {
-                Some(ResolvedDate::new(
-                    find_weekday_from(week_start, weekday)?,
-                    Basis::Calendar,
-                ))
+            WeekdayQualifier::None if let Some(week_start) = self.find_listed_week(position) => {
+                find_weekday_from(week_start, weekday)
+                    .map(|day| ResolvedDate::new(day, Basis::Calendar))
             }
             // "Closed next Monday. Children return on Tuesday."
             WeekdayQualifier::None if self.anchor.is_some() && position.is_return_day() => {
@@ -67,34 +61,50 @@ impl Context {
                     ..anchor
                 })
             }
-            _ => {
-                let basis = if qualifier == WeekdayQualifier::None {
-                    Basis::Weekday
-                } else {
-                    Basis::QualifiedWeekday
-                };
-                let date = self.resolve_relative(basis, position, find_next)?;
-                Some(match qualifier {
-                    _ if date.doubt.is_some() => date,
-                    // "We reopen on Tuesday 4 November, as Monday is an INSET day."
-                    WeekdayQualifier::None
-                        if let Some(day) = self
-                            .find_beside_anchor(weekday, position)
-                            .filter(|day| *day != date.start) =>
-                    {
-                        ResolvedDate { start: day, ..date }
-                            .with_doubt(ReviewReason::AmbiguousDate, Some(date.start))
-                    }
-                    WeekdayQualifier::Next if date.start.iso_week() == self.today.iso_week() => {
-                        date.with_doubt(ReviewReason::AmbiguousDate, add_days(date.start, 7))
-                    }
-                    WeekdayQualifier::This if weekday == self.today.weekday() => {
-                        date.with_doubt(ReviewReason::AmbiguousDate, Some(self.today))
-                    }
-                    _ => date,
-                })
-            }
+            _ => self.resolve_coming_weekday(weekday, qualifier, position),
         }
+    }
+
+    /// Resolves `weekday` to its next occurrence, and doubts that where the text may mean another.
+    fn resolve_coming_weekday(
+        &self,
+        weekday: Weekday,
+        qualifier: WeekdayQualifier,
+        position: &Position,
+    ) -> Option<ResolvedDate> {
+        let basis = if qualifier == WeekdayQualifier::None {
+            Basis::Weekday
+        } else {
+            Basis::QualifiedWeekday
+        };
+        let date =
+            self.resolve_relative(basis, position, |day| find_weekday_after(day, weekday))?;
+        Some(match qualifier {
+            _ if date.doubt.is_some() => date,
+            // "We reopen on Tuesday 4 November, as Monday is an INSET day."
+            WeekdayQualifier::None
+                if let Some(day) = self
+                    .find_beside_anchor(weekday, position)
+                    .filter(|day| *day != date.start) =>
+            {
+                ResolvedDate { start: day, ..date }
+                    .with_doubt(ReviewReason::AmbiguousDate, Some(date.start))
+            }
+            WeekdayQualifier::Next if date.start.iso_week() == self.today.iso_week() => {
+                date.with_doubt(ReviewReason::AmbiguousDate, add_days(date.start, 7))
+            }
+            WeekdayQualifier::This if weekday == self.today.weekday() => {
+                date.with_doubt(ReviewReason::AmbiguousDate, Some(self.today))
+            }
+            _ => date,
+        })
+    }
+
+    /// Returns the start of the week that a heading names, where the date heads a row and that week is not over.
+    fn find_listed_week(&self, position: &Position) -> Option<NaiveDate> {
+        let heads_row = position.index == 0 || position.sentence.role == Role::Row;
+        self.week_start
+            .filter(|start| heads_row && (self.today - *start).num_days() < 5)
     }
 
     /// Resolves "Monday to Wednesday next week". Without its week the range is a routine, and has no dates.

@@ -1,11 +1,14 @@
 //! Infers the year, and the month, that a calendar date omits.
 //!
-//! Each candidate day costs its distance from the day of writing, less a credit for each thing in
+//! Each candidate day costs its distance from the day of writing, less a credit for each cue in
 //! the text that supports it. The cheapest wins. Costs and credits are in days.
 
 use chrono::{Datelike, Months, NaiveDate};
 
-use super::{Basis, Context, Position, ResolvedDate, add_days, find_weekday_from, is_past_tense};
+use super::{
+    Basis, Context, Position, ResolvedDate, add_days, find_day_of_month, find_weekday_from,
+    is_past_tense,
+};
 use crate::ReviewReason;
 use crate::entity::DayReference;
 use crate::segment::Role;
@@ -27,7 +30,7 @@ const MAX_SEQUENCE_STEP_DAYS: i64 = 200;
 /// For a day without a month: one that fits its weekday, and one in the month last named.
 const MONTH_WEEKDAY_CREDIT: i64 = 70;
 const SAME_MONTH_CREDIT: i64 = 60;
-/// A stated year is a slip when the same day is this near in the coming year.
+/// A stated year is mistyped when the same day is this near in the coming year.
 const MAX_MISTYPED_YEAR_DAYS: i64 = 150;
 
 pub(super) fn resolve_day(
@@ -73,12 +76,7 @@ pub(super) fn resolve_day(
 /// The first day on or after `start` that fits the end of a range.
 pub(super) fn find_day_after(day: DayReference, start: NaiveDate) -> Option<NaiveDate> {
     (0..=12)
-        .filter_map(|month_count| {
-            start
-                .with_day(1)?
-                .checked_add_months(Months::new(month_count))?
-                .with_day(day.day)
-        })
+        .filter_map(|month_count| find_day_of_month(start, month_count, day.day))
         .find(|date| *date >= start && day.month.is_none_or(|month| month == date.month()))
 }
 

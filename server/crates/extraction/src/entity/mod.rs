@@ -6,6 +6,7 @@ mod date;
 mod group;
 mod relative_date;
 mod time;
+mod weekday;
 
 use crate::audience::Roster;
 use crate::token::{Kind, Token, TokenSlice};
@@ -13,8 +14,8 @@ use crate::vocabulary::{Tag, Term, UNKNOWN_TERM};
 
 pub use date::{DateExpression, DayReference};
 pub use group::{Group, GroupKind, parse_years};
-pub use relative_date::WeekdayQualifier;
 pub use time::Time;
+pub use weekday::WeekdayQualifier;
 
 static DATE_TERM: Term = Term::new("", Tag::DATE);
 static TIME_TERM: Term = Term::new("", Tag::TIME);

@@ -1,7 +1,6 @@
-//! Parses dates that depend on another day: "tomorrow", "next Friday", "two weeks before".
+//! Parses dates that depend on another day: "tomorrow", "the end of March", "two weeks before".
 
-use chrono::Weekday;
-
+use super::weekday::{WeekdayQualifier, parse_qualified_weekday, parse_weekday};
 use super::{DateExpression, Parsed};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
@@ -11,42 +10,13 @@ const WORKING_DAYS_PER_WEEK: u32 = 5;
 /// How many tokens before "that day" its "will close" can stand.
 const SAME_DAY_DISTANCE: usize = 7;
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
-pub enum WeekdayQualifier {
-    None,
-    This,
-    Next,
-    Last,
-    /// "A week on Friday", "two weeks on Friday".
-    WeeksAfter(u32),
-    /// "The first Friday back", "Friday after Easter": it counts from a day that the text does not give.
-    Unresolvable,
-    /// "Fridays", "every Friday", "every other Friday".
-    Every {
-        interval_weeks: u8,
-    },
-    /// "The Friday before".
-    BeforeAnchor,
-    /// "The following Friday".
-    AfterAnchor,
-    /// "On the Friday", of an event that the text has dated.
-    WithinAnchor,
-}
-
-pub fn parse_weekday(token: &Token) -> Option<Weekday> {
-    token
-        .has(Tag::WEEKDAY)
-        .then(|| Weekday::try_from(token.term.value).ok())?
-}
-
 pub fn parse_relative_date(tokens: &[Token], start: usize) -> Parsed<DateExpression> {
     let token = &tokens[start];
     let value = i64::from(token.term.value);
-    if token.has(Tag::RELATIVE_DAY)
-        && token.is_possessive
-        && value == 0
-        && tokens.at(start + 1).has(Tag::GENERIC)
-    {
+    // "Today's letter".
+    let is_modifier =
+        || token.is_possessive && value == 0 && tokens.at(start + 1).has(Tag::GENERIC);
+    if token.has(Tag::RELATIVE_DAY) && is_modifier() {
         None
     } else if token.has(Tag::RELATIVE_DAY) && !token.is_plural {
         Some((
@@ -61,18 +31,7 @@ pub fn parse_relative_date(tokens: &[Token], start: usize) -> Parsed<DateExpress
             .then_some((DateExpression::Repeated, start + 1))
     } else if token.has(Tag::SAME_DAY) {
         // "That day" is an item of its own only where the school's hours change.
-        let changes_hours = tokens[start.saturating_sub(SAME_DAY_DISTANCE)..start]
-            .iter()
-            .rev()
-            .any(|token| {
-                token.has(Tag::SHUT | Tag::EARLY_FINISH)
-                    || token.is_any(&["close", "finish", "dismissed"])
-            })
-            || tokens.before(start, 1).has(Tag::MERIDIEM)
-                && tokens[start.saturating_sub(SAME_DAY_DISTANCE + 2)..start]
-                    .collect_tags()
-                    .contains(Tag::START);
-        changes_hours.then_some((DateExpression::FromAnchor(0), start + 1))
+        follows_change_of_hours(tokens, start).then_some((DateExpression::FromAnchor(0), start + 1))
     } else if token.has(Tag::WEEK_END) {
         Some((DateExpression::WeekEnd(value), start + 1))
     } else if token.has(Tag::MONTH_END) {
@@ -84,6 +43,21 @@ pub fn parse_relative_date(tokens: &[Token], start: usize) -> Parsed<DateExpress
             .or_else(|| parse_qualified_weekday(tokens, start))
             .or_else(|| parse_counted_date(tokens, start))
     }
+}
+
+/// Whether the words before `start` announce a closure, an early finish or another start time.
+fn follows_change_of_hours(tokens: &[Token], start: usize) -> bool {
+    let get_lead = |distance: usize| &tokens[start.saturating_sub(distance)..start];
+    let is_closing = |token: &Token| {
+        token.has(Tag::SHUT | Tag::EARLY_FINISH) || token.is_any(&["close", "finish", "dismissed"])
+    };
+    let follows_start_time = || {
+        tokens.before(start, 1).has(Tag::MERIDIEM)
+            && get_lead(SAME_DAY_DISTANCE + 2)
+                .collect_tags()
+                .contains(Tag::START)
+    };
+    get_lead(SAME_DAY_DISTANCE).iter().any(is_closing) || follows_start_time()
 }
 
 /// Parses the "the end of March" of a deadline.
@@ -153,128 +127,6 @@ fn skip_repeated_weekday(tokens: &[Token], start: usize) -> usize {
     } else {
         start
     }
-}
-
-fn parse_qualified_weekday(tokens: &[Token], start: usize) -> Parsed<DateExpression> {
-    let (first, second) = (&tokens[start], tokens.at(start + 1));
-    let (mut qualifier, index) = match first.term.text {
-        "this" => (
-            WeekdayQualifier::This,
-            start + 1 + usize::from(second.is("coming")),
-        ),
-        "next" => (WeekdayQualifier::Next, start + 1),
-        "last" => (WeekdayQualifier::Last, start + 1),
-        "a" | "one" | "two" | "three" if second.is("week") && tokens.at(start + 2).is("on") => (
-            WeekdayQualifier::WeeksAfter(first.as_count().unwrap_or(1)),
-            start + 3,
-        ),
-        // "The day itself is a Sunday".
-        "a" if !tokens.before(start, 1).is("on") => (WeekdayQualifier::Unresolvable, start + 1),
-        "every" | "each" | "a" => (WeekdayQualifier::Every { interval_weeks: 1 }, start + 1),
-        "the" if second.is("following") => (WeekdayQualifier::AfterAnchor, start + 2),
-        "the" if second.is_any(&["previous", "preceding"]) => {
-            (WeekdayQualifier::BeforeAnchor, start + 2)
-        }
-        "that" if !tokens.before(start, 1).has(Tag::PREPOSITION) && !first.is_capitalised() => {
-            return None;
-        }
-        "the" | "that" => (WeekdayQualifier::WithinAnchor, start + 1),
-        _ if first.has(Tag::RECURRING) => (
-            WeekdayQualifier::Every {
-                interval_weeks: first.term.value,
-            },
-            start + 1,
-        ),
-        _ if first.is_plural => (WeekdayQualifier::Every { interval_weeks: 1 }, start),
-        _ => (WeekdayQualifier::None, start),
-    };
-    let token = tokens.at(index);
-    let weekday = parse_weekday(token)?;
-    let next = tokens.at(index + 1);
-    let is_cued = tokens
-        .before(index, 1)
-        .is_any(&["on", "by", "this", "next", "every"]);
-    let is_other_word = token.has(Tag::HOMOGRAPH)
-        && !is_cued
-        && (!token.is_capitalised() || (next.is_word() && !next.has(Tag::PREPOSITION)));
-    let is_modifier = first.is("the")
-        && next.is_word()
-        && !next.starts_line()
-        && !next.has(Tag::FUNCTION_WORD | Tag::DAY_PART | Tag::ANY_EVENT | Tag::VERB)
-        || tokens.before(start, 1).is("the") && !next.has(Tag::ANY_EVENT);
-    // "Tuesday's assembly" is over, unless something is said to happen to it.
-    let is_over = token.is_possessive
-        && !tokens[index..]
-            .iter()
-            .take(10)
-            .take_while(|token| !token.is_symbol('.'))
-            .any(|token| {
-                token.has(Tag::MODAL | Tag::CANCEL | Tag::MOVE | Tag::SCHEDULE | Tag::START)
-            })
-        && !tokens.before(start, 1).is_any(&["for", "at", "to"])
-        && qualifier == WeekdayQualifier::None;
-    if is_over {
-        return Some((
-            DateExpression::Weekday(weekday, WeekdayQualifier::Last),
-            index + 1,
-        ));
-    }
-    // "Mrs Friday", "Happy Friday", "the Friday blog".
-    let is_in_name = tokens.before(index, 1).has(Tag::HONORIFIC)
-        || tokens.before(index, 1).is("happy")
-        || (next.has(Tag::PUBLICATION) && !next.starts_line() && !is_cued);
-    if is_other_word
-        || is_modifier
-        || is_in_name
-        || (index > start && token.starts_line() && first.starts_line())
-    {
-        return None;
-    }
-    if (next.is_symbol('-') || next.has(Tag::RANGE))
-        && let Some(last) = parse_weekday(tokens.at(index + 2))
-        && !tokens.before(start, 2).has(Tag::MOVE)
-        && !next.starts_line()
-    {
-        return Some((DateExpression::WeekdayRange(weekday, last), index + 3));
-    }
-    let mut end = index + 1;
-    if next.has(Tag::DAY_PART) && !next.starts_line() {
-        end += 1;
-        if next.is_plural {
-            qualifier = WeekdayQualifier::Every { interval_weeks: 1 };
-        }
-    }
-    let object = tokens.at(index + 2);
-    let is_week_later = (next.is("week")
-        && !next.is_capitalised()
-        && (object.is_punctuation() || object.has(Tag::PREPOSITION)))
-        || (next.is("after") && object.is("next"));
-    if is_week_later
-        && matches!(
-            qualifier,
-            WeekdayQualifier::None | WeekdayQualifier::WithinAnchor
-        )
-    {
-        return Some((
-            DateExpression::Weekday(weekday, WeekdayQualifier::WeeksAfter(1)),
-            end + 1 + usize::from(next.is("after")),
-        ));
-    }
-    if qualifier == WeekdayQualifier::None
-        && next.is("after")
-        && object.has(Tag::CLOSURE | Tag::SEASON)
-    {
-        qualifier = WeekdayQualifier::Unresolvable;
-    }
-    if qualifier == WeekdayQualifier::WithinAnchor && next.is_any(&["before", "after"]) {
-        qualifier = if next.is("before") {
-            WeekdayQualifier::BeforeAnchor
-        } else {
-            WeekdayQualifier::AfterAnchor
-        };
-        end += 1;
-    }
-    Some((DateExpression::Weekday(weekday, qualifier), end))
 }
 
 /// Parses "two weeks before", "48 hours beforehand", "the day before" and "in two weeks".

@@ -5,7 +5,7 @@ use std::ops::Range;
 use chrono::NaiveTime;
 
 use super::Parsed;
-use crate::token::{BULLET, Gap, Token, TokenSlice};
+use crate::token::{BULLET, Gap, Number, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// Without am or pm, a school means the afternoon by any hour up to this one.
@@ -64,41 +64,20 @@ pub fn is_time_start(tokens: &[Token], index: usize) -> bool {
 
 pub fn parse_time(tokens: &[Token], start: usize, previous: &Token) -> Parsed<Time> {
     let (first, first_end) = parse_clock(tokens, start)?;
-    if tokens[start].is_attached()
+    let continues_number = tokens[start].is_attached()
         && previous.is_any_symbol(&['.', '/'])
-        && tokens.before(start, 2).as_number().is_some()
-    {
+        && tokens.before(start, 2).as_number().is_some();
+    if continues_number {
         return None;
     }
     let earlier = tokens.before(start, 2);
-    let is_date_end = earlier.has(Tag::MONTH | Tag::WEEKDAY)
-        || earlier.as_number().is_some_and(|number| number.is_ordinal);
-    let follows_date = previous.has(Tag::DATE)
-        || ((previous.is_symbol(',') || previous.is_any(&["from", "between"])) && is_date_end);
-    let is_move = previous.is("from")
-        && tokens.before(start, 2).has(Tag::MOVE)
-        && !tokens
-            .before(start, 2)
-            .is_any(&["will now", "is now", "are now", "it's now", "now on"]);
-    let is_hour_end = |end: usize| !tokens.at(end).is_word() || ends_hour(tokens.at(end));
-    let joint = tokens.at(first_end);
-    let is_joined = (joint.is_symbol('-') && !joint.starts_line())
-        || joint.has(Tag::RANGE)
-        || (joint.is_and() && previous.is("between"));
-    if is_joined
-        && !is_move
-        && let Some((last, end)) = parse_clock(tokens, first_end + 1)
-        && (last.is_plausible()
-            || (is_bare_range(first, last, follows_date, previous, earlier) && is_hour_end(end))
-            || (first.is_plausible() && is_hour_end(end)))
-        && let Some(time) = convert_range(first, last)
-    {
-        return Some((time, end));
+    if let Some(range) = parse_range(tokens, first, first_end, previous, earlier) {
+        return Some(range);
     }
     let next = tokens.at(first_end);
     let is_hour_cue = previous.is("at")
         || previous.is_symbol('@')
-        || previous.is("from") && (is_date_end || earlier.is_symbol(','))
+        || previous.is("from") && (is_date_end(earlier) || earlier.is_symbol(','))
         || previous.has(Tag::BY) && !next.has(Tag::RANGE);
     let is_bare_hour = is_hour_cue && (1..=12).contains(&first.hour) && ends_hour(next);
     let is_cued = first.minute.is_some() && previous.has(Tag::TIME_CUE | Tag::DATE);
@@ -117,6 +96,40 @@ pub fn parse_time(tokens: &[Token], start: usize, previous: &Token) -> Parsed<Ti
         },
         first_end,
     ))
+}
+
+/// Parses the rest of a range whose `first` time ends at `first_end`. `earlier` and `previous` precede it.
+fn parse_range(
+    tokens: &[Token],
+    first: Clock,
+    first_end: usize,
+    previous: &Token,
+    earlier: &Token,
+) -> Parsed<Time> {
+    let joint = tokens.at(first_end);
+    let is_joined = (joint.is_symbol('-') && !joint.starts_line())
+        || joint.has(Tag::RANGE)
+        || (joint.is_and() && previous.is("between"));
+    let is_move = previous.is("from")
+        && earlier.has(Tag::MOVE)
+        && !earlier.is_any(&["will now", "is now", "are now", "it's now", "now on"]);
+    if !is_joined || is_move {
+        return None;
+    }
+    let (last, end) = parse_clock(tokens, first_end + 1)?;
+    let is_hour_end = || !tokens.at(end).is_word() || ends_hour(tokens.at(end));
+    let is_range = last.is_plausible()
+        || ((first.is_plausible() || is_bare_range(first, last, previous, earlier))
+            && is_hour_end());
+    if !is_range {
+        return None;
+    }
+    Some((convert_range(first, last)?, end))
+}
+
+fn is_date_end(token: &Token) -> bool {
+    token.has(Tag::MONTH | Tag::WEEKDAY)
+        || token.as_number().is_some_and(|number| number.is_ordinal)
 }
 
 /// Whether the number before `next` counts nothing, so that it can be an hour: "at 6 in the hall".
@@ -150,13 +163,10 @@ fn is_compact_time(tokens: &[Token], index: usize) -> bool {
 }
 
 /// Whether two plain numbers are hours: "Friday, 6-7", "the fair 11-2", "the party is from 6 to 7".
-fn is_bare_range(
-    first: Clock,
-    last: Clock,
-    follows_date: bool,
-    previous: &Token,
-    earlier: &Token,
-) -> bool {
+fn is_bare_range(first: Clock, last: Clock, previous: &Token, earlier: &Token) -> bool {
+    let follows_date = previous.has(Tag::DATE)
+        || ((previous.is_symbol(',') || previous.is_any(&["from", "between"]))
+            && is_date_end(earlier));
     let spans_noon =
         first.hour > last.hour && first.hour >= FIRST_MORNING_HOUR && previous.has(Tag::EVENT);
     let is_scheduled =
@@ -193,49 +203,8 @@ fn parse_clock(tokens: &[Token], start: usize) -> Parsed<Clock> {
         return Some(spoken);
     }
     let number = token.as_number().filter(|number| !number.is_ordinal)?;
-    let mut index = start + 1;
-    let mut clock = Clock {
-        hour: number.value,
-        minute: None,
-        meridiem: None,
-        is_marked: false,
-    };
-    if number.digit_count > 2 {
-        // "330pm" and "0900hrs" have no separator.
-        let is_short = number.digit_count == 3
-            && matches!(number.value % 100, 15 | 30 | 45)
-            && tokens.before(start, 1).is("at")
-            && ends_hour(tokens.at(index));
-        let is_cued = is_short || is_compact_time(tokens, start);
-        clock.is_marked = is_cued;
-        if !is_cued && !tokens.at(index).has(Tag::MERIDIEM | Tag::CLOCK_UNIT) {
-            return None;
-        }
-        (clock.hour, clock.minute) = (number.value / 100, Some(number.value % 100));
-    } else if let Some(minute) = tokens.at(index + 1).as_number()
-        && minute.digit_count == 2
-        && (tokens[index].is_any_symbol(&['.', ':'])
-            || tokens[index].is("h")
-            || (tokens[index].is_symbol(';') || tokens[index].is_symbol(',') && minute.value > 12)
-                && tokens.at(index + 2).has(Tag::MERIDIEM))
-        && tokens[index].is_attached()
-        && tokens[index + 1].is_attached()
-    {
-        clock.minute = Some(minute.value);
-        clock.is_marked = !tokens[index].is_symbol('.');
-        index += 2;
-    } else if let Some(minute) = tokens.at(index).as_number()
-        && minute.value > 12
-        && clock.hour <= 12
-        && minute.value < 60
-        && tokens[index].gap == Gap::Space
-        && tokens.at(index + 1).has(Tag::MERIDIEM)
-        && tokens.before(start, 1).has(Tag::TIME_CUE)
-    {
-        // "At 2 15pm" has lost its separator.
-        clock.minute = Some(minute.value);
-        index += 1;
-    }
+    let (mut clock, mut index) = parse_digits(tokens, start, number)?;
+    // A leading zero, as in "07.30", marks the morning.
     if number.digit_count % 2 == 0 && clock.hour < 10 && clock.minute.is_some() {
         clock.meridiem = Some(0);
     }
@@ -257,6 +226,59 @@ fn parse_clock(tokens: &[Token], start: usize) -> Parsed<Clock> {
         (clock.meridiem, clock.is_marked) = (clock.meridiem.or(Some(meridiem)), true);
     }
     (clock.hour < 24 && clock.minute.unwrap_or(0) < 60).then_some((clock, index))
+}
+
+/// Parses the hour and the minute that start with `number`, the token at `start`.
+fn parse_digits(tokens: &[Token], start: usize, number: Number) -> Parsed<Clock> {
+    let next = tokens.at(start + 1);
+    let (hour, minute, is_marked, token_count) = if number.digit_count > 2 {
+        // "330pm" and "0900hrs" have no separator.
+        let is_short = number.digit_count == 3
+            && matches!(number.value % 100, 15 | 30 | 45)
+            && tokens.before(start, 1).is("at")
+            && ends_hour(next);
+        let is_cued = is_short || is_compact_time(tokens, start);
+        if !is_cued && !next.has(Tag::MERIDIEM | Tag::CLOCK_UNIT) {
+            return None;
+        }
+        (number.value / 100, Some(number.value % 100), is_cued, 1)
+    } else if let Some(minute) = parse_separated_minute(tokens, start + 1) {
+        (number.value, Some(minute), !next.is_symbol('.'), 3)
+    } else if number.value <= 12
+        && let Some(minute) = parse_spaced_minute(tokens, start + 1)
+    {
+        (number.value, Some(minute), false, 2)
+    } else {
+        (number.value, None, false, 1)
+    };
+    Some((
+        Clock {
+            hour,
+            minute,
+            meridiem: None,
+            is_marked,
+        },
+        start + token_count,
+    ))
+}
+
+/// Parses the ".15" of "3.15", or the ";15" of a mistyped "3;15pm", whose separator is at `index`.
+fn parse_separated_minute(tokens: &[Token], index: usize) -> Option<u32> {
+    let minute = tokens.at(index + 1).as_number()?;
+    let separator = &tokens[index];
+    let is_mistyped = (separator.is_symbol(';') || separator.is_symbol(',') && minute.value > 12)
+        && tokens.at(index + 2).has(Tag::MERIDIEM);
+    let is_separator = separator.is_any_symbol(&['.', ':']) || separator.is("h") || is_mistyped;
+    let is_joined = separator.is_attached() && tokens[index + 1].is_attached();
+    (minute.digit_count == 2 && is_separator && is_joined).then_some(minute.value)
+}
+
+/// Parses the "15" at `index` of "at 2 15pm", which has lost its separator.
+fn parse_spaced_minute(tokens: &[Token], index: usize) -> Option<u32> {
+    let minute = tokens.at(index).as_number()?.value;
+    let is_in_time =
+        tokens.before(index, 2).has(Tag::TIME_CUE) && tokens.at(index + 1).has(Tag::MERIDIEM);
+    ((13..60).contains(&minute) && tokens[index].gap == Gap::Space && is_in_time).then_some(minute)
 }
 
 /// Parses "in the morning" and "in the evening". Returns the hours to add to a 12-hour time.

@@ -14,47 +14,56 @@ use crate::{LetterKind, change};
 /// Whether the mention is a standing arrangement such as "PE is on Mondays" in a newsletter.
 pub(super) fn is_routine(document: &Document, mention: &Mention) -> bool {
     let sentence = &document.sentences[mention.sentence];
-    if mention.date.basis == Basis::Weekday {
-        // "PE is Monday and Thursday", in a longer letter.
-        let is_in_pair = [mention.date_token.saturating_sub(2), mention.date_token + 2]
-            .iter()
-            .any(|&other| {
-                other != mention.date_token
-                    && mention.clause.contains(&other)
-                    && document
-                        .get_date(&document.tokens[other])
-                        .is_some_and(|date| date.basis == Basis::Weekday)
-            });
-        if mention.has(Tag::STANDING) && !mention.has(Tag::ANY_EVENT)
-            || is_in_pair
-                && document.sentences.len() > MAX_MESSAGE_SENTENCE_COUNT
-                && !mention.has(Tag::MODAL | Tag::SHUT | Tag::CLOSURE | Tag::NEXT_WEEK)
-        {
-            return true;
-        }
-        // A timetable of weekdays, with no week to date it.
-        let is_timetable_row = |index: usize| {
-            document.sentences.get(index).is_some_and(|row| {
-                row.role == Role::Row
-                    && document
-                        .get_words(index)
-                        .iter()
-                        .any(|token| token.as_time().is_some_and(|time| time.end.is_some()))
-                    && document
-                        .get_date(&document.get_words(index)[0])
-                        .is_some_and(|date| date.basis == Basis::Weekday)
-            })
-        };
-        let index = mention.sentence;
-        return document.kind != LetterKind::Text
-            && is_timetable_row(index)
-            && (is_timetable_row(index + 1) || index > 0 && is_timetable_row(index - 1));
-    }
     let is_message = document.sentences.len() <= MAX_MESSAGE_SENTENCE_COUNT;
-    let is_announced =
-        sentence.has(Tag::NEW_ROUTINE) || is_message || document.kind == LetterKind::Text;
-    matches!(mention.date.basis, Basis::Weekly { .. })
-        && (!is_announced || sentence.has(Tag::STANDING))
+    match mention.date.basis {
+        Basis::Weekday => {
+            let is_standing = mention.has(Tag::STANDING) && !mention.has(Tag::ANY_EVENT);
+            let is_announced =
+                is_message || mention.has(Tag::MODAL | Tag::SHUT | Tag::CLOSURE | Tag::NEXT_WEEK);
+            is_standing
+                || (!is_announced && is_in_weekday_pair(document, mention))
+                || is_in_timetable(document, mention.sentence)
+        }
+        Basis::Weekly { .. } => {
+            let is_announced =
+                is_message || sentence.has(Tag::NEW_ROUTINE) || document.kind == LetterKind::Text;
+            !is_announced || sentence.has(Tag::STANDING)
+        }
+        _ => false,
+    }
+}
+
+/// "PE is Monday and Thursday".
+fn is_in_weekday_pair(document: &Document, mention: &Mention) -> bool {
+    let is_other_weekday = |index: usize| {
+        index != mention.date_token
+            && mention.clause.contains(&index)
+            && is_bare_weekday(document, &document.tokens[index])
+    };
+    is_other_weekday(mention.date_token.saturating_sub(2))
+        || is_other_weekday(mention.date_token + 2)
+}
+
+/// Whether `sentence` and a row beside it each give a weekday and its hours, with no week to date them.
+fn is_in_timetable(document: &Document, sentence: usize) -> bool {
+    let is_time_range = |token: &Token| token.as_time().is_some_and(|time| time.end.is_some());
+    let is_timetable_row = |index: usize| {
+        document
+            .sentences
+            .get(index)
+            .is_some_and(|row| row.role == Role::Row)
+            && document.get_words(index).iter().any(is_time_range)
+            && is_bare_weekday(document, &document.get_words(index)[0])
+    };
+    document.kind != LetterKind::Text
+        && is_timetable_row(sentence)
+        && (is_timetable_row(sentence + 1) || sentence > 0 && is_timetable_row(sentence - 1))
+}
+
+fn is_bare_weekday(document: &Document, token: &Token) -> bool {
+    document
+        .get_date(token)
+        .is_some_and(|date| date.basis == Basis::Weekday)
 }
 
 /// A weekday or "today" is often said in passing, so it needs more than a guess at a name.

@@ -5,7 +5,7 @@ mod last_day;
 
 use chrono::Timelike;
 
-use crate::audience::{AudienceReader, Subject};
+use crate::audience::{Addressees, AudienceReader, Subject};
 use crate::calendar::{Basis, ResolvedDate};
 use crate::classify::Reading;
 use crate::detail::{amount, list_passage, location, notes, recurrence, time};
@@ -121,30 +121,7 @@ fn draft_event(
 ) {
     let passage = list_passage(document, mention, name.support == Support::Own);
     let tags = name.name.tags;
-    let subject = Subject {
-        sentence: mention.sentence,
-        clause: mention.clause.clone(),
-        name_source: name.source,
-        tags,
-        is_event: true,
-    };
-    let same_event = events.last().filter(|previous| {
-        name.support != Support::Own
-            && previous.name.text == name.name.text
-            && !document.sentences[previous.sentence].has(Tag::GROUP)
-            || previous.name.text == name.name.text && previous.sentence == mention.sentence
-    });
-    let mut addressees = audience
-        .read_own(&subject)
-        .or_else(|| same_event.map(|event| event.addressees.clone()))
-        .unwrap_or_else(|| audience.read_context(&subject));
-    for &sentence in passage.iter().filter(|&&index| {
-        document.sentences[index]
-            .tags
-            .contains(Tag::GROUP | Tag::NEGATION)
-    }) {
-        addressees.children = addressees.children - audience.read_absentees(sentence);
-    }
+    let addressees = read_addressees(document, audience, mention, &name, &passage, events.last());
     let series = recurrence::find_series(document, mention, &passage)
         .filter(|_| !tags.intersects(Tag::SCHOOL_CALENDAR));
     let mut event = Draft {
@@ -171,38 +148,93 @@ fn draft_event(
             addressees,
         )
     };
-    if matches!(mention.date.basis, Basis::Weekly { .. })
-        && document.sentences.len() > MAX_MESSAGE_SENTENCE_COUNT
-        || mention.has(Tag::START)
-            && mention.has(Tag::CLOSURE)
-            && matches!(mention.date.basis, Basis::Weekly { .. })
-    {
+    lower_weekday_confidence(document, mention, &mut event);
+    note_early_finish(&mut event);
+    let sittings = draft_sittings(document, audience, mention, &passage, &event);
+    if sittings.is_empty() {
+        events.push(event);
+    } else {
+        events.extend(sittings);
+    }
+}
+
+/// Reads the children of the event. It can inherit them from `previous`, the event drafted before it.
+fn read_addressees(
+    document: &Document,
+    audience: &AudienceReader,
+    mention: &Mention,
+    name: &EventName,
+    passage: &[usize],
+    previous: Option<&Draft>,
+) -> Addressees {
+    let subject = Subject {
+        sentence: mention.sentence,
+        clause: mention.clause.clone(),
+        name_source: name.source,
+        tags: name.name.tags,
+        is_event: true,
+    };
+    let same_event = previous.filter(|previous| {
+        let is_name_inherited =
+            name.support != Support::Own && !document.sentences[previous.sentence].has(Tag::GROUP);
+        previous.name.text == name.name.text
+            && (is_name_inherited || previous.sentence == mention.sentence)
+    });
+    let mut addressees = audience
+        .read_own(&subject)
+        .or_else(|| same_event.map(|event| event.addressees.clone()))
+        .unwrap_or_else(|| audience.read_context(&subject));
+    for &sentence in passage.iter().filter(|&&index| {
+        document.sentences[index]
+            .tags
+            .contains(Tag::GROUP | Tag::NEGATION)
+    }) {
+        addressees.children = addressees.children - audience.read_absentees(sentence);
+    }
+    addressees
+}
+
+/// Lowers the confidence in `event` where only a weekday dates it and the letter may state a routine.
+fn lower_weekday_confidence(document: &Document, mention: &Mention, event: &mut Draft) {
+    let sentence_count = document.sentences.len();
+    let is_weekly = matches!(mention.date.basis, Basis::Weekly { .. });
+    let starts_around_holiday = mention.has(Tag::START) && mention.has(Tag::CLOSURE);
+    if is_weekly && (sentence_count > MAX_MESSAGE_SENTENCE_COUNT || starts_around_holiday) {
         event.doubt = event.doubt.or(Some(ReviewReason::AmbiguousDate));
     }
     // In a long letter a weekday alone often belongs to a rule or an example.
-    if mention.date.basis == Basis::Weekday
-        && event.time.is_none()
-        && !mention.has(Tag::MODAL)
-        && document.sentences.len() > 3 * MAX_MESSAGE_SENTENCE_COUNT
-    {
+    let is_bare_weekday =
+        mention.date.basis == Basis::Weekday && event.time.is_none() && !mention.has(Tag::MODAL);
+    if is_bare_weekday && sentence_count > 3 * MAX_MESSAGE_SENTENCE_COUNT {
         event.support = event.support.min(Support::Likely);
     }
-    let finishes_early = event
+}
+
+/// Starts the notes with "Early finish" where `event` ends the school day before the usual hour.
+fn note_early_finish(event: &mut Draft) {
+    let tags = event.name.tags;
+    let is_finish = tags.intersects(Tag::TERM_BOUNDARY | Tag::BREAK_UP | Tag::CLOSE)
+        && !tags.contains(Tag::RETURN);
+    let is_early = event
         .time
         .is_some_and(|time| (12..USUAL_FINISH_HOUR).contains(&time.start.hour()));
-    if finishes_early
-        && tags.intersects(Tag::TERM_BOUNDARY | Tag::BREAK_UP | Tag::CLOSE)
-        && !tags.contains(Tag::RETURN)
-    {
-        event.notes = Some(event.notes.map_or("Early finish".to_owned(), |notes| {
-            format!("Early finish. {notes}")
-        }));
+    if is_finish && is_early {
+        event.notes = Some(match &event.notes {
+            Some(notes) => format!("Early finish. {notes}"),
+            None => "Early finish".to_owned(),
+        });
     }
-    let slots = time::find_slots(document, mention, &passage, tags);
-    if slots.is_empty() {
-        return events.push(event);
-    }
-    let mut sittings: Vec<_> = slots
+}
+
+/// Returns a copy of `event` for each time slot that the text gives it, with that slot's children.
+fn draft_sittings(
+    document: &Document,
+    audience: &AudienceReader,
+    mention: &Mention,
+    passage: &[usize],
+    event: &Draft,
+) -> Vec<Draft> {
+    let mut sittings: Vec<_> = time::find_slots(document, mention, passage, event.name.tags)
         .into_iter()
         .map(|slot| Draft {
             time: Some(slot.time),
@@ -220,5 +252,5 @@ fn draft_event(
             has_child(sitting) || sitting.addressees.doubt == Some(ReviewReason::UnknownChild)
         });
     }
-    events.extend(sittings);
+    sittings
 }

@@ -1,9 +1,9 @@
 //! Splits each sentence that has dates into clauses, so that every date gets the words about it.
 
+mod clause;
 mod entry;
 
 use std::cell::LazyCell;
-use std::cmp::Reverse;
 use std::ops::Range;
 
 use chrono::NaiveDate;
@@ -12,12 +12,10 @@ use smallvec::SmallVec;
 use crate::calendar::{Basis, ResolvedDate};
 use crate::document::Document;
 use crate::segment::Role;
-use crate::token::{BULLET, Gap, Token, TokenSlice};
+use crate::token::{Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
+use clause::find_clause_end;
 use entry::{find_same_day_event, split_by_group, split_entries};
-
-/// How many tokens of its clause ("and on") can stand before a date that comes first.
-const MAX_DATE_LEAD_TOKEN_COUNT: usize = 3;
 
 type TokenRanges = SmallVec<[Range<usize>; 4]>;
 
@@ -60,58 +58,64 @@ pub fn find_mentions(document: &Document) -> Vec<Mention> {
         if sentence.role == Role::Boilerplate {
             continue;
         }
-        if !sentence.has(Tag::DATE) {
+        if sentence.has(Tag::DATE) {
+            push_sentence_mentions(document, index, &mut mentions);
+        } else {
             mentions.extend(find_same_day_event(document, index, mentions.last()));
-            continue;
-        }
-        let mut lists = find_date_lists(document, sentence.tokens.clone());
-        let range_end = match lists.as_slice() {
-            [first, second] if first.len() == 1 && second.len() == 1 => {
-                find_range_end(document, index, first.start, second.start)
-            }
-            _ => None,
-        };
-        if range_end.is_some() {
-            lists.truncate(1);
-        }
-        let is_date_first = is_date_first(&document.tokens, &sentence.tokens, &lists);
-        let mut start = sentence.tokens.start;
-        for (position, list) in lists.iter().enumerate() {
-            let end = match lists.get(position + 1) {
-                Some(next) => find_clause_end(
-                    &document.tokens,
-                    list.end..next.start,
-                    is_date_first,
-                    sentence.role == Role::Prose,
-                ),
-                None => sentence.tokens.end,
-            };
-            let entries = if sentence.role == Role::Row {
-                split_entries(&document.tokens, start..end, is_date_first).collect()
-            } else {
-                split_by_group(&document.tokens, start..end, list.start)
-            };
-            for clause in entries {
-                let tags = document.tokens[clause.clone()].collect_tags();
-                mentions.extend(list.clone().filter_map(|date_token| {
-                    let date = document.get_date(&document.tokens[date_token])?;
-                    Some(Mention {
-                        sentence: index,
-                        clause: clause.clone(),
-                        date_token,
-                        list_start: list.start,
-                        date: ResolvedDate {
-                            end: date.end.or(range_end),
-                            ..date
-                        },
-                        tags,
-                    })
-                }));
-            }
-            start = end;
         }
     }
     mentions
+}
+
+/// Appends to `mentions` those of the dated sentence at `index`.
+fn push_sentence_mentions(document: &Document, index: usize, mentions: &mut Vec<Mention>) {
+    let sentence = &document.sentences[index];
+    let mut lists = find_date_lists(document, sentence.tokens.clone());
+    let range_end = match lists.as_slice() {
+        [first, second] if first.len() == 1 && second.len() == 1 => {
+            find_range_end(document, index, first.start, second.start)
+        }
+        _ => None,
+    };
+    if range_end.is_some() {
+        lists.truncate(1);
+    }
+    let is_date_first = is_date_first(&document.tokens, &sentence.tokens, &lists);
+    let mut start = sentence.tokens.start;
+    for (position, list) in lists.iter().enumerate() {
+        let end = match lists.get(position + 1) {
+            Some(next) => find_clause_end(
+                &document.tokens,
+                list.end..next.start,
+                is_date_first,
+                sentence.role == Role::Prose,
+            ),
+            None => sentence.tokens.end,
+        };
+        let entries = if sentence.role == Role::Row {
+            split_entries(&document.tokens, start..end, is_date_first).collect()
+        } else {
+            split_by_group(&document.tokens, start..end, list.start)
+        };
+        for clause in entries {
+            let tags = document.tokens[clause.clone()].collect_tags();
+            mentions.extend(list.clone().filter_map(|date_token| {
+                let date = document.get_date(&document.tokens[date_token])?;
+                Some(Mention {
+                    sentence: index,
+                    clause: clause.clone(),
+                    date_token,
+                    list_start: list.start,
+                    date: ResolvedDate {
+                        end: date.end.or(range_end),
+                        ..date
+                    },
+                    tags,
+                })
+            }));
+        }
+        start = end;
+    }
 }
 
 /// Returns the token ranges of the sentence's dates, with "3, 10 and 17 March" as one range.
@@ -172,128 +176,6 @@ fn is_date_first(tokens: &[Token], sentence: &Range<usize>, lists: &[Range<usize
             }))
 }
 
-/// Returns the index at which the next clause starts, among the tokens `between` two dates.
-fn find_clause_end(
-    tokens: &[Token],
-    between: Range<usize>,
-    is_date_first: bool,
-    is_prose: bool,
-) -> usize {
-    let is_deadline_next = tokens.before(between.end, 1).has(Tag::BY | Tag::DUE);
-    let gap = DateGap {
-        tokens,
-        between: between.clone(),
-        is_prose,
-        ends_at_date: is_date_first && !is_deadline_next,
-    };
-    let breaks = between
-        .clone()
-        .filter_map(|index| Some((gap.classify_break(index)?, index)));
-    let best = if gap.ends_at_date {
-        breaks.max()
-    } else {
-        breaks.min_by_key(|(kind, _)| Reverse(*kind))
-    };
-    let is_part_of_date = |index: usize| {
-        tokens[index].has(Tag::TIME)
-            || tokens[index].is_punctuation()
-            || (tokens[index].is("at") && tokens.at(index + 1).has(Tag::TIME))
-    };
-    match best {
-        Some((_, index)) => index,
-        None if gap.ends_at_date => between.end - usize::from(tokens[between.end - 1].is("on")),
-        None => between
-            .clone()
-            .find(|&index| !is_part_of_date(index))
-            .unwrap_or(between.end),
-    }
-}
-
-/// The places at which a clause can end, weakest first.
-#[derive(Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
-enum Break {
-    Subordinator,
-    Comma,
-    Conjunction,
-    /// A comma with a conjunction, or a bracket around a date.
-    Clause,
-    Semicolon,
-}
-
-/// The tokens between two dates of a sentence.
-struct DateGap<'a> {
-    tokens: &'a [Token],
-    between: Range<usize>,
-    is_prose: bool,
-    /// Each date comes before its words, so a clause runs up to the next date.
-    ends_at_date: bool,
-}
-
-impl DateGap<'_> {
-    fn classify_break(&self, index: usize) -> Option<Break> {
-        let (tokens, Range { start, end }) = (self.tokens, self.between.clone());
-        let (previous, token, next) = (&tokens[index - 1], &tokens[index], tokens.at(index + 1));
-        let has_symbol =
-            |range: Range<usize>, symbol| tokens[range].iter().any(|token| token.is_symbol(symbol));
-        let is_link = token.is_and()
-            || token.has(Tag::FORMER)
-            || token.is_any(&[
-                "but",
-                "or",
-                "so",
-                "then",
-                "while",
-                "whilst",
-                "followed by",
-                "not",
-            ]);
-        if token.is_any_symbol(&[';', BULLET]) {
-            return Some(Break::Semicolon);
-        }
-        let follows_aside = self.is_prose
-            && previous.is_symbol(')')
-            && !has_symbol(start..index, '(')
-            && tokens.before(start, 2).is_word();
-        if follows_aside && !token.is_punctuation() && !is_link {
-            return Some(Break::Clause);
-        }
-        if previous.has(Tag::GROUP) && next.has(Tag::GROUP) {
-            return None;
-        }
-        let opens_aside = token.is_symbol('(') && !has_symbol(index..end, ')');
-        if opens_aside
-            || (is_link && previous.is_symbol(',') && (self.is_prose || !self.ends_at_date))
-        {
-            return Some(Break::Clause);
-        }
-        let starts_clause = || {
-            self.is_prose
-                && is_link
-                && tokens[index..end]
-                    .collect_tags()
-                    .intersects(Tag::CLAUSE_WORD | Tag::VERB)
-        };
-        if self.ends_at_date && end - index > MAX_DATE_LEAD_TOKEN_COUNT && !starts_clause() {
-            return None;
-        }
-        let joins_times =
-            previous.has(Tag::TIME) && next.has(Tag::TIME) && tokens.at(index + 2).is_punctuation();
-        let is_separator =
-            token.is_symbol(',') || (token.is_any_symbol(&['|', '-']) && index + 1 < end);
-        if (is_link && !joins_times)
-            || (token.is_symbol(',') && next.has(Tag::MODAL | Tag::AMOUNT | Tag::PRONOUN))
-        {
-            Some(Break::Conjunction)
-        } else if is_separator && !next.has(Tag::TIME) {
-            Some(Break::Comma)
-        } else {
-            token
-                .is_any(&["with", "when", "which"])
-                .then_some(Break::Subordinator)
-        }
-    }
-}
-
 /// Returns the date at `second` where it ends a range from `first` that has times or a column rule in it:
 /// "3 May (9am) - 5 May (4pm)", or "3 May | 5 May" under the titles "From" and "To".
 fn find_range_end(
@@ -317,9 +199,8 @@ fn find_range_end(
     });
     let has_end_column = || {
         sentence.heading.is_some_and(|titles| {
-            let last = document.get_words(titles).iter().rev().take(3);
-            last.into_iter()
-                .any(|token| token.has(Tag::END | Tag::RANGE))
+            let mut last_words = document.get_words(titles).iter().rev().take(3);
+            last_words.any(|token| token.has(Tag::END | Tag::RANGE))
         })
     };
     let is_range = match (joints.next(), joints.next()) {

@@ -1,9 +1,10 @@
-//! Parses one day of a date, a range or a list, and the headings that give it a month or a year.
+//! Parses one day of a date, a range or a list.
 
+use super::heading::parse_month_heading;
 use super::{DayReference, Element};
 use crate::entity::Parsed;
-use crate::entity::relative_date::parse_weekday;
 use crate::entity::time::is_time_start;
+use crate::entity::weekday::parse_weekday;
 use crate::token::{Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -27,20 +28,11 @@ pub(super) fn parse_element(
     {
         return Some(element);
     }
-    let weekday = parse_weekday(tokens.at(start));
-    let mut index = start;
-    let mut is_bracketed = false;
-    if weekday.is_some() {
-        index += 1;
-        index +=
-            usize::from(tokens.at(index).has(Tag::DAY_PART) && !tokens.at(index).starts_line());
-        is_bracketed = tokens.at(index).is_symbol('(');
-        index += usize::from(tokens.at(index).is_any_symbol(&[',', '.', '(', '-', '|']));
-        index += usize::from(tokens.at(index).is("the"));
-        if tokens.at(index).gap == Gap::Paragraph {
-            return None;
-        }
-    }
+    let weekday = parse_weekday(first);
+    let (is_bracketed, index) = match weekday {
+        Some(_) => skip_weekday(tokens, start)?,
+        None => (false, start),
+    };
     let is_ordinal = is_ordinal(tokens.at(index));
     let (mut day, mut end) = parse_numeric_date(tokens, index)
         .filter(|(day, _)| {
@@ -48,16 +40,10 @@ pub(super) fn parse_element(
         })
         .or_else(|| parse_day_first(tokens, index, weekday.is_some(), heading_month))
         .or_else(|| parse_month_first(tokens, index))?;
-    if weekday.is_some() && day.month.is_none() && !is_ordinal {
-        let next = tokens.at(end);
-        let is_count = (next.is_word()
-            && !next.is_capitalised()
-            && !next.starts_line()
-            && !next.has(Tag::FUNCTION_WORD))
-            || (next.is_word() && next.is_attached());
-        if is_count || (index > start + 1 && !is_bracketed) {
-            return None;
-        }
+    let is_bare_number = weekday.is_some() && day.month.is_none() && !is_ordinal;
+    let is_separated = index > start + 1 && !is_bracketed;
+    if is_bare_number && (is_separated || is_counted_noun(tokens.at(end))) {
+        return None;
     }
     end += usize::from(is_bracketed && tokens.at(end).is_symbol(')'));
     day.weekday = weekday;
@@ -71,6 +57,24 @@ pub(super) fn parse_element(
         is_ordinal,
         ends_range: false,
     })
+}
+
+/// Skips the weekday at `start` and the words before its number: "Friday morning, the".
+/// Returns whether they open a bracket.
+fn skip_weekday(tokens: &[Token], start: usize) -> Parsed<bool> {
+    let mut index = start + 1;
+    index += usize::from(tokens.at(index).has(Tag::DAY_PART) && !tokens.at(index).starts_line());
+    let is_bracketed = tokens.at(index).is_symbol('(');
+    index += usize::from(tokens.at(index).is_any_symbol(&[',', '.', '(', '-', '|']));
+    index += usize::from(tokens.at(index).is("the"));
+    (tokens.at(index).gap != Gap::Paragraph).then_some((is_bracketed, index))
+}
+
+/// Whether `next` makes the number before it a count: "on Friday 12 children".
+fn is_counted_noun(next: &Token) -> bool {
+    let is_common_noun =
+        !next.is_capitalised() && !next.starts_line() && !next.has(Tag::FUNCTION_WORD);
+    next.is_word() && (is_common_noun || next.is_attached())
 }
 
 /// Parses the "Christmas Eve" of "we close on Christmas Eve", but not of "Christmas Eve boxes".
@@ -143,7 +147,7 @@ fn is_day_and_month(tokens: &[Token], index: usize) -> bool {
     ) || previous.is_any_symbol(&['-', ':', '('])
         || tokens[index].starts_line();
     let [day, month] = [index, index + 2].map(|index| tokens[index].as_count());
-    let is_top_heavy =
+    let is_improper_fraction =
         day > month && (day, month) != (Some(24), Some(7)) && !previous.has(Tag::PAST);
     let ends_entry = day != month
         && !previous.has(Tag::PAST)
@@ -155,7 +159,7 @@ fn is_day_and_month(tokens: &[Token], index: usize) -> bool {
         && !next.is_capitalised()
         && !next.starts_line()
         && !next.has(Tag::FUNCTION_WORD | Tag::ANY_EVENT);
-    (is_padded || is_cued || is_top_heavy || ends_entry) && !is_quantity && !next.is("of")
+    (is_padded || is_cued || is_improper_fraction || ends_entry) && !is_quantity && !next.is("of")
 }
 
 /// Parses "14/11", "14.11.25", "14-11-2025" and "2025-11-14".
@@ -167,7 +171,7 @@ pub fn parse_numeric_date(tokens: &[Token], start: usize) -> Parsed<DayReference
     let separator = ['/', '.', '-']
         .into_iter()
         .find(|symbol| tokens.at(start + 1).is_symbol(*symbol))?;
-    // A form leaves room to write in "13 / 05 / 27".
+    // A form has spaces around the separators: "13 / 05 / 27".
     let is_spaced = tokens.at(start + 3).is_symbol('/')
         && [start + 2, start + 4].iter().all(|&index| {
             let number = tokens.at(index).as_number();
@@ -303,7 +307,7 @@ fn parse_month_first(tokens: &[Token], start: usize) -> Parsed<DayReference> {
     ))
 }
 
-fn is_month(token: &Token) -> bool {
+pub(super) fn is_month(token: &Token) -> bool {
     token.has(Tag::MONTH) && !token.is_plural
 }
 
@@ -337,46 +341,4 @@ fn parse_year(tokens: &[Token], start: usize, reference: DayReference) -> (DayRe
         ),
         None => (reference, start),
     }
-}
-
-/// Returns the month of a line such as "DECEMBER", "March 2026" or "March:", which governs the rows below.
-#[inline]
-pub fn parse_month_heading(tokens: &[Token], index: usize) -> Option<u32> {
-    let token = tokens.at(index);
-    // "HYDREF / OCTOBER".
-    let follows_translation = || {
-        tokens.before(index, 1).is_symbol('/')
-            && tokens.before(index, 2).is_word()
-            && tokens.before(index, 2).starts_line()
-            && !is_month(tokens.before(index, 2))
-    };
-    // "Dates for December".
-    let follows_list_title = || {
-        tokens.before(index, 1).is_any(&["for", "in"])
-            && tokens.before(index, 2).has(Tag::LIST_HEADING)
-    };
-    if !(is_month(token)
-        && token.is_capitalised()
-        && (token.starts_line() || follows_translation() || follows_list_title()))
-    {
-        return None;
-    }
-    let has_year = tokens
-        .at(index + 1)
-        .as_number()
-        .is_some_and(|number| number.digit_count == 4);
-    let next = tokens.at(index + 1 + usize::from(has_year));
-    (next.starts_line() || next.is_symbol(':') || next.has(Tag::LIST_HEADING))
-        .then_some(token.term.value.into())
-}
-
-/// Parses "2025/26" and "2025-2026". Returns the first year.
-pub fn parse_academic_year(tokens: &[Token], start: usize) -> Parsed<i32> {
-    let first = tokens[start]
-        .as_number()
-        .filter(|number| (2000..2100).contains(&number.value))?
-        .value;
-    let second = tokens.at(start + 2).as_number()?.value;
-    (tokens[start + 1].is_any_symbol(&['/', '-']) && second % 100 == (first + 1) % 100)
-        .then_some((first as i32, start + 3))
 }

@@ -28,25 +28,9 @@ pub(super) fn parse_elements(
             && (joint.has(Tag::RANGE)
                 || is_between
                 || (joint.is_symbol('-') && !joint.starts_line()));
-        // A term's row has a column for its first day and one for its last.
-        let is_next_column = elements.len() == 1
-            && (joint.is_symbol('|') || joint.gap == Gap::Wide)
-            && tokens[..start]
-                .iter()
-                .rev()
-                .take(4)
-                .take_while(|token| !token.has(Tag::MONTH | Tag::WEEKDAY))
-                .any(|token| token.has(Tag::TERM | Tag::CLOSURE | Tag::SEASON))
-            && !tokens[start].starts_line()
-            && !tokens.at(index + 1).starts_line();
-        if is_next_column
-            && let Some(element) = parse_element(
-                tokens,
-                index + usize::from(joint.is_symbol('|')),
-                heading_month,
-                true,
-            )
-        {
+        let is_next_column = elements.len() == 1 && precedes_last_day_column(tokens, start, index);
+        let cell = index + usize::from(joint.is_symbol('|'));
+        if is_next_column && let Some(element) = parse_element(tokens, cell, heading_month, true) {
             elements.push(Element {
                 ends_range: true,
                 ..element
@@ -71,45 +55,71 @@ pub(super) fn parse_elements(
             _ => break,
         }
     }
-    // In "Issue 2 - Friday 19 May" and "Unit 12, 3 May" the first number is no day.
     if let [first, second, ..] = elements.as_slice()
-        && first.tokens.len() == 1
-        && !first.is_ordinal
-        && (second.day.weekday.is_some()
-            || (second.ends_range && tokens[second.tokens.start].starts_line())
-            || (second.day.day < first.day.day
-                && !tokens[second.tokens.start].is_attached()
-                && !second.ends_range))
+        && is_serial_number(tokens, first, second)
     {
         elements.truncate(1);
     }
     let is_under_heading = heading_month.is_some() && is_row_start(tokens, start);
-    // A bare number at the end is not a day, except in "March 3-5", "Mon 3-5" and a month's row "3-5".
-    while let [.., previous, last] = elements.as_slice() {
-        let is_tight_range = last.ends_range
-            && tokens[last.tokens.start].is_attached()
-            && (previous.tokens.len() > 1 || is_under_heading)
-            && tokens[previous.tokens.end - 1].as_number().is_some();
-        let is_listed_ordinal = last.is_ordinal
-            && (previous.day.month.is_none()
-                || !tokens.at(last.tokens.end).is_word()
-                || tokens.at(last.tokens.end).has(Tag::FUNCTION_WORD));
-        // "October 12 and 14".
-        let continues_month_first = tokens[previous.tokens.start].has(Tag::MONTH)
-            && previous.day.year.is_none()
-            && last.day.day > previous.day.day
-            && tokens[previous.tokens.end].is_and();
-        if last.day.month.is_some()
-            || continues_month_first
-            || last.day.weekday.is_some()
-            || is_listed_ordinal
-            || is_tight_range
-        {
-            break;
-        }
+    while let [.., previous, last] = elements.as_slice()
+        && !is_final_day(tokens, previous, last, is_under_heading)
+    {
         elements.pop();
     }
     Some(elements)
+}
+
+/// Whether the day in `start..end` is in a term's row, with a column for the last day after it.
+fn precedes_last_day_column(tokens: &[Token], start: usize, end: usize) -> bool {
+    let follows_term_name = || {
+        tokens[..start]
+            .iter()
+            .rev()
+            .take(4)
+            .take_while(|token| !token.has(Tag::MONTH | Tag::WEEKDAY))
+            .any(|token| token.has(Tag::TERM | Tag::CLOSURE | Tag::SEASON))
+    };
+    (tokens.at(end).is_symbol('|') || tokens.at(end).gap == Gap::Wide)
+        && follows_term_name()
+        && !tokens[start].starts_line()
+        && !tokens.at(end + 1).starts_line()
+}
+
+/// Whether `first` is the number of "Issue 2 - Friday 19 May" or "Unit 12, 3 May", and so no day.
+fn is_serial_number(tokens: &[Token], first: &Element, second: &Element) -> bool {
+    let second_token = &tokens[second.tokens.start];
+    let is_wrapped_range = second.ends_range && second_token.starts_line();
+    let is_descending =
+        second.day.day < first.day.day && !second_token.is_attached() && !second.ends_range;
+    first.tokens.len() == 1
+        && !first.is_ordinal
+        && (second.day.weekday.is_some() || is_wrapped_range || is_descending)
+}
+
+/// Whether `last`, which ends a list, is a day. A bare number is not, except in "March 3-5",
+/// "Mon 3-5", "October 12 and 14" and a month's row "3-5".
+fn is_final_day(
+    tokens: &[Token],
+    previous: &Element,
+    last: &Element,
+    is_under_heading: bool,
+) -> bool {
+    let next = tokens.at(last.tokens.end);
+    let is_tight_range = last.ends_range
+        && tokens[last.tokens.start].is_attached()
+        && (previous.tokens.len() > 1 || is_under_heading)
+        && tokens[previous.tokens.end - 1].as_number().is_some();
+    let is_listed_ordinal = last.is_ordinal
+        && (previous.day.month.is_none() || !next.is_word() || next.has(Tag::FUNCTION_WORD));
+    let continues_month_first = tokens[previous.tokens.start].has(Tag::MONTH)
+        && previous.day.year.is_none()
+        && last.day.day > previous.day.day
+        && tokens[previous.tokens.end].is_and();
+    last.day.month.is_some()
+        || last.day.weekday.is_some()
+        || continues_month_first
+        || is_listed_ordinal
+        || is_tight_range
 }
 
 /// Gives each day without a month that of the next day in its list, or else of the previous one.

@@ -1,6 +1,7 @@
 //! Parses calendar dates, with their ranges and lists, as written. `calendar` fills in what they omit.
 
 mod day;
+mod heading;
 mod list;
 
 use std::ops::Range;
@@ -9,11 +10,13 @@ use chrono::Weekday;
 use smallvec::{SmallVec, smallvec};
 
 use self::list::{parse_elements, share_months};
-use super::relative_date::{WeekdayQualifier, parse_relative_date, parse_weekday};
+use super::relative_date::parse_relative_date;
+use super::weekday::{WeekdayQualifier, parse_weekday};
 use crate::token::{Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
-pub use day::{parse_academic_year, parse_month_heading, parse_numeric_date};
+pub use day::parse_numeric_date;
+pub use heading::{parse_academic_year, parse_month_heading};
 
 /// The words that start a date whatever follows them.
 pub const FIRST_WORD: Tag = Tag::WEEKDAY

@@ -37,7 +37,7 @@ pub(super) fn parse_class_name(
         && !follows_name(tokens, start);
     let is_class = has_class_word(tokens, start, roster)
         || is_in_class_list(text, tokens, start, roster)
-        || (is_like_own_class || !children.is_empty()) && !names_other_thing(tokens, start);
+        || (is_like_own_class || !children.is_empty()) && !names_location_or_event(tokens, start);
     is_class.then(|| (build_class(roster, children), skip_class_word(start + 1)))
 }
 
@@ -121,8 +121,8 @@ fn is_in_class_list(text: &str, tokens: &[Token], start: usize, roster: &Roster)
                 || is_class(tokens.before(start, 1), tokens.before(start, 2)))
 }
 
-/// Whether the word at `start` names a location or an occasion: "Oak Farm", "a trip to Willow", "Apple Day".
-fn names_other_thing(tokens: &[Token], start: usize) -> bool {
+/// Whether the word at `start` names a location or an event: "Oak Farm", "a trip to Willow", "Apple Day".
+fn names_location_or_event(tokens: &[Token], start: usize) -> bool {
     let (previous, next) = (tokens.before(start, 1), tokens.at(start + 1));
     let starts_name = next.is_capitalised()
         && next.gap == Gap::Space

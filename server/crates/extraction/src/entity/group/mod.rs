@@ -79,19 +79,16 @@ fn parse_form_group(text: &str, tokens: &[Token], start: usize, roster: &Roster)
         .as_number()
         .filter(|number| (1..=14).contains(&number.value))?;
     let suffix = tokens.at(index + 1);
-    let end = if number.is_ordinal {
-        index + 1
-    } else {
-        index + 2
-    };
+    let end = index + 1 + usize::from(!number.is_ordinal);
     if !(number.is_ordinal || (suffix.is_word() && suffix.is_attached())) {
         return None;
     }
     // "10B1" has the number of a set.
     let has_set_number = tokens.at(end).is_attached() && tokens.at(end).as_count().is_some();
     let end = end + usize::from(has_set_number && !number.is_ordinal);
+    let name = &text[tokens[index].start..tokens[end - 1].end];
     let children = roster.find_children_in_class(&text[first.start..tokens[end - 1].end])
-        | roster.find_children_in_class(&text[tokens[index].start..tokens[end - 1].end]);
+        | roster.find_children_in_class(name);
     let follows_letters = first.is_attached()
         && tokens.before(start, 1).span().len() == 1
         && tokens.before(start, 1).is_word();
@@ -99,7 +96,7 @@ fn parse_form_group(text: &str, tokens: &[Token], start: usize, roster: &Roster)
         && !number.is_ordinal
         && suffix.span().len() <= MAX_FORM_SUFFIX_LENGTH
         && (suffix.case == Case::Upper || suffix.is_possessive || (has_prefix && !suffix.is("s")));
-    let is_measure = matches!(&text[tokens[index].start..tokens[end - 1].end], "3D" | "2D")
+    let is_measure = matches!(name, "3D" | "2D")
         && roster
             .find_children_in(YearSet::from_number(number.value))
             .is_empty()
@@ -114,17 +111,10 @@ fn parse_form_group(text: &str, tokens: &[Token], start: usize, roster: &Roster)
     } else {
         YearSet::from_number(number.value)
     };
-    let possible_children = roster.find_children_in(years) & roster.classless_children;
-    Some((
-        Group {
-            years: if has_prefix {
-                years
-            } else {
-                YearSet::default()
-            },
-            possible_children,
-            ..Group::new(GroupKind::Class, children)
-        },
-        end,
-    ))
+    let mut group = Group::new(GroupKind::Class, children);
+    group.possible_children = roster.find_children_in(years) & roster.classless_children;
+    if has_prefix {
+        group.years = years;
+    }
+    Some((group, end))
 }

@@ -119,17 +119,13 @@ fn parse_cohort(tokens: &[Token], start: usize) -> Parsed<YearSet> {
     if token.is("yr") && token.case == Case::Upper && tokens.at(start + 1).as_count().is_none() {
         return Some((YearSet::parse("R"), start + 1));
     }
-    let index = start
-        + 1
-        + usize::from(
-            tokens.before(start, 1).is_symbol('(')
-                && tokens.at(start + 1).is_symbol(')')
-                && token.is("year")
-                || token.has(Tag::ABBREVIATION) && tokens.at(start + 1).is_symbol('.')
-                || token.is("year")
-                    && tokens.at(start + 1).is_symbol('-')
-                    && tokens[start + 1].is_attached(),
-        );
+    let next = tokens.at(start + 1);
+    // "(Year) 3", "Yr. 3", "Year-3".
+    let has_separator =
+        (token.is("year") && tokens.before(start, 1).is_symbol('(') && next.is_symbol(')'))
+            || (token.has(Tag::ABBREVIATION) && next.is_symbol('.'))
+            || (token.is("year") && next.is_symbol('-') && next.is_attached());
+    let index = start + 1 + usize::from(has_separator);
     let number = tokens.at(index);
     let is_spaced_year = token.is_any(&["y", "p"])
         && token.is_capitalised()
@@ -156,7 +152,7 @@ fn is_other_sense(tokens: &[Token], index: usize) -> bool {
         &tokens[index],
         tokens.at(index + 1),
     );
-    if describes_thing(token, next) && !tokens.at(index + 2).has(Tag::ANY_EVENT) {
+    if is_noun_modifier(token, next) && !tokens.at(index + 2).has(Tag::ANY_EVENT) {
         return true;
     }
     if !token.has(Tag::HOMOGRAPH) || next.has(Tag::PERSON | Tag::CLASS_WORD) {
@@ -194,8 +190,8 @@ fn is_other_sense(tokens: &[Token], index: usize) -> bool {
     }
 }
 
-/// Whether the `cohort` in lower case only says which thing `next` is: "sixth form references".
-fn describes_thing(cohort: &Token, next: &Token) -> bool {
+/// Whether the `cohort` in lower case only modifies the noun `next`: "sixth form references".
+fn is_noun_modifier(cohort: &Token, next: &Token) -> bool {
     let is_other_noun = next.term.tags.is_empty() || next.has(Tag::ROOM | Tag::OTHER_FIELD);
     !cohort.is_capitalised()
         && !cohort.is_plural
