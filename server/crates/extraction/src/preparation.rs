@@ -1,5 +1,6 @@
 //! Tells from an event's title and notes whether a family has to prepare for it.
 
+use crate::detail::notes::is_preparation_verb;
 use crate::lexer::tokenize;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
@@ -22,14 +23,8 @@ fn names_closure(title: &[Token]) -> bool {
             || token.is_any(&["last", "first", "before", "after", "for"])
     };
     let is_school_shut = (0..title.len()).any(|index| {
-        let subject = title.before(
-            index,
-            if title.before(index, 1).has(Tag::AUXILIARY) {
-                2
-            } else {
-                1
-            },
-        );
+        let auxiliary_count = usize::from(title.before(index, 1).has(Tag::AUXILIARY));
+        let subject = title.before(index, auxiliary_count + 1);
         title[index].has(Tag::SHUT)
             && (!subject.is_word()
                 || subject.has(Tag::SCHOOL_TYPE | Tag::CLOSURE | Tag::PERIOD)
@@ -38,14 +33,12 @@ fn names_closure(title: &[Token]) -> bool {
     let Some(closure) = title.iter().position(|token| token.has(Tag::CLOSURE)) else {
         return is_school_shut;
     };
-    is_school_shut
-        || !(title
-            .iter()
-            .any(|token| is_other_event(token) || token.has(Tag::OBJECT))
-            || title[..closure].iter().any(is_boundary)
-            || title
-                .collect_tags()
-                .intersects(Tag::EARLY_FINISH | Tag::ACTION))
+    let names_other_subject = || {
+        title.iter().any(|token| {
+            is_other_event(token) || token.has(Tag::OBJECT | Tag::EARLY_FINISH | Tag::ACTION)
+        })
+    };
+    is_school_shut || !(names_other_subject() || title[..closure].iter().any(is_boundary))
 }
 
 /// Whether an event needs kit, a costume, money on the day or childcare, and so gets reminders.
@@ -75,14 +68,13 @@ fn has_preparation_cue(words: &[Token]) -> bool {
             .take(4)
             .any(|token| token.is("uniform"))
             && !words.before(index, 1).is("no");
-        let is_instruction = token.has(Tag::PREPARE) && !token.is_any(&["need", "require"]);
         let is_cue = token.has(Tag::KIT | Tag::EARLY_FINISH)
             || token
                 .term
                 .tags
                 .contains(Tag::PREPARATION | Tag::SCHOOL_WIDE)
-            || is_instruction
-            || token.is_symbol('£') && words.collect_tags().contains(Tag::ON_THE_DAY);
+            || is_preparation_verb(token)
+            || (token.is_symbol('£') && words.collect_tags().contains(Tag::ON_THE_DAY));
         is_cue && !is_negated && !is_usual_dress
     })
 }

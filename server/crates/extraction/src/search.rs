@@ -77,7 +77,7 @@ pub fn find_times(text: &str) -> Vec<Spanned<TimeRange>> {
     })
 }
 
-/// Finds sums of money, in pence.
+/// Finds amounts of money, in pence.
 pub fn find_amounts(text: &str) -> Vec<Spanned<i32>> {
     find_values(&parse_text(text).0, Token::as_amount)
 }

@@ -35,10 +35,10 @@ fn read_field(words: &[Token]) -> Option<&[Token]> {
 
 /// Finds the "main hall" of "in the main hall" and the "Ottersley Baths" of "at Ottersley Baths".
 fn find_location_tokens(words: &[Token]) -> Option<&[Token]> {
-    let has_place = |pair: &[Token]| {
-        pair[1].has(Tag::ROOM | Tag::VENUE) || pair[0].is("at") && !pair[1].has(Tag::TIME)
+    let has_location_cue = |pair: &[Token]| {
+        pair[1].has(Tag::ROOM | Tag::VENUE) || (pair[0].is("at") && !pair[1].has(Tag::TIME))
     };
-    words.windows(2).find(|pair| has_place(pair))?;
+    words.windows(2).find(|pair| has_location_cue(pair))?;
     find_noun_phrases(words).find_map(|phrase| {
         let tags = words[phrase.clone()].collect_tags();
         let lead_length = words[..phrase.start]

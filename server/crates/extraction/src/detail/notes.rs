@@ -40,9 +40,14 @@ pub fn find_notes(document: &Document, mention: &Mention, passage: &[usize]) -> 
 }
 
 fn is_preparation(words: &[Token]) -> bool {
-    words.iter().any(|token| {
-        token.has(Tag::KIT) || (token.has(Tag::PREPARE) && !token.is_any(&["need", "require"]))
-    })
+    words
+        .iter()
+        .any(|token| token.has(Tag::KIT) || is_preparation_verb(token))
+}
+
+/// Whether `token` is a verb such as "bring" or "wear". "Need" and "require" are too general.
+pub fn is_preparation_verb(token: &Token) -> bool {
+    token.has(Tag::PREPARE) && !token.is_any(&["need", "require"])
 }
 
 /// Returns the part of the event's own clause that follows its date and says what to bring or wear.

@@ -1,7 +1,8 @@
 //! Recognises weekly and fortnightly series.
 
-use chrono::{Datelike, Days, NaiveDate};
+use chrono::{Datelike, Days, NaiveDate, Weekday};
 
+use super::list_dates;
 use crate::Recurrence;
 use crate::calendar::{Basis, ResolvedDate};
 use crate::document::Document;
@@ -22,13 +23,7 @@ pub fn find_series(
     mention: &Mention,
     passage: &[usize],
 ) -> Option<(ResolvedDate, Recurrence)> {
-    let is_start = mention.has(Tag::START)
-        || mention.date.end.is_some()
-        || mention
-            .get_lead(document)
-            .iter()
-            .any(|token| token.is_any(&["from", "first"]))
-        || matches!(mention.date.basis, Basis::Weekly { .. });
+    let is_start = starts_series(document, mention);
     let nearby = passage.iter().copied().filter(|&index| {
         is_start
             && (document.share_paragraph(index, mention.sentence)
@@ -39,23 +34,7 @@ pub fn find_series(
         .into_iter()
         .chain(nearby)
         .map(|index| document.get_words(index));
-    let weekly = sentences
-        .clone()
-        .flatten()
-        .filter_map(|token| document.get_date(token))
-        .find_map(|date| match date.basis {
-            Basis::Weekly { interval_weeks }
-                if (is_start
-                    && document
-                        .get_words(mention.sentence)
-                        .iter()
-                        .any(|token| document.get_date(token) == Some(date)))
-                    || date.start.weekday() == mention.date.start.weekday() =>
-            {
-                Some((interval_weeks, date.start.weekday()))
-            }
-            _ => None,
-        });
+    let weekly = find_weekly_rule(document, mention, sentences.clone().flatten(), is_start);
     let stated_interval = sentences
         .clone()
         .take(if is_start { 3 } else { 0 })
@@ -71,23 +50,51 @@ pub fn find_series(
         _ => first,
     };
     let last_date = mention.date.end.or_else(|| {
-        find_last_session(
-            start,
-            interval_weeks,
-            sentences.find_map(read_session_count)?,
-        )
+        let session_count = sentences.find_map(read_session_count)?;
+        find_last_session(start, interval_weeks, session_count)
     });
-    Some((
-        ResolvedDate {
-            start,
-            end: None,
-            ..mention.date
-        },
-        Recurrence {
-            interval_weeks,
-            last_date,
-        },
-    ))
+    let date = ResolvedDate {
+        start,
+        end: None,
+        ..mention.date
+    };
+    let recurrence = Recurrence {
+        interval_weeks,
+        last_date,
+    };
+    Some((date, recurrence))
+}
+
+/// Whether the wording of `mention` allows it to be the first of several dates.
+fn starts_series(document: &Document, mention: &Mention) -> bool {
+    mention.has(Tag::START)
+        || mention.date.end.is_some()
+        || mention
+            .get_lead(document)
+            .iter()
+            .any(|token| token.is_any(&["from", "first"]))
+        || matches!(mention.date.basis, Basis::Weekly { .. })
+}
+
+/// Returns the interval in weeks and the weekday of the "every Tuesday" in `tokens` that applies to `mention`.
+/// Where `is_start` holds, one in its own sentence applies whatever the weekday.
+fn find_weekly_rule<'a>(
+    document: &Document,
+    mention: &Mention,
+    tokens: impl Iterator<Item = &'a Token>,
+    is_start: bool,
+) -> Option<(u8, Weekday)> {
+    tokens
+        .filter_map(|token| document.get_date(token))
+        .find_map(|date| {
+            let Basis::Weekly { interval_weeks } = date.basis else {
+                return None;
+            };
+            let weekday = date.start.weekday();
+            let applies = weekday == mention.date.start.weekday()
+                || (is_start && list_dates(document, mention.sentence).any(|own| own == date));
+            applies.then_some((interval_weeks, weekday))
+        })
 }
 
 /// Ends each series that runs "this half term" or "this term" at the break that the letter dates.
@@ -146,11 +153,9 @@ fn read_session_count(words: &[Token]) -> Option<u32> {
         let count = words[index]
             .as_count()
             .filter(|count| (2..=MAX_SESSION_COUNT).contains(count))?;
-        let unit = words.at(index
-            + 1
-            + usize::from(
-                words.at(index + 1).is_symbol('-') || words.at(index + 1).has(Tag::RECURRING),
-            ));
+        let next = words.at(index + 1);
+        let has_infix = next.is_symbol('-') || next.has(Tag::RECURRING);
+        let unit = if has_infix { words.at(index + 2) } else { next };
         unit.is_any(&["week", "session", "lesson"]).then_some(count)
     })
 }

@@ -1,6 +1,7 @@
-//! Finds what a request is for: an event of the letter, or else the thing that its paragraph is about.
+//! Finds what a request is for: an event of the letter, or else the object that its paragraph is about.
 
-mod matter;
+mod paragraph;
+mod topic;
 
 use std::ops::Range;
 
@@ -8,11 +9,11 @@ use crate::audience::Addressees;
 use crate::document::Document;
 use crate::draft::{Draft, Support, get_neighbours};
 use crate::segment::Role;
-use crate::title::{CLEAR_SCORE, Name, Request, find_noun_phrases, is_distinctive, read_candidate};
+use crate::title::{CLEAR_SCORE, Name, Request, is_distinctive, read_candidate};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
-pub use matter::{find_request_topic, is_concrete, read_subject_line};
-use matter::{read_object_of_for, read_subject_matter};
+pub use topic::{find_request_topic, is_concrete, read_subject_line};
+use topic::{read_object_of_for, read_sentence_topic};
 
 const MAX_EVENT_SENTENCE_DISTANCE: usize = 14;
 const LOOKBACK_SENTENCE_COUNT: usize = 4;
@@ -29,6 +30,18 @@ pub struct Purpose {
     pub is_certain: bool,
 }
 
+impl Purpose {
+    /// Returns a purpose that is no dated event.
+    fn from_name(name: Name, is_certain: bool) -> Self {
+        Self {
+            name,
+            addressees: None,
+            sentence: None,
+            is_certain,
+        }
+    }
+}
+
 /// Returns the purpose of `request`, which stands in `clause` of `sentence`.
 pub fn find_purpose(
     document: &Document,
@@ -43,12 +56,6 @@ pub fn find_purpose(
         sentence,
         events: get_neighbours(events, sentence),
     };
-    let from_name = |name, is_certain| Purpose {
-        name,
-        addressees: None,
-        sentence: None,
-        is_certain,
-    };
     finder
         .find_named_event(document.get_words(sentence))
         .filter(|event| !finder.is_under_other_heading(event))
@@ -56,30 +63,35 @@ pub fn find_purpose(
         .or_else(|| {
             let stated = read_object_of_for(document, &document.tokens[clause.clone()])?;
             let is_named_event = stated.tags.intersects(Tag::ANY_EVENT) && stated.word_count() > 1;
-            is_named_event.then(|| from_name(stated, true))
+            is_named_event.then(|| Purpose::from_name(stated, true))
         })
         .or_else(|| Some(finder.describe_event(finder.find_paragraph_event()?, true)))
         .or_else(|| finder.find_paragraph_purpose(clause))
         .or_else(|| finder.find_section_event())
-        .or_else(|| find_request_topic(document, sentence).map(|name| from_name(name, true)))
+        .or_else(|| {
+            find_request_topic(document, sentence).map(|name| Purpose::from_name(name, true))
+        })
         .or_else(|| {
             finder
                 .find_later_event()
-                .map(|event| from_name(event.name.clone(), false))
+                .map(|event| Purpose::from_name(event.name.clone(), false))
         })
         .or_else(|| {
             document
                 .list_preceding(sentence, LOOKBACK_SENTENCE_COUNT)
-                .find_map(|index| read_subject_matter(document, index))
-                .map(|name| from_name(name, false))
+                .find_map(|index| read_sentence_topic(document, index))
+                .map(|name| Purpose::from_name(name, false))
         })
         .or_else(|| {
             let event = finder
                 .find_only_event()
                 .filter(|_| request.is_payment && !request.is_specific)?;
-            Some(from_name(event.qualify_name(document).into_owned(), false))
+            Some(Purpose::from_name(
+                event.qualify_name(document).into_owned(),
+                false,
+            ))
         })
-        .or_else(|| read_subject_line(document).map(|name| from_name(name, false)))
+        .or_else(|| read_subject_line(document).map(|name| Purpose::from_name(name, false)))
 }
 
 struct Finder<'a> {
@@ -103,14 +115,14 @@ impl Finder<'_> {
 
     fn describe_event(&self, event: &Draft, is_certain: bool) -> Purpose {
         let is_row = |draft: &Draft| self.document.sentences[draft.sentence].role == Role::Row;
-        let is_sitting = |other: &&Draft| {
+        let is_same_event = |other: &&Draft| {
             other.name.text == event.name.text
                 && (other.sentence == event.sentence || (is_row(other) && is_row(event)))
         };
         let children = self
             .events
             .iter()
-            .filter(is_sitting)
+            .filter(is_same_event)
             .fold(event.addressees.children, |children, other| {
                 children | other.addressees.children
             });
@@ -160,7 +172,7 @@ impl Finder<'_> {
             .map(|(event, _)| event)
     }
 
-    /// Whether the request stands under a heading that names another matter than `event`.
+    /// Whether the request stands under a heading that names another topic than `event`.
     fn is_under_other_heading(&self, event: &Draft) -> bool {
         let document = self.document;
         let heading = document.sentences[self.sentence]
@@ -188,108 +200,6 @@ impl Finder<'_> {
             .filter(|event| {
                 !self.request.is_specific || is_only_event || event.sentence == self.sentence
             })
-    }
-
-    /// Returns what the request's own clause, or else its paragraph, is about.
-    fn find_paragraph_purpose(&self, clause: Range<usize>) -> Option<Purpose> {
-        let document = self.document;
-        let paragraph = document
-            .list_preceding(self.sentence, LOOKBACK_SENTENCE_COUNT)
-            .take_while(|&index| document.share_paragraph(index, self.sentence));
-        if let Some((index, event)) = paragraph
-            .clone()
-            .find_map(|index| Some((index, self.find_named_event(document.get_words(index))?)))
-        {
-            let purpose = self.describe_event(event, true);
-            let is_other_thing = |name: &Name| {
-                name.is_related(&event.name)
-                    && !event.name.includes(name)
-                    && !name.tags.intersects(
-                        Tag::FORM | Tag::BOOKING | Tag::PAYMENT | Tag::PERSON | Tag::ANY_EVENT,
-                    )
-            };
-            let words = document.get_words(index);
-            let object_phrase = find_noun_phrases(words)
-                .take_while(|_| index != event.sentence)
-                .map(|phrase| Name::from_tokens(&document.text, &words[phrase]))
-                .find(is_other_thing);
-            return Some(Purpose {
-                name: object_phrase.unwrap_or(purpose.name),
-                ..purpose
-            });
-        }
-        let run_in = document.sentences[self.sentence]
-            .heading
-            .filter(|&heading| {
-                document.share_paragraph(heading, self.sentence) && !self.continues_topic(heading)
-            });
-        if let Some(topic) = run_in.and_then(|heading| read_candidate(document, heading, 0)) {
-            return Some(Purpose {
-                name: topic.to_name(document),
-                addressees: None,
-                sentence: None,
-                is_certain: true,
-            });
-        }
-        let topic = find_request_topic(document, self.sentence);
-        let is_single_topic = self.list_events().any(|event| {
-            topic
-                .as_ref()
-                .is_some_and(|topic| topic.is_related(&event.name))
-                && !event.is_cancelled()
-        });
-        let stated = read_object_of_for(document, &document.tokens[clause]);
-        if is_single_topic && !self.request.is_specific {
-            // "T-shirts are separate. They cost £14."
-            let words = paragraph
-                .take(2)
-                .map(|index| document.get_words(index))
-                .find(|words| {
-                    words[0].has(Tag::KIT | Tag::OBJECT)
-                        && !words[0].has(Tag::FORM | Tag::BOOKING)
-                        && words.at(1).has(Tag::AUXILIARY | Tag::COST)
-                })?;
-            let event = self.find_section_event()?;
-            return Some(Purpose {
-                name: Name::from_tokens(&document.text, &words[..1]),
-                ..event
-            });
-        }
-        let is_stated_event = stated
-            .as_ref()
-            .is_some_and(|name| name.tags.intersects(Tag::ANY_EVENT));
-        let name = stated
-            .or_else(|| read_subject_matter(document, self.sentence))
-            .or_else(|| {
-                paragraph
-                    .filter(|&index| self.may_be_paid_for(index))
-                    .find_map(|index| read_subject_matter(document, index))
-            })?;
-        let topic = topic.filter(|topic| {
-            topic.includes(&name)
-                || (!is_stated_event
-                    && topic.tags.intersects(Tag::ANY_EVENT | Tag::OBJECT)
-                    && !name.tags.intersects(Tag::EVENT | Tag::PAYMENT))
-        });
-        let is_stray_event = topic.is_none()
-            && !is_stated_event
-            && name.word_count() == 1
-            && name.tags.contains(Tag::EVENT)
-            && !self.events.is_empty();
-        Some(Purpose {
-            name: topic.unwrap_or(name),
-            addressees: None,
-            sentence: None,
-            is_certain: !is_stray_event,
-        })
-    }
-
-    /// Whether a payment can be for what `sentence` speaks of. A packing list beside a trip is not for sale.
-    fn may_be_paid_for(&self, sentence: usize) -> bool {
-        !self.request.is_payment
-            || self.events.is_empty()
-            || self.document.sentences[sentence]
-                .has(Tag::AMOUNT | Tag::PAYMENT | Tag::COST | Tag::ANY_EVENT)
     }
 
     /// Returns the first event of the request's section, which is its topic.
@@ -320,25 +230,18 @@ impl Finder<'_> {
                     || is_continued_section)
         };
         let mut events = self.list_events().filter(is_in_section);
+        let first = events.clone().next()?;
+        // Of the first event's sessions, one for the household's children is preferred.
         let event = events
             .clone()
             .find(|event| {
-                !event.addressees.children.is_empty()
-                    && events
-                        .clone()
-                        .take(1)
-                        .all(|first| first.name.text == event.name.text)
+                !event.addressees.children.is_empty() && event.name.text == first.name.text
             })
             .or_else(|| events.next())?;
-        let is_only_event = events.all(|other| other.name.is_related(&event.name));
-        Some(
-            self.describe_event(
-                event,
-                is_only_event
-                    || find_request_topic(document, event.sentence)
-                        .is_some_and(|topic| topic.is_related(&event.name)),
-            ),
-        )
+        let is_certain = events.all(|other| other.name.is_related(&event.name))
+            || find_request_topic(document, event.sentence)
+                .is_some_and(|topic| topic.is_related(&event.name));
+        Some(self.describe_event(event, is_certain))
     }
 
     /// Whether `heading` only starts a part of the same letter: "Payment", "What to bring".

@@ -48,7 +48,7 @@ pub(super) fn is_obligation(token: &Token) -> bool {
     token.is_any(&["must", "need to", "needs to", "have to", "has to"])
 }
 
-/// Returns the position in the undated `sentence` at which its request starts.
+/// Returns the index in the undated `sentence` at which its request starts.
 pub(super) fn find_request_start(document: &Document, sentence: usize) -> Option<usize> {
     let (own, words) = (&document.sentences[sentence], document.get_words(sentence));
     if !own.has(REQUEST_CONTENT)
@@ -115,7 +115,7 @@ fn is_implied_request(document: &Document, sentence: usize) -> bool {
         && words
             .iter()
             .any(|token| token.term.object_label == "Complete");
-    let is_said_next = || {
+    let is_requested_next = || {
         document.list_following(sentence, 1).any(|index| {
             let next = document.get_words(index);
             (0..next.len()).any(|position| is_request_cue(next, position))
@@ -123,10 +123,10 @@ fn is_implied_request(document: &Document, sentence: usize) -> bool {
     };
     (is_debt || (is_message(document) && (is_shortage || is_open_survey)))
         && !own.has(Tag::CONDITION | Tag::CANCEL)
-        && !is_said_next()
+        && !is_requested_next()
 }
 
-/// Whether the word at `index` asks for the action, or the thing, that follows it.
+/// Whether the word at `index` asks for the action, or the object, that follows it.
 #[inline]
 fn is_request_cue(words: &[Token], index: usize) -> bool {
     let (cue, next) = (&words[index], words.at(index + 1));
@@ -146,7 +146,7 @@ fn is_request_cue(words: &[Token], index: usize) -> bool {
     let Some(verb) = (index + 1..words.len()).find(|&position| !is_filler(&words[position])) else {
         return false;
     };
-    let asks_for_thing = has_own_verb
+    let asks_for_object = has_own_verb
         && !words[verb - 1].is("to")
         && (!words[verb].has(Tag::PREPOSITION) || words[verb].is("for"));
     let asks_for_action = words[verb].has(Tag::ACTION | Tag::RETURN)
@@ -157,7 +157,7 @@ fn is_request_cue(words: &[Token], index: usize) -> bool {
         || words.at(verb + 1).term.label == "Send in"
         || has_later_action(words, verb);
     let is_thanks = words.before(index, 1).is_any(&["have", "has"]);
-    !is_school_duty && !is_thanks && (asks_for_thing || asks_for_action)
+    !is_school_duty && !is_thanks && (asks_for_object || asks_for_action)
 }
 
 /// Whether an action is joined to the verb at `verb`: "log in to Arbor and check your details".
@@ -217,9 +217,9 @@ fn is_hypothetical(document: &Document, sentence: usize) -> bool {
         .take(MAX_NEGATION_DISTANCE)
         .any(|token| token.has(Tag::NEGATION));
     let is_politeness = words.at(condition + 2).has(Tag::MODAL);
-    let is_afterthought = is_message(document)
+    let is_trailing_condition = is_message(document)
         && words[..condition]
             .collect_tags()
             .contains(Tag::REQUEST | Tag::ACTION);
-    !(is_reminder || is_politeness || is_afterthought || own.has(Tag::ONE_OFF))
+    !(is_reminder || is_politeness || is_trailing_condition || own.has(Tag::ONE_OFF))
 }

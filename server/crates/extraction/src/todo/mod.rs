@@ -31,7 +31,7 @@ pub fn draft_todos(
         };
         let words = sentence.tokens.start + start..sentence.tokens.end;
         let request = read_request(document, index, words);
-        if !is_errand(document, &request, index, events)
+        if !is_todo(document, &request, index, events)
             || is_covered(document, &request, index, deadlines)
             || todos
                 .last()
@@ -73,13 +73,13 @@ fn may_be_optional(document: &Document, request: &Request, index: usize) -> bool
         || is_enrolment(request.verb)
 }
 
-/// Whether `request` is a task of its own, and not what to bring to an event.
-fn is_errand(document: &Document, request: &Request, sentence: usize, events: &[Draft]) -> bool {
+/// Whether `request` is a to-do of its own, and not what to bring to an event.
+fn is_todo(document: &Document, request: &Request, sentence: usize, events: &[Draft]) -> bool {
     let (own, words) = (&document.sentences[sentence], document.get_words(sentence));
     let is_singled_out = own.has(Tag::ONE_OFF | Tag::ASIDE);
     let is_event_detail = !is_singled_out && is_near_event(document, sentence, events);
     let is_form = request.has_object(Tag::FORM);
-    let is_known_thing = request.has_object(Tag::OBJECT | Tag::KIT);
+    let is_known_object = request.has_object(Tag::OBJECT | Tag::KIT);
     match request.verb {
         "Opt out of" | "Withdraw from" | "Offer to help with" => false,
         "Top up" | "Activate" => true,
@@ -97,12 +97,12 @@ fn is_errand(document: &Document, request: &Request, sentence: usize, events: &[
         _ if is_form => true,
         _ if is_duty_of_others(words) => false,
         _ if !own.has(Tag::ACTION) => {
-            is_known_thing && !is_event_detail && (is_message(document) || is_singled_out)
+            is_known_object && !is_event_detail && (is_message(document) || is_singled_out)
         }
         "Send in" | "Bring in" | "Provide" | "Check" | "Choose" if is_event_detail => {
             names_record(words)
         }
-        "Choose" => is_known_thing,
+        "Choose" => is_known_object,
         "Check" => names_record(words) || (is_message(document) && request.object.is_some()),
         "Apply for" => words
             .windows(2)
@@ -110,12 +110,12 @@ fn is_errand(document: &Document, request: &Request, sentence: usize, events: &[
         _ if is_message(document) => {
             request.object.is_some() || (own.has(Tag::REQUEST) && events.is_empty())
         }
-        "Send in" | "Bring in" | "Provide" => is_known_thing || is_singled_out,
+        "Send in" | "Bring in" | "Provide" => is_known_object || is_singled_out,
         _ => request.object.is_some(),
     }
 }
 
-/// Whether `words` only say what pupils or things must do: "latecomers must be signed in".
+/// Whether `words` only say what pupils or objects must do: "latecomers must be signed in".
 fn is_duty_of_others(words: &[Token]) -> bool {
     let Some(cue) = words.iter().position(|token| token.has(Tag::REQUEST)) else {
         return false;
@@ -125,14 +125,14 @@ fn is_duty_of_others(words: &[Token]) -> bool {
         && !words[..cue].iter().any(is_reader)
 }
 
-/// Whether `words` name something that the school keeps on file, such as contact details.
+/// Whether `words` name a record that the school keeps, such as contact details.
 fn names_record(words: &[Token]) -> bool {
     words
         .iter()
         .any(|token| token.term.object_label == "Update")
 }
 
-/// Whether `sentence` goes on about one of `events`, as the rest of a letter with one event does.
+/// Whether `sentence` continues to describe one of `events`, as the rest of a letter with one event does.
 fn is_near_event(document: &Document, sentence: usize, events: &[Draft]) -> bool {
     get_neighbours(events, sentence).iter().any(|event| {
         let other = &document.sentences[event.sentence];
@@ -145,7 +145,7 @@ fn is_near_event(document: &Document, sentence: usize, events: &[Draft]) -> bool
     })
 }
 
-/// Whether a deadline of the letter already asks for the same thing.
+/// Whether a deadline of the letter already asks for what `request` does.
 fn is_covered(
     document: &Document,
     request: &Request,

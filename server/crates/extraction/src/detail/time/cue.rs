@@ -23,6 +23,7 @@ pub enum Cue {
     Start,
 }
 
+/// Returns what the time at `index` is the time of.
 pub fn read_cue(words: &[Token], index: usize) -> Cue {
     let next = words.at(index + 1);
     let lead = words[..index]
@@ -47,43 +48,16 @@ pub fn read_cue(words: &[Token], index: usize) -> Cue {
     match cue {
         _ if next.is("start") => Cue::Start,
         _ if is_conclusion(words, index) => Cue::End,
-        // "Results can be collected from 9am" opens a period.
-        Some(token)
-            if token.has(Tag::RETURN | Tag::END)
-                && !token.has(Tag::CLOSE)
-                && words.before(index, 1).is_any(&["from", "between"])
-                && !words[..index].iter().any(is_pupil) =>
-        {
-            Cue::None
-        }
-        Some(token) if token.has(Tag::RETURN) && words.before(index, 1).is("from") => Cue::None,
+        Some(token) if opens_period(words, index, token) => Cue::None,
         _ if next.is_any(&["finish", "pick up"]) => Cue::End,
-        _ if next.is("for")
-            && words[index + 1..]
-                .iter()
-                .take(3)
-                .any(|token| token.has(Tag::TIME)) =>
-        {
-            Cue::Arrival
-        }
+        _ if precedes_start_time(words, index) => Cue::Arrival,
         Some(token)
             if token.has(Tag::END | Tag::CLOSE | Tag::RETURN | Tag::RANGE)
                 && !token.has(Tag::WEAK_EVENT) =>
         {
             Cue::End
         }
-        _ if words.before(index, 1).is("for")
-            && (words.before(index, 2).is_any(&[
-                "in",
-                "here",
-                "there",
-                "in school",
-                "at school",
-                "to school",
-            ]) || words.before(index, 2).has(Tag::ROOM)) =>
-        {
-            Cue::Arrival
-        }
+        _ if follows_location(words, index) => Cue::Arrival,
         Some(token) if token.has(Tag::BY) && is_after_return => Cue::End,
         Some(_) if is_after_doors => Cue::Admission,
         Some(_) if is_after_arrival => Cue::Arrival,
@@ -92,6 +66,33 @@ pub fn read_cue(words: &[Token], index: usize) -> Cue {
         None if words.before(index, 2).has(Tag::SCHEDULE) => Cue::Start,
         _ => Cue::None,
     }
+}
+
+/// Whether the time at `index`, after the word `cue`, opens a period: "results can be collected from 9am".
+fn opens_period(words: &[Token], index: usize, cue: &Token) -> bool {
+    let previous = words.before(index, 1);
+    let is_collection = cue.has(Tag::RETURN | Tag::END)
+        && !cue.has(Tag::CLOSE)
+        && previous.is_any(&["from", "between"])
+        && !words[..index].iter().any(is_pupil);
+    is_collection || (cue.has(Tag::RETURN) && previous.is("from"))
+}
+
+/// Whether the time at `index` is the first of "6.45 for 7pm".
+fn precedes_start_time(words: &[Token], index: usize) -> bool {
+    words.at(index + 1).is("for")
+        && words[index + 1..]
+            .iter()
+            .take(3)
+            .any(|token| token.has(Tag::TIME))
+}
+
+/// Whether the time at `index` follows where to be: "in school for 8am".
+fn follows_location(words: &[Token], index: usize) -> bool {
+    let location = words.before(index, 2);
+    words.before(index, 1).is("for")
+        && (location.has(Tag::ROOM)
+            || location.is_any(&["in", "here", "there", "in school", "at school", "to school"]))
 }
 
 fn is_pupil(token: &Token) -> bool {
@@ -119,11 +120,10 @@ fn is_former(words: &[Token], index: usize) -> bool {
     });
     let is_replaced = words[index + 1..].collect_tags().contains(Tag::TIME);
     lead.next().is_some_and(|token| {
-        token.is_any(&["not", "instead of", "rather than"])
-            || is_replaced
-                && (token.has(Tag::FORMER)
-                    || token.is("was")
-                    || token.is("from") && words.before(index, 2).has(Tag::MOVE))
+        let marks_former = token.has(Tag::FORMER)
+            || token.is("was")
+            || (token.is("from") && words.before(index, 2).has(Tag::MOVE));
+        token.is_any(&["not", "instead of", "rather than"]) || (is_replaced && marks_former)
     })
 }
 
@@ -146,7 +146,7 @@ fn is_routine(words: &[Token], index: usize) -> bool {
     let tags = part.fold(Tag::empty(), |tags, token| tags | token.term.tags);
     // "Curtain up is at 6.30 each night" is no routine.
     tags.intersects(Tag::COURTESY | Tag::AS_USUAL)
-        || tags.contains(Tag::STANDING) && read_cue(words, index) != Cue::Start
+        || (tags.contains(Tag::STANDING) && read_cue(words, index) != Cue::Start)
 }
 
 fn list_current_times(words: &[Token]) -> impl Iterator<Item = (usize, Time)> {

@@ -8,9 +8,7 @@ use chrono::{TimeDelta, Timelike};
 use smallvec::SmallVec;
 
 use self::cue::{Cue, list_special_times, list_times};
-use self::source::{
-    find_shared_words, is_about_other_matter, list_close_sentences, list_distant_sentences,
-};
+use self::source::{find_shared_words, is_off_topic, list_close_sentences, list_distant_sentences};
 use crate::document::Document;
 use crate::entity::Time;
 use crate::mention::Mention;
@@ -40,7 +38,7 @@ pub fn find_deadline_time(document: &Document, mention: &Mention) -> Option<Time
     let is_closing_time = |index: usize| {
         let previous = document.tokens.before(index, 1);
         previous.has(Tag::BY)
-            || previous.is("at") && document.tokens.before(index, 2).has(Tag::CLOSE | Tag::DUE)
+            || (previous.is("at") && document.tokens.before(index, 2).has(Tag::CLOSE | Tag::DUE))
     };
     let index = mention
         .clause
@@ -159,7 +157,7 @@ fn find_calendar_time(
         sentences
             .iter()
             .filter(|&&index| index > mention.sentence && document.sentences[index].has(Tag::TIME))
-            .filter(|&&index| !is_about_other_matter(document, mention, index))
+            .filter(|&&index| !is_off_topic(document, mention, index))
             .find_map(|&index| {
                 list_special_times(document.get_words(index))
                     .filter(is_changed)
@@ -195,10 +193,9 @@ fn move_to_evening(time: Time, tags: Tag) -> Time {
                 | Tag::SIDE_ACTIVITY
                 | Tag::DAY_PART,
         );
-    if !(time.is_half_day_assumed
-        && time.start.hour() < 10
-        && (tags.contains(Tag::EVENING) || is_before_school))
-    {
+    let is_ambiguous = time.is_half_day_assumed && time.start.hour() < 10;
+    let is_evening_event = tags.contains(Tag::EVENING) || is_before_school;
+    if !(is_ambiguous && is_evening_event) {
         return time;
     }
     let end = time.end.map(|end| {

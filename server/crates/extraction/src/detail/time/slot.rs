@@ -1,4 +1,4 @@
-//! Finds the sittings of an event that has several times on its day.
+//! Finds the sessions of an event that has several times on its day.
 
 use super::cue::{Cue, list_times, read_cue};
 use super::source::{Sentences, list_distant_sentences};
@@ -12,13 +12,13 @@ use crate::vocabulary::Tag;
 
 const MAX_TIMETABLE_SLOT_COUNT: usize = 16;
 
-/// One sitting of an event, for a group or for the event's whole audience.
+/// One session of an event, for a group or for the event's whole audience.
 pub struct Slot {
     pub time: Time,
     pub scope: Option<Scope>,
 }
 
-/// Returns the sittings of an event that has several on its day: "KS1 at 4pm, KS2 at 6pm", "10am and 2pm".
+/// Returns the sessions of an event that has several on its day: "KS1 at 4pm, KS2 at 6pm", "10am and 2pm".
 pub fn find_slots(
     document: &Document,
     mention: &Mention,
@@ -52,21 +52,31 @@ pub fn find_slots(
         slot.time = move_to_evening(slot.time, tags);
     }
     if slots.len() > 1 {
-        let named = slots
-            .iter()
-            .filter_map(|slot| slot.scope.as_ref())
-            .fold(ChildSet::default(), |named, scope| {
-                named | scope.get_members()
-            });
-        for scope in slots
-            .iter_mut()
-            .filter_map(|slot| slot.scope.as_mut())
-            .filter(|scope| scope.is_remainder)
-        {
-            *scope = Scope::from_excluded(named);
-        }
+        resolve_remainders(&mut slots);
         return slots;
     }
+    find_repeated_times(clause)
+}
+
+/// Gives each slot for "everyone else" the children that no slot names.
+fn resolve_remainders(slots: &mut [Slot]) {
+    let named = slots
+        .iter()
+        .filter_map(|slot| slot.scope.as_ref())
+        .fold(ChildSet::default(), |named, scope| {
+            named | scope.get_members()
+        });
+    for scope in slots
+        .iter_mut()
+        .filter_map(|slot| slot.scope.as_mut())
+        .filter(|scope| scope.is_remainder)
+    {
+        *scope = Scope::from_excluded(named);
+    }
+}
+
+/// Returns the two slots of "at 10am and again at 2pm", or none.
+fn find_repeated_times(clause: &[Token]) -> Vec<Slot> {
     let times = (0..clause.len()).filter_map(|index| Some((index, clause[index].as_time()?)));
     let is_repeat = |between: &[Token]| {
         between.iter().any(|token| token.is_and() || token.is("or"))
@@ -114,7 +124,8 @@ fn pair_lines(document: &Document, first: usize) -> Vec<Slot> {
         .collect()
 }
 
-/// `counts_finishes` is for days on which the time that matters is when school ends.
+/// Pairs each time in `words` with the group beside it.
+/// `counts_finishes` is for days on which the relevant time is when school ends.
 fn pair_groups_with_times(words: &[Token], counts_finishes: bool) -> Vec<Slot> {
     if !words
         .collect_tags()
@@ -130,36 +141,19 @@ fn pair_groups_with_times(words: &[Token], counts_finishes: bool) -> Vec<Slot> {
     let Some(&first) = times.first() else {
         return Vec::new();
     };
-    // "School closes at 1.30pm (Nursery at 11.30am)."
     if let [usual, exception] = times[..]
-        && let Some(bracket) = (usual..exception)
-            .find(|&index| words[index].is_symbol('(') && words[index + 1].has(Tag::GROUP))
-        && !words[bracket..exception]
-            .iter()
-            .any(|token| token.is_symbol(')'))
-        && Scope::read(&words[..bracket]).is_none()
-        && let Some(group) = Scope::read(&words[bracket..exception])
+        && let Some(slots) = read_bracketed_exception(words, usual, exception)
     {
-        let slots = [
-            (usual, Scope::from_excluded(group.get_members())),
-            (exception, group),
-        ];
-        return slots
-            .into_iter()
-            .filter_map(|(index, scope)| {
-                Some(Slot {
-                    time: words[index].as_time()?,
-                    scope: Some(scope),
-                })
-            })
-            .collect();
+        return slots.into();
     }
-    let is_time_first = Scope::read(&words[..first]).is_none()
-        || Scope::read(&words[times[times.len() - 1]..]).is_some()
+    let has_group_after_time = || {
+        Scope::read(&words[times[times.len() - 1]..]).is_some()
             && words[first..]
                 .iter()
                 .take(4)
-                .any(|token| token.is("for") || token.is_symbol('('));
+                .any(|token| token.is("for") || token.is_symbol('('))
+    };
+    let is_time_first = Scope::read(&words[..first]).is_none() || has_group_after_time();
     let read_slot = |(position, &index): (usize, &usize)| {
         let range = if is_time_first {
             index..times.get(position + 1).copied().unwrap_or(words.len())
@@ -179,4 +173,27 @@ fn pair_groups_with_times(words: &[Token], counts_finishes: bool) -> Vec<Slot> {
         })
     };
     times.iter().enumerate().filter_map(read_slot).collect()
+}
+
+/// Reads "School closes at 1.30pm (Nursery at 11.30am)", whose times are at `usual` and `exception`.
+fn read_bracketed_exception(words: &[Token], usual: usize, exception: usize) -> Option<[Slot; 2]> {
+    let bracket = (usual..exception)
+        .find(|&index| words[index].is_symbol('(') && words[index + 1].has(Tag::GROUP))?;
+    let bracketed = &words[bracket..exception];
+    if bracketed.iter().any(|token| token.is_symbol(')'))
+        || Scope::read(&words[..bracket]).is_some()
+    {
+        return None;
+    }
+    let group = Scope::read(bracketed)?;
+    Some([
+        Slot {
+            time: words[usual].as_time()?,
+            scope: Some(Scope::from_excluded(group.get_members())),
+        },
+        Slot {
+            time: words[exception].as_time()?,
+            scope: Some(group),
+        },
+    ])
 }

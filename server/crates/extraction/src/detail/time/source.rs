@@ -4,6 +4,7 @@ use chrono::{Datelike, NaiveDate};
 use smallvec::SmallVec;
 
 use crate::calendar::{Basis, ResolvedDate};
+use crate::detail::list_dates;
 use crate::document::Document;
 use crate::mention::Mention;
 use crate::segment::Role;
@@ -21,18 +22,18 @@ pub type Sentences = SmallVec<[usize; 4]>;
 
 /// What the dates of a sentence say that it is about.
 #[derive(Clone, Copy, PartialEq, Eq)]
-enum Matter {
+enum Topic {
     /// It has no date, or only the event's first day.
     Event,
-    /// A deadline, a reserve date or the past, after which the text can go on about the event.
+    /// A deadline, a reserve date or the past, after which the text can return to the event.
     Aside,
     OtherEvent,
 }
 
-fn read_matter(document: &Document, mention: &Mention, index: usize) -> Matter {
+fn read_topic(document: &Document, mention: &Mention, index: usize) -> Topic {
     let sentence = &document.sentences[index];
     if !sentence.has(Tag::DATE) {
-        return Matter::Event;
+        return Topic::Event;
     }
     let first_day = document
         .get_date(&document.tokens[mention.list_start])
@@ -42,23 +43,20 @@ fn read_matter(document: &Document, mention: &Mention, index: usize) -> Matter {
     let is_during = |date: &ResolvedDate| {
         is_start(date) || is_on(date, last_day) || (first_day..last_day).contains(&date.start)
     };
-    let mut dates = document
-        .get_words(index)
-        .iter()
-        .filter_map(|token| document.get_date(token));
+    let mut dates = list_dates(document, index);
     let Some(other_date) = dates.clone().find(|date| !is_during(date)) else {
         return match dates.next() {
-            Some(date) if !is_start(&date) => Matter::Aside,
-            Some(_) if names_other_event(document, mention, index) => Matter::OtherEvent,
-            _ => Matter::Event,
+            Some(date) if !is_start(&date) => Topic::Aside,
+            Some(_) if names_other_event(document, mention, index) => Topic::OtherEvent,
+            _ => Topic::Event,
         };
     };
     let is_aside = sentence.has(Tag::BY | Tag::DUE | Tag::RESERVE | Tag::CONDITION)
         || other_date.start <= document.today;
     if is_aside {
-        Matter::Aside
+        Topic::Aside
     } else {
-        Matter::OtherEvent
+        Topic::OtherEvent
     }
 }
 
@@ -82,7 +80,7 @@ fn names_other_event(document: &Document, mention: &Mention, sentence: usize) ->
     let other = &document.sentences[sentence];
     let changes_hours =
         other.has(Tag::SCHOOL_CALENDAR) && !mention.has(Tag::SCHOOL_CALENDAR | Tag::END);
-    (other.has(Tag::EVENT) || changes_hours && other.has(Tag::DATE))
+    (other.has(Tag::EVENT) || (changes_hours && other.has(Tag::DATE)))
         && !document.get_words(sentence).iter().any(is_shared)
 }
 
@@ -96,11 +94,11 @@ pub fn find_shared_words<'a>(document: &'a Document, mention: &Mention) -> &'a [
     let lead = &document.tokens[sentence.tokens.start..mention.clause.start];
     let rest = &document.tokens[mention.clause.end..sentence.tokens.end];
     let is_date = |token: &Token| token.has(Tag::DATE);
-    let other_matter = Tag::EVENT | Tag::BY | Tag::DUE | Tag::RETURN;
+    let other_topic = Tag::EVENT | Tag::BY | Tag::DUE | Tag::RETURN;
     if let Some(last_date) = rest.iter().rposition(is_date) {
         let tail = &rest[last_date + 1..];
         let covers_all = tail.iter().any(|token| token.has(Tag::LIST_REFERENCE));
-        let is_parallel = !rest.collect_tags().intersects(other_matter)
+        let is_parallel = !rest.collect_tags().intersects(other_topic)
             && !rest[..last_date].collect_tags().contains(Tag::TIME)
             && tail.iter().any(|token| token.is_symbol(','));
         if covers_all || is_parallel {
@@ -125,7 +123,7 @@ pub fn list_close_sentences(
             && document.sentences[index].role == Role::Row
             && document.list_preceding(index, 2).any(|earlier| {
                 document.has_future_date(earlier)
-                    && read_matter(document, mention, earlier) == Matter::OtherEvent
+                    && read_topic(document, mention, earlier) == Topic::OtherEvent
             })
     };
     let is_remark_on_row = |index: usize| {
@@ -140,7 +138,7 @@ pub fn list_close_sentences(
                 || sentence.role == Role::Row
                 || is_remark_on_row(index)
                 || document.share_paragraph(index, mention.sentence))
-            && !is_about_other_matter(document, mention, index)
+            && !is_off_topic(document, mention, index)
             && !belongs_to_earlier_date(index)
     };
     passage.iter().copied().filter(is_close).collect()
@@ -160,7 +158,7 @@ pub fn list_distant_sentences(document: &Document, mention: &Mention) -> Sentenc
     {
         return Sentences::new();
     }
-    let is_other_event = |other: usize| read_matter(document, mention, other) == Matter::OtherEvent;
+    let is_other_event = |other: usize| read_topic(document, mention, other) == Topic::OtherEvent;
     let is_row = |other: usize| sentences[other].role == Role::Row;
     let mut neighbours = index.saturating_sub(2)..sentences.len().min(index + 3);
     if is_row(index)
@@ -192,8 +190,8 @@ pub fn list_distant_sentences(document: &Document, mention: &Mention) -> Sentenc
         })
         .filter(|&other| {
             sentences[other].role != Role::Boilerplate
-                && read_matter(document, mention, other) == Matter::Event
-                && !is_about_other_matter(document, mention, other)
+                && read_topic(document, mention, other) == Topic::Event
+                && !is_off_topic(document, mention, other)
         })
         .collect()
 }
@@ -210,14 +208,14 @@ fn list_shared_notes(document: &Document, mention: &Mention) -> Sentences {
         let mut opening = words.iter().take(MAX_LIST_REFERENCE_TOKEN_COUNT);
         let refers_to_rows = opening.any(|token| {
             let is_plural_noun = token.is_plural && !token.has(Tag::VERB);
-            token.has(Tag::LIST_REFERENCE) || is_plural_noun && token.has(Tag::WEAK_EVENT)
+            token.has(Tag::LIST_REFERENCE) || (is_plural_noun && token.has(Tag::WEAK_EVENT))
         });
         // The rows of a rota name only classes, so their event is the one above them.
         let introduces_rota = index < row
             && document.sentences[index].has(Tag::ANY_EVENT)
             && !mention.has(Tag::ANY_EVENT | Tag::SCHOOL_CALENDAR)
             && mention.has(Tag::GROUP);
-        let mut dates = words.iter().filter_map(|token| document.get_date(token));
+        let mut dates = list_dates(document, index);
         (refers_to_rows || introduces_rota) && dates.all(|date| is_on(&date, mention.date.start))
     };
     let before = (row.saturating_sub(MAX_SENTENCE_DISTANCE)..row)
@@ -243,7 +241,7 @@ fn has_columns(words: &[Token]) -> bool {
 }
 
 /// Whether `sentence` is about a side activity ("Lunch is at 12.30"), or about today and not the event's day.
-pub fn is_about_other_matter(document: &Document, mention: &Mention, sentence: usize) -> bool {
+pub fn is_off_topic(document: &Document, mention: &Mention, sentence: usize) -> bool {
     let (clause, words) = (
         &document.tokens[mention.clause.clone()],
         document.get_words(sentence),
@@ -260,10 +258,9 @@ pub fn is_about_other_matter(document: &Document, mention: &Mention, sentence: u
                 && !pair[0].has(Tag::SIDE_ACTIVITY)
                 && pair[1].has(Tag::START)
         });
-    is_side_activity && !states_start
-        || words[0].has(Tag::CONDITION)
-        || words
-            .iter()
-            .filter_map(|token| document.get_date(token))
+    let is_about_today = || {
+        list_dates(document, sentence)
             .any(|date| date.start == document.today && date.start != mention.date.start)
+    };
+    (is_side_activity && !states_start) || words[0].has(Tag::CONDITION) || is_about_today()
 }

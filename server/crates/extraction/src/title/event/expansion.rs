@@ -5,36 +5,23 @@ use crate::draft::{Support, get_neighbours};
 use crate::segment::Role;
 use crate::title::Name;
 use crate::title::context::{Candidate, find_topic, list_candidates};
-use crate::title::phrase::{CLEAR_SCORE, find_named_location};
+use crate::title::phrase::{CLEAR_SCORE, find_main_verb, find_named_location};
 use crate::vocabulary::Tag;
 
 impl Namer<'_> {
     /// Replaces "the trip" with the fuller name that the context has for it.
     pub(super) fn expand(&self, own: EventName) -> EventName {
-        let document = self.document;
+        let is_named_row =
+            self.is_row && own.support == Support::Own && !self.mention.has(Tag::DATE_FIELD);
         if own.name.word_count() > 1
             || own.name.tags.intersects(Tag::SCHOOL_CALENDAR)
-            || (self.is_row && own.support == Support::Own && !self.mention.has(Tag::DATE_FIELD))
+            || is_named_row
         {
             return own;
         }
-        let is_undated = |candidate: &Candidate| {
-            document.sentences[candidate.source].role == Role::Subject
-                || !document.sentences[candidate.source].has(Tag::DATE)
-        };
-        let candidates = list_candidates(document, self.mention)
-            .filter(|candidate| candidate.phrase.score >= CLEAR_SCORE && is_undated(candidate));
-        let mut names = candidates.map(|candidate| (candidate.to_name(document), candidate.source));
-        if let Some((name, source)) = names.find(|(name, _)| {
-            name.word_count() > 1
-                && name.includes(&own.name)
-                && !name.tags.contains(Tag::CONJUNCTION)
-        }) {
-            let source = if document.sentences[source].has(Tag::GROUP) {
-                source
-            } else {
-                own.source
-            };
+        if let Some((name, source)) = self.find_fuller_name(&own.name) {
+            let names_group = self.document.sentences[source].has(Tag::GROUP);
+            let source = if names_group { source } else { own.source };
             return EventName {
                 name,
                 source,
@@ -47,37 +34,56 @@ impl Namer<'_> {
         {
             let mut name = own.name;
             name.push_text("to");
-            name.push_tokens(&document.text, location);
+            name.push_tokens(&self.document.text, location);
             return EventName { name, ..own };
         }
-        if own.name.tags.intersects(Tag::ANY_EVENT)
-            && let Some(mut name) = self.find_host()
-        {
-            name.push_name(&own.name);
-            return EventName { name, ..own };
-        }
-        // "The visit" under the heading "An Inspector Calls".
-        let is_vague = own.name.tags.intersects(Tag::TRIP | Tag::SITTING)
-            && get_neighbours(self.earlier, self.mention.sentence)
-                .iter()
-                .all(|event| event.name.text != own.name.text);
-        if !is_vague {
-            return own;
-        }
-        match find_topic(document, self.mention.sentence).filter(|topic| {
-            !topic.includes(&own.name)
-                && topic.has_room_for(&own.name)
-                && !topic
-                    .tags
-                    .intersects(Tag::CONJUNCTION | Tag::SCHOOL_CALENDAR)
-                && (self.earlier.is_empty() || !topic.tags.intersects(Tag::ANY_EVENT))
-        }) {
+        let host = own
+            .name
+            .tags
+            .intersects(Tag::ANY_EVENT)
+            .then(|| self.find_host())
+            .flatten();
+        match host.or_else(|| self.find_qualifying_topic(&own.name)) {
             Some(mut name) => {
                 name.push_name(&own.name);
                 EventName { name, ..own }
             }
             None => own,
         }
+    }
+
+    /// Returns a longer name of the context that includes `own`, and the sentence that has it.
+    fn find_fuller_name(&self, own: &Name) -> Option<(Name, usize)> {
+        let document = self.document;
+        let is_undated = |candidate: &Candidate| {
+            let sentence = &document.sentences[candidate.source];
+            sentence.role == Role::Subject || !sentence.has(Tag::DATE)
+        };
+        list_candidates(document, self.mention)
+            .filter(|candidate| candidate.phrase.score >= CLEAR_SCORE && is_undated(candidate))
+            .map(|candidate| (candidate.to_name(document), candidate.source))
+            .find(|(name, _)| {
+                name.word_count() > 1 && name.includes(own) && !name.tags.contains(Tag::CONJUNCTION)
+            })
+    }
+
+    /// Returns the topic that a vague `own` needs: the heading "An Inspector Calls" above "the visit".
+    fn find_qualifying_topic(&self, own: &Name) -> Option<Name> {
+        let is_vague = own.tags.intersects(Tag::TRIP | Tag::SITTING)
+            && get_neighbours(self.earlier, self.mention.sentence)
+                .iter()
+                .all(|event| event.name.text != own.text);
+        if !is_vague {
+            return None;
+        }
+        find_topic(self.document, self.mention.sentence).filter(|topic| {
+            !topic.includes(own)
+                && topic.has_room_for(own)
+                && !topic
+                    .tags
+                    .intersects(Tag::CONJUNCTION | Tag::SCHOOL_CALENDAR)
+                && (self.earlier.is_empty() || !topic.tags.intersects(Tag::ANY_EVENT))
+        })
     }
 
     /// Turns a name that is only a venue into a trip there: "Farm trip".
@@ -98,9 +104,7 @@ impl Namer<'_> {
     pub(super) fn name_host_meeting(&self) -> Option<Name> {
         let words = self.words;
         let host = words.iter().position(|token| token.has(Tag::HOST))?;
-        let verb = words[host + 1..]
-            .iter()
-            .find(|token| !token.has(Tag::ADVERB | Tag::MODAL | Tag::AUXILIARY))?;
+        let verb = find_main_verb(words, host + 1)?;
         verb.is("meet").then(|| {
             let mut name = Name::from_tokens(&self.document.text, &words[host..=host]);
             name.push_name(&Name::from_label("meeting", Tag::WEAK_EVENT | Tag::SITTING));

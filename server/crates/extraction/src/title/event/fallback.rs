@@ -1,117 +1,31 @@
-//! Names an event whose own clause does not: from the event before it, or from its context.
+//! Names an event whose own clause does not, from the best name that its context offers.
 
 use std::cmp::Reverse;
 
 use super::{EventName, Namer};
 use crate::calendar::Basis;
-use crate::draft::Support;
+use crate::draft::{Draft, Support};
 use crate::segment::Role;
 use crate::title::Name;
-use crate::title::context::{Candidate, find_topic, list_candidates, read_candidate};
+use crate::title::context::{Candidate, list_candidates, read_candidate};
 use crate::title::phrase::{CLEAR_SCORE, Phrase, find_noun_phrases, is_distinctive};
-use crate::title::school_calendar::name_school_calendar_event;
 use crate::token::{Case, TokenSlice};
 use crate::vocabulary::Tag;
 
+/// How many earlier events are compared with a candidate name.
+const RECENT_EVENT_COUNT: usize = 4;
 const MAX_TITLE_LINE_TOKEN_COUNT: usize = 4;
 /// From this score a phrase says what happens, though it is no known kind of event.
 const DESCRIPTIVE_SCORE: i32 = 3;
 
 /// Below this score a name from the context is a guess.
-const CONTEXT_SCORE: i32 = 4;
+pub(super) const CONTEXT_SCORE: i32 = 4;
 
 /// A row this many sentences from an introduction can still be in its list.
-const LIST_LENGTH: usize = 4;
+const MAX_LIST_ROW_DISTANCE: usize = 4;
 
 impl Namer<'_> {
-    /// Names a clause that continues the previous event, or whose point comes in the next sentence.
-    pub(super) fn name_from_neighbours(&self, own: Option<&Phrase>) -> Option<EventName> {
-        let (document, index) = (self.document, self.mention.sentence);
-        let own_score = own.map_or(0, |phrase| phrase.score);
-        let previous = self.earlier.last();
-        let follows_break = previous.is_some_and(|previous| {
-            previous.name.tags.intersects(Tag::SCHOOL_CALENDAR) && index - previous.sentence <= 2
-        });
-        if follows_break
-            && self.words.iter().any(|token| {
-                token.is_any(&[
-                    "see you",
-                    "see",
-                    "seeing",
-                    "welcome",
-                    "welcoming",
-                    "join us",
-                    "start",
-                ])
-            })
-        {
-            return Some(self.accept(
-                Name::from_label("Back to school", Tag::TERM_BOUNDARY),
-                Support::Context,
-            ));
-        }
-        let is_welcome = self.words.windows(3).any(|run| {
-            run[0].is_any(&["welcome", "welcoming"])
-                && run[1..]
-                    .iter()
-                    .any(|token| token.has(Tag::PERSON | Tag::GROUP))
-        }) && !self.mention.has(Tag::RETURN | Tag::ANY_EVENT)
-            && self
-                .words
-                .iter()
-                .any(|token| token.is_any(&["look forward", "looking forward"]));
-        if is_welcome
-            && find_topic(document, index)
-                .is_none_or(|topic| !topic.tags.intersects(Tag::ANY_EVENT))
-        {
-            return Some(self.accept(
-                Name::from_label("First day at school", Tag::EVENT),
-                Support::Likely,
-            ));
-        }
-        if let Some(previous) = previous.filter(|previous| {
-            (previous.sentence == index && own_score < 2)
-                || (index - previous.sentence <= 4
-                    && own_score < CONTEXT_SCORE
-                    && document.sentences[previous.sentence].heading
-                        == document.sentences[index].heading
-                    && self.mention.has(Tag::RESERVE | Tag::MOVE))
-        }) {
-            let is_bare = !self
-                .words
-                .iter()
-                .any(|token| token.has(Tag::VERB | Tag::AUXILIARY))
-                || self
-                    .mention
-                    .has(Tag::MOVE | Tag::SCHEDULE | Tag::FORMER | Tag::CANCEL);
-            let support = if is_bare && !self.has_other_content(&previous.name) {
-                Support::Context
-            } else {
-                Support::Likely
-            };
-            return Some(self.accept(previous.name.clone(), previous.support.min(support)));
-        }
-        let is_consequence = |next: &usize| {
-            document.sentences[*next].role == Role::Prose
-                && !document.has_future_date(*next)
-                && own_score < CONTEXT_SCORE
-        };
-        let mut names = document
-            .list_following(index, 2)
-            .take_while(is_consequence)
-            .filter_map(|next| {
-                name_school_calendar_event(
-                    &document.text,
-                    document.get_words(next),
-                    document.get_words(next),
-                )
-            });
-        names
-            .find(|name| name.tags.contains(Tag::SHUT))
-            .map(|name| self.accept(name, Support::Likely))
-    }
-
-    /// Whether the clause speaks of something that `name` does not explain, other than a place or kit.
+    /// Whether the clause has a noun that `name` does not explain, other than a location or kit.
     pub(super) fn has_other_content(&self, name: &Name) -> bool {
         find_noun_phrases(self.words)
             .map(|phrase| &self.words[phrase])
@@ -134,7 +48,7 @@ impl Namer<'_> {
 
     /// Whether an event on another day already has `name`.
     pub(super) fn is_taken(&self, name: &Name) -> bool {
-        self.earlier.iter().rev().take(4).any(|event| {
+        self.list_recent_events().any(|event| {
             event.name.includes(name)
                 && event
                     .date
@@ -162,21 +76,12 @@ impl Namer<'_> {
             }
         }
         let mut support = self.rate_borrowed_name(&name, &best);
-        let is_title = self.document.sentences[best.source].role != Role::Prose;
         let is_new = |(own, _): &(Name, Phrase)| {
             !name.is_related(own) && !name.includes(own) && !own.tags.contains(Tag::ADDRESS)
         };
         if let Some((own, phrase)) = own.filter(is_new) {
             let is_occasion = own.tags.contains(Tag::WEAK_EVENT) && own.word_count() == 1;
-            let is_other_topic = !is_title
-                && (support == Support::Guess
-                    || self.is_taken(&name)
-                    || !name.tags.intersects(Tag::ANY_EVENT)
-                    || name.tags.intersects(Tag::SCHOOL_CALENDAR)
-                    || !(own.tags.contains(Tag::SUBSIDIARY)
-                        || self
-                            .document
-                            .share_paragraph(best.source, self.mention.sentence)));
+            let is_other_topic = self.is_other_topic(&own, &name, best.source, support);
             if is_occasion && !is_other_topic {
                 // "Performance" under the heading "Nativity" is a "Nativity performance".
                 name.push_name(&own);
@@ -195,6 +100,18 @@ impl Namer<'_> {
             support,
             source: best.source,
         }))
+    }
+
+    /// Whether `borrowed`, from the sentence `source` and rated `support`, is about another event than `own`.
+    fn is_other_topic(&self, own: &Name, borrowed: &Name, source: usize, support: Support) -> bool {
+        if self.document.sentences[source].role != Role::Prose {
+            return false;
+        }
+        let is_event = borrowed.tags.intersects(Tag::ANY_EVENT)
+            && !borrowed.tags.intersects(Tag::SCHOOL_CALENDAR);
+        let is_linked = own.tags.contains(Tag::SUBSIDIARY)
+            || self.document.share_paragraph(source, self.mention.sentence);
+        support == Support::Guess || !is_event || !is_linked || self.is_taken(borrowed)
     }
 
     /// Whether `phrase` says what happens: "making lanterns", "Mother Goose".
@@ -247,7 +164,8 @@ impl Namer<'_> {
             && mention.date.basis == Basis::Calendar
             && mention.has(Tag::SCHEDULE | Tag::GROUP | Tag::DATE_FIELD);
         let is_near = document.share_paragraph(candidate.source, mention.sentence)
-            || (self.is_row && mention.sentence.abs_diff(candidate.source) <= LIST_LENGTH);
+            || (self.is_row
+                && mention.sentence.abs_diff(candidate.source) <= MAX_LIST_ROW_DISTANCE);
         let is_main_event = self.earlier.is_empty() && is_scheduled;
         let is_certain = (name.tags.intersects(Tag::ANY_EVENT) || is_dated_title)
             && (is_near || !is_from_prose)
@@ -282,10 +200,7 @@ impl Namer<'_> {
         document.sentences[source].role == Role::Prose
             && !document.share_paragraph(source, self.mention.sentence)
             && self
-                .earlier
-                .iter()
-                .rev()
-                .take(4)
+                .list_recent_events()
                 .any(|event| document.share_paragraph(event.sentence, source))
     }
 
@@ -299,39 +214,39 @@ impl Namer<'_> {
                 !(self.is_in_other_event_paragraph(candidate.source)
                     && self.has_other_content(name))
             });
-        let rank = |(name, candidate): &(Name, Candidate)| {
-            let is_title = matches!(
-                self.document.sentences[candidate.source].role,
-                Role::Heading | Role::Subject
-            ) && candidate.phrase.score > CLEAR_SCORE
-                && !self
-                    .earlier
-                    .iter()
-                    .rev()
-                    .take(4)
-                    .any(|event| event.name.is_related(name));
-            let is_gathering = name.tags.contains(Tag::SITTING)
-                && !is_title
+        named.min_by_key(|(name, candidate)| Reverse(self.rank_candidate(name, candidate)))
+    }
+
+    /// Returns the score of `candidate`, whose name is `name`, given the events before it.
+    fn rank_candidate(&self, name: &Name, candidate: &Candidate) -> i32 {
+        let (score, source) = (candidate.phrase.score, candidate.source);
+        if self.is_taken(name) {
+            // In a list of dates with names below them, the name above belongs to the date before.
+            let is_previous_entry = source + 1 == self.mention.sentence
                 && self
-                    .document
-                    .share_paragraph(candidate.source, self.mention.sentence);
-            // The first date under a title is the title's own, unless a meeting about it comes first.
-            candidate.phrase.score
-                + if self.is_taken(name) {
-                    // In a list of dates with names below them, the name above belongs to the date before.
-                    let is_previous_entry = self.earlier.last().is_some_and(|event| {
-                        event.sentence + 1 == candidate.source
-                            && candidate.source + 1 == self.mention.sentence
-                    });
-                    if is_previous_entry && self.is_row {
-                        -5
-                    } else {
-                        -2 * i32::from(!self.is_row)
-                    }
-                } else {
-                    3 * i32::from(is_title || is_gathering)
-                }
-        };
-        named.min_by_key(|candidate| Reverse(rank(candidate)))
+                    .earlier
+                    .last()
+                    .is_some_and(|event| event.sentence + 1 == source);
+            return match (self.is_row, is_previous_entry) {
+                (true, true) => score - 5,
+                (true, false) => score,
+                (false, _) => score - 2,
+            };
+        }
+        // The first date under a title is the title's own, unless a meeting about it comes first.
+        let is_unused_title = matches!(
+            self.document.sentences[source].role,
+            Role::Heading | Role::Subject
+        ) && score > CLEAR_SCORE
+            && !self
+                .list_recent_events()
+                .any(|event| event.name.is_related(name));
+        let is_adjacent_meeting = name.tags.contains(Tag::SITTING)
+            && self.document.share_paragraph(source, self.mention.sentence);
+        score + 3 * i32::from(is_unused_title || is_adjacent_meeting)
+    }
+
+    fn list_recent_events(&self) -> impl Iterator<Item = &Draft> {
+        self.earlier.iter().rev().take(RECENT_EVENT_COUNT)
     }
 }

@@ -3,6 +3,7 @@
 mod booking;
 mod expansion;
 mod fallback;
+mod neighbour;
 mod remark;
 mod topic;
 
@@ -12,8 +13,9 @@ use smallvec::SmallVec;
 
 use super::Name;
 use super::context::{find_topic, read_candidate};
-use super::phrase::{CLEAR_SCORE, Phrase, choose_best, list_event_phrases};
-use super::phrase::{find_noun_phrases, is_distinctive};
+use super::phrase::{
+    CLEAR_SCORE, Phrase, choose_best, find_noun_phrases, is_distinctive, list_event_phrases,
+};
 use super::row::{find_row_phrase, is_term_boundary};
 use super::school_calendar::{name_school_calendar_event, name_term};
 use crate::document::Document;
@@ -149,7 +151,7 @@ impl Namer<'_> {
                 && phrase.score >= CLEAR_SCORE
                 && phrase.score + 2 >= best.score
         };
-        let is_gathering = self.words[best.tokens.clone()]
+        let is_meeting = self.words[best.tokens.clone()]
             .collect_tags()
             .contains(Tag::SITTING);
         let rival = phrases
@@ -158,7 +160,7 @@ impl Namer<'_> {
             .find(|rival| self.is_topic(rival));
         Some(
             rival
-                .filter(|_| !is_gathering && !self.is_topic(&best))
+                .filter(|_| !is_meeting && !self.is_topic(&best))
                 .unwrap_or(best),
         )
     }
@@ -166,7 +168,10 @@ impl Namer<'_> {
     /// Names the events that have set titles: term dates, closures and the opening of bookings.
     fn name_by_rule(&self, phrase: Option<&Phrase>) -> Option<Name> {
         let (document, words) = (self.document, self.words);
-        let is_lone_verb = |phrase: &Phrase| matches!(&words[phrase.tokens.clone()], [verb] if verb.has(Tag::RETURN | Tag::BREAK_UP | Tag::CLOSE));
+        let is_lone_verb = |phrase: &Phrase| match &words[phrase.tokens.clone()] {
+            [verb] => verb.has(Tag::RETURN | Tag::BREAK_UP | Tag::CLOSE),
+            _ => false,
+        };
         let is_return_date = || {
             self.mention
                 .get_lead(document)
@@ -213,6 +218,38 @@ impl Namer<'_> {
 
     /// Names the event from a clear `phrase` of its own clause.
     fn name_from_phrase(&self, phrase: &Phrase) -> EventName {
+        let name = self.render_phrase(phrase);
+        let is_known = name.tags.intersects(Tag::ANY_EVENT | Tag::SCHOOL_CALENDAR)
+            || (self.is_row && self.document.kind == LetterKind::Text);
+        let is_diary_entry = self.is_row
+            && self.document.is_in_dated_list(self.mention.sentence)
+            && !self.is_among_classes(phrase);
+        let is_date_first =
+            self.document.sentences[self.mention.sentence].tokens.start == self.mention.list_start;
+        let is_clear = is_known || (is_diary_entry && is_date_first && phrase.tokens.len() > 1);
+        if is_clear && self.is_in_other_clause(phrase) {
+            return self.accept(name, Support::Likely);
+        }
+        if is_clear {
+            return self.accept(name, Support::Own);
+        }
+        // A name such as "Whitby" means little without the topic that it stands under.
+        let topic = find_topic(self.document, self.mention.sentence).filter(|topic| {
+            !topic.is_related(&name)
+                && topic.has_room_for(&name)
+                && !topic.tags.intersects(Tag::SCHOOL_CALENDAR)
+        });
+        match topic {
+            Some(mut topic) => {
+                topic.push_detail(&name);
+                self.accept(topic, Support::Likely)
+            }
+            None => self.accept(name, Support::Likely),
+        }
+    }
+
+    /// Returns the name of `phrase`, with what its clause implies: "no", "holiday", "(school closed)".
+    fn render_phrase(&self, phrase: &Phrase) -> Name {
         let words = self.words;
         let mut name = phrase.to_name(&self.document.text, words);
         if self.is_row && is_term_boundary(&words[phrase.tokens.clone()]) {
@@ -241,34 +278,7 @@ impl Namer<'_> {
         {
             name.push_name(&Name::from_label("(school closed)", Tag::SHUT));
         }
-
-        let is_known = name.tags.intersects(Tag::ANY_EVENT | Tag::SCHOOL_CALENDAR)
-            || (self.is_row && self.document.kind == LetterKind::Text);
-        let is_diary_entry = self.is_row
-            && self.document.is_in_dated_list(self.mention.sentence)
-            && !self.is_among_classes(phrase);
-        let is_date_first =
-            self.document.sentences[self.mention.sentence].tokens.start == self.mention.list_start;
-        let is_clear = is_known || (is_diary_entry && is_date_first && phrase.tokens.len() > 1);
-        if is_clear && self.is_in_other_clause(phrase) {
-            return self.accept(name, Support::Likely);
-        }
-        if is_clear {
-            return self.accept(name, Support::Own);
-        }
-        // A name such as "Whitby" means little without the topic that it stands under.
-        let topic = find_topic(self.document, self.mention.sentence).filter(|topic| {
-            !topic.is_related(&name)
-                && topic.has_room_for(&name)
-                && !topic.tags.intersects(Tag::SCHOOL_CALENDAR)
-        });
-        match topic {
-            Some(mut topic) => {
-                topic.push_detail(&name);
-                self.accept(topic, Support::Likely)
-            }
-            None => self.accept(name, Support::Likely),
-        }
+        name
     }
 
     /// Whether the row's one word stands where the rows beside it name a class, and so may be another class.

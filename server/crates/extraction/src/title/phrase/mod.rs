@@ -280,7 +280,7 @@ fn count_determiners(words: &[Token], start: usize) -> usize {
 }
 
 /// Returns the first token from `end` that is no auxiliary, modal or adverb.
-fn find_main_verb(words: &[Token], end: usize) -> Option<&Token> {
+pub fn find_main_verb(words: &[Token], end: usize) -> Option<&Token> {
     words[end..]
         .iter()
         .find(|token| !token.has(Tag::AUXILIARY | Tag::MODAL | Tag::ADVERB))

@@ -30,7 +30,7 @@ pub(super) fn find_quoted_name(words: &[Token]) -> Option<Phrase> {
     })
 }
 
-/// Finds a name in title case that has verbs or small words in it: "Bring Your Bear to School Day".
+/// Finds a name in title case that has verbs or function words in it: "Bring Your Bear to School Day".
 pub(super) fn find_slogan_name(words: &[Token]) -> Option<Phrase> {
     let head = words.iter().position(|token| {
         token.case == Case::Capitalised && token.is_any(&["day", "week", "night"])

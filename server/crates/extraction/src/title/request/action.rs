@@ -61,7 +61,7 @@ pub(super) fn find_action(words: &[Token]) -> Option<usize> {
         .or(Some(first))
 }
 
-/// Whether the word at `index` is a verb for something that the reader does.
+/// Whether the word at `index` is a verb for an action of the reader.
 #[inline]
 pub fn is_action(words: &[Token], index: usize) -> bool {
     let token = &words[index];
@@ -108,7 +108,7 @@ pub(super) fn has_pro_form_object(words: &[Token], index: usize) -> bool {
     words[index].has(Tag::PRO_FORM) || is_pro_form(words, object)
 }
 
-/// Whether the verb at `index` introduces a new thing, and not more of one named earlier ("a new one").
+/// Whether the verb at `index` introduces a new object, and not more of one named earlier ("a new one").
 pub(super) fn has_new_object(words: &[Token], index: usize) -> bool {
     let rest = &words[index + 1..];
     let first = rest.at(usize::from(rest.at(0).is_any(&["me", "us"])));
@@ -119,7 +119,7 @@ pub(super) fn has_new_object(words: &[Token], index: usize) -> bool {
             .any(|token| token.has(Tag::SUBSTITUTE | Tag::PRO_FORM))
 }
 
-/// Whether the word at `index` stands for a thing, as "these" does in "these are" but not in "these forms".
+/// Whether the word at `index` stands for an object, as "these" does in "these are" but not in "these forms".
 pub(super) fn is_pro_form(words: &[Token], index: usize) -> bool {
     let (token, next) = (words.at(index), words.at(index + 1));
     token.has(Tag::PRO_FORM)
@@ -128,7 +128,7 @@ pub(super) fn is_pro_form(words: &[Token], index: usize) -> bool {
             || next.has(Tag::FUNCTION_WORD | Tag::DELIVERY))
 }
 
-/// Whether the title's `verb` gets a thing to the school.
+/// Whether the title's `verb` gets an object to the school.
 fn is_delivery(verb: &str) -> bool {
     matches!(
         verb,
@@ -145,12 +145,12 @@ pub fn takes_topic(verb: &str) -> bool {
         )
 }
 
-/// Whether the title's `verb` asks for a place.
+/// Whether the title's `verb` asks to enrol a child.
 pub fn is_enrolment(verb: &str) -> bool {
     matches!(verb, "Sign up for" | "Register for" | "Enrol for")
 }
 
-/// Whether the title's `verb` asks for something that can have a price.
+/// Whether the title's `verb` asks for a purchase, which can have a price.
 pub(super) fn is_purchase(verb: &str) -> bool {
     is_enrolment(verb) || matches!(verb, "Buy" | "Order" | "Book" | "Top up")
 }

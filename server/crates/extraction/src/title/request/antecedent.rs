@@ -16,13 +16,13 @@ pub(super) struct Antecedent<'a> {
     pub verb: Option<&'static str>,
 }
 
-/// Lists the things that `lead`, the start of `sentence`, and then its paragraph spoke of, nearest first.
+/// Lists the objects that `lead`, the start of `sentence`, and then its paragraph spoke of, nearest first.
 pub(super) fn list_antecedents<'a>(
     document: &'a Document,
     sentence: usize,
     lead: &'a [Token],
 ) -> impl Iterator<Item = Antecedent<'a>> {
-    let earlier = list_earlier(document, sentence).map(|index| document.get_words(index));
+    let earlier = list_earlier_sentences(document, sentence).map(|index| document.get_words(index));
     [(lead, score::SUBJECT)]
         .into_iter()
         .chain(earlier.map(|words| (words, score::KNOWN)))
@@ -40,7 +40,7 @@ pub(super) fn find_earlier_verb(document: &Document, sentence: usize) -> Option<
     if !document.sentences[sentence].has(Tag::DUE | Tag::CLOSE) {
         return None;
     }
-    list_earlier(document, sentence)
+    list_earlier_sentences(document, sentence)
         .filter(|&index| document.sentences[index].has(Tag::ACTION))
         .find_map(|index| {
             let words = document.get_words(index);
@@ -50,21 +50,24 @@ pub(super) fn find_earlier_verb(document: &Document, sentence: usize) -> Option<
 
 /// Whether what `lead` or the sentence before it last spoke of is a price: "We ask for £14. Send this in".
 pub(super) fn refers_to_money(document: &Document, sentence: usize, lead: &[Token]) -> bool {
-    let names_thing = |words: &[Token]| {
+    let names_object = |words: &[Token]| {
         words
             .iter()
             .any(|token| token.has(Tag::OBJECT) && !token.has(Tag::COST | Tag::BOOKING))
     };
-    let previous = list_earlier(document, sentence).take(1);
+    let previous = list_earlier_sentences(document, sentence).take(1);
     [lead]
         .into_iter()
         .chain(previous.map(|index| document.get_words(index)))
-        .find(|words| names_thing(words) || has_cost(words))
-        .is_some_and(|words| !names_thing(words))
+        .find(|words| names_object(words) || has_cost(words))
+        .is_some_and(|words| !names_object(words))
 }
 
 /// Lists the sentences before `sentence` in its paragraph that have no deadline of their own.
-fn list_earlier<'a>(document: &'a Document, sentence: usize) -> impl Iterator<Item = usize> + 'a {
+fn list_earlier_sentences<'a>(
+    document: &'a Document,
+    sentence: usize,
+) -> impl Iterator<Item = usize> + 'a {
     document
         .list_preceding(sentence, LOOKBACK_SENTENCE_COUNT)
         .filter(move |&index| {

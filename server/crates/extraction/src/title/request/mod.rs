@@ -3,6 +3,7 @@
 mod action;
 mod antecedent;
 mod object;
+mod payment;
 mod wording;
 
 use std::ops::Range;
@@ -13,13 +14,11 @@ use crate::detail::amount::has_cost;
 use crate::document::Document;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
-use action::{
-    find_action, get_action_label, has_new_object, is_pro_form, is_purchase, narrow_to_request,
-};
+use action::{find_action, get_action_label, has_new_object, is_purchase, narrow_to_request};
 pub use action::{is_action, is_enrolment, takes_topic};
 use antecedent::{
     Antecedent, expand_object, find_condition_object, find_earlier_verb, find_heading_object,
-    list_antecedents, refers_to_money,
+    list_antecedents,
 };
 use object::{find_object, score};
 
@@ -45,13 +44,23 @@ pub struct Request {
     pub is_payment: bool,
     /// Whether `object` is a slip or a form to send back, and not an entry or an application.
     is_reply_form: bool,
-    /// Whether a sum stands in the request itself, and not only in the reason for it.
+    /// Whether an amount stands in the request itself, and not only in the reason for it.
     pub states_cost: bool,
     /// "Deposit", "balance" and the like.
     pub payment_stage: Option<&'static str>,
 }
 
 impl Request {
+    /// Whether the request says anything about what to do.
+    pub fn is_clear(&self) -> bool {
+        self.is_payment || !self.verb.is_empty()
+    }
+
+    /// Whether the request can have a price.
+    pub fn is_purchase(&self) -> bool {
+        self.is_payment || is_purchase(self.verb)
+    }
+
     /// Whether the object has a word with any of `tags`.
     pub fn has_object(&self, tags: Tag) -> bool {
         self.object
@@ -66,7 +75,7 @@ pub fn read_request(document: &Document, sentence: usize, clause: Range<usize>) 
     reader
         .read_sponsor_money()
         .or_else(|| reader.read_decisive_verb())
-        .unwrap_or_else(|| reader.read())
+        .unwrap_or_else(|| reader.read_verb_and_object())
 }
 
 struct Reader<'a> {
@@ -105,30 +114,6 @@ impl<'a> Reader<'a> {
         }
     }
 
-    /// Reads a request for money that was raised, which has no price.
-    fn read_sponsor_money(&self) -> Option<Request> {
-        let names_money =
-            |token: &Token| token.term.text.contains("money") || token.is("sponsorship");
-        let is_sponsored = |index: usize| {
-            let mut words = self.document.get_words(index).iter();
-            words.any(|token| token.term.text.starts_with("sponsor"))
-        };
-        let nearby = self.document.list_preceding(self.sentence, 2);
-        let is_sponsor_money = nearby.chain([self.sentence]).any(is_sponsored)
-            && self.clause.iter().any(names_money)
-            && !has_cost(self.clause)
-            && !self
-                .clause
-                .iter()
-                .any(|token| token.is_any(&["raffle", "stub"]));
-        is_sponsor_money.then(|| Request {
-            verb: "Hand in",
-            object: Some(Name::from_label("sponsor money", Tag::OBJECT)),
-            is_specific: true,
-            ..Request::default()
-        })
-    }
-
     fn read_decisive_verb(&self) -> Option<Request> {
         let mut labels = self.clause.iter().map(|token| token.term.label);
         let verb = labels.find(|label| DECISIVE_VERBS.contains(label))?;
@@ -138,7 +123,7 @@ impl<'a> Reader<'a> {
         })
     }
 
-    fn read(&self) -> Request {
+    fn read_verb_and_object(&self) -> Request {
         let verb = self.read_verb();
         let object = find_object(self.core, self.verb_index, score::CONTAINER)
             .or_else(|| find_object(self.words, self.verb_index, score::KNOWN));
@@ -210,26 +195,6 @@ impl<'a> Reader<'a> {
             .find(|antecedent| suits_verb(antecedent.object, verb, is_closing))
     }
 
-    /// Reads "deposit" or the like from the request, or from the price that it refers back to.
-    fn read_payment_stage(&self) -> Option<&'static str> {
-        let refers_back = (0..self.core.len()).any(|index| is_pro_form(self.core, index))
-            && !has_cost(self.words);
-        let previous = self
-            .document
-            .list_preceding(self.sentence, usize::from(refers_back))
-            .filter(|&index| {
-                let other = &self.document.sentences[index];
-                other.has(Tag::AMOUNT) && !other.has(Tag::DATE)
-            })
-            .flat_map(|index| self.document.get_words(index))
-            .filter(|token| token.is_any(&["deposit", "balance", "instalment"]));
-        self.words
-            .iter()
-            .chain(previous)
-            .find(|token| token.has(Tag::PAYMENT_STAGE))
-            .map(|token| token.term.text)
-    }
-
     fn read_verb(&self) -> &'static str {
         let Some(index) = self.verb_index else {
             return "";
@@ -253,12 +218,14 @@ impl<'a> Reader<'a> {
         let usual_verb = labels
             .map(|token| token.term.object_label)
             .find(|label| !label.is_empty());
+        let has_delivery_cue = || {
+            self.core
+                .iter()
+                .any(|token| token.has(Tag::DELIVERY) || token.is_any(&["due", "last day for"]))
+        };
         let is_delivered = || {
-            object.is_some_and(|object| {
-                object.collect_tags().contains(Tag::KIT)
-                    || self.core.iter().any(|token| {
-                        token.has(Tag::DELIVERY) || token.is_any(&["due", "last day for"])
-                    }) && !object.collect_tags().intersects(Tag::ANY_EVENT)
+            object.map(TokenSlice::collect_tags).is_some_and(|tags| {
+                tags.contains(Tag::KIT) || (!tags.intersects(Tag::ANY_EVENT) && has_delivery_cue())
             })
         };
         match (verb, usual_verb) {
@@ -267,60 +234,6 @@ impl<'a> Reader<'a> {
             (PAY, None) => "",
             _ => verb,
         }
-    }
-
-    fn is_payment(&self, verb: &str, object: Option<&[Token]>) -> bool {
-        let words = self.words;
-        let has_pay_verb = (0..words.len()).any(|index| {
-            words[index].term.label == PAY
-                && words[index].has(Tag::ACTION)
-                && !words.before(index, 1).has(Tag::DETERMINER)
-        });
-        let is_goods = |object: &[Token]| {
-            !object
-                .collect_tags()
-                .intersects(PLAIN_OBJECT | Tag::ANY_EVENT | Tag::COST)
-                || object.iter().any(|token| token.is("ticket"))
-        };
-        let has_stubs = words.iter().any(|token| token.is("stub"));
-        let is_handed_back =
-            has_stubs || (matches!(verb, "Return" | "Hand in") && object.is_some_and(is_goods));
-        let is_order = verb.is_empty()
-            && object.is_some_and(|object| {
-                let head = &object[object.len() - 1];
-                head.is("booking") || (head.has(Tag::BOOKING) && head.term.object_label != "Book")
-            });
-        let is_other_action = is_handed_back || is_order || is_purchase(verb) || verb == "Activate";
-        has_pay_verb || (!is_other_action && self.is_priced(object))
-    }
-
-    /// Whether the request speaks of money that is still to be paid, or refers back to a price.
-    fn is_priced(&self, object: Option<&[Token]>) -> bool {
-        let words = self.words;
-        let is_settled_or_voucher = |token: &Token| {
-            (token.has(Tag::SETTLED) && !token.is("received"))
-                || token.is_any(&["token", "voucher"])
-        };
-        let scope = if self.verb_index.is_some() {
-            self.core
-        } else {
-            words
-        };
-        let states_money = (scope.collect_tags().contains(Tag::PAYMENT) || has_cost(words))
-            && !words.iter().any(is_settled_or_voucher);
-        let pro_form = (0..self.core.len()).find(|&index| {
-            is_pro_form(self.core, index)
-                || self.core[index]
-                    .term
-                    .tags
-                    .contains(Tag::PRO_FORM | Tag::ACTION)
-        });
-        let has_open_reference = pro_form.is_some_and(|index| {
-            object.is_none_or(|object| object[0].start > self.core[index].start)
-        }) || words.iter().any(|token| token.is("donation"));
-        states_money
-            || (object.is_none() && has_cost(self.clause) && self.verb_index.is_none())
-            || (has_open_reference && refers_to_money(self.document, self.sentence, self.lead))
     }
 
     /// Whether `object` is only the website or the list that closes, and not what is asked for.

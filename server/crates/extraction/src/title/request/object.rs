@@ -1,4 +1,4 @@
-//! Finds the thing that a request is about among the noun phrases of one clause.
+//! Finds the object of a request among the noun phrases of one clause.
 
 use std::ops::Range;
 
@@ -38,89 +38,152 @@ pub(super) fn find_object(
         .collect();
     let (_, best) = phrases
         .iter()
-        .map(|phrase| (score_object(words, verb, phrase), phrase))
+        .map(|phrase| (Candidate::new(words, verb, phrase).score(), phrase))
         .filter(|(score, _)| *score >= min_score)
         .reduce(|best, next| if next.0 > best.0 { next } else { best })?;
     Some(&words[join_conjuncts(words, &phrases, trim_phrase(words, best.clone()))])
 }
 
-fn score_object(words: &[Token], verb: Option<usize>, phrase: &Range<usize>) -> i32 {
-    let run = &words[phrase.clone()];
-    let (tags, head) = (run.collect_tags(), &run[run.len() - 1]);
-    let start = phrase.start - count_premodifiers(words, phrase.start);
-    let governor = words.before(start, 1);
-    let follows_verb = verb.is_some_and(|verb| verb < phrase.start);
-    let is_direct_object = (follows_verb && verb.is_some_and(|verb| start <= verb + 1))
-        || governor.has(Tag::PREPARE | Tag::REQUEST | Tag::CREATION | Tag::SHORTAGE)
-        || (governor.has(Tag::ACTION) && !takes_topic(governor.term.label));
-    let is_applied_for = governor.is("for")
-        && follows_verb
-        && verb.is_some_and(|verb| words[verb].term.label.ends_with(" for"));
-    let is_direct_object = is_direct_object || is_applied_for;
-    let is_oblique = governor.has(Tag::PREPOSITION) && !is_direct_object;
-    let is_passive_subject = !is_oblique
-        && words
-            .at(phrase.end)
-            .has(Tag::MODAL | Tag::AUXILIARY | Tag::DUE);
-    let is_argument = is_direct_object || is_passive_subject;
-    let is_after_pro_form =
-        follows_verb && verb.is_some_and(|verb| has_pro_form_object(words, verb));
-    let is_location = governor.is_any(&["in", "into", "inside", "on", "to", "at"]);
+/// A noun phrase that may be the object, with its relation to the request's verb.
+struct Candidate<'a> {
+    /// The whole clause.
+    words: &'a [Token],
+    /// The index of the request's verb in `words`.
+    verb: Option<usize>,
+    run: &'a [Token],
+    head: &'a Token,
+    governor: &'a Token,
+    /// The token after `run`.
+    next: &'a Token,
+    follows_verb: bool,
+    is_direct_object: bool,
+}
 
-    if (is_after_pro_form && !tags.contains(Tag::FORM))
-        || (head.has(Tag::CONTAINER) && is_oblique && !governor.is_any(&["for", "of"]))
-        || run
+impl<'a> Candidate<'a> {
+    fn new(words: &'a [Token], verb: Option<usize>, phrase: &Range<usize>) -> Self {
+        let start = phrase.start - count_premodifiers(words, phrase.start);
+        let governor = words.before(start, 1);
+        let preceding_verb = verb.filter(|&verb| verb < phrase.start);
+        let is_governed_by_verb = |verb: usize| {
+            start <= verb + 1 || (governor.is("for") && words[verb].term.label.ends_with(" for"))
+        };
+        let is_direct_object = preceding_verb.is_some_and(is_governed_by_verb)
+            || governor.has(Tag::PREPARE | Tag::REQUEST | Tag::CREATION | Tag::SHORTAGE)
+            || (governor.has(Tag::ACTION) && !takes_topic(governor.term.label));
+        Self {
+            words,
+            verb,
+            run: &words[phrase.clone()],
+            head: &words[phrase.end - 1],
+            governor,
+            next: words.at(phrase.end),
+            follows_verb: preceding_verb.is_some(),
+            is_direct_object,
+        }
+    }
+
+    fn score(&self) -> i32 {
+        let (tags, head) = (self.run.collect_tags(), self.head);
+        let has_other_head =
+            head.has(Tag::EVENT | Tag::PERSON | Tag::PLATFORM) && !head.has(Tag::OBJECT);
+        let is_adjunct = || {
+            self.governor
+                .is_any(&["in", "into", "inside", "on", "to", "at", "with"])
+        };
+        if self.is_excluded(tags) {
+            score::NONE
+        } else if head.is("envelope") {
+            score::CONTAINER
+        } else if tags.contains(Tag::OBJECT) && !has_other_head {
+            self.score_known_object()
+        } else if tags.contains(Tag::KIT) && !is_adjunct() {
+            score::KNOWN + i32::from(self.is_argument())
+        } else {
+            self.score_unknown_noun()
+        }
+    }
+
+    /// Whether the phrase, which has `tags`, cannot be the object.
+    fn is_excluded(&self, tags: Tag) -> bool {
+        let head = self.head;
+        let follows_pro_form =
+            self.follows_verb && !tags.contains(Tag::FORM) && self.has_pro_form_object();
+        let is_packaging =
+            head.has(Tag::CONTAINER) && self.is_oblique() && !self.governor.is_any(&["for", "of"]);
+        let has_no_noun = self
+            .run
             .iter()
-            .all(|token| token.has(Tag::QUALIFIER | Tag::SUBSTITUTE | Tag::ADJECTIVE))
-    {
-        return score::NONE;
+            .all(|token| token.has(Tag::QUALIFIER | Tag::SUBSTITUTE | Tag::ADJECTIVE));
+        let is_closing_channel = head.has(Tag::CLOSABLE)
+            && self.next.has(Tag::CLOSE | Tag::END)
+            && !tags.contains(Tag::OBJECT)
+            && (head.is_plural || !head.has(Tag::EVENT));
+        follows_pro_form || is_packaging || has_no_noun || is_closing_channel
     }
-    let is_channel = head.has(Tag::CLOSABLE) && words.at(phrase.end).has(Tag::CLOSE | Tag::END);
-    if is_channel && !tags.contains(Tag::OBJECT) && (head.is_plural || !head.has(Tag::EVENT)) {
-        return score::NONE;
+
+    fn score_known_object(&self) -> i32 {
+        // In "tick the days on the slip and return it", the known object is what "it" refers to.
+        let is_referent = !self.follows_verb && self.has_pro_form_object();
+        let has_wrong_number = self
+            .verb
+            .is_some_and(|verb| disagrees_in_number(self.words.at(verb + 1), self.head));
+        score::KNOWN
+            + 2 * i32::from(self.is_argument() || is_referent)
+            + i32::from(self.run.len() > 1)
+            - i32::from(self.is_oblique() && !is_referent)
+            - 3 * i32::from(has_wrong_number)
     }
-    if head.is("envelope") {
-        return score::CONTAINER;
+
+    fn score_unknown_noun(&self) -> i32 {
+        let Self {
+            head,
+            governor,
+            follows_verb,
+            is_direct_object,
+            ..
+        } = *self;
+        let has_topic_verb = self
+            .verb
+            .map(|verb| &self.words[verb])
+            .is_some_and(|verb| takes_topic(verb.term.label) && !verb.is_past_form);
+        let is_addressee =
+            has_topic_verb && is_direct_object && (head.is_capitalised() || governor.is("tell"));
+        let is_asked_detail =
+            is_direct_object && !has_topic_verb && follows_verb && head.has(Tag::ASKED_DETAIL);
+        if is_asked_detail {
+            score::DIRECT
+        } else if (has_topic_verb && !follows_verb)
+            || is_addressee
+            || !is_meaningful(self.run, is_direct_object)
+        {
+            score::NONE
+        } else if is_direct_object {
+            score::DIRECT
+        } else if governor.is_any(&["for", "towards", "about", "which"])
+            || (has_topic_verb && governor.is("of"))
+        {
+            score::PURPOSE
+        } else if self.is_oblique() || follows_verb {
+            score::NONE
+        } else {
+            score::SUBJECT
+        }
     }
-    let has_other_head =
-        head.has(Tag::EVENT | Tag::PERSON | Tag::PLATFORM) && !head.has(Tag::OBJECT);
-    if tags.contains(Tag::OBJECT) && !has_other_head {
-        // In "tick the days on the slip and return it", the known thing is what "it" refers to.
-        let is_referent =
-            !follows_verb && verb.is_some_and(|verb| has_pro_form_object(words, verb));
-        let (is_argument, is_oblique) = (is_argument || is_referent, is_oblique && !is_referent);
-        return score::KNOWN + i32::from(is_argument) * 2 + i32::from(run.len() > 1)
-            - i32::from(is_oblique)
-            - 3 * i32::from(
-                verb.is_some_and(|verb| disagrees_in_number(words.at(verb + 1), head)),
-            );
+
+    /// Whether a preposition, and not the verb, governs the phrase.
+    fn is_oblique(&self) -> bool {
+        self.governor.has(Tag::PREPOSITION) && !self.is_direct_object
     }
-    if tags.contains(Tag::KIT) && !is_location && !governor.is("with") {
-        return score::KNOWN + i32::from(is_argument);
+
+    /// Whether the phrase is the direct object, or the subject of a passive: "forms must be returned".
+    fn is_argument(&self) -> bool {
+        self.is_direct_object
+            || (!self.is_oblique() && self.next.has(Tag::MODAL | Tag::AUXILIARY | Tag::DUE))
     }
-    let has_topic_verb =
-        verb.is_some_and(|verb| takes_topic(words[verb].term.label) && !words[verb].is_past_form);
-    let is_addressee =
-        has_topic_verb && is_direct_object && (head.is_capitalised() || governor.is("tell"));
-    let is_asked_detail =
-        is_direct_object && !has_topic_verb && follows_verb && head.has(Tag::ASKED_DETAIL);
-    if is_asked_detail {
-        score::DIRECT
-    } else if (has_topic_verb && !follows_verb)
-        || is_addressee
-        || !is_meaningful(run, is_direct_object)
-    {
-        score::NONE
-    } else if is_direct_object {
-        score::DIRECT
-    } else if governor.is_any(&["for", "towards", "about", "which"])
-        || (has_topic_verb && governor.is("of"))
-    {
-        score::PURPOSE
-    } else if is_oblique || follows_verb {
-        score::NONE
-    } else {
-        score::SUBJECT
+
+    fn has_pro_form_object(&self) -> bool {
+        self.verb
+            .is_some_and(|verb| has_pro_form_object(self.words, verb))
     }
 }
 
@@ -145,7 +208,7 @@ fn count_premodifiers(words: &[Token], start: usize) -> usize {
     (0..start).rev().take_while(is_premodifier).count()
 }
 
-/// Whether the unknown phrase `run` can name a thing.
+/// Whether the unknown phrase `run` can name an object.
 fn is_meaningful(run: &[Token], is_direct_object: bool) -> bool {
     let is_doubtful_word = matches!(run, [only] if only.has(Tag::VERB)
         || only.is_past_form
@@ -212,8 +275,8 @@ fn join_conjuncts(
             || words[next.end - 1].has(Tag::PERSON)
             || words.at(next.end).has(Tag::PRO_FORM)
             || (words[phrase.clone()].collect_tags().contains(Tag::FORM) && !joint.at(0).is_and());
-        let has_room = words[phrase.start..next.end].get_span().len() <= MAX_OBJECT_LENGTH;
-        if is_joined && !is_other_request && has_room {
+        let is_short_enough = words[phrase.start..next.end].get_span().len() <= MAX_OBJECT_LENGTH;
+        if is_joined && !is_other_request && is_short_enough {
             phrase.end = next.end;
         }
     }

@@ -79,7 +79,7 @@ fn name_staff_training(words: &[Token]) -> Option<Name> {
     is_training.then(|| Name::from_label("Staff training day", Tag::EVENT | Tag::CLOSURE))
 }
 
-/// Returns the letter's own "last day of term", unless it only dates or describes something else.
+/// Returns the letter's own "last day of term", unless it only dates or describes another event.
 fn name_stated_boundary(text: &str, words: &[Token]) -> Option<Name> {
     let index = words
         .iter()
@@ -96,7 +96,7 @@ fn name_stated_boundary(text: &str, words: &[Token]) -> Option<Name> {
         .then(|| Name::from_tokens(text, &words[index..=index]))
 }
 
-/// Skips the "Before we break up," that only sets the scene for the date.
+/// Skips the "Before we break up," that comes before the main clause.
 fn skip_opening_clause(words: &[Token]) -> &[Token] {
     let is_subordinate = words.at(0).has(Tag::BACKGROUND)
         || words.at(0).is_any(&["when", "once", "although", "while"]);

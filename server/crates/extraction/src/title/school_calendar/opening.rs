@@ -20,14 +20,16 @@ pub(super) fn name_late_start(words: &[Token]) -> Option<Name> {
     };
     let is_late_start = |index: usize| {
         let token = &words[index];
+        let is_school_at_late_time = || {
+            words[..index]
+                .iter()
+                .any(|token| token.has(Tag::SCHOOL_TYPE) || token.kind == Kind::School)
+                && words[index..].iter().take(3).any(is_late_time)
+        };
         token.is("open late")
             || (token.is_any(&["open", "start"])
                 && is_school_subject(&words[..index])
-                && (words.at(index + 1).is("late")
-                    || (words[..index]
-                        .iter()
-                        .any(|token| token.has(Tag::SCHOOL_TYPE) || token.kind == Kind::School)
-                        && words[index..].iter().take(3).any(is_late_time))))
+                && (words.at(index + 1).is("late") || is_school_at_late_time()))
     };
     (0..words.len())
         .any(is_late_start)
@@ -49,7 +51,7 @@ pub(super) fn name_opening(words: &[Token], sentence: &[Token]) -> Option<Name> 
         "Start of term (first day)"
     } else if has_index(is_first_day) && !tags.contains(Tag::EVENT) {
         "First day at school"
-    } else if has_index(is_reunion) {
+    } else if has_index(is_seeing_again) {
         "Back to school"
     } else {
         let verb = find_return_verb(words, sentence)?;
@@ -144,7 +146,7 @@ fn is_first_day(words: &[Token], index: usize) -> bool {
 }
 
 /// "We will see everybody again on Monday".
-fn is_reunion(words: &[Token], index: usize) -> bool {
+fn is_seeing_again(words: &[Token], index: usize) -> bool {
     let rest = &words[index + 1..];
     words[index].is_any(&["see", "seeing", "see you"])
         && rest.iter().take(4).any(|token| token.is("again"))

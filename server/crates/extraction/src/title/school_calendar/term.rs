@@ -1,12 +1,13 @@
 //! Titles for the first and last days of terms.
 
+use std::ops::Range;
+
 use crate::document::Document;
 use crate::mention::Mention;
 use crate::segment::Role;
 use crate::title::{Name, find_noun_phrases};
 use crate::token::Token;
 use crate::vocabulary::Tag;
-use std::ops::Range;
 
 /// Names a whole term, or a row such as "Opens" or "Last day" after the term in the heading above it.
 pub fn name_term(document: &Document, mention: &Mention, words: &[Token]) -> Option<Name> {
@@ -54,11 +55,12 @@ pub fn find_term_name(words: &[Token]) -> Option<Range<usize>> {
     let is_whole = words[end..].iter().all(|token| {
         !token.is_word() || token.has(Tag::FUNCTION_WORD | Tag::SCHEDULE) || token.is("date")
     });
-    (is_whole
-        && words[start..end].iter().any(|token| {
-            !token.has(Tag::CARDINAL | Tag::ADVERB | Tag::ADJECTIVE) && token.is_word()
-        }))
-    .then_some(start..end)
+    let has_noun = || {
+        words[start..end].iter().any(|token| {
+            token.is_word() && !token.has(Tag::CARDINAL | Tag::ADVERB | Tag::ADJECTIVE)
+        })
+    };
+    (is_whole && has_noun()).then_some(start..end)
 }
 
 /// Names the first or the last day of `term`.
@@ -67,11 +69,13 @@ pub fn name_term_day(mut term: Name, is_start: bool) -> Name {
     if !text.contains("term") && !text.contains("year") {
         term.push_text("term");
     }
-    term.push_name(&Name::from_label(
-        if is_start { "starts" } else { "ends" },
-        Tag::TERM_BOUNDARY,
-    ));
+    push_boundary_verb(&mut term, is_start);
     term
+}
+
+fn push_boundary_verb(term: &mut Name, is_start: bool) {
+    let verb = if is_start { "starts" } else { "ends" };
+    term.push_name(&Name::from_label(verb, Tag::TERM_BOUNDARY));
 }
 
 /// "Lent Term begins" gives "Lent Term starts".
@@ -99,11 +103,7 @@ pub(super) fn name_term_boundary(text: &str, words: &[Token], sentence: &[Token]
         return None;
     }
     let mut name = Name::from_tokens(text, &tokens[subject]);
-    let is_start = words[verb].has(Tag::START);
-    name.push_name(&Name::from_label(
-        if is_start { "starts" } else { "ends" },
-        Tag::TERM_BOUNDARY,
-    ));
+    push_boundary_verb(&mut name, words[verb].has(Tag::START));
     Some(name)
 }
 

@@ -1,143 +1,20 @@
-//! Builds the drafts of deadlines, and of any request, with the title and amount that the context gives.
+//! Builds the draft of a request, dated or not, with the title and amount that its context gives.
 
 use std::ops::Range;
 
+use super::BILL_SENTENCE_COUNT;
+use crate::ItemType;
 use crate::audience::{AudienceReader, Subject};
-use crate::calendar::Basis;
-use crate::detail::{amount, time};
+use crate::detail::amount;
 use crate::document::Document;
-use crate::draft::{Draft, Support, get_neighbours};
-use crate::mention::Mention;
+use crate::draft::{Draft, Support};
 use crate::purpose::{Purpose, find_purpose, find_request_topic, is_concrete, read_subject_line};
 use crate::segment::Role;
-use crate::title::{CLEAR_SCORE, Name, Request, read_candidate, read_request, takes_topic};
+use crate::title::{CLEAR_SCORE, Name, Request, read_candidate};
 use crate::token::TokenSlice;
 use crate::vocabulary::Tag;
-use crate::{Change, ItemType, ReviewReason, change};
 
 const MAX_SECTION_SENTENCE_COUNT: usize = 5;
-const BILL_SENTENCE_COUNT: usize = 6;
-const CANCELLATION_SENTENCE_COUNT: usize = 3;
-
-pub fn draft_deadline(
-    document: &Document,
-    audience: &AudienceReader,
-    mention: &Mention,
-    events: &[Draft],
-) -> Option<Draft> {
-    let request = read_deadline_request(document, mention);
-    let is_example =
-        document.get_words(mention.sentence)[0].is_any(&["for instance", "for example"]);
-    if is_example
-        || is_condition(document, mention)
-        || is_paid_row(document, mention)
-        || is_event_detail(&request, mention, events)
-    {
-        return None;
-    }
-    let draft = draft_request(
-        document,
-        audience,
-        &request,
-        mention.sentence,
-        mention.clause.clone(),
-        events,
-    )?;
-    let is_counted = mention.date.basis == Basis::Anchored
-        && !document
-            .get_text(&document.tokens[mention.date_token])
-            .ends_with("date");
-    Some(Draft {
-        item_type: ItemType::Deadline,
-        date: Some(mention.date),
-        time: time::find_deadline_time(document, mention),
-        doubt: change::read_doubt(document, mention, &[])
-            .filter(|_| !mention.has(Tag::CONDITION))
-            .or(is_counted.then_some(ReviewReason::AmbiguousDate)),
-        change: is_waived(document, mention)
-            .then_some(Change::Cancelled)
-            .or_else(|| change::read_move(document, mention)),
-        ..draft
-    })
-}
-
-/// Whether the date only says who is concerned: "If your child is four by 31 August".
-fn is_condition(document: &Document, mention: &Mention) -> bool {
-    let lead = mention.get_lead(document);
-    lead.at(0).has(Tag::CONDITION)
-        && lead.collect_tags().contains(Tag::PERSON | Tag::AUXILIARY)
-        && !lead.iter().any(|token| {
-            token.has(Tag::ACTION | Tag::OBJECT | Tag::PAYMENT | Tag::REQUEST | Tag::DUE)
-                || token.is_symbol(',')
-        })
-}
-
-/// Whether the date is when a sum was paid: "Deposit £20 paid 6/2".
-fn is_paid_row(document: &Document, mention: &Mention) -> bool {
-    let lead = mention.get_lead(document);
-    lead.before(lead.len(), 1).is("paid") && !mention.has(Tag::CLAUSE_WORD | Tag::DUE)
-}
-
-/// Whether `request` only says what to bring, pay or do on the day of one of `events`.
-fn is_event_detail(request: &Request, mention: &Mention, events: &[Draft]) -> bool {
-    let is_for_the_day = match request.verb {
-        "Bring in" | "Provide" => true,
-        "Send in" => !request.has_object(Tag::OBJECT),
-        verb => request.is_payment || takes_topic(verb),
-    };
-    let is_event_day = |event: &Draft| {
-        event
-            .date
-            .is_some_and(|date| date.start == mention.date.start)
-    };
-    is_for_the_day
-        && !mention.has(Tag::BY | Tag::DUE | Tag::CLOSE | Tag::PAYMENT_STAGE)
-        && get_neighbours(events, mention.sentence)
-            .iter()
-            .any(is_event_day)
-}
-
-fn read_deadline_request(document: &Document, mention: &Mention) -> Request {
-    let sentence = &document.sentences[mention.sentence];
-    let borrows_request = mention.is_bare(document) && !mention.has(Tag::AMOUNT);
-    let start = if borrows_request {
-        sentence.tokens.start
-    } else {
-        mention.clause.start
-    };
-    let mut request = read_request(document, mention.sentence, start..mention.clause.end);
-    // A bare "Due date" or "It is still due" belongs to the bill or the payment plan before it.
-    if !request.is_clear() && !request.is_specific {
-        let is_about_money = |index: usize| {
-            document.sentences[index].has(Tag::PAYMENT)
-                || document.sentences[index].has(Tag::AMOUNT)
-                    && document.sentences[index].has(Tag::DUE | Tag::COST | Tag::REQUEST)
-        };
-        let distance = if sentence.role == Role::Row {
-            BILL_SENTENCE_COUNT
-        } else {
-            1
-        };
-        request.is_payment = document
-            .list_preceding(mention.sentence, distance)
-            .chain(document.list_headings(mention.sentence))
-            .any(is_about_money);
-    }
-    request
-}
-
-/// Whether the text takes back the request, as it does for the payment for a cancelled trip.
-fn is_waived(document: &Document, mention: &Mention) -> bool {
-    let words = &document.tokens[mention.clause.clone()];
-    let is_negated = words.iter().any(|token| {
-        token.is_any(&["do not", "don't", "no longer", "no need"])
-            || token.term.tags.contains(Tag::AUXILIARY | Tag::PAST)
-    });
-    is_negated
-        && document
-            .list_preceding(mention.sentence, CANCELLATION_SENTENCE_COUNT)
-            .any(|index| document.sentences[index].has(Tag::CANCEL))
-}
 
 /// Drafts `request`, which stands in `clause` of `sentence`, as a to-do.
 pub fn draft_request(
@@ -189,7 +66,7 @@ fn find_amount(
         && document.list_preceding(sentence, 1).any(|index| {
             document.share_paragraph(index, sentence) && document.sentences[index].has(Tag::AMOUNT)
         });
-    // The money goes in with the slip or the thing, unless the letter gives it a date of its own.
+    // The money goes in with the slip or the object, unless the letter gives it a date of its own.
     let carries_money = (is_slip || follows_price) && !has_other_deadline(document, sentence);
     if !(request.is_purchase() || tags.contains(Tag::BOOKING) || carries_money) {
         return None;
@@ -229,7 +106,7 @@ fn rate_support(request: &Request, purpose: Option<&Purpose>, clause_tags: Tag) 
     }
 }
 
-/// Adds the matter that `request` belongs to, since its title `name` stands alone in a plan.
+/// Adds the topic that `request` belongs to, since its title `name` stands alone in a plan.
 fn add_context(
     document: &Document,
     request: &Request,
@@ -238,25 +115,25 @@ fn add_context(
     support: Support,
     name: &mut Name,
 ) {
-    let is_only_clue = |section: &Name| {
+    let is_only_context = |section: &Name| {
         !document.get_subject().is_empty()
             && (section.word_count() > 1
                 || !(request.is_specific || name.tags.contains(Tag::EVENT)))
     };
     if let Some(section) = find_section_name(document, sentence)
-        .filter(|section| is_concrete(section) || is_only_clue(section))
+        .filter(|section| is_concrete(section) || is_only_context(section))
     {
         return push_context(name, &section);
     }
     let is_doubtful = support <= Support::Likely;
-    let is_other_matter = request.is_specific
+    let is_other_topic = request.is_specific
         && (request.has_object(Tag::PAYMENT)
             || request.verb == "Apply for"
             || document.sentences[sentence].has(Tag::ASIDE)
             || (request.verb == "Return" && !request.has_object(Tag::FORM)));
     let names_event = name.tags.contains(Tag::EVENT)
         && (request.is_specific || purpose.is_some_and(|purpose| purpose.sentence.is_some()));
-    if !is_doubtful && (is_other_matter || names_event) {
+    if !is_doubtful && (is_other_topic || names_event) {
         return;
     }
     let event = purpose
@@ -273,7 +150,7 @@ fn add_context(
     }
 }
 
-/// Appends the text of `context` to `name` where it adds something and there is room.
+/// Appends the text of `context` to `name` where it adds information and the title stays short.
 /// Its stems are left out, so that two requests for one event do not count as the same.
 fn push_context(name: &mut Name, context: &Name) {
     let is_repeat = name.is_related(context)

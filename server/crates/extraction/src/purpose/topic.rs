@@ -34,16 +34,16 @@ pub(super) fn read_object_of_for(document: &Document, words: &[Token]) -> Option
         .map(|phrase| Name::from_tokens(&document.text, &words[phrase]))
 }
 
-/// Reads the event or the thing ("milk account", "reading book") that `sentence` speaks of.
-pub(super) fn read_subject_matter(document: &Document, sentence: usize) -> Option<Name> {
+/// Reads the event or the object ("milk account", "reading book") that `sentence` is about.
+pub(super) fn read_sentence_topic(document: &Document, sentence: usize) -> Option<Name> {
     let (own, words) = (&document.sentences[sentence], document.get_words(sentence));
-    let is_history = || {
+    let is_about_past = || {
         !own.has(Tag::DUE | Tag::DEBT | Tag::REQUEST)
             && words
                 .iter()
                 .any(|token| token.is_any(&["last year", "last term"]))
     };
-    if !own.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT) || is_history() {
+    if !own.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT) || is_about_past() {
         return None;
     }
     let is_over = own.has(Tag::DATE) && !document.has_future_date(sentence);
@@ -51,7 +51,7 @@ pub(super) fn read_subject_matter(document: &Document, sentence: usize) -> Optio
         let tags = words[phrase.clone()].collect_tags();
         tags.intersects(Tag::ANY_EVENT) && !tags.intersects(Tag::SCHOOL_CALENDAR | Tag::OBJECT)
     };
-    let is_thing = |phrase: &Range<usize>| {
+    let is_object = |phrase: &Range<usize>| {
         let run = &words[phrase.clone()];
         let is_verb = matches!(run, [only] if only.has(Tag::ACTION));
         let is_specific = |token: &Token| {
@@ -70,11 +70,11 @@ pub(super) fn read_subject_matter(document: &Document, sentence: usize) -> Optio
         .filter(|phrase| phrase.score >= MIN_EVENT_SCORE)
         .map(|phrase| phrase.tokens)
         .filter(is_event);
-    let phrase = event.or_else(|| find_noun_phrases(words).find(is_thing))?;
+    let phrase = event.or_else(|| find_noun_phrases(words).find(is_object))?;
     Some(Name::from_tokens(&document.text, &words[phrase]))
 }
 
-/// Reads the first thing that the subject line names, past any sender, unless it is a newsletter's.
+/// Reads the first distinctive noun phrase of the subject line, past any sender, unless it is a newsletter's.
 pub fn read_subject_line(document: &Document) -> Option<Name> {
     let subject = document.get_subject().last()?;
     if document.sentences[subject].has(Tag::PUBLICATION | Tag::LIST_HEADING) {
@@ -103,7 +103,7 @@ pub fn find_request_topic(document: &Document, sentence: usize) -> Option<Name> 
         .or(topic)
 }
 
-/// Whether `topic` names an event, a thing or a place that the vocabulary knows.
+/// Whether `topic` names an event, an object or a venue that the vocabulary knows.
 pub fn is_concrete(topic: &Name) -> bool {
     topic
         .tags

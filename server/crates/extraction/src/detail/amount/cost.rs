@@ -1,0 +1,157 @@
+//! Tells the costs that a family pays from the other amounts of one sentence.
+
+use smallvec::SmallVec;
+
+use crate::title::is_bracketed;
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+/// How many tokens before an amount can say what kind it is.
+const CUE_DISTANCE: usize = 4;
+/// How many tokens before an amount can name the supplier that charges it.
+const SUPPLIER_DISTANCE: usize = 7;
+const MIN_GROUP_TOTAL_PENCE: i32 = 10_000;
+
+/// Lists the indexes of the amounts in `words` that are not spending money, prizes or amounts raised.
+pub(super) fn list_costs(words: &[Token]) -> impl Iterator<Item = usize> + Clone {
+    let amounts = words
+        .iter()
+        .enumerate()
+        .filter(|(_, token)| token.as_amount().is_some_and(|pence| pence > 0));
+    amounts.map(|(index, _)| index).filter(|&index| {
+        let is_same_part = |token: &&Token| {
+            !token.has(Tag::AMOUNT)
+                && !token.is_any_symbol(&[',', ';', '(', ')'])
+                && !token.is_and()
+        };
+        let before = words[..index]
+            .iter()
+            .rev()
+            .take(CUE_DISTANCE)
+            .take_while(is_same_part);
+        let after = words[index + 1..]
+            .iter()
+            .take(CUE_DISTANCE - 1)
+            .take_while(is_same_part);
+        !before.chain(after).any(|token| token.has(Tag::NOT_COST))
+            && !is_former(words, index)
+            && !is_group_total(words, index)
+            && !is_in_price_range(words, index)
+            && !words.at(index + 1).is_any(&["buy", "more", "extra"])
+    })
+}
+
+/// Whether `words` state an amount that a family pays.
+pub fn has_cost(words: &[Token]) -> bool {
+    list_costs(words).next().is_some()
+}
+
+/// Whether the amount at `index` no longer holds or is taken off: "reduced from £16", "less £50".
+fn is_former(words: &[Token], index: usize) -> bool {
+    let previous = words.before(index, 1);
+    previous.has(Tag::FORMER)
+        || previous.is_any(&["was", "rrp", "less", "minus", "not"])
+        || (previous.is("from") && words.before(index, 2).is_any(&["down", "reduced", "up"]))
+}
+
+/// Whether the amount at `index` is for the whole group: "the coach costs £400".
+fn is_group_total(words: &[Token], index: usize) -> bool {
+    let lead = words[..index]
+        .iter()
+        .rev()
+        .take(SUPPLIER_DISTANCE)
+        .take_while(|token| token.is_word());
+    words[index]
+        .as_amount()
+        .is_some_and(|pence| pence >= MIN_GROUP_TOTAL_PENCE)
+        && !is_per_child(words, index)
+        && lead.into_iter().any(|token| token.has(Tag::SUPPLIER))
+}
+
+/// Whether the amount at `index` is an end of a range of prices: "packs start from £12", "from £12 to £40".
+fn is_in_price_range(words: &[Token], index: usize) -> bool {
+    let opens_range = |first: usize| {
+        words.before(first, 1).is("between")
+            || (words.before(first, 1).is("from")
+                && !words
+                    .before(first, 2)
+                    .has(Tag::MOVE | Tag::NOTICE | Tag::PREPOSITION)
+                && words
+                    .at(first + 2)
+                    .as_amount()
+                    .is_none_or(|last| Some(last) > words[first].as_amount()))
+    };
+    opens_range(index) || (words.before(index, 2).has(Tag::AMOUNT) && opens_range(index - 2))
+}
+
+pub(super) fn is_per_child(words: &[Token], index: usize) -> bool {
+    words[index + 1..]
+        .iter()
+        .take(3)
+        .take_while(|token| token.is_word())
+        .any(|token| {
+            token.is_any(&[
+                "per child",
+                "per pupil",
+                "per student",
+                "per head",
+                "child",
+                "children",
+                "pupil",
+            ])
+        })
+}
+
+/// Whether the amount at `index` is the one that the school asks for: "we ask you for £9".
+pub(super) fn is_asked_for(words: &[Token], index: usize) -> bool {
+    words[..index]
+        .iter()
+        .rev()
+        .take(CUE_DISTANCE)
+        .take_while(|token| token.is_word())
+        .any(|token| token.is_any(&["ask", "asking", "we ask", "we would ask"]))
+}
+
+/// Whether the amount at `index` is for one of several occasions: "£4 per session", "£4 a week".
+pub(super) fn is_rate(words: &[Token], index: usize) -> bool {
+    let (next, unit) = (words.at(index + 1), words.at(index + 2));
+    next.is_any(&["a day", "per day", "each week"])
+        || (next.is_any(&["a", "per", "each"])
+            && unit.is_any(&["week", "session", "lesson", "time", "hour", "strip"]))
+}
+
+/// Returns the one cost that `words` state. Of several, the one per child or the one now owed counts.
+pub(super) fn choose_cost(words: &[Token]) -> Option<i32> {
+    let mut costs: SmallVec<[usize; 4]> = list_costs(words).collect();
+    if costs.iter().any(|&index| !is_rate(words, index)) {
+        costs.retain(|index| !is_rate(words, *index));
+    }
+    if costs.len() <= 1 {
+        return words[*costs.first()?].as_amount();
+    }
+    let mut unbracketed = costs.iter().filter(|&&index| !is_bracketed(words, index));
+    if let (Some(&only), None) = (unbracketed.next(), unbracketed.next()) {
+        return words[only].as_amount();
+    }
+    let is_chosen = |index: &usize| {
+        let is_owed = words[index + 1..]
+            .iter()
+            .take(3)
+            .take_while(|token| token.is_word())
+            .any(|token| {
+                token.has(Tag::DUE | Tag::DEBT) || token.is_any(&["remaining", "left", "in total"])
+            });
+        is_per_child(words, *index)
+            || is_asked_for(words, *index)
+            || is_owed
+            || words.before(*index, 1).has(Tag::FINAL_SUM)
+    };
+    // "£16, or £4 for those on free school meals".
+    let standard_price = match costs[..] {
+        [first, second] if words.before(second, 1).is("or") && words.at(second + 1).is("for") => {
+            Some(first)
+        }
+        _ => None,
+    };
+    words[costs.into_iter().find(is_chosen).or(standard_price)?].as_amount()
+}

@@ -1,0 +1,228 @@
+//! Chooses the amount to pay among those in the sentences around an item.
+
+mod cost;
+
+use std::ops::Range;
+
+use crate::document::Document;
+use crate::segment::Role;
+use crate::title::{Request, is_bracketed};
+use crate::token::{Token, TokenSlice};
+use crate::vocabulary::Tag;
+pub use cost::has_cost;
+use cost::{choose_cost, is_asked_for, is_per_child, is_rate, list_costs};
+
+const LOOKBACK_SENTENCE_COUNT: usize = 12;
+const LOOKAHEAD_SENTENCE_COUNT: usize = 3;
+/// How many priced lines can stand between a price per child and the request to pay it.
+const MAX_BREAKDOWN_LENGTH: usize = 5;
+const MAX_SLIP_SENTENCE_COUNT: usize = 6;
+const MAX_PASSAGE_SENTENCE_COUNT: usize = 6;
+const MAX_CASH_PENCE: i32 = 500;
+
+/// Whether `words` ask for a part of a price: "the rest", "the first payment", "what you still owe".
+fn asks_for_part(words: &[Token]) -> bool {
+    let is_part = |pair: &[Token]| {
+        let is_numbered = pair[0].is_any(&[
+            "first",
+            "second",
+            "third",
+            "next",
+            "final",
+            "last",
+            "remaining",
+        ]) && pair[1].has(Tag::PAYMENT);
+        is_numbered
+            || (pair[0].is("the") && pair[1].is_any(&["rest", "remainder"]))
+            || (pair[0].is("still") && pair[1].is_any(&["owe", "owing"]))
+    };
+    words.windows(2).any(is_part)
+}
+
+/// Returns the amount in `clause` itself.
+pub fn find_own_amount(document: &Document, clause: Range<usize>) -> Option<i32> {
+    let words = &document.tokens[clause];
+    words.iter().find_map(Token::as_amount)?;
+    let is_table_row = !words
+        .collect_tags()
+        .intersects(Tag::CLAUSE_WORD | Tag::CONJUNCTION)
+        && words
+            .windows(2)
+            .any(|pair| pair[0].has(Tag::AMOUNT | Tag::DATE) && pair[1].has(Tag::AMOUNT));
+    if is_table_row {
+        return words.iter().find_map(Token::as_amount);
+    }
+    let is_stage = |index: &usize| {
+        words[index.saturating_sub(3)..words.len().min(index + 3)]
+            .collect_tags()
+            .contains(Tag::PAYMENT_STAGE)
+    };
+    list_costs(words)
+        .filter(is_stage)
+        .max_by_key(|&index| !is_bracketed(words, index))
+        .and_then(|index| words[index].as_amount())
+        .or_else(|| choose_cost(words))
+}
+
+/// Returns the price that the text around `sentence` gives. A deposit or a balance must be named with it,
+/// and the search stops at the paragraph of `event_sentence`, the event that the payment is for.
+pub fn find_nearby_amount(
+    document: &Document,
+    sentence: usize,
+    request: &Request,
+    event_sentence: Option<usize>,
+) -> Option<i32> {
+    let is_part = asks_for_part(document.get_words(sentence));
+    let mut priced = list_nearby_sentences(document, sentence, event_sentence).filter(|&index| {
+        document.sentences[index].has(Tag::AMOUNT)
+            && states_price(document, index, request, is_part)
+            && !has_own_deadline(document, index, sentence)
+    });
+    let is_price = |index: &usize| {
+        let other = &document.sentences[*index];
+        other.has(Tag::COST) && (!other.has(Tag::ON_THE_DAY) || other.has(Tag::BOOKING))
+    };
+    let states_share = |index: &usize| {
+        let words = document.get_words(*index);
+        (document.sentences[*index].has(Tag::DEBT)
+            || list_costs(words).any(|cost| is_asked_for(words, cost) || is_per_child(words, cost)))
+            && is_price(index)
+    };
+    let index = priced
+        .clone()
+        .take(MAX_BREAKDOWN_LENGTH)
+        .find(states_share)
+        .or_else(|| priced.clone().take(MAX_BREAKDOWN_LENGTH).find(is_price))
+        .or_else(|| {
+            priced
+                .next()
+                .filter(|_| !request.is_specific || request.is_purchase())
+        })?;
+    choose_cost(document.get_words(index))
+}
+
+/// Lists `sentence`, the rest of its paragraph and then the earlier sentences about the event in `event_sentence`.
+fn list_nearby_sentences(
+    document: &Document,
+    sentence: usize,
+    event_sentence: Option<usize>,
+) -> impl Iterator<Item = usize> + Clone {
+    let first_paragraph =
+        event_sentence.map_or(0, |event| document.sentences[event.min(sentence)].paragraph);
+    let is_about_event = move |&index: &usize| {
+        let other = &document.sentences[index];
+        other.paragraph >= first_paragraph
+            || (other.role == Role::Prose && !other.has(Tag::ON_THE_DAY | Tag::DATE))
+            || (other.role == Role::Row && !other.has(Tag::DATE))
+    };
+    let preceding = document
+        .list_preceding(sentence, LOOKBACK_SENTENCE_COUNT)
+        .take_while(is_about_event);
+    let following = document.list_following(sentence, LOOKAHEAD_SENTENCE_COUNT);
+    let is_near = move |&index: &usize| document.share_paragraph(index, sentence);
+    [sentence]
+        .into_iter()
+        .chain(preceding.clone().filter(is_near))
+        .chain(following.filter(is_near))
+        .chain(preceding)
+}
+
+/// Whether `sentence` states a price that `request` can ask for. `is_part` is whether it asks for part of one.
+fn states_price(document: &Document, sentence: usize, request: &Request, is_part: bool) -> bool {
+    let (other, words) = (&document.sentences[sentence], document.get_words(sentence));
+    let is_right_stage = request
+        .payment_stage
+        .is_none_or(|stage| words.iter().any(|token| token.is(stage)));
+    let has_only_rates = request.is_payment && list_costs(words).all(|cost| is_rate(words, cost));
+    let is_whole_price =
+        is_part && request.payment_stage.is_none() && !asks_for_part(words) && !other.has(Tag::DUE);
+    let is_past_payment = !other.has(Tag::DEBT)
+        && (other.has(Tag::SETTLED) || (other.has(Tag::PAST) && !other.has(Tag::COST | Tag::DUE)));
+    has_cost(words) && is_right_stage && !(has_only_rates || is_whole_price || is_past_payment)
+}
+
+/// Whether `sentence` has a deadline other than that of the request in `request_sentence`.
+fn has_own_deadline(document: &Document, sentence: usize, request_sentence: usize) -> bool {
+    let deadline_count = document
+        .get_words(sentence)
+        .windows(2)
+        .filter(|pair| pair[0].has(Tag::BY | Tag::DUE) && pair[1].has(Tag::DATE))
+        .count();
+    deadline_count > usize::from(sentence == request_sentence) && document.has_future_date(sentence)
+}
+
+/// Returns the amount that the reply slip below `sentence` states: "I have paid £14".
+pub fn find_slip_amount(document: &Document, sentence: usize) -> Option<i32> {
+    (sentence + 1..document.sentences.len())
+        .take(MAX_SLIP_SENTENCE_COUNT)
+        .filter(|&index| document.sentences[index].has(Tag::AMOUNT))
+        .map(|index| document.get_words(index))
+        .filter(|words| words.iter().any(|token| token.is("i")))
+        .find_map(choose_cost)
+}
+
+/// Returns the money that a child brings on the day of an event.
+pub fn find_amount_on_the_day(
+    document: &Document,
+    clause: Range<usize>,
+    passage: &[usize],
+    name_tags: Tag,
+) -> Option<i32> {
+    let clause = &document.tokens[clause];
+    let is_collected = |words: &&[Token]| is_collected_on_the_day(words, name_tags);
+    let is_for_sale = |words: &&[Token]| {
+        words
+            .iter()
+            .any(|token| token.is_any(&["on sale", "sell", "selling", "sold"]))
+    };
+    let nearby = passage
+        .iter()
+        .take(MAX_PASSAGE_SENTENCE_COUNT)
+        .filter(|&&index| document.sentences[index].has(Tag::AMOUNT))
+        .map(|&index| document.get_words(index))
+        .filter(|words| !is_for_sale(words));
+    let is_row_price = || {
+        !clause
+            .collect_tags()
+            .intersects(Tag::CLAUSE_WORD | Tag::TRIP)
+    };
+    // A small amount that has no deadline and no way to pay in advance comes on the day.
+    let is_paid_in_advance = || {
+        passage.iter().any(|&index| {
+            document.sentences[index].has(Tag::BY | Tag::DUE | Tag::PLATFORM | Tag::BOOKING)
+        })
+    };
+    choose_cost(clause)
+        .filter(|_| is_row_price() || is_collected(&clause))
+        .or_else(|| nearby.clone().filter(is_collected).find_map(choose_cost))
+        .or_else(|| {
+            nearby
+                .filter(|words| {
+                    words
+                        .collect_tags()
+                        .intersects(Tag::COST | Tag::REQUEST | Tag::ACTION)
+                })
+                .chain([clause])
+                .find_map(choose_cost)
+                .filter(|pence| *pence <= MAX_CASH_PENCE && !is_paid_in_advance())
+        })
+}
+
+/// Whether the amount in `words` is collected on the day of the event whose name has `name_tags`.
+fn is_collected_on_the_day(words: &[Token], name_tags: Tag) -> bool {
+    let tags = words.collect_tags();
+    if tags.intersects(Tag::BY) {
+        return false;
+    }
+    let is_dress_up_day = name_tags.contains(Tag::PREPARATION | Tag::SCHOOL_WIDE);
+    let is_advance_ticket = || {
+        words.iter().any(|token| token.is("ticket"))
+            && !words
+                .iter()
+                .any(|token| token.term.tags.contains(Tag::ON_THE_DAY | Tag::ADVERB))
+    };
+    is_dress_up_day
+        || ((tags | name_tags).contains(Tag::ON_THE_DAY)
+            && !tags.intersects(Tag::PLATFORM)
+            && !is_advance_ticket())
+}
