@@ -291,7 +291,7 @@ fn doubt_contradicted_subject(document: &Document, drafts: &mut Vec<Draft>) {
     }) else {
         return;
     };
-    let mut namesakes = body.iter_mut().filter(|draft| {
+    let mut same_name_drafts = body.iter_mut().filter(|draft| {
         draft.change.is_none()
             && (draft.name.includes(&subject.name) || subject.name.includes(&draft.name))
     });
@@ -300,7 +300,7 @@ fn doubt_contradicted_subject(document: &Document, drafts: &mut Vec<Draft>) {
             date: Some(date), ..
         }),
         None,
-    ) = (namesakes.next(), namesakes.next())
+    ) = (same_name_drafts.next(), same_name_drafts.next())
         && date.start != subject_date.start
     {
         (date.doubt, date.alternative) =

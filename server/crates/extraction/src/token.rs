@@ -130,13 +130,13 @@ impl Token {
 
     /// Whether the token is a word that can say what an item is about.
     pub fn is_content_word(&self) -> bool {
-        let empty_word = Tag::FUNCTION_WORD
+        let stop_word_tags = Tag::FUNCTION_WORD
             | Tag::GENERIC
             | Tag::PERSON
             | Tag::ADJECTIVE
             | Tag::PERIOD
             | Tag::DAY_PART;
-        self.is_word() && (!self.has(empty_word) || self.has(Tag::EVENT))
+        self.is_word() && (!self.has(stop_word_tags) || self.has(Tag::EVENT))
     }
 
     pub fn is_symbol(&self, symbol: char) -> bool {

@@ -20,83 +20,87 @@ pub enum Relevance {
 
 /// Rates the group at `index`.
 pub fn rate_relevance(words: &[Token], index: usize) -> Relevance {
-    let (previous, next) = (words.before(index, 1), words.at(index + 1));
+    if words[index]
+        .as_group()
+        .is_some_and(|group| group.kind == GroupKind::Name)
+    {
+        return if is_namesake(words, index) {
+            Relevance::None
+        } else {
+            Relevance::Strong
+        };
+    }
+    let governor = find_governor(words, index);
+    let is_included_in_everyone = || {
+        governor.is("including")
+            && words[..index]
+                .collect_tags()
+                .intersects(Tag::EVERYONE | Tag::WHOLE_SCHOOL)
+    };
+    let is_topic = || {
+        governor.is_any(&[
+            "about",
+            "ahead of",
+            "in preparation for",
+            "in readiness for",
+        ])
+    };
+    if is_bystander(words, index, governor) || is_not_restriction(words, index) {
+        Relevance::None
+    } else if describes_room_or_teacher(words, index, governor) {
+        Relevance::Weak
+    } else if is_included_in_everyone() {
+        Relevance::None
+    } else if governor.has(Tag::CONTRIBUTOR_CUE) || is_programme_entry(words, index) {
+        Relevance::Weak
+    } else if is_in_background(words, index) || is_destination(words, index) || is_topic() {
+        Relevance::Topic
+    } else {
+        Relevance::Strong
+    }
+}
+
+/// Returns the word before the modifiers of the group at `index`, or else a boundary token.
+fn find_governor(words: &[Token], index: usize) -> &Token {
     let is_modifier = |token: &&Token| {
-        token.has(Tag::DETERMINER | Tag::ADJECTIVE | Tag::GROUP)
+        token.has(Tag::DETERMINER | Tag::ADJECTIVE | Tag::GROUP | Tag::HONORIFIC)
             || token.is_and()
             || (token.is_possessive && !token.has(Tag::BYSTANDER_CUE))
-            || token.has(Tag::HONORIFIC)
     };
-    let governor = words[..index]
-        .iter()
-        .rev()
-        .take(MAX_VERB_DISTANCE)
-        .find(|token| !is_modifier(token));
-    let is_name = words[index]
-        .as_group()
-        .is_some_and(|group| group.kind == GroupKind::Name);
+    let lead = &words[index.saturating_sub(MAX_VERB_DISTANCE)..index];
+    let modifier_count = lead.iter().rev().take_while(is_modifier).count();
+    lead.before(lead.len(), modifier_count + 1)
+}
+
+/// "A cake sale in aid of the Year 6 trip".
+fn is_bystander(words: &[Token], index: usize, governor: &Token) -> bool {
     let has_other_topic = || {
         words[..index]
             .collect_tags()
             .intersects(Tag::ANY_EVENT | Tag::GROUP | Tag::CLAUSE_WORD)
     };
-    let is_listed_thing = (previous.is_and() || previous.is("or"))
-        && words.before(index, 2).has(Tag::ANY_EVENT)
-        && next.has(Tag::ANY_EVENT)
+    governor.has(Tag::BYSTANDER_CUE)
+        && (governor.is_possessive || (governor.has(Tag::PREPOSITION) && has_other_topic()))
+}
+
+/// "In the Year 2 classroom", "Mrs Jones, our Year 2 teacher".
+fn describes_room_or_teacher(words: &[Token], index: usize, governor: &Token) -> bool {
+    let next = words.at(index + 1);
+    let is_room =
+        next.has(Tag::ROOM | Tag::VENUE) && !next.has(Tag::EVENT) && governor.has(Tag::PREPOSITION);
+    let is_teacher =
+        next.is("teacher") && !next.is_plural && words.before(index, 2).is_any_symbol(&[',', '(']);
+    is_room || is_teacher
+}
+
+/// Whether the group at `index` has one part of a programme: "a concert and Year 3 play", "starts with Year 1".
+fn is_programme_entry(words: &[Token], index: usize) -> bool {
+    let (earlier, previous) = (words.before(index, 2), words.before(index, 1));
+    let is_listed_event = (previous.is_and() || previous.is("or"))
+        && earlier.has(Tag::ANY_EVENT)
+        && words.at(index + 1).has(Tag::ANY_EVENT)
         && !words[..index].collect_tags().contains(Tag::GROUP);
-    match governor {
-        _ if is_name => {
-            if is_namesake(words, index) {
-                Relevance::None
-            } else {
-                Relevance::Strong
-            }
-        }
-        Some(token)
-            if token.has(Tag::BYSTANDER_CUE)
-                && (token.has(Tag::PREPOSITION) || token.is_possessive)
-                && (has_other_topic() || token.is_possessive) =>
-        {
-            Relevance::None
-        }
-        _ if is_not_restriction(words, index) => Relevance::None,
-        _ if next.has(Tag::ROOM | Tag::VENUE)
-            && !next.has(Tag::EVENT)
-            && governor.is_some_and(|token| token.has(Tag::PREPOSITION)) =>
-        {
-            Relevance::Weak
-        }
-        _ if next.is("teacher")
-            && !next.is_plural
-            && words.before(index, 2).is_any_symbol(&[',', '(']) =>
-        {
-            Relevance::Weak
-        }
-        Some(token)
-            if token.is("including")
-                && words[..index]
-                    .collect_tags()
-                    .intersects(Tag::EVERYONE | Tag::WHOLE_SCHOOL) =>
-        {
-            Relevance::None
-        }
-        Some(token) if token.has(Tag::CONTRIBUTOR_CUE) => Relevance::Weak,
-        _ if is_listed_thing || (previous.is("with") && words.before(index, 2).has(Tag::START)) => {
-            Relevance::Weak
-        }
-        _ if is_in_background(words, index) || is_destination(words, index) => Relevance::Topic,
-        Some(token)
-            if token.is_any(&[
-                "about",
-                "ahead of",
-                "in preparation for",
-                "in readiness for",
-            ]) =>
-        {
-            Relevance::Topic
-        }
-        _ => Relevance::Strong,
-    }
+    is_listed_event || (previous.is("with") && earlier.has(Tag::START))
 }
 
 /// Whether the group at `index` only adds to a wider audience or stands in a remark: "the school
@@ -154,11 +158,7 @@ pub fn is_organiser(words: &[Token], index: usize) -> bool {
         .find(|token| !token.has(Tag::AUXILIARY | Tag::MODAL | Tag::PERSON | Tag::ADVERB));
     let agent_marker = words.before(
         index,
-        if words.before(index, 1).has(Tag::DETERMINER) {
-            2
-        } else {
-            1
-        },
+        1 + usize::from(words.before(index, 1).has(Tag::DETERMINER)),
     );
     let invites_everyone = verb.is_some_and(|verb| verb.is_any(&["invite", "inviting"]))
         && words[index..]

@@ -11,7 +11,7 @@ use crate::{Child, Household, School};
 /// A class name in capitals up to this length is a teacher's initials.
 const MAX_CLASS_CODE_LENGTH: usize = 3;
 /// A shorter first name with an "s" is often another word: "Als", "Bos".
-const MIN_UNMARKED_OWNER_LENGTH: usize = 4;
+const MIN_UNMARKED_POSSESSIVE_LENGTH: usize = 4;
 
 #[derive(Default)]
 pub struct Roster<'a> {
@@ -242,9 +242,9 @@ impl RosterSchool<'_> {
 
 /// Whether `name` ends before `rest`, which can hold a possessive without its apostrophe: "Arthurs photo".
 fn is_name_end(name: &str, rest: &str) -> bool {
-    let is_unmarked_owner = name.len() >= MIN_UNMARKED_OWNER_LENGTH
+    let is_unmarked_possessive = name.len() >= MIN_UNMARKED_POSSESSIVE_LENGTH
         && matches!(rest.as_bytes(), [b's', b' ', b'a'..=b'z', ..]);
-    is_unmarked_owner || !rest.starts_with(char::is_alphanumeric)
+    is_unmarked_possessive || !rest.starts_with(char::is_alphanumeric)
 }
 
 fn strip_class_word(name: &str) -> &str {

@@ -32,20 +32,14 @@ pub fn find_school(
     let domain = address
         .rsplit_once('@')
         .map(|(_, domain)| domain.trim_end_matches(['>', ' ', ']', ')']));
+    let has_domain = |entry: &RosterSchool| {
+        let mut known_domains = entry.school.sender_domains.iter();
+        known_domains.any(|known| Some(known.as_str()) == domain)
+    };
     find_best(roster, |school| score_name(school, sender, &sender_words))
         .or_else(|| find_best(roster, |school| score_address(school, &address)))
         .or_else(|| find_best(roster, |school| score_name(school, text, words)))
-        .or_else(|| {
-            find_best(roster, |school| {
-                usize::from(
-                    school
-                        .school
-                        .sender_domains
-                        .iter()
-                        .any(|known| Some(known.as_str()) == domain),
-                )
-            })
-        })
+        .or_else(|| find_best(roster, |school| usize::from(has_domain(school))))
         .or_else(|| find_only_fit(roster, folded))
         .or_else(|| find_best(roster, |school| usize::from(!school.children.is_empty())))
 }

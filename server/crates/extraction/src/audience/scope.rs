@@ -6,7 +6,7 @@ use super::relevance::{Relevance, is_absent, is_organiser, rate_relevance};
 use super::{ChildSet, Roster, YearSet};
 use crate::ReviewReason;
 use crate::document::Document;
-use crate::entity::GroupKind;
+use crate::entity::{Group, GroupKind};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -75,15 +75,9 @@ impl Scope {
         let mut is_excluding = false;
         for (index, token) in words.iter().enumerate() {
             let Some(group) = token.as_group() else {
-                let is_list_word = || {
-                    token.is_and()
-                        || token.has(Tag::DETERMINER | Tag::PERSON)
-                        || token.is_any(&["in", "for", "or"])
-                        || token.is_symbol(',') && words.at(index + 1).has(Tag::GROUP)
-                };
-                is_excluding = token.has(Tag::EXCLUSION)
-                    || (token.is("not") && words.at(index + 1).has(Tag::GROUP))
-                    || (is_excluding && is_list_word());
+                let next = words.at(index + 1);
+                is_excluding =
+                    starts_exclusion(token, next) || (is_excluding && continues_list(token, next));
                 continue;
             };
             let is_organiser = group.kind != GroupKind::Name && is_organiser(words, index);
@@ -97,14 +91,7 @@ impl Scope {
             } else if group.kind == GroupKind::Name {
                 scope.named |= group.children;
             } else if !serves_school {
-                let members = if group.kind == GroupKind::Years {
-                    &mut scope.in_years
-                } else {
-                    &mut scope.in_classes
-                };
-                *members = Some(members.unwrap_or_default() | group.children);
-                scope.years |= group.years;
-                scope.possibly_in_classes |= group.possible_children;
+                scope.add_group(group);
                 scope.is_doubtful |= is_organiser
                     || tags.contains(Tag::WHOLE_SCHOOL)
                     || best_relevance == Some(Relevance::Weak);
@@ -112,6 +99,18 @@ impl Scope {
             }
         }
         Some(scope)
+    }
+
+    /// Adds the year or the class `group`.
+    fn add_group(&mut self, group: Group) {
+        let members = if group.kind == GroupKind::Years {
+            &mut self.in_years
+        } else {
+            &mut self.in_classes
+        };
+        *members = Some(members.unwrap_or_default() | group.children);
+        self.years |= group.years;
+        self.possibly_in_classes |= group.possible_children;
     }
 
     /// The children in `years`, which the text names at the byte span `label`.
@@ -170,16 +169,15 @@ impl Scope {
 
     /// Selects the children in this scope. `pupils` are those at the letter's school.
     pub fn select_children(self, roster: &Roster, pupils: ChildSet) -> Addressees {
+        if self.has_names() {
+            return Addressees {
+                children: self.named,
+                ..Addressees::default()
+            };
+        }
         let members = match (self.in_years, self.in_classes) {
-            _ if self.has_names() => {
-                return Addressees {
-                    children: self.named,
-                    label: None,
-                    doubt: None,
-                };
-            }
             (None, None) => pupils,
-            (years, classes) => years.unwrap_or_default() | classes.unwrap_or_default(),
+            _ => self.get_members(),
         } - self.excluded;
         let possible = match self.in_years {
             Some(_) => members | roster.yearless_children & pupils,
@@ -202,4 +200,17 @@ impl Scope {
             doubt,
         }
     }
+}
+
+/// "Except Year 6", "not Year 6".
+fn starts_exclusion(token: &Token, next: &Token) -> bool {
+    token.has(Tag::EXCLUSION) || (token.is("not") && next.has(Tag::GROUP))
+}
+
+/// Whether `token`, which precedes `next`, can stand between the groups of one list.
+fn continues_list(token: &Token, next: &Token) -> bool {
+    token.is_and()
+        || token.has(Tag::DETERMINER | Tag::PERSON)
+        || token.is_any(&["in", "for", "or"])
+        || (token.is_symbol(',') && next.has(Tag::GROUP))
 }

@@ -2,8 +2,8 @@
 
 use chrono::{Datelike, NaiveDate, Weekday};
 
-use super::arithmetic::find_weekday_after;
-use super::{Basis, Context, Position, ResolvedDate, add_days, find_monday, find_weekday_from};
+use super::arithmetic::{add_days, find_monday, find_weekday_after, find_weekday_from};
+use super::{Basis, Context, Position, ResolvedDate};
 use crate::ReviewReason;
 use crate::entity::WeekdayQualifier;
 use crate::segment::Role;

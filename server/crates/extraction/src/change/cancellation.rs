@@ -94,7 +94,7 @@ pub(super) fn is_closure_withdrawn(words: &[Token]) -> bool {
     (0..words.len()).any(|index| words[index].is_any(&["closed", "shut"]) && is_denied(index))
 }
 
-/// Whether the clause has no verb, and is one of several things that its sentence cancels.
+/// Whether the clause has no verb, and is one of several events that its sentence cancels.
 fn shares_cancellation(document: &Document, mention: &Mention) -> bool {
     let sentence = &document.sentences[mention.sentence].tokens;
     if mention.clause == *sentence {
@@ -169,7 +169,7 @@ fn is_cancellation(words: &[Token]) -> bool {
         .any(|cue| !is_denied(cue) && !is_hypothetical(words, cue))
 }
 
-/// Whether `words` cancel something in so many words, and not with "not running" or "withdrawn".
+/// Whether `words` cancel something explicitly, and not with "not running" or "withdrawn".
 pub fn is_explicit_cancellation(words: &[Token]) -> bool {
     words.collect_tags().contains(Tag::CALLED_OFF) && is_cancellation(words)
 }
@@ -252,7 +252,8 @@ fn is_withheld(words: &[Token]) -> bool {
     };
     (0..words.len()).any(is_none)
         && find_event_phrase(words).is_some_and(|phrase| {
-            let is_meal = words[phrase.tokens.end - 1].is_any(&["dinner", "lunch", "meal"]);
+            let head = &words[phrase.tokens.end - 1];
+            let is_meal_or_uniform = head.is_any(&["dinner", "lunch", "meal", "uniform"]);
             let is_event = phrase.score >= CLEAR_SCORE
                 || words[phrase.tokens.clone()]
                     .collect_tags()
@@ -264,14 +265,16 @@ fn is_withheld(words: &[Token]) -> bool {
                 words.before(index, 1).is_symbol('(')
                     || words.before(index, 1).is_any(&["with", "when"])
             };
-            determiner.is_some_and(|index| is_none(index) && !is_remark(index))
-                && !words[phrase.tokens.end - 1].is("uniform")
-                && is_event
-                && !is_meal
-                && !(words
+            let is_closure = || {
+                words
                     .collect_tags()
                     .intersects(Tag::SCHOOL_CALENDAR | Tag::BREAK_UP)
-                    && is_about_school(words))
+                    && is_about_school(words)
+            };
+            determiner.is_some_and(|index| is_none(index) && !is_remark(index))
+                && is_event
+                && !is_meal_or_uniform
+                && !is_closure()
         })
 }
 

@@ -3,7 +3,7 @@
 use crate::ReviewReason;
 use crate::document::Document;
 use crate::mention::Mention;
-use crate::token::Token;
+use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// Whether the event in `words` depends on something that may not happen.
@@ -25,37 +25,7 @@ pub fn read_doubt(
 ) -> Option<ReviewReason> {
     let words = document.get_words(mention.sentence);
     let clause = &document.tokens[mention.clause.clone()];
-    let is_about_other_detail = |words: &[Token], index: usize| {
-        let mut subject = words[..index]
-            .iter()
-            .rev()
-            .take(3)
-            .take_while(|token| !token.has(Tag::DATE));
-        subject
-            .clone()
-            .any(|token| token.has(Tag::PLACE_FIELD | Tag::COST) || token.is("detail"))
-            && !subject.any(|token| token.is("date") || token.has(Tag::TIME_FIELD))
-    };
-    let is_tentative = mention.has(Tag::RESERVE | Tag::TENTATIVE)
-        && (0..clause.len()).any(|index| {
-            clause[index].has(Tag::RESERVE)
-                || clause[index].has(Tag::TENTATIVE) && !is_about_other_detail(clause, index)
-        });
-    let is_under_condition = document.sentences[mention.sentence].has(Tag::CONDITION)
-        && is_conditional(
-            &document.tokens[document.sentences[mention.sentence].tokens.start..mention.clause.end],
-        )
-        && (words[0].has(Tag::CONDITION)
-            || mention.has(Tag::CLOSE | Tag::SHUT | Tag::MOVE | Tag::RESERVE)
-            || mention.clause.start > document.sentences[mention.sentence].tokens.start);
-    let is_qualified_later = passage.iter().take(2).any(|&index| {
-        let words = document.get_words(index);
-        document.sentences[index].has(Tag::TENTATIVE)
-            && words.iter().any(|token| {
-                token.is_any(&["date", "this", "tbc", "provisional", "confirm", "whether"])
-            })
-            && document.share_paragraph(index, mention.sentence)
-    });
+    let is_tentative = mention.has(Tag::RESERVE | Tag::TENTATIVE) && has_tentative_date(clause);
     let is_under_tentative_heading = document.sentences[mention.sentence]
         .heading
         .is_some_and(|heading| document.sentences[heading].has(Tag::TENTATIVE));
@@ -66,11 +36,51 @@ pub fn read_doubt(
     let is_proposal = words[words.len() - 1].is_symbol('?')
         && words[0].has(Tag::MODAL | Tag::AUXILIARY | Tag::DATE)
         && !mention.has(Tag::REQUEST);
-    (is_tentative
+    let is_uncertain = is_tentative
         || is_proposal
         || is_strike
-        || is_under_condition
-        || is_qualified_later
-        || is_under_tentative_heading)
-        .then_some(ReviewReason::ToBeConfirmed)
+        || is_under_tentative_heading
+        || is_under_condition(document, mention)
+        || is_qualified_later(document, mention, passage);
+    is_uncertain.then_some(ReviewReason::ToBeConfirmed)
+}
+
+/// Whether `clause` gives a reserve date, or a "to be confirmed" that is not about the venue or the cost.
+fn has_tentative_date(clause: &[Token]) -> bool {
+    let is_about_other_detail = |index: usize| {
+        let mut subject = clause[..index]
+            .iter()
+            .rev()
+            .take(3)
+            .take_while(|token| !token.has(Tag::DATE));
+        subject
+            .clone()
+            .any(|token| token.has(Tag::PLACE_FIELD | Tag::COST) || token.is("detail"))
+            && !subject.any(|token| token.is("date") || token.has(Tag::TIME_FIELD))
+    };
+    (0..clause.len()).any(|index| {
+        clause[index].has(Tag::RESERVE)
+            || (clause[index].has(Tag::TENTATIVE) && !is_about_other_detail(index))
+    })
+}
+
+/// "If it rains, we will try again on Friday".
+fn is_under_condition(document: &Document, mention: &Mention) -> bool {
+    let sentence = &document.sentences[mention.sentence];
+    let words = &document.tokens[sentence.tokens.start..mention.clause.end];
+    let is_consequence = words.at(0).has(Tag::CONDITION)
+        || mention.has(Tag::CLOSE | Tag::SHUT | Tag::MOVE | Tag::RESERVE)
+        || mention.clause.start > sentence.tokens.start;
+    sentence.has(Tag::CONDITION) && is_consequence && is_conditional(words)
+}
+
+/// Whether one of the first sentences of `passage` says "this date is provisional".
+fn is_qualified_later(document: &Document, mention: &Mention, passage: &[usize]) -> bool {
+    let refers_to_date =
+        |token: &Token| token.is_any(&["date", "this", "tbc", "provisional", "confirm", "whether"]);
+    passage.iter().take(2).any(|&index| {
+        document.sentences[index].has(Tag::TENTATIVE)
+            && document.get_words(index).iter().any(refers_to_date)
+            && document.share_paragraph(index, mention.sentence)
+    })
 }

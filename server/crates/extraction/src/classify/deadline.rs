@@ -23,8 +23,8 @@ pub fn is_deadline(document: &Document, mention: &Mention, preposition: &Token) 
                 .get_lead(document)
                 .collect_tags()
                 .intersects(Tag::ARRIVAL | Tag::RETURN | Tag::END | Tag::DELIVERY);
-        let has_thing_subject = document.get_words(mention.sentence)[0].has(OBJECT_OR_MONEY);
-        return !is_arrival || mention.has(OBJECT_OR_MONEY) || has_thing_subject;
+        let starts_with_object = document.get_words(mention.sentence)[0].has(OBJECT_OR_MONEY);
+        return !is_arrival || mention.has(OBJECT_OR_MONEY) || starts_with_object;
     }
     let is_opening = mention.has(Tag::START) || preposition.is("from");
     (mention.has(Tag::DUE) && is_due(words))
@@ -34,7 +34,8 @@ pub fn is_deadline(document: &Document, mention: &Mention, preposition: &Token) 
         || is_in_deadline_list(document, mention)
         || is_payment_row(document, mention)
         || (!is_opening
-            && (is_errand(document, mention, preposition) || is_instalment(document, mention)))
+            && (is_same_day_task(document, mention, preposition)
+                || is_instalment(document, mention)))
 }
 
 fn has_action(words: &[Token]) -> bool {
@@ -58,7 +59,7 @@ fn is_due(words: &[Token]) -> bool {
         })
 }
 
-/// Whether the subject of the verb at `verb` is a person or a class, and not a thing.
+/// Whether the subject of the verb at `verb` is a person or a class, and not an object.
 fn has_person_subject(words: &[Token], verb: usize) -> bool {
     let subject = words[..verb].iter().rposition(|token| {
         !token.has(Tag::AUXILIARY | Tag::MODAL | Tag::ADVERB) || token.has(Tag::PRONOUN)
@@ -165,7 +166,7 @@ fn is_instalment(document: &Document, mention: &Mention) -> bool {
 }
 
 /// Something to do on the day itself: "hand it in on Monday", "a shoebox for Thursday".
-fn is_errand(document: &Document, mention: &Mention, preposition: &Token) -> bool {
+fn is_same_day_task(document: &Document, mention: &Mention, preposition: &Token) -> bool {
     let (words, lead) = (
         &document.tokens[mention.clause.clone()],
         mention.get_lead(document),
@@ -190,15 +191,15 @@ fn is_errand(document: &Document, mention: &Mention, preposition: &Token) -> boo
     let is_delivery = mention.date.end.is_none()
         && (is_needed_for
             || is_hand_in(if has_own_lead { lead } else { words })
-            || is_thing_arriving(lead)
+            || is_object_arriving(lead)
             || is_asked_to_bring(lead));
     is_delivery || ((is_task || is_expected_in) && !mention.has(Tag::KIT | Tag::TIME))
 }
 
-/// Whether `lead` says that a thing has to get to school: "the boxes should come in on".
-fn is_thing_arriving(lead: &[Token]) -> bool {
-    if let [.., thing, particle, preposition] = lead
-        && thing.has(OBJECT_OR_MONEY)
+/// Whether `lead` says that an object has to get to school: "the boxes should come in on".
+fn is_object_arriving(lead: &[Token]) -> bool {
+    if let [.., object, particle, preposition] = lead
+        && object.has(OBJECT_OR_MONEY)
         && particle.is_any(&["in", "back"])
         && preposition.is_any(&["on", "for"])
     {
@@ -211,12 +212,12 @@ fn is_thing_arriving(lead: &[Token]) -> bool {
     let is_obliged = lead[..verb]
         .iter()
         .any(|token| token.has(Tag::REQUEST) || token.is("should"));
-    let is_thing =
+    let has_object =
         tags.intersects(OBJECT_OR_MONEY) || lead[..verb].iter().any(|token| token.is("it"));
-    is_obliged && is_thing && !has_person_subject(lead, verb) && !tags.intersects(Tag::NOTICE)
+    is_obliged && has_object && !has_person_subject(lead, verb) && !tags.intersects(Tag::NOTICE)
 }
 
-/// Whether `lead` asks for a thing on a day for which it names no event: "please send a carrier bag on".
+/// Whether `lead` asks for an object on a day for which it names no event: "please send a carrier bag on".
 fn is_asked_to_bring(lead: &[Token]) -> bool {
     let Some(verb) = lead
         .iter()
@@ -225,8 +226,9 @@ fn is_asked_to_bring(lead: &[Token]) -> bool {
         return false;
     };
     let object_tags = lead[verb + 1..].collect_tags();
-    let is_thing = lead.at(verb + 1).is_any(&["a", "an", "some"]) || object_tags.contains(Tag::KIT);
-    is_thing
+    let has_object =
+        lead.at(verb + 1).is_any(&["a", "an", "some"]) || object_tags.contains(Tag::KIT);
+    has_object
         && (is_action(lead, verb) || (lead[verb].is("need") && object_tags.contains(Tag::OBJECT)))
         && !lead
             .collect_tags()
@@ -265,14 +267,15 @@ fn is_hand_in(words: &[Token]) -> bool {
         .find(|token| token.is_word())
         .is_some_and(|token| token.is("bring"))
         && !tags.intersects(Tag::ANY_EVENT);
+    let has_handing_verb =
+        || tags.intersects(Tag::RETURN | Tag::ACTION) && (0..words.len()).any(is_handing);
+    let is_for_event =
+        tags.intersects(Tag::EVENT | Tag::KIT) || tags.contains(Tag::ON_THE_DAY | Tag::AMOUNT);
+    let has_own_object = tags.intersects(OBJECT_OR_MONEY) && !is_for_event;
     is_bring_row
-        || tags.intersects(Tag::RETURN | Tag::ACTION)
-            && (0..words.len()).any(is_handing)
+        || (has_handing_verb()
             && !tags.intersects(Tag::NOTICE)
-            && (is_delivery_only()
-                || !tags.intersects(Tag::EVENT | Tag::KIT)
-                    && !tags.contains(Tag::ON_THE_DAY | Tag::AMOUNT)
-                    && tags.intersects(Tag::OBJECT | Tag::PAYMENT | Tag::AMOUNT))
+            && (has_own_object || is_delivery_only()))
 }
 
 /// Whether the mention is a row under a line such as "Payment dates" or "Deadlines:".

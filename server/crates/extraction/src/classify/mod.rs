@@ -1,7 +1,8 @@
 //! Decides what the date of a mention is: an event's, a deadline, the end of something, or no item.
 
 mod deadline;
-mod passing;
+mod incidental;
+mod subject;
 
 use crate::LetterKind;
 use crate::calendar::Basis;
@@ -10,10 +11,12 @@ use crate::document::Document;
 use crate::mention::Mention;
 use crate::segment::Role;
 use crate::title::find_term_name;
-use crate::token::{Kind, Token, TokenSlice};
+use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 use deadline::is_deadline;
-use passing::is_said_in_passing;
+use incidental::is_incidental;
+
+pub use subject::is_about_school;
 
 const MIN_ROUTINE_WEEKDAY_COUNT: usize = 5;
 
@@ -57,9 +60,7 @@ pub fn classify_mentions(document: &Document, mentions: Vec<Mention>) -> Vec<(Me
 
 fn classify_mention(document: &Document, mention: &Mention) -> Reading {
     let preposition = find_preposition(mention.get_lead(document));
-    if is_said_in_passing(document, mention, preposition)
-        && !is_last_acceptance(mention, preposition)
-    {
+    if is_incidental(document, mention, preposition) && !is_last_acceptance(mention, preposition) {
         Reading::None
     } else if is_last_acceptance(mention, preposition)
         || (is_deadline(document, mention, preposition) && !is_expected_event(document, mention))
@@ -142,19 +143,17 @@ fn is_casual_reference(mention: &Mention) -> bool {
 fn is_task_of_school(document: &Document, mention: &Mention, preposition: &Token) -> bool {
     let words = &document.tokens[mention.clause.clone()];
     let is_own_future = |token: &Token| token.is_any(&["we'll", "i'll"]);
-    let is_promise =
-        mention.get_lead(document).iter().any(is_own_future) && !mention.has(Tag::PREPARE);
+    let lead = mention.get_lead(document);
+    let is_promise = lead.iter().any(is_own_future) && !mention.has(Tag::PREPARE);
     let is_own_duty = words
         .windows(2)
         .any(|pair| pair[0].is("we") && pair[1].is("have to"))
         && !preposition.has(Tag::BY);
-    is_promise
-        || is_own_duty
-        || (mention
-            .get_lead(document)
-            .collect_tags()
-            .contains(Tag::NOTICE)
-            && !mention.has(Tag::REQUEST | Tag::PAYMENT | Tag::FORM | Tag::BOOKING))
+    let is_own_notice = || {
+        lead.collect_tags().contains(Tag::NOTICE)
+            && !mention.has(Tag::REQUEST | Tag::PAYMENT | Tag::FORM | Tag::BOOKING)
+    };
+    is_promise || is_own_duty || is_own_notice()
 }
 
 /// Returns the word that governs a date after `lead`: the "by" of "by 9am on the morning of".
@@ -172,60 +171,7 @@ fn find_preposition(lead: &[Token]) -> &Token {
     lead.before(lead.len(), filler_count + 1)
 }
 
-/// Whether the subject of the first verb of closing in `words` is the school.
-pub fn is_about_school(words: &[Token]) -> bool {
-    let verb = words
-        .iter()
-        .position(|token| token.has(Tag::CLOSE | Tag::END | Tag::SHUT | Tag::EARLY_FINISH))
-        .unwrap_or(words.len());
-    let is_noun = |token: &&Token| {
-        (token.is_word() && !token.has(Tag::FUNCTION_WORD | Tag::VERB | Tag::ADJECTIVE))
-            || token.kind == Kind::School
-            || token.is_any(&["we", "we're", "we'll"])
-            || token.has(Tag::GROUP)
-    };
-    // In "School is a polling station and will be closed" the subject is that of the first verb.
-    let is_conjoined = words[..verb]
-        .iter()
-        .rev()
-        .find(|token| {
-            !token.has(Tag::AUXILIARY | Tag::MODAL | Tag::ADVERB) && !token.is("therefore")
-                || token.has(Tag::PRONOUN)
-        })
-        .is_some_and(Token::is_and);
-    let mut nouns = words[..verb].iter().filter(is_noun);
-    match if is_conjoined {
-        nouns.next()
-    } else {
-        nouns.next_back()
-    } {
-        Some(noun) => {
-            noun.kind == Kind::School
-                || (noun.has(Tag::GROUP)
-                    && !words
-                        .collect_tags()
-                        .intersects(Tag::ANY_EVENT | Tag::OBJECT))
-                || noun.has(Tag::SCHOOL_TYPE | Tag::TERM)
-                || (noun.has(Tag::PERSON | Tag::EVERYONE)
-                    && words.at(verb).is_any(&["dismissed", "finish", "go home"]))
-                || (noun.is_any(&["we", "we're", "we'll"])
-                    && !words.collect_tags().intersects(Tag::OBJECT)
-                    && !words.at(verb).is("stop"))
-                || noun.is_any(&["site", "building"])
-                || (noun.is("lesson")
-                    && noun.is_plural
-                    && words.collect_tags().contains(Tag::TIME)
-                    && !words.collect_tags().contains(Tag::EVENT))
-                || (noun.is_capitalised()
-                    && noun.term.tags.is_empty()
-                    && words.at(verb).has(Tag::SHUT))
-        }
-        None => words.iter().any(|token| {
-            token.has(Tag::PERSON | Tag::CLOSURE | Tag::EVERYONE) || token.is("finish")
-        }),
-    }
-}
-
+/// Whether the date of `mention`, which follows `preposition`, is the last day of an earlier event.
 fn is_end(document: &Document, mention: &Mention, preposition: &Token) -> bool {
     let words = &document.tokens[mention.clause.clone()];
     let sentence = &document.sentences[mention.sentence];
@@ -274,21 +220,19 @@ fn is_notice(document: &Document, mention: &Mention) -> bool {
     }) else {
         return false;
     };
-    let between = &document.tokens[cue.min(mention.date_token) + 1
-        ..cue
-            .max(mention.date_token)
-            .min(mention.clause.end)
-            .max(cue.min(mention.date_token) + 1)];
+    let start = cue.min(mention.date_token) + 1;
+    let end = cue.max(mention.date_token).min(mention.clause.end);
+    let between = &document.tokens[start..end.max(start)];
     let is_other_clause = |token: &Token| {
         token.is_symbol(';') || token.has(Tag::EVENT | Tag::CONJUNCTION) || token.is("that")
     };
+    let follows_stated_event = || {
+        let lead = mention.get_lead(document);
+        cue > mention.date_token && lead.collect_tags().contains(Tag::EVENT | Tag::AUXILIARY)
+    };
     let introduces_news = between.iter().any(|token| {
         is_other_clause(token) || (cue < mention.date_token && token.has(Tag::CLAUSE_WORD))
-    }) || mention
-        .get_lead(document)
-        .collect_tags()
-        .contains(Tag::EVENT | Tag::AUXILIARY)
-        && cue > mention.date_token;
+    }) || follows_stated_event();
     let heading = document.sentences[mention.sentence]
         .heading
         .map_or(&[][..], |heading| document.get_words(heading));

@@ -1,4 +1,4 @@
-//! Tells a date that announces an event from one that a letter gives in passing or as routine.
+//! Tells a date that announces an event from one that a letter gives incidentally or as routine.
 
 use super::MAX_MESSAGE_SENTENCE_COUNT;
 use crate::calendar::{Basis, is_past_tense};
@@ -66,7 +66,7 @@ fn is_bare_weekday(document: &Document, token: &Token) -> bool {
         .is_some_and(|date| date.basis == Basis::Weekday)
 }
 
-/// A weekday or "today" is often said in passing, so it needs more than a guess at a name.
+/// A weekday or "today" is often incidental, so it needs more than a guess at a name.
 pub(super) fn is_credible(document: &Document, mention: &Mention, name: &EventName) -> bool {
     if document.kind == LetterKind::Text && document.sentences.len() == 1 {
         return true;
@@ -195,8 +195,8 @@ fn is_weekday_stated(document: &Document, mention: &Mention, name: &EventName) -
     let is_vague_row = document.sentences[mention.sentence].role == Role::Row
         && !name.name.tags.intersects(Tag::ANY_EVENT | Tag::KIT)
         && !mention.has(Tag::GROUP);
-    let is_passing = mention.date.basis == Basis::Weekday && (is_beside_undated || is_vague_row);
-    !is_passing
+    let is_incidental = mention.date.basis == Basis::Weekday && (is_beside_undated || is_vague_row);
+    !is_incidental
         && (name.support != Support::Guess
             || mention.has(Tag::GROUP | Tag::SCHEDULE | Tag::MOVE | Tag::PREPARE))
 }

@@ -73,17 +73,15 @@ fn match_phrase(tokens: &[Token], start: usize, phrase: &Phrase) -> Option<usize
     }
     // "Year" in "this Year 3 trip" and "May" in "4 May Day" belong to the number beside them.
     let next = tokens.at(index + 1);
-    let takes_number = tokens[index].is("year")
-        && next
+    let is_short_number = |token: &Token| {
+        token
             .as_number()
             .is_some_and(|number| number.digit_count <= 2)
-        && next.gap <= Gap::Space;
+    };
+    let takes_number = tokens[index].is("year") && is_short_number(next) && next.gap <= Gap::Space;
     let follows_day = tokens[start].has(Tag::MONTH)
         && tokens[start].gap <= Gap::Space
-        && tokens
-            .before(start, 1)
-            .as_number()
-            .is_some_and(|number| number.digit_count <= 2);
+        && is_short_number(tokens.before(start, 1));
     let is_duration = tokens[start].is_plural && phrase.term.tags.contains(Tag::WEEK_START);
     (!takes_number && !follows_day && !is_duration).then_some(index)
 }

@@ -89,11 +89,11 @@ pub fn scan_word_from(text: &str, start: usize, known_end: usize, gap: Gap) -> T
             ..Token::new(Kind::Link, start..end, gap)
         };
     }
-    let mut token = look_up_word(text, start..end, gap);
+    let mut token = build_word_token(text, start..end, gap);
     if token.term.text.is_empty()
         && let Some(length) = find_join(&text[start..end])
     {
-        token = look_up_word(text, start..start + length, gap);
+        token = build_word_token(text, start..start + length, gap);
     }
     if let Some(rest) = text[token.end..]
         .strip_prefix(['\'', '’'])
@@ -189,7 +189,7 @@ fn find_join(word: &str) -> Option<usize> {
         .filter(|&index| !matches!(&word[..index], "Mc" | "Mac"))
 }
 
-fn look_up_word(text: &str, span: Range<usize>, gap: Gap) -> Token {
+fn build_word_token(text: &str, span: Range<usize>, gap: Gap) -> Token {
     let word = repair_word(&text[span.clone()]);
     let mut token = Token {
         case: detect_case(&word),
@@ -206,9 +206,9 @@ fn look_up_word(text: &str, span: Range<usize>, gap: Gap) -> Token {
         }
     }));
     let mut found = find_term(key);
-    if let (None, Some(owner)) = (found, key.strip_suffix("'s")) {
+    if let (None, Some(stem)) = (found, key.strip_suffix("'s")) {
         token.is_possessive = true;
-        found = find_term(owner);
+        found = find_term(stem);
     }
     describe_word(token, key, found)
 }

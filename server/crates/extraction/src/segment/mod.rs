@@ -142,31 +142,33 @@ fn ends_sentence(tokens: &[Token], start: usize, index: usize) -> bool {
         }
         BULLET => index - start > 1 && next.is_capitalised() && !next.has(Tag::DATE | Tag::TIME),
         ')' | '"' | '\'' => word.is_any_symbol(&['.', '!', '?']) && next.is_capitalised(),
-        '.' => {
-            let is_initial = word.is_word()
-                && word.case == Case::Upper
-                && word.span().len() == 1
-                && (!word.is_attached() || is_dotted_abbreviation(tokens, index));
-            let is_list_marker = index - start == 2 && word.as_number().is_some();
-            let is_leader = word.is_symbol('.')
-                && (tokens.before(index, 3).is_symbol('.') || !next.is_capitalised());
-            let continues_value = word.has(Tag::TIME | Tag::DATE)
-                && !next.is_capitalised()
-                && (next.has(Tag::PREPOSITION | Tag::CONJUNCTION | Tag::TIME)
-                    || next.is_punctuation());
-            let is_inside_word = next.is_attached() && !next.is_capitalised();
-            let is_number_sign = word.is("no") && next.as_number().is_some();
-            !(word.has(Tag::ABBREVIATION)
-                || is_initial
-                || is_list_marker
-                || is_leader
-                || continues_value
-                || is_inside_word
-                || is_number_sign)
-                || next.gap == Gap::Paragraph
-        }
+        '.' => next.gap == Gap::Paragraph || !is_inner_full_stop(tokens, start, index),
         _ => false,
     }
+}
+
+/// Whether the full stop before `index` is inside the sentence that began at `start`.
+fn is_inner_full_stop(tokens: &[Token], start: usize, index: usize) -> bool {
+    let (word, next) = (tokens.before(index, 2), &tokens[index]);
+    let is_initial = word.is_word()
+        && word.case == Case::Upper
+        && word.span().len() == 1
+        && (!word.is_attached() || is_dotted_abbreviation(tokens, index));
+    let is_list_marker = index - start == 2 && word.as_number().is_some();
+    let is_leader =
+        word.is_symbol('.') && (tokens.before(index, 3).is_symbol('.') || !next.is_capitalised());
+    let continues_value = word.has(Tag::TIME | Tag::DATE)
+        && !next.is_capitalised()
+        && (next.has(Tag::PREPOSITION | Tag::CONJUNCTION | Tag::TIME) || next.is_punctuation());
+    let is_inside_word = next.is_attached() && !next.is_capitalised();
+    let is_number_sign = word.is("no") && next.as_number().is_some();
+    word.has(Tag::ABBREVIATION)
+        || is_initial
+        || is_list_marker
+        || is_leader
+        || continues_value
+        || is_inside_word
+        || is_number_sign
 }
 
 /// Whether the full stop before `index` is inside "R.S.V.P." or ends it in mid-sentence.

@@ -29,24 +29,25 @@ pub fn assign_roles(text: &str, tokens: &[Token], sentences: &mut [Sentence], bo
         };
         let is_short_line = matches!(sentence.role, Role::Heading | Role::Row)
             && !sentence.has(Tag::DATE | Tag::ANY_EVENT | Tag::LIST_HEADING);
-        if words[0].has(Tag::SIGN_OFF)
-            && (words.len() <= 3
-                || words.len() <= 7
-                    && words[1].is_symbol(',')
-                    && !sentence.has(Tag::DATE | Tag::CLAUSE_WORD))
-        {
+        let is_signatory = words[0].has(Tag::HONORIFIC) && !sentence.has(Tag::TIME);
+        if is_sign_off(sentence, words) {
             signature_line_count = MAX_SIGNATURE_LINE_COUNT;
             sentence.role = Role::Boilerplate;
-        } else if is_short_line
-            && (signature_line_count > 0
-                || words[0].has(Tag::HONORIFIC) && !sentence.has(Tag::TIME))
-        {
+        } else if is_short_line && (signature_line_count > 0 || is_signatory) {
             signature_line_count = signature_line_count.saturating_sub(1);
             sentence.role = Role::Boilerplate;
         } else {
             signature_line_count = 0;
         }
     }
+}
+
+/// "Kind regards," or "Many thanks, Mrs Jones".
+fn is_sign_off(sentence: &Sentence, words: &[Token]) -> bool {
+    let precedes_name = || {
+        words.len() <= 7 && words[1].is_symbol(',') && !sentence.has(Tag::DATE | Tag::CLAUSE_WORD)
+    };
+    words[0].has(Tag::SIGN_OFF) && (words.len() <= 3 || precedes_name())
 }
 
 fn has_tick_box(words: &[Token]) -> bool {
@@ -103,18 +104,12 @@ fn classify_sentence(sentence: &Sentence, words: &[Token], next: &Token) -> Role
         sentence.has(Tag::DATE | Tag::TIME | Tag::AMOUNT | Tag::LINK)
             || words.iter().any(|token| token.is_symbol('%'))
     };
-    let is_group_row = first.has(Tag::GROUP)
-        && words
-            .iter()
-            .position(|token| token.is_symbol(':'))
-            .is_some_and(|colon| {
-                words.at(colon + 1).has(Tag::DETERMINER) && !words[colon + 1].is_capitalised()
-            });
     let fills_line =
         (first.starts_line() || first.is_attached()) && (next.starts_line() || is_capitals);
     if has_full_stop && is_clause(words) {
         Role::Prose
-    } else if has_value() || is_group_row || (is_bulleted && !is_run_in_heading(words, next)) {
+    } else if has_value() || is_group_row(words) || (is_bulleted && !is_run_in_heading(words, next))
+    {
         Role::Row
     } else if (words.len() <= MAX_HEADING_TOKEN_COUNT && fills_line && !has_full_stop)
         || is_run_in_heading(words, next)
@@ -123,6 +118,16 @@ fn classify_sentence(sentence: &Sentence, words: &[Token], next: &Token) -> Role
     } else {
         Role::Prose
     }
+}
+
+/// "Year 3: a trip to the farm".
+fn is_group_row(words: &[Token]) -> bool {
+    let is_article = |token: &Token| token.has(Tag::DETERMINER) && !token.is_capitalised();
+    words[0].has(Tag::GROUP)
+        && words
+            .iter()
+            .position(|token| token.is_symbol(':'))
+            .is_some_and(|colon| is_article(words.at(colon + 1)))
 }
 
 /// Whether `words` have a pronoun or an auxiliary verb outside a name and outside a row's remark.

@@ -100,39 +100,31 @@ fn classify_cell(tokens: &[Token], sentence: &Sentence) -> Cell {
             .iter()
             .all(|token| token.has(tags) || token.is_punctuation())
     };
+    let is_date_with_hours = || {
+        words[0].has(Tag::DATE)
+            && sentence.has(Tag::TIME)
+            && is_only(Tag::DATE | Tag::TIME | Tag::START | Tag::END | Tag::PREPOSITION)
+    };
+    let date_phrase_tags = Tag::DATE
+        | Tag::TIME
+        | Tag::PREPOSITION
+        | Tag::CONJUNCTION
+        | Tag::DAY_PART
+        | Tag::TENTATIVE
+        | Tag::ADVERB;
+    let is_date_line =
+        || sentence.has(Tag::DATE) && words[0].starts_line() && is_only(date_phrase_tags);
+    let is_time_word = |word: &Token| {
+        word.has(Tag::DAY_PART | Tag::MERIDIEM | Tag::TENTATIVE)
+            || word.is_any(&["all day", "after school"])
+    };
     match sentence.role {
-        Role::Row
-            if words[0].has(Tag::DATE)
-                && sentence.has(Tag::TIME)
-                && is_only(Tag::DATE | Tag::TIME | Tag::START | Tag::END | Tag::PREPOSITION) =>
-        {
-            Cell::Date
-        }
-        Role::Row
-            if sentence.has(Tag::DATE)
-                && is_only(
-                    Tag::DATE
-                        | Tag::TIME
-                        | Tag::PREPOSITION
-                        | Tag::CONJUNCTION
-                        | Tag::DAY_PART
-                        | Tag::TENTATIVE
-                        | Tag::ADVERB,
-                )
-                && words[0].starts_line() =>
-        {
-            Cell::Date
-        }
+        Role::Row if is_date_with_hours() || is_date_line() => Cell::Date,
         _ if sentence.has(Tag::DATE) || words.iter().any(|token| token.is_symbol('%')) => {
             Cell::Other
         }
         Role::Row if is_only(Tag::TIME | Tag::PREPOSITION) => Cell::Time,
-        _ if words.len() == 1
-            && (words[0].has(Tag::DAY_PART | Tag::MERIDIEM | Tag::TENTATIVE)
-                || words[0].is_any(&["all day", "after school"])) =>
-        {
-            Cell::Time
-        }
+        _ if words.len() == 1 && is_time_word(&words[0]) => Cell::Time,
         Role::Heading
             if is_only(Tag::FIELD | Tag::MONTH | Tag::TERM | Tag::HOMOGRAPH)
                 || (sentence.has(Tag::LIST_HEADING) && !sentence.has(Tag::EVENT)) =>
@@ -204,8 +196,8 @@ impl Table<'_> {
         if dates[count - 1] - first + 1 != count {
             return None;
         }
+        let is_grouped = |index: usize| self.sentences[index].has(Tag::GROUP);
         let is_column = |names: &Range<usize>| {
-            let is_grouped = |index: usize| self.sentences[index].has(Tag::GROUP);
             names.clone().all(|index| self.is_cell(index, Cell::Text))
                 && (names.clone().all(is_grouped)
                     || names.clone().filter(|&index| self.is_name(index)).count() * 2 > count)
@@ -217,12 +209,8 @@ impl Table<'_> {
         };
         let after =
             |title_count| Some(first + count + title_count..first + 2 * count + title_count);
-        let is_group_column = |names: &Range<usize>| {
-            is_column(names)
-                && names
-                    .clone()
-                    .all(|index| self.sentences[index].has(Tag::GROUP))
-        };
+        let is_group_column =
+            |names: &Range<usize>| is_column(names) && names.clone().all(is_grouped);
         let candidates = [before(0), before(1), after(0), after(1)];
         let mut candidates = candidates.into_iter().flatten();
         candidates

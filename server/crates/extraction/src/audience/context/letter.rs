@@ -73,17 +73,6 @@ fn read_opening(document: &Document) -> Option<Scope> {
         let words = document.get_words(index);
         words[0].is("to") && words.at(1).is_symbol(':')
     });
-    let has_many_group_headings = || {
-        sentences
-            .iter()
-            .skip_while(|sentence| sentence.role != Role::Prose)
-            .any(|sentence| sentence.role == Role::Heading && sentence.has(Tag::GROUP))
-    };
-    let is_newsletter = || {
-        document
-            .get_subject()
-            .any(|index| sentences[index].has(Tag::PUBLICATION))
-    };
     let mut titles = with_role(Role::Heading).filter(|&index| {
         !is_past_news(document, index)
             && salutation.is_none_or(|salutation| index <= salutation + 1)
@@ -96,11 +85,19 @@ fn read_opening(document: &Document) -> Option<Scope> {
         .chain(document.get_subject())
         .chain(recipients)
         .find_map(read)
-        .or_else(|| {
-            titles
-                .find_map(read)
-                .filter(|_| !is_newsletter() && !has_many_group_headings())
-        })
+        .or_else(|| titles.find_map(read).filter(|_| !is_newsletter(document)))
+}
+
+/// Whether the subject names a publication, or the body has a section for a group.
+fn is_newsletter(document: &Document) -> bool {
+    let sentences = &document.sentences;
+    let mut body = sentences
+        .iter()
+        .skip_while(|sentence| sentence.role != Role::Prose);
+    document
+        .get_subject()
+        .any(|index| sentences[index].has(Tag::PUBLICATION))
+        || body.any(|sentence| sentence.role == Role::Heading && sentence.has(Tag::GROUP))
 }
 
 /// Reads the group that a letter on one topic names in its first sentences, where it names no other.

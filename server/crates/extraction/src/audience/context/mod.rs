@@ -136,7 +136,7 @@ impl<'a> AudienceReader<'a> {
             .find_map(Scope::read)
             .map(|scope| self.select_children(scope))
         {
-            Some(some) if some.children != everyone.children => some.with_doubt(),
+            Some(subset) if subset.children != everyone.children => subset.with_doubt(),
             _ => everyone,
         }
     }
@@ -152,14 +152,7 @@ impl<'a> AudienceReader<'a> {
         let outer_scope = self
             .read_heading_scope(subject)
             .or_else(|| self.letter_scope.clone());
-        let outer = self.select_children(outer_scope.clone().unwrap_or_default());
-        let outer = match outer_scope {
-            Some(_) if self.is_school_wide_aside(subject) && outer.children != self.pupils => {
-                outer.with_doubt()
-            }
-            Some(_) => outer,
-            None => self.narrow_to_implied_years(subject, outer),
-        };
+        let outer = self.select_outer_children(subject, outer_scope.clone());
         let Some((scope, is_certain)) = self.read_nearby_scope(subject).filter(|(scope, _)| {
             scope.has_names() || !outer_scope.as_ref().is_some_and(Scope::has_names)
         }) else {
@@ -178,30 +171,50 @@ impl<'a> AudienceReader<'a> {
         {
             return readers;
         }
-        match () {
-            () if outer_scope.is_some()
-                && !outer.children.is_empty()
-                && (outer.children - nearby.children).is_empty()
-                && !self.document.sentences[subject.sentence].has(Tag::EVERYONE) =>
-            {
-                outer
-            }
-            () if outer.label.is_some()
-                && nearby.label.is_some()
-                && outer.children.is_empty()
-                && !nearby.children.is_empty() =>
-            {
-                nearby.with_doubt()
-            }
-            () if is_certain || nearby.children == outer.children => nearby,
-            () if outer_scope.is_none()
-                && !subject.tags.contains(Tag::SCHOOL_WIDE)
-                && self.is_about_one_group() =>
-            {
-                nearby
-            }
-            () if outer_scope.is_some() || subject.tags.contains(Tag::SCHOOL_WIDE) => outer,
-            () => outer.with_doubt(),
+        self.choose_audience(subject, outer, outer_scope.is_some(), nearby, is_certain)
+    }
+
+    /// Chooses between the `outer` audience and that of a `nearby` sentence, which `is_certain` to be about the item or not.
+    fn choose_audience(
+        &self,
+        subject: &Subject,
+        outer: Addressees,
+        has_outer_scope: bool,
+        nearby: Addressees,
+        is_certain: bool,
+    ) -> Addressees {
+        let is_outer_within_nearby = has_outer_scope
+            && !outer.children.is_empty()
+            && (outer.children - nearby.children).is_empty();
+        let is_only_nearby_in_household = outer.label.is_some()
+            && nearby.label.is_some()
+            && outer.children.is_empty()
+            && !nearby.children.is_empty();
+        if is_outer_within_nearby && !self.document.sentences[subject.sentence].has(Tag::EVERYONE) {
+            outer
+        } else if is_only_nearby_in_household {
+            nearby.with_doubt()
+        } else if is_certain || nearby.children == outer.children {
+            nearby
+        } else if has_outer_scope || subject.tags.contains(Tag::SCHOOL_WIDE) {
+            outer
+        } else if self.is_about_one_group() {
+            nearby
+        } else {
+            outer.with_doubt()
+        }
+    }
+
+    /// Selects the children of the heading's or the letter's `scope`, or without one those that `subject` implies.
+    fn select_outer_children(&self, subject: &Subject, scope: Option<Scope>) -> Addressees {
+        let Some(scope) = scope else {
+            return self.narrow_to_implied_years(subject, self.select_children(Scope::default()));
+        };
+        let addressees = self.select_children(scope);
+        if self.is_school_wide_aside(subject) && addressees.children != self.pupils {
+            addressees.with_doubt()
+        } else {
+            addressees
         }
     }
 

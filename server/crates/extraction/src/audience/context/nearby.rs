@@ -151,12 +151,12 @@ fn states_other_event(document: &Document, subject: &Subject, index: usize) -> b
     let words = document.get_words(index);
     let is_label_end = |token: &Token| token.is_any_symbol(&[':', '-']);
     let is_labelled = words[0].has(Tag::GROUP) && words.iter().take(5).any(is_label_end);
-    let has_own_matter = if is_report(document, index) {
+    let has_own_topic = if is_report(document, index) {
         subject.is_event
     } else {
         document.sentences[index].has(Tag::DATE)
     };
-    !is_labelled && has_own_matter && subject.name_source == subject.sentence
+    !is_labelled && has_own_topic && subject.name_source == subject.sentence
 }
 
 /// Whether the sentence at `index`, in an earlier paragraph, is about the item of `subject`.

@@ -43,33 +43,7 @@ impl AudienceReader<'_> {
             document.widen_clause(subject.sentence, subject.clause.clone()),
             |cell| document.get_words(cell),
         );
-        let lead = &document.tokens[sentence.tokens.start..subject.clause.start];
-        let is_everyone = words.collect_tags().contains(Tag::EVERYONE)
-            || words[0].is("all") && words.at(1).is_symbol(':');
-        let inherits = !is_everyone
-            && !subject.tags.intersects(Tag::SCHOOL_CALENDAR)
-            && !words[0].is_symbol(';')
-            && (sentence.role == Role::Prose && !subject.tags.contains(Tag::SCHOOL_WIDE)
-                || subject.name_source != subject.sentence
-                || !subject.is_event);
-        let nearest_group = || {
-            lead.iter()
-                .rposition(|token| token.has(Tag::GROUP))
-                .filter(|_| inherits)
-        };
-        let is_for_everyone = subject.tags.intersects(Tag::SCHOOL_CALENDAR)
-            && (0..words.len()).any(|index| {
-                words[index].has(Tag::EVERYONE)
-                    && !words[index + 1..]
-                        .iter()
-                        .take(3)
-                        .any(|token| token.has(Tag::GROUP | Tag::EXCLUSION))
-            })
-            && !words.collect_tags().contains(Tag::EXCLUSION);
-        let scope = is_for_everyone
-            .then(Scope::default)
-            .or_else(|| Scope::read(words))
-            .or_else(|| Scope::read(&lead[nearest_group()?.saturating_sub(4)..]))?;
+        let scope = self.read_clause_scope(subject, words)?;
         let has_letter_group = self
             .letter_scope
             .as_ref()
@@ -96,6 +70,30 @@ impl AudienceReader<'_> {
         })
     }
 
+    /// Reads the scope that the item's `words` name, or else the one that they inherit from an earlier clause.
+    fn read_clause_scope(&self, subject: &Subject, words: &[Token]) -> Option<Scope> {
+        let is_school_calendar = subject.tags.intersects(Tag::SCHOOL_CALENDAR);
+        if is_school_calendar && is_for_all_pupils(words) {
+            return Some(Scope::default());
+        }
+        if let Some(scope) = Scope::read(words) {
+            return Some(scope);
+        }
+        let sentence = &self.document.sentences[subject.sentence];
+        let is_everyone = words.collect_tags().contains(Tag::EVERYONE)
+            || (words[0].is("all") && words.at(1).is_symbol(':'));
+        let continues_prose =
+            sentence.role == Role::Prose && !subject.tags.contains(Tag::SCHOOL_WIDE);
+        let is_independent =
+            words[0].is_symbol(';') || (subject.is_named_event() && !continues_prose);
+        if is_everyone || is_school_calendar || is_independent {
+            return None;
+        }
+        let lead = &self.document.tokens[sentence.tokens.start..subject.clause.start];
+        let nearest_group = lead.iter().rposition(|token| token.has(Tag::GROUP))?;
+        Scope::read(&lead[nearest_group.saturating_sub(4)..])
+    }
+
     /// Returns the children whom the letter addresses, where `scope` names other years. A letter to
     /// Year 11 about the "Sixth Form induction" is for Year 11.
     pub(super) fn find_readers_instead(
@@ -110,10 +108,12 @@ impl AudienceReader<'_> {
         let readers = self.select_children(letter.clone());
         let is_next_stage = scope.years.to_previous_years().intersects(letter.years)
             && letter.years.intersects(YearSet::parse(FINAL_YEARS));
-        match () {
-            () if readers.children.is_empty() => None,
-            () if is_next_stage || !subject.is_event => Some(readers),
-            () => Some(readers.with_doubt()),
+        if readers.children.is_empty() {
+            None
+        } else if is_next_stage || !subject.is_event {
+            Some(readers)
+        } else {
+            Some(readers.with_doubt())
         }
     }
 
@@ -160,4 +160,16 @@ fn is_group_in_remark(words: &[Token]) -> bool {
             .skip_while(|token| token.has(Tag::GROUP) || token.is_and() || token.is_symbol(','))
             .take(1)
             .any(|token| token.has(Tag::VERB | Tag::CLAUSE_WORD))
+}
+
+/// Whether `words` say "all pupils", with no group after it and no exception.
+fn is_for_all_pupils(words: &[Token]) -> bool {
+    let precedes_group = |index: usize| {
+        words[index + 1..]
+            .iter()
+            .take(3)
+            .any(|token| token.has(Tag::GROUP))
+    };
+    (0..words.len()).any(|index| words[index].has(Tag::EVERYONE) && !precedes_group(index))
+        && !words.collect_tags().contains(Tag::EXCLUSION)
 }

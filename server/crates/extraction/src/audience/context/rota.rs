@@ -58,7 +58,7 @@ fn is_cell(words: &[Token], index: usize) -> bool {
 
 /// Whether the words of `row` are all names of people or classes.
 fn has_only_names(document: &Document, row: usize) -> bool {
-    let names_thing = document.sentences[row].has(
+    let names_item = document.sentences[row].has(
         Tag::ANY_EVENT
             | Tag::SCHOOL_CALENDAR
             | Tag::OBJECT
@@ -72,7 +72,7 @@ fn has_only_names(document: &Document, row: usize) -> bool {
         .iter()
         .filter(|token| token.is_word() || token.has(Tag::GROUP))
         .peekable();
-    !names_thing
+    !names_item
         && words.peek().is_some()
         && words.all(|token| token.is_capitalised() || token.is_and())
 }

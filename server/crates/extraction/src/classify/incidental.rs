@@ -15,11 +15,7 @@ const QUOTATION_CUE_DISTANCE: usize = 10;
 const MAX_SENDER_TOKEN_COUNT: usize = 3;
 
 /// Whether the date of `mention`, which follows `preposition`, is no item.
-pub(super) fn is_said_in_passing(
-    document: &Document,
-    mention: &Mention,
-    preposition: &Token,
-) -> bool {
+pub(super) fn is_incidental(document: &Document, mention: &Mention, preposition: &Token) -> bool {
     let is_in_title = preposition.has(Tag::RANGE)
         && preposition.case == Case::Capitalised
         && !preposition.starts_line()
