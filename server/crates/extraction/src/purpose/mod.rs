@@ -10,7 +10,7 @@ use crate::document::Document;
 use crate::draft::{Draft, Support, get_neighbours};
 use crate::segment::Role;
 use crate::title::{CLEAR_SCORE, Name, Request, is_distinctive, read_candidate};
-use crate::token::{Token, TokenSlice};
+use crate::token::Token;
 use crate::vocabulary::Tag;
 pub use topic::{find_request_topic, is_concrete, read_subject_line};
 use topic::{read_object_of_for, read_sentence_topic};
