@@ -43,21 +43,13 @@ pub(super) fn score_phrase(words: &[Token], tokens: Range<usize>) -> Phrase {
     } else {
         tokens.end
     };
-    // In "the Garden Club have planned a quiz" the singular noun is an organisation.
-    let is_organisation = !run[head].is_plural
-        && run[head].is_any(&["club", "choir", "orchestra", "parent council", "forum"])
-        && words.at(end).is_any(&["have", "are"]);
-    let mut score = if is_organisation {
+    let mut score = if is_organisation(&run[head], words.at(end)) {
         1
     } else {
         score_head(words, tokens.start, head, governor, is_named)
     };
     score -= 2 * i32::from(is_modifier) + 2 * i32::from(is_bracketed(words, tokens.start));
-    score -= if governor.has(Tag::BACKGROUND) || governor.is("in place of") {
-        4
-    } else {
-        i32::from(governor.is_any(&["for", "of", "with", "from", "in", "at"]))
-    };
+    score -= get_governor_penalty(governor);
     if let Some(complement_end) = find_complement_end(words, end).filter(|_| !is_modifier) {
         end = complement_end;
         score = (score + 1).max(CLEAR_SCORE);
@@ -110,6 +102,22 @@ fn has_other_head(trailing: &[Token]) -> bool {
     };
     trailing.iter().any(may_be_head)
         || (trailing.len() > 1 && !trailing[0].is_capitalised() && !trailing[0].is("of"))
+}
+
+/// Whether the singular `head`, before the plural verb `next`, is an organisation: "the Garden Club have planned".
+fn is_organisation(head: &Token, next: &Token) -> bool {
+    !head.is_plural
+        && head.is_any(&["club", "choir", "orchestra", "parent council", "forum"])
+        && next.is_any(&["have", "are"])
+}
+
+/// Returns what a phrase loses for standing after `governor`, as "after" or "with" makes it secondary.
+fn get_governor_penalty(governor: &Token) -> i32 {
+    if governor.has(Tag::BACKGROUND) || governor.is("in place of") {
+        4
+    } else {
+        i32::from(governor.is_any(&["for", "of", "with", "from", "in", "at"]))
+    }
 }
 
 /// Scores a phrase that has no event noun.

@@ -16,7 +16,7 @@ pub(super) struct Antecedent<'a> {
     pub verb: Option<&'static str>,
 }
 
-/// Lists the objects that `lead`, the start of `sentence`, and then its paragraph spoke of, nearest first.
+/// Lists the objects that `lead`, the start of `sentence`, and then its paragraph mentioned, nearest first.
 pub(super) fn list_antecedents<'a>(
     document: &'a Document,
     sentence: usize,
@@ -48,7 +48,7 @@ pub(super) fn find_earlier_verb(document: &Document, sentence: usize) -> Option<
         })
 }
 
-/// Whether what `lead` or the sentence before it last spoke of is a price: "We ask for £14. Send this in".
+/// Whether what `lead` or the sentence before it last mentioned is a price: "We ask for £14. Send this in".
 pub(super) fn refers_to_money(document: &Document, sentence: usize, lead: &[Token]) -> bool {
     let names_object = |words: &[Token]| {
         words
@@ -105,7 +105,7 @@ pub(super) fn find_heading_object<'a>(
         .filter(|object| object.collect_tags().contains(Tag::OBJECT))
 }
 
-/// Returns the "consent form" that the text last spoke of, where `object` is only "the form".
+/// Returns the "consent form" that the text last mentioned, where `object` is only "the form".
 pub(super) fn expand_object<'a>(
     document: &'a Document,
     sentence: usize,
