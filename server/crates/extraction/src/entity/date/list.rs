@@ -21,7 +21,8 @@ pub(super) fn parse_elements(
     let is_move = opener.is("from")
         && (2..MOVE_CUE_DISTANCE + 2).any(|distance| tokens.before(start, distance).has(Tag::MOVE));
     while elements.len() < MAX_LIST_LENGTH {
-        let mut index = elements[elements.len() - 1].tokens.end;
+        let previous = &elements[elements.len() - 1];
+        let index = previous.tokens.end;
         let joint = tokens.at(index);
         let is_between = joint.is_and() && opener.is("between");
         let ends_range = !is_move
@@ -37,36 +38,52 @@ pub(super) fn parse_elements(
             });
             break;
         }
-        // "Saturday 9th Sunday 10th May" has lost its joint.
-        let is_run_on = joint.has(Tag::WEEKDAY)
-            && joint.gap == Gap::Space
-            && elements[elements.len() - 1].day.month.is_none();
-        if ends_range || joint.is_and() || joint.is("or") || joint.is_any_symbol(&[',', '/']) {
-            index += 1 + usize::from(joint.is_symbol(',') && tokens.at(index + 1).is_and());
-        } else if !is_run_on {
+        let Some(next) = skip_joint(tokens, previous, ends_range) else {
             break;
-        }
-        index += usize::from(tokens.at(index).is("the"));
-        match parse_element(tokens, index, heading_month, ends_range) {
-            Some(element) if tokens[index].gap < Gap::Paragraph => elements.push(Element {
+        };
+        match parse_element(tokens, next, heading_month, ends_range) {
+            Some(element) if tokens[next].gap < Gap::Paragraph => elements.push(Element {
                 ends_range,
                 ..element
             }),
             _ => break,
         }
     }
+    remove_other_numbers(
+        tokens,
+        &mut elements,
+        heading_month.is_some() && is_row_start(tokens, start),
+    );
+    Some(elements)
+}
+
+/// Skips the "and the", comma or dash after `previous`. Returns the index at which the next day can start.
+fn skip_joint(tokens: &[Token], previous: &Element, is_range: bool) -> Option<usize> {
+    let mut index = previous.tokens.end;
+    let joint = tokens.at(index);
+    // "Saturday 9th Sunday 10th May" has lost its joint.
+    let is_run_on =
+        joint.has(Tag::WEEKDAY) && joint.gap == Gap::Space && previous.day.month.is_none();
+    if is_range || joint.is_and() || joint.is("or") || joint.is_any_symbol(&[',', '/']) {
+        index += 1 + usize::from(joint.is_symbol(',') && tokens.at(index + 1).is_and());
+    } else if !is_run_on {
+        return None;
+    }
+    Some(index + usize::from(tokens.at(index).is("the")))
+}
+
+/// Cuts `elements` short where a number at its start or its end is no day of the list.
+fn remove_other_numbers(tokens: &[Token], elements: &mut Elements, is_under_heading: bool) {
     if let [first, second, ..] = elements.as_slice()
         && is_serial_number(tokens, first, second)
     {
         elements.truncate(1);
     }
-    let is_under_heading = heading_month.is_some() && is_row_start(tokens, start);
     while let [.., previous, last] = elements.as_slice()
         && !is_final_day(tokens, previous, last, is_under_heading)
     {
         elements.pop();
     }
-    Some(elements)
 }
 
 /// Whether the day in `start..end` is in a term's row, with a column for the last day after it.
