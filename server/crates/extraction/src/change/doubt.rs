@@ -55,7 +55,7 @@ fn has_tentative_date(clause: &[Token]) -> bool {
             .take_while(|token| !token.has(Tag::DATE));
         subject
             .clone()
-            .any(|token| token.has(Tag::PLACE_FIELD | Tag::COST) || token.is("detail"))
+            .any(|token| token.has(Tag::LOCATION_FIELD | Tag::COST) || token.is("detail"))
             && !subject.any(|token| token.is("date") || token.has(Tag::TIME_FIELD))
     };
     (0..clause.len()).any(|index| {

@@ -22,7 +22,7 @@ pub fn find_location(document: &Document, mention: &Mention, passage: &[usize]) 
 
 /// Reads the value of "Where: Lower field".
 fn read_field(words: &[Token]) -> Option<&[Token]> {
-    if !(words[0].has(Tag::PLACE_FIELD) && words.at(1).is_symbol(':')) {
+    if !(words[0].has(Tag::LOCATION_FIELD) && words.at(1).is_symbol(':')) {
         return None;
     }
     let length = words[2..]

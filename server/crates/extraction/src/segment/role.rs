@@ -67,7 +67,7 @@ fn is_boilerplate(sentence: &Sentence, words: &[Token]) -> bool {
                 | Tag::EVENT
                 | Tag::GROUP
                 | Tag::CLAUSE_WORD
-                | Tag::PLACE_FIELD
+                | Tag::LOCATION_FIELD
                 | Tag::SALUTATION,
         );
     let states_item = sentence.has(Tag::DATE) && sentence.has(Tag::EVENT | Tag::BY);

@@ -41,7 +41,7 @@ const EMPTY_NOUN: Tag = Tag::GENERIC
     .union(Tag::DAY_PART)
     .union(Tag::DATE_FIELD)
     .union(Tag::TIME_FIELD)
-    .union(Tag::PLACE_FIELD)
+    .union(Tag::LOCATION_FIELD)
     .union(Tag::TENTATIVE)
     .union(Tag::SALUTATION)
     .union(Tag::WEEKDAY)
