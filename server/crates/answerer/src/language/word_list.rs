@@ -21,6 +21,8 @@ pub enum WordList {
     LocationPreposition,
     NumberedNoun,
     NextSchool,
+    TravelVerb,
+    GroupRoom,
     Preparation,
     TimeOfDay,
     UnstemmedNoun,

@@ -85,6 +85,17 @@ impl Question {
         let stated_intent = intent::classify_intent(asking_words, &cues);
         let is_yes_or_no = intent::is_yes_or_no(asking_words, &cues);
         let intent = settle_terms(&mut terms, stated_intent, &cues, period.is_some());
+        if intent == Intent::Location {
+            relax_venue_term(&mut terms, asking_words, &cues);
+        }
+        // The pick-up time for "this week" may have been given from its Monday.
+        if let Some(period) = &mut period
+            && intent == Intent::Time
+            && terms.is_empty()
+            && period.first_day < period.last_day
+        {
+            period.first_day = period.first_day.week(Weekday::Mon).first_day();
+        }
         Self {
             intent,
             period,
@@ -178,6 +189,21 @@ fn settle_terms(
         term.role = TermRole::Optional;
     }
     Intent::Kit
+}
+
+/// In "which theatre is the pantomime at", the theatre is the kind of answer and not the topic.
+fn relax_venue_term(terms: &mut [Term], words: &[Word], cues: &Cues) {
+    let is_asked_venue = |pair: &&[Word]| {
+        WordList::QuestionWord.contains(&pair[0].text)
+            && cues.has_within(Cue::Venue, &pair[1].span)
+            && !cues.has_within(Cue::Lodging, &pair[1].span)
+    };
+    if let Some(pair) = words.windows(2).find(is_asked_venue)
+        && let [venue, _, ..] = terms
+        && venue.text == pair[1].stem
+    {
+        venue.role = TermRole::Optional;
+    }
 }
 
 /// Replaces each child's name with a pronoun, so that "Max" is not a limit nor "Bill" a cost.

@@ -136,13 +136,18 @@ fn find_days(text: &str, today: NaiveDate, name_stems: &Terms) -> Option<Period>
     })
 }
 
-/// Finds "monday to friday", from `first_day` on.
+/// Finds "monday to friday" or "monday and tuesday", from `first_day` on.
 fn find_weekday_range(words: &[&str], first_day: NaiveDate) -> Option<Period> {
     let (first, last) = words.windows(3).find_map(|window| match window {
         [first, "to" | "till" | "until", last] => first
             .parse::<Weekday>()
             .ok()
             .zip(last.parse::<Weekday>().ok()),
+        [first, "and" | "or", last] => first
+            .parse::<Weekday>()
+            .ok()
+            .zip(last.parse::<Weekday>().ok())
+            .filter(|(first, last)| first.succ() == *last),
         _ => None,
     })?;
     let start = first_day
@@ -245,6 +250,14 @@ mod tests {
         assert_eq!(
             find("what is on monday to friday", "2026-11-08"),
             "2026-11-09 2026-11-13"
+        );
+    }
+
+    #[test]
+    fn consecutive_weekdays_make_a_range() {
+        assert_eq!(
+            find("what is on monday and tuesday", "2026-11-08"),
+            "2026-11-09 2026-11-10"
         );
     }
 

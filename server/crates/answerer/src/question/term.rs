@@ -176,6 +176,9 @@ fn choose_role(
         || is_modified && text.ends_with('s');
     match class {
         WordClass::Optional => TermRole::Optional,
+        _ if WordList::TravelVerb.contains(text) && units.len() > 1 && !is_modifier => {
+            TermRole::Optional
+        }
         _ if is_modified
             && !is_first_topical
             && is_generic(&unit.text)

@@ -2,13 +2,13 @@
 
 use bookbag_extraction::{Audience, Household};
 
-use super::{Statement, letter::Line};
+use super::{Statement, find_reason, letter::Line};
 use crate::language::{Cue, Word, WordList, split_words};
 
 /// A group that has more words than this before it is not the subject of its sentence.
 const MAX_LEADING_WORD_COUNT: usize = 2;
 
-/// "In room S6" and "until the nursery closes" do not address another group.
+/// "In room S6" and "so that Nursery can join in" do not address another group.
 /// Nor does any group in a letter that is headed with a child's name, unless a sentence opens with it.
 pub fn discount_passing_groups(lines: &mut [Line], household: &Household, title_text: &str) {
     let title_words = split_words(title_text);
@@ -23,11 +23,27 @@ pub fn discount_passing_groups(lines: &mut [Line], household: &Household, title_
         if offset.is_some_and(|offset| {
             is_personal && offset > 0
                 || is_passing_mention(statement, offset)
+                || find_reason(&statement.text, &statement.cues)
+                    .is_some_and(|reason| reason.start > 0 && reason.contains(&offset))
                 || is_unlikely_class(statement)
+                || is_part_of_location(&statement.text, &statement.audience)
         }) {
             statement.audience = Audience::default();
         }
     }
+}
+
+/// Whether the other group of `audience` only names a location in `text`: "Hawk's Ridge", "the Reception classroom".
+pub fn is_part_of_location(text: &str, audience: &Audience) -> bool {
+    let label = audience.other_group_label.as_deref();
+    let Some((_, rest)) = label.and_then(|label| text.split_once(label)) else {
+        return false;
+    };
+    let possessed = rest.strip_prefix("'s ").or(rest.strip_prefix("’s "));
+    let next_word = split_words(rest).into_iter().next();
+    audience.child_ids.is_empty()
+        && (possessed.is_some_and(|name| name.starts_with(char::is_uppercase))
+            || next_word.is_some_and(|word| WordList::GroupRoom.contains(&word.text)))
 }
 
 /// A capitalised bird or tree in a sentence with no date is a class only where the sentence says so.

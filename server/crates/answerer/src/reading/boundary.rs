@@ -125,8 +125,11 @@ pub fn turns_to_earlier_topic(
     earlier_sections: &[Section],
 ) -> bool {
     let theme = &statement.theme;
+    // A title such as "Hot weather" gives the reason for several changes, and names none of them.
+    let is_titled = title
+        .is_some_and(|title| title.count_shared_terms(&current.theme) > 0 || !current.is_dated());
     let is_new_subject = |earlier: &Section| {
-        (theme.names(&earlier.theme) || title.is_none() && theme.refers_to(&earlier.theme))
+        (theme.names(&earlier.theme) || !is_titled && theme.refers_to(&earlier.theme))
             && current.theme.count_shared_terms(&earlier.theme) == 0
             && title.is_none_or(|title| title.count_shared_terms(&earlier.theme) == 0)
     };
@@ -181,7 +184,9 @@ fn continues_with_date(line: &Line, current: &Section, title: Option<&Theme>) ->
         .iter()
         .all(|earlier| earlier.dates.is_empty())
         && statement.weekdays.is_empty()
-        && (theme.refers_to(&current.theme) || theme.count_shared_terms(&current.theme) > 0);
+        && (theme.refers_to(&current.theme)
+            || theme.count_shared_terms(&current.theme) > 0
+            || title.is_some() && statement.cues.has(Cue::FirstSession));
     let is_within_dates = |date: &DateMention| {
         let mut earlier_dates = current.statements.iter().flat_map(|earlier| &earlier.dates);
         earlier_dates

@@ -325,7 +325,10 @@ fn attach_item<'a>(item: &'a Item, lines: &mut [Line<'a>], household_stems: &Ter
     {
         if item.is_cancellation() && statement.times.is_empty() && !date.is_term_date() {
             date.role = DateRole::Former;
-        } else if item.proposal.is_some() && date.role != DateRole::Former {
+        } else if item.proposal.is_some()
+            && date.role != DateRole::Former
+            && (!date.is_relative || statement.cues.has(Cue::Changed))
+        {
             date.is_replacement = true;
         } else if has_several_dates {
             date.child_ids

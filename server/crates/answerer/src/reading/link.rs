@@ -68,7 +68,8 @@ impl<'s, 'a> LaterSection<'s, 'a> {
             (is_titled_alike
                 || self.names(topic)
                 || self.is_note_on(topic)
-                || self.has_sentence_on(topic))
+                || self.has_sentence_on(topic)
+                || self.has_pair(topic, revises_deadline))
                 && self.is_date_compatible(topic)
         };
         is_linked.then(|| LinkStrength {
@@ -208,6 +209,18 @@ impl<'s, 'a> LaterSection<'s, 'a> {
         if !theme.occasions.is_empty() {
             return self.refers_to(topic) || shares_term && topic.theme.occasions.is_empty();
         }
+        // A letter about a day at the theatre describes the diary's trip on that day.
+        let has_same_children =
+            section.statements[0].audience.child_ids == topic.statements[0].audience.child_ids;
+        let shares_event_date = |later: &Statement, earlier: &Statement| {
+            later.is_dated_event() && earlier.is_dated_event() && shares_date(later, earlier)
+        };
+        if has_same_children
+            && theme.implies_occasion_of(&topic.theme)
+            && self.has_pair(topic, shares_event_date)
+        {
+            return true;
+        }
         let is_titled = !section.title_stems.is_empty();
         let mut items = section
             .statements
@@ -255,6 +268,14 @@ fn shares_item(later: &Statement, earlier: &Statement) -> bool {
         .items
         .iter()
         .any(|item| earlier.items.iter().any(|other| is_same(item, other)))
+}
+
+/// Whether `later` changes a deadline and repeats the words of `earlier`, which set one.
+fn revises_deadline(later: &Statement, earlier: &Statement) -> bool {
+    later.is_change()
+        && later.has_date(DateRole::Deadline)
+        && earlier.has_date(DateRole::Deadline)
+        && later.theme.names(&earlier.theme)
 }
 
 fn shares_date(later: &Statement, earlier: &Statement) -> bool {

@@ -69,7 +69,11 @@ fn is_location(text: &str, words: &[Word], index: usize, cues: &Cues) -> bool {
                 .is_empty()
         });
         let is_modifier = following.is_some_and(|next| {
+            let is_same_venue = cues
+                .list_spans(Cue::Venue)
+                .any(|span| span.start == word.span.start && span.end == next.span.end);
             classify_word(&next.stem) == WordClass::Distinctive
+                && !is_same_venue
                 && !next.is_capitalised
                 && (!word.is_capitalised
                     || preceding
@@ -182,6 +186,7 @@ mod tests {
             "We are going to Chester.",
             "Concert, 6pm, Main Hall",
             "Venue: B12",
+            "We will be at the rugby club.",
         ] {
             assert!(has_location(text), "{text}");
         }

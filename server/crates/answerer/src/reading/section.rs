@@ -7,7 +7,7 @@ use bookbag_extraction::{Audience, resolve_audience};
 
 use super::{
     DateMention, Statement, TimeRole,
-    audience::discount_passing_groups,
+    audience::{discount_passing_groups, is_part_of_location},
     boundary::{Outline, choose_section, turns_to_earlier_topic},
     calendar::revise_term_dates,
     letter::{Line, read_lines},
@@ -222,7 +222,13 @@ pub fn read_sections<'a>(
         .map(|line| line.statement.audience.clone())
         .filter(|audience| audience.is_named)
         .unwrap_or_else(|| {
-            resolve_audience(&title.whole.text, source.school_id, &knowledge.household)
+            let resolve = |text| resolve_audience(text, source.school_id, &knowledge.household);
+            let audience = resolve(&title.whole.text);
+            if is_part_of_location(&title.whole.text, &audience) {
+                resolve("")
+            } else {
+                audience
+            }
         });
     let is_diary = title.whole.cues.has_any(&[Cue::Calendar, Cue::Newsletter])
         && title.whole.theme.occasions.is_empty();

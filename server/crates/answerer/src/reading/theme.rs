@@ -103,6 +103,11 @@ impl Theme {
             && !self.broader_occasions.is_disjoint(&other.occasions)
     }
 
+    /// Whether this text describes, without naming it, the kind of occasion that `other` names.
+    pub fn implies_occasion_of(&self, other: &Self) -> bool {
+        !self.broader_occasions.is_disjoint(&other.occasions)
+    }
+
     pub fn count_shared_terms(&self, other: &Self) -> usize {
         self.terms.intersection(&other.terms).count()
     }

@@ -51,6 +51,7 @@ pub fn read_times(text: &str, cues: &Cues, dates: &[DateMention]) -> Vec<TimeMen
                 _ if ends_term => TimeRole::End,
                 Some(Cue::Ending) => TimeRole::End,
                 Some(Cue::Departure) => TimeRole::Departure,
+                Some(Cue::Arrival) if cues.has_within(Cue::Homeward, &before) => TimeRole::End,
                 Some(Cue::Arrival) => TimeRole::Arrival,
                 _ => TimeRole::Start,
             };

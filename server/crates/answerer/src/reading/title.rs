@@ -45,11 +45,16 @@ impl<'a> Title<'a> {
         let is_one_outing = event_count == 1
             && !occasions.is_empty()
             && occasions.iter().all(|occasion| is_activity(occasion));
-        let parts = if part_texts.len() == 1 || is_one_outing {
-            vec![whole.clone()]
-        } else {
-            part_texts.into_iter().map(read).collect()
-        };
+        let mut parts: Vec<_> = part_texts.into_iter().map(read).collect();
+        // The second part of "Our play - new place and time" or "Choir for Years 3 and 4" names nothing.
+        let has_one_name = parts
+            .iter()
+            .filter(|part| !part.theme.terms.is_empty())
+            .count()
+            == 1;
+        if parts.len() == 1 || is_one_outing || has_one_name {
+            parts = vec![whole.clone()];
+        }
         let is_newsletter =
             whole.cues.has(Cue::Newsletter) || event_count >= NEWSLETTER_EVENT_COUNT;
         let names_subject =

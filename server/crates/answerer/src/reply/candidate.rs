@@ -50,10 +50,22 @@ pub fn list_candidates<'a>(
         && !view.statements.iter().any(|statement| {
             has_details(statement) && fit(statement).is_some_and(|(rank, _)| rank < FALLBACK_RANK)
         });
+    // A later change need not repeat the details, if every earlier fact of its kind has them.
+    let revises_details = |later: &Statement| {
+        let mut earlier = view
+            .statements
+            .iter()
+            .filter(|earlier| earlier.stated_at < later.stated_at && fit(earlier).is_some())
+            .peekable();
+        later.cues.has(Cue::Changed)
+            && (!question.is_yes_or_no || question.intent == Intent::Location)
+            && earlier.peek().is_some()
+            && earlier.all(|earlier| has_details(earlier))
+    };
     let fitting = view
         .statements
         .iter()
-        .filter(|statement| names_whole || has_details(statement));
+        .filter(|statement| names_whole || has_details(statement) || revises_details(statement));
     // A new time or venue is often given more loosely than the first was.
     let prefers_revision = matches!(question.intent, Intent::Time | Intent::Location);
     let mut candidates: Vec<_> = fitting

@@ -7,10 +7,11 @@ use super::{
     finding::{Finding, Quote},
     matching::{Presence, find_presence},
     schedule,
+    scope::Scope,
     view::View,
 };
 use crate::{
-    language::Cue,
+    language::{Cue, WordList},
     question::{Question, Term},
     reading::Statement,
 };
@@ -30,6 +31,14 @@ pub fn find_kit<'a>(question: &Question, view: &View<'a>) -> Option<Finding<'a>>
             (true, true, _) | (false, _, true) => Some((0, 0)),
             (false, true, false) => Some((1, 0)),
             (false, false, false) if cues.has(Cue::KitItem) => Some((1, 0)),
+            // "Bring the results slip" asks for paperwork on the day, where "send the slip by Friday" does not.
+            (false, false, false)
+                if cues.has(Cue::Kit)
+                    && statement.dates.is_empty()
+                    && statement.terms.contains("bring") =>
+            {
+                Some((1, 0))
+            }
             _ => (details.first().is_some_and(|term| statement.mentions(term))).then_some((2, 0)),
         }
     });
@@ -84,7 +93,35 @@ pub fn find_detail<'a>(
         .or_else(|| {
             schedule::find_date(question, view, today).filter(|_| is_all_name && asks_for_event)
         })
+        .or_else(|| find_rules(question, view))
         .map(|finding| add_next_sentence(finding, view))
+}
+
+/// "Can I just drop him off at stargazing?" shares only the event's name with "Every child must come with an adult".
+fn find_rules<'a>(question: &Question, view: &View<'a>) -> Option<Finding<'a>> {
+    let is_about_family = question
+        .words
+        .iter()
+        .any(|word| WordList::SubjectPronoun.contains(&word.text));
+    let asks_for_rule = question.is_yes_or_no
+        && is_about_family
+        && question.period.is_none()
+        && !question
+            .cues
+            .has_any(&[Cue::AsksOccurrence, Cue::AsksOpening]);
+    let is_named = question.has_topic()
+        && question
+            .list_topical_terms()
+            .all(|term| find_presence(term, view) == Presence::Name);
+    if view.scope != Scope::Letter || !asks_for_rule || !is_named {
+        return None;
+    }
+    quote_best(question, view, &|statement| {
+        statement
+            .cues
+            .has_any(&[Cue::Rule, Cue::Admission])
+            .then_some((0, 0))
+    })
 }
 
 /// A sentence that introduces a thing is often followed by the one that says what to do about it.

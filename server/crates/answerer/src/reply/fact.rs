@@ -34,7 +34,7 @@ pub fn find_fact<'a>(
         Some(_) if question.cues.has(Cue::AsksNewDate) || needs_own_fact && finding.is_none() => {
             None
         }
-        cancellation => cancellation.or(finding),
+        cancellation => cancellation.or(finding.map(|finding| finding.with_later_changes(view))),
     }
 }
 

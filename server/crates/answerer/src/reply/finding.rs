@@ -6,6 +6,7 @@ use super::view::View;
 use crate::{
     Item, ItemState,
     format::{format_amount, format_times},
+    language::Cue,
     question::Subject,
     reading::{AmountRole, DateRole, Statement, TimeRole},
 };
@@ -143,6 +144,25 @@ impl<'a> Finding<'a> {
         let mut finding = Self::new(view, item, Some(timing), quotes);
         finding.add_state(item);
         finding
+    }
+
+    /// Adds the changes of later letters as further quotations, since one may be to this very fact.
+    pub fn with_later_changes(mut self, view: &View<'a>) -> Self {
+        let quoted_at = self
+            .quotes
+            .iter()
+            .map(|quote| quote.statement.stated_at)
+            .max();
+        let changes = view.statements.iter().filter(|statement| {
+            Some(statement.stated_at) > quoted_at
+                && statement.cues.has(Cue::Changed)
+                && statement.span.is_some()
+        });
+        self.quotes.extend(changes.map(|statement| Quote {
+            statement,
+            offset: 0,
+        }));
+        self
     }
 
     pub fn with_note(mut self, note: Option<Note>) -> Self {

@@ -8,12 +8,23 @@ use crate::{
 };
 
 pub fn fit_location(question: &Question, statement: &Statement) -> Fit {
-    let offset = statement.location_offset?;
+    let first_offset = statement.location_offset?;
+    // In "the hall is too small, so we will use the theatre", the new venue is in the last clause.
+    let has_later_effect = statement.text[first_offset..].contains(", so ");
+    let offset = if has_later_effect {
+        statement.text.len()
+    } else {
+        first_offset
+    };
     if statement.cues.has(Cue::Obstacle)
         && !statement.cues.has(Cue::Hosting)
         && !statement.is_dated_event()
     {
         return None;
+    }
+    // A city or a meeting point is not where they sleep.
+    if question.cues.has(Cue::AsksLodging) {
+        return statement.cues.has(Cue::Lodging).then_some((0, offset));
     }
     let asked_role = [Cue::Ending, Cue::Departure, Cue::Arrival, Cue::Beginning]
         .into_iter()

@@ -12,6 +12,7 @@ mod matching;
 mod payments;
 mod ranking;
 mod schedule;
+mod scope;
 mod term_dates;
 mod title;
 mod view;
@@ -66,10 +67,21 @@ fn draft_by_intent(question: &Question, topics: &[Topic], knowledge: &Knowledge)
         (question.terms.is_empty() || asks_for_any) && !question.cues.has(Cue::AsksDate);
     let has_other_subject = question.intent == Intent::Detail
         && !question.cues.has(Cue::AsksAgenda)
-        && question.terms.iter().any(|term| term.is_general());
+        && question
+            .terms
+            .iter()
+            .any(|term| term.is_general() || question.has_word("which"));
     let is_listing = question.period.is_some() && !has_other_subject
         || is_open_ended && question.cues.has(Cue::AsksAgenda);
     match question.intent {
+        // "What do we owe for the book?" is about one payment.
+        Intent::Cost
+            if question.has_word("for")
+                && question.period.is_none()
+                && question.terms.iter().any(|term| !term.is_general()) =>
+        {
+            answer_topic()
+        }
         Intent::Cost if question.terms.is_empty() || question.cues.has(Cue::AsksDebt) => {
             payments::list_payments(question, topics, knowledge).or_else(answer_topic)
         }

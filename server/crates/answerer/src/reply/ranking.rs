@@ -8,6 +8,7 @@ use super::{
     fact::find_fact,
     finding::Finding,
     matching::{Rank, rank_view},
+    scope::{Scope, list_views},
     view::View,
 };
 use crate::{
@@ -24,18 +25,39 @@ pub fn find_answers<'a>(
     topics: &'a [Topic<'a>],
     today: NaiveDate,
 ) -> Vec<Finding<'a>> {
-    let mut ranked: Vec<_> = question
-        .subjects
-        .iter()
-        .filter_map(|subject| rank_views(question, subject, topics, today))
-        .collect();
-    if ranked.is_empty()
-        && (!question.names_subject
-            || question.intent == Intent::Admission
-            || question.names_next_school())
-        && !question.terms.is_empty()
+    let findings = find_in_scope(question, topics, Scope::Topic, today);
+    // The cues for these facts are too common to tell whether a neighbouring note has the one that was asked for.
+    let is_loosely_cued = matches!(
+        question.intent,
+        Intent::Duration | Intent::Person | Intent::Reason | Intent::Count
+    );
+    if findings.is_empty() && question.has_topic() && !is_loosely_cued {
+        return find_in_scope(question, topics, Scope::Letter, today);
+    }
+    findings
+}
+
+fn find_in_scope<'a>(
+    question: &'a Question,
+    topics: &'a [Topic<'a>],
+    scope: Scope,
+    today: NaiveDate,
+) -> Vec<Finding<'a>> {
+    let rank_for = |subject| {
+        rank_views(
+            question,
+            list_views(question, topics, subject, scope, today),
+            today,
+        )
+    };
+    let mut ranked: Vec<_> = question.subjects.iter().filter_map(rank_for).collect();
+    let may_be_for_anyone = !question.names_subject
+        || question.intent == Intent::Admission
+        || question.names_next_school();
+    if ranked.is_empty() && may_be_for_anyone && !question.terms.is_empty()
+        || scope == Scope::Letter && question.names_next_school()
     {
-        ranked.extend(rank_views(question, &Subject::Anyone, topics, today));
+        ranked.extend(rank_for(&Subject::Anyone));
     }
     let get_strength = |views: &[(Rank, View)]| views.first().map(|(rank, _)| rank.get_strength());
     let best = ranked.iter().map(|views| get_strength(views)).max();
@@ -142,14 +164,11 @@ impl<'a> Candidate<'_, 'a> {
 /// Returns the views that match `question`, best first and then soonest first, or `None` if none does.
 fn rank_views<'a>(
     question: &Question,
-    subject: &'a Subject,
-    topics: &'a [Topic<'a>],
+    views: Vec<View<'a>>,
     today: NaiveDate,
 ) -> Option<Vec<(Rank, View<'a>)>> {
-    let views = topics
-        .iter()
-        .filter_map(|topic| View::new(topic, subject, today));
     let mut ranked: Vec<_> = views
+        .into_iter()
         .filter_map(|view| Some((rank_view(question, &view, today)?, view)))
         .collect();
     attach_follow_ups(question, &mut ranked);

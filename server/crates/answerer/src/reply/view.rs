@@ -3,6 +3,7 @@
 use bookbag_extraction::{DateRange, ItemType};
 use chrono::{Datelike, NaiveDate};
 
+use super::scope::Scope;
 use crate::{
     Item,
     language::{Cue, is_occasion},
@@ -17,6 +18,7 @@ pub struct View<'a> {
     pub statements: Vec<&'a Statement<'a>>,
     /// The latest word on when it happens.
     pub occurrence: Option<Occurrence<'a>>,
+    pub scope: Scope,
 }
 
 #[derive(Clone, Copy)]
@@ -41,6 +43,7 @@ impl<'a> View<'a> {
             subject,
             statements,
             occurrence: None,
+            scope: Scope::Topic,
         };
         view.occurrence = view.find_occurrence(today);
         (!view.statements.is_empty()).then_some(view)
@@ -153,7 +156,9 @@ impl<'a> View<'a> {
         })?;
         let cancellation = self.statements[index];
         let is_reinstated = self.statements[index + 1..].iter().any(|later| {
-            let is_decisive = later.stated_at > cancellation.stated_at || later.is_change();
+            let is_decisive = later.stated_at > cancellation.stated_at
+                || later.cues.has(Cue::Changed)
+                || later.is_change() && later.dates.iter().any(|date| !date.is_relative);
             is_decisive && self.list_dates(later).any(DateMention::is_occurrence)
         });
         (!is_reinstated).then_some(cancellation)

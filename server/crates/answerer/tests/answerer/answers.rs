@@ -149,3 +149,20 @@ fn childs_name_is_not_read_as_a_cue() {
         Some("Children need a packed lunch.")
     );
 }
+
+#[test]
+fn destination_is_not_the_lodging() {
+    crate::assert_refusal(
+        &["Our visit to Cologne is from Thursday 10 December to Saturday 12 December."],
+        "where are they staying in cologne",
+    );
+}
+
+#[test]
+fn paperwork_to_bring_on_the_day_is_kit() {
+    assert_answer(
+        &["Amy's interview is on Friday 13 November. She should bring her results slip."],
+        "what should amy take to the interview",
+        "results slip",
+    );
+}

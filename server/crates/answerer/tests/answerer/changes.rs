@@ -127,3 +127,87 @@ fn later_venue_is_quoted_and_not_the_reason_for_it() {
         "{answer}"
     );
 }
+
+#[test]
+fn title_part_that_names_nothing_is_not_a_second_subject() {
+    assert_answer(
+        &[
+            DISCO,
+            "Subject: Disco - new place and time\nThe roof is leaking.\n\nWe will start at 6.40pm, to give the caretaker longer.",
+        ],
+        "what time is the disco",
+        "6.40pm",
+    );
+}
+
+#[test]
+fn later_change_need_not_repeat_the_details_of_the_only_deadline() {
+    assert_answer(
+        &[
+            "Subject: Museum trip\nYear 3 will visit the museum on Friday 13 November. Forms must reach tutors by Friday 23 October.",
+            "Subject: Museum trip\nThe deadline for forms is now Friday 30 October.",
+        ],
+        "when is the museum form due with tutors",
+        "Friday 30 October. This has changed.",
+    );
+}
+
+#[test]
+fn new_deadline_joins_the_request_whose_words_it_repeats() {
+    assert_answer(
+        &[
+            "Welcome back to a busy term. The model of a Saxon house is due on Monday 26 October.",
+            "Families want longer for the Saxon houses, so they are now due on Tuesday 3 November.",
+        ],
+        "when is the model due",
+        "Tuesday 3 November",
+    );
+}
+
+#[test]
+fn arrival_of_the_journey_home_is_the_return_time() {
+    assert_answer(
+        &[
+            TRIP,
+            "Subject: Museum trip\nWe now come home on a later coach, arriving at 5.05pm.",
+        ],
+        "what time are they back from the museum",
+        "until 5:05pm",
+    );
+}
+
+#[test]
+fn group_in_the_reason_for_a_change_is_not_its_audience() {
+    assert_answer(
+        &[
+            DISCO,
+            "The disco on Thursday 5 November will now start at 5pm, so that Nursery can join in.",
+        ],
+        "what time is amy's disco",
+        "5pm",
+    );
+}
+
+#[test]
+fn answer_quotes_a_later_change_to_its_event() {
+    assert_answer(
+        &[
+            TRIP,
+            "Subject: Museum trip\nThe museum trip will now use the side entrance.",
+        ],
+        "what time does the museum coach leave",
+        "side entrance",
+    );
+}
+
+#[test]
+fn group_that_names_a_room_is_not_the_audience_of_a_change() {
+    assert_answer(
+        &[
+            DISCO,
+            "Subject: Disco\nThe Reception classroom is being painted. The disco will now be in the library.",
+        ],
+        "where is amy's disco",
+        "library",
+    );
+}

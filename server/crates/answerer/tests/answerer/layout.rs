@@ -41,3 +41,15 @@ fn passing_mention_of_a_group_does_not_exclude_a_child() {
         "6:15pm",
     );
 }
+
+#[test]
+fn diary_row_joins_the_letter_that_describes_its_trip() {
+    crate::assert_answer(
+        &[
+            "Diary\nFri 4 Dec - Pantomime trip\nThu 10 Dec - Book fair",
+            "Subject: Oh yes we are!\nWe are going to see Treasure Island at the Corn Exchange on Friday 4 December. Ticket and coach cost £15.50.",
+        ],
+        "how much is the pantomime",
+        "£15.50",
+    );
+}

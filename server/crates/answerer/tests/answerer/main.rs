@@ -6,6 +6,7 @@ mod check;
 mod layout;
 mod payments;
 mod robustness;
+mod scope;
 mod term_dates;
 mod terms;
 mod yes_or_no;

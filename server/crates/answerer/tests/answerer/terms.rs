@@ -90,3 +90,30 @@ fn remarks_around_the_question_name_no_topic() {
 fn remark_that_says_which_occasion_is_kept() {
     assert_refusal(&[RAILWAY], "about the residential, how much is the trip");
 }
+
+#[test]
+fn topic_may_lack_a_verb_of_travel() {
+    assert_answer(
+        &[RAILWAY],
+        "when are they leaving for glenmore",
+        "Friday 13 November",
+    );
+}
+
+#[test]
+fn day_at_a_named_venue_is_a_trip() {
+    assert_answer(
+        &["Year 3 will spend Friday 13 November at Wistow Village."],
+        "when is the trip to wistow",
+        "Friday 13 November",
+    );
+}
+
+#[test]
+fn kind_of_venue_that_is_asked_for_is_not_the_topic() {
+    assert_answer(
+        &["The carol service is on Tuesday 8 December at St Peter's."],
+        "which church is the carol service at",
+        "St Peter's",
+    );
+}

@@ -27,3 +27,12 @@ fn date_does_not_answer_whether_something_is_provided() {
 fn date_answers_whether_an_event_is_on() {
     assert_answer(&[PLAY], "is the play on", "Tuesday 8 December");
 }
+
+#[test]
+fn question_that_only_names_an_event_is_answered_with_its_rules() {
+    crate::assert_answer(
+        &["Stargazing is on Tuesday 10 November. Every child must come with an adult."],
+        "can i just drop him off at stargazing",
+        "with an adult",
+    );
+}
