@@ -10,7 +10,7 @@ use rustc_hash::FxHashSet;
 use super::{
     Terms, Word, WordClass, classify_word,
     cue::CUE_TABLE,
-    find_concepts, is_named_thing, list_word_texts,
+    find_concepts, is_named_object, list_word_texts,
     phrase_table::{read_entry, read_table},
     split_words, stem_word,
     vocabulary::{
@@ -160,7 +160,7 @@ impl LetterWords {
 fn is_fragment(word: &Word) -> bool {
     classify_word(&word.stem) == WordClass::Distinctive
         && word.text.len() >= 4
-        && !is_named_thing(&word.stem)
+        && !is_named_object(&word.stem)
         && find_concepts(std::slice::from_ref(word)).is_empty()
 }
 

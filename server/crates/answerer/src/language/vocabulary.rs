@@ -136,7 +136,7 @@ pub fn is_generic(term: &str) -> bool {
 }
 
 /// Whether the tables know `term` as the name of something in school life.
-pub fn is_named_thing(term: &str) -> bool {
+pub fn is_named_object(term: &str) -> bool {
     SECTIONS_BY_TERM.contains_key(term)
         || BROADER_TERMS_BY_TERM.contains_key(term)
         || BROAD_TERMS.contains(term)
@@ -254,13 +254,13 @@ mod tests {
     }
 
     #[test]
-    fn no_general_word_is_also_a_named_thing() {
+    fn no_general_word_is_also_a_named_object() {
         let words = read_table(GENERAL_WORD_TABLE)
             .into_iter()
             .flat_map(|(_, line)| split_words(line));
         let clashes: Vec<_> = words
             .filter(|word| {
-                classify_word(&word.stem) == WordClass::General && is_named_thing(&word.stem)
+                classify_word(&word.stem) == WordClass::General && is_named_object(&word.stem)
             })
             .map(|word| word.text)
             .collect();

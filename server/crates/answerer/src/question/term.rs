@@ -3,7 +3,7 @@
 use std::ops::Range;
 
 use crate::language::{
-    Terms, Word, WordClass, WordList, classify_word, find_concepts, is_generic, is_named_thing,
+    Terms, Word, WordClass, WordList, classify_word, find_concepts, is_generic, is_named_object,
     is_occasion, is_preparation, name_numbered_noun,
 };
 
@@ -193,7 +193,7 @@ fn choose_role(
         WordClass::General if !is_used_as_noun => TermRole::Optional,
         _ if known_stems.contains(&unit.text) => TermRole::Essential,
         _ if is_in_story(unit, words) && !is_modifier => TermRole::Optional,
-        _ if is_named_thing(&unit.text) => TermRole::Essential,
+        _ if is_named_object(&unit.text) => TermRole::Essential,
         // "What *documents* do I take" names the kind of answer.
         _ if follows(WordList::QuestionWord) => TermRole::Descriptive,
         _ if is_modifier && !is_generic(&units[index + 1].text) => TermRole::Descriptive,

@@ -50,11 +50,11 @@ fn is_price_of_extra(question: &Question, statement: &Statement, offset: usize) 
         .and_then(|clause| clause.rsplit(" but ").next());
     let mut words = split_words(clause.unwrap_or_default());
     // "A free breakfast" names what is free after the word.
-    if let [free, thing, ..] = split_words(&statement.text[offset..]).as_slice()
+    if let [free, object, ..] = split_words(&statement.text[offset..]).as_slice()
         && free.text == "free"
-        && classify_word(&thing.stem) == WordClass::Distinctive
+        && classify_word(&object.stem) == WordClass::Distinctive
     {
-        words = vec![thing.clone()];
+        words = vec![object.clone()];
     }
     let clause_terms = TextTerms::find(&words).into_all();
     let names_topic = |term: &String| {

@@ -53,7 +53,7 @@ fn find_stated_fact<'a>(
         }),
         Intent::Deadline => schedule::find_deadline(question, view, today)
             .or_else(|| find_request(question, view))
-            .or_else(|| find_thing_for_the_day(question, view)),
+            .or_else(|| find_kit_for_the_day(question, view)),
         Intent::Contact => quote_best(question, view, &fit_contact),
         Intent::Time => schedule::find_time(question, view),
         Intent::Duration => schedule::find_duration(question, view),
@@ -138,7 +138,7 @@ fn find_request<'a>(question: &Question, view: &View<'a>) -> Option<Finding<'a>>
 }
 
 /// A thing that is to be brought "on the day" is due on the event's date.
-fn find_thing_for_the_day<'a>(question: &Question, view: &View<'a>) -> Option<Finding<'a>> {
+fn find_kit_for_the_day<'a>(question: &Question, view: &View<'a>) -> Option<Finding<'a>> {
     view.occurrence?;
     quote_best(question, view, &|statement| {
         let is_brought = statement.cues.has(Cue::Kit) && statement.cues.has(Cue::SameDay);

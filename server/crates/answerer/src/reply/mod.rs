@@ -11,6 +11,7 @@ mod location;
 mod matching;
 mod payments;
 mod ranking;
+mod revision;
 mod schedule;
 mod scope;
 mod term_dates;
@@ -46,10 +47,11 @@ fn draft_by_intent(question: &Question, topics: &[Topic], knowledge: &Knowledge)
         );
     }
     let answer_topic = || {
-        wording::word_findings(
-            &ranking::find_answers(question, topics, knowledge.today),
-            knowledge,
-        )
+        let mut findings = ranking::find_answers(question, topics, knowledge.today);
+        for finding in &mut findings {
+            revision::add_missed_change(question, topics, finding);
+        }
+        wording::word_findings(&findings, knowledge)
     };
     if question.has_topic() {
         return answer_topic();

@@ -55,7 +55,7 @@ pub fn find_date<'a>(
     }
     // "Order photographs by Friday" does not say when the photographs are taken.
     let names_occasion = |term: &Term| is_occasion(&term.text);
-    let is_about_thing = list_details(question, view)
+    let is_about_object = list_details(question, view)
         .iter()
         .any(|term| !names_occasion(term))
         || !question.terms.iter().any(names_occasion)
@@ -64,7 +64,7 @@ pub fn find_date<'a>(
                 .iter()
                 .any(|statement| statement.is_about_trip());
     let may_mean_deadline = cues.has(Cue::AsksKit)
-        || is_about_thing && !cues.has_any(&[Cue::Arrival, Cue::AsksDelivery]);
+        || is_about_object && !cues.has_any(&[Cue::Arrival, Cue::AsksDelivery]);
     let find_deadline = || find_deadline(question, view, today).filter(|_| may_mean_deadline);
     let is_errand = cues.has(Cue::AsksKit)
         && view.statements.iter().any(|statement| {
@@ -163,10 +163,10 @@ fn dates_other_stage(question: &Question, statement: &Statement) -> bool {
         && !stated.has(Cue::Beginning)
         && statement.times.is_empty()
         && statement.dates.iter().all(|date| date.dates.end.is_none());
-    let asks_of_thing = !question.terms.iter().any(|term| is_occasion(&term.text));
+    let asks_about_object = !question.terms.iter().any(|term| is_occasion(&term.text));
     asked.has(Cue::Beginning) && is_only_end
         || asked.has_any(&[Cue::Arrival, Cue::AsksDelivery])
-            && asks_of_thing
+            && asks_about_object
             && !stated.has(Cue::Arrival)
             && stated.has(Cue::AsksDeadline)
 }

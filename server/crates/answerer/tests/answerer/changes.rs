@@ -211,3 +211,15 @@ fn group_that_names_a_room_is_not_the_audience_of_a_change() {
         "library",
     );
 }
+
+#[test]
+fn change_that_names_its_event_only_in_the_reason_is_quoted() {
+    assert_answer(
+        &[
+            "Subject: Grace Darling\nWe will meet the crew at the lifeboat station on Thursday 5 November.",
+            "Subject: Notices\nThe lifeboat has an inspection that day, so we will now go on Thursday 12 November.",
+        ],
+        "when is the lifeboat",
+        "Thursday 12 November",
+    );
+}

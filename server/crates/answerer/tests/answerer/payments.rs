@@ -47,7 +47,7 @@ fn long_overdue_payment_is_listed_as_in_the_plan() {
 }
 
 #[test]
-fn debt_for_one_thing_is_not_answered_with_other_payments() {
+fn debt_for_one_purchase_is_not_answered_with_other_payments() {
     crate::assert_refusal(
         &["Please pay £9 for the museum trip by Friday 30 October."],
         "what do we owe for the book",

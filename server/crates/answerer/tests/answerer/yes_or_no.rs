@@ -5,7 +5,7 @@ use crate::{assert_answer, assert_refusal};
 const PLAY: &str = "The school play is on Tuesday 8 December. Children need a white top. There are no tickets. It is for adults only.";
 
 #[test]
-fn quotes_the_sentence_about_the_thing_asked_for() {
+fn quotes_the_sentence_about_the_object_asked_for() {
     assert_answer(
         &[PLAY],
         "do we need tickets for the play",

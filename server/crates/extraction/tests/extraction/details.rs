@@ -27,7 +27,7 @@ fn each_group_gets_its_own_sitting() {
 }
 
 #[test]
-fn the_place_is_the_location() {
+fn the_venue_is_the_location() {
     assert_eq!(
         extract_one("The disco is on 7 November in the main hall.")
             .location
