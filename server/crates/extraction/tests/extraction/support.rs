@@ -90,6 +90,14 @@ pub fn summarise_items(text: &str) -> Vec<String> {
         .collect()
 }
 
+/// Returns the children and the start time of each item.
+pub fn list_slots(text: &str) -> Vec<(Vec<Uuid>, NaiveTime)> {
+    extract_all(text)
+        .into_iter()
+        .map(|item| (item.child_ids, item.start_time.unwrap()))
+        .collect()
+}
+
 pub fn get_reason(item: &ExtractedItem) -> Option<ReviewReason> {
     item.review.as_ref().map(|review| review.reason)
 }

@@ -1,6 +1,6 @@
 //! Times that stand outside an event's own clause.
 
-use crate::support::{AMY, LEO, extract_all, parse_time};
+use crate::support::{AMY, LEO, extract_all, list_slots, parse_time};
 
 #[track_caller]
 fn assert_start_times(text: &str, expected: &[Option<&str>]) {
@@ -70,13 +70,9 @@ fn the_opening_of_the_doors_outranks_a_time_without_a_cue() {
 
 #[test]
 fn a_time_line_is_for_the_group_on_the_next_line() {
-    let items = extract_all(
+    let slots = list_slots(
         "Sports day is on 14 November.\n\n9.15am - 10.15am\n\nYear 3\n\n1.15pm - 2pm\n\nYear 6",
     );
-    let slots: Vec<_> = items
-        .into_iter()
-        .map(|item| (item.child_ids, item.start_time.unwrap()))
-        .collect();
     assert_eq!(
         slots,
         [

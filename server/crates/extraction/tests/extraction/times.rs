@@ -1,6 +1,6 @@
 //! The forms of a time, and the choice of an event's own time.
 
-use crate::support::{AMY, LEO, extract_all, extract_one, parse_time};
+use crate::support::{AMY, LEO, extract_one, list_slots, parse_time};
 
 #[track_caller]
 fn assert_start_time(text: &str, expected: Option<&str>) {
@@ -90,11 +90,7 @@ fn a_late_start_takes_the_time_of_arrival() {
 
 #[test]
 fn everyone_else_gets_the_other_time() {
-    let items = extract_all("On 14 November Year 3 finish at 1pm and everyone else at 1.15pm.");
-    let slots: Vec<_> = items
-        .into_iter()
-        .map(|item| (item.child_ids, item.start_time.unwrap()))
-        .collect();
+    let slots = list_slots("On 14 November Year 3 finish at 1pm and everyone else at 1.15pm.");
     assert_eq!(
         slots,
         [
@@ -123,11 +119,7 @@ fn a_room_number_is_no_time() {
 
 #[test]
 fn a_group_in_brackets_has_a_time_of_its_own() {
-    let items = extract_all("School closes at 1.30pm on 14 November (Year 3 at 1.15pm).");
-    let slots: Vec<_> = items
-        .into_iter()
-        .map(|item| (item.child_ids, item.start_time.unwrap()))
-        .collect();
+    let slots = list_slots("School closes at 1.30pm on 14 November (Year 3 at 1.15pm).");
     assert_eq!(
         slots,
         [
