@@ -2,7 +2,7 @@
 
 use std::{ops::Range, sync::LazyLock};
 
-use serde::Deserialize;
+use serde::{Deserialize, Serialize};
 
 use super::{
     Word,
@@ -10,7 +10,7 @@ use super::{
 };
 
 /// A section of `data/cues.txt`.
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Deserialize)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
 #[serde(rename_all = "snake_case")]
 pub enum Cue {
     Neutral,
@@ -178,6 +178,10 @@ impl Cues {
                 })
                 .collect(),
         )
+    }
+
+    pub fn list_all(&self) -> impl Iterator<Item = Cue> {
+        self.0.iter().map(|(cue, _)| *cue)
     }
 
     pub fn has(&self, cue: Cue) -> bool {

@@ -12,6 +12,7 @@ use super::phrase_table::{parse_section_name, read_table};
 #[serde(rename_all = "snake_case")]
 pub enum WordList {
     QuestionWord,
+    QuestionFiller,
     Connective,
     Determiner,
     SubjectPronoun,

@@ -2,6 +2,8 @@
 
 use std::ops::Range;
 
+use serde::{Deserialize, Serialize};
+
 use crate::language::{
     Terms, Word, WordClass, WordList, classify_word, find_concepts, is_generic, is_named_object,
     is_occasion, is_preparation, name_numbered_noun,
@@ -14,7 +16,7 @@ const MAX_TOPIC_WORD_COUNT: usize = 3;
 const MAX_CODE_LETTER_COUNT: usize = 5;
 
 /// What it means when a topic lacks a term.
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
 pub enum TermRole {
     /// Nothing: "how much do I *fork* out for the play".
     Optional,
@@ -30,7 +32,7 @@ pub enum TermRole {
 pub struct Term {
     pub text: String,
     /// The stems of a phrase's own words, which a letter may hold apart from each other.
-    stems: Vec<String>,
+    pub stems: Vec<String>,
     pub role: TermRole,
 }
 

@@ -1,6 +1,7 @@
 //! Tells what part each sum of money in a sentence plays.
 
 use bookbag_extraction::find_amounts;
+use serde::{Deserialize, Serialize};
 
 use super::{keep_end, keep_start, list_surroundings};
 use crate::language::{Cue, Cues, Word};
@@ -14,7 +15,7 @@ const ROLE_CUES: [Cue; 6] = [
     Cue::Takings,
 ];
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
 pub enum AmountRole {
     Price,
     Total,

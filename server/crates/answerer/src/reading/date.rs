@@ -4,6 +4,7 @@ use std::ops::Range;
 
 use bookbag_extraction::DateRange;
 use chrono::NaiveDate;
+use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 use super::{find_reason, keep_end, keep_start, list_surroundings};
@@ -19,7 +20,7 @@ const TERM_DATE_CUES: [Cue; 5] = [
     Cue::Holiday,
 ];
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
 pub enum DateRole {
     Event,
     Deadline,

@@ -20,7 +20,7 @@ use crate::{
     language::{
         Cue, Cues, Terms, TextTerms, Word, WordClass, classify_word, split_words, stem_word,
     },
-    question::Term,
+    question::{Subject, Term},
 };
 
 /// The subject of a clause is among its first words: "so the summer fair".
@@ -187,6 +187,14 @@ impl<'a> Statement<'a> {
         term.is_in(&self.terms)
             || term.is_in(&self.broader_terms)
             || term.is_completed_by(&self.terms, &self.name_terms)
+    }
+
+    pub fn addresses(&self, subject: &Subject) -> bool {
+        match subject {
+            Subject::Child(id) => self.audience.child_ids.contains(id),
+            Subject::OtherGroup(label) => self.is_for_other_group(label),
+            Subject::Anyone => true,
+        }
     }
 
     /// `label` is as somebody wrote it, so "Year 5" and "y5" are compared by their numbers.

@@ -1,13 +1,14 @@
 //! Tells what part each time of a sentence plays.
 
 use bookbag_extraction::{TimeRange, find_times};
+use serde::{Deserialize, Serialize};
 
 use super::{DateMention, DateRole, keep_end, keep_start, list_surroundings};
 use crate::language::{Cue, Cues};
 
 const ROLE_CUES: [Cue; 4] = [Cue::Arrival, Cue::Beginning, Cue::Ending, Cue::Departure];
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
 pub enum TimeRole {
     Start,
     Departure,

@@ -69,7 +69,9 @@ pub fn list_entries<'a>(
             .iter()
             .any(|item| entries.iter().any(|entry| entry.item.id == item.id))
     };
-    let statements: Vec<_> = statements.into_iter().filter(is_shown).collect();
+    let mut statements: Vec<_> = statements.into_iter().filter(is_shown).collect();
+    statements.extend(entries.iter().filter_map(Entry::find_clarification));
+    statements.dedup_by(|later, earlier| std::ptr::eq(*later, *earlier));
     word_list(&entries, &statements, knowledge).map(|(draft, _)| draft)
 }
 

@@ -77,6 +77,7 @@ impl Quote<'_> {
     }
 }
 
+#[derive(Clone)]
 pub struct Finding<'a> {
     pub subject: &'a Subject,
     pub title: Option<&'a str>,
@@ -163,6 +164,25 @@ impl<'a> Finding<'a> {
             offset: 0,
         }));
         self
+    }
+
+    /// Quotes `change` first, and drops the heading's date and value, which it may supersede.
+    pub fn lead_with_change(&mut self, change: Quote<'a>) {
+        self.quotes.insert(0, change);
+        (self.timing, self.value) = (None, None);
+        self.notes = vec![Note::PleaseCheck];
+    }
+
+    pub fn has_quoted(&self, statement: &Statement) -> bool {
+        let mut quotes = self.quotes.iter();
+        quotes.any(|quote| std::ptr::eq(quote.statement, statement))
+    }
+
+    pub fn rests_on_plan(&self) -> bool {
+        let quoted = self.quotes.iter().map(|quote| &quote.statement);
+        quoted
+            .chain(&self.supports)
+            .any(|statement| statement.stated_at.is_plan)
     }
 
     pub fn with_note(mut self, note: Option<Note>) -> Self {

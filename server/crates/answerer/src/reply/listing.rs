@@ -30,7 +30,19 @@ pub struct Entry<'a> {
     event: Option<(&'a Statement<'a>, &'a Item)>,
 }
 
-impl Entry<'_> {
+impl<'a> Entry<'a> {
+    /// Returns the letter's sentence, if nobody has confirmed the title or it omits an occasion that the sentence names.
+    pub fn find_clarification(&self) -> Option<&'a Statement<'a>> {
+        let title_terms = TextTerms::find(&split_words(&self.item.title)).into_all();
+        let omits_occasion = self.item.item_type == ItemType::Event
+            && !self.statement.theme.occasions.is_subset(&title_terms);
+        let is_unclear = self.item.state == ItemState::NeedsReview || omits_occasion;
+        let is_current =
+            self.item.edits.is_empty() && self.revision.is_none() && self.proposal.is_none();
+        (is_unclear && is_current && self.statement.is_sentence() && self.statement.span.is_some())
+            .then_some(self.statement)
+    }
+
     pub fn get_amount_pence(&self) -> Option<i32> {
         self.revision
             .map(|(_, pence)| pence)

@@ -2,6 +2,7 @@
 
 mod agenda;
 mod candidate;
+mod confidence;
 mod cost;
 mod detail;
 mod fact;
@@ -12,6 +13,7 @@ mod matching;
 mod payments;
 mod ranking;
 mod revision;
+mod rules;
 mod schedule;
 mod scope;
 mod term_dates;
@@ -19,81 +21,59 @@ mod title;
 mod view;
 mod wording;
 
-use crate::{
-    Draft, Knowledge,
-    language::Cue,
-    question::{Intent, Period, Question},
-    reading::Topic,
-};
+pub use confidence::{Context, Feature, Signal};
 
-/// How far "what's coming up?" looks ahead.
-const DEFAULT_AGENDA_DAY_COUNT: u64 = 15;
+use self::{
+    confidence::{Weights, choose_findings, list_hypotheses},
+    finding::Finding,
+    rules::{RuleReply, apply_rules},
+    wording::word_findings,
+};
+use crate::{Draft, Knowledge, language::Cue, question::Question, reading::Topic};
 
 pub fn draft_reply(question: &Question, topics: &[Topic], knowledge: &Knowledge) -> Option<Draft> {
-    draft_by_intent(question, topics, knowledge).or_else(|| {
+    draft_likeliest_reply(question, topics, knowledge).or_else(|| {
         let finding = title::find_titled_item(question, topics, knowledge.today)?;
-        wording::word_findings(&[finding], knowledge)
+        word_findings(&[finding], knowledge)
     })
 }
 
-fn draft_by_intent(question: &Question, topics: &[Topic], knowledge: &Knowledge) -> Option<Draft> {
+/// Returns each reply that the confidence model would choose from, with its features.
+pub fn describe_replies(
+    question: &Question,
+    topics: &[Topic],
+    knowledge: &Knowledge,
+) -> Vec<(Draft, Vec<Feature>)> {
+    let RuleReply::Findings(findings) = apply_rules(question, topics, knowledge) else {
+        return Vec::new();
+    };
+    list_hypotheses(question, topics, &findings, knowledge)
+        .into_iter()
+        .filter_map(|hypothesis| {
+            Some((
+                word_findings(&hypothesis.findings, knowledge)?,
+                hypothesis.features,
+            ))
+        })
+        .collect()
+}
+
+fn draft_likeliest_reply(
+    question: &Question,
+    topics: &[Topic],
+    knowledge: &Knowledge,
+) -> Option<Draft> {
     if question.cues.has(Cue::AsksOpinion) {
         return None;
     }
-    if let Some(request) = term_dates::Request::parse(question) {
-        return wording::word_findings(
-            &request.find_answers(question, topics, knowledge.today),
-            knowledge,
-        );
-    }
-    let answer_topic = || {
-        let mut findings = ranking::find_answers(question, topics, knowledge.today);
-        for finding in &mut findings {
-            revision::add_missed_change(question, topics, finding);
+    let findings = match apply_rules(question, topics, knowledge) {
+        RuleReply::List(draft) => return Some(draft),
+        // The model is fitted to letters, and knows nothing of a feed's event or a member's edit.
+        RuleReply::Findings(findings) if findings.iter().any(Finding::rests_on_plan) => findings,
+        RuleReply::Findings(findings) => {
+            let hypotheses = list_hypotheses(question, topics, &findings, knowledge);
+            choose_findings(hypotheses, Weights::get_trained())
         }
-        wording::word_findings(&findings, knowledge)
     };
-    if question.has_topic() {
-        return answer_topic();
-    }
-
-    let period = question.period.unwrap_or(Period::from_day_count(
-        knowledge.today,
-        DEFAULT_AGENDA_DAY_COUNT,
-    ));
-    let asks_for_any = question.intent == Intent::Deadline
-        && question
-            .cues
-            .has_any(&[Cue::AsksExistence, Cue::AsksExplanation]);
-    let is_open_ended =
-        (question.terms.is_empty() || asks_for_any) && !question.cues.has(Cue::AsksDate);
-    let has_other_subject = question.intent == Intent::Detail
-        && !question.cues.has(Cue::AsksAgenda)
-        && question
-            .terms
-            .iter()
-            .any(|term| term.is_general() || question.has_word("which"));
-    let is_listing = question.period.is_some() && !has_other_subject
-        || is_open_ended && question.cues.has(Cue::AsksAgenda);
-    match question.intent {
-        // "What do we owe for the book?" is about one payment.
-        Intent::Cost
-            if question.has_word("for")
-                && question.period.is_none()
-                && question.terms.iter().any(|term| !term.is_general()) =>
-        {
-            answer_topic()
-        }
-        Intent::Cost if question.terms.is_empty() || question.cues.has(Cue::AsksDebt) => {
-            payments::list_payments(question, topics, knowledge).or_else(answer_topic)
-        }
-        Intent::Kit if is_listing => answer_topic().or_else(|| {
-            let asks_for_kit = question.cues.has_any(&[Cue::AsksClothing, Cue::Kit]);
-            agenda::list_entries(question, period, topics, knowledge).filter(|_| !asks_for_kit)
-        }),
-        Intent::Date | Intent::Deadline | Intent::Detail | Intent::Status if is_listing => {
-            agenda::list_entries(question, period, topics, knowledge)
-        }
-        _ => answer_topic(),
-    }
+    word_findings(&findings, knowledge)
 }

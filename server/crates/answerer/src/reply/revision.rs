@@ -1,13 +1,12 @@
 //! Leads an answer with a later change that names its topic, where the answer would otherwise miss it.
 
-use super::finding::{Finding, Note, Quote};
+use super::finding::{Finding, Quote};
 use crate::{
     language::{TextTerms, is_generic, split_words},
     question::{Intent, Question},
     reading::{DateRole, Statement, Topic},
 };
 
-/// Quotes the latest such change first, and drops the heading's date and value, which it may supersede.
 pub fn add_missed_change<'a>(
     question: &Question,
     topics: &'a [Topic<'a>],
@@ -28,9 +27,7 @@ pub fn add_missed_change<'a>(
             Some(Quote { statement, offset })
         });
     if let Some(change) = changes.max_by_key(|quote| quote.statement.stated_at) {
-        finding.quotes.insert(0, change);
-        (finding.timing, finding.value) = (None, None);
-        finding.notes = vec![Note::PleaseCheck];
+        finding.lead_with_change(change);
     }
 }
 

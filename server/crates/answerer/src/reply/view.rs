@@ -33,12 +33,10 @@ pub struct Occurrence<'a> {
 
 impl<'a> View<'a> {
     pub fn new(topic: &'a Topic<'a>, subject: &'a Subject, today: NaiveDate) -> Option<Self> {
-        let concerns_subject = |statement: &&Statement| match subject {
-            Subject::Child(id) => statement.audience.child_ids.contains(id),
-            Subject::OtherGroup(label) => statement.is_for_other_group(label),
-            Subject::Anyone => true,
-        };
-        let statements: Vec<_> = topic.statements.iter().filter(concerns_subject).collect();
+        let statements = topic.statements.iter();
+        let statements = statements
+            .filter(|statement| statement.addresses(subject))
+            .collect();
         let mut view = Self {
             subject,
             statements,

@@ -1,0 +1,109 @@
+//! Chooses between the rules' answer, the sentences that the rules passed over, and a refusal.
+
+mod coverage;
+mod describe;
+mod feature;
+mod passage;
+mod weights;
+
+pub use feature::{Context, Feature, Signal};
+pub use weights::Weights;
+
+use self::{
+    describe::describe_passage,
+    passage::{Passage, list_passages},
+};
+use super::finding::{Finding, Quote};
+use crate::{Knowledge, question::Question, reading::Topic};
+
+/// An answer that is less likely than this to be right is refused.
+const MIN_CONFIDENCE: f32 = 0.65;
+/// The next best sentence is quoted too, if it is this likely to be right.
+const MIN_RUNNER_UP_CONFIDENCE: f32 = 0.3;
+
+/// One way to answer a question.
+pub struct Hypothesis<'a> {
+    /// Never empty.
+    pub findings: Vec<Finding<'a>>,
+    pub features: Vec<Feature>,
+    is_rule_answer: bool,
+}
+
+impl<'a> Hypothesis<'a> {
+    fn get_quote(&self) -> Quote<'a> {
+        self.findings[0].quotes[0]
+    }
+}
+
+/// Returns `rule_findings` as one hypothesis, and one for each other sentence that may hold the answer.
+pub fn list_hypotheses<'a>(
+    question: &'a Question,
+    topics: &'a [Topic<'a>],
+    rule_findings: &[Finding<'a>],
+    knowledge: &Knowledge,
+) -> Vec<Hypothesis<'a>> {
+    let passages = list_passages(question, topics, knowledge);
+    let build_hypothesis = |passage: &Passage<'a>| {
+        let is_rule_answer = passage.leads(rule_findings);
+        let findings = if is_rule_answer {
+            rule_findings.to_vec()
+        } else {
+            passage.quote(question)?
+        };
+        Some(Hypothesis {
+            findings,
+            is_rule_answer,
+            features: describe_passage(question, passage, &passages, rule_findings, knowledge),
+        })
+    };
+    passages.iter().filter_map(build_hypothesis).collect()
+}
+
+/// Returns the rules' findings if they are likely enough, else the likeliest other hypothesis that is, else none.
+pub fn choose_findings<'a>(hypotheses: Vec<Hypothesis<'a>>, weights: &Weights) -> Vec<Finding<'a>> {
+    let mut rated: Vec<_> = hypotheses
+        .into_iter()
+        .map(|hypothesis| (weights.estimate(&hypothesis.features), hypothesis))
+        .collect();
+    rated.sort_by(|(confidence, _), (other, _)| other.total_cmp(confidence));
+    let mut likely = rated
+        .iter()
+        .take_while(|(confidence, _)| *confidence >= MIN_CONFIDENCE);
+    let rule_answer = likely
+        .clone()
+        .find(|(_, hypothesis)| hypothesis.is_rule_answer);
+    let Some((_, best)) = rule_answer.or(likely.next()) else {
+        return Vec::new();
+    };
+    let mut findings = best.findings.clone();
+    // An older sentence may be the very one that the best answer supersedes.
+    let runner_up = rated
+        .iter()
+        .take_while(|(confidence, _)| *confidence >= MIN_RUNNER_UP_CONFIDENCE)
+        .map(|(_, hypothesis)| hypothesis.get_quote())
+        .find(|quote| {
+            quote.statement.stated_at >= best.get_quote().statement.stated_at
+                && best
+                    .findings
+                    .iter()
+                    .all(|finding| !finding.has_quoted(quote.statement))
+        });
+    if let Some(quote) = runner_up {
+        add_runner_up(&mut findings, quote);
+    }
+    findings
+}
+
+fn add_runner_up<'a>(findings: &mut [Finding<'a>], quote: Quote<'a>) {
+    let concerned = findings
+        .iter_mut()
+        .filter(|finding| quote.statement.addresses(finding.subject));
+    for finding in concerned {
+        let is_later = quote.statement.stated_at > finding.quotes[0].statement.stated_at;
+        if is_later && quote.statement.is_change() {
+            finding.lead_with_change(quote);
+        } else {
+            finding.quotes.push(quote);
+        }
+    }
+}
