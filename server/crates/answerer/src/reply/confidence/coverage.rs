@@ -1,11 +1,13 @@
 //! Measures how much of a question's topic a sentence and its surroundings hold.
 
+use rustc_hash::FxHashSet;
 use serde::{Deserialize, Serialize};
+use uuid::Uuid;
 
 use crate::{
     language::{is_generic, is_season},
     question::{Question, Term},
-    reading::{Statement, Topic},
+    reading::Statement,
     reply::{
         matching::{Presence, find_presence},
         view::View,
@@ -16,7 +18,7 @@ use crate::{
 const MIN_SUBSTRING_LENGTH: usize = 4;
 
 /// Where a question's term occurs, as seen from one sentence. Nearest first.
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Hash, Serialize, Deserialize)]
 pub enum Proximity {
     SentenceAndName,
     Sentence,
@@ -27,8 +29,8 @@ pub enum Proximity {
     TopicName,
     LetterTitle,
     TopicBody,
-    /// The topic's date is in the season that the term names.
-    Season,
+    /// The title of another of the topic's letters has it, or the topic's date is in the season that it names.
+    TopicContext,
     /// The sentence or its section's name has one word of a phrase, or a word that contains the term.
     Partial,
     Letter,
@@ -37,36 +39,38 @@ pub enum Proximity {
 }
 
 impl Proximity {
-    pub fn find(term: &Term, statement: &Statement, view: &View, topics: &[Topic]) -> Self {
-        let is_in_name = |other: &&Statement| {
-            term.is_in(&other.name_terms) || term.is_in(&other.broader_name_terms)
-        };
-        let mut mentions = topics
-            .iter()
-            .flat_map(|topic| &topic.statements)
-            .filter(|other| other.mentions(term));
-        match (
-            term.is_in(&statement.terms),
-            term.is_in(&statement.name_terms),
-        ) {
-            (true, true) => Self::SentenceAndName,
-            (true, false) => Self::Sentence,
+    /// Looks only at `statement`, its section's name and its letter's title.
+    pub fn find_in_sentence(term: &Term, statement: &Statement) -> Self {
+        let is_in_name = term.is_in(&statement.name_terms);
+        match term.is_in(&statement.terms) {
+            true if is_in_name => Self::SentenceAndName,
+            true => Self::Sentence,
             _ if statement.mentions(term) => Self::NarrowerInSentence,
-            (_, true) => Self::SectionName,
-            _ if is_in_name(&statement) => Self::NarrowerInSectionName,
-            _ if view.statements.iter().any(is_in_name) => Self::TopicName,
+            _ if is_in_name => Self::SectionName,
+            _ if term.is_in(&statement.broader_name_terms) => Self::NarrowerInSectionName,
             _ if term.is_in(&statement.context_terms) => Self::LetterTitle,
-            _ if view.statements.iter().any(|other| other.mentions(term)) => Self::TopicBody,
-            _ if find_presence(term, view) > Presence::Absent => Self::Season,
             _ if is_partly_in(term, statement) => Self::Partial,
-            _ if mentions
-                .clone()
-                .any(|other| other.source.id == statement.source.id) =>
-            {
-                Self::Letter
-            }
-            _ if mentions.next().is_some() => Self::OtherLetter,
             _ => Self::Nowhere,
+        }
+    }
+
+    pub fn find_in_topic(term: &Term, view: &View) -> Self {
+        match find_presence(term, view) {
+            Presence::Name => Self::TopicName,
+            _ if view.statements.iter().any(|other| other.mentions(term)) => Self::TopicBody,
+            Presence::Absent => Self::Nowhere,
+            _ => Self::TopicContext,
+        }
+    }
+
+    /// `source_ids` are those of the letters that mention the term.
+    pub fn find_in_letters(source_ids: &FxHashSet<Uuid>, statement: &Statement) -> Self {
+        if source_ids.contains(&statement.source.id) {
+            Self::Letter
+        } else if source_ids.is_empty() {
+            Self::Nowhere
+        } else {
+            Self::OtherLetter
         }
     }
 
@@ -76,7 +80,7 @@ impl Proximity {
             Self::SentenceAndName | Self::Sentence => 1.0,
             Self::SectionName => 0.9,
             Self::NarrowerInSentence | Self::NarrowerInSectionName | Self::TopicName => 0.8,
-            Self::LetterTitle | Self::TopicBody | Self::Season => 0.6,
+            Self::LetterTitle | Self::TopicBody | Self::TopicContext => 0.6,
             Self::Partial => 0.5,
             Self::Letter => 0.3,
             Self::OtherLetter | Self::Nowhere => 0.0,

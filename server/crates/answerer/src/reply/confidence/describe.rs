@@ -247,7 +247,7 @@ fn describe_topic(question: &Question, passage: &Passage, today: NaiveDate) -> V
 fn describe_rivals(passage: &Passage, passages: &[Passage]) -> Vec<Signal> {
     let statement = passage.statement;
     let shares_subject = |other: &&Passage| {
-        let mut views = passage.views.iter();
+        let mut views = passage.list_views();
         views.any(|view| other.statement.addresses(view.subject))
     };
     let rivals = || passages.iter().filter(shares_subject);

@@ -21,6 +21,9 @@ const MIN_CONFIDENCE: f32 = 0.65;
 /// The next best sentence is quoted too, if it is this likely to be right.
 const MIN_RUNNER_UP_CONFIDENCE: f32 = 0.3;
 
+/// Bounds the work for a question whose terms are in many letters.
+const MAX_HYPOTHESIS_COUNT: usize = 20;
+
 /// One way to answer a question.
 pub struct Hypothesis<'a> {
     /// Never empty.
@@ -56,7 +59,27 @@ pub fn list_hypotheses<'a>(
             features: describe_passage(question, passage, &passages, rule_findings, knowledge),
         })
     };
-    passages.iter().filter_map(build_hypothesis).collect()
+    let mut relevant: Vec<_> = passages
+        .iter()
+        .filter(|passage| passage.leads(rule_findings) || passage.is_relevant(question))
+        .collect();
+    relevant.sort_by(|passage, other| {
+        let get_priority = |passage: &Passage| {
+            (
+                passage.leads(rule_findings),
+                passage.coverage,
+                passage.statement.stated_at,
+            )
+        };
+        get_priority(other)
+            .partial_cmp(&get_priority(passage))
+            .expect("a coverage is a number")
+    });
+    relevant
+        .into_iter()
+        .filter_map(build_hypothesis)
+        .take(MAX_HYPOTHESIS_COUNT)
+        .collect()
 }
 
 /// Returns the rules' findings if they are likely enough, else the likeliest other hypothesis that is, else none.

@@ -1,10 +1,16 @@
 //! A sentence as a possible answer to one question.
 
+use std::rc::Rc;
+
+use chrono::NaiveDate;
+use rustc_hash::FxHashSet;
+use uuid::Uuid;
+
 use super::coverage::{Proximity, compute_coverage};
 use crate::{
     Knowledge,
     language::{Cue, Word, WordList},
-    question::{Intent, Question, Subject, TermRole},
+    question::{Intent, Question, Subject, Term, TermRole},
     reading::{DateRole, Statement, Topic},
     reply::{
         finding::{Finding, Quote, Timing},
@@ -21,7 +27,7 @@ pub struct Passage<'a> {
     pub statement: &'a Statement<'a>,
     pub topic_index: usize,
     /// Its topic, for each of the question's subjects that it addresses, or else for anyone. Never empty.
-    pub views: Vec<View<'a>>,
+    views: Vec<Rc<MatchedView<'a>>>,
     /// For each of the question's terms.
     pub proximities: Vec<Proximity>,
     /// How much of the question's topic it and its surroundings hold, from 0 to 1.
@@ -35,28 +41,43 @@ pub struct Passage<'a> {
     pub fact_offset: Option<usize>,
 }
 
+/// A topic as it concerns one subject, and where it has each of the question's terms.
+struct MatchedView<'a> {
+    view: View<'a>,
+    proximities: Vec<Proximity>,
+}
+
 pub fn list_passages<'a>(
     question: &'a Question,
     topics: &'a [Topic<'a>],
     knowledge: &Knowledge,
 ) -> Vec<Passage<'a>> {
     let asking_words = list_asking_words(question, knowledge);
+    let source_ids_by_term: Vec<_> = question
+        .terms
+        .iter()
+        .map(|term| list_source_ids(term, topics))
+        .collect();
     let mut passages = Vec::new();
     for (topic_index, topic) in topics.iter().enumerate() {
-        let subjects = question.subjects.iter().chain([&Subject::Anyone]);
-        let topic_views: Vec<_> = subjects
-            .filter_map(|subject| View::new(topic, subject, knowledge.today))
-            .collect();
+        let topic_views = match_views(question, topic, knowledge.today);
         for statement in &topic.statements {
             let mut views = topic_views.clone();
-            views.retain(|view| statement.addresses(view.subject));
+            views.retain(|matched| statement.addresses(matched.view.subject));
             // The view for anyone is the last, and stands in only where there is no other.
-            views.truncate(views.len().max(2) - 1);
+            if views.len() > 1 {
+                views.pop();
+            }
+            let find_proximity = |(index, term): (usize, &Term)| {
+                Proximity::find_in_sentence(term, statement)
+                    .min(views[0].proximities[index])
+                    .min(Proximity::find_in_letters(
+                        &source_ids_by_term[index],
+                        statement,
+                    ))
+            };
             let terms = question.terms.iter();
-            let proximities: Vec<_> = terms
-                .clone()
-                .map(|term| Proximity::find(term, statement, &views[0], topics))
-                .collect();
+            let proximities: Vec<_> = terms.clone().enumerate().map(find_proximity).collect();
             let strengths = proximities.iter().map(|proximity| proximity.get_strength());
             let own_strengths = terms.map(|term| f32::from(statement.mentions(term)));
             let shared_word_count = asking_words
@@ -79,9 +100,39 @@ pub fn list_passages<'a>(
     passages
 }
 
+/// Returns the views of `topic` for each of the question's subjects, and last for anyone.
+fn match_views<'a>(
+    question: &'a Question,
+    topic: &'a Topic<'a>,
+    today: NaiveDate,
+) -> Vec<Rc<MatchedView<'a>>> {
+    let subjects = question.subjects.iter().chain([&Subject::Anyone]);
+    let views = subjects.filter_map(|subject| View::new(topic, subject, today));
+    let match_view = |view: View<'a>| {
+        let terms = question.terms.iter();
+        let proximities = terms
+            .map(|term| Proximity::find_in_topic(term, &view))
+            .collect();
+        Rc::new(MatchedView { view, proximities })
+    };
+    views.map(match_view).collect()
+}
+
+fn list_source_ids(term: &Term, topics: &[Topic]) -> FxHashSet<Uuid> {
+    let statements = topics.iter().flat_map(|topic| &topic.statements);
+    statements
+        .filter(|statement| statement.mentions(term))
+        .map(|statement| statement.source.id)
+        .collect()
+}
+
 impl<'a> Passage<'a> {
     pub fn get_view(&self) -> &View<'a> {
-        &self.views[0]
+        &self.views[0].view
+    }
+
+    pub fn list_views(&self) -> impl Iterator<Item = &View<'a>> {
+        self.views.iter().map(|matched| &matched.view)
     }
 
     pub fn addresses_subject(&self) -> bool {
@@ -102,20 +153,18 @@ impl<'a> Passage<'a> {
                 question.intent,
                 Intent::Date | Intent::Deadline | Intent::Time | Intent::Cost
             );
-        let may_answer = self.is_relevant(question)
-            && (self.fact_offset.is_some() || !needs_fact)
+        let may_answer = (self.fact_offset.is_some() || !needs_fact)
             && (self.addresses_subject() || !question.names_subject)
             && !self.is_superseded(question.intent)
             && !self.lacks_essential_term(question);
         may_answer.then(|| {
-            self.views
-                .iter()
+            self.list_views()
                 .map(|view| self.build_finding(view))
                 .collect()
         })
     }
 
-    fn is_relevant(&self, question: &Question) -> bool {
+    pub fn is_relevant(&self, question: &Question) -> bool {
         let fits_without_topic = self.shared_word_count > 0
             || question
                 .period
@@ -140,7 +189,7 @@ impl<'a> Passage<'a> {
             other.stated_at.is_plan
                 || other.is_change() && find_fact_offset(intent, other).is_some()
         };
-        self.views.iter().any(|view| {
+        self.list_views().any(|view| {
             let mut statements = view.statements.iter();
             view.find_full_cancellation().is_some_and(is_later)
                 || statements.any(|other| is_later(other) && is_revision(other))
