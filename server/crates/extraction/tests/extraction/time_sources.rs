@@ -89,3 +89,56 @@ fn an_evening_event_takes_no_time_from_the_morning() {
         &[Some("18:00")],
     );
 }
+
+#[test]
+fn a_departure_long_after_the_first_time_is_the_journey_home() {
+    assert_start_times(
+        "The trip is on 14 November. Students must be at school by 7.50am. We set off home at 3.45pm.",
+        &[Some("07:50")],
+    );
+}
+
+#[test]
+fn a_word_before_the_date_does_not_make_its_time_an_end() {
+    assert_start_times(
+        "The meeting is in the back room on 14 November at 8pm.",
+        &[Some("20:00")],
+    );
+}
+
+#[test]
+fn an_end_is_the_time_of_an_event_that_states_no_other() {
+    assert_start_times(
+        "The rehearsal is on 14 November, finishing at 4.15pm.",
+        &[Some("16:15")],
+    );
+}
+
+#[test]
+fn the_weekly_hours_of_a_series_are_the_time_of_its_first_date() {
+    assert_start_times(
+        "Netball club starts on 13 November and is every Thursday until Easter, 3.30 to 4.30.",
+        &[Some("15:30")],
+    );
+}
+
+#[test]
+fn an_early_afternoon_time_after_the_last_day_is_its_finish() {
+    assert_start_times(
+        "Term ends on 19 December. Students will be walked off the site at 12.25pm.",
+        &[Some("12:25")],
+    );
+}
+
+#[test]
+fn a_concert_after_nine_is_in_the_morning() {
+    assert_start_times("The concert is on 14 November at 9.15.", &[Some("09:15")]);
+}
+
+#[test]
+fn the_timetable_of_one_day_does_not_split_an_event_of_several_days() {
+    let items = extract_all(
+        "Health Week runs from 10 to 14 November. Year 3 race at 9.30am and Year 6 at 1.15pm.",
+    );
+    assert_eq!(items.len(), 1);
+}

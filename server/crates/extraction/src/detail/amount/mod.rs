@@ -80,7 +80,7 @@ pub fn find_nearby_amount(
     });
     let is_price = |index: &usize| {
         let other = &document.sentences[*index];
-        other.has(Tag::COST) && (!other.has(Tag::ON_THE_DAY) || other.has(Tag::BOOKING))
+        !other.has(Tag::ON_THE_DAY) || other.has(Tag::BOOKING)
     };
     let states_share = |index: &usize| {
         let words = document.get_words(*index);

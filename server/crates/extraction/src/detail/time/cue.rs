@@ -30,7 +30,7 @@ pub fn read_cue(words: &[Token], index: usize) -> Cue {
         .iter()
         .rev()
         .take(CUE_DISTANCE)
-        .take_while(|token| !token.has(Tag::TIME) && !token.is_any_symbol(&[';', '(']));
+        .take_while(|token| !token.has(Tag::TIME | Tag::DATE) && !token.is_any_symbol(&[';', '(']));
     let mut lead = lead
         .skip_while(|token| token.is_punctuation())
         .take_while(|token| !token.is_symbol(','));
@@ -109,7 +109,7 @@ fn is_conclusion(words: &[Token], index: usize) -> bool {
         || lead.windows(3).any(|run| {
             run[0].has(Tag::AUXILIARY)
                 && run[1].is_any(&["over", "done", "finished"])
-                && run[2].is_any(&["at", "by"])
+                && run[2].is("by")
         })
 }
 

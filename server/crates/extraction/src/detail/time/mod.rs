@@ -8,7 +8,10 @@ use chrono::{TimeDelta, Timelike};
 use smallvec::SmallVec;
 
 use self::cue::{Cue, list_special_times, list_times};
-use self::source::{find_shared_words, is_off_topic, list_close_sentences, list_distant_sentences};
+use self::source::{
+    find_shared_words, find_weekly_hours, is_off_topic, list_close_sentences,
+    list_distant_sentences,
+};
 use crate::document::Document;
 use crate::entity::Time;
 use crate::mention::Mention;
@@ -20,7 +23,12 @@ pub use slot::find_slots;
 
 /// Without am or pm, only a journey or a breakfast club starts in this hour of the morning.
 const BEFORE_SCHOOL_HOUR: u32 = 7;
+/// Without am or pm, a concert or a quiz in this hour or later is in the morning.
+const SCHOOL_START_HOUR: u32 = 9;
+/// How long after the first time that the text gives for an event it can start.
+const MAX_START_DELAY: TimeDelta = TimeDelta::minutes(100);
 const NOON_HOUR: u32 = 12;
+const USUAL_FINISH_HOUR: u32 = 15;
 
 /// A time that may be an event's start or end.
 struct Candidate {
@@ -84,7 +92,10 @@ pub fn find_event_time(
             candidate.is_own || move_to_evening(candidate.time, tags).start.hour() > NOON_HOUR
         });
     }
-    let time = move_to_evening(choose_start(&candidates)?, tags);
+    let time = choose_start(&candidates)
+        .or_else(|| find_weekly_hours(document, mention))
+        .or_else(|| find_stated_time(document, mention))?;
+    let time = move_to_evening(time, tags);
     let stated_end = candidates
         .iter()
         .find(|end| end.cue == Cue::End && end.time.start > time.start);
@@ -114,11 +125,35 @@ fn list_candidates(document: &Document, mention: &Mention, sentences: &[usize]) 
     times.into_iter().map(to_candidate).collect()
 }
 
-/// Returns the time that is most like a start, and among equals the first.
+/// Returns the time that is most like a start, and among equals the first. One that is long after
+/// the first is part of the programme: "we set off home at 3.45".
 fn choose_start(candidates: &[Candidate]) -> Option<Time> {
     let rank = |start: &&Candidate| (start.is_own && start.cue > Cue::Arrival, start.cue);
     let starts = candidates.iter().filter(|start| start.cue != Cue::End);
-    starts.rev().max_by_key(rank).map(|start| start.time)
+    let first = starts.clone().next()?.time.start;
+    starts
+        .filter(|start| start.is_own || start.time.start - first <= MAX_START_DELAY)
+        .rev()
+        .max_by_key(rank)
+        .map(|start| start.time)
+}
+
+/// Returns the time after "at" in the clause of `mention`. Where that is an end and the text gives no
+/// start, the end is what it announces: "collect at 4.15pm today".
+fn find_stated_time(document: &Document, mention: &Mention) -> Option<Time> {
+    let clause = &document.tokens[mention.clause.clone()];
+    let is_stated = mention.has(Tag::TIME)
+        && clause
+            .windows(2)
+            .any(|pair| pair[0].is("at") && pair[1].has(Tag::TIME));
+    is_stated
+        .then(|| list_times(clause).next())?
+        .map(|(time, _)| time)
+}
+
+/// Whether `time` is one at which a shortened school day ends.
+fn is_early_finish(time: Time) -> bool {
+    time.end.is_none() && (NOON_HOUR..USUAL_FINISH_HOUR).contains(&time.start.hour())
 }
 
 /// Returns the time at which school starts or finishes on a day when its hours change.
@@ -141,16 +176,17 @@ fn find_calendar_time(
         && !name_tags.contains(Tag::TERM_BOUNDARY)
         && !(closes_at_time || changes_hours);
     if let Some((time, _)) = list_times(clause).next() {
-        return (!is_whole_day || is_row || time.end.is_some()).then_some(time);
+        let is_own = !is_whole_day || is_row || time.end.is_some() || is_early_finish(time);
+        return is_own.then_some(time);
     }
     if is_whole_day {
         return None;
     }
     let is_return = mention.has(Tag::RETURN);
     let is_start = is_return || (name_tags | mention.tags).contains(Tag::LATE_START);
-    let is_changed = |(_, cue): &(Time, Cue)| match cue {
+    let is_changed = |(time, cue): &(Time, Cue)| match cue {
         Cue::End => !is_start,
-        Cue::None => false,
+        Cue::None => !is_start && is_early_finish(*time),
         Cue::Arrival | Cue::Admission | Cue::Start => is_start,
     };
     let find_changed_time = |sentences: &[usize]| {
@@ -193,7 +229,7 @@ fn move_to_evening(time: Time, tags: Tag) -> Time {
                 | Tag::SIDE_ACTIVITY
                 | Tag::DAY_PART,
         );
-    let is_ambiguous = time.is_half_day_assumed && time.start.hour() < 10;
+    let is_ambiguous = time.is_half_day_assumed && time.start.hour() < SCHOOL_START_HOUR;
     let is_evening_event = tags.contains(Tag::EVENING) || is_before_school;
     if !(is_ambiguous && is_evening_event) {
         return time;

@@ -33,7 +33,8 @@ pub fn find_slots(
     if own_time_count == 0 && later.is_empty() {
         later = list_distant_sentences(document, mention);
     }
-    if own_time_count < 2 && later.is_empty() {
+    // The timetable after an event of several days is that of one of them.
+    if own_time_count < 2 && (later.is_empty() || mention.date.end.is_some()) {
         return Vec::new();
     }
     let runs = [clause]

@@ -3,9 +3,11 @@
 use chrono::{Datelike, NaiveDate};
 use smallvec::SmallVec;
 
+use super::cue::list_times;
 use crate::calendar::{Basis, ResolvedDate};
 use crate::detail::list_dates;
 use crate::document::Document;
+use crate::entity::Time;
 use crate::mention::Mention;
 use crate::segment::Role;
 use crate::token::{Gap, Token, TokenSlice};
@@ -13,6 +15,8 @@ use crate::vocabulary::Tag;
 
 /// How many sentences from an event's date its time can stand.
 const MAX_SENTENCE_DISTANCE: usize = 16;
+/// How many sentences from a date of a series its weekly hours can stand.
+const MAX_SERIES_SENTENCE_DISTANCE: usize = 2;
 /// How many sentences before or after a list can give the time of all its rows.
 const MAX_LIST_NOTE_COUNT: usize = 4;
 /// How many tokens at the start of a sentence can say that it covers a whole list.
@@ -117,7 +121,6 @@ pub fn list_close_sentences(
     mention: &Mention,
     passage: &[usize],
 ) -> Sentences {
-    let cue = Tag::START | Tag::DEPARTURE | Tag::RETURN | Tag::SCHEDULE | Tag::END | Tag::ARRIVAL;
     let belongs_to_earlier_date = |index: usize| {
         index < mention.sentence
             && document.sentences[index].role == Role::Row
@@ -126,22 +129,33 @@ pub fn list_close_sentences(
                     && read_topic(document, mention, earlier) == Topic::OtherEvent
             })
     };
-    let is_remark_on_row = |index: usize| {
-        index > mention.sentence
-            && document.sentences[mention.sentence].role == Role::Row
-            && document.get_words(index)[0].gap < Gap::Paragraph
-    };
     let is_close = |&index: &usize| {
-        let sentence = &document.sentences[index];
-        sentence.has(Tag::TIME)
-            && (sentence.has(cue)
-                || sentence.role == Role::Row
-                || is_remark_on_row(index)
-                || document.share_paragraph(index, mention.sentence))
+        document.sentences[index].has(Tag::TIME)
             && !is_off_topic(document, mention, index)
             && !belongs_to_earlier_date(index)
     };
     passage.iter().copied().filter(is_close).collect()
+}
+
+/// Returns the hours of the series that the event of `mention` starts or belongs to: "Mondays 3.15-4.15".
+pub fn find_weekly_hours(document: &Document, mention: &Mention) -> Option<Time> {
+    let own = mention.sentence;
+    let is_event_day = |date: ResolvedDate| {
+        matches!(date.basis, Basis::Weekly { .. }) && is_on(&date, mention.date.start)
+    };
+    let states_series = |&index: &usize| {
+        index == own && document.sentences[index].has(Tag::RECURRING)
+            || list_dates(document, index).any(is_event_day)
+    };
+    [own]
+        .into_iter()
+        .chain(document.list_preceding(own, MAX_SERIES_SENTENCE_DISTANCE))
+        .chain(document.list_following(own, MAX_SERIES_SENTENCE_DISTANCE))
+        .filter(|&index| document.sentences[index].has(Tag::TIME))
+        .filter(states_series)
+        .flat_map(|index| list_times(document.get_words(index)))
+        .map(|(time, _)| time)
+        .find(|time| time.end.is_some())
 }
 
 /// Lists the sentences with a time that no other event stands nearer to.
