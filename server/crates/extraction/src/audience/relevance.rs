@@ -131,11 +131,12 @@ fn is_in_background(words: &[Token], index: usize) -> bool {
         || words.before(index, 1).is("as")
 }
 
-/// Whether the group at `index` is the one that the children will join: "moving up to the Juniors".
+/// Whether the group at `index` is the one that the children will join: "moving up to the Juniors", "S2 into S3".
 fn is_destination(words: &[Token], index: usize) -> bool {
     let distance = 1 + usize::from(words.before(index, 1).has(Tag::DETERMINER));
     let link = words.before(index, distance);
     link.has(Tag::ENTRY)
+        || link.is("into") && words.before(index, distance + 1).has(Tag::GROUP)
         || link.is_any(&["to", "into", "up to"])
             && words.before(index, distance + 1).has(Tag::ENTRY)
 }

@@ -12,6 +12,7 @@ mod dates;
 mod details;
 mod event_titles;
 mod group_context;
+mod group_extent;
 mod group_roles;
 mod label;
 mod last_days;

@@ -14,16 +14,24 @@ use crate::vocabulary::Tag;
 const OPENING_SENTENCE_COUNT: usize = 16;
 /// A text with at most this many sentences can be a list of unrelated reminders.
 const MAX_MESSAGE_SENTENCE_COUNT: usize = 8;
-const SIGNATURE_LINE_COUNT: usize = 2;
+const SIGNATURE_LINE_COUNT: usize = 4;
 /// A letter on one topic names its group within this many sentences of prose.
 const INTRODUCTION_SENTENCE_COUNT: usize = 3;
 
-/// Reads the child of a personal letter, or else the group that the letter is written to or about.
-pub(super) fn read_letter_scope(document: &Document) -> Option<Scope> {
+/// Reads the child of a personal letter, or else the group that the letter is written to.
+pub(super) fn read_stated_scope(document: &Document) -> Option<Scope> {
     read_named_child(document)
         .or_else(|| read_opening(document))
-        .or_else(|| read_introduction(document))
         .or_else(|| read_chat_sender(document))
+}
+
+/// Reads the group that the letter is about, or else that of its writer.
+pub(super) fn infer_letter_scope(document: &Document) -> Option<Scope> {
+    if !document.tags.contains(Tag::GROUP) {
+        return None;
+    }
+    read_introduction(document)
+        .or_else(|| read_only_group(document))
         .or_else(|| read_signature(document))
 }
 
@@ -100,52 +108,117 @@ fn is_newsletter(document: &Document) -> bool {
         || body.any(|sentence| sentence.role == Role::Heading && sentence.has(Tag::GROUP))
 }
 
-/// Reads the group that a letter on one topic names in its first sentences, where it names no other.
+/// Reads the group that a letter on one topic names in its first sentences.
 fn read_introduction(document: &Document) -> Option<Scope> {
     let sentences = &document.sentences;
-    let mut prose = (0..sentences.len()).filter(|&index| sentences[index].role == Role::Prose);
     let states_item = |index: usize| {
         document.has_future_date(index) || sentences[index].tags.contains(Tag::MODAL | Tag::ACTION)
     };
-    let source = prose
-        .by_ref()
+    let source = (0..sentences.len())
+        .filter(|&index| sentences[index].role == Role::Prose)
         .take(INTRODUCTION_SENTENCE_COUNT)
-        .find(|&index| sentences[index].has(Tag::GROUP) || states_item(index))?;
-    let scope = Scope::read_sentence(document, source)
-        .filter(|scope| !scope.is_doubtful && scope.names_group())?;
+        .find(|&index| {
+            sentences[index].has(Tag::GROUP | Tag::WHOLE_SCHOOL) || states_item(index)
+        })?;
+    let scope = read_household_scope(document, source).filter(Scope::names_group)?;
     let has_earlier_item = (0..source).any(|index| {
         sentences[index].role == Role::Row
             && sentences[index].has(Tag::TIME)
             && document.has_future_date(index)
     });
-    if has_earlier_item {
+    let is_letter_audience = || {
+        repeats_subject(document, source)
+            || has_one_topic(document, source) && is_only_audience(document, &scope)
+    };
+    (!has_earlier_item && is_letter_audience()).then_some(scope)
+}
+
+/// Reads the one group of a letter that is about a trip, or that names the group in a dated title.
+fn read_only_group(document: &Document) -> Option<Scope> {
+    let sentences = &document.sentences;
+    let source = sentences
+        .iter()
+        .position(|sentence| sentence.has(Tag::GROUP) && sentence.role != Role::Boilerplate)?;
+    let is_about_trip = find_topic_subject(document)
+        .is_some_and(|subject| sentences[subject].has(Tag::TRIP | Tag::OVERNIGHT));
+    let is_title = || {
+        sentences[..=source]
+            .iter()
+            .all(|sentence| sentence.role != Role::Prose)
+            && sentences[source].role == Role::Row
+            && !document.is_in_dated_list(source)
+    };
+    if !(is_about_trip || is_title()) {
         return None;
     }
-    let is_same_audience = |index: usize| {
-        sentences[index].role == Role::Boilerplate
-            || Scope::read_sentence(document, index).is_none_or(|other| {
-                other.years == scope.years && other.get_members() == scope.get_members()
-            })
+    read_household_scope(document, source).filter(|scope| is_only_audience(document, scope))
+}
+
+/// Reads the scope of `sentence`, unless it is doubtful or has no child of the household. A household
+/// is seldom sent a letter that is all for another group, so such a group is only news.
+fn read_household_scope(document: &Document, sentence: usize) -> Option<Scope> {
+    Scope::read_sentence(document, sentence)
+        .filter(|scope| !scope.is_doubtful && !scope.get_members().is_empty())
+}
+
+/// Returns the first sentence of the subject, unless it names a newsletter or a diary.
+fn find_topic_subject(document: &Document) -> Option<usize> {
+    document
+        .get_subject()
+        .next()
+        .filter(|&subject| !document.sentences[subject].has(Tag::PUBLICATION | Tag::LIST_HEADING))
+}
+
+/// Whether the subject names a topic, and a word of it recurs in the paragraph of `sentence` up to that sentence.
+fn repeats_subject(document: &Document, sentence: usize) -> bool {
+    let Some(subject) = find_topic_subject(document) else {
+        return false;
     };
+    let is_subject_word = |token: &Token| {
+        let text = document.get_text(token);
+        let mut words = document.get_words(subject).iter();
+        token.is_content_word()
+            && words.any(|word| document.get_text(word).eq_ignore_ascii_case(text))
+    };
+    document
+        .list_preceding(sentence, INTRODUCTION_SENTENCE_COUNT)
+        .take_while(|&index| document.share_paragraph(index, sentence))
+        .chain([sentence])
+        .any(|index| document.get_words(index).iter().any(is_subject_word))
+}
+
+/// Whether the topic of the sentence at `source` is that of the whole letter.
+fn has_one_topic(document: &Document, source: usize) -> bool {
+    let sentences = &document.sentences;
+    let (earlier, later) = sentences.split_at(source);
     let announces_outing = || {
         sentences[source].has(Tag::TRIP | Tag::VENUE)
             && !is_report(document, source)
             && sentences.len() > MAX_MESSAGE_SENTENCE_COUNT
-            && sentences[source..]
-                .iter()
-                .all(|sentence| sentence.role != Role::Heading)
-            && !sentences[..source]
+            && later.iter().all(|sentence| sentence.role != Role::Heading)
+            && !earlier
                 .iter()
                 .any(|sentence| sentence.has(Tag::PUBLICATION))
     };
-    let has_one_topic = || find_topic(document, source).is_some() || announces_outing();
-    let is_in_section = sentences[source].heading.is_some()
-        && prose.any(|index| sentences[index].heading != sentences[source].heading)
+    let heading = sentences[source].heading;
+    let is_in_section = heading.is_some()
+        && later
+            .iter()
+            .any(|sentence| sentence.role == Role::Prose && sentence.heading != heading)
         && document
             .get_subject()
             .all(|subject| find_topic(document, subject).is_none());
-    ((0..sentences.len()).all(is_same_audience) && !is_in_section && has_one_topic())
-        .then_some(scope)
+    !is_in_section && (find_topic(document, source).is_some() || announces_outing())
+}
+
+/// Whether every group that the letter names above its signature has the same children as `scope`.
+fn is_only_audience(document: &Document, scope: &Scope) -> bool {
+    (0..document.sentences.len())
+        .filter(|&index| document.sentences[index].role != Role::Boilerplate)
+        .filter_map(|index| Scope::read_sentence(document, index))
+        .all(|other| {
+            other.get_members() == scope.get_members() && (other.years - scope.years).is_empty()
+        })
 }
 
 /// Reads the year in the sender's name of the first pasted chat message: "Shona Y3 rep:".
@@ -163,16 +236,18 @@ fn read_chat_sender(document: &Document) -> Option<Scope> {
     })
 }
 
-/// Reads the group of the writer ("The Year 1 Team"), where the text above names none.
+/// Reads the group of the writer ("The Year 1 Team"), where the text above names no other.
 fn read_signature(document: &Document) -> Option<Scope> {
-    let sentences = &document.sentences;
-    let first = sentences
-        .iter()
-        .position(|sentence| sentence.has(Tag::GROUP | Tag::WHOLE_SCHOOL))?;
-    let is_signature = first + SIGNATURE_LINE_COUNT >= sentences.len()
-        && matches!(sentences[first].role, Role::Boilerplate | Role::Heading)
-        && sentences[first].has(Tag::PERSON);
-    is_signature.then(|| Scope::read_sentence(document, first))?
+    let is_signature = |&index: &usize| {
+        let sentence = &document.sentences[index];
+        matches!(sentence.role, Role::Boilerplate | Role::Heading)
+            && sentence.tags.contains(Tag::GROUP | Tag::PERSON)
+    };
+    let mut last_lines = (0..document.sentences.len())
+        .rev()
+        .take(SIGNATURE_LINE_COUNT);
+    Scope::read_sentence(document, last_lines.find(is_signature)?)
+        .filter(|scope| is_only_audience(document, scope))
 }
 
 /// Whether `words` praise a pupil to other readers: "Congratulations to Amy".

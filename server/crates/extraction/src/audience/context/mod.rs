@@ -1,5 +1,6 @@
 //! Finds the audience of an item whose own clause may name none: the nearest scope that covers it wins.
 
+mod heading;
 mod letter;
 mod nearby;
 mod own;
@@ -8,7 +9,8 @@ mod rota;
 use std::cell::OnceCell;
 use std::ops::Range;
 
-use self::letter::read_letter_scope;
+use self::heading::read_heading_scope;
+use self::letter::{infer_letter_scope, read_stated_scope};
 use self::rota::names_other_class;
 use super::{Addressees, ChildSet, Scope, YearSet};
 use crate::ReviewReason;
@@ -60,16 +62,20 @@ pub struct AudienceReader<'a> {
     pupils: ChildSet,
     /// The scope of the whole letter.
     letter_scope: Option<Scope>,
+    /// Whether the letter is addressed to `letter_scope`, and not only about it.
+    is_letter_scope_stated: bool,
     /// The result of `is_about_one_group`, found when first asked for.
     is_about_one_group: OnceCell<bool>,
 }
 
 impl<'a> AudienceReader<'a> {
     pub fn new(document: &'a Document) -> Self {
+        let stated_scope = read_stated_scope(document);
         Self {
             document,
             pupils: document.get_pupils(),
-            letter_scope: read_letter_scope(document),
+            is_letter_scope_stated: stated_scope.is_some(),
+            letter_scope: stated_scope.or_else(|| infer_letter_scope(document)),
             is_about_one_group: OnceCell::new(),
         }
     }
@@ -114,44 +120,52 @@ impl<'a> AudienceReader<'a> {
         }
     }
 
-    /// Returns the audience of a closure or a term date: the whole school, unless the next sentences send only some home.
-    fn read_calendar_context(&self, subject: &Subject) -> Addressees {
+    /// Returns the scope of a closure or a term date: the whole school, unless its name, its row's
+    /// heading or a subject about it names a group, or the next sentences send only some home.
+    fn read_calendar_scope(&self, subject: &Subject) -> Option<Scope> {
         let document = self.document;
+        let name_source = Some(subject.name_source).filter(|index| *index != subject.sentence);
+        let subject_line = document
+            .get_subject()
+            .filter(|&index| document.sentences[index].has(Tag::SCHOOL_CALENDAR));
+        let named = subject_line
+            .chain(name_source)
+            .find_map(|index| Scope::read_sentence(document, index));
         if document.sentences[subject.sentence].role == Role::Row {
-            return self.select_children(self.read_heading_scope(subject).unwrap_or_default());
+            return named.or_else(|| read_heading_scope(document, subject));
         }
-        let everyone = self.select_children(Scope::default());
-        let following = document
-            .list_following(subject.sentence, MAX_SIBLING_DISTANCE)
-            .take_while(|&index| !document.sentences[index].has(Tag::DATE));
         let stays_home = |words: &&[Token]| {
             subject.tags.intersects(Tag::CLOSURE | Tag::SHUT)
                 && words
                     .iter()
                     .any(|token| token.has(Tag::SHUT) || token.is("at home"))
         };
-        match following
-            .map(|index| document.get_words(index))
-            .filter(stays_home)
-            .find_map(Scope::read)
-            .map(|scope| self.select_children(scope))
-        {
-            Some(subset) if subset.children != everyone.children => subset.with_doubt(),
-            _ => everyone,
-        }
+        named.or_else(|| {
+            document
+                .list_following(subject.sentence, MAX_SIBLING_DISTANCE)
+                .take_while(|&index| !document.sentences[index].has(Tag::DATE))
+                .map(|index| document.get_words(index))
+                .filter(stays_home)
+                .find_map(Scope::read)
+        })
     }
 
     /// Returns the audience that the text around the item names, or else the whole school.
     pub fn read_context(&self, subject: &Subject) -> Addressees {
-        if subject.tags.intersects(Tag::SCHOOL_CALENDAR) {
-            return self.read_calendar_context(subject);
+        // "Their last day" is that of the group that the text is about.
+        let has_owner = || {
+            self.document.tokens[subject.clause.clone()]
+                .iter()
+                .any(|token| token.is_any(&["their", "her", "his"]))
+        };
+        if subject.tags.intersects(Tag::SCHOOL_CALENDAR) && !has_owner() {
+            return self.select_children(self.read_calendar_scope(subject).unwrap_or_default());
         }
         if names_other_class(self.document, subject.sentence) {
             return Addressees::default().with_doubt();
         }
-        let outer_scope = self
-            .read_heading_scope(subject)
-            .or_else(|| self.letter_scope.clone());
+        let outer_scope =
+            read_heading_scope(self.document, subject).or_else(|| self.letter_scope.clone());
         let outer = self.select_outer_children(subject, outer_scope.clone());
         let Some((scope, is_certain)) = self.read_nearby_scope(subject).filter(|(scope, _)| {
             scope.has_names() || !outer_scope.as_ref().is_some_and(Scope::has_names)
@@ -167,7 +181,7 @@ impl<'a> AudienceReader<'a> {
         let nearby = self.select_children(scope.clone());
         if nearby.children.is_empty()
             && !outer.children.is_empty()
-            && let Some(readers) = self.find_readers_instead(subject, &scope)
+            && let Some(readers) = self.find_readers_instead(&scope)
         {
             return readers;
         }
@@ -238,7 +252,7 @@ impl<'a> AudienceReader<'a> {
                 .any(is_other_event)
     }
 
-    /// Returns, for review, the one group that a letter without headings names long before the item.
+    /// Returns the one group that a letter without headings names long before the item.
     fn find_only_group(&self, subject: &Subject) -> Option<Addressees> {
         let document = self.document;
         if subject.tags.contains(Tag::SCHOOL_WIDE)
@@ -262,7 +276,7 @@ impl<'a> AudienceReader<'a> {
         let scope = Scope::read(words).filter(|_| {
             (self.is_about_one_group() || prose.next().is_none()) && !is_report(document, first)
         })?;
-        Some(self.select_children(scope).with_doubt())
+        Some(self.select_children(scope))
     }
 
     /// "Leavers" and "SATs" suggest the years, though the letter names none, so a member confirms them.
@@ -298,30 +312,6 @@ impl<'a> AudienceReader<'a> {
             },
             _ => everyone,
         }
-    }
-
-    fn read_heading_scope(&self, subject: &Subject) -> Option<Scope> {
-        let document = self.document;
-        // The last line of a list of awards ("Year 3 Marcus") looks like a heading above the next one.
-        let is_list_entry = |heading: usize| {
-            let has_value = || {
-                let words = document.get_words(heading);
-                words
-                    .windows(2)
-                    .any(|pair| pair[0].is_symbol(':') && pair[1].is_word())
-            };
-            continues_group_list(document, heading)
-                && (Some(heading) != document.sentences[subject.sentence].heading
-                    || has_value()
-                    || continues_group_list(document, heading - 1))
-        };
-        document
-            .list_headings(subject.sentence)
-            .filter(|&heading| !is_list_entry(heading) && !is_past_news(document, heading))
-            .find_map(|heading| {
-                let is_everyone = self.document.sentences[heading].has(Tag::EVERYONE);
-                Scope::read_sentence(document, heading).or_else(|| is_everyone.then(Scope::default))
-            })
     }
 }
 

@@ -19,7 +19,9 @@ impl AudienceReader<'_> {
         if subject.name_source != subject.sentence
             && let Some(scope) = Scope::read_sentence(document, subject.name_source)
         {
-            return Some((scope, true));
+            let is_certain = document.share_paragraph(subject.name_source, subject.sentence)
+                || document.sentences[subject.name_source].role != Role::Prose;
+            return Some((scope, is_certain));
         }
         let is_for_everyone = document.sentences[subject.sentence].has(Tag::EVERYONE)
             && document.get_words(subject.sentence).windows(2).any(|pair| {
@@ -55,19 +57,20 @@ impl AudienceReader<'_> {
             })
             .filter_map(|index| Some((index, Scope::read_sentence(document, index)?)))
             .find(|&(index, _)| is_same_paragraph(index) || !is_news_or_timetable(index))?;
-        // "Year 11 come in as usual" names those whom the letter does not concern.
-        Some(
-            if scope.is_doubtful || document.sentences[index].has(Tag::AS_USUAL) {
-                (scope, false)
-            } else if is_same_paragraph(index) && !continues_group_list(document, index) {
-                (scope, !states_other_event(document, subject, index))
-            } else {
-                (
-                    add_parallel_groups(document, index, scope),
-                    introduces_item(document, subject, index),
-                )
-            },
-        )
+        let is_new_event = subject.is_named_event() && subject.tags.contains(Tag::EVENT);
+        if is_new_event && document.has_future_date(index) {
+            return None;
+        }
+        Some(if may_be_unrelated(document, index, &scope) {
+            (scope, false)
+        } else if is_same_paragraph(index) && !continues_group_list(document, index) {
+            (scope, !states_other_event(document, subject, index))
+        } else {
+            (
+                add_parallel_groups(document, index, scope),
+                introduces_item(document, subject, index),
+            )
+        })
     }
 
     /// Whether no group in or before the sentence at `index` can be the audience of `subject`.
@@ -96,6 +99,7 @@ impl AudienceReader<'_> {
             document.share_paragraph(index, subject.sentence)
                 || words[0].has(Tag::OTHER_FIELD)
                 || has_restriction(words)
+                || document.sentences[index].role == Role::Row && is_exclusive(words)
                 || is_offered_to_group(words)
                     && !document.sentences[index].has(Tag::EVENT)
                     && self.is_about_one_group()
@@ -110,7 +114,9 @@ impl AudienceReader<'_> {
             .find_map(|index| {
                 let words = document.get_words(index);
                 let scope = Scope::read(words)?;
-                let is_open_to = is_offered_to_group(words) || words[0].has(Tag::OTHER_FIELD);
+                let is_open_to = is_offered_to_group(words)
+                    || is_exclusive(words)
+                    || words[0].has(Tag::OTHER_FIELD);
                 let is_subject = words[0].has(Tag::GROUP)
                     && (words.at(1).has(Tag::MODAL | Tag::AUXILIARY) || !subject.is_event);
                 let is_certain = is_open_to && !scope.is_doubtful;
@@ -126,6 +132,14 @@ impl AudienceReader<'_> {
             .filter_map(|index| words[index].as_group())
             .fold(ChildSet::default(), |set, group| set | group.children)
     }
+}
+
+/// Whether the `scope` of `sentence` may be those whom a later item does not concern: its organisers,
+/// "Year 11 come in as usual", "Year 8 have no exams", or a group in the news that has no child of the household.
+fn may_be_unrelated(document: &Document, sentence: usize, scope: &Scope) -> bool {
+    scope.is_doubtful
+        || document.sentences[sentence].has(Tag::AS_USUAL | Tag::NEGATION)
+        || scope.get_members().is_empty() && !is_introduction(document, sentence)
 }
 
 /// Whether `sentence` leads into the lines below it: "Year 3 dates:", "Who: Year 3".
@@ -212,6 +226,13 @@ fn has_restriction(words: &[Token]) -> bool {
             && (pair[1].has(Tag::AUXILIARY | Tag::PARTICIPATION | Tag::ANY_EVENT))
     });
     refers_back && (words.iter().any(|token| token.is("only")) || is_offered_to_group(words))
+}
+
+/// Whether `words` have "Year 3 only".
+fn is_exclusive(words: &[Token]) -> bool {
+    words
+        .windows(2)
+        .any(|pair| pair[0].has(Tag::GROUP) && pair[1].is("only"))
 }
 
 fn is_bulleted(document: &Document, sentence: usize) -> bool {

@@ -1,13 +1,10 @@
 //! Reads the audience that an item's own clause names.
 
 use super::{AudienceReader, MAX_SIBLING_DISTANCE, Subject, changes_topic};
-use crate::audience::{Addressees, ChildSet, Scope, YearSet};
+use crate::audience::{Addressees, ChildSet, Scope};
 use crate::segment::Role;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
-
-/// The years after which children move to another stage or school.
-const FINAL_YEARS: &str = "N Y2 Y6 Y11 P7";
 
 impl AudienceReader<'_> {
     /// Returns the audience that the item's own sentence names, or for a request its paragraph.
@@ -48,14 +45,16 @@ impl AudienceReader<'_> {
             .letter_scope
             .as_ref()
             .is_some_and(|letter| !letter.is_whole_school());
-        if scope.is_doubtful && has_letter_group {
+        // In a letter to one group, the rest of the school only watches that group.
+        let has_spectators = || words.iter().any(|token| token.is("rest of the school"));
+        if has_letter_group && (scope.is_doubtful || scope.is_whole_school() && has_spectators()) {
             return None;
         }
         let scope = self.complete_scope(subject, words, scope);
         let own = self.select_children(scope.clone());
         if own.children.is_empty()
             && sentence.role != Role::Row
-            && let Some(readers) = self.find_readers_instead(subject, &scope)
+            && let Some(readers) = self.find_readers_instead(&scope)
         {
             return Some(readers);
         }
@@ -96,25 +95,12 @@ impl AudienceReader<'_> {
 
     /// Returns the children whom the letter addresses, where `scope` names other years. A letter to
     /// Year 11 about the "Sixth Form induction" is for Year 11.
-    pub(super) fn find_readers_instead(
-        &self,
-        subject: &Subject,
-        scope: &Scope,
-    ) -> Option<Addressees> {
+    pub(super) fn find_readers_instead(&self, scope: &Scope) -> Option<Addressees> {
         let letter = self.letter_scope.as_ref()?;
-        if !scope.has_other_years(letter) {
+        if !(self.is_letter_scope_stated && scope.has_other_years(letter)) {
             return None;
         }
-        let readers = self.select_children(letter.clone());
-        let is_next_stage = scope.years.to_previous_years().intersects(letter.years)
-            && letter.years.intersects(YearSet::parse(FINAL_YEARS));
-        if readers.children.is_empty() {
-            None
-        } else if is_next_stage || !subject.is_event {
-            Some(readers)
-        } else {
-            Some(readers.with_doubt())
-        }
+        Some(self.select_children(letter.clone())).filter(|readers| !readers.children.is_empty())
     }
 
     /// Resolves a scope that `words` state as a complement: "all other classes", or a closure's "open to Year 11".

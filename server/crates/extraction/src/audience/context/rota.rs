@@ -20,6 +20,7 @@ pub(super) fn names_other_class(document: &Document, row: usize) -> bool {
             .position(is_member)
             .is_some_and(|column| {
                 has_only_names(document, row) && has_only_names(document, sibling)
+                    || has_unknown_class(words)
                     || is_cell(sibling_words, column)
                         && is_cell(words, column)
                         && is_unknown_name(words.at(column))
@@ -48,6 +49,16 @@ fn is_unknown_name(token: &Token) -> bool {
     token.is_word()
         && token.is_capitalised()
         && (token.term.tags.is_empty() || token.has(Tag::CLASS_NAME))
+}
+
+/// Whether `words` have a class whose name is an ordinary word or initials: "Gold Class", "RD Class".
+fn has_unknown_class(words: &[Token]) -> bool {
+    words.windows(2).any(|pair| {
+        pair[0].is_word()
+            && pair[0].is_capitalised()
+            && !pair[0].has(Tag::FUNCTION_WORD)
+            && pair[1].has(Tag::CLASS_WORD)
+    })
 }
 
 /// Whether the token at `index` fills a cell of a table, with other cells after it.

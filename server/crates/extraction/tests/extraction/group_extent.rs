@@ -1,0 +1,175 @@
+//! How much of a letter a group covers.
+
+use bookbag_extraction::{ExtractedItem, Letter, ReviewReason, extract_items};
+
+use crate::support::{AMY, LEO, build_household, build_letter, get_reason};
+
+fn extract_last(subject: Option<&str>, text: &str) -> ExtractedItem {
+    let letter = Letter {
+        subject,
+        ..build_letter(text)
+    };
+    extract_items(&letter, &build_household()).pop().unwrap()
+}
+
+#[test]
+fn a_group_beside_a_word_of_the_subject_covers_the_letter() {
+    let item = extract_last(
+        Some("Pantomime"),
+        "Year 3 are going to the pantomime. Nursery will stay in school.\n\nPayment\nPlease pay £9 by 7 November.",
+    );
+    assert_eq!(item.child_ids, [AMY]);
+}
+
+#[test]
+fn the_only_group_of_a_letter_about_a_trip_covers_the_letter() {
+    let item = extract_last(
+        Some("Ski trip"),
+        "The ski trip is on 14 February.\n\nPayment\nPlease pay the £200 deposit by 7 November.\n\nPlaces\nYear 6 pupils are chosen by ballot.",
+    );
+    assert_eq!(item.child_ids, [LEO]);
+}
+
+#[test]
+fn a_group_in_a_dated_title_covers_the_letter() {
+    let item = extract_last(
+        None,
+        "Year 3 homework w/b 20 October\n\nSpelling is list 30.\n\nThe talent show is on 14 November.",
+    );
+    assert_eq!(item.child_ids, [AMY]);
+}
+
+#[test]
+fn an_opening_group_without_a_child_of_the_household_is_only_news() {
+    let item = extract_last(
+        Some("Concert"),
+        "Year 5 have been busy painting the scenery.\n\nDiary\n14 November - Concert",
+    );
+    assert_eq!(item.child_ids, [AMY, LEO]);
+}
+
+#[test]
+fn a_signature_names_the_year_above_the_names_of_its_teachers() {
+    let item = extract_last(
+        None,
+        "The trip is on 14 November.\n\nKind regards,\nYear 6 teachers\nMrs Brook\nMr Ash",
+    );
+    assert_eq!(item.child_ids, [LEO]);
+}
+
+#[test]
+fn a_heading_ends_where_the_text_turns_to_another_year() {
+    let item = extract_last(
+        None,
+        "Dear parents,\n\nThank you for your support.\n\nYear 3 news\nWe loved the museum.\n\nYear 6 enjoyed their camp.\n\nThe quiz is on 14 November.",
+    );
+    assert_eq!(item.child_ids, [AMY, LEO]);
+}
+
+#[test]
+fn a_heading_does_not_cover_a_later_event_for_the_whole_school() {
+    let item = extract_last(
+        None,
+        "Dear parents,\n\nThank you for your support.\n\nYear 3 news\nWe loved the museum.\n\nWorld Book Day is on 5 March.",
+    );
+    assert_eq!(item.child_ids, [AMY, LEO]);
+}
+
+#[test]
+fn a_subject_names_the_group_of_its_closure() {
+    let item = extract_last(
+        Some("Year 3 closure"),
+        "We are closed on 14 November because of a burst pipe.",
+    );
+    assert_eq!(item.child_ids, [AMY]);
+}
+
+#[test]
+fn their_last_day_is_that_of_the_group_before_it() {
+    let item = extract_last(
+        None,
+        "Year 6 are nearly there. Their last day of term is 14 November.",
+    );
+    assert_eq!(item.child_ids, [LEO]);
+}
+
+#[test]
+fn the_rest_of_the_school_only_watches_the_group_of_a_letter() {
+    let item = extract_last(
+        None,
+        "Dear Year 3 parents,\n\nThe dress rehearsal is on 14 November, watched by the rest of the school.",
+    );
+    assert_eq!(item.child_ids, [AMY]);
+}
+
+#[test]
+fn a_line_with_a_group_and_only_restricts_the_event() {
+    let item = extract_last(None, "Film night\n14 November\nYears 4-6 only (£4)");
+    assert_eq!(item.child_ids, [LEO]);
+}
+
+#[test]
+fn the_year_that_a_group_moves_into_is_no_audience() {
+    let item = extract_last(None, "The Year 2 into Year 3 meeting is on 14 November.");
+    assert!(item.child_ids.is_empty());
+}
+
+#[test]
+fn a_class_with_an_ordinary_name_beside_a_known_class_is_another_class() {
+    let item = extract_last(
+        None,
+        "13 November - Oak Class performance\n14 November - Gold Class performance",
+    );
+    assert!(item.child_ids.is_empty());
+}
+
+#[test]
+fn news_of_a_group_without_a_child_does_not_take_a_later_item_from_the_household() {
+    let item = extract_last(
+        None,
+        "Thank you for your support. We will have 62 new Reception pupils. Please return the uniform order form by 14 November.",
+    );
+    assert_eq!(item.child_ids, [AMY, LEO]);
+}
+
+#[test]
+fn a_negated_sentence_does_not_give_its_group_to_the_next_item() {
+    let item = extract_last(
+        None,
+        "Year 6 will not have exams this year. The concert is on 14 November.",
+    );
+    assert_eq!(item.child_ids, [AMY, LEO]);
+}
+
+#[test]
+fn a_named_event_takes_no_doubt_from_the_group_of_the_event_before_it() {
+    let item = extract_last(
+        None,
+        "Year 6 visit the zoo on 7 November. The quiz is on 14 November.",
+    );
+    assert_ne!(get_reason(&item), Some(ReviewReason::UnknownChild));
+}
+
+#[test]
+fn the_readers_of_a_letter_need_no_review_where_its_event_names_another_year() {
+    let item = extract_last(
+        Some("Year 3 theatre trip"),
+        "Year 4 are appearing in the gala on 14 November.",
+    );
+    assert_ne!(get_reason(&item), Some(ReviewReason::UnknownChild));
+}
+
+#[test]
+fn the_group_that_stays_at_home_needs_no_review() {
+    let item = extract_last(
+        None,
+        "There is a partial closure on 14 November. Year 3 must stay at home.",
+    );
+    assert_ne!(get_reason(&item), Some(ReviewReason::UnknownChild));
+}
+
+#[test]
+fn a_group_that_leads_an_assembly_is_its_audience() {
+    let item = extract_last(None, "Year 3 are leading assembly on 14 November.");
+    assert_ne!(get_reason(&item), Some(ReviewReason::UnknownChild));
+}
