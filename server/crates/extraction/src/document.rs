@@ -5,13 +5,13 @@ use std::ops::Range;
 
 use chrono::NaiveDate;
 
-use crate::audience::{ChildSet, Roster, find_school};
+use crate::audience::{ChildSet, Roster, find_named_school, infer_school};
 use crate::calendar::{ResolvedDate, resolve_dates};
 use crate::entity::fold_entities;
 use crate::lexer::tokenize;
 use crate::segment::{Role, Sentence, segment};
 use crate::title::Phrase;
-use crate::token::{Kind, Token, TokenSlice};
+use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 use crate::{Household, Letter, LetterKind};
 
@@ -45,9 +45,10 @@ impl<'a> Document<'a> {
             .with_timezone(&household.time_zone)
             .date_naive();
         let roster = Roster::new(household);
-        let words = tokenize(&text);
-        let (tokens, expressions) = fold_entities(&text, &words, &roster);
-        let school = find_school(&roster, letter.original_sender, &text, &words, &tokens);
+        let mut tokens = tokenize(&text);
+        let named_school = find_named_school(&roster, letter.original_sender, &text, &tokens);
+        let expressions = fold_entities(&text, &mut tokens, &roster);
+        let school = named_school.or_else(|| infer_school(&roster, &tokens));
         let sentences = segment(&text, &tokens, body_start);
         let dates = resolve_dates(
             &tokens,
@@ -113,10 +114,7 @@ impl<'a> Document<'a> {
     }
 
     pub fn get_date(&self, token: &Token) -> Option<ResolvedDate> {
-        match token.kind {
-            Kind::Date(index) => self.dates[index],
-            _ => None,
-        }
+        self.dates[token.as_date_index()?]
     }
 
     /// The byte range of `tokens` in the letter's body, or `None` if they are in the subject.

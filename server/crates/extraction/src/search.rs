@@ -9,7 +9,7 @@ use crate::calendar::resolve_every_date;
 use crate::entity::{DateExpression, fold_entities};
 use crate::lexer::tokenize;
 use crate::segment::segment;
-use crate::token::{Kind, Token, TokenSlice};
+use crate::token::{Token, TokenSlice};
 
 /// A value and the byte range of the text that states it.
 #[derive(Debug, Clone, PartialEq, Eq)]
@@ -33,7 +33,9 @@ pub struct TimeRange {
 }
 
 fn parse_text(text: &str) -> (Vec<Token>, Vec<DateExpression>) {
-    fold_entities(text, &tokenize(text), &Roster::default())
+    let mut tokens = tokenize(text);
+    let expressions = fold_entities(text, &mut tokens, &Roster::default());
+    (tokens, expressions)
 }
 
 fn find_values<T>(tokens: &[Token], read_value: impl Fn(&Token) -> Option<T>) -> Vec<Spanned<T>> {
@@ -58,12 +60,11 @@ pub fn find_dates(text: &str, reference_date: NaiveDate) -> Vec<Spanned<DateRang
         &expressions,
         reference_date,
     );
-    find_values(&tokens, |token| match token.kind {
-        Kind::Date(index) => dates[index].map(|date| DateRange {
+    find_values(&tokens, |token| {
+        dates[token.as_date_index()?].map(|date| DateRange {
             start: date.start,
             end: date.end,
-        }),
-        _ => None,
+        })
     })
 }
 

@@ -48,7 +48,7 @@ pub enum Kind {
     /// A web or email address.
     Link,
     /// An index into the document's dates.
-    Date(usize),
+    Date(u32),
     /// The calendar year in which a school year such as "2025/26" starts.
     AcademicYear(i32),
     Time(Time),
@@ -68,6 +68,8 @@ pub struct Token {
     pub start: usize,
     pub end: usize,
     pub kind: Kind,
+    /// The character of `Kind::Symbol`, or else NUL, so that a test for a symbol is one comparison.
+    pub symbol: char,
     pub term: &'static Term,
     pub gap: Gap,
     pub case: Case,
@@ -90,6 +92,10 @@ impl Token {
             start: span.start,
             end: span.end,
             kind,
+            symbol: match kind {
+                Kind::Symbol(symbol) => symbol,
+                _ => '\0',
+            },
             term: &UNKNOWN_TERM,
             gap,
             case: Case::Lower,
@@ -140,7 +146,7 @@ impl Token {
     }
 
     pub fn is_symbol(&self, symbol: char) -> bool {
-        matches!(self.kind, Kind::Symbol(found) if found == symbol)
+        self.symbol == symbol
     }
 
     #[inline(always)]
@@ -184,6 +190,13 @@ impl Token {
         }
     }
 
+    pub fn as_date_index(&self) -> Option<usize> {
+        match self.kind {
+            Kind::Date(index) => Some(index as usize),
+            _ => None,
+        }
+    }
+
     pub fn as_time(&self) -> Option<Time> {
         match self.kind {
             Kind::Time(time) => Some(time),
@@ -204,6 +217,26 @@ impl Token {
             _ => None,
         }
     }
+}
+
+/// One token that stands for the run of tokens in `range`.
+pub struct Replacement {
+    pub range: Range<usize>,
+    pub token: Token,
+}
+
+/// Applies `replacements`, whose ranges ascend, are not empty and do not overlap.
+pub fn replace_runs(tokens: &mut Vec<Token>, replacements: &[Replacement]) {
+    let (mut read_index, mut write_index) = (0, 0);
+    for Replacement { range, token } in replacements {
+        if write_index < read_index {
+            tokens.copy_within(read_index..range.start, write_index);
+        }
+        write_index += range.start - read_index;
+        tokens[write_index] = *token;
+        (read_index, write_index) = (range.end, write_index + 1);
+    }
+    tokens.drain(write_index..read_index);
 }
 
 /// Indexing that returns a boundary token out of range, so that patterns need no bounds checks.

@@ -16,7 +16,7 @@ use crate::lexer::tokenize;
 
 pub use context::{AudienceReader, Subject};
 pub use roster::Roster;
-pub use school::find_school;
+pub use school::{find_named_school, infer_school};
 pub use scope::{Addressees, Scope};
 pub use set::{ChildSet, YearSet};
 pub use year_group::next_year_group;
@@ -35,7 +35,8 @@ pub struct Audience {
 /// (every child of the household when it is `None`).
 pub fn resolve_audience(text: &str, school_id: Option<Uuid>, household: &Household) -> Audience {
     let roster = Roster::new(household);
-    let (tokens, _) = fold_entities(text, &tokenize(text), &roster);
+    let mut tokens = tokenize(text);
+    fold_entities(text, &mut tokens, &roster);
     let pupils = match school_id {
         Some(id) => roster
             .schools

@@ -216,7 +216,7 @@ impl RosterSchool<'_> {
     pub fn may_start_name(&self, text: &str, token: &Token) -> bool {
         self.name_tokens.first().is_some_and(|first| {
             std::ptr::eq(first.term, token.term)
-                && (!first.term.text.is_empty()
+                && (first.term.is_known()
                     || text.as_bytes()[token.start]
                         .eq_ignore_ascii_case(&self.school.name.as_bytes()[first.start]))
         })
@@ -228,7 +228,7 @@ impl RosterSchool<'_> {
             let token = tokens.at(start + offset);
             token.is_word()
                 && std::ptr::eq(token.term, expected.term)
-                && (!token.term.text.is_empty()
+                && (token.term.is_known()
                     || strip_ending(&text[token.span()])
                         .eq_ignore_ascii_case(strip_ending(&self.school.name[expected.span()])))
         };

@@ -14,14 +14,13 @@ const JUNIOR_YEARS: &str = "Y3 Y4 Y5 Y6";
 const PRIMARY_YEARS: &str = "N R Y1 Y2 Y3 Y4 Y5 Y6 P1 P2 P3 P4 P5 P6 P7";
 const SECONDARY_YEARS: &str = "Y7 Y8 Y9 Y10 Y11 Y12 Y13 Y14 S1 S2 S3 S4 S5 S6";
 
-/// Returns the index in `Roster::schools` of the school that the sender, the text or the groups in
-/// the text single out. `words` are the tokens of `text` before folding, and `folded` those after.
-pub fn find_school(
+/// Returns the index in `Roster::schools` of the only school, or of the one that the sender or the
+/// text singles out. `words` are the tokens of `text` before folding.
+pub fn find_named_school(
     roster: &Roster,
     sender: Option<&str>,
     text: &str,
     words: &[Token],
-    folded: &[Token],
 ) -> Option<usize> {
     if roster.schools.len() == 1 {
         return Some(0);
@@ -40,7 +39,11 @@ pub fn find_school(
         .or_else(|| find_best(roster, |school| score_address(school, &address)))
         .or_else(|| find_best(roster, |school| score_name(school, text, words)))
         .or_else(|| find_best(roster, |school| usize::from(has_domain(school))))
-        .or_else(|| find_only_fit(roster, folded))
+}
+
+/// Returns the school that the groups in the `folded` tokens single out, or the only one with children.
+pub fn infer_school(roster: &Roster, folded: &[Token]) -> Option<usize> {
+    find_only_fit(roster, folded)
         .or_else(|| find_best(roster, |school| usize::from(!school.children.is_empty())))
 }
 

@@ -5,7 +5,7 @@ use chrono::NaiveDate;
 use super::{Context, Position, year};
 use crate::entity::DateExpression;
 use crate::segment::{Role, Sentence};
-use crate::token::{Kind, Token};
+use crate::token::Token;
 use crate::vocabulary::Tag;
 
 /// A letter's own date stands among this many sentences at its top or bottom.
@@ -42,7 +42,9 @@ pub(super) fn find_letter_dates(
             && sentence.role != Role::Subject
             && words.len() <= 3;
         for (word_index, token) in words.iter().enumerate() {
-            let Kind::Date(id) = token.kind else { continue };
+            let Some(id) = token.as_date_index() else {
+                continue;
+            };
             let DateExpression::Calendar { first, last: None } = expressions[id] else {
                 continue;
             };

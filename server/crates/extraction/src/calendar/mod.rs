@@ -151,7 +151,7 @@ fn resolve_in_order(
                 {
                     context.academic_year = Some(year)
                 }
-                Kind::Date(id) => {
+                _ if let Some(id) = token.as_date_index() => {
                     let position = Position {
                         sentence,
                         words,

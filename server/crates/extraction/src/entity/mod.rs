@@ -8,8 +8,10 @@ mod relative_date;
 mod time;
 mod weekday;
 
+use std::ops::Range;
+
 use crate::audience::Roster;
-use crate::token::{Kind, Token, TokenSlice};
+use crate::token::{Kind, Replacement, Token, TokenSlice, replace_runs};
 use crate::vocabulary::{Tag, Term, UNKNOWN_TERM};
 
 pub use date::{DateExpression, DayReference};
@@ -25,42 +27,36 @@ static GROUP_TERM: Term = Term::new("", Tag::GROUP);
 /// A parsed value and the index of the token after it.
 type Parsed<T> = Option<(T, usize)>;
 
-/// Returns the folded tokens, and the expressions that their `Kind::Date` indexes refer to.
-pub fn fold_entities(
-    text: &str,
-    tokens: &[Token],
-    roster: &Roster,
-) -> (Vec<Token>, Vec<DateExpression>) {
-    let mut folded: Vec<Token> = Vec::with_capacity(tokens.len());
+/// Folds `tokens`, and returns the expressions that their `Kind::Date` indexes refer to.
+pub fn fold_entities(text: &str, tokens: &mut Vec<Token>, roster: &Roster) -> Vec<DateExpression> {
+    let mut values = Vec::with_capacity(tokens.len() / 8);
     let mut expressions = Vec::with_capacity(tokens.len() / 16);
     let mut heading_month = None;
     let mut index = 0;
     while let Some(start) = find_value_start(text, tokens, index, roster) {
-        folded.extend_from_slice(&tokens[index..start]);
-        index = start;
-        heading_month = date::parse_month_heading(tokens, index).or(heading_month);
-        if let Some((date, end)) = chat::parse_chat_header(tokens, index) {
-            folded.push(join_tokens(&tokens[index..end], Kind::ChatHeader(date)));
-            index = end;
-        } else if let Some(dates) = date::parse_dates(tokens, index, heading_month) {
+        heading_month = date::parse_month_heading(tokens, start).or(heading_month);
+        let previous = match values.last() {
+            Some(Replacement { range, token }) if range.end == start => token,
+            _ => tokens.before(start, 1),
+        };
+        if let Some((date, end)) = chat::parse_chat_header(tokens, start) {
+            values.push(join_tokens(tokens, start..end, Kind::ChatHeader(date)));
+        } else if let Some(dates) = date::parse_dates(tokens, start, heading_month) {
             for (expression, range) in dates {
-                folded.extend(&tokens[index..range.start]);
-                index = range.end;
-                folded.push(join_tokens(&tokens[range], Kind::Date(expressions.len())));
+                let kind = Kind::Date(expressions.len() as u32);
+                values.push(join_tokens(tokens, range, kind));
                 expressions.push(expression);
             }
-        } else if let Some((kind, end)) =
-            parse_value(text, tokens, index, folded.before(folded.len(), 1), roster)
-        {
-            folded.push(join_tokens(&tokens[index..end], kind));
-            index = end;
-        } else {
-            folded.push(tokens[index]);
-            index += 1;
+        } else if let Some((kind, end)) = parse_value(text, tokens, start, previous, roster) {
+            values.push(join_tokens(tokens, start..end, kind));
         }
+        index = values
+            .last()
+            .map_or(0, |value| value.range.end)
+            .max(start + 1);
     }
-    folded.extend_from_slice(&tokens[index..]);
-    (folded, expressions)
+    replace_runs(tokens, &values);
+    expressions
 }
 
 /// Returns the first index from `start` at which a value may start.
@@ -91,8 +87,8 @@ fn can_start_value(text: &str, token: &Token, next: &Token, roster: &Roster) -> 
     if token.has(first_word) || next.has(Tag::CLASS_WORD) {
         return true;
     }
-    let is_date_determiner = token.has(Tag::FUNCTION_WORD | Tag::ADJECTIVE)
-        && next.has(Tag::WEEKDAY | Tag::PERIOD | Tag::DATE_QUALIFIER);
+    let is_date_determiner = next.has(Tag::WEEKDAY | Tag::PERIOD | Tag::DATE_QUALIFIER)
+        && token.has(Tag::FUNCTION_WORD | Tag::ADJECTIVE);
     if is_date_determiner || (token.has(Tag::VALUE_LEAD) && leads_to_value(token, next)) {
         return true;
     }
@@ -147,7 +143,7 @@ fn parse_numeric_value(tokens: &[Token], index: usize, previous: &Token) -> Pars
         })
 }
 
-fn join_tokens(parts: &[Token], kind: Kind) -> Token {
+fn join_tokens(tokens: &[Token], range: Range<usize>, kind: Kind) -> Replacement {
     let term = match kind {
         Kind::Date(_) => &DATE_TERM,
         Kind::Time(_) => &TIME_TERM,
@@ -155,12 +151,14 @@ fn join_tokens(parts: &[Token], kind: Kind) -> Token {
         Kind::Group(_) => &GROUP_TERM,
         _ => &UNKNOWN_TERM,
     };
-    Token {
+    let token = Token {
         kind,
+        symbol: '\0',
         term,
-        end: parts.get_span().end,
+        end: tokens[range.end - 1].end,
         is_plural: false,
         is_plain: false,
-        ..parts[0]
-    }
+        ..tokens[range.start]
+    };
+    Replacement { range, token }
 }

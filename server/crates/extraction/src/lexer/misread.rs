@@ -3,7 +3,7 @@
 use std::borrow::Cow;
 
 use super::number::is_number_end;
-use crate::vocabulary::{Tag, Term, WordKey, find_term};
+use crate::vocabulary::{Tag, Term, VOCABULARY, WordKey};
 
 /// A longer run of letters and digits is a code, and no vocabulary word is this long.
 const MAX_MISREAD_LENGTH: usize = WordKey::CAPACITY - 1;
@@ -132,7 +132,9 @@ fn respell(word: &str, is_capitals: bool, letter: char) -> String {
 }
 
 fn find_word(word: &str) -> Option<&'static Term> {
-    find_term(WordKey::from_bytes(word.bytes())).map(|(term, _)| term)
+    VOCABULARY
+        .find_term(WordKey::from_bytes(word.bytes()))
+        .map(|(term, _)| term)
 }
 
 #[cfg(test)]

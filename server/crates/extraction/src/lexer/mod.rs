@@ -33,15 +33,15 @@ pub fn tokenize(text: &str) -> Vec<Token> {
 /// Scans the token at `start`, which is before the end of `text`.
 fn scan_token(text: &str, start: usize, gap: Gap) -> Token {
     let rest = &text[start..];
-    if rest.starts_with(|character| matches!(character, '2'..='9'))
-        && let Some(token) = number::scan_number(text, start, gap)
-    {
-        return token;
-    }
     let character = rest.chars().next().unwrap_or_default();
     if !character.is_ascii_digit() && !character.is_alphabetic() {
         let span = start..start + character.len_utf8();
         return Token::new(Kind::Symbol(normalise_symbol(character)), span, gap);
+    }
+    if matches!(character, '2'..='9')
+        && let Some(token) = number::scan_number(text, start, gap)
+    {
+        return token;
     }
     if let Some(length) = misread::measure_misread_word(rest) {
         return word::scan_word_from(text, start, start + length, gap);
@@ -70,12 +70,17 @@ fn scan_token(text: &str, start: usize, gap: Gap) -> Token {
 #[inline(always)]
 fn skip_gap(text: &str, end: usize) -> (usize, Gap) {
     match text.as_bytes()[end..] {
-        [b' ', b'a'..=b'z' | b'A'..=b'Z' | b'0'..=b'9', ..] => (end + 1, Gap::Space),
-        [b','..=b';' | b'a'..=b'z' | b'A'..=b'Z' | b')', ..] | [] => (end, Gap::None),
-        [b'\n', b'a'..=b'z' | b'A'..=b'Z' | b'0'..=b'9', ..] => (end + 1, Gap::Line),
-        [b'\n', b'\n', b'a'..=b'z' | b'A'..=b'Z' | b'0'..=b'9', ..] => (end + 2, Gap::Paragraph),
+        [b' ', next, ..] if starts_token(next) => (end + 1, Gap::Space),
+        [next, ..] if starts_token(next) => (end, Gap::None),
+        [b'\n', next, ..] if starts_token(next) => (end + 1, Gap::Line),
+        [b'\n', b'\n', next, ..] if starts_token(next) => (end + 2, Gap::Paragraph),
         _ => skip_space(text, end, Gap::None),
     }
+}
+
+/// Whether `byte` is a letter, a digit or common punctuation, none of which `skip_space` skips.
+fn starts_token(byte: u8) -> bool {
+    matches!(byte, b'+'..=b'z' | b'(' | b')') & !matches!(byte, b'>' | b'_')
 }
 
 /// Skips white space, quotation marks of replies and emphasis marks. Returns the next offset and its gap.
@@ -134,6 +139,11 @@ mod tests {
             list_texts("half-term, Half Term"),
             ["half-term", ",", "Half Term"]
         );
+    }
+
+    #[test]
+    fn the_first_words_of_a_phrase_are_not_joined() {
+        assert_eq!(list_texts("no later today"), ["no", "later", "today"]);
     }
 
     #[test]

@@ -48,24 +48,27 @@ pub fn is_misread_first(text: &str) -> bool {
 /// Returns the length of the digits at the start of `text`, misread ones included.
 fn measure_digits(text: &str) -> usize {
     let bytes = text.as_bytes();
-    let length = bytes
-        .iter()
-        .take(MAX_DIGIT_COUNT)
-        .take_while(|byte| read_digit(**byte).is_some())
-        .count();
-    if bytes[..length].iter().all(u8::is_ascii_digit) {
-        return length;
+    let count_leading = |is_digit: fn(&u8) -> bool| {
+        let head = bytes.iter().take(MAX_DIGIT_COUNT);
+        head.take_while(|byte| is_digit(byte)).count()
+    };
+    let plain_length = count_leading(u8::is_ascii_digit);
+    if bytes
+        .get(plain_length)
+        .copied()
+        .and_then(read_digit)
+        .is_none()
+    {
+        return plain_length;
     }
+    let length = count_leading(|byte| read_digit(*byte).is_some());
     if bytes[..length].iter().any(u8::is_ascii_digit) && is_number_end(&text[length..]) {
-        return length;
+        length
+    } else if is_misread_first(text) {
+        1
+    } else {
+        plain_length
     }
-    if is_misread_first(text) {
-        return 1;
-    }
-    bytes[..length]
-        .iter()
-        .take_while(|byte| byte.is_ascii_digit())
-        .count()
 }
 
 pub fn scan_number(text: &str, start: usize, gap: Gap) -> Option<Token> {

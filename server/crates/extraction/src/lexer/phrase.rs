@@ -1,87 +1,98 @@
 //! Joins the words of each vocabulary phrase ("half term", "no later than") into one token.
 
-use crate::token::{Gap, Token, TokenSlice};
-use crate::vocabulary::{Phrase, Tag, compute_filter_index};
+use smallvec::SmallVec;
 
-const AND_FILTER_INDEX: u8 = compute_filter_index("and");
+use crate::token::{Gap, Replacement, Token, TokenSlice, replace_runs};
+use crate::vocabulary::{Tag, Term, VOCABULARY, WordKey};
+
+/// The symbols that can stand between two words of a phrase, or for its "and".
+const PHRASE_SYMBOLS: [char; 5] = ['-', '.', '/', '&', '+'];
 
 pub fn join_phrases(tokens: &mut Vec<Token>) {
-    let mut joined_count = 0;
+    let mut phrases: SmallVec<[Replacement; 16]> = SmallVec::new();
     let mut start = 0;
-    while let Some((phrase, first_index, last_index)) = find_next_phrase(tokens, start) {
-        let (first, last) = (tokens[first_index], tokens[last_index]);
-        tokens.copy_within(start..first_index, joined_count);
-        joined_count += first_index - start;
-        tokens[joined_count] = Token {
-            end: last.end,
-            term: &phrase.term,
-            is_plural: last.is_plural,
-            is_possessive: last.is_possessive,
-            is_plain: false,
-            ..first
-        };
-        joined_count += 1;
-        start = last_index + 1;
+    while let Some(phrase) = find_next_phrase(tokens, start) {
+        start = phrase.range.end;
+        phrases.push(phrase);
     }
-    tokens.drain(joined_count..start);
+    replace_runs(tokens, &phrases);
 }
 
-/// Returns the first phrase from `start`, with the indexes of its first and last words.
-fn find_next_phrase(tokens: &[Token], start: usize) -> Option<(&'static Phrase, usize, usize)> {
-    tokens[start..]
-        .windows(2)
-        .zip(start..)
-        .find_map(|(pair, index)| {
-            let (term, next) = (pair[0].term, &pair[1]);
-            let second_word_index = if next.is_word() {
-                next.term.filter_index
-            } else if next.is_and() {
-                AND_FILTER_INDEX
-            } else {
-                tokens.at(index + 2).term.filter_index
+/// Returns the first phrase from `start`.
+fn find_next_phrase(tokens: &[Token], start: usize) -> Option<Replacement> {
+    let pairs = tokens[start..].windows(2).zip(start..);
+    pairs
+        .filter(|(pair, _)| {
+            let (head, next) = (pair[0].term, &pair[1]);
+            head.may_precede(next.term)
+                || next.is_any_symbol(&PHRASE_SYMBOLS) && head.has_continuations()
+        })
+        .find_map(|(_, index)| {
+            let (term, last_index) = match_phrase(tokens, index)?;
+            let last = &tokens[last_index];
+            let token = Token {
+                end: last.end,
+                term,
+                is_plural: last.is_plural,
+                is_possessive: last.is_possessive,
+                is_plain: false,
+                ..tokens[index]
             };
-            if !term.may_precede(second_word_index) {
-                return None;
-            }
-            term.phrases
-                .iter()
-                .filter(|phrase| phrase.second_word_index == second_word_index)
-                .find_map(|phrase| Some((phrase, index, match_phrase(tokens, index, phrase)?)))
+            Some(Replacement {
+                range: index..last_index + 1,
+                token,
+            })
         })
 }
 
-/// Returns the index of the last word of `phrase`, where it starts at `start`.
-fn match_phrase(tokens: &[Token], start: usize, phrase: &Phrase) -> Option<usize> {
-    let mut index = start;
-    for word in &phrase.remaining_words {
-        index += 1;
-        let joint = tokens.at(index);
-        let is_initial = word.len() == 1;
-        let is_joint = joint.is_symbol('-') || (is_initial && joint.is_any_symbol(&['.', '/']));
-        if is_joint && joint.is_attached() && tokens.at(index + 1).is_attached() {
-            index += 1;
-        }
-        let token = tokens.at(index);
-        let is_new_line =
-            token.gap == Gap::Paragraph || (token.starts_line() && token.is_capitalised());
-        // Words are interned, so comparing their addresses is enough.
-        if !(std::ptr::eq(token.term.text, *word) || (token.is_and() && *word == "and"))
-            || is_new_line
-        {
-            return None;
+/// Returns the longest phrase that starts at `start`, with the index of its last word.
+fn match_phrase(tokens: &[Token], start: usize) -> Option<(&'static Term, usize)> {
+    let mut longest = None;
+    let (mut head, mut index) = (tokens[start].term, start);
+    while let Some((word, word_index)) = read_next_word(tokens, index)
+        && let Some(continuation) = VOCABULARY.find_continuation(head, word)
+    {
+        (head, index) = (continuation, word_index);
+        if head.is_phrase && !is_other_sense(tokens, start, index, head) {
+            longest = Some((head, index));
         }
     }
+    longest
+}
+
+/// Returns the word that can continue a phrase after the token at `previous`, with its index.
+fn read_next_word(tokens: &[Token], previous: usize) -> Option<(&'static Term, usize)> {
+    let (joint, next) = (tokens.at(previous + 1), tokens.at(previous + 2));
+    let is_joint = joint.is_attached()
+        && next.is_attached()
+        && (joint.is_symbol('-') || joint.is_any_symbol(&['.', '/']) && next.term.text.len() == 1);
+    let index = previous + 1 + usize::from(is_joint);
+    let token = tokens.at(index);
+    if token.gap == Gap::Paragraph || (token.starts_line() && token.is_capitalised()) {
+        return None;
+    }
+    let word = if token.is_and() {
+        VOCABULARY.find_term(WordKey::from_text("and"))?.0
+    } else {
+        token.term
+    };
+    Some((word, index))
+}
+
+/// Whether the words from `start` to `last_index` spell `phrase` without meaning it.
+fn is_other_sense(tokens: &[Token], start: usize, last_index: usize, phrase: &Term) -> bool {
     // "Year" in "this Year 3 trip" and "May" in "4 May Day" belong to the number beside them.
-    let next = tokens.at(index + 1);
+    let next = tokens.at(last_index + 1);
     let is_short_number = |token: &Token| {
         token
             .as_number()
             .is_some_and(|number| number.digit_count <= 2)
     };
-    let takes_number = tokens[index].is("year") && is_short_number(next) && next.gap <= Gap::Space;
+    let takes_number =
+        tokens[last_index].is("year") && is_short_number(next) && next.gap <= Gap::Space;
     let follows_day = tokens[start].has(Tag::MONTH)
         && tokens[start].gap <= Gap::Space
         && is_short_number(tokens.before(start, 1));
-    let is_duration = tokens[start].is_plural && phrase.term.tags.contains(Tag::WEEK_START);
-    (!takes_number && !follows_day && !is_duration).then_some(index)
+    let is_duration = tokens[start].is_plural && phrase.tags.contains(Tag::WEEK_START);
+    takes_number || follows_day || is_duration
 }

@@ -1,11 +1,13 @@
 //! Scans words and addresses, and looks words up in the vocabulary.
 
-use std::ops::Range;
+use std::ops::{Range, RangeInclusive};
+
+use wide::u8x16;
 
 use super::misread::measure_misread_word;
 use super::repair_word;
 use crate::token::{Case, Gap, Kind, Token};
-use crate::vocabulary::{Tag, Term, WordKey, find_term};
+use crate::vocabulary::{Tag, Term, VOCABULARY, WordKey};
 
 /// No vocabulary word is longer, in bytes.
 const MAX_WORD_LENGTH: usize = 24;
@@ -24,17 +26,19 @@ pub fn scan_plain_word(bytes: &[u8], start: usize, gap: Gap) -> Option<Token> {
         return None;
     }
     let window = read_window(&bytes[start..]);
-    let length = 1 + window[1..]
-        .iter()
-        .position(|byte| !byte.is_ascii_lowercase())?;
-    let is_whole = window[length] == b' ' || ends_plain_word(&window[length..]);
+    // Bit 0 is the first letter, which can be a capital.
+    let length = (match_bytes(window, b'a'..=b'z') | 1).trailing_ones() as usize;
+    let is_whole = *window.get(length)? == b' ' || ends_plain_word(&window[length..]);
     if !is_whole {
         return None;
     }
     let key = WordKey::from_letters(&window, length);
-    let found = find_term(key);
+    let found = VOCABULARY.find_term(key);
     // Text recognition confuses I with l and m with "rn", which `scan_word` and `scan_number` repair.
-    let has_rn = || window[..length].windows(2).any(|pair| pair == b"rn");
+    let has_rn = || {
+        let pair_ends = (match_bytes(window, b'r'..=b'r') << 1) & match_bytes(window, b'n'..=b'n');
+        (pair_ends.trailing_zeros() as usize) < length
+    };
     if found.is_none() && (matches!(first, b'I' | b'l') || has_rn()) {
         return None;
     }
@@ -49,6 +53,14 @@ pub fn scan_plain_word(bytes: &[u8], start: usize, gap: Gap) -> Option<Token> {
         ..Token::new(Kind::Word, start..start + length, gap)
     };
     Some(describe_word(token, key, found))
+}
+
+/// Returns a mask whose bit `i` is set where `window[i]` is in `range`.
+#[inline(always)]
+fn match_bytes(window: [u8; WordKey::CAPACITY], range: RangeInclusive<u8>) -> u32 {
+    let bytes = u8x16::from_array(window);
+    let (low, high) = (u8x16::splat(*range.start()), u8x16::splat(*range.end()));
+    bytes.max(low).min(high).simd_eq(bytes).to_bitmask()
 }
 
 /// Whether `rest` starts with a sign that continues neither an address nor a word that was wrapped.
@@ -90,7 +102,7 @@ pub fn scan_word_from(text: &str, start: usize, known_end: usize, gap: Gap) -> T
         };
     }
     let mut token = build_word_token(text, start..end, gap);
-    if token.term.text.is_empty()
+    if !token.term.is_known()
         && let Some(length) = find_join(&text[start..end])
     {
         token = build_word_token(text, start..start + length, gap);
@@ -205,10 +217,10 @@ fn build_word_token(text: &str, span: Range<usize>, gap: Gap) -> Token {
             u8::try_from(character).unwrap_or(b'?')
         }
     }));
-    let mut found = find_term(key);
+    let mut found = VOCABULARY.find_term(key);
     if let (None, Some(stem)) = (found, key.strip_suffix("'s")) {
         token.is_possessive = true;
-        found = find_term(stem);
+        found = VOCABULARY.find_term(stem);
     }
     describe_word(token, key, found)
 }
@@ -217,13 +229,16 @@ fn build_word_token(text: &str, span: Range<usize>, gap: Gap) -> Token {
 #[inline(always)]
 fn describe_word(mut token: Token, key: WordKey, found: Option<(&'static Term, bool)>) -> Token {
     let length = token.end - token.start;
-    let is_inflectable = token.case == Case::Lower && length > 4;
-    token.is_past_form =
-        is_inflectable && key.ends_with("ed") && !(length > 5 && key.ends_with("eed"));
-    token.is_ing_form = is_inflectable && length > 5 && key.ends_with("ing");
+    let is_lower_case = token.case == Case::Lower;
+    // `&` has no branch, which the processor would mispredict for most words.
+    let is_inflected = |suffix: &str, min_length: usize| {
+        key.ends_with(suffix) & is_lower_case & (length >= min_length)
+    };
+    token.is_past_form = is_inflected("ed", 5) & !is_inflected("eed", 6);
+    token.is_ing_form = is_inflected("ing", 6);
     match found {
         Some((term, is_plural)) => (token.term, token.is_plural) = (term, is_plural),
-        None if is_inflectable && length > 5 && key.ends_with("ly") => token.term = &ADVERB_TERM,
+        None if is_inflected("ly", 6) => token.term = &ADVERB_TERM,
         None => {}
     }
     token

@@ -32,7 +32,7 @@ impl Stem {
     /// Reads the word `token` of `text`.
     #[inline]
     pub fn from_token(text: &str, token: &Token) -> Self {
-        if token.is_plain && !token.is_plural && !token.term.text.is_empty() {
+        if token.is_plain && !token.is_plural && token.term.is_known() {
             token.term.stem
         } else {
             Self::from_word(&text.as_bytes()[token.span()])
@@ -43,7 +43,7 @@ impl Stem {
     #[inline]
     pub fn from_neighbour(token: &Token) -> Self {
         match token.kind {
-            Kind::Word if token.term.text.is_empty() => Self::pack(b"<word>"),
+            Kind::Word if !token.term.is_known() => Self::pack(b"<word>"),
             Kind::Word => token.term.stem,
             Kind::Symbol(symbol) if symbol.is_ascii() => Self::pack(&[symbol as u8]),
             Kind::Symbol(_) | Kind::Boundary => Self::pack(b"<edge>"),

@@ -119,7 +119,7 @@ fn find_possible_end(tokens: &[Token], previous: usize, limit: usize) -> usize {
 
 /// A letter that lost its line breaks still starts at "Dear".
 fn starts_salutation(token: &Token) -> bool {
-    token.is_capitalised() && token.is("dear")
+    token.is("dear") && token.is_capitalised()
 }
 
 /// Whether the sentence that began at `start` ends before the token at `index`.

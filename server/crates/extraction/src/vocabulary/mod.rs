@@ -1,90 +1,86 @@
-//! The words and phrases that extraction knows, loaded once from the files in `vocabulary/`.
-//!
-//! A line `[TAG TAG]` gives its tags to the entries below it. Commas and line ends separate entries,
-//! `|` separates spellings, and `= x` gives them a number or a label. A term may stand under several
-//! headings. Plurals need no entry, and a hyphen in a letter matches a space in a phrase.
+//! The words and phrases that extraction knows, loaded once from the files that `entry` describes.
 
+mod entry;
+mod key;
 mod tag;
 
-use std::cmp::Reverse;
+use std::hash::BuildHasher;
 use std::sync::LazyLock;
 
-use rustc_hash::FxHashMap;
-use smallvec::SmallVec;
+use hashbrown::HashTable;
+use rustc_hash::{FxBuildHasher, FxHashMap};
 
+use self::entry::{Entry, parse_entries};
 use crate::scoring::Stem;
+pub use key::WordKey;
 pub use tag::{Tag, TagName};
 
-const TABLES: [&str; 7] = [
-    include_str!("../../vocabulary/grammar.txt"),
-    include_str!("../../vocabulary/calendar.txt"),
-    include_str!("../../vocabulary/audience.txt"),
-    include_str!("../../vocabulary/nouns.txt"),
-    include_str!("../../vocabulary/requests.txt"),
-    include_str!("../../vocabulary/cues.txt"),
-    include_str!("../../vocabulary/layout.txt"),
-];
+pub static VOCABULARY: LazyLock<Vocabulary> = LazyLock::new(Vocabulary::load);
+pub static UNKNOWN_TERM: Term = Term::new("", Tag::empty());
+
+/// An index into `Vocabulary::terms`.
+type TermId = u16;
+
+/// The id of every term that is not in the vocabulary.
+const UNKNOWN_ID: TermId = TermId::MAX;
 
 /// A word or phrase of the vocabulary. The fields that every stage reads come first and share a cache line.
 #[derive(Debug)]
 #[repr(C, align(64))]
 pub struct Term {
+    key: WordKey,
     pub tags: Tag,
-    /// The result of `pack_prefix` for `text`.
-    prefix: u64,
-    /// A Bloom filter of the second words of `phrases`, which rules most of them out at once.
-    second_words: u64,
-    /// Lower case. Empty for an unknown word.
-    pub text: &'static str,
-    /// The bit that stands for this word in a filter of second words.
-    pub filter_index: u8,
-    pub value: u8,
-    /// Whether `text` has several words.
-    pub is_phrase: bool,
     /// The key of `text` in the scorer's weights.
     pub stem: Stem,
+    /// A Bloom filter of the words that continue this term towards a phrase.
+    next_words: u64,
+    id: TermId,
+    pub value: u8,
+    /// Whether the term is an entry of several words.
+    pub is_phrase: bool,
+    /// Lower case. Empty for an unknown word.
+    pub text: &'static str,
     /// The label from the section of `Tag::OBJECT`, which a word can have beside a verb's label.
     pub object_label: &'static str,
     pub label: &'static str,
-    /// The phrases that start with this word, longest first.
-    pub phrases: Vec<Phrase>,
-}
-
-#[derive(Debug)]
-pub struct Phrase {
-    /// The words after the first, as their `Term::text`.
-    pub remaining_words: SmallVec<[&'static str; 2]>,
-    /// The `Term::filter_index` of the second word.
-    pub second_word_index: u8,
-    pub term: Box<Term>,
 }
 
 impl Term {
     pub const fn new(text: &'static str, tags: Tag) -> Self {
         Self {
-            text,
+            key: WordKey::from_text(text),
             tags,
+            stem: Stem::from_word(text.as_bytes()),
+            next_words: 0,
+            id: UNKNOWN_ID,
             value: 0,
+            is_phrase: false,
+            text,
             object_label: "",
             label: "",
-            phrases: Vec::new(),
-            second_words: 0,
-            prefix: pack_prefix(text),
-            filter_index: compute_filter_index(text),
-            is_phrase: false,
-            stem: Stem::from_word(text.as_bytes()),
         }
+    }
+
+    /// Whether this term is in the vocabulary.
+    pub fn is_known(&self) -> bool {
+        self.id != UNKNOWN_ID
     }
 
     /// Whether this term is `text`. Once inlined, a constant `text` costs one comparison of integers.
     #[inline(always)]
     pub fn has_text(&self, text: &str) -> bool {
-        self.prefix == pack_prefix(text) && (text.len() <= PREFIX_LENGTH || self.text == text)
+        self.key.get_ending() == WordKey::from_text(text).get_ending()
+            && (text.len() < WordKey::ENDING_LENGTH || self.text == text)
     }
 
-    /// False where no phrase goes on from this word with a word that has `filter_index`.
-    pub fn may_precede(&self, filter_index: u8) -> bool {
-        self.second_words & (1 << filter_index) != 0
+    /// Whether a phrase starts with this term and goes on.
+    pub fn has_continuations(&self) -> bool {
+        self.next_words != 0
+    }
+
+    /// False where no phrase goes on from this term with `word`.
+    pub fn may_precede(&self, word: &Term) -> bool {
+        self.next_words & compute_filter_bit(word.id) != 0
     }
 
     fn add_entry(&mut self, entry: &Entry) {
@@ -98,202 +94,123 @@ impl Term {
     }
 }
 
-/// How many bytes of a text fit into a `u64` beside its length.
-const PREFIX_LENGTH: usize = 7;
-
-/// Packs the length of `text` and its first `PREFIX_LENGTH` bytes.
-#[inline(always)]
-const fn pack_prefix(text: &str) -> u64 {
-    let length = if text.len() < PREFIX_LENGTH {
-        text.len()
-    } else {
-        PREFIX_LENGTH
-    };
-    let mut packed = [0; PREFIX_LENGTH + 1];
-    packed
-        .split_at_mut(length)
-        .0
-        .copy_from_slice(text.as_bytes().split_at(length).0);
-    u64::from_le_bytes(packed) | (text.len() as u64) << (8 * PREFIX_LENGTH)
+fn compute_filter_bit(id: TermId) -> u64 {
+    1 << (u32::from(id) % u64::BITS)
 }
 
-/// Returns an index below 64. Only the empty text of an unknown word gives 0.
-pub const fn compute_filter_index(word: &str) -> u8 {
-    match word.as_bytes() {
-        [] => 0,
-        bytes => {
-            1 + ((bytes[0] as usize * 11 + bytes[bytes.len() - 1] as usize * 5 + bytes.len()) % 63)
-                as u8
+/// The tables hold ids, which keeps them small enough to stay in the processor's cache.
+#[derive(Default)]
+pub struct Vocabulary {
+    terms: Vec<Term>,
+    /// The words, hashed by `Term::key`.
+    words: HashTable<TermId>,
+    /// A trie of the phrases: the first words of a phrase and the next word give the term for both.
+    continuations: FxHashMap<(TermId, TermId), TermId>,
+}
+
+impl Vocabulary {
+    /// Returns the term for a word, and whether the word is its plural. A word with an entry of
+    /// its own ("news") is not the plural of another ("new").
+    #[inline(always)]
+    pub fn find_term(&self, key: WordKey) -> Option<(&Term, bool)> {
+        match self.find_word(key) {
+            Some(term) => Some((term, false)),
+            None if key.ends_with("s") => Some((self.find_singular(key)?, true)),
+            None => None,
         }
     }
-}
 
-pub static UNKNOWN_TERM: Term = Term::new("", Tag::empty());
-
-type TermMap = FxHashMap<&'static str, Term>;
-
-/// The lower-case bytes of a word, packed so that hashing and comparing it take a few instructions.
-#[derive(Debug, Clone, Copy, Default, PartialEq, Eq, Hash)]
-pub struct WordKey(u128);
-
-impl WordKey {
-    /// No vocabulary word is this long, so a longer word may lose its first bytes.
-    pub const CAPACITY: usize = size_of::<u128>();
-
-    pub fn from_bytes(bytes: impl IntoIterator<Item = u8>) -> Self {
-        Self(bytes.into_iter().fold(0, |key, byte| {
-            key << 8 | u128::from(byte.to_ascii_lowercase())
-        }))
-    }
-
-    /// The key of the first `length` bytes of `window`, which are one or more ASCII letters.
-    pub fn from_letters(window: &[u8; Self::CAPACITY], length: usize) -> Self {
-        const LOWER_CASE_BITS: u128 = u128::from_be_bytes([0x20; WordKey::CAPACITY]);
-        Self((u128::from_be_bytes(*window) | LOWER_CASE_BITS) >> (8 * (Self::CAPACITY - length)))
-    }
-
-    pub fn ends_with(self, suffix: &str) -> bool {
-        self.0 & ((1 << (8 * suffix.len())) - 1) == Self::from_bytes(suffix.bytes()).0
-    }
-
-    pub fn strip_suffix(self, suffix: &str) -> Option<Self> {
-        self.ends_with(suffix)
-            .then_some(Self(self.0 >> (8 * suffix.len())))
-    }
-}
-
-static TERMS: LazyLock<TermMap> = LazyLock::new(load_terms);
-
-/// Every word and its plural, with whether it is the plural.
-static WORD_FORMS: LazyLock<FxHashMap<WordKey, (&'static Term, bool)>> = LazyLock::new(|| {
-    let plurals = TERMS
-        .values()
-        .flat_map(|term| list_plurals(term.text).map(move |plural| (plural, (term, true))));
-    let singulars = TERMS
-        .values()
-        .map(|term| (term.text.to_owned(), (term, false)));
-    // A word with an entry of its own ("news") replaces the plural of another ("new").
-    let forms = plurals
-        .chain(singulars)
-        .filter(|(word, _)| word.len() < WordKey::CAPACITY);
-    forms
-        .map(|(word, form)| (WordKey::from_bytes(word.bytes()), form))
-        .collect()
-});
-
-/// Returns the term for a word, and whether the word is its plural.
-#[inline]
-pub fn find_term(key: WordKey) -> Option<(&'static Term, bool)> {
-    WORD_FORMS.get(&key).copied()
-}
-
-fn list_plurals(word: &str) -> impl Iterator<Item = String> {
-    let regular = (word.len() > 1).then(|| format!("{word}s"));
-    let after_sibilant = word
-        .ends_with(['h', 'x', 's', 'o'])
-        .then(|| format!("{word}es"));
-    [
-        regular,
-        after_sibilant,
-        word.strip_suffix('y').map(|stem| format!("{stem}ies")),
-    ]
-    .into_iter()
-    .flatten()
-}
-
-struct Entry {
-    spelling: &'static str,
-    tags: Tag,
-    argument: Option<&'static str>,
-}
-
-fn parse_entries() -> Vec<Entry> {
-    let mut entries = Vec::new();
-    let mut tags = Tag::empty();
-    let lines = TABLES.iter().flat_map(|table| table.lines());
-    for line in lines.filter(|line| !line.is_empty() && !line.starts_with('#')) {
-        if let Some(names) = line.strip_prefix('[') {
-            tags = names
-                .trim_end_matches(']')
-                .split(' ')
-                .map(|name| Tag::from_name(name).unwrap_or_else(|| panic!("unknown tag {name}")))
-                .fold(Tag::empty(), Tag::union);
-            continue;
+    /// Returns the term for `head` followed by `word`, where a phrase is or starts with them.
+    pub fn find_continuation(&self, head: &Term, word: &Term) -> Option<&Term> {
+        if !head.may_precede(word) {
+            return None;
         }
-        for definition in line.split(", ") {
-            let (spellings, argument) = match definition.split_once(" = ") {
-                Some((spellings, argument)) => (spellings, Some(argument)),
-                None => (definition, None),
+        let id = self.continuations.get(&(head.id, word.id))?;
+        Some(&self.terms[usize::from(*id)])
+    }
+
+    #[inline(always)]
+    fn find_word(&self, key: WordKey) -> Option<&Term> {
+        let get_term = |id: &TermId| &self.terms[usize::from(*id)];
+        let hash = FxBuildHasher.hash_one(key);
+        let id = self.words.find(hash, |id| get_term(id).key == key)?;
+        Some(get_term(id))
+    }
+
+    fn find_singular(&self, plural: WordKey) -> Option<&Term> {
+        let regular = self.find_word(plural.strip_suffix("s")?);
+        regular
+            .filter(|term| term.text.len() > 1)
+            .or_else(|| {
+                let term = self.find_word(plural.strip_suffix("es")?)?;
+                term.text.ends_with(['h', 'x', 's', 'o']).then_some(term)
+            })
+            .or_else(|| self.find_word(plural.strip_suffix("ies")?.append(b'y')))
+    }
+
+    fn load() -> Self {
+        let (phrase_entries, word_entries): (Vec<_>, Vec<_>) = parse_entries()
+            .into_iter()
+            .partition(|entry| entry.spelling.contains([' ', '/']));
+        let mut vocabulary = Self::default();
+        for entry in word_entries {
+            let id = vocabulary.insert_word(entry.spelling);
+            vocabulary.terms[usize::from(id)].add_entry(&entry);
+        }
+        for entry in phrase_entries {
+            vocabulary.add_phrase(&entry);
+        }
+        vocabulary
+    }
+
+    fn add_phrase(&mut self, entry: &Entry) {
+        let mut words = entry.spelling.split([' ', '/']);
+        let mut id = self.intern_word(words.next().unwrap_or_default());
+        for word in words {
+            let word_id = self.intern_word(word);
+            let terms = &mut self.terms;
+            terms[usize::from(id)].next_words |= compute_filter_bit(word_id);
+            let continuation = self.continuations.entry((id, word_id));
+            id = *continuation.or_insert_with(|| push_term(terms, ""));
+        }
+        let term = &mut self.terms[usize::from(id)];
+        if !term.is_phrase {
+            *term = Term {
+                id,
+                next_words: term.next_words,
+                is_phrase: true,
+                ..Term::new(entry.spelling, Tag::empty())
             };
-            entries.extend(spellings.split('|').map(|spelling| Entry {
-                spelling,
-                tags,
-                argument,
-            }));
+        }
+        term.add_entry(entry);
+    }
+
+    /// Returns the id of the term that the lexer will find for `word`.
+    fn intern_word(&mut self, word: &'static str) -> TermId {
+        match self.find_term(WordKey::from_text(word)) {
+            Some((term, _)) => term.id,
+            None => self.insert_word(word),
         }
     }
-    entries
-}
 
-fn load_terms() -> TermMap {
-    let (phrase_entries, word_entries): (Vec<_>, Vec<_>) = parse_entries()
-        .into_iter()
-        .partition(|entry| entry.spelling.contains([' ', '/']));
-    let mut terms = TermMap::default();
-    for entry in word_entries {
-        insert_word(&mut terms, entry.spelling).add_entry(&entry);
-    }
-    for entry in phrase_entries {
-        let mut words: SmallVec<[_; 2]> = entry
-            .spelling
-            .split([' ', '/'])
-            .map(|word| intern_word(&mut terms, word))
-            .collect();
-        let first = insert_word(&mut terms, words.remove(0));
-        let second_word_index = compute_filter_index(words[0]);
-        first.second_words |= 1 << second_word_index;
-        let phrases = &mut first.phrases;
-        match phrases
-            .iter_mut()
-            .find(|phrase| phrase.remaining_words == words)
-        {
-            Some(phrase) => phrase.term.add_entry(&entry),
-            None => {
-                let mut term = Term::new(entry.spelling, Tag::empty());
-                term.is_phrase = true;
-                term.add_entry(&entry);
-                phrases.push(Phrase {
-                    second_word_index,
-                    remaining_words: words,
-                    term: Box::new(term),
-                });
-                phrases.sort_by_key(|phrase| Reverse(phrase.remaining_words.len()));
-            }
+    fn insert_word(&mut self, word: &'static str) -> TermId {
+        if let Some(term) = self.find_word(WordKey::from_text(word)) {
+            return term.id;
         }
+        let id = push_term(&mut self.terms, word);
+        let hash_term = |id: &TermId| FxBuildHasher.hash_one(self.terms[usize::from(*id)].key);
+        self.words.insert_unique(hash_term(&id), id, hash_term);
+        id
     }
-    terms
 }
 
-fn insert_word<'a>(terms: &'a mut TermMap, word: &'static str) -> &'a mut Term {
-    terms
-        .entry(word)
-        .or_insert_with(|| Term::new(word, Tag::empty()))
-}
-
-/// Returns the `Term::text` that the lexer will find for `word`.
-fn intern_word(terms: &mut TermMap, word: &'static str) -> &'static str {
-    let singulars = [("s", ""), ("es", ""), ("ies", "y")]
-        .into_iter()
-        .filter_map(|(plural, singular)| Some(format!("{}{singular}", word.strip_suffix(plural)?)));
-    let mut singulars =
-        singulars.filter(|singular| list_plurals(singular).any(|plural| plural == word));
-    match terms
-        .get(word)
-        .or_else(|| singulars.find_map(|singular| terms.get(singular.as_str())))
-    {
-        Some(term) => term.text,
-        None => insert_word(terms, word).text,
-    }
+fn push_term(terms: &mut Vec<Term>, text: &'static str) -> TermId {
+    let id = TermId::try_from(terms.len()).expect("the vocabulary has too many terms for TermId");
+    terms.push(Term {
+        id,
+        ..Term::new(text, Tag::empty())
+    });
+    id
 }
 
 #[cfg(test)]
@@ -306,38 +223,32 @@ mod tests {
             ("trips", "trip"),
             ("parties", "party"),
             ("matches", "match"),
+            ("uses", "use"),
         ] {
-            let (term, is_plural) = find_term(WordKey::from_bytes(plural.bytes())).unwrap();
+            let (term, is_plural) = VOCABULARY
+                .find_term(WordKey::from_bytes(plural.bytes()))
+                .unwrap();
             assert_eq!((term.text, is_plural), (singular, true));
         }
     }
 
     #[test]
     fn a_term_has_the_tags_of_all_its_headings() {
-        let (term, _) = find_term(WordKey::from_bytes(*b"may")).unwrap();
+        let (term, _) = VOCABULARY.find_term(WordKey::from_bytes(*b"may")).unwrap();
         assert!(term.tags.contains(Tag::MONTH | Tag::MODAL));
     }
 
     #[test]
-    fn texts_with_the_same_prefix_and_length_differ() {
-        let term = Term::new("last day for", Tag::empty());
-        assert!(term.has_text("last day for"));
-        assert!(!term.has_text("last day off"));
+    fn texts_with_the_same_ending_differ() {
+        let term = Term::new("half term break", Tag::empty());
+        assert!(term.has_text("half term break"));
+        assert!(!term.has_text("full term break"));
     }
 
     #[test]
     fn every_word_fits_a_key() {
-        assert_eq!(
-            TERMS.keys().find(|word| word.len() >= WordKey::CAPACITY),
-            None
-        );
-    }
-
-    #[test]
-    fn every_spelling_is_lower_case_and_trimmed() {
-        for Entry { spelling, .. } in parse_entries() {
-            assert!(!spelling.is_empty());
-            assert_eq!(spelling, spelling.trim().to_lowercase());
+        for term in VOCABULARY.terms.iter().filter(|term| !term.is_phrase) {
+            assert!(term.text.len() < WordKey::CAPACITY, "{}", term.text);
         }
     }
 }
