@@ -2,6 +2,8 @@
 
 use std::ops::{BitOr, Range};
 
+use smallvec::SmallVec;
+
 use super::relevance::{Relevance, is_absent, is_organiser, rate_relevance};
 use super::{ChildSet, Roster, YearSet};
 use crate::ReviewReason;
@@ -60,9 +62,12 @@ impl Scope {
         if !tags.intersects(Tag::GROUP | Tag::WHOLE_SCHOOL) {
             return None;
         }
-        let groups = (0..words.len()).filter(|&index| words[index].has(Tag::GROUP));
-        let best_relevance = groups
-            .map(|index| rate_relevance(words, index))
+        let groups = (0..words.len()).filter(|&index| words[index].as_group().is_some());
+        let relevances: SmallVec<[Relevance; 8]> =
+            groups.map(|index| rate_relevance(words, index)).collect();
+        let best_relevance = relevances
+            .iter()
+            .copied()
             .max()
             .filter(|relevance| *relevance > Relevance::None);
         if best_relevance.is_none() && !tags.contains(Tag::WHOLE_SCHOOL) {
@@ -72,6 +77,7 @@ impl Scope {
             is_remainder: tags.contains(Tag::REMAINDER) && best_relevance.is_none(),
             ..Self::default()
         };
+        let mut relevances = relevances.into_iter();
         let mut is_excluding = false;
         for (index, token) in words.iter().enumerate() {
             let Some(group) = token.as_group() else {
@@ -80,13 +86,14 @@ impl Scope {
                     starts_exclusion(token, next) || (is_excluding && continues_list(token, next));
                 continue;
             };
+            let relevance = relevances.next();
             let is_organiser = group.kind != GroupKind::Name && is_organiser(words, index);
             let serves_school = tags.contains(Tag::WHOLE_SCHOOL | Tag::ORGANISER)
                 || is_organiser
                     && tags.intersects(Tag::EVERYONE | Tag::WHOLE_SCHOOL | Tag::FUNDRAISER);
             if is_excluding || tags.contains(Tag::NEGATION) && is_absent(words, index) {
                 scope.excluded |= group.children;
-            } else if Some(rate_relevance(words, index)) != best_relevance {
+            } else if relevance != best_relevance {
                 continue;
             } else if group.kind == GroupKind::Name {
                 scope.named |= group.children;
