@@ -173,3 +173,30 @@ fn a_group_that_leads_an_assembly_is_its_audience() {
     let item = extract_last(None, "Year 3 are leading assembly on 14 November.");
     assert_ne!(get_reason(&item), Some(ReviewReason::UnknownChild));
 }
+
+#[test]
+fn a_request_after_the_events_of_several_groups_is_for_everyone() {
+    let item = extract_last(
+        Some("Autumn clubs"),
+        "Year 3 Lego starts on 10 November.\nYear 6 netball starts on 11 November.\n\nPlease book by 7 November.",
+    );
+    assert_eq!(item.child_ids, [AMY, LEO]);
+}
+
+#[test]
+fn the_next_stage_under_a_heading_is_for_the_year_of_the_heading() {
+    let item = extract_last(
+        Some("Newsletter"),
+        "Thank you for your support.\n\nYear 6\nApplications for Year 7 places must be made by 31 October.",
+    );
+    assert_eq!(item.child_ids, [LEO]);
+}
+
+#[test]
+fn a_training_day_at_the_weekend_is_for_the_group_of_the_letter() {
+    let item = extract_last(
+        None,
+        "Dear Year 6 parents,\n\nThe training day is on Saturday 15 November.",
+    );
+    assert_eq!(item.child_ids, [LEO]);
+}

@@ -41,7 +41,7 @@ fn is_list_entry(document: &Document, subject: &Subject, heading: usize) -> bool
 }
 
 /// Whether the section of `heading`, which has `scope`, ends before `subject`. No heading need mark
-/// the end: the text turns to other children, or a later paragraph has an event for the whole school.
+/// the end: the text turns to other years, or a later paragraph has an event for the whole school.
 fn is_after_section(document: &Document, subject: &Subject, heading: usize, scope: &Scope) -> bool {
     let is_school_wide = subject.is_named_event()
         && subject.tags.contains(Tag::SCHOOL_WIDE)
@@ -51,5 +51,5 @@ fn is_after_section(document: &Document, subject: &Subject, heading: usize, scop
             .rev()
             .take(MAX_SECTION_SENTENCE_COUNT)
             .filter_map(|index| Scope::read_sentence(document, index))
-            .any(|other| other.has_other_years(scope) || other.is_whole_school())
+            .any(|other| other.has_other_years(scope))
 }

@@ -1,5 +1,6 @@
 //! Finds the audience of an item whose own clause may name none: the nearest scope that covers it wins.
 
+mod calendar;
 mod heading;
 mod letter;
 mod nearby;
@@ -9,6 +10,7 @@ mod rota;
 use std::cell::OnceCell;
 use std::ops::Range;
 
+use self::calendar::{is_school_date, read_calendar_scope};
 use self::heading::read_heading_scope;
 use self::letter::{infer_letter_scope, read_stated_scope};
 use self::rota::names_other_class;
@@ -120,52 +122,16 @@ impl<'a> AudienceReader<'a> {
         }
     }
 
-    /// Returns the scope of a closure or a term date: the whole school, unless its name, its row's
-    /// heading or a subject about it names a group, or the next sentences send only some home.
-    fn read_calendar_scope(&self, subject: &Subject) -> Option<Scope> {
-        let document = self.document;
-        let name_source = Some(subject.name_source).filter(|index| *index != subject.sentence);
-        let subject_line = document
-            .get_subject()
-            .filter(|&index| document.sentences[index].has(Tag::SCHOOL_CALENDAR));
-        let named = subject_line
-            .chain(name_source)
-            .find_map(|index| Scope::read_sentence(document, index));
-        if document.sentences[subject.sentence].role == Role::Row {
-            return named.or_else(|| read_heading_scope(document, subject));
-        }
-        let stays_home = |words: &&[Token]| {
-            subject.tags.intersects(Tag::CLOSURE | Tag::SHUT)
-                && words
-                    .iter()
-                    .any(|token| token.has(Tag::SHUT) || token.is("at home"))
-        };
-        named.or_else(|| {
-            document
-                .list_following(subject.sentence, MAX_SIBLING_DISTANCE)
-                .take_while(|&index| !document.sentences[index].has(Tag::DATE))
-                .map(|index| document.get_words(index))
-                .filter(stays_home)
-                .find_map(Scope::read)
-        })
-    }
-
     /// Returns the audience that the text around the item names, or else the whole school.
     pub fn read_context(&self, subject: &Subject) -> Addressees {
-        // "Their last day" is that of the group that the text is about.
-        let has_owner = || {
-            self.document.tokens[subject.clause.clone()]
-                .iter()
-                .any(|token| token.is_any(&["their", "her", "his"]))
-        };
-        if subject.tags.intersects(Tag::SCHOOL_CALENDAR) && !has_owner() {
-            return self.select_children(self.read_calendar_scope(subject).unwrap_or_default());
+        if is_school_date(self.document, subject) {
+            let scope = read_calendar_scope(self.document, subject);
+            return self.select_children(scope.unwrap_or_default());
         }
         if names_other_class(self.document, subject.sentence) {
             return Addressees::default().with_doubt();
         }
-        let outer_scope =
-            read_heading_scope(self.document, subject).or_else(|| self.letter_scope.clone());
+        let outer_scope = self.read_outer_scope(subject);
         let outer = self.select_outer_children(subject, outer_scope.clone());
         let Some((scope, is_certain)) = self.read_nearby_scope(subject).filter(|(scope, _)| {
             scope.has_names() || !outer_scope.as_ref().is_some_and(Scope::has_names)
@@ -186,6 +152,11 @@ impl<'a> AudienceReader<'a> {
             return readers;
         }
         self.choose_audience(subject, outer, outer_scope.is_some(), nearby, is_certain)
+    }
+
+    /// Returns the scope of the heading above `subject`, or else that of the letter.
+    fn read_outer_scope(&self, subject: &Subject) -> Option<Scope> {
+        read_heading_scope(self.document, subject).or_else(|| self.letter_scope.clone())
     }
 
     /// Chooses between the `outer` audience and that of a `nearby` sentence, which `is_certain` to be about the item or not.

@@ -1,10 +1,16 @@
 //! Reads the audience that an item's own clause names.
 
-use super::{AudienceReader, MAX_SIBLING_DISTANCE, Subject, changes_topic};
-use crate::audience::{Addressees, ChildSet, Scope};
+use super::heading::read_heading_scope;
+use super::{
+    AudienceReader, LOOKBACK_SENTENCE_COUNT, MAX_SIBLING_DISTANCE, Subject, changes_topic,
+};
+use crate::audience::{Addressees, ChildSet, Scope, YearSet};
 use crate::segment::Role;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
+
+/// The years after which children move to another stage or school.
+const FINAL_YEARS: &str = "N Y2 Y6 Y11 P7";
 
 impl AudienceReader<'_> {
     /// Returns the audience that the item's own sentence names, or for a request its paragraph.
@@ -13,20 +19,40 @@ impl AudienceReader<'_> {
             .or_else(|| (!subject.is_event).then(|| self.read_paragraph(subject))?)
     }
 
-    /// Returns the audience of a request whose paragraph opens with a group and has no event of its
-    /// own, or which changes the topic. An event elsewhere in the letter says nothing about either.
+    /// Returns the audience of a request that takes none from an event elsewhere in the letter.
     fn read_paragraph(&self, subject: &Subject) -> Option<Addressees> {
+        let changes_topic =
+            changes_topic(self.document, subject.sentence) && !self.is_about_one_group();
+        (changes_topic || self.stands_alone(subject)).then(|| self.read_context(subject))
+    }
+
+    /// Whether the paragraph of a request has no event, and either it or its heading names a group, or
+    /// it follows several events in a letter to several groups.
+    fn stands_alone(&self, subject: &Subject) -> bool {
         let document = self.document;
-        let mut paragraph = document
-            .list_preceding(subject.sentence, MAX_SIBLING_DISTANCE)
-            .take_while(|&index| document.share_paragraph(index, subject.sentence));
-        let opens_with_group = paragraph
+        if !document.tags.contains(Tag::GROUP) {
+            return false;
+        }
+        let section = document.list_preceding(subject.sentence, LOOKBACK_SENTENCE_COUNT);
+        let mut paragraph = section
             .clone()
-            .last()
-            .is_some_and(|first| document.get_words(first)[0].has(Tag::GROUP));
-        let stands_alone = changes_topic(document, subject.sentence) && !self.is_about_one_group()
-            || opens_with_group && !paragraph.any(|index| document.sentences[index].has(Tag::DATE));
-        stands_alone.then(|| self.read_context(subject))
+            .take(MAX_SIBLING_DISTANCE)
+            .take_while(|&index| document.share_paragraph(index, subject.sentence));
+        if paragraph
+            .clone()
+            .any(|index| document.has_future_date(index))
+        {
+            return false;
+        }
+        paragraph.any(|index| document.sentences[index].has(Tag::GROUP))
+            || match section
+                .filter(|&index| document.has_future_date(index))
+                .count()
+            {
+                0 => read_heading_scope(document, subject).is_some(),
+                1 => false,
+                _ => self.letter_scope.is_none() && !self.is_about_one_group(),
+            }
     }
 
     fn read_sentence(&self, subject: &Subject) -> Option<Addressees> {
@@ -52,6 +78,11 @@ impl AudienceReader<'_> {
         }
         let scope = self.complete_scope(subject, words, scope);
         let own = self.select_children(scope.clone());
+        if own.children.is_empty()
+            && let Some(entrants) = self.find_entrants(subject, &scope)
+        {
+            return Some(entrants);
+        }
         if own.children.is_empty()
             && sentence.role != Role::Row
             && let Some(readers) = self.find_readers_instead(&scope)
@@ -93,8 +124,20 @@ impl AudienceReader<'_> {
         Scope::read(&lead[nearest_group.saturating_sub(4)..])
     }
 
+    /// Returns the children of the heading or the letter, where `scope` is the stage that they move up
+    /// to. The "Sixth Form induction" under a heading for Year 11 is for Year 11.
+    fn find_entrants(&self, subject: &Subject, scope: &Scope) -> Option<Addressees> {
+        let outer = self.read_outer_scope(subject)?;
+        let final_years = scope.years.to_previous_years() & YearSet::parse(FINAL_YEARS);
+        let entrants = self.document.roster.find_children_in(final_years);
+        outer
+            .get_members()
+            .intersects(entrants)
+            .then(|| self.select_children(outer))
+    }
+
     /// Returns the children whom the letter addresses, where `scope` names other years. A letter to
-    /// Year 11 about the "Sixth Form induction" is for Year 11.
+    /// Year 3 about watching the Year 4 play is for Year 3.
     pub(super) fn find_readers_instead(&self, scope: &Scope) -> Option<Addressees> {
         let letter = self.letter_scope.as_ref()?;
         if !(self.is_letter_scope_stated && scope.has_other_years(letter)) {
