@@ -259,6 +259,8 @@ impl TokenSlice for [Token] {
             .map_or(&BOUNDARY, |index| self.at(index))
     }
 
+    // An unrolled copy of this loop at each call would crowd the instruction cache.
+    #[inline(never)]
     fn collect_tags(&self) -> Tag {
         self.iter()
             .fold(Tag::empty(), |tags, token| tags | token.term.tags)
