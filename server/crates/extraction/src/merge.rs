@@ -87,7 +87,11 @@ fn is_reference_to(document: &Document, draft: &Draft, other: &Draft) -> bool {
     match date.basis {
         Basis::Weekday | Basis::Weekly { .. } => {
             let is_settled = other.doubt.is_none() || draft.support != Support::Own;
-            let is_itinerary = document.sentences[draft.sentence].role == Role::Row
+            let is_same_party = other.sentence < draft.sentence
+                && (draft.addressees.label.is_none()
+                    || draft.addressees.children == other.addressees.children);
+            let is_itinerary = (document.sentences[draft.sentence].role == Role::Row
+                || is_same_party)
                 && other.name.tags.contains(Tag::TRIP)
                 && other_date.end.is_some();
             is_settled
@@ -159,7 +163,7 @@ fn is_same_item(document: &Document, first: &Draft, second: &Draft) -> bool {
     };
     let is_same_name = match first.item_type {
         _ if is_named_row(first) && is_named_row(second) && are_close(first, second) => {
-            first.name.text == second.name.text
+            first.name.text.eq_ignore_ascii_case(&second.name.text)
         }
         ItemType::Event => is_same_event(document, first, second),
         ItemType::Deadline => is_same_deadline(document, first, second),
@@ -203,6 +207,7 @@ fn are_sittings(document: &Document, first: &Draft, second: &Draft) -> bool {
     let is_next_row =
         first.support == second.support && document.sentences[second.sentence].role == Role::Row;
     have_two_starts
+        && document.sentences[first.sentence].role != Role::Subject
         && (first.sentence == second.sentence || is_next_row || !first.name.includes(&second.name))
 }
 

@@ -94,7 +94,7 @@ fn is_bill_line(document: &Document, mention: &Mention) -> bool {
         && words[0].is_plural
         && words[words.len() - 1].has(Tag::AMOUNT);
     document.sentences[mention.sentence].role == Role::Row
-        && !mention.has(Tag::EVENT)
+        && !mention.has(Tag::EVENT | Tag::BY | Tag::DUE)
         && (is_billed_period || mention.tags.contains(Tag::SETTLED | Tag::AMOUNT))
 }
 

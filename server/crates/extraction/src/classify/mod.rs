@@ -141,19 +141,27 @@ fn is_casual_reference(mention: &Mention) -> bool {
 
 /// Whether it is the school that must act by the date: "We'll write by Friday."
 fn is_task_of_school(document: &Document, mention: &Mention, preposition: &Token) -> bool {
-    let words = &document.tokens[mention.clause.clone()];
     let is_own_future = |token: &Token| token.is_any(&["we'll", "i'll"]);
-    let lead = mention.get_lead(document);
+    let lead = get_last_clause(mention.get_lead(document));
     let is_promise = lead.iter().any(is_own_future) && !mention.has(Tag::PREPARE);
-    let is_own_duty = words
+    let is_own_duty = lead
         .windows(2)
         .any(|pair| pair[0].is("we") && pair[1].is("have to"))
         && !preposition.has(Tag::BY);
     let is_own_notice = || {
         lead.collect_tags().contains(Tag::NOTICE)
+            && !lead.iter().any(|token| token.is("should"))
             && !mention.has(Tag::REQUEST | Tag::PAYMENT | Tag::FORM | Tag::BOOKING)
     };
     is_promise || is_own_duty || is_own_notice()
+}
+
+/// Returns the end of `lead` from its last "so" or "but", or from the comma that closes a condition.
+fn get_last_clause(lead: &[Token]) -> &[Token] {
+    let is_conditional = lead.at(0).has(Tag::CONDITION);
+    let is_boundary =
+        |token: &Token| token.is_any(&["so", "but"]) || (is_conditional && token.is_symbol(','));
+    &lead[lead.iter().rposition(is_boundary).unwrap_or(0)..]
 }
 
 /// Returns the word that governs a date after `lead`: the "by" of "by 9am on the morning of".
@@ -216,7 +224,10 @@ fn is_end(document: &Document, mention: &Mention, preposition: &Token) -> bool {
 fn is_notice(document: &Document, mention: &Mention) -> bool {
     let Some(cue) = mention.clause.clone().find(|&index| {
         document.tokens[index].has(Tag::NOTICE)
-            && !document.tokens.before(index, 1).is_any(&["has", "have"])
+            && !document
+                .tokens
+                .before(index, 1)
+                .is_any(&["has", "have", "to"])
     }) else {
         return false;
     };

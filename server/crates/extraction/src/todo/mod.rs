@@ -77,7 +77,13 @@ fn may_be_optional(document: &Document, request: &Request, index: usize) -> bool
 fn is_todo(document: &Document, request: &Request, sentence: usize, events: &[Draft]) -> bool {
     let (own, words) = (&document.sentences[sentence], document.get_words(sentence));
     let is_singled_out = own.has(Tag::ONE_OFF | Tag::ASIDE);
-    let is_event_detail = !is_singled_out && is_near_event(document, sentence, events);
+    let is_kit_for_event = request.has_object(Tag::KIT)
+        && !own.has(Tag::SHORTAGE)
+        && get_neighbours(events, sentence).iter().any(|event| {
+            !event.name.tags.intersects(Tag::SCHOOL_CALENDAR) && event.sentence < sentence
+        });
+    let is_event_detail =
+        !is_singled_out && (is_kit_for_event || is_near_event(document, sentence, events));
     let is_form = request.has_object(Tag::FORM);
     let is_known_object = request.has_object(Tag::OBJECT | Tag::KIT);
     match request.verb {
@@ -85,8 +91,12 @@ fn is_todo(document: &Document, request: &Request, sentence: usize, events: &[Dr
         "Top up" | "Activate" => true,
         _ if request.is_payment => {
             let has_pay_verb = words.iter().any(|token| token.term.label == "Pay");
+            let is_paid_in_advance =
+                own.has(Tag::AMOUNT) && !own.has(Tag::ON_THE_DAY | Tag::NOT_COST);
             (has_pay_verb && (own.has(Tag::AMOUNT | Tag::PAYMENT) || !is_duty_of_others(words)))
                 || own.has(Tag::DEBT | Tag::DUE)
+                || (is_form && !request.verb.is_empty())
+                || is_paid_in_advance
                 || (own.has(Tag::AMOUNT | Tag::ACTION) && !is_event_detail)
         }
         "" | "Enter" | "Collect" | "Request" => false,

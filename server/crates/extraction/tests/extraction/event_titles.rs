@@ -176,3 +176,12 @@ fn recognition_error_is_repaired_in_the_title() {
         ["Spooky disco"]
     );
 }
+
+#[test]
+fn each_date_of_a_diary_takes_the_line_below_it() {
+    let text = "Tuesday 4 November\n\n• Safer Internet Day\nWednesday 5 November\n\n• Teddy bears' picnic\nThursday 6 November\n\n• Cake sale";
+    assert_eq!(
+        list_titles("", text),
+        ["Safer Internet Day", "Teddy bears' picnic", "Cake sale"]
+    );
+}

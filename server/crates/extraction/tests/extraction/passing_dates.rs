@@ -61,3 +61,18 @@ fn an_example_after_a_borrowed_date_keeps_the_event() {
     );
     assert_eq!(items[1].date, Some(parse_date("2025-11-07")));
 }
+
+#[test]
+fn the_weekdays_of_an_itinerary_are_no_events() {
+    let item = extract_one(
+        "The Year 6 residential is from Monday 17 to Wednesday 19 November.\n\nItinerary\nOn Tuesday there is a picnic in the gardens.",
+    );
+    assert_eq!(item.date, Some(parse_date("2025-11-17")));
+}
+
+#[test]
+fn writing_to_let_you_know_announces_an_event() {
+    let item =
+        extract_one("We are writing to let you know about a walk to the castle on 14 November.");
+    assert_eq!(item.date, Some(parse_date("2025-11-14")));
+}

@@ -100,3 +100,21 @@ fn an_overdue_payment_keeps_its_amount() {
         (ItemType::Todo, Some(1200))
     );
 }
+
+#[test]
+fn a_remark_on_refunds_keeps_an_instalment() {
+    let item = extract_one("£40 due by 7 November (deposit, which cannot be refunded)");
+    assert_eq!(item.item_type, ItemType::Deadline);
+}
+
+#[test]
+fn a_duty_of_the_school_keeps_the_deadline_that_it_explains() {
+    let item = extract_one("We have to order the food, so bookings close on 7 November.");
+    assert_eq!(item.item_type, ItemType::Deadline);
+}
+
+#[test]
+fn what_should_be_emailed_is_a_deadline() {
+    let item = extract_one("Yearbook photos should be emailed to Miss Bell by 7 November.");
+    assert_eq!(item.item_type, ItemType::Deadline);
+}

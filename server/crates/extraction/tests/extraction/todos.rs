@@ -74,3 +74,15 @@ fn a_rule_for_pupils_is_no_todo() {
 fn an_action_that_the_request_does_not_govern_is_no_todo() {
     assert!(list_todos("Please note that the office can order spare ties.").is_empty());
 }
+
+#[test]
+fn a_sum_to_send_in_before_an_event_is_a_todo() {
+    let todos = list_todos("The puppet show is on 14 November. Please send £4 towards the cost.");
+    assert_eq!(todos, ["Pay £4 for puppet show"]);
+}
+
+#[test]
+fn kit_under_a_later_heading_is_no_todo() {
+    let text = "The picnic is on 14 November.\nThe concert is on 21 November.\n\nWhat to wear\nPlease send a raincoat.";
+    assert!(list_todos(text).is_empty());
+}

@@ -25,6 +25,7 @@ use crate::segment::Role;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 use crate::{LetterKind, is_closure};
+use neighbour::find_name_below;
 
 /// From this score a phrase is plainly what the date is for, whatever else the clause says.
 const DOMINANT_SCORE: i32 = 8;
@@ -41,6 +42,7 @@ pub fn name_event(document: &Document, mention: &Mention, earlier: &[Draft]) -> 
     let sentence = &document.sentences[mention.sentence];
     let words = sentence
         .name_cell
+        .or_else(|| find_name_below(document, mention.sentence, earlier.last()?))
         .map_or(&document.tokens[mention.clause.clone()], |cell| {
             document.get_words(cell)
         });

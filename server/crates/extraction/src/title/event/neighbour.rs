@@ -2,7 +2,8 @@
 
 use super::fallback::CONTEXT_SCORE;
 use super::{EventName, Namer};
-use crate::draft::Support;
+use crate::document::Document;
+use crate::draft::{Draft, Support};
 use crate::segment::Role;
 use crate::title::Name;
 use crate::title::context::find_topic;
@@ -15,6 +16,39 @@ use crate::vocabulary::Tag;
 const MAX_RETURN_DISTANCE: usize = 2;
 /// How many sentences after an event its new date or reserve date can stand.
 const MAX_NEW_DATE_DISTANCE: usize = 4;
+
+/// How many lines of a diary can stand between two of its dates.
+const MAX_ENTRY_LINE_COUNT: usize = 5;
+
+/// Returns the line that names the lone date `sentence`, in a diary whose `previous` event is named below its date.
+pub(super) fn find_name_below(
+    document: &Document,
+    sentence: usize,
+    previous: &Draft,
+) -> Option<usize> {
+    let has_words = |index: usize| document.get_words(index).iter().any(Token::is_content_word);
+    let find_line_below = |date: usize| {
+        if document.sentences[date].role != Role::Row || has_words(date) {
+            return None;
+        }
+        (date + 1..document.sentences.len())
+            .take(2)
+            .take_while(|&index| {
+                let line = &document.sentences[index];
+                matches!(line.role, Role::Row | Role::Heading) && !line.has(Tag::DATE)
+            })
+            .find(|&index| has_words(index))
+    };
+    let line = find_line_below(sentence)?;
+    let previous_words = document.get_words(find_line_below(previous.sentence)?);
+    let is_same_list = sentence - previous.sentence <= MAX_ENTRY_LINE_COUNT + 1;
+    (is_same_list
+        && previous
+            .name
+            .count_shared_words(&document.text, previous_words)
+            > 0)
+    .then_some(line)
+}
 
 impl Namer<'_> {
     /// Names a clause that continues the previous event, or whose consequence the next sentences state.

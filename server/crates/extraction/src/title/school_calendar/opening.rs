@@ -185,7 +185,7 @@ fn is_followed_by_date(words: &[Token]) -> bool {
                     | Tag::ADJECTIVE
                     | Tag::DAY_PART,
             )
-            || token.is_any(&["school", "lesson", "class"])
+            || token.is_any(&["school", "lesson", "class", "timetable"])
     };
     words
         .iter()
