@@ -13,7 +13,7 @@ use crate::draft::Draft;
 use crate::event::draft_events;
 use crate::mention::find_mentions;
 use crate::merge::merge_drafts;
-use crate::review::review_draft;
+use crate::review::{is_negligible, review_draft};
 use crate::scoring::{ItemFeatures, Score, Scorer, Weights};
 use crate::todo::{draft_fallback, draft_todos};
 use crate::vocabulary::Tag;
@@ -25,7 +25,7 @@ pub fn extract_items(letter: &Letter, household: &Household) -> Vec<ExtractedIte
     let drafts = draft_items(&document);
     let mut scorer = Scorer::new(&document, Weights::get_trained(), &drafts);
     let finish = |draft| finish_item(&document, draft, scorer.score(draft));
-    drafts.iter().map(finish).collect()
+    drafts.iter().filter_map(finish).collect()
 }
 
 /// Returns what `extract_items` would with `weights`, and the features of each item. For training.
@@ -38,12 +38,10 @@ pub fn describe_items(
     let drafts = draft_items(&document);
     let mut scorer = Scorer::new(&document, weights, &drafts);
     let describe = |draft| {
-        (
-            finish_item(&document, draft, scorer.score(draft)),
-            scorer.describe(draft),
-        )
+        let item = finish_item(&document, draft, scorer.score(draft))?;
+        Some((item, scorer.describe(draft)))
     };
-    drafts.iter().map(describe).collect()
+    drafts.iter().filter_map(describe).collect()
 }
 
 /// Returns the school that sent `letter`, where the letter or the household singles one out.
@@ -94,11 +92,14 @@ fn draft_items(document: &Document) -> Vec<Draft> {
     drafts
 }
 
-fn finish_item(document: &Document, draft: &Draft, score: Score) -> ExtractedItem {
+fn finish_item(document: &Document, draft: &Draft, score: Score) -> Option<ExtractedItem> {
+    if is_negligible(document, draft, score.confidence) {
+        return None;
+    }
     let (confidence, review) = review_draft(document, draft, score.confidence);
     let roster = &document.roster;
     let letter_school = document.school.map(|index| roster.schools[index].school.id);
-    ExtractedItem {
+    Some(ExtractedItem {
         item_type: draft.item_type,
         date: draft.date.map(|date| date.start),
         end_date: draft
@@ -121,7 +122,7 @@ fn finish_item(document: &Document, draft: &Draft, score: Score) -> ExtractedIte
         title: score.title,
         location: draft.location.clone(),
         notes: draft.notes.clone(),
-    }
+    })
 }
 
 /// The whole sentence, unless it is a long list of which the item is one entry.

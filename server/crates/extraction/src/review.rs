@@ -1,12 +1,26 @@
 //! Says why a member should review a draft.
 
+use crate::calendar::Basis;
 use crate::document::Document;
 use crate::draft::{Draft, Support};
 use crate::item::CONFIRMATION_THRESHOLD;
-use crate::{Review, ReviewReason};
+use crate::{LetterKind, Review, ReviewReason};
 
 /// The highest confidence of an item that has a reason for review.
 const DOUBTED_CONFIDENCE: f32 = 0.6;
+const MIN_REVIEW_CONFIDENCE: f32 = 0.15;
+
+/// Whether `draft` is dated only by a weekday or a relative day, and is too unlikely to be worth a review.
+/// A change and a typed note are always worth one.
+pub fn is_negligible(document: &Document, draft: &Draft, estimate: f32) -> bool {
+    let has_implied_date = draft
+        .date
+        .is_some_and(|date| !matches!(date.basis, Basis::Calendar | Basis::Week));
+    estimate < MIN_REVIEW_CONFIDENCE
+        && has_implied_date
+        && draft.change.is_none()
+        && document.kind != LetterKind::Text
+}
 
 /// Returns the confidence of `draft`, and its review unless it can be confirmed. `estimate` is the scorer's confidence.
 pub fn review_draft(document: &Document, draft: &Draft, estimate: f32) -> (f32, Option<Review>) {

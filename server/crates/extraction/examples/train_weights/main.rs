@@ -19,13 +19,13 @@ use std::path::{Path, PathBuf};
 
 use anyhow::Context;
 use bookbag_extraction::{
-    Change, ExtractedItem, Feature, ItemFeature, ItemFeatures, ReviewReason, Weights,
+    Change, ExtractedItem, Feature, ItemFeature, ItemFeatures, ReviewReason, Weights, WordFeatures,
     describe_items,
 };
 use bookbag_mail_reader::strip_forward_headers;
 
 use case::{Case, read_lines};
-use label::{Labels, take_match};
+use label::{Expected, Labels, take_match};
 use regression::{Example, fit_weights};
 
 const FOLD_COUNT: usize = 5;
@@ -34,6 +34,8 @@ const KEYWORD_PASS_COUNT: usize = 20;
 const CONFIDENCE_PASS_COUNT: usize = 300;
 /// The odds that an item is right are divided by this, so that a confidence of 0.8 is a cautious one.
 const ERROR_COST: f32 = 1.8;
+/// Smaller weights of the keyword model are left out, as they are many and take time to load.
+const MIN_KEYWORD_WEIGHT: f32 = 0.2;
 const MIN_STORED_WEIGHT: f32 = 0.03;
 
 type LabelledCase = (Case, Labels);
@@ -99,12 +101,24 @@ fn list_word_examples((case, labels): &LabelledCase) -> Vec<Example> {
         if item_labels.is_empty() {
             continue;
         }
-        examples.extend(features.words.into_iter().map(|(word, features)| Example {
-            features,
-            is_positive: item_labels.iter().any(|label| label.has_keyword_in(&word)),
+        examples.extend(features.words.into_iter().map(|word| Example {
+            is_positive: item_labels.iter().any(|label| starts_keyword(&word, label)),
+            features: word.features,
         }));
     }
     examples
+}
+
+/// Whether a keyword of `label` is inside `word`, or starts with it and runs on.
+fn starts_keyword(word: &WordFeatures, label: &Expected) -> bool {
+    let text = [word.word.as_str(), &word.continuation]
+        .concat()
+        .to_lowercase();
+    label.has_keyword_in(&word.word)
+        || label
+            .title_keywords
+            .iter()
+            .any(|keyword| text.starts_with(keyword))
 }
 
 fn fit_keywords(
@@ -113,7 +127,9 @@ fn fit_keywords(
 ) -> Vec<(Feature, f32)> {
     let indexes = (0..examples.len()).filter(|&index| is_included(index));
     let included: Vec<_> = indexes.flat_map(|index| &examples[index]).collect();
-    fit_weights(&included, KEYWORD_PASS_COUNT, |_| KEYWORD_PENALTY)
+    let mut weights = fit_weights(&included, KEYWORD_PASS_COUNT, |_| KEYWORD_PENALTY);
+    weights.retain(|(_, weight)| weight.abs() >= MIN_KEYWORD_WEIGHT);
+    weights
 }
 
 /// An item is positive if it may be confirmed. One that a rule sends to review is no example.

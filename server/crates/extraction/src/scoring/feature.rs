@@ -26,6 +26,8 @@ pub enum Feature {
 pub enum WordFeature {
     Stem(Stem),
     StemFor(Purpose, Stem),
+    /// With whether the word is in the item's clause.
+    StemIn(Purpose, bool, Stem),
     Follows(Stem),
     Precedes(Stem),
     Class(Purpose, Zone, WordClass),
@@ -33,6 +35,10 @@ pub enum WordFeature {
     Zone(Purpose, Zone, Role, WordClass),
     /// A second zone that has the word.
     RepeatedIn(Purpose, Zone),
+    /// How many sentences before the item the word stands.
+    SentenceDistance(Purpose, Zone, Role, Bucket),
+    /// How many events the text gives between the word and the item.
+    EventsBetween(Purpose, Zone, Bucket),
     TokensBeforeDate(Purpose, Role, Bucket),
     TokensAfterDate(Purpose, Role, Bucket),
 }
@@ -59,6 +65,16 @@ pub enum ItemFeature {
     TitleLength(Bucket),
     /// How many dates the item's sentence has.
     DateCount(Bucket),
+    /// Where the item's time was read, and how many times its clause has.
+    Time(ValueSource, Bucket),
+    /// Where the item's amount was read, and how many amounts the letter has.
+    Amount(ValueSource, Bucket),
+    /// The role of the item's sentence, where that is among the first of a longer letter.
+    OpeningRole(Role),
+    /// The role of the item's sentence, where its date is the day of receipt.
+    TodayRole(Role),
+    /// A heading or a subject that has a word of the title.
+    TitleTopic(Zone),
     NameTag(TagName),
     ClauseTag(TagName),
     LetterTag(TagName),
@@ -74,6 +90,8 @@ pub enum ItemClass {
     SchoolCalendar,
     EventInRow,
     EventInProse,
+    Payment,
+    /// A deadline that is no payment.
     Deadline,
     Todo,
 }
@@ -144,6 +162,14 @@ pub enum Coverage {
     All,
 }
 
+/// Where the text gives a time or an amount of an item.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
+pub enum ValueSource {
+    None,
+    Clause,
+    Context,
+}
+
 /// Where the text names the group that an item is for.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
 pub enum GroupSource {
@@ -155,10 +181,8 @@ pub enum GroupSource {
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
 pub enum Flag {
-    HasTime,
     HasSeveralTimes,
     HasEndDate,
-    HasAmount,
     HasLocation,
     HasNotes,
     IsMoved,

@@ -4,7 +4,9 @@ use chrono::{Datelike, Weekday};
 use smallvec::SmallVec;
 
 use super::Scorer;
-use super::feature::{Coverage, Flag, GroupSource, ItemClass, ItemFeature, Zone, find_bucket};
+use super::feature::{
+    Coverage, Flag, GroupSource, ItemClass, ItemFeature, ValueSource, Zone, find_bucket,
+};
 use super::title::TitleRating;
 use crate::ItemType;
 use crate::audience::ChildSet;
@@ -16,12 +18,15 @@ use crate::vocabulary::Tag;
 
 const DAYS_AHEAD_LIMITS: [i64; 5] = [1, 2, 7, 60, 200];
 const DATE_COUNT_LIMITS: [usize; 3] = [1, 2, 3];
+const TIME_COUNT_LIMITS: [usize; 2] = [1, 2];
+const AMOUNT_COUNT_LIMITS: [usize; 3] = [1, 2, 3];
 const CLAUSE_LENGTH_LIMITS: [usize; 4] = [6, 12, 20, 30];
 const SENTENCE_COUNT_LIMITS: [usize; 3] = [4, 8, 16];
 const TITLE_LENGTH_LIMITS: [usize; 4] = [8, 16, 28, 40];
 const TITLE_RATING_LIMITS: [f32; 6] = [0.3, 0.5, 0.7, 0.85, 0.93, 0.97];
 const MISSED_KEYWORD_LIMITS: [f32; 4] = [0.15, 0.3, 0.5, 0.75];
 const MAX_GROUP_COUNT: usize = 8;
+const OPENING_SENTENCE_COUNT: usize = 3;
 
 const CHANGE_TAGS: Tag = Tag::CANCEL
     .union(Tag::MOVE)
@@ -32,6 +37,7 @@ const CHANGE_TAGS: Tag = Tag::CANCEL
 /// What the features of all the items of one letter share.
 pub struct LetterSummary {
     pupils: ChildSet,
+    amount_count: usize,
     /// The distinct sets of children that the letter's groups select.
     groups: SmallVec<[ChildSet; MAX_GROUP_COUNT]>,
 }
@@ -40,9 +46,11 @@ impl LetterSummary {
     pub fn new(document: &Document) -> Self {
         let mut summary = Self {
             pupils: document.get_pupils(),
+            amount_count: 0,
             groups: SmallVec::new(),
         };
         for (index, sentence) in document.sentences.iter().enumerate() {
+            summary.amount_count += document.count_tagged_tokens(index, Tag::AMOUNT);
             if !sentence.has(Tag::GROUP) {
                 continue;
             }
@@ -67,11 +75,15 @@ impl Scorer<'_> {
         mut visit: impl FnMut(ItemFeature),
     ) {
         let document = self.document;
+        let role = document.sentences[draft.sentence].role;
         visit(ItemFeature::Bias);
         visit(ItemFeature::Support(draft.support));
-        visit(ItemFeature::SentenceRole(
-            document.sentences[draft.sentence].role,
-        ));
+        visit(ItemFeature::SentenceRole(role));
+        if draft.sentence < OPENING_SENTENCE_COUNT
+            && document.sentences.len() > 2 * OPENING_SENTENCE_COUNT
+        {
+            visit(ItemFeature::OpeningRole(role));
+        }
         visit(ItemFeature::LetterKind(document.kind));
         visit(ItemFeature::ClauseLength(find_bucket(
             draft.clause.len(),
@@ -102,6 +114,9 @@ impl Scorer<'_> {
         if let Some(date) = draft.date {
             let days_ahead = (date.start - document.today).num_days();
             visit(ItemFeature::DateBasis(date.basis));
+            if days_ahead == 0 {
+                visit(ItemFeature::TodayRole(role));
+            }
             visit(ItemFeature::DaysAhead(find_bucket(
                 days_ahead,
                 &DAYS_AHEAD_LIMITS,
@@ -119,12 +134,36 @@ impl Scorer<'_> {
         for tag in (document.tags & CHANGE_TAGS).list_names() {
             visit(ItemFeature::LetterTag(tag));
         }
+        for zone in [Zone::Heading, Zone::Subject, Zone::NewsletterSubject] {
+            if self
+                .candidates
+                .iter()
+                .any(|word| word.is_in_title && word.occurs_in(zone))
+            {
+                visit(ItemFeature::TitleTopic(zone));
+            }
+        }
+        self.visit_value_features(draft, &mut visit);
         self.visit_audience_features(draft, &mut visit);
         for (flag, is_set) in self.list_flags(draft, rating) {
             if is_set {
                 visit(ItemFeature::Flag(flag));
             }
         }
+    }
+
+    fn visit_value_features(&self, draft: &Draft, mut visit: impl FnMut(ItemFeature)) {
+        let clause = &self.document.tokens[draft.clause.clone()];
+        let times = || clause.iter().filter_map(Token::as_time);
+        let amounts = clause.iter().filter_map(Token::as_amount);
+        visit(ItemFeature::Time(
+            find_source(draft.time, times()),
+            find_bucket(times().count(), &TIME_COUNT_LIMITS),
+        ));
+        visit(ItemFeature::Amount(
+            find_source(draft.amount_pence, amounts),
+            find_bucket(self.letter.amount_count, &AMOUNT_COUNT_LIMITS),
+        ));
     }
 
     fn visit_audience_features(&self, draft: &Draft, mut visit: impl FnMut(ItemFeature)) {
@@ -177,7 +216,7 @@ impl Scorer<'_> {
         visit(ItemFeature::OtherGroup(zone, coverage));
     }
 
-    fn list_flags(&self, draft: &Draft, rating: TitleRating) -> [(Flag, bool); 15] {
+    fn list_flags(&self, draft: &Draft, rating: TitleRating) -> [(Flag, bool); 13] {
         let start = draft.date.map(|date| date.start);
         let time_count = self.document.count_tagged_tokens(draft.sentence, Tag::TIME);
         let neighbours = get_neighbours(self.drafts, draft.sentence);
@@ -188,13 +227,11 @@ impl Scorer<'_> {
         };
         let other_dates = || others().filter_map(|other| other.date);
         [
-            (Flag::HasTime, draft.time.is_some()),
             (Flag::HasSeveralTimes, time_count > 1),
             (
                 Flag::HasEndDate,
                 draft.date.is_some_and(|date| date.end.is_some()),
             ),
-            (Flag::HasAmount, draft.amount_pence.is_some()),
             (Flag::HasLocation, draft.location.is_some()),
             (Flag::HasNotes, draft.notes.is_some()),
             (Flag::IsMoved, draft.change.is_some()),
@@ -225,8 +262,20 @@ impl Scorer<'_> {
     }
 }
 
+fn find_source<T: PartialEq>(
+    value: Option<T>,
+    mut clause_values: impl Iterator<Item = T>,
+) -> ValueSource {
+    match value {
+        None => ValueSource::None,
+        Some(value) if clause_values.any(|other| other == value) => ValueSource::Clause,
+        Some(_) => ValueSource::Context,
+    }
+}
+
 pub fn classify_item(document: &Document, draft: &Draft) -> ItemClass {
     match draft.item_type {
+        ItemType::Deadline if draft.name.tags.contains(Tag::PAYMENT) => ItemClass::Payment,
         ItemType::Deadline => ItemClass::Deadline,
         ItemType::Todo => ItemClass::Todo,
         ItemType::Event if draft.name.tags.intersects(Tag::SCHOOL_CALENDAR) => {

@@ -3,11 +3,11 @@
 use std::ops::Range;
 
 use super::Scorer;
-use super::feature::{Purpose, WordClass, WordFeature, Zone, find_bucket};
-use super::stem::Stem;
+use super::feature::{Bucket, Purpose, WordClass, WordFeature, Zone, find_bucket};
+use super::stem::{Stem, list_stems, list_words};
 use super::weights::to_probability;
 use crate::ItemType;
-use crate::draft::Draft;
+use crate::draft::{Draft, get_neighbours};
 use crate::segment::Role;
 use crate::token::TokenSlice;
 use crate::vocabulary::Tag;
@@ -15,11 +15,12 @@ use crate::vocabulary::Tag;
 /// Bounds the work for an item in a long sentence.
 pub const MAX_CANDIDATE_COUNT: usize = 32;
 const MIN_NEWSLETTER_ITEM_COUNT: usize = 4;
+const SENTENCE_DISTANCE_LIMITS: [usize; 4] = [2, 3, 5, 9];
 const DATE_DISTANCE_LIMITS: [usize; 4] = [2, 4, 7, 12];
 
 /// A word that may identify an item.
 pub struct Candidate {
-    stem: Stem,
+    pub stem: Stem,
     /// The sentence and the token. `None` for a word that only the title has.
     pub position: Option<(usize, usize)>,
     pub zone: Zone,
@@ -116,6 +117,11 @@ impl Scorer<'_> {
         let (purpose, role, zone) = (context.purpose, context.role, candidate.zone);
         visit(WordFeature::Stem(candidate.stem));
         visit(WordFeature::StemFor(purpose, candidate.stem));
+        visit(WordFeature::StemIn(
+            purpose,
+            zone == Zone::Clause,
+            candidate.stem,
+        ));
         visit(WordFeature::Zone(purpose, zone, role, context.clause_class));
         if let Some(second_zone) = candidate.second_zone {
             visit(WordFeature::RepeatedIn(purpose, second_zone));
@@ -123,6 +129,17 @@ impl Scorer<'_> {
         let Some((sentence, index)) = candidate.position else {
             return;
         };
+        if sentence < context.sentence {
+            let distance = find_bucket(context.sentence - sentence, &SENTENCE_DISTANCE_LIMITS);
+            visit(WordFeature::SentenceDistance(purpose, zone, role, distance));
+        }
+        let is_between = |event: &&Option<usize>| event.is_some_and(|event| event >= sentence);
+        let event_count = context.earlier_events.iter().filter(is_between).count();
+        visit(WordFeature::EventsBetween(
+            purpose,
+            zone,
+            event_count as Bucket,
+        ));
         let words = self.document.get_words(sentence);
         let offset = index - self.document.sentences[sentence].tokens.start;
         visit(WordFeature::Class(
@@ -145,14 +162,27 @@ impl Scorer<'_> {
         }
     }
 
-    pub(super) fn get_candidate_text(&self, candidate: &Candidate) -> String {
-        match candidate.position {
-            Some((_, index)) => self
-                .document
-                .get_text(&self.document.tokens[index])
-                .to_owned(),
-            None => candidate.stem.into(),
-        }
+    /// Returns the word of `candidate` and the text after it, from its sentence or else from `title`.
+    pub(super) fn get_candidate_text<'a>(
+        &'a self,
+        candidate: &Candidate,
+        title: &'a str,
+    ) -> (&'a str, &'a str) {
+        let Some((sentence, index)) = candidate.position else {
+            let word =
+                list_words(title).find(|word| Stem::from_word(word.as_bytes()) == candidate.stem);
+            let word = word.unwrap_or_default();
+            return (word, title.split_once(word).unwrap_or_default().1);
+        };
+        let document = self.document;
+        let (token, sentence_end) = (
+            &document.tokens[index],
+            document.get_words(sentence).get_span().end,
+        );
+        (
+            document.get_text(token),
+            &document.text[token.end..sentence_end],
+        )
     }
 }
 
@@ -162,6 +192,9 @@ pub struct WordContext {
     role: Role,
     clause_class: WordClass,
     date_token: Option<usize>,
+    sentence: usize,
+    /// The sentences of the two events before the item.
+    earlier_events: [Option<usize>; 2],
 }
 
 impl WordContext {
@@ -169,7 +202,16 @@ impl WordContext {
         let tokens = &scorer.document.tokens;
         let nouns =
             tokens[draft.clause.clone()].collect_tags() & (Tag::EVENT | Tag::OBJECT | Tag::KIT);
+        let mut earlier_events = get_neighbours(scorer.drafts, draft.sentence)
+            .iter()
+            .rev()
+            .filter(|other| {
+                other.item_type == ItemType::Event && other.clause.start < draft.clause.start
+            })
+            .map(|event| event.sentence);
         Self {
+            sentence: draft.sentence,
+            earlier_events: [earlier_events.next(), earlier_events.next()],
             purpose: match draft.item_type {
                 ItemType::Event => Purpose::Event,
                 ItemType::Deadline | ItemType::Todo => Purpose::Request,
@@ -200,6 +242,10 @@ impl Candidate {
         to_probability(self.logit)
     }
 
+    pub fn occurs_in(&self, zone: Zone) -> bool {
+        self.zone == zone || self.second_zone == Some(zone)
+    }
+
     fn repeat_in(&mut self, zone: Zone) {
         if zone != self.zone {
             self.second_zone.get_or_insert(zone);
@@ -209,8 +255,7 @@ impl Candidate {
 
 /// Marks the candidates that `title` has, and adds its other words.
 fn mark_title_words(candidates: &mut Vec<Candidate>, title: &str) {
-    let words = title.as_bytes().split(|byte| !byte.is_ascii_alphabetic());
-    for stem in words.filter(|word| word.len() > 1).map(Stem::from_word) {
+    for stem in list_stems(title) {
         let index = candidates
             .iter()
             .position(|candidate| candidate.stem == stem);

@@ -28,9 +28,17 @@ pub struct Score {
 pub struct ItemFeatures {
     /// The title before a keyword was added to it.
     pub draft_title: String,
-    /// Each candidate keyword, with its features.
-    pub words: Vec<(String, Vec<Feature>)>,
+    pub words: Vec<WordFeatures>,
     pub item: Vec<Feature>,
+}
+
+/// The features from which one candidate keyword was rated.
+#[derive(Debug)]
+pub struct WordFeatures {
+    pub word: String,
+    /// The rest of the word's sentence or title, into which a keyword of several words runs.
+    pub continuation: String,
+    pub features: Vec<Feature>,
 }
 
 /// Scores the drafts of one letter. The buffers are reused from one draft to the next.
@@ -80,17 +88,23 @@ impl<'a> Scorer<'a> {
         self.visit_item_features(draft, &title, rating, |feature| {
             item.extend([Feature::Item(feature), Feature::ItemOf(class, feature)]);
         });
+        let draft_title = draft.qualify_name(self.document).to_title();
         let context = keyword::WordContext::new(self, draft);
         let words = self.candidates.iter().map(|candidate| {
             let mut features = Vec::new();
             self.visit_word_features(&context, candidate, |feature| {
                 features.push(Feature::Word(feature));
             });
-            (self.get_candidate_text(candidate), features)
+            let (word, continuation) = self.get_candidate_text(candidate, &draft_title);
+            WordFeatures {
+                word: word.to_owned(),
+                continuation: continuation.to_owned(),
+                features,
+            }
         });
         ItemFeatures {
-            draft_title: draft.qualify_name(self.document).to_title(),
             words: words.collect(),
+            draft_title,
             item,
         }
     }

@@ -60,6 +60,16 @@ impl Stem {
     }
 }
 
+/// Lists the runs of several ASCII letters in `text`.
+pub fn list_words(text: &str) -> impl Iterator<Item = &str> {
+    text.split(|letter: char| !letter.is_ascii_alphabetic())
+        .filter(|word| word.len() > 1)
+}
+
+pub fn list_stems(text: &str) -> impl Iterator<Item = Stem> {
+    list_words(text).map(|word| Stem::from_word(word.as_bytes()))
+}
+
 impl From<String> for Stem {
     fn from(text: String) -> Self {
         Self::pack(text.as_bytes())

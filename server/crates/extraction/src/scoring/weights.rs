@@ -18,7 +18,7 @@ const ROLE_COUNT: usize = Role::Boilerplate as usize + 1;
 const WORD_CLASS_COUNT: usize = WordClass::Unknown as usize + 1;
 const ITEM_CLASS_COUNT: usize = ItemClass::Todo as usize + 1;
 const COVERAGE_COUNT: usize = Coverage::All as usize + 1;
-const ITEM_VARIANT_COUNT: usize = 20;
+const ITEM_VARIANT_COUNT: usize = 25;
 const MAX_BUCKET_COUNT: usize = 8;
 
 static TRAINED: LazyLock<Weights> = LazyLock::new(|| parse_trained_entries().collect());
@@ -69,13 +69,15 @@ impl FromIterator<(Feature, f32)> for Weights {
 /// One table for each variant of `WordFeature`, indexed by the variant's fields in their order.
 #[derive(Debug, Default)]
 pub struct WordWeights {
-    /// The sum of the weights of `Stem` and `StemFor`.
-    stems: FxHashMap<Stem, [f32; PURPOSE_COUNT]>,
+    /// The sum of the weights of `Stem`, `StemFor` and `StemIn`.
+    stems: FxHashMap<Stem, [[f32; 2]; PURPOSE_COUNT]>,
     follows: FxHashMap<Stem, f32>,
     precedes: FxHashMap<Stem, f32>,
     classes: [[[f32; WORD_CLASS_COUNT]; ZONE_COUNT]; PURPOSE_COUNT],
     zones: [[[[f32; WORD_CLASS_COUNT]; ROLE_COUNT]; ZONE_COUNT]; PURPOSE_COUNT],
     repeats: [[f32; ZONE_COUNT]; PURPOSE_COUNT],
+    sentence_distances: [[[[f32; MAX_BUCKET_COUNT]; ROLE_COUNT]; ZONE_COUNT]; PURPOSE_COUNT],
+    events_between: [[[f32; MAX_BUCKET_COUNT]; ZONE_COUNT]; PURPOSE_COUNT],
     before_date: [[[f32; MAX_BUCKET_COUNT]; ROLE_COUNT]; PURPOSE_COUNT],
     after_date: [[[f32; MAX_BUCKET_COUNT]; ROLE_COUNT]; PURPOSE_COUNT],
 }
@@ -85,12 +87,20 @@ impl WordWeights {
     #[inline(always)]
     pub fn get(&self, feature: WordFeature) -> f32 {
         match feature {
-            // The weight of `StemFor` includes this one.
-            WordFeature::Stem(_) => 0.0,
-            WordFeature::StemFor(purpose, stem) => self
-                .stems
-                .get(&stem)
-                .map_or(0.0, |sums| sums[purpose as usize]),
+            // The weight of `StemIn` includes these.
+            WordFeature::Stem(_) | WordFeature::StemFor(..) => 0.0,
+            WordFeature::StemIn(purpose, is_in_clause, stem) => {
+                self.stems.get(&stem).map_or(0.0, |sums| {
+                    sums[purpose as usize][usize::from(is_in_clause)]
+                })
+            }
+            WordFeature::SentenceDistance(purpose, zone, role, bucket) => {
+                self.sentence_distances[purpose as usize][zone as usize][role as usize]
+                    [bucket as usize]
+            }
+            WordFeature::EventsBetween(purpose, zone, bucket) => {
+                self.events_between[purpose as usize][zone as usize][bucket as usize]
+            }
             WordFeature::Follows(stem) => self.follows.get(&stem).copied().unwrap_or_default(),
             WordFeature::Precedes(stem) => self.precedes.get(&stem).copied().unwrap_or_default(),
             WordFeature::Class(purpose, zone, class) => {
@@ -112,13 +122,27 @@ impl WordWeights {
     fn add(&mut self, feature: WordFeature, weight: f32) {
         let entry = match feature {
             WordFeature::Stem(stem) => {
-                for sum in self.stems.entry(stem).or_default() {
+                for sum in self.stems.entry(stem).or_default().as_flattened_mut() {
                     *sum += weight;
                 }
                 return;
             }
             WordFeature::StemFor(purpose, stem) => {
+                for sum in &mut self.stems.entry(stem).or_default()[purpose as usize] {
+                    *sum += weight;
+                }
+                return;
+            }
+            WordFeature::StemIn(purpose, is_in_clause, stem) => {
                 &mut self.stems.entry(stem).or_default()[purpose as usize]
+                    [usize::from(is_in_clause)]
+            }
+            WordFeature::SentenceDistance(purpose, zone, role, bucket) => {
+                &mut self.sentence_distances[purpose as usize][zone as usize][role as usize]
+                    [bucket as usize]
+            }
+            WordFeature::EventsBetween(purpose, zone, bucket) => {
+                &mut self.events_between[purpose as usize][zone as usize][bucket as usize]
             }
             WordFeature::Follows(stem) => self.follows.entry(stem).or_default(),
             WordFeature::Precedes(stem) => self.precedes.entry(stem).or_default(),
@@ -193,6 +217,15 @@ fn locate_item_feature(feature: ItemFeature) -> (usize, usize) {
             (18, zone as usize * COVERAGE_COUNT + coverage as usize)
         }
         ItemFeature::Flag(flag) => (19, flag as usize),
+        ItemFeature::Time(source, bucket) => {
+            (20, source as usize * MAX_BUCKET_COUNT + usize::from(bucket))
+        }
+        ItemFeature::Amount(source, bucket) => {
+            (21, source as usize * MAX_BUCKET_COUNT + usize::from(bucket))
+        }
+        ItemFeature::OpeningRole(role) => (22, role as usize),
+        ItemFeature::TodayRole(role) => (23, role as usize),
+        ItemFeature::TitleTopic(zone) => (24, zone as usize),
     }
 }
 

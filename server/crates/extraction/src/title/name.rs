@@ -116,6 +116,17 @@ impl Name {
         self.short_text.is_some()
     }
 
+    /// Returns the two parts of "Topic: detail" or "Name (remark)".
+    pub fn split_parts(&self) -> Option<(&str, &str)> {
+        let index = memchr::memchr2(b':', b'(', self.text.as_bytes())?;
+        let (first, rest) = self.text.split_at(index);
+        let second = match rest.strip_prefix(": ") {
+            Some(detail) => detail,
+            None => rest.strip_prefix('(')?.strip_suffix(')')?,
+        };
+        Some((first.trim_end(), second))
+    }
+
     /// Appends "for" and `purpose`.
     pub fn push_purpose(&mut self, purpose: &Name) {
         self.push_text("for");

@@ -1,7 +1,8 @@
 //! What the trained weights decide: an item's confidence, and the words added to its title.
 
 use bookbag_extraction::{
-    Letter, LetterKind, ReviewReason, Weights, describe_items, extract_items,
+    ExtractedItem, Feature, ItemFeature, ItemFeatures, Letter, LetterKind, ReviewReason, Weights,
+    describe_items, extract_items,
 };
 
 use crate::support::*;
@@ -51,4 +52,33 @@ fn a_title_gains_the_keyword_that_it_lacks() {
     let text =
         "Year 3 - National Space Centre\nWe will be travelling to Leicester on Friday 14 November.";
     assert!(extract_one(text).title.contains("National Space Centre"));
+}
+
+#[test]
+fn a_title_loses_a_topic_that_has_no_likely_keyword() {
+    let feature: Feature = serde_json::from_str(r#"{"Word":{"Stem":"huzzah"}}"#).unwrap();
+    let weights = Weights::from_iter([(feature, -3.0)]);
+    let letter = build_letter("Huzzah!\n\nWe visit Caerphilly Castle on 14 November.");
+    let items = describe_items(&letter, &build_household(), &weights);
+    let (item, features) = &items[0];
+    assert_eq!(features.draft_title, "Huzzah: visit to Caerphilly Castle");
+    assert_eq!(item.title, "Visit to Caerphilly Castle");
+}
+
+fn describe_with_low_confidence(text: &str) -> Vec<(ExtractedItem, ItemFeatures)> {
+    let weights = Weights::from_iter([(Feature::Item(ItemFeature::Bias), -3.0)]);
+    describe_items(&build_letter(text), &build_household(), &weights)
+}
+
+#[test]
+fn an_unlikely_item_on_a_bare_weekday_is_dropped() {
+    assert!(describe_with_low_confidence("The disco is on Friday.").is_empty());
+}
+
+#[test]
+fn an_unlikely_item_with_a_calendar_date_is_kept() {
+    assert_eq!(
+        describe_with_low_confidence("The disco is on 14 November.").len(),
+        1
+    );
 }

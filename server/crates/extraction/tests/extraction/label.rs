@@ -18,7 +18,7 @@ pub struct Expected {
     end_date: Option<NaiveDate>,
     start_time: Option<String>,
     child_ids: Vec<String>,
-    title_keywords: Vec<String>,
+    pub title_keywords: Vec<String>,
     amount_pence: Option<i32>,
     #[serde(default)]
     optional: bool,
