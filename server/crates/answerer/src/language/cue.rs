@@ -46,6 +46,9 @@ pub enum Cue {
     AsksLastSession,
     AsksHistory,
     AsksOpinion,
+    AsksMainEvent,
+    AsksRelease,
+    AsksPurchase,
     Aside,
     Deadline,
     Due,
@@ -83,6 +86,7 @@ pub enum Cue {
     Beginning,
     ContactHours,
     EventPrice,
+    Pricing,
     Spending,
     Deposit,
     Balance,
@@ -101,6 +105,7 @@ pub enum Cue {
     ForParents,
     Located,
     Hosting,
+    Retail,
     Lodging,
     VenueLabel,
     Venue,
@@ -159,6 +164,16 @@ impl Cues {
                         && outer.contains(&range.start)
                 }
                 Cue::Neutral => outer.contains(&range.start),
+                // "Back at school by 5pm" starts no term, and "due home" sets no deadline.
+                Cue::Homeward => {
+                    matches!(found, Cue::TermStart | Cue::Due)
+                        && outer.start < range.end
+                        && range.start < outer.end
+                }
+                // Nor does "pupils are due back".
+                Cue::TermStart => found == Cue::Due && outer.contains(&range.start),
+                // The "May" of "May half term" asks nothing.
+                Cue::HalfTerm if found == Cue::AsksYesOrNo => outer.contains(&range.start),
                 // "Half term begins" is not a start of term.
                 Cue::HalfTerm => {
                     outer.start < range.start && range.start < outer.end && range.end > outer.end

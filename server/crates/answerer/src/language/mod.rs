@@ -15,7 +15,7 @@ pub use season::{get_season_terms, is_season};
 pub use spelling::{LetterWords, is_table_word};
 pub use vocabulary::{
     Terms, TextTerms, WordClass, classify_word, find_concepts, is_activity, is_generic,
-    is_named_object, is_occasion, is_preparation, list_names, name_numbered_noun,
+    is_named_object, is_occasion, is_preparation, is_session, list_names, name_numbered_noun,
 };
 pub use word_list::WordList;
 pub use words::{Word, collapse_whitespace, list_word_texts, split_words, stem_word};

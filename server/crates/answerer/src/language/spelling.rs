@@ -112,7 +112,7 @@ impl LetterWords {
     /// Splits "kickabout" where the letters write "kick-about".
     fn split_compound(&self, typed: &str) -> Option<String> {
         let is_compound = |pair: &&[String]| {
-            pair[0].len() >= 3
+            pair[0].len() >= 2
                 && pair[1].len() >= 2
                 && typed.strip_prefix(&pair[0]) == Some(&pair[1])
         };

@@ -130,6 +130,12 @@ pub fn is_preparation(term: &str) -> bool {
     PREPARATION_TERMS.contains(term)
 }
 
+/// Whether `term`, after a subject, names an occasion of its own: "communion *practice*".
+pub fn is_session(term: &str) -> bool {
+    let mut nouns = WordList::SessionNoun.get_words().iter();
+    nouns.any(|noun| stem_word(noun) == term)
+}
+
 /// Whether `term` is a kind of occasion of which a family has several: a trip, a club, an exam.
 pub fn is_generic(term: &str) -> bool {
     is_activity(term) || is_occasion(term) && BROAD_TERMS.contains(term)
@@ -163,6 +169,19 @@ pub fn find_concepts(words: &[Word]) -> Vec<(String, Range<usize>)> {
         .collect()
 }
 
+fn is_idiom(term: &str) -> bool {
+    SECTIONS_BY_TERM.get(term) == Some(&"idioms")
+}
+
+/// Whether the word at `index` only describes the common noun after it.
+fn is_modifier(words: &[Word], index: usize) -> bool {
+    words.get(index + 1).is_some_and(|next| {
+        next.span.start == words[index].span.end + 1
+            && !next.is_capitalised
+            && classify_word(&next.stem) == WordClass::Distinctive
+    })
+}
+
 /// Returns "paper-2" where `words` start with "paper 2".
 pub fn name_numbered_noun(words: &[Word]) -> Option<String> {
     let [noun, number, ..] = words else {
@@ -188,17 +207,28 @@ impl TextTerms {
     pub fn find(words: &[Word]) -> Self {
         let concepts = find_concepts(words);
         let concept_terms = || concepts.iter().map(|(term, _)| term);
-        let stems = words.iter().map(|word| &word.stem);
-        let own = stems
+        let is_in_idiom = |index: &usize| {
+            concepts
+                .iter()
+                .any(|(term, range)| range.contains(index) && is_idiom(term))
+        };
+        let own = (0..words.len())
+            .filter(|index| !is_in_idiom(index))
+            .map(|index| &words[index].stem)
             .chain(concept_terms())
             .cloned()
             .chain(words.windows(2).filter_map(name_numbered_noun))
             .collect();
         let broader = (0..words.len())
             .filter(|index| !concepts.iter().any(|(_, range)| range.contains(index)))
-            .map(|index| &words[index].stem)
-            .chain(concept_terms())
-            .flat_map(|term| get_broader_terms(term))
+            .map(|index| (&words[index].stem, index))
+            .chain(concepts.iter().map(|(term, range)| (term, range.end - 1)))
+            .flat_map(|(term, last_index)| {
+                // "GCSE drama" is not an exam, nor "the museum shop" a trip.
+                get_broader_terms(term).iter().filter(move |broader| {
+                    !(is_occasion(broader) && is_modifier(words, last_index))
+                })
+            })
             .cloned()
             .collect();
         Self {

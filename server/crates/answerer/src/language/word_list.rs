@@ -25,8 +25,12 @@ pub enum WordList {
     TravelVerb,
     GroupRoom,
     Preparation,
+    Preliminary,
+    SessionNoun,
+    OrdinalNoun,
+    AccessPoint,
     TimeOfDay,
-    UnstemmedNoun,
+    UnstemmedWord,
     CalendarWord,
     SchoolWord,
 }

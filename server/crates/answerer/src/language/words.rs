@@ -74,8 +74,8 @@ pub fn stem_word(word: &str) -> String {
 fn compute_stem(word: &str) -> String {
     let singular = word.strip_suffix('s').unwrap_or(word);
     let mut forms = [word, singular].into_iter();
-    match forms.find(|form| WordList::UnstemmedNoun.contains(form)) {
-        Some(noun) => noun.to_owned(),
+    match forms.find(|form| WordList::UnstemmedWord.contains(form)) {
+        Some(form) => form.to_owned(),
         None => Stemmer::create(Algorithm::English).stem(word).into_owned(),
     }
 }

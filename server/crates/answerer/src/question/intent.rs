@@ -87,6 +87,7 @@ pub fn classify_intent(words: &[Word], cues: &Cues) -> Option<Intent> {
             Intent::Cost,
         ),
         (cues.has(Cue::AsksLocation), Intent::Location),
+        (asks_date && cues.has(Cue::AsksRelease), Intent::Date),
         (asks_date && asks_deadline, Intent::Deadline),
         (asks_date, Intent::Date),
         (cues.has(Cue::AsksDuration), Intent::Duration),
@@ -139,6 +140,12 @@ pub fn classify_intent(words: &[Word], cues: &Cues) -> Option<Intent> {
 mod tests {
     use super::*;
     use crate::language::split_words;
+
+    #[test]
+    fn may_half_term_opens_no_yes_or_no_question() {
+        let words = split_words("may half term dates");
+        assert!(!is_yes_or_no(&words, &Cues::find(&words)));
+    }
 
     #[test]
     fn classifies_everyday_questions() {

@@ -171,6 +171,10 @@ fn settle_terms(
     if intent == Intent::Time && terms.is_empty() && !has_period {
         terms.push(Term::from_key(SCHOOL_HOURS));
     }
+    // "Where are Year 2 going?"
+    if intent == Intent::Location && terms.is_empty() && !has_period {
+        terms.push(Term::from_key("trip"));
+    }
 
     // "Is it non-uniform on Friday?" asks what to wear, whatever the letter calls it.
     let is_uniform = |term: &Term| term.text.ends_with("uniform");
@@ -202,7 +206,11 @@ fn relax_venue_term(terms: &mut [Term], words: &[Word], cues: &Cues) {
         && let [venue, _, ..] = terms
         && venue.text == pair[1].stem
     {
-        venue.role = TermRole::Optional;
+        venue.role = if WordList::AccessPoint.contains(&pair[1].text) {
+            TermRole::Essential
+        } else {
+            TermRole::Optional
+        };
     }
 }
 

@@ -35,6 +35,11 @@ pub fn match_first_name<'a>(
     let typed = word.text.strip_suffix('s').unwrap_or(&word.text);
     // "Liv" is inside Olivia, and "Lottie" inside Charlotte.
     let core = typed.trim_end_matches("ie").trim_end_matches('y');
+    // "Immy" doubles the last letter of the opening of Imogen.
+    let undoubled = match core.as_bytes() {
+        [_, .., left, right] if left == right && core != typed => core.get(..core.len() - 1),
+        _ => None,
+    };
     let is_other_word = is_table_word(word) || letter_words.contains(&word.text);
     let find_name = |is_match: &dyn Fn(&str) -> bool| {
         let mut names = household
@@ -62,6 +67,7 @@ pub fn match_first_name<'a>(
                 && (is_nickname
                     || word.text.len() >= 3 && name.starts_with(&word.text)
                     || is_misspelling
+                    || undoubled.is_some_and(|opening| name.starts_with(opening))
                     || core.len() >= 3 && name.contains(core))
         })
     })

@@ -3,7 +3,7 @@
 use bookbag_extraction::DateRange;
 use chrono::{Datelike, Days, Month, Months, NaiveDate, Weekday};
 
-use crate::language::{Terms, Word, find_dates_except_names};
+use crate::language::{Terms, Word, WordList, find_dates_except_names};
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub struct Period {
@@ -167,10 +167,14 @@ fn find_bare_day(words: &[&str], weekday: Option<Weekday>, today: NaiveDate) -> 
             .iter()
             .find_map(|suffix| word.strip_suffix(suffix)?.parse::<u32>().ok())
     };
-    let day = match words
-        .iter()
-        .filter(|_| !words.contains(&"form"))
-        .find_map(parse_ordinal)
+    let counts_noun = |index: &usize| {
+        words
+            .get(index + 1)
+            .is_some_and(|next| WordList::OrdinalNoun.contains(next))
+    };
+    let day = match (0..words.len())
+        .filter(|index| !counts_noun(index))
+        .find_map(|index| parse_ordinal(&words[index]))
     {
         Some(number) => today.iter_days().take(62).find(|day| day.day() == number)?,
         None => today

@@ -6,7 +6,7 @@ use serde::{Deserialize, Serialize};
 
 use crate::language::{
     Terms, Word, WordClass, WordList, classify_word, find_concepts, is_generic, is_named_object,
-    is_occasion, is_preparation, name_numbered_noun,
+    is_occasion, is_preparation, is_session, name_numbered_noun,
 };
 
 /// More words than this before the question word are a story, and not a topic ("book fair, when is it").
@@ -24,6 +24,7 @@ pub enum TermRole {
     Descriptive,
     /// Nothing, if another term singles the topic out and it is no other kind of occasion: "the rounders *match*".
     Category,
+
     /// The topic is a near miss: "the *zoo* trip".
     Essential,
 }
@@ -161,9 +162,7 @@ fn choose_role(
 ) -> TermRole {
     let unit = &units[index];
     let class = classify_word(&unit.text);
-    let asks_for_fact = words
-        .iter()
-        .any(|word| WordList::QuestionWord.contains(&word.text));
+
     let is_modified = index > 0 && units[index - 1].range.end == unit.range.start;
     let is_modifier = units
         .get(index + 1)
@@ -177,6 +176,9 @@ fn choose_role(
     let is_used_as_noun = follows(WordList::Determiner) && (!is_modifier || text.ends_with("ing"))
         || is_modified && text.ends_with('s');
     match class {
+        _ if is_modified && !is_first_topical && !is_modifier && is_session(&unit.text) => {
+            TermRole::Essential
+        }
         WordClass::Optional => TermRole::Optional,
         _ if WordList::TravelVerb.contains(text) && units.len() > 1 && !is_modifier => {
             TermRole::Optional
@@ -203,8 +205,7 @@ fn choose_role(
         _ if !is_first_topical && !is_modifier && is_in_phrase(units, index, words) => {
             TermRole::Descriptive
         }
-        // "When will the hoodies be *engraved*" asks about another event.
-        _ if !is_first_topical && asks_for_fact && !text.ends_with("ed") => TermRole::Descriptive,
+
         _ => TermRole::Essential,
     }
 }

@@ -1,5 +1,7 @@
 //! Tells what part each sum of money in a sentence plays.
 
+use std::ops::Range;
+
 use bookbag_extraction::find_amounts;
 use serde::{Deserialize, Serialize};
 
@@ -65,12 +67,16 @@ pub fn read_amounts(text: &str, words: &[Word], cues: &Cues) -> Vec<AmountMentio
         .filter_map(|((pence, span), (before, after))| {
             let cue = cues
                 .find_first(&ROLE_CUES, &keep_start(&after, " in ".len() + 1))
-                .or_else(|| cues.find_last(&ROLE_CUES, &keep_end(&before, 60)))
+                .or_else(|| cues.find_first(&[Cue::Debt], &keep_start(&after, 25)))
+                .or_else(|| find_leading_cue(cues, &before))
                 .or_else(|| {
                     cues.find_last(&ROLE_CUES, &(0..span.start))
                         .filter(|_| &text[before.clone()] == " to ")
                 })
-                .or_else(|| cues.find_first(&[Cue::Debt, Cue::Spending], &keep_start(&after, 25)))
+                .or_else(|| {
+                    cues.find_first(&[Cue::Spending], &keep_start(&after, 25))
+                        .filter(|_| !text[after.clone()].starts_with([',', ';']))
+                })
                 .or_else(|| {
                     cues.find_first(&[Cue::Takings], &keep_start(&after, " book ".len() + 1))
                 });
@@ -94,6 +100,15 @@ pub fn read_amounts(text: &str, words: &[Word], cues: &Cues) -> Vec<AmountMentio
             })
         });
     mentions.collect()
+}
+
+/// Returns the last role cue in `before`, unless a word for a price follows it: "the souvenir T-shirt costs".
+fn find_leading_cue(cues: &Cues, before: &Range<usize>) -> Option<Cue> {
+    let window = keep_end(before, 60);
+    cues.find_last(&ROLE_CUES, &window).filter(|cue| {
+        !matches!(cue, Cue::Spending | Cue::Takings)
+            || cues.find_last(&[*cue, Cue::Pricing], &window) == Some(*cue)
+    })
 }
 
 #[cfg(test)]

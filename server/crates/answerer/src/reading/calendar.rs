@@ -1,5 +1,7 @@
 //! Decides from a whole letter which of its dates are term dates.
 
+use chrono::Datelike;
+
 use super::{
     DateMention, DateRole, Statement, TimeRole, date::keep_last_clause, letter::Line,
     list_surroundings, title::Title,
@@ -22,10 +24,22 @@ pub fn revise_term_dates(lines: &mut [Line], title: &Title) {
     for line in lines {
         if is_calendar {
             read_weak_cues(line, is_holiday_list);
-        } else {
-            discount_term_dates(&mut line.statement, is_about_occasion && is_on_one_subject);
+            continue;
+        }
+        discount_term_dates(&mut line.statement, is_about_occasion && is_on_one_subject);
+        if !is_about_occasion && line.statement.dates.iter().all(is_near_holiday) {
+            read_weak_cues(line, false);
         }
     }
+}
+
+/// Whether terms in the UK usually end or start around `date`.
+fn is_near_holiday(date: &DateMention) -> bool {
+    let start = date.dates.start;
+    matches!(
+        (start.month(), start.day()),
+        (12, 12..) | (1, ..=10) | (3, 20..) | (4, _) | (6, 22..) | (7 | 8, _) | (9, ..=9)
+    )
 }
 
 /// In a letter about a trip, "we return" does not start a term, and a closed venue does not close the school.
@@ -65,13 +79,17 @@ fn read_weak_cues(line: &mut Line, is_holiday_list: bool) {
         };
         let mut words = split_words(&statement.text);
         words.retain(|word| label.contains(&word.span.start));
-        let names_nothing_else = words.iter().all(|word| {
-            !statement.theme.terms.contains(&word.stem)
-                || is_season(&word.stem)
-                || classify_word(&word.stem) != WordClass::Distinctive
-                || statement.cues.has_within(Cue::TermStart, &word.span)
-                || WordList::CalendarWord.contains(&word.text)
-        });
+        let names_nothing_else = statement
+            .cues
+            .find_last(&[Cue::Booking, Cue::Paying, Cue::Paperwork], &label)
+            .is_none()
+            && words.iter().all(|word| {
+                !statement.theme.terms.contains(&word.stem)
+                    || is_season(&word.stem)
+                    || classify_word(&word.stem) != WordClass::Distinctive
+                    || statement.cues.has_within(Cue::TermStart, &word.span)
+                    || WordList::CalendarWord.contains(&word.text)
+            });
         let cue = statement
             .cues
             .find_last(&[Cue::WeakTermEnd, Cue::WeakTermStart], &label)
@@ -96,7 +114,7 @@ fn read_weak_cues(line: &mut Line, is_holiday_list: bool) {
         for time in statement
             .times
             .iter_mut()
-            .filter(|time| time.times.end.is_none())
+            .filter(|time| time.times.end.is_none() && statement.theme.occasions.is_empty())
         {
             time.role = TimeRole::End;
         }

@@ -154,7 +154,15 @@ pub fn read_dates(
         let role = match previous_role {
             _ if is_former => DateRole::Former,
             Some(role) if role != DateRole::Former => role,
-            _ if follows_break && cues.has_within(Cue::AsksTermStart, &keep_end(before, 20)) => {
+            _ if follows_break
+                && cues
+                    .find_last(
+                        &[Cue::AsksTermStart, Cue::WeakTermStart],
+                        &keep_end(before, 20),
+                    )
+                    .is_some()
+                && !cues.has_within(Cue::HalfTerm, before) =>
+            {
                 DateRole::TermStart
             }
             _ => classify_date(cues, &keep_last_clause(text, before), after),

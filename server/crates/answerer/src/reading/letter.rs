@@ -330,11 +330,14 @@ fn attach_item<'a>(item: &'a Item, lines: &mut [Line<'a>], household_stems: &Ter
             && (!date.is_relative || statement.cues.has(Cue::Changed))
         {
             date.is_replacement = true;
-        } else if has_several_dates {
+        } else if has_several_dates && !item.child_ids.is_empty() {
             date.child_ids
                 .get_or_insert_default()
                 .extend(&item.child_ids);
-        } else if item.item_type == ItemType::Deadline && date.role == DateRole::Event && is_request
+        } else if item.item_type == ItemType::Deadline
+            && date.role == DateRole::Event
+            && is_request
+            && !has_several_dates
         {
             date.role = DateRole::Deadline;
         }

@@ -4,7 +4,10 @@ use bookbag_extraction::ItemType;
 use chrono::{Datelike, TimeDelta};
 
 use super::{DateMention, DateRole, Statement, Topic, section::Section};
-use crate::{Item, language::is_season};
+use crate::{
+    Item,
+    language::{Cue, is_generic, is_season},
+};
 
 /// A letter that comes this long after the last word on a topic is about another occurrence.
 const MAX_SILENCE: TimeDelta = TimeDelta::days(200);
@@ -57,7 +60,7 @@ impl<'s, 'a> LaterSection<'s, 'a> {
     /// Returns how strongly it continues `topic`, or `None` if it does not.
     pub fn rate_link(&self, topic: &Topic) -> Option<LinkStrength> {
         let shares_item = self.has_pair(topic, shares_item);
-        if !shares_item && !self.may_follow(topic) {
+        if !shares_item && (!self.may_follow(topic) || self.cancels_other_subject(topic)) {
             return None;
         }
         let shares_date = shares_item || self.has_pair(topic, shares_date);
@@ -71,6 +74,7 @@ impl<'s, 'a> LaterSection<'s, 'a> {
                 || self.has_sentence_on(topic)
                 || self.has_pair(topic, revises_deadline))
                 && self.is_date_compatible(topic)
+                && !self.is_titled_apart(topic)
         };
         is_linked.then(|| LinkStrength {
             shares_item,
@@ -99,6 +103,40 @@ impl<'s, 'a> LaterSection<'s, 'a> {
         first.source.id != topic.statements[0].source.id
             && topic.statements.last().is_some_and(is_recent)
             && self.has_pair(topic, shares_audience)
+    }
+
+    /// Whether it calls off something that has no word in common with `topic`, and is not for that topic's own group.
+    fn cancels_other_subject(&self, topic: &Topic) -> bool {
+        let (theme, statements) = (&self.section.theme, &self.section.statements);
+        let audience = &statements[0].audience;
+        statements.iter().any(|statement| {
+            statement.is_cancellation()
+                && statement.cues.has(Cue::Cancelled)
+                && !statement.theme.terms.is_empty()
+        }) && theme.count_shared_terms(&topic.theme) == 0
+            && !theme.refers_to(&topic.theme)
+            && !(audience.is_named
+                && *audience == topic.statements[0].audience
+                && self.has_pair(topic, shares_date))
+    }
+
+    /// Whether most of the words that single out its title are nowhere in `topic`: "Harp exam" and a chemistry exam.
+    /// The title of a change may give only its reason, so it does not count.
+    fn is_titled_apart(&self, topic: &Topic) -> bool {
+        let theme = &self.section.theme;
+        let (shared, unshared): (Vec<_>, Vec<_>) = self
+            .section
+            .title_stems
+            .iter()
+            .filter(|stem| theme.terms.contains(*stem) && !is_generic(stem) && !is_season(stem))
+            .partition(|stem| {
+                topic.statements.iter().any(|statement| {
+                    statement.terms.contains(*stem)
+                        || statement.name_terms.contains(*stem)
+                        || statement.broader_name_terms.contains(*stem)
+                })
+            });
+        !self.has_change && unshared.len() > shared.len()
     }
 
     /// Whether its title only repeats the name of `topic`, which was still to come.

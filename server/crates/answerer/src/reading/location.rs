@@ -2,7 +2,11 @@
 
 use chrono::{Month, Weekday};
 
-use crate::language::{Cue, Cues, Terms, Word, WordClass, WordList, classify_word, is_occasion};
+use super::letter::Line;
+use crate::language::{
+    Cue, Cues, Terms, Word, WordClass, WordList, classify_word, find_concepts, is_occasion,
+    split_words,
+};
 
 const LOCATION_SUFFIXES: [&str; 4] = ["room", "yard", "house", "field"];
 
@@ -21,11 +25,55 @@ pub fn find_location(
         let is_name = |word: &Word| word.is_capitalised && household_stems.contains(&word.stem);
         index > 0 && words[index - 1..=index].iter().all(is_name)
     };
-    let named = (0..words.len())
-        .find(|index| is_location(text, words, *index, cues) && !is_school_name(*index));
+    let named = (0..words.len()).find(|index| {
+        is_location(text, words, *index, cues)
+            && !is_school_name(*index)
+            && !starts_other_name(&words[*index..], cues, household_stems)
+    });
     labelled
         .map(|span| span.start)
         .or(named.map(|index| words[index].span.start))
+}
+
+/// Whether the capitalised words that open `words` name an event ("Awards Evening") or the school, and no venue.
+fn starts_other_name(words: &[Word], cues: &Cues, household_stems: &Terms) -> bool {
+    let name = &words[..words.iter().take_while(|word| word.is_capitalised).count()];
+    let is_venue = name.iter().any(|word| {
+        cues.has_within(Cue::Venue, &word.span) || cues.has_within(Cue::VenuePhrase, &word.span)
+    });
+    let is_event = || {
+        find_concepts(name)
+            .iter()
+            .any(|(term, range)| is_occasion(term) && range.end == name.len())
+    };
+    !name.is_empty()
+        && !is_venue
+        && (is_event() || name.iter().all(|word| household_stems.contains(&word.stem)))
+}
+
+/// On a poster, a line that is only a name and follows the date or time is the venue.
+pub fn mark_venue_rows(lines: &mut [Line], household_stems: &Terms) {
+    for index in 1..lines.len() {
+        let (previous, line) = (&lines[index - 1], &lines[index]);
+        let statement = &line.statement;
+        let follows_schedule = previous.is_row
+            && !line.starts_paragraph
+            && (previous.statement.is_dated_event() || !previous.statement.times.is_empty());
+        if !follows_schedule || !line.is_heading() {
+            continue;
+        }
+        let is_name = split_words(&statement.text).iter().all(|word| {
+            word.is_capitalised
+                && !household_stems.contains(&word.stem)
+                && !word.text.contains(char::is_numeric)
+        }) && statement.text.contains(char::is_lowercase)
+            && !statement.theme.terms.is_empty()
+            && statement.theme.occasions.is_empty()
+            && !statement.cues.has_any(&[Cue::Person, Cue::Signature]);
+        if is_name {
+            lines[index].statement.location_offset.get_or_insert(0);
+        }
+    }
 }
 
 /// Whether a sentence sends the children to a named location, which makes it a trip under any name.
@@ -172,7 +220,6 @@ fn is_content_word(word: &Word) -> bool {
 #[cfg(test)]
 mod tests {
     use super::*;
-    use crate::language::split_words;
 
     fn has_location(text: &str) -> bool {
         let words = split_words(text);

@@ -11,6 +11,7 @@ use super::{
     boundary::{Outline, choose_section, turns_to_earlier_topic},
     calendar::revise_term_dates,
     letter::{Line, read_lines},
+    location::mark_venue_rows,
     sharing::{join_loose_sections, share_closing_sentences},
     theme::Theme,
     title::{Title, list_naming_stems},
@@ -216,6 +217,7 @@ pub fn read_sections<'a>(
     revise_term_dates(&mut lines, &title);
     title.mark_updates(&mut lines);
     mark_reasons(&mut lines);
+    mark_venue_rows(&mut lines, household_stems);
 
     let greeting = lines.iter().find(|line| line.is_greeting());
     let letter_audience = greeting

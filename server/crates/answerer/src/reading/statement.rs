@@ -225,10 +225,12 @@ impl<'a> Statement<'a> {
 
     pub fn is_cancellation(&self) -> bool {
         let has_cue = self.cues.has(Cue::Cancelled) && !self.cues.has(Cue::Conditional);
+        let moves_weekly_day = self.cues.has(Cue::Changed) && !self.weekdays.is_empty();
         // A sentence that gives a time is arranging the event, and not calling it off.
         let is_extracted = self.span.is_some()
             && self.times.is_empty()
             && !self.precedes_new_date
+            && !moves_weekly_day
             && self.items.iter().any(|item| item.is_cancellation());
         let is_absence =
             self.cues.has_within(Cue::Absence, &(0..1)) && self.has_date(DateRole::Former);

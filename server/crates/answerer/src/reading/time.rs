@@ -49,7 +49,10 @@ pub fn read_times(text: &str, cues: &Cues, dates: &[DateMention]) -> Vec<TimeMen
             let role = match cue {
                 _ if time.value.end.is_some() => TimeRole::Range,
                 _ if has_only(DateRole::Deadline) => TimeRole::Deadline,
-                _ if ends_term => TimeRole::End,
+                // "The assembly is at 9.30am, which is also the last day" gives no finishing time.
+                _ if ends_term && !cues.has_within(Cue::TermEnd, &(time.span.end..text.len())) => {
+                    TimeRole::End
+                }
                 Some(Cue::Ending) => TimeRole::End,
                 Some(Cue::Departure) => TimeRole::Departure,
                 Some(Cue::Arrival) if cues.has_within(Cue::Homeward, &before) => TimeRole::End,

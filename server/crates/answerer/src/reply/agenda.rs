@@ -16,6 +16,8 @@ use crate::{
 
 /// Weekly routines are listed only for a period this short.
 const MAX_ROUTINE_DAY_COUNT: usize = 2;
+/// A list this short has room for the sentence behind each entry.
+const MAX_QUOTED_ENTRY_COUNT: usize = 3;
 
 pub fn list_entries<'a>(
     question: &'a Question,
@@ -70,7 +72,12 @@ pub fn list_entries<'a>(
             .any(|item| entries.iter().any(|entry| entry.item.id == item.id))
     };
     let mut statements: Vec<_> = statements.into_iter().filter(is_shown).collect();
-    statements.extend(entries.iter().filter_map(Entry::find_clarification));
+    let is_short_list = entries.len() <= MAX_QUOTED_ENTRY_COUNT;
+    statements.extend(
+        entries
+            .iter()
+            .filter_map(|entry| entry.find_clarification(is_short_list)),
+    );
     statements.dedup_by(|later, earlier| std::ptr::eq(*later, *earlier));
     word_list(&entries, &statements, knowledge).map(|(draft, _)| draft)
 }

@@ -57,7 +57,7 @@ pub fn list_candidates<'a>(
             .iter()
             .filter(|earlier| earlier.stated_at < later.stated_at && fit(earlier).is_some())
             .peekable();
-        later.cues.has(Cue::Changed)
+        later.is_change()
             && (!question.is_yes_or_no || question.intent == Intent::Location)
             && earlier.peek().is_some()
             && earlier.all(|earlier| has_details(earlier))
@@ -144,9 +144,28 @@ pub fn quote_best<'a>(
     };
     finding.supports.extend(later_change);
     finding.value = best_quote.word_value().filter(|_| {
-        finding.quotes.len() == 1 && matches!(question.intent, Intent::Time | Intent::Cost)
+        finding.quotes.len() == 1
+            && matches!(question.intent, Intent::Time | Intent::Cost)
+            && is_fact_of_event(question, view, best)
     });
     Some(finding.with_note(note))
+}
+
+/// Whether the time or amount of `statement` is that of the event in the heading, and not of one of its parts.
+fn is_fact_of_event(question: &Question, view: &View, statement: &Statement) -> bool {
+    let is_about_event = statement.is_dated_event()
+        || statement.is_follow_on()
+        || statement.theme.terms.is_empty()
+        || statement.cues.has_any(&[
+            Cue::EventPrice,
+            Cue::Beginning,
+            Cue::Departure,
+            Cue::Arrival,
+        ])
+        || question
+            .list_topical_terms()
+            .any(|term| statement.mentions(term));
+    is_about_event && list_details(question, view).is_empty()
 }
 
 /// Finds a sentence of a later letter that may revise the time, amount or location in `answer`.

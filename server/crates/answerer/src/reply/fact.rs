@@ -6,7 +6,7 @@ use super::{
     candidate::{Fit, list_details, quote_best},
     cost::fit_amount,
     detail::{confirm_kit, find_detail, find_kit, mentions_extra_term},
-    finding::{Finding, Note, Quote},
+    finding::{Finding, Note, Quote, Timing},
     location::fit_location,
     schedule,
     view::View,
@@ -30,7 +30,15 @@ pub fn find_fact<'a>(
         question.intent,
         Intent::Cost | Intent::Time | Intent::Location | Intent::Duration
     ) && !question.is_yes_or_no;
-    match find_cancellation(question, view) {
+    // A letter that calls off a workshop may extend the deadline that it was for.
+    let is_still_due = |cancellation: &Finding| {
+        finding.as_ref().is_some_and(|finding| {
+            matches!(finding.timing, Some(Timing::Due(_)))
+                && finding.quotes[0].statement.stated_at
+                    >= cancellation.quotes[0].statement.stated_at
+        })
+    };
+    match find_cancellation(question, view).filter(|cancellation| !is_still_due(cancellation)) {
         Some(_) if question.cues.has(Cue::AsksNewDate) || needs_own_fact && finding.is_none() => {
             None
         }
@@ -98,6 +106,7 @@ fn find_cancellation<'a>(question: &Question, view: &View<'a>) -> Option<Finding
     let statement = cancellation.filter(|statement| {
         let is_other_session = question.period.is_some_and(|period| {
             view.is_weekly()
+                && !statement.dates.is_empty()
                 && !statement
                     .dates
                     .iter()

@@ -31,12 +31,14 @@ pub struct Entry<'a> {
 }
 
 impl<'a> Entry<'a> {
-    /// Returns the letter's sentence, if nobody has confirmed the title or it omits an occasion that the sentence names.
-    pub fn find_clarification(&self) -> Option<&'a Statement<'a>> {
+    /// Returns the letter's sentence, if `is_short_list`, nobody has confirmed the title,
+    /// or the title omits an occasion that the sentence names.
+    pub fn find_clarification(&self, is_short_list: bool) -> Option<&'a Statement<'a>> {
         let title_terms = TextTerms::find(&split_words(&self.item.title)).into_all();
         let omits_occasion = self.item.item_type == ItemType::Event
             && !self.statement.theme.occasions.is_subset(&title_terms);
-        let is_unclear = self.item.state == ItemState::NeedsReview || omits_occasion;
+        let is_unclear =
+            is_short_list || self.item.state == ItemState::NeedsReview || omits_occasion;
         let is_current =
             self.item.edits.is_empty() && self.revision.is_none() && self.proposal.is_none();
         (is_unclear && is_current && self.statement.is_sentence() && self.statement.span.is_some())

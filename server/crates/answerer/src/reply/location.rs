@@ -22,6 +22,10 @@ pub fn fit_location(question: &Question, statement: &Statement) -> Fit {
     {
         return None;
     }
+    // The office that sells recorders is not where the group meets.
+    if statement.cues.has(Cue::Retail) && !statement.is_dated_event() {
+        return question.cues.has(Cue::AsksPurchase).then_some((0, offset));
+    }
     // A city or a meeting point is not where they sleep.
     if question.cues.has(Cue::AsksLodging) {
         return statement.cues.has(Cue::Lodging).then_some((0, offset));
@@ -31,18 +35,21 @@ pub fn fit_location(question: &Question, statement: &Statement) -> Fit {
         .find(|cue| question.cues.has(*cue));
     match asked_role {
         Some(Cue::Ending) => statement.cues.has(Cue::Ending).then_some((0, offset)),
-        Some(_) if statement.cues.has_any(&[Cue::Departure, Cue::Arrival]) => Some((0, offset)),
+        Some(_)
+            if statement
+                .cues
+                .has_any(&[Cue::Departure, Cue::Arrival, Cue::Beginning]) =>
+        {
+            Some((0, offset))
+        }
         // Parents go to the venue itself, but children who travel are not dropped at their destination.
         Some(_) => (!statement.is_about_trip()).then_some((1, offset)),
         // A meeting point or a way to hand in a form is not where the event is.
         None => {
             let is_aside = !statement.is_dated_event()
-                && statement.cues.has_any(&[
-                    Cue::Ending,
-                    Cue::Departure,
-                    Cue::Paperwork,
-                    Cue::Paying,
-                ]);
+                && (statement.cues.has_any(&[Cue::Paperwork, Cue::Paying])
+                    || statement.cues.has_any(&[Cue::Ending, Cue::Departure])
+                        && !statement.cues.has(Cue::Hosting));
             let is_asked = question.cues.has_any(&[Cue::Paperwork, Cue::AsksKit]);
             let is_meeting_point = !statement.is_dated_event()
                 && statement

@@ -7,7 +7,7 @@ use super::view::View;
 use crate::{
     language::{
         Cue, TextTerms, WordList, find_concepts, get_season_terms, is_generic, is_occasion,
-        is_preparation, is_season, split_words,
+        is_preparation, is_season, is_session, split_words, stem_word,
     },
     question::{Intent, Question, Term, TermRole},
     reading::Statement,
@@ -90,7 +90,10 @@ pub fn rank_view(question: &Question, view: &View, today: NaiveDate) -> Option<R
         }
         Some(_) => is_in_period,
     };
-    if !is_match || is_past && question.cues.has(Cue::AsksNext) {
+    if !is_match
+        || is_past && question.cues.has(Cue::AsksNext)
+        || question.cues.has(Cue::AsksMainEvent) && is_preliminary(view)
+    {
         return None;
     }
     let is_main_event = question.terms.is_empty() || !is_only_preparation(question, view);
@@ -172,6 +175,10 @@ fn may_lack(term: &Term, view: &View, presences: &[(&Term, Presence)]) -> bool {
     match term.role {
         TermRole::Descriptive => is_singled_out,
         TermRole::Category => is_singled_out && view.occurrence.is_some() && !view.names_occasion(),
+        // "Guitar is on Tuesdays" dates the guitar lessons.
+        TermRole::Essential if is_session(&term.text) => {
+            view.is_weekly() || view.occurrence.is_none()
+        }
         TermRole::Optional | TermRole::Essential => false,
     }
 }
@@ -197,6 +204,15 @@ fn is_only_preparation(question: &Question, view: &View) -> bool {
             .iter()
             .any(|term| is_preparation(term))
         && is_named_so
+}
+
+/// Whether `view` is named as a trial of an event, or as a talk about one.
+fn is_preliminary(view: &View) -> bool {
+    let mut terms = WordList::Preliminary
+        .get_words()
+        .iter()
+        .map(|key| Term::from_key(&stem_word(key)));
+    terms.any(|term| find_presence(&term, view) == Presence::Name)
 }
 
 pub fn find_presence(term: &Term, view: &View) -> Presence {

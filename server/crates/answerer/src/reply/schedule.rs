@@ -65,7 +65,17 @@ pub fn find_date<'a>(
                 .any(|statement| statement.is_about_trip());
     let may_mean_deadline = cues.has(Cue::AsksKit)
         || is_about_object && !cues.has_any(&[Cue::Arrival, Cue::AsksDelivery]);
-    let find_deadline = || find_deadline(question, view, today).filter(|_| may_mean_deadline);
+    // The day to pay or consent for lessons is not the day of the lessons.
+    let is_for_other_request = |finding: &Finding| {
+        let statement = finding.quotes[0].statement;
+        !cues.has(Cue::AsksKit)
+            && (statement.cues.has_any(&[Cue::Paying, Cue::Paperwork])
+                || !statement.amounts.is_empty())
+    };
+    let find_deadline = || {
+        find_deadline(question, view, today)
+            .filter(|finding| may_mean_deadline && !is_for_other_request(finding))
+    };
     let is_errand = cues.has(Cue::AsksKit)
         && view.statements.iter().any(|statement| {
             statement.has_date(DateRole::Deadline) && statement.cues.has(Cue::Kit)
@@ -313,9 +323,13 @@ pub fn find_time<'a>(question: &Question, view: &View<'a>) -> Option<Finding<'a>
             && statement.dates.iter().any(is_earlier)
     };
     quote_best(question, view, &|statement| {
-        fit_time(question, statement).filter(|_| {
-            !(is_about_booking(statement) || names_event && statement.has_date(DateRole::TermEnd))
-        })
+        let is_end_of_term = statement.has_date(DateRole::TermEnd)
+            && statement
+                .times
+                .iter()
+                .all(|time| time.role == TimeRole::End);
+        fit_time(question, statement)
+            .filter(|_| !(is_about_booking(statement) || names_event && is_end_of_term))
     })
 }
 
@@ -339,6 +353,8 @@ pub fn fit_time(question: &Question, statement: &Statement) -> Fit {
         } else {
             &[&[Start, Range, Arrival]]
         }
+    } else if question.terms.iter().any(|term| is_occasion(&term.text)) {
+        &[&[Start, Range], &[Departure, Arrival]]
     } else {
         &[&[Start, Range], &[Departure, Arrival], &[End]]
     };

@@ -166,3 +166,12 @@ fn paperwork_to_bring_on_the_day_is_kit() {
         "results slip",
     );
 }
+
+#[test]
+fn short_agenda_quotes_each_sentence() {
+    assert_answer(
+        &["Year 3 will visit the zoo on Friday 23 October to see the new penguins."],
+        "what is on friday",
+        "the new penguins",
+    );
+}

@@ -223,3 +223,39 @@ fn change_that_names_its_event_only_in_the_reason_is_quoted() {
         "Thursday 12 November",
     );
 }
+
+#[test]
+fn cancellation_of_another_subject_on_the_same_day_is_not_linked() {
+    assert_answer(
+        &[
+            "Hoodies are £17 and will be handed out on Tuesday 10 November.",
+            "The bike breakfast on Tuesday 10 November is cancelled.",
+        ],
+        "how much are the hoodies",
+        "£17",
+    );
+}
+
+#[test]
+fn deadline_outlives_a_cancelled_session() {
+    assert_answer(
+        &[
+            "Subject: Coursework\nCoursework is due by Friday 6 November. There is a coursework workshop on Saturday 31 October.",
+            "Subject: Coursework\nThe coursework workshop on Saturday 31 October is cancelled. The coursework deadline is extended to Friday 13 November.",
+        ],
+        "when is coursework due",
+        "13 November",
+    );
+}
+
+#[test]
+fn undated_cancellation_covers_a_weekly_session() {
+    assert_answer(
+        &[
+            "Judo club is on Thursdays.",
+            "Judo club is cancelled until further notice.",
+        ],
+        "is judo club on this week",
+        "cancelled",
+    );
+}

@@ -4,6 +4,8 @@ mod answers;
 mod changes;
 mod check;
 mod layout;
+mod locations;
+mod near_misses;
 mod payments;
 mod robustness;
 mod scope;

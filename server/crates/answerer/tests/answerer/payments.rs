@@ -53,3 +53,21 @@ fn debt_for_one_purchase_is_not_answered_with_other_payments() {
         "what do we owe for the book",
     );
 }
+
+#[test]
+fn sum_not_yet_received_is_owed() {
+    assert_answer(
+        &["We have not yet received the £72 for guitar lessons."],
+        "how much do we owe for guitar",
+        "£72",
+    );
+}
+
+#[test]
+fn price_word_overrides_an_earlier_spending_cue() {
+    assert_answer(
+        &["The souvenir T-shirt costs £13."],
+        "how much is the t-shirt",
+        "£13",
+    );
+}

@@ -89,3 +89,52 @@ fn return_from_a_trip_does_not_start_a_term() {
         "when does term start",
     );
 }
+
+#[test]
+fn plain_finish_near_a_holiday_ends_the_term() {
+    assert_answer(
+        &[
+            "Subject: From the head\nThank you for your support.\n\nWe finish on Friday 18 December at 1pm.",
+        ],
+        "what time do they finish on the last day",
+        "1pm",
+    );
+}
+
+#[test]
+fn return_from_a_trip_starts_no_term() {
+    assert_refusal(
+        &["Year 3 will see a matinee on Thursday 12 November and be back at school by 5pm."],
+        "when do they go back to school",
+    );
+}
+
+#[test]
+fn opening_of_bookings_starts_no_term() {
+    assert_refusal(
+        &[
+            "Subject: Dates\nWe break up on Friday 18 December.\n\nBooking opens on Monday 16 November.",
+        ],
+        "when do they go back to school",
+    );
+}
+
+#[test]
+fn pupils_due_back_start_a_term() {
+    assert_answer(
+        &["We break up on Friday 23 October and pupils are due back on Monday 2 November."],
+        "when do they go back",
+        "Back to school, Monday 2 November",
+    );
+}
+
+#[test]
+fn event_on_the_last_day_keeps_its_time() {
+    assert_answer(
+        &[
+            "The carol service is on Friday 18 December at 9.30am, which is also the last day of term.",
+        ],
+        "what time is the carol service",
+        "9.30am",
+    );
+}

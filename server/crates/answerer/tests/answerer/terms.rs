@@ -117,3 +117,32 @@ fn kind_of_venue_that_is_asked_for_is_not_the_topic() {
         "St Peter's",
     );
 }
+
+#[test]
+fn nickname_may_double_a_letter() {
+    assert_answer(
+        &["Year 3 will visit the zoo on Friday 13 November."],
+        "when is ammy going to the zoo",
+        "13 November",
+    );
+}
+
+#[test]
+fn ordinal_before_a_noun_is_not_a_day() {
+    assert_answer(
+        &["The uniform sale is on Friday 13 November."],
+        "when is the 2nd hand uniform sale",
+        "13 November",
+    );
+}
+
+#[test]
+fn when_can_i_book_asks_for_the_opening() {
+    assert_answer(
+        &[
+            "Subject: Parents' evening\nParents' evening is on Thursday 19 November. Booking opens on Monday 9 November.",
+        ],
+        "when can i book parents evening",
+        "9 November",
+    );
+}

@@ -93,7 +93,7 @@ impl Request {
             _ if cues.has(Cue::Holiday) && asks_end => Self::TermStart,
             _ if cues.has(Cue::Holiday) => Self::Holiday,
             _ if cues.has(Cue::AsksTermEnd) && question.intent != Intent::Time => Self::TermEnd,
-            _ if cues.has(Cue::Closure) => Self::Closure,
+            _ if cues.has(Cue::Closure) && question.intent != Intent::Time => Self::Closure,
             _ => return None,
         })
     }
