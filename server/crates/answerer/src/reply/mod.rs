@@ -29,7 +29,7 @@ use self::{
     rules::{RuleReply, apply_rules},
     wording::word_findings,
 };
-use crate::{Draft, Knowledge, language::Cue, question::Question, reading::Topic};
+use crate::{Draft, Knowledge, question::Question, reading::Topic};
 
 pub fn draft_reply(question: &Question, topics: &[Topic], knowledge: &Knowledge) -> Option<Draft> {
     draft_likeliest_reply(question, topics, knowledge).or_else(|| {
@@ -63,10 +63,8 @@ fn draft_likeliest_reply(
     topics: &[Topic],
     knowledge: &Knowledge,
 ) -> Option<Draft> {
-    if question.cues.has(Cue::AsksOpinion) {
-        return None;
-    }
     let findings = match apply_rules(question, topics, knowledge) {
+        RuleReply::Refusal => return None,
         RuleReply::List(draft) => return Some(draft),
         // The model is fitted to letters, and knows nothing of a feed's event or a member's edit.
         RuleReply::Findings(findings) if findings.iter().any(Finding::rests_on_plan) => findings,

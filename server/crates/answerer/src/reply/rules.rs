@@ -12,6 +12,8 @@ use crate::{
 const DEFAULT_AGENDA_DAY_COUNT: u64 = 15;
 
 pub enum RuleReply<'a> {
+    /// No sentence may answer the question.
+    Refusal,
     /// An agenda, or the payments that are due.
     List(Draft),
     /// Empty where the rules find no answer.
@@ -23,6 +25,9 @@ pub fn apply_rules<'a>(
     topics: &'a [Topic<'a>],
     knowledge: &Knowledge,
 ) -> RuleReply<'a> {
+    if question.cues.has(Cue::AsksOpinion) {
+        return RuleReply::Refusal;
+    }
     if let Some(request) = term_dates::Request::parse(question) {
         return RuleReply::Findings(request.find_answers(question, topics, knowledge.today));
     }
