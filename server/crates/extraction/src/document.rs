@@ -44,7 +44,7 @@ impl<'a> Document<'a> {
             .received_at
             .with_timezone(&household.time_zone)
             .date_naive();
-        let roster = Roster::new(household);
+        let roster = Roster::new(household).with_date(today);
         let mut tokens = tokenize(&text);
         let named_school = find_named_school(&roster, letter.original_sender, &text, &tokens);
         let expressions = fold_entities(&text, &mut tokens, &roster);

@@ -1,5 +1,8 @@
 //! The household's children and schools, prepared for matching against tokens.
 
+use std::ops::RangeInclusive;
+
+use chrono::{Datelike, NaiveDate};
 use uuid::Uuid;
 
 use super::{ChildSet, YearSet, year_group};
@@ -12,6 +15,7 @@ use crate::{Child, Household, School};
 const MAX_CLASS_CODE_LENGTH: usize = 3;
 /// A shorter first name with an "s" is often another word: "Als", "Bos".
 const MIN_UNMARKED_POSSESSIVE_LENGTH: usize = 4;
+const SUMMER_TERM_MONTHS: RangeInclusive<u32> = 5..=7;
 
 #[derive(Default)]
 pub struct Roster<'a> {
@@ -21,6 +25,8 @@ pub struct Roster<'a> {
     pub schools: Vec<RosterSchool<'a>>,
     pub classless_children: ChildSet,
     pub yearless_children: ChildSet,
+    /// The letter comes so late in the school year that a "new" year group is next year's.
+    pub is_summer_term: bool,
     /// A Bloom filter of the first two letters of all names.
     name_prefixes: u64,
     /// Whether a class has a name such as "Oak", and whether one has a name such as "Robins".
@@ -96,6 +102,7 @@ impl<'a> Roster<'a> {
             children,
             name_prefixes: names.fold(0, |bits, name| bits | compute_prefix_bit(name.as_bytes())),
             has_named_classes,
+            is_summer_term: false,
             schools,
             classless_children: indexes()
                 .filter(|&index| members[index].class_name.is_empty())
@@ -104,6 +111,14 @@ impl<'a> Roster<'a> {
                 .filter(|&index| members[index].years.is_empty())
                 .collect(),
             members,
+        }
+    }
+
+    /// The roster for a letter that is received on `today`.
+    pub fn with_date(self, today: NaiveDate) -> Self {
+        Self {
+            is_summer_term: SUMMER_TERM_MONTHS.contains(&today.month()),
+            ..self
         }
     }
 
@@ -143,6 +158,12 @@ impl<'a> Roster<'a> {
         (0..self.members.len())
             .filter(|&index| is_match(&self.members[index]))
             .collect()
+    }
+
+    pub fn has_class_starting_with(&self, prefix: &str) -> bool {
+        self.members
+            .iter()
+            .any(|member| member.class_name.starts_with(prefix))
     }
 
     /// Whether a child's class has a name such as "Oak", or with `is_plural` such as "Robins".

@@ -9,6 +9,8 @@ use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const MAX_NAME_WORD_COUNT: usize = 15;
+const OPENING_WORD_COUNT: usize = 2;
+const MIN_SECONDARY_CUE_COUNT: usize = 2;
 const INFANT_YEARS: &str = "N R Y1 Y2";
 const JUNIOR_YEARS: &str = "Y3 Y4 Y5 Y6";
 const PRIMARY_YEARS: &str = "N R Y1 Y2 Y3 Y4 Y5 Y6 P1 P2 P3 P4 P5 P6 P7";
@@ -39,6 +41,7 @@ pub fn find_named_school(
         .or_else(|| find_best(roster, |school| score_address(school, &address)))
         .or_else(|| find_best(roster, |school| score_name(school, text, words)))
         .or_else(|| find_best(roster, |school| usize::from(has_domain(school))))
+        .or_else(|| find_best(roster, |school| score_opening(school, text, words)))
 }
 
 /// Returns the school that the groups in the `folded` tokens single out, or the only one with children.
@@ -67,18 +70,42 @@ fn score_name(school: &RosterSchool, text: &str, words: &[Token]) -> usize {
     let starts = (0..words.len()).filter(|&index| school.may_start_name(text, &words[index]));
     let matches = starts.filter_map(|index| {
         let count = school.count_name_words(text, words, index);
+        let next = words.at(index + 1);
         let is_named = count >= distinctive_count.clamp(1, 2) && (count > 1 || is_rare_word)
             || (count == 1
                 && is_rare_word
                 && words[index].is_capitalised()
-                && !words.at(index + 1).is_capitalised());
-        is_named.then_some((index, count))
+                && (!next.is_capitalised() || next.has(Tag::PUBLICATION)));
+        (is_named && !is_passing_mention(words, index)).then_some((index, count))
     });
     let (first_index, best_count) = matches
         .fold((words.len(), 0), |(first, best), (index, count)| {
             (first.min(index), best.max(count))
         });
     (words.len() - first_index) * (MAX_NAME_WORD_COUNT + 1) + best_count.min(MAX_NAME_WORD_COUNT)
+}
+
+/// Whether the school's name at `index` is that of a destination or an opponent: "a place at Riverside".
+fn is_passing_mention(words: &[Token], index: usize) -> bool {
+    let (previous, earlier) = (words.before(index, 1), words.before(index, 2));
+    let is_destination = previous.is_any(&["at", "to"])
+        && (earlier.has(Tag::TRIP)
+            || earlier.is("place") && !words.before(index, 3).has(Tag::VERB));
+    is_destination || previous.has(Tag::BYSTANDER_CUE)
+}
+
+/// Counts the words of the school's name among the first of `words`: "Junior School theatre visit".
+fn score_opening(school: &RosterSchool, text: &str, words: &[Token]) -> usize {
+    let opening = &words[..words.len().min(OPENING_WORD_COUNT)];
+    let is_in_opening = |name: &&Token| {
+        let name = &school.school.name[name.span()];
+        opening.iter().any(|word| &text[word.span()] == name)
+    };
+    let names = school.name_tokens.iter().skip(1);
+    names
+        .filter(|name| !name.has(Tag::FUNCTION_WORD) && !name.is("school"))
+        .filter(is_in_opening)
+        .count()
 }
 
 /// Counts the leading words of the school's name that `address` holds run together.
@@ -104,13 +131,21 @@ fn score_address(school: &RosterSchool, address: &str) -> usize {
         .count()
 }
 
-/// Returns the one school that has the named children, or else teaches the named or implied years.
+/// Returns the one school that has the addressed or the named children, or else teaches the named or
+/// implied years, or else is a secondary school where the letter has the words of one.
 fn find_only_fit(roster: &Roster, folded: &[Token]) -> Option<usize> {
     let groups = || folded.iter().filter_map(Token::as_group);
     let find_only = |fits: &dyn Fn(&RosterSchool) -> bool| {
         find_best(roster, |school| usize::from(fits(school)))
     };
-    find_only(&|school| groups().any(|group| group.children.intersects(school.children)))
+    let addressees = folded
+        .windows(2)
+        .find(|pair| pair[0].has(Tag::SALUTATION))
+        .and_then(|pair| pair[1].as_group());
+    find_only(&|school| addressees.is_some_and(|group| group.children.intersects(school.children)))
+        .or_else(|| {
+            find_only(&|school| groups().any(|group| group.children.intersects(school.children)))
+        })
         .or_else(|| {
             find_only(&|school| {
                 let taught_years = infer_taught_years(roster, school);
@@ -121,6 +156,16 @@ fn find_only_fit(roster: &Roster, folded: &[Token]) -> Option<usize> {
             let implied = folded.iter().find(|token| token.has(Tag::IMPLIED_COHORT))?;
             let children = roster.find_children_in(YearSet::parse(implied.term.label));
             find_only(&|school| children.intersects(school.children))
+        })
+        .or_else(|| {
+            let cue_count = folded
+                .iter()
+                .filter(|token| token.has(Tag::SECONDARY_CUE))
+                .count();
+            let children = roster.find_children_in(YearSet::parse(SECONDARY_YEARS));
+            find_only(&|school| {
+                cue_count >= MIN_SECONDARY_CUE_COUNT && children.intersects(school.children)
+            })
         })
 }
 

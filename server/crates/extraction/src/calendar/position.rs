@@ -9,6 +9,7 @@ use crate::vocabulary::Tag;
 
 /// How many tokens before a date its "return" can stand.
 const RETURN_CUE_DISTANCE: usize = 4;
+const MONDAY_TO_FRIDAY_DAYS: i64 = 4;
 
 /// Where a date stands.
 pub(super) struct Position<'a> {
@@ -58,7 +59,7 @@ impl Position<'_> {
             .map(|week| if week.has(Tag::NEXT_WEEK) { 7 } else { 0 })
     }
 
-    /// Counts the days after the date that "for three days", "two nights" or "for a week" adds.
+    /// Counts the days after the date that "for three days", "two nights" or "all week" adds.
     pub fn count_extra_days(&self, first_weekday: Weekday) -> Option<i64> {
         if !self.sentence.has(Tag::PERIOD | Tag::DAY_PART) {
             return None;
@@ -78,11 +79,20 @@ impl Position<'_> {
     /// Reads the length, of up to a school week, whose number is at `index`. Returns the days after the first.
     fn read_length(&self, index: usize, first_weekday: Weekday) -> Option<i64> {
         let token = &self.words[index];
+        let next = self.words.at(index + 1);
+        if token.is("all") && next.is_any(&["week", "wk"]) && index.abs_diff(self.index) <= 2 {
+            return (first_weekday == Weekday::Mon).then_some(MONDAY_TO_FRIDAY_DAYS);
+        }
         let count = i64::from(token.as_count().or(token.is("a").then_some(1))?);
-        let is_compound = self.words.at(index + 1).is_symbol('-');
+        let is_compound = next.is_symbol('-');
         let unit_index = index + 1 + usize::from(is_compound);
         let (unit, next) = (self.words.at(unit_index), self.words.at(unit_index + 1));
-        let follows_date = index == self.index + 2 && self.words.before(index, 1).is("for");
+        let is_duration = self.words.before(index, 1).is("for")
+            && (index == self.index + 2
+                || self
+                    .words
+                    .before(index, 2)
+                    .is_any(&["lasts", "lasting", "run"]));
         let is_stay = (2..=5).contains(&count) && !next.has(Tag::BY);
         let is_school_weeks = first_weekday == Weekday::Mon
             && (1..=2).contains(&count)
@@ -90,7 +100,7 @@ impl Position<'_> {
             && self.words.before(index, 1).is("for");
         match unit.term.text {
             "night" if is_stay => Some(count),
-            "day" if is_stay && (follows_date || next.has(Tag::TRIP)) => Some(count - 1),
+            "day" if is_stay && (is_duration || next.has(Tag::TRIP)) => Some(count - 1),
             "week" if is_school_weeks => Some(7 * count - 3),
             _ => None,
         }

@@ -53,8 +53,12 @@ pub(super) fn resolve_day(
             stated
         }
         (Some(month), None) => infer_year(day, month, context, position)?,
-        (None, _) if let Some(month) = find_named_month(position) => {
-            infer_year(day, month, context, position)?
+        (None, _)
+            if let Some(month) = find_named_month(position)
+                && let Some(date) = infer_year(day, month, context, position)
+                && day.weekday.is_none_or(|weekday| weekday == date.weekday()) =>
+        {
+            date
         }
         (None, _) => infer_month(
             day,

@@ -11,7 +11,7 @@ mod weekday;
 use std::ops::Range;
 
 use crate::audience::Roster;
-use crate::token::{Kind, Replacement, Token, TokenSlice, replace_runs};
+use crate::token::{Case, Kind, Replacement, Token, TokenSlice, replace_runs};
 use crate::vocabulary::{Tag, Term, UNKNOWN_TERM};
 
 pub use date::{DateExpression, DayReference};
@@ -122,13 +122,25 @@ fn parse_value(
     let is_numeric = !token.is_word()
         || token.has(Tag::NAMED_TIME | Tag::CLOCK_FRACTION | Tag::CARDINAL)
         || token.is("gbp");
-    if is_numeric && let Some(value) = parse_numeric_value(tokens, index, previous) {
+    if is_numeric
+        && let Some(value) = parse_numeric_value(tokens, index, previous)
+        && !is_class_like_time(text, &tokens[index..value.1], previous, roster)
+    {
         return Some(value);
     }
     if let Some(end) = roster.match_school_name(text, tokens, index) {
         return Some((Kind::School, end));
     }
     group::parse_group(text, tokens, index, roster).map(|(group, end)| (Kind::Group(group), end))
+}
+
+/// Whether `words` are the "3PM" of a child's class, where `previous` leads to no time.
+fn is_class_like_time(text: &str, words: &[Token], previous: &Token, roster: &Roster) -> bool {
+    matches!(words, [_, initials] if initials.case == Case::Upper)
+        && (words[0].starts_line() || !previous.has(Tag::TIME_CUE | Tag::DATE))
+        && !roster
+            .find_children_in_class(&text[words.get_span()])
+            .is_empty()
 }
 
 fn parse_numeric_value(tokens: &[Token], index: usize, previous: &Token) -> Parsed<Kind> {

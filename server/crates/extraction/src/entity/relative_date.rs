@@ -24,7 +24,11 @@ pub fn parse_relative_date(tokens: &[Token], start: usize) -> Parsed<DateExpress
             skip_repeated_weekday(tokens, start + 1),
         ))
     } else if token.has(Tag::ANCHORED_DAY) && !token.is_plural {
-        Some((DateExpression::FromAnchor(value), start + 1))
+        // "Friday 3 May, the day after our open evening" describes the date before it.
+        let is_apposition = tokens.before(start, 1).is_symbol(',')
+            && token.is("the day after")
+            && tokens.at(start + 1).has(Tag::DETERMINER);
+        (!is_apposition).then_some((DateExpression::FromAnchor(value), start + 1))
     } else if token.has(Tag::SAME_DATE) {
         let previous = tokens.before(start, 1);
         (previous.has(Tag::BY) || (previous.is("on") && token.is("the same date")))

@@ -11,6 +11,7 @@ use crate::vocabulary::Tag;
 /// Without am or pm, a school means the afternoon by any hour up to this one.
 const LAST_AFTERNOON_HOUR: u32 = 6;
 const FIRST_MORNING_HOUR: u32 = 9;
+const LAST_HOUR: u32 = 23;
 /// Four digits outside this range are a year or a telephone number.
 const COMPACT_TIMES: Range<u32> = 400..1900;
 
@@ -167,8 +168,9 @@ fn is_bare_range(first: Clock, last: Clock, previous: &Token, earlier: &Token) -
     let follows_date = previous.has(Tag::DATE)
         || ((previous.is_symbol(',') || previous.is_any(&["from", "between"]))
             && is_date_end(earlier));
-    let spans_noon =
-        first.hour > last.hour && first.hour >= FIRST_MORNING_HOUR && previous.has(Tag::EVENT);
+    let spans_noon = first.hour > last.hour
+        && first.hour >= FIRST_MORNING_HOUR
+        && (previous.has(Tag::EVENT) || previous.is_symbol('(') && is_date_end(earlier));
     let is_scheduled =
         previous.is("from") && earlier.has(Tag::AUXILIARY | Tag::SCHEDULE | Tag::EVENT);
     first.hour.max(last.hour) <= 12 && (follows_date || spans_noon || is_scheduled)
@@ -262,14 +264,20 @@ fn parse_digits(tokens: &[Token], start: usize, number: Number) -> Parsed<Clock>
     ))
 }
 
-/// Parses the ".15" of "3.15", or the ";15" of a mistyped "3;15pm", whose separator is at `index`.
+/// Parses the ".15" of "3.15", or of a mistyped "3;15pm", "3. 15pm" or "at 3-45", whose separator is at `index`.
 fn parse_separated_minute(tokens: &[Token], index: usize) -> Option<u32> {
     let minute = tokens.at(index + 1).as_number()?;
     let separator = &tokens[index];
-    let is_mistyped = (separator.is_symbol(';') || separator.is_symbol(',') && minute.value > 12)
-        && tokens.at(index + 2).has(Tag::MERIDIEM);
-    let is_separator = separator.is_any_symbol(&['.', ':']) || separator.is("h") || is_mistyped;
-    let is_joined = separator.is_attached() && tokens[index + 1].is_attached();
+    let has_meridiem = tokens.at(index + 2).has(Tag::MERIDIEM);
+    let is_mistyped =
+        (separator.is_symbol(';') || separator.is_symbol(',') && minute.value > 12) && has_meridiem;
+    let is_dash =
+        separator.is_symbol('-') && minute.value > LAST_HOUR && tokens.before(index, 2).is("at");
+    let is_separator =
+        separator.is_any_symbol(&['.', ':']) || separator.is("h") || is_mistyped || is_dash;
+    // No hour above 12 takes am or pm.
+    let is_joined = (separator.is_attached() && tokens[index + 1].is_attached())
+        || (minute.value > 12 && has_meridiem && !tokens[index + 1].starts_line());
     (minute.digit_count == 2 && is_separator && is_joined).then_some(minute.value)
 }
 
@@ -312,6 +320,9 @@ fn parse_spoken_clock(tokens: &[Token], start: usize) -> Parsed<Clock> {
         return None;
     }
     let has_fraction = token.has(Tag::CLOCK_FRACTION);
+    if token.has(Tag::HOMOGRAPH) && !tokens.before(start, 1).has(Tag::TIME_CUE) {
+        return None;
+    }
     let index = start + usize::from(has_fraction);
     let hour = tokens
         .at(index)

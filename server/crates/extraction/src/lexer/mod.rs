@@ -35,8 +35,15 @@ fn scan_token(text: &str, start: usize, gap: Gap) -> Token {
     let rest = &text[start..];
     let character = rest.chars().next().unwrap_or_default();
     if !character.is_ascii_digit() && !character.is_alphabetic() {
-        let span = start..start + character.len_utf8();
-        return Token::new(Kind::Symbol(normalise_symbol(character)), span, gap);
+        let symbol = normalise_symbol(character);
+        // A run of dashes, as in "3 May --- 7 May", is one dash.
+        let length = if symbol == '-' {
+            rest.find(|next| normalise_symbol(next) != '-')
+                .unwrap_or(rest.len())
+        } else {
+            character.len_utf8()
+        };
+        return Token::new(Kind::Symbol(symbol), start..start + length, gap);
     }
     if matches!(character, '2'..='9')
         && let Some(token) = number::scan_number(text, start, gap)
@@ -93,7 +100,7 @@ fn skip_space(text: &str, start: usize, mut gap: Gap) -> (usize, Gap) {
             '\u{c}' | '\u{2029}' => Gap::Paragraph,
             '\t' => gap.max(Gap::Wide),
             '>' if gap >= Gap::Line => gap,
-            '*' if gap == Gap::None || !text[offset + 1..].starts_with(' ') => gap,
+            '*' if gap == Gap::None || !is_lone_asterisk(text, offset) => gap,
             '\r' | '_' | '\u{ad}' | '\u{200b}'..='\u{200f}' | '\u{fe0f}' | '\u{feff}' => gap,
             _ if !character.is_whitespace() => return (offset, gap),
             _ if gap == Gap::None => Gap::Space,
@@ -103,9 +110,14 @@ fn skip_space(text: &str, start: usize, mut gap: Gap) -> (usize, Gap) {
     (text.len(), gap)
 }
 
+/// Whether the asterisk at `offset` stands alone before a space, as a bullet does.
+fn is_lone_asterisk(text: &str, offset: usize) -> bool {
+    text[offset + 1..].starts_with(' ') && !text[..offset].ends_with('*')
+}
+
 fn normalise_symbol(character: char) -> char {
     match character {
-        '‐'..='―' | '−' => '-',
+        '‐'..='―' | '−' | '~' | '→' => '-',
         '‘' | '’' | '`' => '\'',
         '“' | '”' => '"',
         '…' => '.',

@@ -3,6 +3,7 @@
 use crate::token::{Gap, Kind, Number, Token};
 
 const MAX_DIGIT_COUNT: usize = 9;
+const YEAR_DIGIT_COUNT: usize = 4;
 const ORDINAL_SUFFIXES: [&str; 8] = ["th", "st", "nd", "rd", "ᵗʰ", "ˢᵗ", "ⁿᵈ", "ʳᵈ"];
 /// What text recognition makes of a superscript suffix.
 const MISREAD_SUFFIXES: [&str; 13] = [
@@ -71,6 +72,16 @@ fn measure_digits(text: &str) -> usize {
     }
 }
 
+/// Whether the digits at `start` are a year that runs into a time: "20275.30pm".
+fn is_year_before_time(text: &str, start: usize) -> bool {
+    let rest = text[start..].trim_start_matches(|character: char| character.is_ascii_digit());
+    let ends_hour = matches!(
+        rest.as_bytes(),
+        [b'.' | b':', b'0'..=b'5', b'0'..=b'9', ..] | [b'a' | b'p', b'm', ..]
+    );
+    text[start..].starts_with("20") && text[..start].ends_with([' ', '/']) && ends_hour
+}
+
 pub fn scan_number(text: &str, start: usize, gap: Gap) -> Option<Token> {
     let is_misread_minutes = matches!(
         text.as_bytes()[start.saturating_sub(2)..],
@@ -79,7 +90,10 @@ pub fn scan_number(text: &str, start: usize, gap: Gap) -> Option<Token> {
     let digit_count = if is_misread_minutes {
         2
     } else {
-        measure_digits(&text[start..])
+        match measure_digits(&text[start..]) {
+            5 | 6 if is_year_before_time(text, start) => YEAR_DIGIT_COUNT,
+            digit_count => digit_count,
+        }
     };
     if digit_count == 0 {
         return None;

@@ -14,6 +14,10 @@ const MAX_WORD_LENGTH: usize = 24;
 /// How far past a word to look for the sign of an address, in bytes.
 const ADDRESS_LOOKAHEAD: usize = 64;
 const ADDRESS_SIGNS: [&str; 8] = ["://", "@", "www.", ".org", ".com", ".uk", ".net", ".ly/"];
+const DATE_OR_TIME_END: Tag = Tag::MERIDIEM
+    .union(Tag::PERIOD)
+    .union(Tag::DAY_PART)
+    .union(Tag::MONTH);
 
 static ADVERB_TERM: Term = Term::new("", Tag::ADVERB);
 static LINK_TERM: Term = Term::new("", Tag::LINK);
@@ -119,11 +123,12 @@ pub fn scan_word_from(text: &str, start: usize, known_end: usize, gap: Gap) -> T
 
 /// Whether a line break is missing after `token`, as in "saleMonday" and "96%Year".
 pub fn is_lost_line_break(text: &str, token: &Token) -> bool {
-    let [b'A'..=b'Z', b'a'..=b'z', ..] = text.as_bytes()[token.end..] else {
+    let [b'A'..=b'Z', second, ..] = text.as_bytes()[token.end..] else {
         return false;
     };
     match token.kind {
         Kind::Word => !token.has(Tag::WEEKDAY),
+        _ if !second.is_ascii_lowercase() => false,
         Kind::Number(number) => number.digit_count == 4,
         Kind::Symbol(symbol) => matches!(symbol, '%' | ')'),
         _ => false,
@@ -194,6 +199,10 @@ fn find_join(word: &str) -> Option<usize> {
         // The "Ts" of "SATsFriday" is not a word.
         [b'A'..=b'Z', b'A'..=b'Z', b's', ..] => false,
         [b'A'..=b'Z' | b'a'..=b'z', b'A'..=b'Z', b'a'..=b'z', ..] => true,
+        // "pmPTA", but not "MenACWY".
+        [b'a'..=b'z', b'A'..=b'Z', b'A'..=b'Z', ..] => VOCABULARY
+            .find_term(WordKey::from_bytes(word[..*index].bytes()))
+            .is_some_and(|(term, _)| term.tags.intersects(DATE_OR_TIME_END)),
         _ => false,
     };
     (2..bytes.len())

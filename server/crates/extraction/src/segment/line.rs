@@ -123,7 +123,7 @@ impl LineBreak<'_> {
             | Tag::AUXILIARY
             | Tag::MODAL
             | Tag::HONORIFIC;
-        (last.has(connective) && !last.has(Tag::LIST_HEADING)) || last.is_and()
+        (last.has(connective) && !last.has(Tag::LIST_HEADING | Tag::MERIDIEM)) || last.is_and()
     }
 
     fn is_finished(&self) -> bool {
@@ -213,7 +213,15 @@ impl LineBreak<'_> {
             && !self.get_last().is_capitalised();
         let is_dated_row =
             next.has(Tag::DATE) && self.next_line.at(1).is_any_symbol(&['-', ':', '|']);
-        is_opener || is_subject || is_dated_row
+        let is_date_cell = next.has(Tag::DATE)
+            && !self
+                .get_last()
+                .has(Tag::CLOSE | Tag::DUE | Tag::START | Tag::END)
+            && self
+                .next_line
+                .iter()
+                .all(|token| token.has(Tag::DATE | Tag::TIME) || token.is_any_symbol(&[',', ':']));
+        is_opener || is_subject || is_dated_row || is_date_cell
     }
 
     fn is_in_list(&self) -> bool {

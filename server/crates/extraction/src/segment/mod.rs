@@ -73,7 +73,8 @@ fn split_tokens(text: &str, tokens: &[Token], body_start: usize) -> Vec<Sentence
             || starts_salutation(token)
             || (token.starts_line() && !layout.is_wrapped(tokens, start, line_start, index));
         if is_hard_break
-            || ends_sentence(tokens, start, index)
+            || (ends_sentence(tokens, start, index)
+                && !continues_after_meridiem(text, tokens, index))
             || ends_run_in_heading(tokens, start, index)
             || index - start >= MAX_SENTENCE_TOKEN_COUNT
         {
@@ -145,6 +146,12 @@ fn ends_sentence(tokens: &[Token], start: usize, index: usize) -> bool {
         '.' => next.gap == Gap::Paragraph || !is_inner_full_stop(tokens, start, index),
         _ => false,
     }
+}
+
+/// Whether the full stop before `index` is that of "p.m." in mid-sentence: "3.45 p.m. start".
+fn continues_after_meridiem(text: &str, tokens: &[Token], index: usize) -> bool {
+    let (time, next) = (tokens.before(index, 2), &tokens[index]);
+    time.has(Tag::TIME) && !next.is_capitalised() && text[..tokens[index - 1].end].ends_with(".m.")
 }
 
 /// Whether the full stop before `index` is inside the sentence that began at `start`.

@@ -1,7 +1,7 @@
 //! Recognises subjects, salutations, headings, rows and boilerplate.
 
 use super::{MAX_RUN_IN_TOKEN_COUNT, Role, Sentence};
-use crate::token::{BULLET, Case, Token, TokenSlice};
+use crate::token::{BULLET, Case, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const MAX_HEADING_TOKEN_COUNT: usize = 12;
@@ -99,7 +99,8 @@ fn classify_sentence(sentence: &Sentence, words: &[Token], next: &Token) -> Role
         .iter()
         .all(|token| !token.is_word() || token.case == Case::Upper);
     let has_full_stop = last.is_any_symbol(&['.', '?']) && !(is_capitals && words.len() <= 4);
-    let is_bulleted = first.is_symbol('-') || (first.is_symbol(BULLET) && !is_capitals);
+    let is_bulleted = (first.is_symbol('-') || (first.is_symbol(BULLET) && !is_capitals))
+        && !is_decorated_heading(words, next);
     let has_value = || {
         sentence.has(Tag::DATE | Tag::TIME | Tag::AMOUNT | Tag::LINK)
             || words.iter().any(|token| token.is_symbol('%'))
@@ -118,6 +119,17 @@ fn classify_sentence(sentence: &Sentence, words: &[Token], next: &Token) -> Role
     } else {
         Role::Prose
     }
+}
+
+/// Whether the mark before `words` decorates a heading and is no bullet: it also ends the line, or
+/// the line opens a paragraph that goes on without a mark.
+fn is_decorated_heading(words: &[Token], next: &Token) -> bool {
+    let (first, last) = (&words[0], &words[words.len() - 1]);
+    let opens_paragraph = first.gap == Gap::Paragraph
+        && next.gap == Gap::Line
+        && !next.is_punctuation()
+        && !next.has(Tag::DATE);
+    last.is_symbol(first.symbol) || opens_paragraph
 }
 
 /// "Year 3: a trip to the farm".
@@ -143,7 +155,9 @@ fn has_main_clause(words: &[Token]) -> bool {
     else {
         return false;
     };
-    let is_month = words[index].has(Tag::MONTH) && words[index].is_capitalised();
+    // "May" and "AM".
+    let is_date_word =
+        words[index].has(Tag::MONTH | Tag::MERIDIEM) && words[index].is_capitalised();
     let is_bracketed = words[..index]
         .iter()
         .rev()
@@ -151,7 +165,7 @@ fn has_main_clause(words: &[Token]) -> bool {
         .is_some_and(|token| token.is_symbol('('))
         && !words[0].is_symbol('(');
     let is_closing_remark = is_bracketed && words[words.len() - 1].is_symbol(')');
-    !(is_month || is_closing_remark || is_aside(words, index))
+    !(is_date_word || is_closing_remark || is_aside(words, index))
 }
 
 /// Whether a line with a full stop is a clause ("Term ends on 3 May.") and not a row or a list of rows.

@@ -3,7 +3,7 @@
 use std::ops::Range;
 
 use super::{Role, Sentence};
-use crate::token::{Gap, Token};
+use crate::token::{Case, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// The most lines between two dates of one table.
@@ -114,12 +114,19 @@ fn classify_cell(tokens: &[Token], sentence: &Sentence) -> Cell {
         | Tag::ADVERB;
     let is_date_line =
         || sentence.has(Tag::DATE) && words[0].starts_line() && is_only(date_phrase_tags);
+    let is_date_with_remark = || {
+        words[0].has(Tag::DATE)
+            && words[0].starts_line()
+            && words.at(1).is_symbol('(')
+            && words[words.len() - 1].is_symbol(')')
+            && !sentence.has(Tag::SCHOOL_CALENDAR)
+    };
     let is_time_word = |word: &Token| {
         word.has(Tag::DAY_PART | Tag::MERIDIEM | Tag::TENTATIVE)
             || word.is_any(&["all day", "after school"])
     };
     match sentence.role {
-        Role::Row if is_date_with_hours() || is_date_line() => Cell::Date,
+        Role::Row if is_date_with_hours() || is_date_line() || is_date_with_remark() => Cell::Date,
         _ if sentence.has(Tag::DATE) || words.iter().any(|token| token.is_symbol('%')) => {
             Cell::Other
         }
@@ -132,6 +139,7 @@ fn classify_cell(tokens: &[Token], sentence: &Sentence) -> Cell {
             Cell::Header
         }
         Role::Heading | Role::Row => Cell::Text,
+        Role::Prose if !words[words.len() - 1].is_punctuation() => Cell::Text,
         Role::Prose => Cell::Prose,
         _ => Cell::Other,
     }
@@ -175,6 +183,17 @@ impl Table<'_> {
         self.sentences
             .get(index)
             .is_none_or(|sentence| self.tokens[sentence.tokens.start].gap == Gap::Paragraph)
+    }
+
+    fn starts_line(&self, index: usize) -> bool {
+        self.tokens[self.sentences[index].tokens.start].starts_line()
+    }
+
+    /// Returns the run-in heading of the sentence `index`, or else `index`.
+    fn find_line_start(&self, index: usize) -> usize {
+        let has_heading =
+            index > 0 && self.is_cell(index - 1, Cell::Text) && !self.starts_line(index);
+        index - usize::from(has_heading)
     }
 
     fn is_name(&self, index: usize) -> bool {
@@ -225,9 +244,9 @@ impl Table<'_> {
         if last - first + 1 == dates.len() {
             return Vec::new();
         }
-        let is_spaced = dates
-            .iter()
-            .all(|&date| self.starts_paragraph(date) && self.starts_paragraph(date + 1));
+        let is_spaced = dates.iter().all(|&date| {
+            (date == first || self.starts_paragraph(date)) && self.starts_paragraph(date + 1)
+        });
         if !self.is_name_first(dates, is_spaced) {
             return dates
                 .iter()
@@ -236,14 +255,21 @@ impl Table<'_> {
         }
         let mut row_end = self.start;
         let find_row = |&date: &usize| {
-            let has_name = date > row_end && self.is_cell(date - 1, Cell::Text);
+            let is_described = || {
+                self.is_cell(date - 1, Cell::Prose)
+                    && self.starts_line(date - 1)
+                    && !self.starts_paragraph(date)
+            };
+            let has_name = date > row_end && (self.is_cell(date - 1, Cell::Text) || is_described());
             let has_two_names = has_name
                 && date > row_end + 1
                 && date != first
                 && self.is_name(date - 2)
                 && !self.starts_paragraph(date - 1);
+            let has_run_in_heading =
+                has_name && date > row_end + 1 && self.find_line_start(date - 1) < date - 1;
             row_end = self.skip_times(date + 1);
-            date - usize::from(has_name) - usize::from(has_two_names)..row_end
+            date - usize::from(has_name) - usize::from(has_two_names || has_run_in_heading)..row_end
         };
         dates.iter().map(find_row).collect()
     }
@@ -254,7 +280,8 @@ impl Table<'_> {
             .unwrap_or(start)
     }
 
-    /// Whether names stand above their dates. The lines at the two ends of the table tell.
+    /// Whether names stand above their dates. The lines at the two ends of the table tell: one
+    /// belongs to it only if it is spaced like the lines inside.
     fn is_name_first(&self, dates: &[usize], is_spaced: bool) -> bool {
         let Some(above) = dates[0]
             .checked_sub(1)
@@ -262,19 +289,44 @@ impl Table<'_> {
         else {
             return false;
         };
-        if self.has_date_column_first(dates[0], dates[1] - dates[0]) {
+        let is_set_apart = self.starts_paragraph(dates[0]) && !is_spaced;
+        let dates_open_paragraphs = !self.starts_paragraph(dates[0])
+            && dates[1..].iter().all(|&date| self.starts_paragraph(date));
+        if is_set_apart
+            || dates_open_paragraphs
+            || self.has_date_column_first(dates[0], dates[1] - dates[0])
+        {
             return false;
         }
         let below = self.skip_times(dates[dates.len() - 1] + 1);
-        let ends_with_date = !self.is_cell(below, Cell::Text);
+        let ends_with_date = !self.is_cell(below, Cell::Text)
+            || (self.starts_paragraph(below)
+                && !is_spaced
+                && !self.starts_paragraph(self.skip_times(dates[0] + 1)));
+        let [first_name, second_name] =
+            [above, dates[1] - 1].map(|index| self.find_line_start(index));
         if self.starts_paragraph(dates[0]) {
-            return is_spaced && ends_with_date && self.is_name(above);
+            return ends_with_date && self.is_name(first_name);
         }
-        let has_name_below = self.is_name(below) && !self.starts_paragraph(below);
         let names_open_paragraphs = dates[1..]
             .iter()
-            .all(|&date| self.starts_paragraph(date - 1));
-        ends_with_date || names_open_paragraphs || (self.is_name(above) && !has_name_below)
+            .all(|&date| self.starts_paragraph(self.find_line_start(date - 1)));
+        let has_name_below = self.is_name(below) && !self.starts_paragraph(below);
+        let has_name_above = self.is_name(first_name) && !self.is_title(first_name, second_name);
+        ends_with_date || names_open_paragraphs || (has_name_above && !has_name_below)
+    }
+
+    /// Whether the line `index` is a table's title: it is in capitals or names a term, unlike the entry `other`.
+    fn is_title(&self, index: usize, other: usize) -> bool {
+        let list_words = |index: usize| {
+            let tokens = &self.tokens[self.sentences[index].tokens.clone()];
+            tokens.iter().filter(|token| token.is_word())
+        };
+        let is_in_capitals = |index: usize| list_words(index).all(|word| word.case == Case::Upper);
+        let is_term_name = list_words(index).all(|word| word.has(Tag::TERM_NAME));
+        let is_distinct = (is_in_capitals(index) && !is_in_capitals(other))
+            || (is_term_name && !self.sentences[other].has(Tag::TERM | Tag::CLOSURE));
+        is_distinct && list_words(index).next().is_some()
     }
 
     /// Whether the column titles above the first date, `first`, start with "Date".
@@ -303,11 +355,12 @@ impl Table<'_> {
                 Some(Cell::Time) => true,
                 Some(Cell::Text) => {
                     !(has_name && is_last)
+                        || !self.starts_line(*index)
                         || self.sentences[*index].has(Tag::GROUP)
                             && self.sentences[*index].has(Tag::ANY_EVENT)
                         || self.sentences[*index].has(Tag::TIME)
                 }
-                Some(Cell::Prose) => !has_name && !self.starts_paragraph(*index),
+                Some(Cell::Prose) => !has_name,
                 _ => false,
             };
             has_name |= !self.is_cell(*index, Cell::Time);

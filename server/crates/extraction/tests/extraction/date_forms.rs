@@ -1,5 +1,7 @@
 //! Less common ways to write a date or a range.
 
+use chrono::NaiveDate;
+
 use crate::support::{extract_all, extract_one, parse_date};
 
 #[track_caller]
@@ -10,6 +12,13 @@ fn assert_days(text: &str, start: &str, end: Option<&str>) {
         (Some(parse_date(start)), end.map(parse_date)),
         "{text}"
     );
+}
+
+fn list_dates(text: &str) -> Vec<NaiveDate> {
+    extract_all(text)
+        .iter()
+        .filter_map(|item| item.date)
+        .collect()
 }
 
 #[test]
@@ -143,4 +152,140 @@ fn a_dot_can_separate_day_and_month_after_a_weekday() {
 #[test]
 fn a_round_time_after_a_weekday_is_no_date() {
     assert_days("Disco Fri 7.10", "2025-10-24", None);
+}
+
+#[test]
+fn a_range_may_have_any_kind_of_dash() {
+    for dash in ["--", "———", "~", "→"] {
+        assert_days(
+            &format!("Half term 27th October {dash} 31st October"),
+            "2025-10-27",
+            Some("2025-10-31"),
+        );
+    }
+}
+
+#[test]
+fn a_range_may_open_with_its_month() {
+    for range in [
+        "October 27 – 31",
+        "October 27 to 31",
+        "October 27th – 31st\nThank you",
+    ] {
+        assert_days(
+            &format!("Half term {range}"),
+            "2025-10-27",
+            Some("2025-10-31"),
+        );
+    }
+}
+
+#[test]
+fn a_day_takes_the_month_that_opens_its_list() {
+    assert_eq!(
+        list_dates("Swimming: November 4th & 11th, December 16th"),
+        ["2025-11-04", "2025-11-11", "2025-12-16"].map(parse_date)
+    );
+}
+
+#[test]
+fn a_month_that_opens_a_row_does_not_end_the_row_above() {
+    assert_eq!(
+        list_dates("Swimming: Nov 7, 14\nDec 5 Disco"),
+        ["2025-11-07", "2025-11-14", "2025-12-05"].map(parse_date)
+    );
+}
+
+#[test]
+fn punctuation_may_follow_a_leading_month() {
+    for date in ["Nov. 14", "Friday, November, 14th"] {
+        assert_days(&format!("Disco {date}"), "2025-11-14", None);
+    }
+}
+
+#[test]
+fn the_number_of_a_label_is_no_day() {
+    for row in [
+        "Session 2 - 18 November swimming",
+        "Geography N5, 18 November, exam",
+    ] {
+        assert_days(row, "2025-11-18", None);
+    }
+}
+
+#[test]
+fn a_name_that_ends_in_a_label_keeps_its_range() {
+    assert_days(
+        "Science Week 10 - 14 November",
+        "2025-11-10",
+        Some("2025-11-14"),
+    );
+}
+
+#[test]
+fn digits_are_a_date_after_a_leader_or_a_part_of_the_day() {
+    for text in [
+        "Disco (hall) ........ 10/12 please",
+        "The pantomime is on the afternoon of 10/12.",
+    ] {
+        assert_days(text, "2025-12-10", None);
+    }
+}
+
+#[test]
+fn a_week_may_start_on_a_dotted_date() {
+    assert_days("Book fair w/c 10.11", "2025-11-10", None);
+}
+
+#[test]
+fn a_week_takes_the_month_of_its_heading() {
+    assert_days("JANUARY\nw/c 12 Book fair", "2026-01-12", None);
+}
+
+#[test]
+fn all_week_ends_on_friday() {
+    assert_days(
+        "Book fair 10th Nov (all week)",
+        "2025-11-10",
+        Some("2025-11-14"),
+    );
+}
+
+#[test]
+fn a_duration_may_follow_its_own_verb() {
+    assert_days(
+        "The book fair is on 10 November and lasts for 3 days.",
+        "2025-11-10",
+        Some("2025-11-12"),
+    );
+}
+
+#[test]
+fn an_earlier_month_is_not_taken_against_the_weekday() {
+    assert_days(
+        "For children who start in August, the open day is Thursday 23rd.",
+        "2025-10-23",
+        None,
+    );
+}
+
+#[test]
+fn a_remark_on_a_date_is_no_further_date() {
+    assert_days(
+        "School is closed on 14 November, the day after our open evening.",
+        "2025-11-14",
+        None,
+    );
+}
+
+#[test]
+fn the_middle_columns_of_a_term_are_one_range() {
+    let items = extract_all("Spring term\t5 January\t16 February\t20 February\t27 March");
+    assert_eq!(
+        (items[1].date, items[1].end_date),
+        (
+            Some(parse_date("2026-02-16")),
+            Some(parse_date("2026-02-20"))
+        )
+    );
 }

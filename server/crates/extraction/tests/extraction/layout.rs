@@ -152,3 +152,13 @@ fn an_early_dismissal_takes_the_date_of_the_event_before_it() {
         (Some(parse_date("2025-11-06")), Some(parse_time("12:10")))
     );
 }
+
+#[test]
+fn a_decorated_heading_ends_the_section_above() {
+    for heading in ["*** Disco ***", "--- Disco ---", "🎉 Disco"] {
+        let text = format!(
+            "Dear parents,\n\nYear 3\nWell done.\n\nYear 6\nKit lists are in bags.\n\n{heading}\nDoors open on 14 November."
+        );
+        assert_eq!(extract_one(&text).child_ids, [AMY, LEO], "{heading}");
+    }
+}

@@ -146,3 +146,40 @@ fn a_bare_hour_is_a_time_before_a_preposition() {
 fn a_range_of_four_digit_numbers_is_a_time() {
     assert_start_time("The gala is on 14 November, 1000 - 1050.", Some("10:00"));
 }
+
+#[test]
+fn a_time_may_have_a_dash_or_a_stray_space() {
+    for time in ["2-30", "2. 30pm", "2 .30pm"] {
+        assert_start_time(
+            &format!("The concert is on 14 November at {time}."),
+            Some("14:30"),
+        );
+    }
+}
+
+#[test]
+fn minutes_may_be_spoken() {
+    assert_start_time("The disco is on 14 November at half 6.", Some("18:30"));
+    assert_start_time(
+        "The disco is on 14 November at ten past three.",
+        Some("15:10"),
+    );
+}
+
+#[test]
+fn half_is_no_time_without_a_cue() {
+    assert_start_time(
+        "The gala is on 14 November and in the first half 6 teams race.",
+        None,
+    );
+}
+
+#[test]
+fn bare_hours_in_brackets_are_a_range() {
+    assert_start_time("The fair is on 15 November (10 till 4).", Some("10:00"));
+}
+
+#[test]
+fn a_time_may_run_on_from_the_year() {
+    assert_start_time("Quiz night Friday 14 November 20255.30pm", Some("17:30"));
+}

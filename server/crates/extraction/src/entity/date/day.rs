@@ -55,6 +55,7 @@ pub(super) fn parse_element(
         day,
         tokens: start..end,
         is_ordinal,
+        is_month_first: is_month(&tokens[index]),
         ends_range: false,
     })
 }
@@ -103,6 +104,7 @@ fn parse_named_day(tokens: &[Token], start: usize) -> Option<Element> {
         day,
         tokens: start..start + 1,
         is_ordinal: false,
+        is_month_first: false,
         ends_range: false,
     })
 }
@@ -125,13 +127,14 @@ fn parse_day_then_weekday(tokens: &[Token], start: usize) -> Option<Element> {
         },
         tokens: start..start + 2,
         is_ordinal: false,
+        is_month_first: false,
         ends_range: false,
     })
 }
 
 /// Whether the "5/10" at `index` is a date and not a score or a fraction.
 fn is_day_and_month(tokens: &[Token], index: usize) -> bool {
-    let previous = tokens.before(index, 1);
+    let (previous, earlier) = (tokens.before(index, 1), tokens.before(index, 2));
     let is_padded = [index, index + 2]
         .iter()
         .filter_map(|index| tokens[*index].as_number())
@@ -144,8 +147,10 @@ fn is_day_and_month(tokens: &[Token], index: usize) -> bool {
             | Tag::ANY_EVENT
             | Tag::KIT
             | Tag::MERIDIEM,
-    ) || previous.is_any_symbol(&['-', ':', '('])
-        || tokens[index].starts_line();
+    ) || previous.is_any_symbol(&['-', ':', '(', '|'])
+        || tokens[index].starts_line()
+        || (previous.is("of") && earlier.has(Tag::DAY_PART))
+        || (previous.is_symbol('.') && earlier.is_symbol('.'));
     let [day, month] = [index, index + 2].map(|index| tokens[index].as_count());
     let is_improper_fraction =
         day > month && (day, month) != (Some(24), Some(7)) && !previous.has(Tag::PAST);
@@ -187,9 +192,10 @@ pub fn parse_numeric_date(tokens: &[Token], start: usize) -> Parsed<DayReference
     };
     let month = parse_part(start + 1)?.value;
     // In "Fri 7.11" the minutes would be no multiple of 5.
+    let previous = tokens.before(start, 1);
     let is_dotted_day = separator == '.'
-        && tokens.before(start, 1).has(Tag::WEEKDAY)
-        && month % 5 != 0
+        && (previous.has(Tag::WEEK_START)
+            || (previous.has(Tag::WEEKDAY) || previous.is("on")) && month % 5 != 0)
         && !tokens.at(start + 3).has(Tag::MERIDIEM);
     let (day, year, end) = match parse_part(start + 3) {
         Some(third) if first.digit_count == 4 => (third.value, Some(first.value), start + 5),
@@ -275,7 +281,16 @@ fn parse_day_first(
             .has(Tag::VERB | Tag::AUXILIARY | Tag::NEGATION);
     let is_street =
         tokens.at(index + 1).has(Tag::ADDRESS) && token.has(Tag::HOMOGRAPH) && !is_day_certain;
-    if !is_month(token) || token.gap == Gap::Paragraph || is_heading || is_other_word || is_street {
+    // In "Jan 14, 28" above "Feb 4, 11" the month opens the next row.
+    let opens_row =
+        token.starts_line() && !has_weekday && parse_month_first(tokens, index).is_some();
+    if !is_month(token)
+        || token.gap == Gap::Paragraph
+        || is_heading
+        || opens_row
+        || is_other_word
+        || is_street
+    {
         return Some((reference, start + 1));
     }
     reference.month = Some(token.term.value.into());
@@ -288,7 +303,12 @@ fn parse_month_first(tokens: &[Token], start: usize) -> Parsed<DayReference> {
     if !is_month(token) || (token.has(Tag::HOMOGRAPH) && !token.is_capitalised()) {
         return None;
     }
-    let index = start + 1 + usize::from(tokens.at(start + 1).is("the"));
+    // "Nov. 14" and "Friday, November, 14th".
+    let (joint, number) = (tokens.at(start + 1), tokens.at(start + 2));
+    let has_joint = joint.is("the")
+        || (joint.is_symbol('.') && token.has(Tag::ABBREVIATION) && !number.starts_line())
+        || (joint.is_symbol(',') && is_ordinal(number) && !number.starts_line());
+    let index = start + 1 + usize::from(has_joint);
     let day = parse_day_number(tokens, index)?;
     if parse_month_heading(tokens, start).is_some()
         || tokens[index].gap == Gap::Paragraph

@@ -17,6 +17,10 @@ pub(super) fn parse_elements(
     let first = parse_element(tokens, start, heading_month, false)?;
     let mut elements = Elements::new();
     elements.push(first);
+    if let Some(columns) = parse_term_columns(tokens, &elements[0]) {
+        elements.extend(columns);
+        return Some(elements);
+    }
     let opener = tokens.before(start, 1 + usize::from(tokens.before(start, 1).is("the")));
     let is_move = opener.is("from")
         && (2..MOVE_CUE_DISTANCE + 2).any(|distance| tokens.before(start, distance).has(Tag::MOVE));
@@ -81,23 +85,44 @@ fn remove_other_numbers(tokens: &[Token], elements: &mut Elements, is_under_head
     }
     while let [.., previous, last] = elements.as_slice()
         && !is_final_day(tokens, previous, last, is_under_heading)
+        && !(elements[0].is_month_first && continues_month(tokens, previous, last))
     {
         elements.pop();
     }
 }
 
+fn follows_term_name(tokens: &[Token], start: usize) -> bool {
+    tokens[..start]
+        .iter()
+        .rev()
+        .take(4)
+        .take_while(|token| !token.has(Tag::MONTH | Tag::WEEKDAY))
+        .any(|token| token.has(Tag::TERM | Tag::CLOSURE | Tag::SEASON))
+}
+
+/// Parses the three columns after `first` in a term's row: the two ends of half term, then the last day.
+fn parse_term_columns(tokens: &[Token], first: &Element) -> Option<[Element; 3]> {
+    let parse_next = |previous: &Element| {
+        let end = previous.tokens.end;
+        let start = end + usize::from(tokens.at(end).is_symbol('|'));
+        if tokens.at(start).starts_line() || previous.day.month.is_none() {
+            return None;
+        }
+        parse_element(tokens, start, None, true)
+    };
+    let break_start = parse_next(first)?;
+    let break_end = Element {
+        ends_range: true,
+        ..parse_next(&break_start)?
+    };
+    let last = parse_next(&break_end)?;
+    follows_term_name(tokens, first.tokens.start).then_some([break_start, break_end, last])
+}
+
 /// Whether the day in `start..end` is in a term's row, with a column for the last day after it.
 fn precedes_last_day_column(tokens: &[Token], start: usize, end: usize) -> bool {
-    let follows_term_name = || {
-        tokens[..start]
-            .iter()
-            .rev()
-            .take(4)
-            .take_while(|token| !token.has(Tag::MONTH | Tag::WEEKDAY))
-            .any(|token| token.has(Tag::TERM | Tag::CLOSURE | Tag::SEASON))
-    };
     (tokens.at(end).is_symbol('|') || tokens.at(end).gap == Gap::Wide)
-        && follows_term_name()
+        && follows_term_name(tokens, start)
         && !tokens[start].starts_line()
         && !tokens.at(end + 1).starts_line()
 }
@@ -110,11 +135,37 @@ fn is_serial_number(tokens: &[Token], first: &Element, second: &Element) -> bool
         second.day.day < first.day.day && !second_token.is_attached() && !second.ends_range;
     first.tokens.len() == 1
         && !first.is_ordinal
-        && (second.day.weekday.is_some() || is_wrapped_range || is_descending)
+        && (second.day.weekday.is_some()
+            || is_wrapped_range
+            || is_descending
+            || follows_label(tokens, first.tokens.start))
+}
+
+/// Whether the number at `index` belongs to the word before it: "N5, 27 April", "Race 1 - 16 October".
+fn follows_label(tokens: &[Token], index: usize) -> bool {
+    let (label, joint) = (tokens.before(index, 1), tokens.at(index + 1));
+    let is_code = label.is_word() && label.span().len() == 1 && tokens[index].is_attached();
+    // In "Science Week 9 - 13 March" the label ends a name, and in "Week 9-13 March" the dash is a range's.
+    let opens_row = is_row_start(tokens, index.saturating_sub(1))
+        && joint.is_punctuation()
+        && !tokens.at(index + 2).is_attached();
+    is_code || (label.has(Tag::SERIAL_LABEL | Tag::CODE_LEAD) && !label.is_plural && opens_row)
+}
+
+/// Whether the bare number `last` is a later day of a list that opens with its month: "October 12 and 14".
+fn continues_month(tokens: &[Token], previous: &Element, last: &Element) -> bool {
+    let is_certain =
+        tokens[previous.tokens.end].is_and() || ends_phrase(tokens.at(last.tokens.end));
+    previous.day.year.is_none() && last.day.day > previous.day.day && is_certain
+}
+
+/// Whether `next` is no noun that the number before it could count.
+fn ends_phrase(next: &Token) -> bool {
+    !next.is_word() || next.starts_line() || next.has(Tag::FUNCTION_WORD)
 }
 
 /// Whether `last`, which ends a list, is a day. A bare number is not, except in "March 3-5",
-/// "Mon 3-5", "October 12 and 14" and a month's row "3-5".
+/// "Mon 3-5" and a month's row "3-5".
 fn is_final_day(
     tokens: &[Token],
     previous: &Element,
@@ -126,22 +177,20 @@ fn is_final_day(
         && tokens[last.tokens.start].is_attached()
         && (previous.tokens.len() > 1 || is_under_heading)
         && tokens[previous.tokens.end - 1].as_number().is_some();
-    let is_listed_ordinal = last.is_ordinal
-        && (previous.day.month.is_none() || !next.is_word() || next.has(Tag::FUNCTION_WORD));
-    let continues_month_first = tokens[previous.tokens.start].has(Tag::MONTH)
-        && previous.day.year.is_none()
-        && last.day.day > previous.day.day
-        && tokens[previous.tokens.end].is_and();
-    last.day.month.is_some()
-        || last.day.weekday.is_some()
-        || continues_month_first
-        || is_listed_ordinal
-        || is_tight_range
+    let is_listed_ordinal = last.is_ordinal && (previous.day.month.is_none() || ends_phrase(next));
+    last.day.month.is_some() || last.day.weekday.is_some() || is_listed_ordinal || is_tight_range
 }
 
 /// Gives each day without a month that of the next day in its list, or else of the previous one.
 pub(super) fn share_months(elements: &mut [Element]) {
     for index in (1..elements.len()).rev() {
+        // In "September 1st & 2nd, October 22nd" each month precedes its days.
+        if elements[0].is_month_first
+            && elements[index].is_month_first
+            && elements[index - 1].day.month.is_none()
+        {
+            continue;
+        }
         let next = elements[index].day;
         let day = &mut elements[index - 1].day;
         if day.month.is_none() {

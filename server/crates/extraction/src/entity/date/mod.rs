@@ -83,6 +83,8 @@ struct Element {
     day: DayReference,
     tokens: Range<usize>,
     is_ordinal: bool,
+    /// The month precedes the number: "October 12".
+    is_month_first: bool,
     ends_range: bool,
 }
 
@@ -147,7 +149,8 @@ fn parse_calendar_dates(
     share_months(&mut elements);
     let first = &elements[0];
     if first.day.month.is_none() {
-        let starts_row = heading_month.is_some() && is_row_start(tokens, start);
+        let row_start = start.saturating_sub(is_week.into());
+        let starts_row = heading_month.is_some() && is_row_start(tokens, row_start);
         if !(first.day.weekday.is_some() || starts_row || is_week || is_lone_ordinal(tokens, first))
         {
             return None;

@@ -1,6 +1,7 @@
 //! Parses the name of a class: "Kingfisher Class", "Class 3", "Robins".
 
 use super::first_name::is_proper_noun;
+use super::years::is_listed_number;
 use super::{Group, GroupKind};
 use crate::audience::{ChildSet, Roster};
 use crate::entity::Parsed;
@@ -18,8 +19,8 @@ pub(super) fn parse_class_name(
 ) -> Parsed<Group> {
     let (first, next) = (&tokens[start], tokens.at(start + 1));
     if is_numbered_class(tokens, start) {
-        let children = roster.find_children_in_class(&text[next.span()]);
-        return Some((build_class(roster, children), start + 2));
+        let (children, end) = parse_class_numbers(text, tokens, start + 1, roster);
+        return Some((build_class(roster, children), end));
     }
     if !first.is_word() || !(first.is_capitalised() || next.has(Tag::CLASS_WORD)) {
         return None;
@@ -39,6 +40,55 @@ pub(super) fn parse_class_name(
         || is_in_class_list(text, tokens, start, roster)
         || (is_like_own_class || !children.is_empty()) && !names_location_or_event(tokens, start);
     is_class.then(|| (build_class(roster, children), skip_class_word(start + 1)))
+}
+
+/// Parses the "2, 3 and 4" or the "2-4" at `start`. Returns the children in those classes, and the index after them.
+fn parse_class_numbers(
+    text: &str,
+    tokens: &[Token],
+    start: usize,
+    roster: &Roster,
+) -> (ChildSet, usize) {
+    let mut children = roster.find_children_in_class(&text[tokens[start].span()]);
+    let mut end = start + 1;
+    while let Some(previous) = tokens[end - 1].as_count()
+        && let Some(number) = tokens.at(end + 1).as_count()
+        && previous < number
+        && number <= MAX_CLASS_NUMBER
+        && is_listed_number(tokens, end + 1)
+    {
+        let joint = &tokens[end];
+        let first = if joint.has(Tag::RANGE) || (joint.is_symbol('-') && joint.is_attached()) {
+            previous + 1
+        } else if joint.is_and() || joint.is_any_symbol(&[',', '/']) {
+            number
+        } else {
+            break;
+        };
+        for class_number in first..=number {
+            children |= roster.find_children_in_class(&class_number.to_string());
+        }
+        end += 2;
+    }
+    (children, end)
+}
+
+/// Parses "8 Bede", where a child's class is a name after the same number.
+pub(super) fn parse_house_form(
+    text: &str,
+    tokens: &[Token],
+    start: usize,
+    roster: &Roster,
+) -> Parsed<Group> {
+    let (number, name) = (&tokens[start], tokens.at(start + 1));
+    if number.as_number().is_none() || name.gap != Gap::Space || !name.is_capitalised() {
+        return None;
+    }
+    let children = roster.find_children_in_class(&text[number.start..name.end]);
+    let is_form = !children.is_empty()
+        || (may_name_class(name)
+            && roster.has_class_starting_with(&text[number.start..name.start]));
+    is_form.then(|| (build_class(roster, children), start + 2))
 }
 
 fn build_class(roster: &Roster, children: ChildSet) -> Group {
@@ -65,7 +115,7 @@ fn is_numbered_class(tokens: &[Token], start: usize) -> bool {
     }
     let is_class_number = |count: u32| {
         count <= MAX_CLASS_NUMBER && !after.is_attached()
-            || after.is_any_symbol(&[',', ':', '.', ')', '!', '?'])
+            || after.is_any_symbol(&[',', ':', '.', ')', '!', '?', '-', '/'])
                 && !is_time_start(tokens, start + 1)
     };
     first.is("dosbarth") || number.as_count().is_some_and(is_class_number)

@@ -4,7 +4,7 @@ mod class;
 mod first_name;
 mod years;
 
-use self::class::parse_class_name;
+use self::class::{parse_class_name, parse_house_form};
 use self::first_name::parse_child_name;
 use self::years::{extend_open_range, find_numbered_years, is_code, is_next_school_year};
 use super::Parsed;
@@ -48,6 +48,7 @@ pub fn parse_group(text: &str, tokens: &[Token], start: usize, roster: &Roster) 
         return None;
     }
     parse_form_group(text, tokens, start, roster)
+        .or_else(|| parse_house_form(text, tokens, start, roster))
         .or_else(|| parse_year_group(tokens, start, roster))
         .or_else(|| parse_child_name(text, tokens, start, roster))
         .or_else(|| parse_class_name(text, tokens, start, roster))
@@ -62,7 +63,7 @@ fn parse_year_group(tokens: &[Token], start: usize, roster: &Roster) -> Parsed<G
         return None;
     }
     let (mut years, end) = extend_open_range(tokens, start, years, end);
-    if is_next_school_year(tokens, start..end) {
+    if is_next_school_year(tokens, start..end, roster) {
         years = years.to_previous_years();
     }
     let group = Group::new(GroupKind::Years, roster.find_children_in(years));

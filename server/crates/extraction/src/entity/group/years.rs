@@ -10,6 +10,8 @@ use crate::vocabulary::Tag;
 
 /// How many tokens before "Reception" the form that is handed in there can stand.
 const MAX_RECIPIENT_DISTANCE: usize = 5;
+/// "New S4 and S5 and".
+const MAX_YEAR_LIST_TOKEN_COUNT: usize = 7;
 
 /// Parses "Year 3", "Y3/4", "Years 7-9", "KS1", "P1 to P3" and "Reception to Year 6".
 pub fn parse_years(tokens: &[Token], start: usize) -> Parsed<YearSet> {
@@ -20,7 +22,9 @@ pub fn parse_years(tokens: &[Token], start: usize) -> Parsed<YearSet> {
         let joint = tokens.at(end);
         // "Years 7, 8, 9 10" has lost a comma.
         if let Some(next) = parse_further_number(tokens, end, prefix).filter(|next| {
-            end > start + 2 && joint.gap == Gap::Space && next.to_previous_years() == last
+            (end > start + 2 || prefix.is_plural)
+                && joint.gap == Gap::Space
+                && next.to_previous_years() == last
         }) {
             (last, years, end) = (next, years | next, end + 1);
             continue;
@@ -58,7 +62,13 @@ pub(super) fn extend_open_range(
     let has_link = tokens.at(end).is_and() || tokens.at(end).is("or");
     let bound = tokens.at(end + usize::from(has_link));
     let is_bound_last = !tokens.at(end + 2).has(Tag::PERSON | Tag::DETERMINER);
-    if bound.is_any(&["upwards", "onwards"])
+    let has_plus = tokens.at(end).is_symbol('+')
+        && tokens.at(end).is_attached()
+        && bound.as_number().is_none()
+        && !bound.has(Tag::COHORT | Tag::NUMBERED_COHORT);
+    if has_plus {
+        (years.extend_upwards(), end + 1)
+    } else if bound.is_any(&["upwards", "onwards"])
         || (has_link && is_bound_last && bound.is_any(&["above", "up", "over", "older"]))
     {
         (years.extend_upwards(), end + 1 + usize::from(has_link))
@@ -76,8 +86,8 @@ pub(super) fn extend_open_range(
 }
 
 /// Whether the year in `range` is the one that its children enter next: "next year's Year 6",
-/// "children starting P1 in August".
-pub(super) fn is_next_school_year(tokens: &[Token], range: Range<usize>) -> bool {
+/// "children starting P1 in August", and in the summer term "the new Year 7".
+pub(super) fn is_next_school_year(tokens: &[Token], range: Range<usize>, roster: &Roster) -> bool {
     let (previous, earlier) = (tokens.before(range.start, 1), tokens.before(range.start, 2));
     let is_moving_up = previous.is("into")
         && earlier.is_any(&["going", "moving", "moving up"])
@@ -85,8 +95,26 @@ pub(super) fn is_next_school_year(tokens: &[Token], range: Range<usize>) -> bool
     let is_entering = (previous.has(Tag::ENTRY) || previous.is("in") && earlier.has(Tag::ENTRY))
         && tokens.at(range.end).is_any(&["in", "next", "this"])
         && tokens.at(range.end + 1).is_any(&["august", "september"]);
-    let is_next_years = previous.is_possessive && (previous.is("next year") || earlier.is("next"));
-    is_moving_up || is_entering || is_next_years || previous.is_any(&["prospective", "incoming"])
+    let is_next_years = previous.is_possessive && (previous.is("next year") || earlier.is("next"))
+        || previous.is("in") && tokens.at(range.end).is("next year");
+    let is_in_list = |token: &&Token| {
+        token.has(Tag::NUMBERED_COHORT) || token.as_count().is_some() || token.is_and()
+    };
+    let is_new = || {
+        let mut lead = tokens[..range.start]
+            .iter()
+            .rev()
+            .take(MAX_YEAR_LIST_TOKEN_COUNT);
+        lead.find(|token| !is_in_list(token))
+            .is_some_and(|token| token.is_any(&["new", "entering"]))
+    };
+    let is_intake = roster.is_summer_term
+        && (is_new() || previous.is_any(&["to", "into"]) && earlier.has(Tag::ENTRY));
+    is_moving_up
+        || is_entering
+        || is_next_years
+        || is_intake
+        || previous.is_any(&["prospective", "incoming"])
 }
 
 /// Whether the initial and number in `range` label a paper, a room or a seat: "Biology P1", "room S6".
@@ -177,7 +205,8 @@ fn is_other_sense(tokens: &[Token], index: usize) -> bool {
                     "ring", "phone", "call",
                 ])
                 && !next.has(Tag::RANGE)
-                || (previous.is("to") && !token.is_capitalised())
+                || (!token.is_capitalised()
+                    && (previous.is("to") || previous.is("our") && next.has(Tag::PREPOSITION)))
                 || next.is_any(&["desk", "area"])
         }
         "foundation" => {
@@ -186,6 +215,7 @@ fn is_other_sense(tokens: &[Token], index: usize) -> bool {
                 || (previous.is_capitalised() && previous.is_word() && !token.starts_line())
                 || next.is("trust")
         }
+        "nursery" if token.is_plural => true,
         _ => is_in_name || next.is_any(&["school", "rhyme"]) || next.has(Tag::ROOM),
     }
 }
@@ -213,21 +243,36 @@ pub(super) fn find_numbered_years(prefix: &Token, number: &Token) -> Option<Year
         .map(YearSet::parse)
 }
 
-/// Parses the "4" of "Years 3 and 4", but not that of "Year 3, 4 March" or "Year 3 - 4pm".
+/// Parses the "4" of "Years 3 and 4" and of "Year R-4".
 fn parse_further_number(tokens: &[Token], index: usize, prefix: &Token) -> Option<YearSet> {
+    if !is_listed_number(tokens, index) {
+        None
+    } else if prefix.has(Tag::NUMBERED_COHORT) {
+        find_numbered_years(prefix, &tokens[index])
+    } else if prefix.is_any(&["year r", "yr r"]) {
+        let english_years = YearSet::parse("R").extend_upwards();
+        Some(YearSet::from_number(tokens[index].as_count()?) & english_years)
+            .filter(|years| !years.is_empty())
+    } else {
+        None
+    }
+}
+
+/// Whether the token at `index` is a number that continues a list of groups, unlike the "4" of
+/// "Year 3, 4 March" and of "Year 3 - 4pm".
+pub(super) fn is_listed_number(tokens: &[Token], index: usize) -> bool {
     let (token, next) = (tokens.at(index), tokens.at(index + 1));
+    if token.as_count().is_none() {
+        return false;
+    }
     let is_month = next.has(Tag::MONTH)
         && (next.is_capitalised() || !next.has(Tag::MODAL))
         && !next.starts_line()
         && !token.is_attached()
         && !tokens[index - 1].is_and();
     let is_numeric_date = next.is_symbol('/') && !token.is_attached();
-    if !prefix.has(Tag::NUMBERED_COHORT)
-        || is_month
-        || is_numeric_date
-        || is_time_start(tokens, index)
-    {
-        return None;
-    }
-    find_numbered_years(prefix, token)
+    // "Years 5 and 6 AM".
+    let precedes_half_day =
+        tokens[index - 1].is_and() && next.has(Tag::MERIDIEM) && !next.is_attached();
+    !is_month && !is_numeric_date && (precedes_half_day || !is_time_start(tokens, index))
 }

@@ -1,0 +1,118 @@
+//! Less common ways to write a year group or a class.
+
+use bookbag_extraction::{Household, Letter, extract_items};
+use uuid::Uuid;
+
+use crate::support::{AMY, LEO, build_household, build_letter, extract_one, take_only};
+
+fn build_household_with_classes(class_names: [&str; 2]) -> Household {
+    let mut household = build_household();
+    for (child, class_name) in household.children.iter_mut().zip(class_names) {
+        child.class_name = Some(class_name.into());
+    }
+    household
+}
+
+fn list_children(letter: &Letter, household: &Household) -> Vec<Uuid> {
+    take_only(extract_items(letter, household)).child_ids
+}
+
+fn list_disco_children(group: &str, household: &Household) -> Vec<Uuid> {
+    let text = format!("There is a disco on 14 November for {group}.");
+    list_children(&build_letter(&text), household)
+}
+
+#[test]
+fn numbered_classes_may_be_a_list_or_a_range() {
+    let household = build_household_with_classes(["Class 3", "Class 6"]);
+    for classes in ["Classes 2, 3 and 4", "Classes 2-4"] {
+        assert_eq!(list_disco_children(classes, &household), [AMY], "{classes}");
+    }
+}
+
+#[test]
+fn a_class_may_be_a_number_and_a_name() {
+    let household = build_household_with_classes(["3 Bede", "6 Clare"]);
+    assert_eq!(list_disco_children("3 Bede", &household), [AMY]);
+}
+
+#[test]
+fn another_name_after_the_same_number_is_another_class() {
+    let household = build_household_with_classes(["3 Bede", "6 Clare"]);
+    assert!(list_disco_children("3 Aidan", &household).is_empty());
+}
+
+#[test]
+fn a_class_that_reads_like_a_time_is_the_class() {
+    let household = build_household_with_classes(["3PM", "6JC"]);
+    assert_eq!(
+        list_children(&build_letter("3PM - assembly on 14 November"), &household),
+        [AMY]
+    );
+}
+
+#[test]
+fn a_range_of_years_may_start_at_year_r() {
+    assert_eq!(list_disco_children("Year R-4", &build_household()), [AMY]);
+}
+
+#[test]
+fn a_plus_sign_includes_the_later_years() {
+    assert_eq!(list_disco_children("Year 5+", &build_household()), [LEO]);
+}
+
+#[test]
+fn a_list_of_years_may_lack_its_first_comma() {
+    assert_eq!(
+        list_disco_children("Years 1 2 and 3", &build_household()),
+        [AMY]
+    );
+}
+
+#[test]
+fn the_last_year_before_am_is_no_hour() {
+    let item = extract_one("14 November - Sports day - Y5 and 6 AM");
+    assert_eq!((item.child_ids, item.start_time), (vec![LEO], None));
+}
+
+#[test]
+fn a_desk_and_other_settings_are_no_groups() {
+    for text in [
+        "The book fair is in our reception on 14 November.",
+        "Schools and nurseries are closed on 14 November.",
+    ] {
+        assert_eq!(extract_one(text).child_ids, [AMY, LEO], "{text}");
+    }
+}
+
+#[test]
+fn a_new_year_group_in_june_is_that_of_next_year() {
+    for group in [
+        "the new Year 7",
+        "the new Year 6 and Year 7",
+        "those entering Year 7",
+    ] {
+        let text = format!("There is a disco on 19 June for {group}.");
+        let letter = Letter {
+            received_at: "2026-06-01T09:00:00Z".parse().unwrap(),
+            ..build_letter(&text)
+        };
+        assert_eq!(list_children(&letter, &build_household()), [LEO], "{group}");
+    }
+}
+
+#[test]
+fn a_new_year_group_in_october_is_that_of_this_year() {
+    assert_eq!(
+        list_disco_children("the new Year 3", &build_household()),
+        [AMY]
+    );
+}
+
+#[test]
+fn next_year_may_follow_its_year_group() {
+    assert_eq!(
+        list_disco_children("children in Year 4 next year", &build_household()),
+        [AMY]
+    );
+}
