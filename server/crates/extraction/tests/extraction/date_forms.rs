@@ -289,3 +289,24 @@ fn the_middle_columns_of_a_term_are_one_range() {
         )
     );
 }
+
+#[test]
+fn a_day_before_a_remark_takes_the_month_after_it() {
+    assert_eq!(
+        list_dates("Parents' evening Tuesday 6th (3.30-6pm) and Thursday 8th January (4-7pm)"),
+        ["2026-01-06", "2026-01-08"].map(parse_date)
+    );
+}
+
+#[test]
+fn a_day_may_follow_the_time_of_the_day_before() {
+    assert_eq!(
+        list_dates("Nativity 9th December at 2pm and 11th at 9.30am"),
+        ["2025-12-09", "2025-12-11"].map(parse_date)
+    );
+}
+
+#[test]
+fn a_detached_suffix_may_precede_of() {
+    assert_days("Disco on Monday 3 rd of November", "2025-11-03", None);
+}

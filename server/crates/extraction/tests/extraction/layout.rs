@@ -162,3 +162,30 @@ fn a_decorated_heading_ends_the_section_above() {
         assert_eq!(extract_one(&text).child_ids, [AMY, LEO], "{heading}");
     }
 }
+
+#[test]
+fn a_month_heading_may_have_a_mark_or_a_noun() {
+    for heading in ["November -", "November events", "• November"] {
+        assert_eq!(
+            summarise_items(&format!("{heading}\n5th Book fair\n7th Cake sale")),
+            TWO_EVENTS,
+            "{heading}"
+        );
+    }
+}
+
+#[test]
+fn a_month_heading_governs_days_that_end_their_rows() {
+    assert_eq!(
+        summarise_items("February\nBook fair - Monday 2nd"),
+        ["2026-02-02 Book fair"]
+    );
+}
+
+#[test]
+fn a_day_may_stand_above_its_month() {
+    assert_eq!(
+        summarise_items("5\nNov\nBook fair\n7\nNov\nCake sale"),
+        TWO_EVENTS
+    );
+}

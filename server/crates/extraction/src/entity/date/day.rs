@@ -257,7 +257,8 @@ fn parse_day_first(
     let mut index = start + 1;
     // A PDF's superscript suffix often comes out as a word of its own.
     index += usize::from(
-        tokens.at(index).is_any(&["th", "st", "nd", "rd"]) && tokens.at(index + 1).has(Tag::MONTH),
+        tokens.at(index).is_any(&["th", "st", "nd", "rd"])
+            && (tokens.at(index + 1).has(Tag::MONTH) || tokens.at(index + 1).is("of")),
     );
     let joint = tokens.at(index);
     index +=
@@ -271,7 +272,14 @@ fn parse_day_first(
     index += 2 * usize::from(is_translated);
     let token = tokens.at(index);
     let is_day_certain = has_weekday || is_ordinal(&tokens[start]);
+    // A web calendar puts "3", "Nov" and the name on lines of their own.
+    let is_stacked = || {
+        tokens[start].starts_line()
+            && tokens.at(index + 1).is_word()
+            && !tokens.at(index + 1).has(Tag::WEEKDAY | Tag::WEEK_START)
+    };
     let is_heading = parse_month_heading(tokens, index).is_some()
+        && !is_stacked()
         && (heading_month.is_some() || !is_day_certain);
     let is_other_word = token.has(Tag::HOMOGRAPH)
         && !token.is_capitalised()

@@ -2,7 +2,7 @@
 
 use super::day::is_month;
 use crate::entity::Parsed;
-use crate::token::{Token, TokenSlice};
+use crate::token::{BULLET, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// Returns the month of a line such as "DECEMBER", "March 2026" or "March:", which governs the rows below.
@@ -21,9 +21,16 @@ pub fn parse_month_heading(tokens: &[Token], index: usize) -> Option<u32> {
         tokens.before(index, 1).is_any(&["for", "in"])
             && tokens.before(index, 2).has(Tag::LIST_HEADING)
     };
+    let follows_bullet = || {
+        let previous = tokens.before(index, 1);
+        previous.is_symbol(BULLET) && previous.starts_line()
+    };
     if !(is_month(token)
         && token.is_capitalised()
-        && (token.starts_line() || follows_translation() || follows_list_title()))
+        && (token.starts_line()
+            || follows_translation()
+            || follows_list_title()
+            || follows_bullet()))
     {
         return None;
     }
@@ -31,8 +38,12 @@ pub fn parse_month_heading(tokens: &[Token], index: usize) -> Option<u32> {
         .at(index + 1)
         .as_number()
         .is_some_and(|number| number.digit_count == 4);
-    let next = tokens.at(index + 1 + usize::from(has_year));
-    (next.starts_line() || next.is_symbol(':') || next.has(Tag::LIST_HEADING))
+    let end = index + 1 + usize::from(has_year);
+    let next = tokens.at(end);
+    // "December -" and "December events".
+    let has_suffix = (next.is_symbol('-') || next.has(Tag::NAME_FIELD) && next.is_plural)
+        && tokens.at(end + 1).starts_line();
+    (next.starts_line() || has_suffix || next.is_symbol(':') || next.has(Tag::LIST_HEADING))
         .then_some(token.term.value.into())
 }
 

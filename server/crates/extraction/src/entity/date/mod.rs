@@ -33,6 +33,7 @@ pub const FIRST_WORD: Tag = Tag::WEEKDAY
     .union(Tag::RECURRING)
     .union(Tag::NAMED_DAY);
 const MAX_ROW_TOKEN_COUNT: usize = 8;
+const MAX_REMARK_TOKEN_COUNT: usize = 14;
 
 #[derive(Debug, Clone, Copy, Default, PartialEq, Eq)]
 pub struct DayReference {
@@ -150,12 +151,16 @@ fn parse_calendar_dates(
     let first = &elements[0];
     if first.day.month.is_none() {
         let row_start = start.saturating_sub(is_week.into());
-        let starts_row = heading_month.is_some() && is_row_start(tokens, row_start);
-        if !(first.day.weekday.is_some() || starts_row || is_week || is_lone_ordinal(tokens, first))
+        let is_under_heading = heading_month.is_some()
+            && (is_row_start(tokens, row_start) || is_row_end(tokens, &elements));
+        if !(first.day.weekday.is_some()
+            || is_under_heading
+            || is_week
+            || is_lone_ordinal(tokens, first))
         {
             return None;
         }
-        for element in elements.iter_mut().filter(|_| starts_row) {
+        for element in elements.iter_mut().filter(|_| is_under_heading) {
             element.day.month = heading_month;
         }
     }
@@ -239,17 +244,48 @@ fn is_row_start(tokens: &[Token], index: usize) -> bool {
     !is_list_marker && (tokens[index].starts_line() || follows_month || follows_separator)
 }
 
+/// Whether `elements` are the last cell of a row: "Disco - Monday 3rd".
+fn is_row_end(tokens: &[Token], elements: &[Element]) -> bool {
+    let (first, last) = (&elements[0], &elements[elements.len() - 1]);
+    let starts_cell = tokens
+        .before(first.tokens.start, 1)
+        .is_any_symbol(&['-', ':', '|'])
+        || tokens[first.tokens.start].gap == Gap::Wide;
+    starts_cell && first.day.weekday.is_some() && tokens.at(last.tokens.end).starts_line()
+}
+
+/// Gives a day without a month that of the date `later`, where only the tokens `between` part them:
+/// "Tuesday 6th (3-6pm) and Thursday 8th January".
+pub fn share_later_month(earlier: &mut DateExpression, between: &[Token], later: DateExpression) {
+    let joint = between.before(between.len(), 1);
+    if let DateExpression::Calendar {
+        first: day,
+        last: None,
+    } = earlier
+        && let DateExpression::Calendar {
+            first: later_day, ..
+        } = later
+        && day.month.is_none()
+        && day.day < later_day.day
+        && between.len() <= MAX_REMARK_TOKEN_COUNT
+        && (joint.is_and() || joint.has(Tag::RANGE))
+        && (between[0].is_symbol('(') || between[0].is("at"))
+    {
+        (day.month, day.year) = (later_day.month, later_day.year);
+    }
+}
+
 /// Whether `element` is a day such as "on the 12th", and not a rank such as "came 2nd".
 fn is_lone_ordinal(tokens: &[Token], element: &Element) -> bool {
     let (previous, next) = (
         tokens.before(element.tokens.start, 1),
         tokens.at(element.tokens.end),
     );
-    let period = tokens.before(element.tokens.start, 2);
+    let earlier = tokens.before(element.tokens.start, 2);
     let is_gloss = previous.is_symbol('(')
         && next.is_symbol(')')
-        && (period.has(Tag::PERIOD | Tag::DAY_PART | Tag::NEXT_WEEK)
-            || period.is_any(&["later", "this month", "next month"]));
+        && (earlier.has(Tag::PERIOD | Tag::DAY_PART | Tag::NEXT_WEEK)
+            || earlier.is_any(&["later", "this month", "next month"]));
     // "25th - Bank holiday", under a row that names the month.
     let continues_list = tokens[element.tokens.start].starts_line()
         && next.is_symbol('-')
@@ -260,6 +296,7 @@ fn is_lone_ordinal(tokens: &[Token], element: &Element) -> bool {
             .any(|token| token.has(Tag::MONTH));
     let is_cued = previous.is_any(&["the", "on", "until", "till"])
         || previous.has(Tag::BY | Tag::DUE)
+        || (previous.is_and() && earlier.has(Tag::MERIDIEM) && next.is("at"))
         || is_gloss
         || continues_list;
     let ends_phrase =
