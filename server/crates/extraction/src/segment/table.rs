@@ -289,20 +289,20 @@ impl Table<'_> {
         else {
             return false;
         };
-        let is_set_apart = self.starts_paragraph(dates[0]) && !is_spaced;
+        let is_above_set_apart = self.starts_paragraph(dates[0]) && !is_spaced;
         let dates_open_paragraphs = !self.starts_paragraph(dates[0])
             && dates[1..].iter().all(|&date| self.starts_paragraph(date));
-        if is_set_apart
+        if is_above_set_apart
             || dates_open_paragraphs
             || self.has_date_column_first(dates[0], dates[1] - dates[0])
         {
             return false;
         }
         let below = self.skip_times(dates[dates.len() - 1] + 1);
-        let ends_with_date = !self.is_cell(below, Cell::Text)
-            || (self.starts_paragraph(below)
-                && !is_spaced
-                && !self.starts_paragraph(self.skip_times(dates[0] + 1)));
+        let is_below_set_apart = self.starts_paragraph(below)
+            && !is_spaced
+            && !self.starts_paragraph(self.skip_times(dates[0] + 1));
+        let ends_with_date = !self.is_cell(below, Cell::Text) || is_below_set_apart;
         let [first_name, second_name] =
             [above, dates[1] - 1].map(|index| self.find_line_start(index));
         if self.starts_paragraph(dates[0]) {
@@ -354,8 +354,7 @@ impl Table<'_> {
             let is_part = match self.cells.get(*index) {
                 Some(Cell::Time) => true,
                 Some(Cell::Text) => {
-                    !(has_name && is_last)
-                        || !self.starts_line(*index)
+                    !(has_name && is_last && self.starts_line(*index))
                         || self.sentences[*index].has(Tag::GROUP)
                             && self.sentences[*index].has(Tag::ANY_EVENT)
                         || self.sentences[*index].has(Tag::TIME)
