@@ -8,6 +8,7 @@ use crate::calendar::{Basis, ResolvedDate};
 use crate::document::Document;
 use crate::draft::{Draft, Support, get_neighbours};
 use crate::segment::Role;
+use crate::token::TokenSlice;
 use crate::vocabulary::Tag;
 use crate::{ItemType, ReviewReason};
 
@@ -127,11 +128,12 @@ fn join_consecutive(document: &Document, previous: &mut Draft, draft: &Draft) ->
         return false;
     };
     let is_closure = draft.name.tags.intersects(Tag::CLOSURE | Tag::SHUT);
-    // Two days of a parents' evening are alternatives, and more are one event.
+    // Two days of a parents' evening in prose are alternatives. More days, or a diary's row, are one event.
     let are_alternatives = || {
-        let words = document.tokens[draft.clause.clone()].iter();
-        draft.name.tags.contains(Tag::SITTING)
-            && words.filter(|token| token.has(Tag::DATE)).count() <= 2
+        let words = &document.tokens[draft.clause.clone()];
+        (draft.name.tags | words.collect_tags()).contains(Tag::SITTING)
+            && document.sentences[draft.sentence].role != Role::Row
+            && words.iter().filter(|token| token.has(Tag::DATE)).count() <= 2
     };
     let is_one_event = is_closure
         || (previous.clause == draft.clause && !are_alternatives() && draft.recurrence.is_none());

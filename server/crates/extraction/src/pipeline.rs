@@ -96,7 +96,7 @@ fn finish_item(document: &Document, draft: &Draft, score: Score) -> Option<Extra
     if is_negligible(document, draft, score.confidence) {
         return None;
     }
-    let (confidence, review) = review_draft(document, draft, score.confidence);
+    let (confidence, review) = review_draft(document, draft, &score);
     let roster = &document.roster;
     let letter_school = document.school.map(|index| roster.schools[index].school.id);
     Some(ExtractedItem {

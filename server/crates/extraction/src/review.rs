@@ -4,6 +4,7 @@ use crate::calendar::Basis;
 use crate::document::Document;
 use crate::draft::{Draft, Support};
 use crate::item::CONFIRMATION_THRESHOLD;
+use crate::scoring::Score;
 use crate::{LetterKind, Review, ReviewReason};
 
 /// The highest confidence of an item that has a reason for review.
@@ -22,14 +23,17 @@ pub fn is_negligible(document: &Document, draft: &Draft, estimate: f32) -> bool 
         && document.kind != LetterKind::Text
 }
 
-/// Returns the confidence of `draft`, and its review unless it can be confirmed. `estimate` is the scorer's confidence.
-pub fn review_draft(document: &Document, draft: &Draft, estimate: f32) -> (f32, Option<Review>) {
+/// Returns the confidence of `draft`, and its review unless it can be confirmed.
+pub fn review_draft(document: &Document, draft: &Draft, score: &Score) -> (f32, Option<Review>) {
+    let estimate = score.confidence;
     let has_no_child = draft.addressees.children.is_empty();
     let audience_doubt = draft
         .addressees
         .doubt
         .or(has_no_child.then_some(ReviewReason::OtherYearGroup));
-    let is_unsure = estimate < CONFIRMATION_THRESHOLD || draft.support == Support::Guess;
+    let is_unnamed = draft.support == Support::Guess
+        || (draft.support == Support::Likely && !score.has_likely_keyword);
+    let is_unsure = estimate < CONFIRMATION_THRESHOLD || is_unnamed;
     let reasons = [
         audience_doubt.filter(|_| has_no_child),
         draft.date.and_then(|date| date.doubt),

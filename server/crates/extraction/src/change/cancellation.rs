@@ -20,8 +20,8 @@ const OBJECT_TOKEN_COUNT: usize = 5;
 /// Whether the clause of `mention`, or the text around it, calls its event off.
 pub(super) fn is_cancelled(document: &Document, mention: &Mention, passage: &[usize]) -> bool {
     let words = &document.tokens[mention.clause.clone()];
-    if is_cancellation(words) || is_withheld(words) {
-        let lead = mention.get_lead(document);
+    let lead = mention.get_lead(document);
+    if is_cancellation(words) || is_withheld(drop_later_clause(words, lead)) {
         return !is_resumption(lead)
             && !cancels_as_background(lead)
             && !cancels_other_event(words, lead.len());
@@ -30,6 +30,18 @@ pub(super) fn is_cancelled(document: &Document, mention: &Mention, passage: &[us
         return is_in_cancelled_list(document, mention);
     }
     shares_cancellation(document, mention) || is_cancelled_later(document, mention, passage)
+}
+
+/// Drops the "and there is no club" that follows a full clause, whose words before its date are `lead`.
+fn drop_later_clause<'a>(words: &'a [Token], lead: &[Token]) -> &'a [Token] {
+    if !lead.collect_tags().intersects(Tag::VERB | Tag::CLAUSE_WORD) {
+        return words;
+    }
+    let starts_clause =
+        |&index: &usize| words[index].has(Tag::CONJUNCTION) && !words.at(index + 1).has(Tag::DATE);
+    &words[..(lead.len()..words.len())
+        .find(starts_clause)
+        .unwrap_or(words.len())]
 }
 
 /// Whether the date after `lead` is when the event is on again: "no swimming this week; it restarts on".
@@ -243,10 +255,11 @@ fn is_hypothetical(words: &[Token], cue: usize) -> bool {
             .any(is_uncertain)
 }
 
-/// Whether `words` say "there will be no swimming".
+/// Whether `words` say "there will be no swimming" or "it is no longer an INSET day".
 fn is_withheld(words: &[Token]) -> bool {
     let is_none = |index: usize| {
         words[index].is("no")
+            || (words[index].is_any(&["a", "an"]) && words.before(index, 1).is("no longer"))
             || (words[index].is("any")
                 && (1..=2).any(|distance| words.before(index, distance).has(Tag::NEGATION)))
     };

@@ -1,7 +1,7 @@
 //! Tells the old date of a move from the new one.
 
 use crate::Change;
-use crate::calendar::{Basis, is_past_tense};
+use crate::calendar::Basis;
 use crate::document::Document;
 use crate::mention::Mention;
 use crate::segment::Role;
@@ -40,9 +40,10 @@ fn get_last_word(lead: &[Token]) -> &Token {
     lead.before(lead.len(), 1 + usize::from(is_filler))
 }
 
-/// Whether `lead` has a word such as "originally" with no move and no present verb after it.
+/// Whether `lead` has a word such as "originally" with no move, kit or present verb after it.
 fn ends_in_former_plan(lead: &[Token]) -> bool {
-    let is_current = |token: &Token| token.has(Tag::MOVE) || token.is_any(&["is", "are", "will"]);
+    let is_current =
+        |token: &Token| token.has(Tag::MOVE | Tag::KIT) || token.is_any(&["is", "are", "will"]);
     lead.iter()
         .rev()
         .take_while(|token| !is_current(token))
@@ -54,7 +55,7 @@ fn follows_former_cue(document: &Document, mention: &Mention) -> bool {
     let lead = get_near_lead(document, mention);
     let last = get_last_word(lead);
     let is_moved_from = last.is("from")
-        && document.sentences[mention.sentence].has(Tag::RANGE)
+        && document.sentences[mention.sentence].has(Tag::RANGE | Tag::RESCHEDULE)
         && lead
             .iter()
             .rfind(|token| token.has(Tag::MOVE))
@@ -162,8 +163,9 @@ fn is_superseded(document: &Document, mention: &Mention) -> bool {
     let has_past_verb = clause.iter().any(|token| {
         token.is_past_form || (token.has(Tag::PAST) && token.has(Tag::VERB | Tag::AUXILIARY))
     });
-    let is_told_as_past =
-        mention.date.basis == Basis::Calendar && has_past_verb && is_past_tense(clause, lead.len());
+    let is_told_as_past = mention.date.basis == Basis::Calendar
+        && has_past_verb
+        && mention.is_in_past_tense(document);
     ends_in_former_plan(lead) || is_explained_as_former || is_told_as_past
 }
 

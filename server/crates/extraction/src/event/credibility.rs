@@ -1,7 +1,7 @@
 //! Tells a date that announces an event from one that a letter gives incidentally or as routine.
 
 use super::MAX_MESSAGE_SENTENCE_COUNT;
-use crate::calendar::{Basis, is_past_tense};
+use crate::calendar::Basis;
 use crate::document::Document;
 use crate::draft::Support;
 use crate::mention::Mention;
@@ -17,7 +17,8 @@ pub(super) fn is_routine(document: &Document, mention: &Mention) -> bool {
     let is_message = document.sentences.len() <= MAX_MESSAGE_SENTENCE_COUNT;
     match mention.date.basis {
         Basis::Weekday => {
-            let is_standing = mention.has(Tag::STANDING) && !mention.has(Tag::ANY_EVENT);
+            let is_standing =
+                mention.has(Tag::STANDING) && !mention.has(Tag::ANY_EVENT | Tag::BREAK_UP);
             let is_announced =
                 is_message || mention.has(Tag::MODAL | Tag::SHUT | Tag::CLOSURE | Tag::NEXT_WEEK);
             is_standing
@@ -165,8 +166,20 @@ fn is_reported(document: &Document, mention: &Mention, has_own_name: bool) -> bo
     is_doubtful
         && (document.sentences[mention.sentence].role == Role::Prose
             || mention.date.start == document.today)
-        && is_past_tense(&document.tokens[mention.clause.clone()], lead.len())
+        && mention.is_in_past_tense(document)
         && change::read_move(document, mention).is_none()
+}
+
+/// Whether prose has a past verb for a date that is still ahead: "we won the tournament on 7 November".
+pub(super) fn is_past_news(document: &Document, mention: &Mention) -> bool {
+    let is_past_verb =
+        |token: &Token| token.has(Tag::PAST) && token.has(Tag::VERB | Tag::AUXILIARY);
+    document.sentences[mention.sentence].role == Role::Prose
+        && !mention.has(Tag::MODAL)
+        && document.tokens[mention.clause.clone()]
+            .iter()
+            .any(is_past_verb)
+        && mention.is_in_past_tense(document)
 }
 
 /// Whether "today" or "tomorrow" dates the event that `name` takes from the context.

@@ -16,7 +16,7 @@ use crate::segment::Role;
 use crate::title::{EventName, Name, name_event, name_term_day};
 use crate::vocabulary::Tag;
 use crate::{ItemType, ReviewReason, change};
-use credibility::{is_credible, is_routine};
+use credibility::{is_credible, is_past_news, is_routine};
 use last_day::{MAX_STAY_DAYS, can_stand_alone, end_overnight_stay, extend_event};
 
 /// A text with at most this many sentences is a message, which states no routine without a reason.
@@ -149,6 +149,9 @@ fn draft_event(
         )
     };
     lower_weekday_confidence(document, mention, &mut event);
+    if event.change.is_none() && is_past_news(document, mention) {
+        event.doubt = event.doubt.or(Some(ReviewReason::AmbiguousDate));
+    }
     note_early_finish(&mut event);
     let sittings = draft_sittings(document, audience, mention, &passage, &event);
     if sittings.is_empty() {

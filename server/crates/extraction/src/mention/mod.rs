@@ -9,7 +9,7 @@ use std::ops::Range;
 use chrono::NaiveDate;
 use smallvec::SmallVec;
 
-use crate::calendar::{Basis, ResolvedDate};
+use crate::calendar::{Basis, ResolvedDate, is_past_tense};
 use crate::document::Document;
 use crate::segment::Role;
 use crate::token::{Gap, Token, TokenSlice};
@@ -44,6 +44,13 @@ impl Mention {
             !token.is_word()
                 || token.has(Tag::FUNCTION_WORD | Tag::MOVE | Tag::FORMER | Tag::PERSON)
         })
+    }
+
+    pub fn is_in_past_tense(&self, document: &Document) -> bool {
+        is_past_tense(
+            &document.tokens[self.clause.clone()],
+            self.get_lead(document).len(),
+        )
     }
 
     /// The words of the clause before the date.

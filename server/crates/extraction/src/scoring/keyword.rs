@@ -7,7 +7,7 @@ use super::feature::{Bucket, Purpose, WordClass, WordFeature, Zone, find_bucket}
 use super::stem::{Stem, list_stems, list_words};
 use super::weights::to_probability;
 use crate::ItemType;
-use crate::draft::{Draft, get_neighbours};
+use crate::draft::{Draft, Support, get_neighbours};
 use crate::segment::Role;
 use crate::token::TokenSlice;
 use crate::vocabulary::Tag;
@@ -34,7 +34,11 @@ impl Scorer<'_> {
     pub(super) fn rate_keywords(&mut self, draft: &Draft, title: &str) {
         let mut candidates = std::mem::take(&mut self.candidates);
         candidates.clear();
-        for (sentence, tokens, zone) in self.list_zones(draft) {
+        let zones = self.list_zones(draft).filter(|(_, _, zone)| {
+            !matches!(zone, Zone::PreviousSentence | Zone::PreviousParagraph)
+                || !is_fully_named(draft)
+        });
+        for (sentence, tokens, zone) in zones {
             for (offset, token) in self.document.tokens[tokens.clone()].iter().enumerate() {
                 if !token.is_content_word() {
                     continue;
@@ -169,9 +173,8 @@ impl Scorer<'_> {
         title: &'a str,
     ) -> (&'a str, &'a str) {
         let Some((sentence, index)) = candidate.position else {
-            let word =
-                list_words(title).find(|word| Stem::from_word(word.as_bytes()) == candidate.stem);
-            let word = word.unwrap_or_default();
+            let word = list_words(title).find(|word| Stem::from_word(word) == candidate.stem);
+            let word = str::from_utf8(word.unwrap_or_default()).unwrap_or_default();
             return (word, title.split_once(word).unwrap_or_default().1);
         };
         let document = self.document;
@@ -251,6 +254,17 @@ impl Candidate {
             self.second_zone.get_or_insert(zone);
         }
     }
+}
+
+/// Whether `draft` is an event that its own clause names so fully that the sentence before adds nothing.
+fn is_fully_named(draft: &Draft) -> bool {
+    draft.item_type == ItemType::Event
+        && draft.support == Support::Own
+        && draft
+            .name
+            .tags
+            .intersects(Tag::EVENT | Tag::SCHOOL_CALENDAR)
+        && draft.name.word_count() > 1
 }
 
 /// Marks the candidates that `title` has, and adds its other words.

@@ -17,8 +17,11 @@ pub use feature::{Feature, ItemFeature};
 pub use stem::Stem;
 pub use weights::Weights;
 
+const MIN_TITLE_PROBABILITY: f32 = 0.3;
+
 pub struct Score {
     pub title: String,
+    pub has_likely_keyword: bool,
     /// The estimate that the item is right, between 0 and 1.
     pub confidence: f32,
 }
@@ -77,6 +80,7 @@ impl<'a> Scorer<'a> {
         );
         Score {
             title,
+            has_likely_keyword: rating.probability >= MIN_TITLE_PROBABILITY,
             confidence: weights::to_probability(logit),
         }
     }

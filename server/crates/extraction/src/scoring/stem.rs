@@ -61,13 +61,13 @@ impl Stem {
 }
 
 /// Lists the runs of several ASCII letters in `text`.
-pub fn list_words(text: &str) -> impl Iterator<Item = &str> {
-    text.split(|letter: char| !letter.is_ascii_alphabetic())
-        .filter(|word| word.len() > 1)
+pub fn list_words(text: &str) -> impl Iterator<Item = &[u8]> {
+    let words = text.as_bytes().split(|byte| !byte.is_ascii_alphabetic());
+    words.filter(|word| word.len() > 1)
 }
 
 pub fn list_stems(text: &str) -> impl Iterator<Item = Stem> {
-    list_words(text).map(|word| Stem::from_word(word.as_bytes()))
+    list_words(text).map(Stem::from_word)
 }
 
 impl From<String> for Stem {

@@ -18,7 +18,7 @@ const MIN_UNKNOWN_WORD_PROBABILITY: f32 = 0.5;
 /// A part of a title that names no event is removed below this probability of having a keyword.
 const MIN_PART_PROBABILITY: f32 = 0.2;
 /// Below this probability, a name that has no event noun gives way to a phrase that has one.
-const MIN_NAME_PROBABILITY: f32 = 0.4;
+const MIN_NAME_PROBABILITY: f32 = 0.25;
 
 const KNOWN_NOUN: Tag = Tag::ANY_EVENT
     .union(Tag::OBJECT)
@@ -94,8 +94,10 @@ impl Scorer<'_> {
                 && !tokens.any(|token| token.has(Tag::ANY_EVENT))
                 && combine_probabilities(words()) < MIN_PART_PROBABILITY
         };
+        let is_destination =
+            name.tags.contains(Tag::TRIP) && second.starts_with(char::is_uppercase);
         match (is_unlikely(first), is_unlikely(second)) {
-            (_, true) => Some(first.to_owned()),
+            (_, true) if !is_destination => Some(first.to_owned()),
             (true, false) if name.text.contains(':') => Some(second.to_owned()),
             _ => None,
         }
@@ -117,24 +119,17 @@ impl Scorer<'_> {
             .find_phrase(keyword)
             .filter(|words| is_informative(words, keyword.get_probability(), name))?;
         let phrase = Name::from_tokens(&self.document.text, words);
-        let is_own = matches!(keyword.zone, Zone::Clause | Zone::Sentence);
-        let is_topic = matches!(keyword.zone, Zone::Heading | Zone::Subject);
-        let names_event = is_event && phrase.tags.intersects(Tag::ANY_EVENT);
-        // The context says nothing about a closure or a term date, nor they about another item.
-        if (name.tags | phrase.tags).intersects(Tag::SCHOOL_CALENDAR) && !is_own {
+        if is_unrelated(draft, name, &phrase, keyword.zone) {
             return None;
         }
+        let is_topic = matches!(keyword.zone, Zone::Heading | Zone::Subject);
+        let names_event = is_event
+            && (phrase.tags.contains(Tag::EVENT)
+                || (phrase.tags.contains(Tag::WEAK_EVENT) && words.len() > 1));
         if phrase.is_related(name) {
             let is_fuller = phrase.word_count() > name.word_count() && phrase.includes(name);
-            return ((is_event && is_fuller) || (names_event && is_topic)).then_some(phrase.text);
-        }
-        // The venue of a named event is its location.
-        if is_event
-            && phrase.tags.contains(Tag::VENUE)
-            && name.tags.contains(Tag::EVENT)
-            && !name.tags.contains(Tag::TRIP)
-        {
-            return None;
+            let is_better_topic = names_event && is_topic && !name.tags.contains(Tag::EVENT);
+            return ((is_event && is_fuller) || is_better_topic).then_some(phrase.text);
         }
         let is_unnamed = probability < MIN_NAME_PROBABILITY
             && !name.tags.intersects(Tag::ANY_EVENT | Tag::SCHOOL_CALENDAR);
@@ -169,21 +164,44 @@ impl Scorer<'_> {
     }
 }
 
+/// Whether `phrase`, which stands in `zone`, cannot qualify `name`, the name of `draft`.
+fn is_unrelated(draft: &Draft, name: &Name, phrase: &Name, zone: Zone) -> bool {
+    // The context says nothing about a closure or a term date, nor they about another item.
+    if (name.tags | phrase.tags).intersects(Tag::SCHOOL_CALENDAR) {
+        return !matches!(zone, Zone::Clause | Zone::Sentence);
+    }
+    if draft.item_type != ItemType::Event {
+        // A request that names its event can only lack its object.
+        return name.tags.contains(Tag::EVENT) && !phrase.tags.intersects(Tag::OBJECT | Tag::KIT);
+    }
+    // The venue of a named event is its location.
+    phrase.tags.contains(Tag::VENUE)
+        && name.tags.contains(Tag::EVENT)
+        && !name.tags.contains(Tag::TRIP)
+}
+
 /// Whether the noun phrase `words` says what the item called `name` is about, and not how, where or with whom.
 /// `probability` is that of its keyword.
 fn is_informative(words: &[Token], probability: f32, name: &Name) -> bool {
     let tags = words.collect_tags();
     let is_specific = |token: &Token| is_distinctive(token) && !token.has(PLAIN_OBJECT);
-    let is_first_object = tags.contains(Tag::OBJECT)
-        && !tags.contains(Tag::SUBSTITUTE)
-        && !name.tags.intersects(PLAIN_OBJECT);
+    // "Book parents' evening" needs no "(booking)".
+    let is_new_object = |token: &Token| {
+        token.has(Tag::OBJECT)
+            && !name.tags.intersects(PLAIN_OBJECT)
+            && !name.text.starts_with(token.term.object_label)
+    };
     let is_noun = words.len() > 1
         || words[0].is_capitalised()
         || tags.intersects(KNOWN_NOUN)
         || probability >= MIN_UNKNOWN_WORD_PROBABILITY;
     is_noun
-        && (words.iter().any(is_specific) || is_first_object)
-        && !tags.intersects(Tag::HONORIFIC | Tag::ROOM | Tag::PLATFORM)
+        && words
+            .iter()
+            .any(|token| is_specific(token) || is_new_object(token))
+        && !tags.intersects(
+            Tag::HONORIFIC | Tag::ROOM | Tag::PLATFORM | Tag::SUBSTITUTE | Tag::SUPPLIER,
+        )
 }
 
 /// Returns the probability that any of `words` is a keyword.

@@ -14,6 +14,8 @@ use crate::vocabulary::Tag;
 const LOOKBACK_SENTENCE_COUNT: usize = 10;
 /// The score of a phrase in a sentence with a date of its own counts up to this much.
 const MAX_SENTENCE_SCORE: i32 = 8;
+/// Nearness alone does not let a noun that names no event outrank a heading or the subject.
+const MAX_ORDINARY_NOUN_SCORE: i32 = 3;
 
 /// A phrase of the sentence `source`, scored for its distance from the date.
 pub struct Candidate<'a> {
@@ -103,9 +105,8 @@ pub fn list_candidates<'a>(
         .filter_map(move |(source, distance)| {
             let bonus = rate_preceding(document, index, source, distance)?;
             let mut candidate = read_candidate(document, source, bonus)?;
-            // Nearness alone does not let an ordinary noun outrank a heading or the subject.
             if !candidate.names_event() {
-                candidate.phrase.score = candidate.phrase.score.min(CLEAR_SCORE - 1);
+                candidate.phrase.score = candidate.phrase.score.min(MAX_ORDINARY_NOUN_SCORE);
             }
             Some(candidate)
         });
@@ -191,7 +192,7 @@ fn rate_preceding(document: &Document, index: usize, source: usize, distance: i3
         return None;
     }
     let is_near = document.share_paragraph(source, index) || (is_row && !sentence.has(Tag::DATE));
-    let proximity = if is_near { (3 - distance).max(0) } else { -2 };
+    let proximity = if is_near { (2 - distance).max(0) } else { -2 };
     let penalty = if sentence.has(Tag::PAST) && is_past_tense(words, words.len() - 1) {
         4
     } else {

@@ -159,3 +159,29 @@ fn a_closure_can_be_taken_back() {
         ["2025-11-05"]
     );
 }
+
+#[test]
+fn a_later_clause_with_no_club_cancels_nothing() {
+    let dates = list_cancelled_dates(
+        "We finish at 1.15pm on 7 November and there is no after school club.",
+    );
+    assert!(dates.is_empty());
+}
+
+#[test]
+fn kit_worn_instead_of_uniform_cancels_nothing() {
+    let dates = list_cancelled_dates("Children can wear PE kit instead of uniform on 7 November.");
+    assert!(dates.is_empty());
+}
+
+#[test]
+fn a_day_that_is_no_longer_an_inset_day_is_cancelled() {
+    let dates = list_cancelled_dates("7 November is no longer an INSET day.");
+    assert_eq!(dates, ["2025-11-07"]);
+}
+
+#[test]
+fn the_day_that_an_event_is_brought_forward_from_is_cancelled() {
+    let dates = list_cancelled_dates("7 November - INSET day, brought forward from 21 November");
+    assert_eq!(dates, ["2025-11-21"]);
+}

@@ -185,3 +185,15 @@ fn each_date_of_a_diary_takes_the_line_below_it() {
         ["Safer Internet Day", "Teddy bears' picnic", "Cake sale"]
     );
 }
+
+#[test]
+fn a_later_clause_on_the_end_of_term_does_not_name_the_event() {
+    let text = "There is a cake sale on 24 October, which is the day we break up.";
+    assert_eq!(list_titles("", text), ["Cake sale"]);
+}
+
+#[test]
+fn an_object_that_should_come_back_is_no_return_to_school() {
+    let text = "Story bags\nThese have gone home today and should come back on 4 November.";
+    assert_eq!(list_titles("", text), ["Story bags"]);
+}

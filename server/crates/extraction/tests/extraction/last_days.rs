@@ -96,3 +96,12 @@ fn a_range_can_be_spelled_out() {
         "2025-11-05",
     );
 }
+
+#[test]
+fn two_days_of_meetings_in_a_row_of_a_diary_are_one_event() {
+    assert_range(
+        "Parents' evenings - 11 & 12 November",
+        "2025-11-11",
+        "2025-11-12",
+    );
+}

@@ -1,5 +1,7 @@
 //! Dates and weekdays that announce nothing.
 
+use bookbag_extraction::ReviewReason;
+
 use crate::support::*;
 
 #[track_caller]
@@ -75,4 +77,10 @@ fn writing_to_let_you_know_announces_an_event() {
     let item =
         extract_one("We are writing to let you know about a walk to the castle on 14 November.");
     assert_eq!(item.date, Some(parse_date("2025-11-14")));
+}
+
+#[test]
+fn past_news_with_a_coming_date_needs_review() {
+    let item = extract_one("Our netball team won the tournament on 7 November.");
+    assert_eq!(get_reason(&item), Some(ReviewReason::AmbiguousDate));
 }

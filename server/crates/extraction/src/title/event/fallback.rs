@@ -230,7 +230,7 @@ impl Namer<'_> {
             return match (self.is_row, is_previous_entry) {
                 (true, true) => score - 5,
                 (true, false) => score,
-                (false, _) => score - 2,
+                (false, _) => score - 1,
             };
         }
         // The first date under a title is the title's own, unless a meeting about it comes first.

@@ -48,7 +48,7 @@ pub(super) fn score_phrase(words: &[Token], tokens: Range<usize>) -> Phrase {
     } else {
         score_head(words, tokens.start, head, governor, is_named)
     };
-    score -= 2 * i32::from(is_modifier) + 2 * i32::from(is_bracketed(words, tokens.start));
+    score -= 3 * i32::from(is_modifier) + 2 * i32::from(is_bracketed(words, tokens.start));
     score -= get_governor_penalty(governor);
     if let Some(complement_end) = find_complement_end(words, end).filter(|_| !is_modifier) {
         end = complement_end;
@@ -71,9 +71,9 @@ fn score_head(words: &[Token], start: usize, head: usize, governor: &Token, is_n
     let previous = words.before(start, 1);
     let is_definite = previous.has(Tag::GROUP) || (previous.is("the") && noun.has(Tag::SITTING));
     match (noun.has(Tag::EVENT), has_modifier) {
-        (true, true) => 7,
+        (true, true) => 8,
         (true, false) => 6,
-        (false, true) if is_named || modifiers.collect_tags().intersects(Tag::EVENT) => 7,
+        (false, true) if is_named || modifiers.collect_tags().intersects(Tag::EVENT) => 8,
         (false, true) => 5,
         (false, false) if is_period => 0,
         (false, false) if is_definite => 3,

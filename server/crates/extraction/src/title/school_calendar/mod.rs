@@ -25,7 +25,7 @@ const CALENDAR_WORD: Tag = Tag::SCHOOL_CALENDAR
 
 /// Names the change to the school's days that the clause `words` of `sentence` states, if any.
 pub fn name_school_calendar_event(text: &str, words: &[Token], sentence: &[Token]) -> Option<Name> {
-    let words = skip_opening_clause(words);
+    let words = drop_closing_clause(skip_opening_clause(words));
     let tags = words.collect_tags();
     let is_candidate =
         |token: &Token| token.is_any(&["day", "training", "train", "again", "sent home"]);
@@ -107,4 +107,17 @@ fn skip_opening_clause(words: &[Token]) -> &[Token] {
         Some(end) if is_subordinate && words[end].is_symbol(',') => &words[end + 1..],
         _ => words,
     }
+}
+
+/// Drops the "which is the day we break up" that comes after an event and its date.
+fn drop_closing_clause(words: &[Token]) -> &[Token] {
+    let end = words
+        .iter()
+        .position(|token| token.has(Tag::DATE))
+        .filter(|&date| words[..date].collect_tags().contains(Tag::EVENT))
+        .and_then(|date| {
+            (date..words.len())
+                .find(|&index| words[index].is_any(&["before", "after", "until", "which"]))
+        });
+    &words[..end.unwrap_or(words.len())]
 }

@@ -159,15 +159,21 @@ fn find_return_verb<'a>(words: &'a [Token], sentence: &[Token]) -> Option<&'a To
         .iter()
         .position(|token| token.has(Tag::RETURN) || token.is("due back"))
         .filter(|&verb| is_followed_by_date(&words[verb + 1..]))?;
-    let has_object = words.at(verb + 1).is_any(&["it", "them"]);
-    let is_in_later_clause = words[..verb]
+    let lead = &words[..verb];
+    // "And should come back on Monday" is said of an object.
+    let is_due = lead.iter().any(|token| token.is_any(&["should", "must"]))
+        && !lead
+            .collect_tags()
+            .intersects(Tag::PERSON | Tag::GROUP | Tag::EVERYONE);
+    let has_object = is_due || words.at(verb + 1).is_any(&["it", "them"]);
+    let is_in_later_clause = lead
         .iter()
         .skip_while(|token| !token.has(Tag::DATE))
         .any(|token| token.has(Tag::CONJUNCTION));
     let is_trip = sentence
         .collect_tags()
         .intersects(Tag::TRIP | Tag::DEPARTURE);
-    (is_school_subject(&words[..verb]) && !has_object && !is_in_later_clause && !is_trip)
+    (is_school_subject(lead) && !has_object && !is_in_later_clause && !is_trip)
         .then(|| &words[verb])
 }
 
