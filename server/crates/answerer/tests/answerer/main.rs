@@ -3,6 +3,7 @@
 mod answers;
 mod changes;
 mod check;
+mod confidence;
 mod layout;
 mod locations;
 mod near_misses;
