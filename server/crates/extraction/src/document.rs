@@ -109,6 +109,15 @@ impl<'a> Document<'a> {
             .join(" ")
     }
 
+    /// Returns the index of the last sentence that starts at or before the byte `offset`.
+    pub fn find_sentence(&self, offset: usize) -> usize {
+        let has_started =
+            |sentence: &Sentence| self.tokens.at(sentence.tokens.start).start <= offset;
+        self.sentences
+            .partition_point(has_started)
+            .saturating_sub(1)
+    }
+
     pub fn count_dates(&self) -> usize {
         self.dates.len()
     }

@@ -15,6 +15,7 @@ use crate::entity::fold_entities;
 use crate::lexer::tokenize;
 
 pub use context::{AudienceReader, Subject};
+pub use relevance::list_relevant_groups;
 pub use roster::Roster;
 pub use school::{find_named_school, infer_school};
 pub use scope::{Addressees, Scope};

@@ -81,6 +81,8 @@ pub enum ItemFeature {
     Children(Coverage, GroupSource),
     /// The nearest zone that names a group whose children are not the item's.
     OtherGroup(Zone, Coverage),
+    /// The role of another sentence whose group selected some of the children, and whether it has a date.
+    GroupSentence(Role, bool),
     Flag(Flag),
 }
 

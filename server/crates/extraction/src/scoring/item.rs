@@ -9,7 +9,7 @@ use super::feature::{
 };
 use super::title::TitleRating;
 use crate::ItemType;
-use crate::audience::ChildSet;
+use crate::audience::{ChildSet, list_relevant_groups};
 use crate::document::Document;
 use crate::draft::{Draft, get_neighbours};
 use crate::segment::Role;
@@ -54,7 +54,7 @@ impl LetterSummary {
             if !sentence.has(Tag::GROUP) {
                 continue;
             }
-            for group in document.get_words(index).iter().filter_map(Token::as_group) {
+            for group in list_relevant_groups(document.get_words(index)) {
                 if summary.groups.len() < MAX_GROUP_COUNT
                     && !summary.groups.contains(&group.children)
                 {
@@ -181,6 +181,18 @@ impl Scorer<'_> {
             Some(_) => GroupSource::After,
         };
         visit(ItemFeature::Children(coverage, source));
+        if let Some(label) = &draft.addressees.label
+            && coverage == Coverage::Some
+        {
+            let index = document.find_sentence(label.start);
+            let sentence = &document.sentences[index];
+            if index != draft.sentence {
+                visit(ItemFeature::GroupSentence(
+                    sentence.role,
+                    sentence.has(Tag::DATE),
+                ));
+            }
+        }
         if self.letter.groups.iter().all(|group| *group == children) {
             return;
         }
@@ -206,9 +218,7 @@ impl Scorer<'_> {
             .list_zones(draft)
             .chain(next)
             .find(|(sentence, tokens, _)| {
-                let mut groups = document.tokens[tokens.clone()]
-                    .iter()
-                    .filter_map(Token::as_group);
+                let mut groups = list_relevant_groups(&document.tokens[tokens.clone()]);
                 document.sentences[*sentence].has(Tag::GROUP)
                     && groups.any(|group| group.children != children)
             });

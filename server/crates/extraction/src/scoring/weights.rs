@@ -18,7 +18,7 @@ const ROLE_COUNT: usize = Role::Boilerplate as usize + 1;
 const WORD_CLASS_COUNT: usize = WordClass::Unknown as usize + 1;
 const ITEM_CLASS_COUNT: usize = ItemClass::Todo as usize + 1;
 const COVERAGE_COUNT: usize = Coverage::All as usize + 1;
-const ITEM_VARIANT_COUNT: usize = 25;
+const ITEM_VARIANT_COUNT: usize = 26;
 const MAX_BUCKET_COUNT: usize = 8;
 
 static TRAINED: LazyLock<Weights> = LazyLock::new(|| parse_trained_entries().collect());
@@ -226,6 +226,9 @@ fn locate_item_feature(feature: ItemFeature) -> (usize, usize) {
         ItemFeature::OpeningRole(role) => (22, role as usize),
         ItemFeature::TodayRole(role) => (23, role as usize),
         ItemFeature::TitleTopic(zone) => (24, zone as usize),
+        ItemFeature::GroupSentence(role, is_dated) => {
+            (25, 2 * role as usize + usize::from(is_dated))
+        }
     }
 }
 

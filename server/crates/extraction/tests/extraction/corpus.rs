@@ -85,8 +85,13 @@ fn the_base_cases_meet_their_bars() {
 }
 
 #[test]
-fn the_later_rounds_do_not_regress() {
+fn the_rounds_do_not_regress() {
     assert_bars("rounds", 0.94, 0.02, 0.70);
+}
+
+#[test]
+fn the_later_rounds_do_not_regress() {
+    assert_bars("later_rounds", 0.90, 0.04, 0.65);
 }
 
 #[test]
