@@ -8,4 +8,5 @@ mod retrieval;
 mod routes;
 mod view;
 
+pub use self::knowledge::load_knowledge;
 pub use self::routes::build_router;

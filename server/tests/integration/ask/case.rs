@@ -35,7 +35,7 @@ pub struct CaseSource {
 
 #[derive(Deserialize)]
 pub struct CaseQuestion {
-    id: String,
+    pub id: String,
     pub text: String,
 }
 
@@ -50,29 +50,39 @@ pub struct Prediction {
 impl Case {
     pub async fn predict_answers(&self, app: &TestApp) -> Vec<Prediction> {
         let owner = self.create_household(app).await;
-        let mut source_ids = Vec::new();
-        for source in &self.sources {
-            app.clock.set(&source.received_at);
-            source_ids.push(json!(source.receive(app, &owner).await));
-        }
-        app.clock.set(&self.asked_at);
-
+        let stored_ids = self.receive_sources(app, &owner).await;
         let mut predictions = Vec::new();
         for question in &self.questions {
             let reply = question.ask(app, &owner).await;
-            let cited_ids = reply["citedSourceIds"].as_array().unwrap();
-            let cited_sources = self
-                .sources
-                .iter()
-                .zip(&source_ids)
-                .filter(|(_, id)| cited_ids.contains(id));
+            let cited_ids: Vec<Uuid> =
+                serde_json::from_value(reply["citedSourceIds"].clone()).unwrap();
             predictions.push(Prediction {
                 id: question.id.clone(),
                 answer: reply["answer"].as_str().unwrap().to_owned(),
-                cited_source_ids: cited_sources.map(|(source, _)| source.id.clone()).collect(),
+                cited_source_ids: self.list_source_ids(&stored_ids, &cited_ids),
             });
         }
         predictions
+    }
+
+    /// Returns the id under which each source is stored, and leaves the clock at `asked_at`.
+    pub async fn receive_sources(&self, app: &TestApp, owner: &Client) -> Vec<Uuid> {
+        let mut stored_ids = Vec::new();
+        for source in &self.sources {
+            app.clock.set(&source.received_at);
+            stored_ids.push(source.receive(app, owner).await);
+        }
+        app.clock.set(&self.asked_at);
+        stored_ids
+    }
+
+    /// Returns the case's own ids for `cited_ids`.
+    pub fn list_source_ids(&self, stored_ids: &[Uuid], cited_ids: &[Uuid]) -> Vec<String> {
+        let sources = self.sources.iter().zip(stored_ids);
+        sources
+            .filter(|(_, id)| cited_ids.contains(id))
+            .map(|(source, _)| source.id.clone())
+            .collect()
     }
 
     /// The household is made at `asked_at`, so that its trial has not ended at any time in the case.

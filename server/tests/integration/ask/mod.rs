@@ -4,6 +4,7 @@ mod answers;
 mod case;
 mod corpus;
 mod history;
+mod label;
 mod language_model;
 mod plan_changes;
 

@@ -14,7 +14,6 @@ mod case;
 mod label;
 mod regression;
 
-use std::io::Write;
 use std::path::{Path, PathBuf};
 
 use anyhow::Context;
@@ -26,7 +25,7 @@ use bookbag_mail_reader::strip_forward_headers;
 
 use case::{Case, read_lines};
 use label::{Expected, Labels, take_match};
-use regression::{Example, fit_weights};
+use regression::{fit_weights, print_weights};
 
 const FOLD_COUNT: usize = 5;
 const KEYWORD_PENALTY: f32 = 2.0;
@@ -38,6 +37,7 @@ const ERROR_COST: f32 = 1.8;
 const MIN_KEYWORD_WEIGHT: f32 = 0.2;
 const MIN_STORED_WEIGHT: f32 = 0.03;
 
+type Example = regression::Example<Feature>;
 type LabelledCase = (Case, Labels);
 
 fn main() -> anyhow::Result<()> {
@@ -72,7 +72,7 @@ fn main() -> anyhow::Result<()> {
 
     let mut weights = fit_keywords(&word_examples, |_| true);
     weights.extend(fit_confidence(&item_examples));
-    print_weights(weights)
+    print_weights(weights, MIN_STORED_WEIGHT)
 }
 
 fn read_labelled_cases(path: &Path) -> anyhow::Result<Vec<LabelledCase>> {
@@ -173,18 +173,4 @@ fn get_confidence_penalty(feature: &Feature) -> f32 {
         Feature::ItemOf(..) => 12.0,
         _ => 5.0,
     }
-}
-
-fn print_weights(weights: Vec<(Feature, f32)>) -> anyhow::Result<()> {
-    let mut lines = Vec::new();
-    for (feature, weight) in weights {
-        if weight.abs() >= MIN_STORED_WEIGHT {
-            lines.push(format!(
-                "[{},{weight:.2}]",
-                serde_json::to_string(&feature)?
-            ));
-        }
-    }
-    lines.sort();
-    Ok(writeln!(std::io::stdout(), "{}", lines.join("\n"))?)
 }

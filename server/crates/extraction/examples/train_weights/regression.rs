@@ -1,21 +1,24 @@
 //! Logistic regression over binary features, with an L2 penalty, by coordinate descent.
 
-use bookbag_extraction::Feature;
+use std::hash::Hash;
+use std::io::Write;
+
 use rustc_hash::FxHashMap;
+use serde::Serialize;
 
 /// A feature with fewer examples gets no weight.
 const MIN_EXAMPLE_COUNT: usize = 3;
 /// Bounds a Newton step, which can overshoot.
 const MAX_STEP: f32 = 1.0;
 
-pub struct Example {
+pub struct Example<Feature> {
     pub features: Vec<Feature>,
     pub is_positive: bool,
 }
 
 /// Returns the weight of each feature, in the order of first occurrence.
-pub fn fit_weights(
-    examples: &[&Example],
+pub fn fit_weights<Feature: Copy + Eq + Hash>(
+    examples: &[&Example<Feature>],
     pass_count: usize,
     penalty: impl Fn(&Feature) -> f32,
 ) -> Vec<(Feature, f32)> {
@@ -46,7 +49,9 @@ pub fn fit_weights(
 }
 
 /// Lists each feature with the indexes of the examples that have it.
-fn list_columns(examples: &[&Example]) -> Vec<(Feature, Vec<usize>)> {
+fn list_columns<Feature: Copy + Eq + Hash>(
+    examples: &[&Example<Feature>],
+) -> Vec<(Feature, Vec<usize>)> {
     let mut columns: Vec<(Feature, Vec<usize>)> = Vec::new();
     let mut indexes = FxHashMap::default();
     for (row, example) in examples.iter().enumerate() {
@@ -60,4 +65,22 @@ fn list_columns(examples: &[&Example]) -> Vec<(Feature, Vec<usize>)> {
     }
     columns.retain(|(_, rows)| rows.len() >= MIN_EXAMPLE_COUNT);
     columns
+}
+
+/// Prints a JSON line `[feature, weight]` for each weight of at least `min_weight` in magnitude, sorted.
+pub fn print_weights<Feature: Serialize>(
+    weights: Vec<(Feature, f32)>,
+    min_weight: f32,
+) -> anyhow::Result<()> {
+    let mut lines = Vec::new();
+    for (feature, weight) in weights {
+        if weight.abs() >= min_weight {
+            lines.push(format!(
+                "[{},{weight:.2}]",
+                serde_json::to_string(&feature)?
+            ));
+        }
+    }
+    lines.sort();
+    Ok(writeln!(std::io::stdout(), "{}", lines.join("\n"))?)
 }
