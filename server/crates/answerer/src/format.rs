@@ -40,6 +40,7 @@ pub fn format_times(times: TimeRange) -> String {
 pub fn format_amount(pence: i64) -> String {
     match pence % 100 {
         0 => format!("£{}", pence / 100),
+        _ if (1..100).contains(&pence) => format!("{pence}p"),
         remainder => format!("£{}.{remainder:02}", pence / 100),
     }
 }
@@ -94,6 +95,11 @@ mod tests {
     #[test]
     fn omits_zero_pence() {
         assert_eq!([format_amount(500), format_amount(1205)], ["£5", "£12.05"]);
+    }
+
+    #[test]
+    fn writes_less_than_a_pound_in_pence() {
+        assert_eq!(format_amount(40), "40p");
     }
 
     #[test]

@@ -18,6 +18,8 @@ pub enum Cue {
     AsksTime,
     AsksDuration,
     AsksCost,
+    AsksPrice,
+    AsksUnitPrice,
     AsksDebt,
     AsksPaymentMethod,
     AsksLocation,
@@ -75,6 +77,7 @@ pub enum Cue {
     FirstSession,
     Cancelled,
     Absence,
+    Substitute,
     Changed,
     Unchanged,
     Conditional,
@@ -157,11 +160,15 @@ impl Cues {
                 Cue::ReasonClause | Cue::Unsettled => {
                     matches!(found, Cue::Due | Cue::AsksDeadline) && outer.contains(&range.start)
                 }
-                // "Put back a week" is not a return.
+                // "Put back a week" is not a return, and "bring the trip forward" asks for no kit.
                 Cue::Changed => {
-                    found == Cue::Ending
-                        && outer.start < range.start
+                    (found == Cue::Kit || found == Cue::Ending && outer.start < range.start)
                         && outer.contains(&range.start)
+                }
+
+                // "No later than" and "falls due" change nothing.
+                Cue::Due => {
+                    found == Cue::Changed && outer.start <= range.start && range.end <= outer.end
                 }
                 Cue::Neutral => outer.contains(&range.start),
                 // "Back at school by 5pm" starts no term, and "due home" sets no deadline.

@@ -33,6 +33,8 @@ pub enum WordList {
     UnstemmedWord,
     CalendarWord,
     SchoolWord,
+    EntryNoun,
+    VenuePreposition,
 }
 
 static WORDS_BY_LIST: LazyLock<FxHashMap<WordList, Vec<&str>>> = LazyLock::new(|| {

@@ -8,8 +8,18 @@ use crate::language::{Cue, Word, WordList, split_words};
 /// A group that has more words than this before it is not the subject of its sentence.
 const MAX_LEADING_WORD_COUNT: usize = 2;
 
-/// "In room S6" and "so that Nursery can join in" do not address another group.
-/// Nor does any group in a letter that is headed with a child's name, unless a sentence opens with it.
+/// Returns the text of `statement` without a reason that follows its main clause: "so that Nursery can join in".
+pub fn remove_reason(statement: &Statement) -> String {
+    let mut text = statement.text.clone();
+    if let Some(reason) = find_reason(&text, &statement.cues).filter(|reason| reason.start > 0) {
+        text.replace_range(reason, "");
+    }
+    text
+}
+
+/// "In room S6" does not address another group.
+/// Nor does any group in a letter that is headed with a child's name or greets the child's class,
+/// unless a sentence opens with it.
 pub fn discount_passing_groups(lines: &mut [Line], household: &Household, title_text: &str) {
     let title_words = split_words(title_text);
     let is_personal = household.children.iter().any(|child| {
@@ -17,14 +27,19 @@ pub fn discount_passing_groups(lines: &mut [Line], household: &Household, title_
             .iter()
             .any(|word| word.text.eq_ignore_ascii_case(&child.first_name))
     });
+    let is_for_own_group = lines
+        .iter()
+        .find(|line| line.is_greeting())
+        .is_some_and(|greeting| {
+            let audience = &greeting.statement.audience;
+            audience.is_named && audience.other_group_label.is_none()
+        });
     for statement in lines.iter_mut().map(|line| &mut line.statement) {
         let label = statement.audience.other_group_label.as_ref();
         let offset = label.and_then(|label| statement.text.find(label));
         if offset.is_some_and(|offset| {
-            is_personal && offset > 0
+            (is_personal || is_for_own_group) && offset > 0
                 || is_passing_mention(statement, offset)
-                || find_reason(&statement.text, &statement.cues)
-                    .is_some_and(|reason| reason.start > 0 && reason.contains(&offset))
                 || is_unlikely_class(statement)
                 || is_part_of_location(&statement.text, &statement.audience)
         }) {

@@ -1,6 +1,7 @@
 //! Decides whether a line of a letter continues a section or starts another.
 
 use bookbag_extraction::ItemType;
+use chrono::Datelike;
 
 use super::{
     DateMention, DateRole, Statement,
@@ -143,6 +144,13 @@ pub fn turns_to_earlier_topic(
 fn continues_with_date(line: &Line, current: &Section, title: Option<&Theme>) -> bool {
     let statement = &line.statement;
     let theme = &statement.theme;
+    // "It is rearranged for Thursday" can only be about the sentence before it.
+    if statement.is_follow_on()
+        && !line.starts_paragraph
+        && statement.dates.iter().any(|date| date.is_replacement)
+    {
+        return true;
+    }
     let is_other_occasion =
         theme.differs_from(&current.theme) && !current.theme.occasions.is_empty();
     if !current.is_dated() {
@@ -198,7 +206,10 @@ fn continues_with_date(line: &Line, current: &Section, title: Option<&Theme>) ->
         && statement.audience.is_named
         && theme.occasions.is_empty()
         && title.is_some();
-    if (is_return || is_own_slot) && !line.is_row || starts_series {
+    if (is_return || is_own_slot) && !line.is_row
+        || starts_series
+        || repeats_weekly(statement, current)
+    {
         return true;
     }
     let has_own_event = statement
@@ -236,6 +247,14 @@ fn continues_with_date(line: &Line, current: &Section, title: Option<&Theme>) ->
         || is_replacement
         || is_aside
         || statement.is_follow_on() && !line.starts_paragraph
+}
+
+/// "Lessons are every Tuesday" continues the section whose lessons start on a Tuesday.
+fn repeats_weekly(statement: &Statement, current: &Section) -> bool {
+    let mut dates = current.statements.iter().flat_map(|earlier| &earlier.dates);
+    statement.dates.is_empty()
+        && statement.theme.refers_to(&current.theme)
+        && dates.any(|date| statement.weekdays.contains(&date.dates.start.weekday()))
 }
 
 fn is_term_date(statement: &Statement) -> bool {

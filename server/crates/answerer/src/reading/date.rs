@@ -85,13 +85,15 @@ pub fn read_dates(
         !text[span.clone()].contains(|character: char| character.is_ascii_digit())
     };
     let refers_back = |span: &Range<usize>| {
-        text[..span.start].ends_with("the ")
+        ["the ", " a "]
+            .iter()
+            .any(|article| text[..span.start].ends_with(article))
             || text[span.clone()]
                 .split(' ')
-                .any(|word| matches!(word, "the" | "that"))
+                .any(|word| matches!(word, "the" | "that" | "a"))
     };
     let mut found = find_dates_except_names(text, reference_date, household_stems);
-    // "Every Friday" and "on the Friday" are not the Friday after the letter.
+    // "Every Friday", "on a Friday" and "on the Friday" are not the Friday after the letter.
     found.retain(|date| {
         !is_relative(&date.span) || !(cues.has(Cue::Weekly) || refers_back(&date.span))
     });

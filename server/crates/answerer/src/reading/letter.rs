@@ -2,14 +2,12 @@
 
 use std::ops::Range;
 
-use bookbag_extraction::{ItemType, resolve_audience, split_sentences};
+use bookbag_extraction::{resolve_audience, split_sentences};
 
-use chrono::Datelike;
-
-use super::{DateMention, DateRole, Statement, TimeRole, theme::Theme};
+use super::{DateMention, Statement, audience::remove_reason, item::attach_item};
 use crate::{
-    Item, Knowledge, Source,
-    language::{Cue, Terms, TextTerms, split_words},
+    Knowledge, Source,
+    language::{Cue, Terms, split_words},
 };
 
 const MAX_HEADING_WORD_COUNT: usize = 9;
@@ -74,8 +72,11 @@ pub fn read_lines<'a>(
             source.written_on,
             household_stems,
         );
-        statement.audience =
-            resolve_audience(&statement.text, source.school_id, &knowledge.household);
+        statement.audience = resolve_audience(
+            &remove_reason(&statement),
+            source.school_id,
+            &knowledge.household,
+        );
         let before = &text[text[..span.start].trim_end().len()..span.start];
         let ends_line = text[span.end..]
             .trim_start_matches([' ', '\r'])
@@ -142,7 +143,7 @@ pub fn read_lines<'a>(
         }
     }
     lines.retain(|line| !is_letter_date(line) && !is_mail_header(line));
-    while lines.len() > 1 && lines.pop_if(|line| is_signature(line)).is_some() {}
+    remove_signature(&mut lines);
     for item in &knowledge.items {
         attach_item(item, &mut lines, household_stems);
     }
@@ -232,166 +233,46 @@ fn introduces_kit_list(line: &Line) -> bool {
 
 fn is_letter_date(line: &Line) -> bool {
     let statement = &line.statement;
-    let is_past =
-        |date: &DateMention| !date.is_relative && date.dates.start <= statement.source.written_on;
     line.is_row
         && statement.theme.terms.is_empty()
         && statement.text.split_whitespace().count() <= 5
-        && statement.dates.first().is_some_and(is_past)
+        && opens_with_past_date(statement)
+}
+
+fn opens_with_past_date(statement: &Statement) -> bool {
+    statement
+        .dates
+        .first()
+        .is_some_and(|date| !date.is_relative && date.dates.start <= statement.source.written_on)
 }
 
 fn is_mail_header(line: &Line) -> bool {
     let statement = &line.statement;
     let mut labels = statement.cues.list_spans(Cue::MailHeader);
-    line.has_no_facts()
+    (line.has_no_facts() || opens_with_past_date(statement))
         && labels.any(|span| span.start == 0 && statement.text[span.end..].starts_with(':'))
 }
 
-fn is_signature(line: &Line) -> bool {
-    let statement = &line.statement;
-    line.has_no_facts()
-        && !statement.is_sentence()
-        && !statement.text.ends_with('.')
-        && statement.cues.has(Cue::Signature)
-}
-
-/// Gives `item` to the statement that it was extracted from.
-fn attach_item<'a>(item: &'a Item, lines: &mut [Line<'a>], household_stems: &Terms) {
-    let source_id = lines.first().map(|line| line.statement.source.id);
-    let evidence = item
-        .evidence
-        .iter()
-        .find(|evidence| Some(evidence.source_id) == source_id);
-    let Some(evidence_span) = evidence.and_then(|evidence| evidence.span.as_ref()) else {
-        return;
+/// Removes the closing lines that give the sender, and any job title or school name under them.
+fn remove_signature(lines: &mut Vec<Line>) {
+    let is_label = |line: &Line| {
+        line.has_no_facts() && !line.statement.is_sentence() && !line.statement.text.ends_with('.')
     };
-    let start_day = item.dates.map(|dates| dates.start);
-    let overlapping = lines
-        .iter_mut()
-        .map(|line| &mut line.statement)
-        .filter(|statement| {
-            statement.span.as_ref().is_some_and(|span| {
-                span.start < evidence_span.end && evidence_span.start < span.end
-            })
-        });
-    let Some(statement) = overlapping.min_by_key(|statement| {
-        !statement
-            .dates
-            .iter()
-            .any(|date| Some(date.dates.start) == start_day)
-    }) else {
-        return;
+    let opens_signature = |line: &Line| {
+        line.starts_paragraph && line.statement.cues.has_within(Cue::Signature, &(0..1))
     };
-    // Extraction reads dates that a sentence alone does not give, such as a day under a month's heading.
-    if let Some(dates) = item.dates.filter(|_| {
-        statement.dates.is_empty()
-            && statement.weekdays.is_empty()
-            && !statement.cues.has(Cue::KnownDay)
-            && !item.is_cancellation()
-            && item.edits.is_empty()
-    }) {
-        let role = if item.item_type == ItemType::Event {
-            DateRole::Event
-        } else {
-            DateRole::Deadline
-        };
-        statement.dates.push(DateMention::new(dates, role));
-    }
-    if let Some(dates) = item.dates.filter(|_| item.edits.is_empty()) {
-        let mut mentions = statement.dates.iter_mut();
-        if let Some(date) = mentions.find(|date| {
-            date.dates.start != dates.start
-                && date.dates.start.day() == dates.start.day()
-                && date.role != DateRole::Former
-        }) {
-            date.dates = dates;
-        }
-    }
-    // Extraction's deadline stands only where the sentence asks for something.
-    let is_request = !statement.amounts.is_empty()
-        || statement.cues.has_any(&[
-            Cue::Paying,
-            Cue::Paperwork,
-            Cue::Kit,
-            Cue::Due,
-            Cue::AsksDeadline,
-            Cue::Request,
-        ]);
-    let has_several_dates = statement.dates.len() > 1;
-    for date in statement
-        .dates
-        .iter_mut()
-        .filter(|date| Some(date.dates.start) == start_day)
+    let label_indexes = (1..lines.len())
+        .rev()
+        .take_while(|index| is_label(&lines[*index]));
+    if let Some(index) = label_indexes
+        .filter(|index| opens_signature(&lines[*index]))
+        .min()
     {
-        if item.is_cancellation() && statement.times.is_empty() && !date.is_term_date() {
-            date.role = DateRole::Former;
-        } else if item.proposal.is_some()
-            && date.role != DateRole::Former
-            && (!date.is_relative || statement.cues.has(Cue::Changed))
-        {
-            date.is_replacement = true;
-        } else if has_several_dates && !item.child_ids.is_empty() {
-            date.child_ids
-                .get_or_insert_default()
-                .extend(&item.child_ids);
-        } else if item.item_type == ItemType::Deadline
-            && date.role == DateRole::Event
-            && is_request
-            && !has_several_dates
-        {
-            date.role = DateRole::Deadline;
-        }
+        lines.truncate(index);
     }
-    if !statement.dates.is_empty()
-        && statement
-            .dates
-            .iter()
-            .all(|date| date.role == DateRole::Deadline)
-    {
-        for time in statement
-            .times
-            .iter_mut()
-            .filter(|time| time.role == TimeRole::End)
-        {
-            time.role = TimeRole::Deadline;
-        }
-    }
-    adopt_audience(statement, item);
-    if item.item_type == ItemType::Event {
-        // "Exams: revision evening" is not itself the exams.
-        let words = split_words(
-            item.get_bare_title()
-                .rsplit(": ")
-                .next()
-                .unwrap_or_default(),
-        );
-        let title_terms = TextTerms::find(&words);
-        let title = Theme::read(&words, &title_terms, household_stems);
-        // "This is on Tuesday" takes its name from elsewhere in the letter, as extraction found it.
-        if statement.theme.count_shared_terms(&title) == 0 && statement.theme.occasions.is_empty() {
-            statement.theme.extend(&title);
-            statement.terms.extend(title_terms.own);
-            statement.broader_terms.extend(title_terms.broader);
-        }
-        statement.theme.add_title(&title);
-    }
-    statement.items.push(item);
-}
-
-/// Extraction sees the whole letter, and a member may have corrected the children.
-fn adopt_audience(statement: &mut Statement, item: &Item) {
-    let audience = &mut statement.audience;
-    let is_same = item.child_ids.len() == audience.child_ids.len()
-        && item
-            .child_ids
-            .iter()
-            .all(|id| audience.child_ids.contains(id));
-    if item.child_ids.is_empty() || is_same {
-        return;
-    }
-    if statement.items.is_empty() {
-        audience.child_ids.clear();
-    }
-    audience.child_ids.extend(&item.child_ids);
-    audience.is_named = true;
+    while lines.len() > 1
+        && lines
+            .pop_if(|line| is_label(line) && line.statement.cues.has(Cue::Signature))
+            .is_some()
+    {}
 }

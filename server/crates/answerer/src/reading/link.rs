@@ -6,7 +6,7 @@ use chrono::{Datelike, TimeDelta};
 use super::{DateMention, DateRole, Statement, Topic, section::Section};
 use crate::{
     Item,
-    language::{Cue, is_generic, is_season},
+    language::{Cue, is_generic, is_preparation, is_season},
 };
 
 /// A letter that comes this long after the last word on a topic is about another occurrence.
@@ -20,6 +20,8 @@ const MAX_NOTICE_SENTENCE_COUNT: usize = 4;
 pub struct LinkStrength {
     shares_item: bool,
     shares_date: bool,
+    /// A change to a meeting about a trip belongs to the meeting, and not to the trip.
+    shares_preparation: bool,
     is_titled_alike: bool,
     is_dated: bool,
     shared_term_count: usize,
@@ -60,7 +62,11 @@ impl<'s, 'a> LaterSection<'s, 'a> {
     /// Returns how strongly it continues `topic`, or `None` if it does not.
     pub fn rate_link(&self, topic: &Topic) -> Option<LinkStrength> {
         let shares_item = self.has_pair(topic, shares_item);
-        if !shares_item && (!self.may_follow(topic) || self.cancels_other_subject(topic)) {
+        // Extraction may take a letter's title, and so a cancellation, for the wrong one of its two events.
+        let is_certain = shares_item && self.section.theme.occasions.is_empty();
+        if !shares_item && !self.may_follow(topic)
+            || !is_certain && self.cancels_other_subject(topic)
+        {
             return None;
         }
         let shares_date = shares_item || self.has_pair(topic, shares_date);
@@ -79,6 +85,12 @@ impl<'s, 'a> LaterSection<'s, 'a> {
         is_linked.then(|| LinkStrength {
             shares_item,
             shares_date,
+            shares_preparation: self
+                .section
+                .theme
+                .occasions
+                .intersection(&topic.theme.occasions)
+                .any(|occasion| is_preparation(occasion)),
             is_titled_alike,
             is_dated: is_dated(topic),
             shared_term_count: self.section.theme.count_shared_terms(&topic.theme),
@@ -242,6 +254,13 @@ impl<'s, 'a> LaterSection<'s, 'a> {
                 && shares_date(later, earlier)
         };
         if theme.occasions.is_empty() && self.has_pair(topic, withdraws_date) {
+            return true;
+        }
+        // A change may call the event by one of its parts: "the maypole dancing", on the day of the fete.
+        let changes_part = |later: &Statement, earlier: &Statement| {
+            later.is_change() && later.theme.names(&earlier.theme)
+        };
+        if self.has_pair(topic, changes_part) {
             return true;
         }
         if !theme.occasions.is_empty() {

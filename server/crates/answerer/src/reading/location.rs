@@ -77,13 +77,14 @@ pub fn mark_venue_rows(lines: &mut [Line], household_stems: &Terms) {
 }
 
 /// Whether a sentence sends the children to a named location, which makes it a trip under any name.
-pub fn has_destination(words: &[Word], cues: &Cues) -> bool {
+pub fn has_destination(words: &[Word], cues: &Cues, household_stems: &Terms) -> bool {
     cues.list_spans(Cue::Journey).any(|journey| {
         let destination = words
             .iter()
             .find(|word| word.span.start >= journey.end && word.text != "the");
         destination.is_some_and(|word| {
             word.is_capitalised
+                && !household_stems.contains(&word.stem)
                 && classify_word(&word.stem) == WordClass::Distinctive
                 && !is_occasion(&word.stem)
         })
@@ -172,6 +173,16 @@ fn is_location(text: &str, words: &[Word], index: usize, cues: &Cues) -> bool {
             .iter()
             .take(2)
             .any(|next| WordList::TimeOfDay.contains(&next.text) || next.text == "same")
+    {
+        return true;
+    }
+    // "At noon under the willow", but not "by 6pm at the latest".
+    if let [.., time, preposition, article] = preceding
+        && is_time(time)
+        && WordList::VenuePreposition.contains(&preposition.text)
+        && article.text == "the"
+        && classify_word(&word.stem) == WordClass::Distinctive
+        && !is_occasion(&word.stem)
     {
         return true;
     }

@@ -5,6 +5,7 @@ mod audience;
 mod boundary;
 mod calendar;
 mod date;
+mod item;
 mod letter;
 mod link;
 mod location;
@@ -60,8 +61,13 @@ fn find_reason(text: &str, cues: &Cues) -> Option<Range<usize>> {
     // "Because so many are coming we are moving it" has no comma.
     let change = cues
         .list_spans(Cue::Changed)
-        .find(|span| start == 0 && span.start < end);
-    Some(start..change.map_or(end, |span| span.start))
+        .find(|span| (start..end).contains(&span.start));
+    let change_start = change.and_then(|span| match start {
+        0 => Some(span.start),
+        // "It clashes with an exam and has been moved".
+        _ => Some(start + text[start..span.start].rfind(" and ")?),
+    });
+    Some(start..change_start.unwrap_or(end))
 }
 
 /// Returns the last `byte_count` bytes of `window`.

@@ -44,6 +44,8 @@ pub fn read_item<'a>(
     };
     match (item.state, span) {
         (ItemState::Deleted, _) => Vec::new(),
+        // A proposal to cancel holds the old schedule, which would supersede the letter's own.
+        (_, None) if item.is_open() && item.is_cancellation() => Vec::new(),
         // The letter's own sentences say what the notes repeat.
         (_, None) if !source.text.is_empty() && item.edits.is_empty() => {
             vec![describe(

@@ -6,7 +6,7 @@ use std::rc::Rc;
 use bookbag_extraction::{Audience, resolve_audience};
 
 use super::{
-    DateMention, Statement, TimeRole,
+    DateMention, DateRole, Statement, TimeRole,
     audience::{discount_passing_groups, is_part_of_location},
     boundary::{Outline, choose_section, turns_to_earlier_topic},
     calendar::revise_term_dates,
@@ -259,11 +259,10 @@ pub fn read_sections<'a>(
 /// "The hall is booked on 13 July" cancels nothing when the next sentence gives a new date.
 fn mark_reasons(lines: &mut [Line]) {
     for index in 1..lines.len() {
-        let has_new_date = lines[index]
-            .statement
-            .dates
-            .iter()
-            .any(|date| date.is_replacement);
+        let next = &lines[index].statement;
+        let has_new_date = next.dates.iter().any(|date| {
+            date.is_replacement || date.role == DateRole::Event && next.cues.has(Cue::Changed)
+        });
         lines[index - 1].statement.precedes_new_date = has_new_date;
     }
 }

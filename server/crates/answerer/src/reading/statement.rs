@@ -18,7 +18,8 @@ use super::{
 use crate::{
     Item, ItemState, Source,
     language::{
-        Cue, Cues, Terms, TextTerms, Word, WordClass, classify_word, split_words, stem_word,
+        Cue, Cues, Terms, TextTerms, Word, WordClass, classify_word, is_preparation, split_words,
+        stem_word,
     },
     question::{Subject, Term},
 };
@@ -219,6 +220,18 @@ impl<'a> Statement<'a> {
         self.name_terms.contains("trip") || self.broader_name_terms.contains("trip")
     }
 
+    /// Whether it is about a meeting or a rehearsal, and the topic of `other` is not.
+    pub fn is_preparation_for(&self, other: &Self) -> bool {
+        let names_preparation = |terms: &Terms| terms.iter().any(|term| is_preparation(term));
+        names_preparation(&self.theme.occasions) && !names_preparation(&other.name_terms)
+    }
+
+    /// Whether an earlier letter among `topic_statements` dates an event, so that it is known to be about that one.
+    pub fn follows_event(&self, mut topic_statements: impl Iterator<Item = &'a Self>) -> bool {
+        topic_statements
+            .any(|earlier| earlier.stated_at < self.stated_at && earlier.is_dated_event())
+    }
+
     pub fn has_date(&self, role: DateRole) -> bool {
         self.dates.iter().any(|date| date.role == role)
     }
@@ -280,7 +293,10 @@ fn list_implied_terms(
                 && (pair[1].is_capitalised || matches!(pair[1].text.as_str(), "a" | "an" | "the"))
         });
     let implications = [
-        (is_dated && has_destination(words, cues), "trip".to_owned()),
+        (
+            is_dated && has_destination(words, cues, household_stems),
+            "trip".to_owned(),
+        ),
         (
             cues.has(Cue::Clothing)
                 && cues.has_any(&[Cue::Need, Cue::Kit, Cue::Deadline])

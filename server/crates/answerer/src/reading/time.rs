@@ -1,11 +1,14 @@
 //! Tells what part each time of a sentence plays.
 
 use bookbag_extraction::{TimeRange, find_times};
+use chrono::TimeDelta;
 use serde::{Deserialize, Serialize};
 
 use super::{DateMention, DateRole, keep_end, keep_start, list_surroundings};
 use crate::language::{Cue, Cues};
 
+/// A new time that is further than this from every old one replaces none of them.
+const MAX_TIME_SHIFT: TimeDelta = TimeDelta::minutes(90);
 const ROLE_CUES: [Cue; 4] = [Cue::Arrival, Cue::Beginning, Cue::Ending, Cue::Departure];
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
@@ -26,6 +29,17 @@ pub struct TimeMention {
     /// Whether a cue gives the role. Otherwise it is a start by default.
     pub is_role_stated: bool,
     pub offset: usize,
+}
+
+impl TimeMention {
+    pub fn measure_shift(&self, other: &Self) -> TimeDelta {
+        (self.times.start - other.times.start).abs()
+    }
+
+    /// Whether one may replace the other.
+    pub fn is_near(&self, other: &Self) -> bool {
+        self.measure_shift(other) <= MAX_TIME_SHIFT
+    }
 }
 
 pub fn read_times(text: &str, cues: &Cues, dates: &[DateMention]) -> Vec<TimeMention> {

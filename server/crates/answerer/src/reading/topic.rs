@@ -1,6 +1,5 @@
 //! Joins the sections of different sources that are about the same event or request.
 
-use chrono::TimeDelta;
 use uuid::Uuid;
 
 use super::{
@@ -9,12 +8,8 @@ use super::{
     plan::read_item,
     section::{Section, read_sections},
     theme::Theme,
-    time::TimeMention,
 };
 use crate::Knowledge;
-
-/// A new time that is further than this from every old one replaces none of them.
-const MAX_TIME_SHIFT: TimeDelta = TimeDelta::minutes(90);
 
 pub struct Topic<'a> {
     /// Oldest first.
@@ -114,10 +109,9 @@ fn inherit_time_roles(section: &mut Section, topic: &Topic) {
         .iter_mut()
         .flat_map(|statement| &mut statement.times);
     for time in times.filter(|time| !time.is_role_stated) {
-        let get_shift = |earlier: &&TimeMention| (earlier.times.start - time.times.start).abs();
-        let nearest = earlier_times().min_by_key(get_shift).filter(|earlier| {
-            get_shift(earlier) <= MAX_TIME_SHIFT && earlier.role != TimeRole::Range
-        });
+        let nearest = earlier_times()
+            .min_by_key(|earlier| earlier.measure_shift(time))
+            .filter(|earlier| earlier.is_near(time) && earlier.role != TimeRole::Range);
         time.role = nearest.map_or(time.role, |earlier| earlier.role);
     }
 }

@@ -4,6 +4,7 @@ use std::cmp::Reverse;
 
 use super::{
     finding::{Finding, Note, Quote},
+    location::may_give_venue,
     matching::{Presence, find_presence},
     view::View,
 };
@@ -86,7 +87,9 @@ pub fn list_candidates<'a>(
                 .iter()
                 .any(|date| period.overlaps(date.dates))
         });
-        let is_revision = statement.is_change() || statement.span.is_none();
+        // A change in the topic's first letter revises nothing here.
+        let is_follow_up = statement.stated_at > view.statements[0].stated_at;
+        let is_revision = is_follow_up && statement.is_change() || statement.span.is_none();
         let extra_count = own_terms()
             .filter(|term| find_presence(term, view) != Presence::Name)
             .count()
@@ -180,7 +183,7 @@ fn find_later_mention<'a>(
             Intent::Time => !later.times.is_empty(),
             Intent::Cost => later.is_change() && !later.amounts.is_empty(),
             Intent::Location => {
-                (later.location_offset.is_some() || has_new_name(later, answer))
+                (may_give_venue(later) || has_new_name(later, answer))
                     && (!later.cues.has(Cue::Obstacle) || later.cues.has(Cue::Hosting))
             }
             _ => false,

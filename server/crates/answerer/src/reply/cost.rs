@@ -5,7 +5,10 @@ use super::{
     view::View,
 };
 use crate::{
-    language::{Cue, TextTerms, WordClass, classify_word, is_season, split_words},
+    language::{
+        Cue, TextTerms, Word, WordClass, WordList, classify_word, is_occasion, is_season,
+        split_words,
+    },
     question::Question,
     reading::{AmountRole, Statement},
 };
@@ -27,10 +30,12 @@ pub fn fit_amount(question: &Question, view: &View, statement: &Statement) -> Fi
         })
     {
         &[&[Debt]]
-    } else if cues.has(Cue::AsksDebt) {
+    } else if cues.has_any(&[Cue::AsksDebt, Cue::Due]) {
         &[&[Debt], &[Balance, Deposit, Price, Total]]
     } else if cues.has(Cue::AsksKit) {
         &[&[Price, Total, Debt], &[Spending, Balance, Deposit]]
+    } else if cues.has(Cue::AsksUnitPrice) {
+        &[&[Price, Total]]
     } else {
         &[&[Price, Total], &[Debt]]
     };
@@ -59,7 +64,7 @@ fn is_price_of_extra(question: &Question, statement: &Statement, offset: usize) 
     let clause_terms = TextTerms::find(&words).into_all();
     let names_topic = |term: &String| {
         statement.name_terms.contains(term)
-            && classify_word(term) == WordClass::Distinctive
+            && (classify_word(term) == WordClass::Distinctive || is_occasion(term))
             && !is_season(term)
     };
     let is_topic_price = statement.is_dated_event()
@@ -71,10 +76,13 @@ fn is_price_of_extra(question: &Question, statement: &Statement, offset: usize) 
             .any(|item| item.amount_pence.is_some())
         || clause_terms.iter().any(names_topic);
     // A costume levy is not the price of a ticket.
-    let asks_for_ticket = question
-        .terms
-        .iter()
-        .any(|term| term.text == "ticket" && !statement.mentions(term));
+    let names_entry = |words: &[Word]| {
+        words
+            .iter()
+            .any(|word| WordList::EntryNoun.contains(&word.text))
+    };
+    let asks_for_ticket =
+        names_entry(&question.words) && !names_entry(&split_words(&statement.text));
     (!is_topic_price || asks_for_ticket && !clause_terms.iter().any(names_topic))
         && !clause_terms.is_disjoint(&statement.theme.terms)
         && !question.terms.iter().any(|term| term.is_in(&clause_terms))

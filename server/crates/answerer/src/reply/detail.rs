@@ -21,11 +21,13 @@ pub fn find_kit<'a>(question: &Question, view: &View<'a>) -> Option<Finding<'a>>
     let asks_clothing = question.cues.has(Cue::AsksClothing);
     let quotes = list_candidates(question, view, &|statement| {
         let cues = &statement.cues;
-        if cues.has(Cue::Unsettled) {
+        // "The kit is as before" names no kit.
+        if cues.has(Cue::Unsettled) || cues.has(Cue::Unchanged) && !cues.has(Cue::KitItem) {
             return None;
         }
         let is_clothing = cues.has(Cue::Clothing);
-        let is_kit = (cues.has(Cue::Kit) || cues.has(Cue::Need) && !cues.has(Cue::NeedToAct))
+        let is_kit = (cues.has(Cue::Kit)
+            || cues.has(Cue::Need) && !cues.has_any(&[Cue::NeedToAct, Cue::Obstacle]))
             && !cues.has(Cue::Paperwork);
         match (asks_clothing, is_clothing, is_kit) {
             (true, true, _) | (false, _, true) => Some((0, 0)),

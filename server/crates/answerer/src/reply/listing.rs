@@ -1,10 +1,11 @@
 //! Words a list of plan items, each with what later letters say about it.
 
-use bookbag_extraction::ItemType;
+use bookbag_extraction::{DateRange, ItemType};
 use chrono::NaiveDate;
 
 use super::{
     finding::Quote,
+    item_change::{find_date_change, find_price_change, find_time_change},
     wording::{cite_quote, cite_statement, name_children},
 };
 use crate::{
@@ -12,7 +13,7 @@ use crate::{
     format::{format_amount, format_dates, format_times},
     language::{TextTerms, WordClass, classify_word, split_words},
     question::Question,
-    reading::{AmountRole, Statement, Topic},
+    reading::{Statement, Topic},
 };
 
 /// In characters, quotations included, leaving room for the closing lines.
@@ -25,24 +26,32 @@ pub struct Entry<'a> {
     statement: &'a Statement<'a>,
     /// A later letter that gives another price, with that price.
     revision: Option<(&'a Statement<'a>, i32)>,
+    /// A later letter that gives another day and raised no proposal for this item, with that day.
+    date_change: Option<(&'a Statement<'a>, DateRange)>,
+    /// A later letter that gives another time.
+    time_change: Option<&'a Statement<'a>>,
     proposal: Option<&'a Statement<'a>>,
     /// The event that a deadline is for, where its own title does not say.
     event: Option<(&'a Statement<'a>, &'a Item)>,
 }
 
 impl<'a> Entry<'a> {
-    /// Returns the letter's sentence, if `is_short_list`, nobody has confirmed the title,
-    /// or the title omits an occasion that the sentence names.
+    /// Returns the sentence that changes its time. Otherwise returns its own sentence, if the title omits an
+    /// occasion that it names, or omits any of its terms and is unconfirmed or in a short list.
     pub fn find_clarification(&self, is_short_list: bool) -> Option<&'a Statement<'a>> {
         let title_terms = TextTerms::find(&split_words(&self.item.title)).into_all();
         let omits_occasion = self.item.item_type == ItemType::Event
             && !self.statement.theme.occasions.is_subset(&title_terms);
-        let is_unclear =
-            is_short_list || self.item.state == ItemState::NeedsReview || omits_occasion;
-        let is_current =
-            self.item.edits.is_empty() && self.revision.is_none() && self.proposal.is_none();
-        (is_unclear && is_current && self.statement.is_sentence() && self.statement.span.is_some())
-            .then_some(self.statement)
+        let omits_term = !self.statement.theme.terms.is_subset(&title_terms);
+        let is_unclear = omits_occasion
+            || omits_term && (is_short_list || self.item.state == ItemState::NeedsReview);
+        let is_current = self.item.edits.is_empty()
+            && self.revision.is_none()
+            && self.proposal.is_none()
+            && self.date_change.is_none();
+        let is_quotable = self.statement.is_sentence() && self.statement.span.is_some();
+        self.time_change
+            .or((is_unclear && is_current && is_quotable).then_some(self.statement))
     }
 
     pub fn get_amount_pence(&self) -> Option<i32> {
@@ -86,7 +95,9 @@ pub fn list_open_entries<'a>(question: &Question, topics: &'a [Topic<'a>]) -> Ve
                 entries.push(Entry {
                     item,
                     statement,
-                    revision: find_revision(item, statement, topic),
+                    revision: find_price_change(item, statement, topic),
+                    date_change: find_date_change(item, statement, topic),
+                    time_change: find_time_change(item, statement, topic),
                     event: find_unnamed_event(item, topic),
                     proposal: topic.statements.iter().rfind(proposes),
                 });
@@ -138,32 +149,6 @@ fn find_unnamed_event<'a>(
         .filter(|(_, event)| item.item_type != ItemType::Event && is_unnamed(event))
 }
 
-fn find_revision<'a>(
-    item: &Item,
-    statement: &Statement,
-    topic: &'a Topic<'a>,
-) -> Option<(&'a Statement<'a>, i32)> {
-    let amounts = topic
-        .statements
-        .iter()
-        .flat_map(|statement| &statement.amounts);
-    let own_role = amounts
-        .into_iter()
-        .find(|amount| amount.pence.is_some() && amount.pence == item.amount_pence)?
-        .role;
-    let is_price = |role: AmountRole| matches!(role, AmountRole::Price | AmountRole::Total);
-    let mut later = topic.statements.iter().rev().filter(|later| {
-        later.stated_at > statement.stated_at && later.span.is_some() && later.is_change()
-    });
-    let revision = later.find_map(|later| {
-        let amount = later.amounts.iter().find(|amount| {
-            amount.role == own_role || is_price(amount.role) && is_price(own_role)
-        })?;
-        Some((later, amount.pence?))
-    });
-    revision.filter(|(_, pence)| Some(*pence) != item.amount_pence)
-}
-
 /// Words `entries`, then quotes `statements`. Also returns whether every entry fitted.
 pub fn word_list(
     entries: &[Entry],
@@ -187,6 +172,8 @@ pub fn word_list(
                     .revision
                     .map(|(statement, _)| statement)
                     .into_iter()
+                    .chain(entry.date_change.map(|(statement, _)| statement))
+                    .chain(entry.time_change)
                     .chain(entry.proposal)
                     .chain(
                         entry
@@ -248,7 +235,8 @@ fn word_entry(entry: &Entry, knowledge: &Knowledge) -> String {
         (Some(dates), _) => format!("Due {}", format_dates(dates, knowledge.today)),
         (None, _) => "To do".to_owned(),
     };
-    line.extend(item.time.map(|time| format!(", {}", format_times(time))));
+    let time = item.time.filter(|_| entry.time_change.is_none());
+    line.extend(time.map(|time| format!(", {}", format_times(time))));
     line.push_str(&format!(": {}", item.title));
     line.extend(entry.event.map(|(_, event)| format!(" – {}", event.title)));
     let amount = item.amount_pence.map(|pence| format_amount(pence.into()));
@@ -261,6 +249,11 @@ fn word_entry(entry: &Entry, knowledge: &Knowledge) -> String {
         line.push_str(&format!(" ({})", name_children(&item.child_ids, knowledge)));
     }
     line.push('.');
+    line.extend(
+        entry
+            .time_change
+            .map(|_| " A later letter changes the time."),
+    );
     line.extend(entry.revision.map(|(_, pence)| {
         format!(
             " A later letter changes this to {}.",
@@ -275,7 +268,9 @@ fn word_entry(entry: &Entry, knowledge: &Knowledge) -> String {
                 .is_some_and(|proposal| proposal.target_id == item.id)
         })
     });
-    match proposal.map(|proposal| proposal.dates.filter(|_| !proposal.is_cancellation())) {
+    let proposed_dates =
+        proposal.map(|proposal| proposal.dates.filter(|_| !proposal.is_cancellation()));
+    match proposed_dates.or(entry.date_change.map(|(_, dates)| Some(dates))) {
         Some(Some(dates)) => line.push_str(&format!(
             " Please check: a later letter moves this to {}.",
             format_dates(dates, knowledge.today)

@@ -7,8 +7,17 @@ use crate::{
     reading::{Statement, TimeRole},
 };
 
+/// A location in a cancellation, or in the reason for a new price, is not where the event is.
+pub fn may_give_venue(statement: &Statement) -> bool {
+    let is_new_price =
+        statement.is_change() && !statement.amounts.is_empty() && !statement.cues.has(Cue::Hosting);
+    statement.location_offset.is_some() && !statement.is_cancellation() && !is_new_price
+}
+
 pub fn fit_location(question: &Question, statement: &Statement) -> Fit {
-    let first_offset = statement.location_offset?;
+    let first_offset = statement
+        .location_offset
+        .filter(|_| may_give_venue(statement))?;
     // In "the hall is too small, so we will use the theatre", the new venue is in the last clause.
     let has_later_effect = statement.text[first_offset..].contains(", so ");
     let offset = if has_later_effect {
@@ -47,7 +56,9 @@ pub fn fit_location(question: &Question, statement: &Statement) -> Fit {
         // A meeting point or a way to hand in a form is not where the event is.
         None => {
             let is_aside = !statement.is_dated_event()
-                && (statement.cues.has_any(&[Cue::Paperwork, Cue::Paying])
+                && (statement
+                    .cues
+                    .has_any(&[Cue::Paperwork, Cue::Paying, Cue::Due])
                     || statement.cues.has_any(&[Cue::Ending, Cue::Departure])
                         && !statement.cues.has(Cue::Hosting));
             let is_asked = question.cues.has_any(&[Cue::Paperwork, Cue::AsksKit]);

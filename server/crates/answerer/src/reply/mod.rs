@@ -7,6 +7,7 @@ mod cost;
 mod detail;
 mod fact;
 mod finding;
+mod item_change;
 mod listing;
 mod location;
 mod matching;
@@ -18,6 +19,7 @@ mod schedule;
 mod scope;
 mod term_dates;
 mod title;
+mod trimming;
 mod view;
 mod wording;
 
@@ -27,6 +29,7 @@ use self::{
     confidence::{Weights, choose_findings, list_hypotheses},
     finding::Finding,
     rules::{RuleReply, apply_rules},
+    trimming::trim_finding,
     wording::word_findings,
 };
 use crate::{Draft, Knowledge, question::Question, reading::Topic};
@@ -51,7 +54,7 @@ pub fn describe_replies(
         .into_iter()
         .filter_map(|hypothesis| {
             Some((
-                word_findings(&hypothesis.findings, knowledge)?,
+                word_reply(question, hypothesis.findings, knowledge)?,
                 hypothesis.features,
             ))
         })
@@ -73,5 +76,16 @@ fn draft_likeliest_reply(
             choose_findings(hypotheses, Weights::get_trained())
         }
     };
+    word_reply(question, findings, knowledge)
+}
+
+fn word_reply(
+    question: &Question,
+    mut findings: Vec<Finding>,
+    knowledge: &Knowledge,
+) -> Option<Draft> {
+    for finding in &mut findings {
+        trim_finding(question, finding);
+    }
     word_findings(&findings, knowledge)
 }

@@ -139,7 +139,9 @@ impl<'a> Candidate<'_, 'a> {
             .find_next_day(today)
             .zip(earlier.view.find_next_day(today));
         let is_near = days.is_some_and(|(day, other_day)| {
-            (day - other_day).num_days().abs() <= MAX_RIVAL_DAY_COUNT
+            day == other_day
+                || !question.terms.is_empty()
+                    && (day - other_day).num_days().abs() <= MAX_RIVAL_DAY_COUNT
         });
         let is_named = question.list_topical_terms().any(|term| {
             let is_narrower = statement.mentions(term) || term.is_in(&statement.broader_name_terms);
@@ -152,9 +154,13 @@ impl<'a> Candidate<'_, 'a> {
             .any(|terms| term.is_in(terms))
                 || is_narrower && !is_generic(&term.text)
         });
+        // An undated change may have been joined to the wrong event.
+        let statements = || self.view.statements.iter().copied();
         let is_note = self.view.occurrence.is_none()
-            || self.view.statements.iter().any(|other| other.is_change());
+            || statement.is_change() && statement.dates.is_empty()
+            || statements().any(|other| other.is_change() && !other.follows_event(statements()));
         statement.stated_at > earlier.get_statement().stated_at
+            && !statement.is_preparation_for(earlier.get_statement())
             && (self.rank.is_complete >= earlier.rank.is_complete || statement.is_cancellation())
             && (self.rank.get_strength() == earlier.rank.get_strength() && is_near
                 || is_named && is_note)

@@ -20,7 +20,12 @@ pub fn add_missed_change<'a>(
     let changes = topics
         .iter()
         .filter(|topic| !is_joined(topic))
-        .flat_map(|topic| &topic.statements)
+        .flat_map(|topic| {
+            topic
+                .statements
+                .iter()
+                .filter(|later| !later.follows_event(topic.statements.iter()))
+        })
         .filter(|later| may_revise(later, answer) && names_topic(question, later))
         .filter_map(|statement| {
             let offset = find_fact_offset(question, statement)?;
@@ -37,6 +42,7 @@ fn may_revise(later: &Statement, answer: &Statement) -> bool {
     later.stated_at > answer.stated_at
         && later.span.is_some()
         && later.is_change()
+        && !later.is_preparation_for(answer)
         && (!later.audience.is_named || child_ids.any(|id| answer.audience.child_ids.contains(id)))
 }
 

@@ -67,9 +67,10 @@ pub fn apply_rules<'a>(
     match question.intent {
         // "What do we owe for the book?" is about one payment.
         Intent::Cost
-            if question.has_word("for")
-                && question.period.is_none()
-                && question.terms.iter().any(|term| !term.is_general()) =>
+            if question.period.is_none()
+                && (question.cues.has(Cue::AsksPrice) && !question.cues.has(Cue::Total)
+                    || question.has_word("for")
+                        && question.terms.iter().any(|term| !term.is_general())) =>
         {
             answer_topic()
         }

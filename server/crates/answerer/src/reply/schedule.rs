@@ -167,6 +167,7 @@ fn find_occurrence<'a>(
 }
 
 /// The day on which clubs finish is not when they start, and the day to order blazers is not when they arrive.
+/// Nor is the first day to book an event the day of that event.
 fn dates_other_stage(question: &Question, statement: &Statement) -> bool {
     let (asked, stated) = (&question.cues, &statement.cues);
     let is_only_end = stated.has(Cue::WeakTermEnd)
@@ -174,7 +175,9 @@ fn dates_other_stage(question: &Question, statement: &Statement) -> bool {
         && statement.times.is_empty()
         && statement.dates.iter().all(|date| date.dates.end.is_none());
     let asks_about_object = !question.terms.iter().any(|term| is_occasion(&term.text));
-    asked.has(Cue::Beginning) && is_only_end
+    let opens_bookings = matches!(&statement.dates[..], [date] if stated.has_within(Cue::AsksRelease, &(0..date.offset)));
+    opens_bookings && !asked.has_any(&[Cue::AsksRelease, Cue::Booking]) && !asks_about_object
+        || asked.has(Cue::Beginning) && is_only_end
         || asked.has_any(&[Cue::Arrival, Cue::AsksDelivery])
             && asks_about_object
             && !stated.has(Cue::Arrival)
@@ -243,7 +246,9 @@ pub fn find_deadline<'a>(
         Some((
             2 * rank
                 + usize::from(
-                    date.last_day() < today || date.role != DateRole::Deadline && !is_only_request,
+                    date.last_day() < today
+                        || date.role != DateRole::Deadline && !is_only_request
+                        || date.is_relative && !statement.is_change(),
                 ),
             date.offset,
         ))

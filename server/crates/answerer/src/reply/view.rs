@@ -157,7 +157,8 @@ impl<'a> View<'a> {
             let is_decisive = later.stated_at > cancellation.stated_at
                 || later.cues.has(Cue::Changed)
                 || later.is_change() && later.dates.iter().any(|date| !date.is_relative);
-            is_decisive && self.list_dates(later).any(DateMention::is_occurrence)
+            later.cues.has(Cue::Substitute)
+                || is_decisive && self.list_dates(later).any(DateMention::is_occurrence)
         });
         (!is_reinstated).then_some(cancellation)
     }

@@ -189,14 +189,11 @@ fn group_in_the_reason_for_a_change_is_not_its_audience() {
 }
 
 #[test]
-fn answer_quotes_a_later_change_to_its_event() {
+fn answer_quotes_a_later_change_to_another_fact_of_its_quotation() {
     assert_answer(
-        &[
-            TRIP,
-            "Subject: Museum trip\nThe museum trip will now use the side entrance.",
-        ],
-        "what time does the museum coach leave",
-        "side entrance",
+        &[DISCO, "Subject: Disco\nThe disco will now start at 5pm."],
+        "where is the disco",
+        "now start at 5pm",
     );
 }
 

@@ -53,3 +53,34 @@ fn diary_row_joins_the_letter_that_describes_its_trip() {
         "£15.50",
     );
 }
+
+#[test]
+fn weekly_sentence_continues_its_series() {
+    assert_answer(
+        &[
+            "Subject: Swimming\nYear 3 start swimming lessons on Tuesday 3 November. Lessons are every Tuesday until Christmas. Your child will need a towel.",
+        ],
+        "what does amy need for swimming",
+        "3 November",
+    );
+}
+
+#[test]
+fn date_of_a_forwarded_header_is_no_event() {
+    crate::assert_omits(
+        &["Subject: Uniform\nSent: Monday 12 October 2026 12:04\n\nTies cost £6 from the office."],
+        "how much are ties",
+        "12 October",
+    );
+}
+
+#[test]
+fn letter_to_a_class_may_mention_its_next_year() {
+    assert_answer(
+        &[
+            "Dear Year 3 parents,\n\nThe children will have a taster morning on Thursday 5 November with a Year 5 teacher.",
+        ],
+        "when is amy's taster morning",
+        "5 November",
+    );
+}

@@ -62,3 +62,24 @@ fn question_without_a_topic_asks_for_the_destination() {
         "Wistow Castle",
     );
 }
+
+#[test]
+fn venue_may_follow_a_time_and_any_preposition() {
+    assert_answer(
+        &["The picnic is on Thursday 5 November at 12.30pm under the willow."],
+        "where is the picnic",
+        "willow",
+    );
+}
+
+#[test]
+fn location_in_the_reason_for_a_new_price_is_no_venue() {
+    crate::assert_omits(
+        &[
+            "Subject: Skiing lessons\nSkiing lessons are at Hillfoot from Monday 2 November. They cost £28.",
+            "Subject: Skiing lessons\nA grant from the wind farm has reduced the price of skiing to £14.",
+        ],
+        "where are the skiing lessons",
+        "wind farm",
+    );
+}

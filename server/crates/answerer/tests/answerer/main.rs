@@ -1,10 +1,12 @@
 //! Tests of the public functions, on letters that go through extraction.
 
+mod agenda;
 mod answers;
 mod changes;
 mod check;
 mod confidence;
 mod layout;
+mod links;
 mod locations;
 mod near_misses;
 mod payments;
@@ -12,6 +14,7 @@ mod robustness;
 mod scope;
 mod term_dates;
 mod terms;
+mod trimming;
 mod yes_or_no;
 
 use bookbag_answerer::{
@@ -137,6 +140,16 @@ fn assert_answer(letters: &[&str], question: &str, expected: &str) {
     assert!(
         answer.contains(expected),
         "{question:?}: expected {expected:?} in {answer:?}"
+    );
+}
+
+/// Asserts that `question` is answered, and that the answer lacks `unexpected`.
+#[track_caller]
+fn assert_omits(letters: &[&str], question: &str, unexpected: &str) {
+    let answer = ask(letters, question);
+    assert!(
+        answer != bookbag_answerer::NOT_FOUND_REPLY && !answer.contains(unexpected),
+        "{question:?}: expected an answer without {unexpected:?}, got {answer:?}"
     );
 }
 

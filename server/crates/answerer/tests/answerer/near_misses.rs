@@ -97,3 +97,11 @@ fn heading_omits_the_price_of_a_part() {
         "{answer}"
     );
 }
+
+#[test]
+fn first_day_to_book_is_not_the_day_of_the_event() {
+    assert_refusal(
+        &["Booking for parents' evening opens on Monday 2 November."],
+        "when is parents evening",
+    );
+}

@@ -71,3 +71,41 @@ fn price_word_overrides_an_earlier_spending_cue() {
         "£13",
     );
 }
+
+#[test]
+fn question_about_one_charge_lists_no_payments() {
+    crate::assert_refusal(
+        &[
+            MILK,
+            "Year 4: please pay £5 for recorders by Friday 30 October.",
+        ],
+        "how much is the late fee",
+    );
+}
+
+#[test]
+fn arrears_are_not_a_unit_price() {
+    crate::assert_refusal(
+        &["Amy's dinner money account shows £7.80 to pay."],
+        "how much is a school dinner",
+    );
+}
+
+#[test]
+fn instalment_is_what_is_due() {
+    assert_answer(
+        &[
+            "Subject: Ski trip\nThe third instalment for the ski trip is £175 and falls due on Friday 23 October.",
+        ],
+        "how much is due for skiing",
+        "£175",
+    );
+}
+
+#[test]
+fn price_of_a_stall_is_not_the_price_of_entry() {
+    crate::assert_refusal(
+        &["Christmas bazaar\nSaturday 5 December\nGrotto £4 per child"],
+        "how much is entry to the bazaar",
+    );
+}

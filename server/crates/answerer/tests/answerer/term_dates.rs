@@ -138,3 +138,13 @@ fn event_on_the_last_day_keeps_its_time() {
         "9.30am",
     );
 }
+
+#[test]
+fn return_after_a_training_day_ends_half_term() {
+    let letter = "School finishes for half term on Friday 28 May. Staff have training on Monday 7 June, so the children return on Tuesday 8 June.";
+    assert_answer(
+        &[letter],
+        "first day back after may half term",
+        "Back to school, Tuesday 8 June",
+    );
+}

@@ -122,8 +122,16 @@ fn add_runner_up<'a>(findings: &mut [Finding<'a>], quote: Quote<'a>) {
         .iter_mut()
         .filter(|finding| quote.statement.addresses(finding.subject));
     for finding in concerned {
-        let is_later = quote.statement.stated_at > finding.quotes[0].statement.stated_at;
-        if is_later && quote.statement.is_change() {
+        let answer = finding.quotes[0].statement;
+        let is_later = quote.statement.stated_at > answer.stated_at;
+        if is_later && quote.statement.is_preparation_for(answer) {
+            continue;
+        }
+        let is_letter_known = finding
+            .supports
+            .iter()
+            .any(|support| support.source.id == quote.statement.source.id);
+        if is_later && quote.statement.is_change() && !is_letter_known {
             finding.lead_with_change(quote);
         } else {
             finding.quotes.push(quote);

@@ -212,7 +212,9 @@ impl<'a> Passage<'a> {
             [date] if date.role == DateRole::Deadline => {
                 Finding::about_date(view, Timing::Due(date.dates), quotes)
             }
-            [date] if !is_moved => Finding::about_date(view, Timing::On(date.dates), quotes),
+            [date] if !is_moved && !date.is_relative => {
+                Finding::about_date(view, Timing::On(date.dates), quotes)
+            }
             _ => Finding::about_event(view, quotes),
         };
         finding.with_later_changes(view)
