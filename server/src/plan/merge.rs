@@ -10,7 +10,7 @@ use sea_orm::{ColumnTrait, Condition, DatabaseTransaction, DbErr, EntityTrait, Q
 use super::draft::build_draft;
 use super::duplicate::update_from_duplicate;
 use super::evidence::EvidenceText;
-use super::proposal::{build_proposal, find_target, is_mention_of};
+use super::proposal::{build_proposal, find_targets, is_mention_of};
 use super::schedule::get_schedule;
 use super::series::expand_draft;
 use super::store::{link_to_source, save_items};
@@ -145,19 +145,23 @@ impl PlanMerge {
     }
 
     fn add_change(&mut self, draft: Model, change: Change) {
-        let Some(target_index) = find_target(
+        let target_indexes = find_targets(
             &self.items,
             &draft,
             change,
             self.received_date,
             self.time_zone,
-        ) else {
-            // A cancellation with no target is kept, in case the letter that it follows arrives later.
-            if draft.extracted_date.is_some() {
-                self.add_mention(draft);
-            }
-            return;
-        };
+        );
+        for &target_index in &target_indexes {
+            self.change_target(target_index, &draft, change);
+        }
+        // A cancellation with no target is kept, in case the letter that it follows arrives later.
+        if target_indexes.is_empty() && draft.extracted_date.is_some() {
+            self.add_mention(draft);
+        }
+    }
+
+    fn change_target(&mut self, target_index: usize, draft: &Model, change: Change) {
         // The old date of a move is not also cancelled, nor is a date that the item has left.
         let is_first_change = self.target_indexes.insert(target_index);
         let target = &self.items[target_index];
@@ -168,9 +172,9 @@ impl PlanMerge {
         if change == Change::Cancelled && (!is_first_change || has_left_date) {
             return;
         }
-        match build_proposal(&draft, target, change, self.time_zone) {
+        match build_proposal(draft, target, change, self.time_zone) {
             Some(proposal) => self.add_proposal(proposal),
-            None => self.update_item(target_index, &draft),
+            None => self.update_item(target_index, draft),
         }
     }
 

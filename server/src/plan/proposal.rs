@@ -1,10 +1,9 @@
 //! Proposals: a letter moves or cancels a stored item only once a member has accepted it.
 
-use std::cmp::Reverse;
-
 use bookbag_extraction::Change;
 use chrono::NaiveDate;
 use chrono_tz::Tz;
+use uuid::Uuid;
 
 use super::duplicate::is_duplicate;
 use super::schedule::{LocalSchedule, get_schedule, set_schedule};
@@ -14,14 +13,15 @@ use crate::entity::plan_item::{EditVersion, Field, Model, ProposalKind};
 /// With no date to go by, this share of the longer title's topic words must match.
 const MIN_UNDATED_OVERLAP: f64 = 0.5;
 
-/// The index in `items` of the item that `change` is about: the closest title, then the soonest.
-pub fn find_target(
+/// The indexes in `items` of the items that `change` is about: the closest title, then the soonest.
+/// Where that event has an item for each child, as at different times of one day, it is about each of them.
+pub fn find_targets(
     items: &[Model],
     draft: &Model,
     change: Change,
     received_date: NaiveDate,
     time_zone: Tz,
-) -> Option<usize> {
+) -> Vec<usize> {
     let target_date = match change {
         Change::Cancelled => draft.extracted_date,
         Change::Moved { previous_date } => previous_date,
@@ -35,11 +35,34 @@ pub fn find_target(
             }
             None => overlap >= MIN_UNDATED_OVERLAP && schedule.get_last_date() >= received_date,
         };
-        is_match.then_some((overlap, Reverse(schedule.date), index))
+        is_match.then_some((overlap, schedule.date, index))
     });
-    let best =
-        candidates.max_by(|left, right| left.0.total_cmp(&right.0).then(left.1.cmp(&right.1)));
-    best.map(|(_, _, index)| index)
+    let mut candidates: Vec<_> = candidates.collect();
+    candidates.sort_by(|left, right| {
+        right
+            .0
+            .total_cmp(&left.0)
+            .then(left.1.cmp(&right.1))
+            .then(right.2.cmp(&left.2))
+    });
+    let mut target_indexes: Vec<usize> = Vec::new();
+    for &(overlap, date, index) in &candidates {
+        let (best_overlap, best_date, _) = candidates[0];
+        let is_for_other_children = |&other_index: &usize| {
+            let child_ids = &items[index].child_ids;
+            !child_ids.is_empty()
+                && child_ids
+                    .iter()
+                    .all(|id| !items[other_index].child_ids.contains(id))
+        };
+        if overlap == best_overlap
+            && date == best_date
+            && target_indexes.iter().all(is_for_other_children)
+        {
+            target_indexes.push(index);
+        }
+    }
+    target_indexes
 }
 
 fn can_be_target(item: &Model, draft: &Model) -> bool {
@@ -78,6 +101,7 @@ pub fn build_proposal(
     time_zone: Tz,
 ) -> Option<Model> {
     let mut proposal = Model {
+        id: Uuid::now_v7(),
         title: target.title.clone(),
         child_ids: target.child_ids.clone(),
         school_id: target.school_id,

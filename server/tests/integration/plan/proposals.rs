@@ -68,6 +68,41 @@ async fn move_raises_one_proposal_and_flags_its_target() {
     assert_eq!(target["startAt"], "2026-11-20T09:15:00Z");
 }
 
+/// Stores Amy's assembly at 9:15 and Leo's `title` at 14:00, moves the assembly for both, and returns each proposal's start.
+async fn move_assembly_for_both_children(title: &str) -> Vec<Value> {
+    let plan = start_with_assembly().await;
+    plan.merge_letter([ExtractedItem {
+        child_ids: vec![plan.leo_id],
+        ..with_start_time(plan.build_event(title, OLD_DATE), "14:00")
+    }])
+    .await;
+    plan.merge_letter(build_move(&plan).map(|item| ExtractedItem {
+        child_ids: vec![plan.amy_id, plan.leo_id],
+        ..item
+    }))
+    .await;
+    let mut items = plan.owner.list_items().await;
+    items.sort_by_key(|item| item["startAt"].to_string());
+    let proposals = items.iter().filter(|item| !item["proposal"].is_null());
+    proposals.map(|item| item["startAt"].clone()).collect()
+}
+
+#[tokio::test]
+async fn move_raises_a_proposal_for_the_item_of_each_child() {
+    assert_eq!(
+        move_assembly_for_both_children("Class assembly").await,
+        ["2026-11-27T09:15:00Z", "2026-11-27T14:00:00Z"]
+    );
+}
+
+#[tokio::test]
+async fn move_leaves_the_other_childs_different_event() {
+    assert_eq!(
+        move_assembly_for_both_children("Road safety assembly rehearsal").await,
+        ["2026-11-27T09:15:00Z"]
+    );
+}
+
 #[tokio::test]
 async fn accepted_move_updates_the_item() {
     let plan = start_with_assembly().await;
