@@ -104,8 +104,9 @@ fn is_reference_to(document: &Document, draft: &Draft, other: &Draft) -> bool {
                 .recurrence
                 .and_then(|recurrence| recurrence.last_date)
                 .unwrap_or(other_date.get_last_day());
+            let is_timed_end = draft.time.is_some() && draft.name.tags.contains(Tag::END);
             let is_entry = document.sentences[draft.sentence].role == Role::Row
-                && draft.addressees != other.addressees;
+                && (draft.addressees != other.addressees || is_timed_end);
             let is_own_meeting =
                 draft.name.tags.contains(Tag::SITTING) && !other.name.tags.contains(Tag::SITTING);
             other_date.start < date.start
@@ -227,6 +228,7 @@ fn is_same_event(document: &Document, first: &Draft, second: &Draft) -> bool {
     }
     match [first, second].map(|draft| draft.name.tags.intersects(Tag::SCHOOL_CALENDAR)) {
         [true, true] => true,
+        [false, false] if is_wider_than_row(document, first, second) => false,
         [false, false] => {
             let is_follow_up = are_close(first, second)
                 && first.sentence != second.sentence
@@ -237,6 +239,15 @@ fn is_same_event(document: &Document, first: &Draft, second: &Draft) -> bool {
         }
         _ => false,
     }
+}
+
+/// Whether `event` names itself, and is for more children than the group of the diary's `row`.
+fn is_wider_than_row(document: &Document, row: &Draft, event: &Draft) -> bool {
+    let sentence = &document.sentences[row.sentence];
+    sentence.role == Role::Row
+        && sentence.has(Tag::GROUP)
+        && event.support == Support::Own
+        && !(event.addressees.children - row.addressees.children).is_empty()
 }
 
 fn is_same_deadline(document: &Document, first: &Draft, second: &Draft) -> bool {

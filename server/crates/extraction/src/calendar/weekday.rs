@@ -3,7 +3,7 @@
 use chrono::{Datelike, NaiveDate, Weekday};
 
 use super::arithmetic::{add_days, find_monday, find_weekday_after, find_weekday_from};
-use super::{Basis, Context, Position, ResolvedDate};
+use super::{Basis, Context, Position, ResolvedDate, mark_ambiguous};
 use crate::ReviewReason;
 use crate::entity::WeekdayQualifier;
 use crate::segment::Role;
@@ -36,6 +36,9 @@ impl Context {
                     add_days(find_next(day)?, 7 * i64::from(week_count))
                 })
             }
+            WeekdayQualifier::AfterComing => self
+                .resolve_weekday(weekday, WeekdayQualifier::WeeksAfter(1), position)
+                .map(mark_ambiguous),
             WeekdayQualifier::Every { interval_weeks } => {
                 let start = if position.sentence.has(Tag::NEXT_WEEK) {
                     find_in_next_week(self.today)

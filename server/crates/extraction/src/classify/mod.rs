@@ -217,7 +217,17 @@ fn is_end(document: &Document, mention: &Mention, preposition: &Token) -> bool {
         preposition.is_any(&["until", "till"]) && lead.iter().any(|token| token.is("not"));
     (is_range_end && !is_first_day)
         || is_last_session
+        || is_homecoming(lead, preposition)
         || ((mention.has(Tag::RETURN) || is_ending) && !is_named_row())
+}
+
+/// Whether `lead` says that people come home, and not letters. `verb` is the word that governs the date.
+fn is_homecoming(lead: &[Token], verb: &Token) -> bool {
+    verb.term.tags.contains(Tag::HOMECOMING | Tag::NOTICE)
+        && lead
+            .iter()
+            .find(|token| !token.has(Tag::DETERMINER | Tag::CONJUNCTION))
+            .is_some_and(|subject| subject.is("we") || subject.has(Tag::PERSON))
 }
 
 /// Whether the date is when the school will write or decide, and not that of what it announces.

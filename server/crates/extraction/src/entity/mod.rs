@@ -3,6 +3,7 @@
 mod amount;
 mod chat;
 mod date;
+mod diary;
 mod group;
 mod relative_date;
 mod time;
@@ -33,6 +34,7 @@ pub fn fold_entities(text: &str, tokens: &mut Vec<Token>, roster: &Roster) -> Ve
     let mut expressions = Vec::with_capacity(tokens.len() / 16);
     let mut heading_month = None;
     let mut date_end = 0;
+    let mut rows = diary::DiaryRows::default();
     let mut index = 0;
     while let Some(start) = find_value_start(text, tokens, index, roster) {
         heading_month = date::parse_month_heading(tokens, start).or(heading_month);
@@ -42,12 +44,15 @@ pub fn fold_entities(text: &str, tokens: &mut Vec<Token>, roster: &Roster) -> Ve
         };
         if let Some((date, end)) = chat::parse_chat_header(tokens, start) {
             values.push(join_tokens(tokens, start..end, Kind::ChatHeader(date)));
-        } else if let Some(dates) = date::parse_dates(tokens, start, heading_month) {
+        } else if let Some(dates) = date::parse_dates(tokens, start, heading_month)
+            && !(dates[0].0 == DateExpression::FromToday(0) && rows.is_in_cell(tokens, start))
+        {
             if let Some(earlier) = expressions.last_mut() {
                 date::share_later_month(earlier, &tokens[date_end..start], dates[0].0);
             }
             for (expression, range) in dates {
                 date_end = range.end;
+                rows.record_date(tokens, expression, &range);
                 let kind = Kind::Date(expressions.len() as u32);
                 values.push(join_tokens(tokens, range, kind));
                 expressions.push(expression);

@@ -17,6 +17,8 @@ pub enum WeekdayQualifier {
     Last,
     /// "A week on Friday", "two weeks on Friday".
     WeeksAfter(u32),
+    /// "Friday week", "the Friday after next": the one after the coming one, to most writers.
+    AfterComing,
     /// "The first Friday back", "Friday after Easter": it counts from a day that the text does not give.
     Unresolvable,
     /// "Fridays", "every Friday", "every other Friday".
@@ -116,13 +118,17 @@ fn parse_suffix(
     }
     let is_week_later = (next.is("week")
         && !next.is_capitalised()
-        && (object.is_punctuation() || object.has(Tag::PREPOSITION)))
+        && (object.is_punctuation() || object.starts_line() || object.has(Tag::FUNCTION_WORD)))
         || (next.is("after") && object.is("next"));
     match qualifier {
-        WeekdayQualifier::None | WeekdayQualifier::WithinAnchor if is_week_later => (
-            WeekdayQualifier::WeeksAfter(1),
-            end + 1 + usize::from(next.is("after")),
-        ),
+        WeekdayQualifier::None | WeekdayQualifier::This | WeekdayQualifier::WithinAnchor
+            if is_week_later =>
+        {
+            (
+                WeekdayQualifier::AfterComing,
+                end + 1 + usize::from(next.is("after")),
+            )
+        }
         WeekdayQualifier::None if next.is("after") && object.has(Tag::CLOSURE | Tag::SEASON) => {
             (WeekdayQualifier::Unresolvable, end)
         }
@@ -150,6 +156,7 @@ fn is_past_possessive(tokens: &[Token], index: usize) -> bool {
     tokens[index].is_possessive
         && !is_announced()
         && !tokens.before(index, 1).is_any(&["for", "at", "to"])
+        && !(tokens.before(index, 1).is("in") && tokens.at(index + 1).has(Tag::ANY_EVENT))
 }
 
 /// Whether the weekday at `index`, whose qualifier is at `start`, is no date: "sat", "the Monday group".

@@ -1,5 +1,9 @@
 //! Joins a last day that the text gives in a later clause to its event.
 
+use std::ops::Range;
+
+use chrono::{Datelike, NaiveDate, Weekday};
+
 use crate::calendar::Basis;
 use crate::document::Document;
 use crate::draft::Draft;
@@ -79,6 +83,52 @@ pub(super) fn extend_event(
         set_last_day(event, mention);
     }
     is_end
+}
+
+/// Gives `event` the last day that `mention`, an event of its own, implies: "Exeat ends", "we reopen".
+pub(super) fn infer_last_day(document: &Document, event: &mut Draft, mention: &Mention) {
+    let is_near = mention.has(Tag::END | Tag::RETURN)
+        && mention.sentence - event.sentence <= 1
+        && count_days(event, mention).is_some_and(|count| (1..=MAX_STAY_DAYS).contains(&count));
+    let last_day = if !is_near || event.change.is_some() {
+        None
+    } else if is_reopening_after(document, event, mention) {
+        find_previous_school_day(mention.date.start)
+    } else {
+        is_matching_end(document, event, mention).then_some(mention.date.start)
+    };
+    if let Some(date) = &mut event.date {
+        date.end = date.end.or(last_day.filter(|day| *day > date.start));
+    }
+}
+
+/// Whether `event` is a "closed from 3 May", and `mention` the day on which school opens again.
+fn is_reopening_after(document: &Document, event: &Draft, mention: &Mention) -> bool {
+    mention.has(Tag::RETURN)
+        && event.name.tags.intersects(Tag::SHUT | Tag::CLOSURE)
+        && document.tokens[event.clause.clone()]
+            .windows(2)
+            .any(|pair| pair[0].is("from") && pair[1].has(Tag::DATE))
+}
+
+fn find_previous_school_day(day: NaiveDate) -> Option<NaiveDate> {
+    std::iter::successors(day.pred_opt(), NaiveDate::pred_opt)
+        .find(|day| !matches!(day.weekday(), Weekday::Sat | Weekday::Sun))
+}
+
+/// Whether `event` and `mention` are the "Exeat begins" and "Exeat ends" of one name.
+fn is_matching_end(document: &Document, event: &Draft, mention: &Mention) -> bool {
+    let list_name_words = |clause: &Range<usize>| {
+        document.tokens[clause.clone()]
+            .iter()
+            .filter(|token| token.is_content_word() && !token.has(Tag::START | Tag::END))
+            .map(|token| token.term.text)
+    };
+    let start_tags = document.tokens[event.clause.clone()].collect_tags();
+    start_tags.contains(Tag::START)
+        && start_tags.intersects(Tag::ANY_EVENT)
+        && mention.has(Tag::END)
+        && list_name_words(&event.clause).eq(list_name_words(&mention.clause))
 }
 
 /// Whether a last day that ends no event of the letter is an event itself.

@@ -3,8 +3,6 @@
 mod credibility;
 mod last_day;
 
-use chrono::Timelike;
-
 use crate::audience::{Addressees, AudienceReader, Subject};
 use crate::calendar::{Basis, ResolvedDate};
 use crate::classify::Reading;
@@ -17,12 +15,11 @@ use crate::title::{EventName, Name, name_event, name_term_day};
 use crate::vocabulary::Tag;
 use crate::{ItemType, ReviewReason, change};
 use credibility::{is_credible, is_past_news, is_routine};
-use last_day::{MAX_STAY_DAYS, can_stand_alone, end_overnight_stay, extend_event};
+use last_day::{MAX_STAY_DAYS, can_stand_alone, end_overnight_stay, extend_event, infer_last_day};
 
 /// A text with at most this many sentences is a message, which states no routine without a reason.
 const MAX_MESSAGE_SENTENCE_COUNT: usize = 5;
 const MAX_ENTRY_TOKEN_COUNT: usize = 7;
-const USUAL_FINISH_HOUR: u32 = 15;
 
 pub fn draft_events(
     document: &Document,
@@ -46,6 +43,9 @@ pub fn draft_events(
                 .or_else(|| name_diary_entry(document, mention))
             && is_credible(document, mention, &name)
         {
+            if let Some(previous) = events.last_mut() {
+                infer_last_day(document, previous, mention);
+            }
             draft_event(document, audience, mention, name, &mut events);
         }
     }
@@ -218,10 +218,7 @@ fn note_early_finish(event: &mut Draft) {
     let tags = event.name.tags;
     let is_finish = tags.intersects(Tag::TERM_BOUNDARY | Tag::BREAK_UP | Tag::CLOSE)
         && !tags.contains(Tag::RETURN);
-    let is_early = event
-        .time
-        .is_some_and(|time| (12..USUAL_FINISH_HOUR).contains(&time.start.hour()));
-    if is_finish && is_early {
+    if is_finish && event.time.is_some_and(time::is_early_finish) {
         event.notes = Some(match &event.notes {
             Some(notes) => format!("Early finish. {notes}"),
             None => "Early finish".to_owned(),

@@ -3,7 +3,8 @@
 use std::ops::Range;
 
 use super::phrase::{
-    CLEAR_SCORE, Phrase, find_event_phrase, is_bracketed, is_distinctive, is_event_modifier,
+    CLEAR_SCORE, Phrase, find_event_phrase, find_exclaimed_name, is_bracketed, is_distinctive,
+    is_event_modifier,
 };
 use crate::token::{Gap, Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
@@ -27,6 +28,7 @@ pub fn find_row_phrase(words: &[Token]) -> Option<Phrase> {
     };
     list_cell_phrases(words)
         .map(rate_remark)
+        .chain(find_exclaimed_name(words))
         .reduce(choose_better)
 }
 
@@ -100,7 +102,9 @@ fn trim_cell(words: &[Token], mut cell: Range<usize>) -> Range<usize> {
         let is_year = token
             .as_number()
             .is_some_and(|number| number.digit_count == 4);
-        is_padding(token) || token.has(Tag::TITLE_SUFFIX | Tag::CANCEL | Tag::MOVE) || is_year
+        is_padding(token)
+            || token.has(Tag::TITLE_SUFFIX | Tag::RELATIVE_DAY | Tag::CANCEL | Tag::MOVE)
+            || is_year
     };
     // "Last day for" and "next year's" need the group after them.
     let is_needed = |index: usize| {

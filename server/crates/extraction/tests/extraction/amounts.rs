@@ -102,3 +102,11 @@ fn the_nearest_sum_needs_no_word_for_a_price() {
         Some(1000),
     );
 }
+
+#[test]
+fn paid_deposit_is_not_the_amount_due() {
+    let item = extract_one(
+        "You've already paid a deposit of £100, so there is £198 left, and this is due by Friday 7 November.",
+    );
+    assert_eq!(item.amount_pence, Some(19_800));
+}

@@ -105,3 +105,14 @@ fn another_date_after_a_cancellation_is_not_a_confirmed_new_date() {
             .all(|item| item.change == Some(Change::Cancelled) || !item.is_confirmed())
     );
 }
+
+#[test]
+fn another_day_proposed_instead_is_a_move() {
+    let items = extract_all(
+        "Mrs Toner has to attend a meeting on the Wednesday afternoon. Could you come for Amy's interview on Thursday 20 November at 2.50pm instead?",
+    );
+    assert!(matches!(
+        items.last().unwrap().change,
+        Some(Change::Moved { .. })
+    ));
+}

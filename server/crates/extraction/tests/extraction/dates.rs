@@ -120,3 +120,35 @@ fn a_deadline_counts_back_from_its_event() {
     let items = extract_all("The museum trip is on 20 November. Please pay one week before.");
     assert_eq!(items[1].date, Some(parse_date("2025-11-13")));
 }
+
+#[test]
+fn saturday_week_is_a_week_later_and_needs_review() {
+    let item = extract_one("Saturday week is our Christmas fair.");
+    assert_eq!(
+        (item.date, get_reason(&item)),
+        (
+            Some(parse_date("2025-11-01")),
+            Some(ReviewReason::AmbiguousDate)
+        )
+    );
+}
+
+#[test]
+fn today_in_a_diary_cell_is_the_day_of_its_row() {
+    assert_eq!(
+        summarise_items("Friday 7 November\nBook fair\nMonday 17 November\nChildren return today"),
+        ["2025-11-07 Book fair", "2025-11-17 Children return"]
+    );
+}
+
+#[test]
+fn today_below_the_date_of_the_letter_is_the_day_of_receipt() {
+    let item = extract_one("Monday 20 October 2025\nFootball club is cancelled today.");
+    assert_eq!(item.date, Some(parse_date("2025-10-20")));
+}
+
+#[test]
+fn possessive_weekday_dates_a_coming_event() {
+    let item = extract_one("Amy will get her badge in Friday's assembly at 2.45.");
+    assert_eq!(item.date, Some(parse_date("2025-10-24")));
+}

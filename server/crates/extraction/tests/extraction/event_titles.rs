@@ -197,3 +197,42 @@ fn an_object_that_should_come_back_is_no_return_to_school() {
     let text = "Story bags\nThese have gone home today and should come back on 4 November.";
     assert_eq!(list_titles("", text), ["Story bags"]);
 }
+
+#[test]
+fn absent_parents_are_no_closure() {
+    let text = "Someone will see the children on Tuesday 18 November. Parents do not attend.";
+    assert!(!list_titles("Eyesight checks", text).contains(&"School closed".to_owned()));
+}
+
+#[test]
+fn exclaimed_name_keeps_its_commas() {
+    let text = "Year 3 present Lights, Camel, Action! on Tuesday 9 December at 2pm.";
+    assert_eq!(list_titles("News", text), ["Lights, Camel, Action"]);
+}
+
+#[test]
+fn class_name_that_ends_a_title_stays_in_it() {
+    let text = "On 9 December we will see a performance of The Snow Bear.";
+    assert_eq!(list_titles("News", text), ["Performance of The Snow Bear"]);
+}
+
+#[test]
+fn later_start_of_an_event_is_not_its_title() {
+    let text = "The higher education evening on 18 November moves to the sports hall, with a slightly later start of 6.45pm.";
+    assert!(list_titles("News", text)[0].starts_with("Higher education evening"));
+}
+
+#[test]
+fn term_row_names_each_date_by_its_column() {
+    let text = "Spring | 5 January 2026 | 16 February 2026 | 20 February 2026 | 27 March 2026";
+    assert_eq!(
+        list_titles("Term dates", text),
+        ["Spring term starts", "Half term", "Spring term ends"]
+    );
+}
+
+#[test]
+fn break_up_in_february_is_for_half_term() {
+    let titles = list_titles("News", "We break up on Friday 13 February.");
+    assert_eq!(titles, ["School breaks up for half term"]);
+}

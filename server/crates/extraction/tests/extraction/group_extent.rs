@@ -200,3 +200,12 @@ fn a_training_day_at_the_weekend_is_for_the_group_of_the_letter() {
     );
     assert_eq!(item.child_ids, [LEO]);
 }
+
+#[test]
+fn whole_school_event_stays_apart_from_a_group_row_of_its_day() {
+    let party = extract_last(
+        None,
+        "Each year group will sing carols on the playground:\n\nThursday 18 December - 2.30pm - Year 3\nFriday 19 December - 9.10am - Year 6\n\nFriday 19 December is also party day for the whole school.",
+    );
+    assert_eq!(party.child_ids, [AMY, LEO]);
+}

@@ -105,3 +105,36 @@ fn two_days_of_meetings_in_a_row_of_a_diary_are_one_event() {
         "2025-11-12",
     );
 }
+
+#[test]
+fn row_that_ends_a_name_is_the_last_day_of_the_row_that_begins_it() {
+    assert_range(
+        "Friday 14 November - Exeat begins\nSunday 16 November - Exeat ends",
+        "2025-11-14",
+        "2025-11-16",
+    );
+}
+
+#[test]
+fn row_that_ends_a_name_keeps_its_time() {
+    let items =
+        extract_all("Friday 14 November, 4pm: Exeat begins\nSunday 16 November, 9pm: Exeat ends");
+    assert_eq!(items[1].start_time, Some(parse_time("21:00")));
+}
+
+#[test]
+fn closure_lasts_until_the_school_day_before_reopening() {
+    let items = extract_all(
+        "School will be closed from Monday 10 November and re-open on Monday 17 November.",
+    );
+    assert_eq!(items[0].end_date, Some(parse_date("2025-11-14")));
+}
+
+#[test]
+fn coming_home_ends_a_trip() {
+    assert_range(
+        "Year 6 go to Whitby on Wednesday 12 November. We come home on Friday 14th.",
+        "2025-11-12",
+        "2025-11-14",
+    );
+}

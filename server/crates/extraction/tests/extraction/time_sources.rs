@@ -142,3 +142,11 @@ fn the_timetable_of_one_day_does_not_split_an_event_of_several_days() {
     );
     assert_eq!(items.len(), 1);
 }
+
+#[test]
+fn later_event_of_a_day_takes_no_times_from_the_earlier_one() {
+    let items = extract_all(
+        "Students finish on Friday 19 December. They will leave in two waves:\n\n12:05pm: Year 3\n\n12:15pm: Year 6\n\nFriday 19 December is a non-uniform day too.",
+    );
+    assert_eq!(items.last().unwrap().start_time, None);
+}

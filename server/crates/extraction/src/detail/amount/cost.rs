@@ -35,6 +35,7 @@ pub(super) fn list_costs(words: &[Token]) -> impl Iterator<Item = usize> + Clone
             .take_while(is_same_part);
         !before.chain(after).any(|token| token.has(Tag::NOT_COST))
             && !is_former(words, index)
+            && !is_paid_part(words, index)
             && !is_group_total(words, index)
             && !is_in_price_range(words, index)
             && !words.at(index + 1).is_any(&["buy", "more", "extra"])
@@ -52,6 +53,20 @@ fn is_former(words: &[Token], index: usize) -> bool {
     previous.has(Tag::FORMER)
         || previous.is_any(&["was", "rrp", "less", "minus", "not"])
         || (previous.is("from") && words.before(index, 2).is_any(&["down", "reduced", "up"]))
+}
+
+/// Whether the amount at `index` is paid already, and a later one is not: "you have paid £10 and owe £27".
+fn is_paid_part(words: &[Token], index: usize) -> bool {
+    let mut lead = words[..index]
+        .iter()
+        .rev()
+        .take(CUE_DISTANCE)
+        .take_while(|token| token.is_word());
+    lead.any(|token| token.is_any(&["paid", "already paid"]))
+        && !words[..index]
+            .iter()
+            .any(|token| token.is("be") || token.has(Tag::NEGATION))
+        && words[index + 1..].collect_tags().contains(Tag::AMOUNT)
 }
 
 /// Whether the amount at `index` is for the whole group: "the coach costs £400".

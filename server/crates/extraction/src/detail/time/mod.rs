@@ -152,7 +152,7 @@ fn find_stated_time(document: &Document, mention: &Mention) -> Option<Time> {
 }
 
 /// Whether `time` is one at which a shortened school day ends.
-fn is_early_finish(time: Time) -> bool {
+pub fn is_early_finish(time: Time) -> bool {
     time.end.is_none() && (NOON_HOUR..USUAL_FINISH_HOUR).contains(&time.start.hour())
 }
 

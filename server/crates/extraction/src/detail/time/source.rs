@@ -189,9 +189,14 @@ pub fn list_distant_sentences(document: &Document, mention: &Mention) -> Sentenc
         sentences[other].role == Role::Row
             || sentences[other].has(Tag::START | Tag::DEPARTURE | Tag::ARRIVAL)
     };
+    // The times under an earlier event of the same day are that event's.
+    let follows_same_day = earlier.clone().any(|other| {
+        sentences[other].role == Role::Prose
+            && list_dates(document, other).any(|date| date.start == mention.date.start)
+    });
     let preceding = document
         .list_preceding(index, MAX_SENTENCE_DISTANCE)
-        .filter(|other| is_only_event && is_earlier_detail(other));
+        .filter(|other| is_only_event && !follows_same_day && is_earlier_detail(other));
     later
         .take_while(continues_topic)
         .chain(preceding)

@@ -182,9 +182,15 @@ fn names_location_or_event(tokens: &[Token], start: usize) -> bool {
     starts_name || is_destination && !is_class_word(next)
 }
 
-/// Whether the word at `start` is the end of another name: "Mr Fox", "Sherwood Pines".
+/// Whether the word at `start` is the end of another name: "Mr Fox", "Sherwood Pines", "The Snow Bear".
 fn follows_name(tokens: &[Token], start: usize) -> bool {
     let previous = tokens.before(start, 1);
+    let article = tokens.before(start, 2);
+    let continues_title = article.is("the")
+        && article.is_capitalised()
+        && previous.is_capitalised()
+        && !previous.has(Tag::COHORT);
     previous.has(Tag::HONORIFIC | Tag::TRAVEL)
+        || continues_title
         || !tokens[start].starts_line() && is_proper_noun(previous)
 }

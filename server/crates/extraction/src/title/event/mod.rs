@@ -207,6 +207,7 @@ impl Namer<'_> {
                     &document.text,
                     words,
                     document.get_words(self.mention.sentence),
+                    self.mention.date.start,
                 )
                 .filter(|name| {
                     let is_implied = name.text.starts_with("Start")

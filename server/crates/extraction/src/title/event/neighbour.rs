@@ -145,7 +145,9 @@ impl Namer<'_> {
                 document.sentences[next].role == Role::Prose && !document.has_future_date(next)
             })
             .map(|next| document.get_words(next))
-            .filter_map(|words| name_school_calendar_event(&document.text, words, words))
+            .filter_map(|words| {
+                name_school_calendar_event(&document.text, words, words, self.mention.date.start)
+            })
             .find(|name| name.tags.contains(Tag::SHUT))
             .map(|name| self.accept(name, Support::Likely))
     }

@@ -15,6 +15,9 @@ use position::rate_position;
 use proper_name::{find_quoted_name, find_slogan_name};
 use score::score_phrase;
 
+pub use position::is_start_of_other_event;
+pub use proper_name::find_exclaimed_name;
+
 /// From this score a phrase names an event without help from its context.
 pub const CLEAR_SCORE: i32 = 5;
 const MAX_PHRASE_TOKEN_COUNT: usize = 8;
@@ -254,6 +257,7 @@ pub fn list_event_phrases(words: &[Token]) -> impl Iterator<Item = Phrase> {
         .chain(find_activity(words))
         .chain(find_slogan_name(words))
         .chain(find_quoted_name(words))
+        .chain(find_exclaimed_name(words))
 }
 
 /// Whether the token at `index` is inside round brackets.

@@ -36,7 +36,9 @@ pub(super) fn rate_position(words: &[Token], phrase: Phrase) -> Phrase {
         !phrase.prefix.is_empty() || words[start..end].collect_tags().intersects(Tag::ANY_EVENT);
     let is_kit = words[end - 1].has(Tag::KIT) && !has_event_noun;
     let is_background = position.governor.has(Tag::BACKGROUND) && !position.governor.is("as");
-    let score = if position.is_in_later_clause() || position.is_time_reference() {
+    let score = if is_start_of_other_event(words, end - 1) {
+        0
+    } else if position.is_in_later_clause() || position.is_time_reference() {
         phrase.score - 4
     } else if is_kit || is_background {
         phrase.score
@@ -46,6 +48,20 @@ pub(super) fn rate_position(words: &[Token], phrase: Phrase) -> Phrase {
         position.rate_other_noun(phrase.score)
     };
     Phrase { score, ..phrase }
+}
+
+/// Whether the token at `index` is the "later start" of "the concert is in the hall, with a later start".
+pub fn is_start_of_other_event(words: &[Token], index: usize) -> bool {
+    let lead = &words[..index];
+    let is_event_noun = |token: &Token| token.has(Tag::ANY_EVENT) && !token.has(Tag::PERIOD);
+    words[index].has(Tag::LATE_START)
+        && lead
+            .iter()
+            .skip_while(|token| !is_event_noun(token))
+            .any(|token| token.is("with"))
+        && !lead
+            .collect_tags()
+            .intersects(Tag::SCHOOL_CALENDAR | Tag::TERM)
 }
 
 /// The phrase `words[start..end]` in its clause.

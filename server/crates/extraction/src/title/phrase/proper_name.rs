@@ -1,8 +1,29 @@
 //! Finds the names that their capitals or quotation marks set apart, whatever words they hold.
 
+use super::score::SHOW_NAME_SCORE;
 use super::{CLEAR_SCORE, MAX_PHRASE_TOKEN_COUNT, Phrase};
 use crate::token::{Case, Token, TokenSlice};
 use crate::vocabulary::Tag;
+
+/// Two words with a comma are more often a greeting than a name: "Congratulations, Amy!"
+const MIN_EXCLAIMED_WORD_COUNT: usize = 3;
+
+/// Finds a name of capitalised words, parted by commas, before an exclamation mark: "Ready, Steady, Cook!"
+pub fn find_exclaimed_name(words: &[Token]) -> Option<Phrase> {
+    let end = words.iter().position(|token| token.is_symbol('!'))?;
+    let is_part = |token: &Token| token.is_word() && token.case == Case::Capitalised;
+    let comma_count = words[..end]
+        .rchunks_exact(2)
+        .take_while(|pair| pair[0].is_symbol(',') && is_part(&pair[1]))
+        .count();
+    let start = end.checked_sub(2 * comma_count + 1)?;
+    let is_name = comma_count + 1 >= MIN_EXCLAIMED_WORD_COUNT && is_part(&words[start]);
+    is_name.then_some(Phrase {
+        prefix: "",
+        tokens: start..end,
+        score: SHOW_NAME_SCORE,
+    })
+}
 
 /// Finds a quoted name: "On Tuesday we have 'Open Books'".
 pub(super) fn find_quoted_name(words: &[Token]) -> Option<Phrase> {

@@ -10,7 +10,7 @@ use crate::token::{Case, Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// "Rehearsals for Matilda" are about the show, so its name outscores a lone event noun.
-const SHOW_NAME_SCORE: i32 = 7;
+pub(super) const SHOW_NAME_SCORE: i32 = 7;
 
 pub(super) fn score_phrase(words: &[Token], tokens: Range<usize>) -> Phrase {
     let run = &words[tokens.clone()];

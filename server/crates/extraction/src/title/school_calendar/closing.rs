@@ -134,7 +134,7 @@ pub(super) fn name_end_of_term(text: &str, words: &[Token], lead: &str) -> Name 
 }
 
 /// Finds the "Easter" of "for Easter" or "for the Easter holidays".
-fn find_holiday(words: &[Token]) -> Option<&Token> {
+pub(super) fn find_holiday(words: &[Token]) -> Option<&Token> {
     let is_holiday = |token: &&Token| {
         token.has(Tag::SEASON)
             || token.is_any(&[

@@ -4,11 +4,15 @@ mod closing;
 mod opening;
 mod term;
 
+use chrono::{Datelike, NaiveDate};
+
 use super::Name;
-use super::phrase::is_bracketed;
+use super::phrase::{is_bracketed, is_start_of_other_event};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
-use closing::{is_closing, name_closing, name_early_dismissal, name_end_of_term, name_last_day};
+use closing::{
+    find_holiday, is_closing, name_closing, name_early_dismissal, name_end_of_term, name_last_day,
+};
 use opening::{name_late_start, name_opening};
 use term::{name_term_boundary, name_term_edge};
 
@@ -23,8 +27,16 @@ const CALENDAR_WORD: Tag = Tag::SCHOOL_CALENDAR
     .union(Tag::BREAK_UP)
     .union(Tag::DUE);
 
-/// Names the change to the school's days that the clause `words` of `sentence` states, if any.
-pub fn name_school_calendar_event(text: &str, words: &[Token], sentence: &[Token]) -> Option<Name> {
+/// The months in which most schools break up for half term.
+const HALF_TERM_MONTHS: [u32; 3] = [2, 5, 10];
+
+/// Names the change to the school's days that the clause `words` of `sentence` states for `date`, if any.
+pub fn name_school_calendar_event(
+    text: &str,
+    words: &[Token],
+    sentence: &[Token],
+    date: NaiveDate,
+) -> Option<Name> {
     let words = drop_closing_clause(skip_opening_clause(words));
     let tags = words.collect_tags();
     let is_candidate =
@@ -44,7 +56,7 @@ pub fn name_school_calendar_event(text: &str, words: &[Token], sentence: &[Token
         .or_else(|| name_last_day(words))
         .or_else(|| {
             tags.contains(Tag::BREAK_UP)
-                .then(|| name_end_of_term(text, words, "School breaks up"))
+                .then(|| name_break_up(text, words, date))
         })
         .or_else(|| {
             let has_term = sentence.collect_tags().union(tags).contains(Tag::TERM);
@@ -57,12 +69,21 @@ pub fn name_school_calendar_event(text: &str, words: &[Token], sentence: &[Token
     }
 }
 
-/// Returns the letter's own "early finish" or "late start".
+/// Names "we break up on `date`" with the holiday that `words` state, or else that its month implies.
+fn name_break_up(text: &str, words: &[Token], date: NaiveDate) -> Name {
+    if find_holiday(words).is_none() && HALF_TERM_MONTHS.contains(&date.month()) {
+        Name::from_label("School breaks up for half term", Tag::TERM_BOUNDARY)
+    } else {
+        name_end_of_term(text, words, "School breaks up")
+    }
+}
+
+/// Returns the letter's own "early finish" or "late start", unless that is the start of another event.
 fn name_changed_hours(text: &str, words: &[Token]) -> Option<Name> {
     let index = words
         .iter()
         .position(|token| token.term.tags.contains(Tag::EARLY_FINISH | Tag::EVENT))?;
-    Some(Name::from_tokens(text, &words[index..=index]))
+    (!is_start_of_other_event(words, index)).then(|| Name::from_tokens(text, &words[index..=index]))
 }
 
 /// Names "staff are training on Friday", unless the clause closes the school or only shortens its day.

@@ -11,6 +11,9 @@ use crate::vocabulary::Tag;
 
 /// Names a whole term, or a row such as "Opens" or "Last day" after the term in the heading above it.
 pub fn name_term(document: &Document, mention: &Mention, words: &[Token]) -> Option<Name> {
+    if let Some(name) = name_term_column(document, mention) {
+        return Some(name);
+    }
     if mention.date.end.is_some()
         && let Some(term) = find_term_name(words)
     {
@@ -43,6 +46,22 @@ pub fn name_term(document: &Document, mention: &Mention, words: &[Token]) -> Opt
         name = (is_start || is_end).then(|| name_term_day(name, is_start))?;
     }
     Some(name)
+}
+
+/// Names a date by its column, in a row of a term's name, first day, half term and last day.
+fn name_term_column(document: &Document, mention: &Mention) -> Option<Name> {
+    let words = document.get_words(mention.sentence);
+    let term = find_term_name(words)?;
+    let mut dates = words.iter().filter_map(|token| document.get_date(token));
+    let (first_day, half_term, last_day) = (dates.next()?, dates.next()?, dates.next()?);
+    if first_day.end.is_some() || half_term.end.is_none() || last_day.end.is_some() {
+        return None;
+    }
+    if mention.date.start == half_term.start {
+        return Some(Name::from_label("Half term", Tag::EVENT | Tag::CLOSURE));
+    }
+    let name = Name::from_tokens(&document.text, &words[term]);
+    Some(name_term_day(name, mention.date.start == first_day.start))
 }
 
 /// Finds "Autumn Term", "Term 2" or "Spring 1" where it is all that `words` name.
