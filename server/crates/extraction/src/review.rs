@@ -31,8 +31,10 @@ pub fn review_draft(document: &Document, draft: &Draft, score: &Score) -> (f32, 
         .addressees
         .doubt
         .or(has_no_child.then_some(ReviewReason::OtherYearGroup));
+    let is_lone_unknown_word = draft.name.tags.is_empty() && !score.title.contains(' ');
     let is_unnamed = draft.support == Support::Guess
-        || (draft.support == Support::Likely && !score.has_likely_keyword);
+        || (draft.support == Support::Likely
+            && (is_lone_unknown_word || !score.has_likely_keyword));
     let is_unsure = estimate < CONFIRMATION_THRESHOLD || is_unnamed;
     let reasons = [
         audience_doubt.filter(|_| has_no_child),

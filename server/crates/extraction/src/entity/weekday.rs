@@ -153,10 +153,10 @@ fn is_past_possessive(tokens: &[Token], index: usize) -> bool {
                 token.has(Tag::MODAL | Tag::CANCEL | Tag::MOVE | Tag::SCHEDULE | Tag::START)
             })
     };
-    tokens[index].is_possessive
-        && !is_announced()
-        && !tokens.before(index, 1).is_any(&["for", "at", "to"])
-        && !(tokens.before(index, 1).is("in") && tokens.at(index + 1).has(Tag::ANY_EVENT))
+    let previous = tokens.before(index, 1);
+    let is_coming_occasion = previous.is_any(&["for", "at", "to"])
+        || (previous.is("in") && tokens.at(index + 1).has(Tag::ANY_EVENT));
+    tokens[index].is_possessive && !is_announced() && !is_coming_occasion
 }
 
 /// Whether the weekday at `index`, whose qualifier is at `start`, is no date: "sat", "the Monday group".
