@@ -12,9 +12,22 @@ use crate::support::TestApp;
 
 const STUDIED_ROUNDS: RangeInclusive<u32> = 1..=19;
 const CONCURRENT_FILE_COUNT: usize = 4;
-const MIN_ANSWER_ACCURACY: f64 = 0.92;
-const MIN_REFUSAL_ACCURACY: f64 = 0.97;
-const MAX_WRONG_ANSWER_RATE: f64 = 0.02;
+const STUDIED_BARS: Bars = Bars {
+    min_answer_accuracy: 0.92,
+    min_refusal_accuracy: 0.97,
+    max_wrong_answer_rate: 0.02,
+};
+const UNSEEN_BARS: Bars = Bars {
+    min_answer_accuracy: 0.80,
+    min_refusal_accuracy: 0.92,
+    max_wrong_answer_rate: 0.05,
+};
+
+struct Bars {
+    min_answer_accuracy: f64,
+    min_refusal_accuracy: f64,
+    max_wrong_answer_rate: f64,
+}
 
 struct Outcome {
     id: String,
@@ -25,7 +38,12 @@ struct Outcome {
 
 #[tokio::test]
 async fn shared_cases_meet_the_bars() {
-    assert_bars(&judge_file("shared".to_owned()).await);
+    assert_bars(&judge_file("shared".to_owned()).await, STUDIED_BARS);
+}
+
+#[tokio::test]
+async fn held_out_cases_meet_the_bars_for_unseen_questions() {
+    assert_bars(&judge_file("held_out".to_owned()).await, UNSEEN_BARS);
 }
 
 #[tokio::test(flavor = "multi_thread")]
@@ -36,7 +54,7 @@ async fn studied_rounds_meet_the_bars() {
         .flat_map(|outcomes| stream::iter(outcomes.unwrap()))
         .collect()
         .await;
-    assert_bars(&outcomes);
+    assert_bars(&outcomes, STUDIED_BARS);
 }
 
 async fn judge_file(name: String) -> Vec<Outcome> {
@@ -60,7 +78,7 @@ async fn judge_file(name: String) -> Vec<Outcome> {
     outcomes
 }
 
-fn assert_bars(outcomes: &[Outcome]) {
+fn assert_bars(outcomes: &[Outcome], bars: Bars) {
     let compute_share = |is_counted: fn(&Outcome) -> bool, is_hit: fn(&Outcome) -> bool| {
         let counted: Vec<_> = outcomes
             .iter()
@@ -86,9 +104,9 @@ fn assert_bars(outcomes: &[Outcome]) {
         .map(|outcome| &outcome.id)
         .collect();
     assert!(
-        answer_accuracy >= MIN_ANSWER_ACCURACY
-            && refusal_accuracy >= MIN_REFUSAL_ACCURACY
-            && wrong_answer_rate <= MAX_WRONG_ANSWER_RATE,
+        answer_accuracy >= bars.min_answer_accuracy
+            && refusal_accuracy >= bars.min_refusal_accuracy
+            && wrong_answer_rate <= bars.max_wrong_answer_rate,
         "answers {answer_accuracy:.3}, refusals {refusal_accuracy:.3}, wrong {wrong_answer_rate:.3}; failed: {failed_ids:?}"
     );
 }

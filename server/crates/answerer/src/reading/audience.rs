@@ -48,6 +48,19 @@ pub fn discount_passing_groups(lines: &mut [Line], household: &Household, title_
     }
 }
 
+/// "That placement is off. The cycle shop will take Leo for the same dates" calls off only Leo's.
+pub fn narrow_substituted_cancellations(lines: &mut [Line]) {
+    for index in 1..lines.len() {
+        let next = &lines[index].statement;
+        if next.cues.has(Cue::Substitute)
+            && next.audience.is_named
+            && lines[index - 1].statement.is_cancellation()
+        {
+            lines[index - 1].statement.audience = next.audience.clone();
+        }
+    }
+}
+
 /// Whether the other group of `audience` only names a location in `text`: "Hawk's Ridge", "the Reception classroom".
 pub fn is_part_of_location(text: &str, audience: &Audience) -> bool {
     let label = audience.other_group_label.as_deref();

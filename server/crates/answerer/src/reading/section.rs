@@ -7,7 +7,7 @@ use bookbag_extraction::{Audience, resolve_audience};
 
 use super::{
     DateMention, DateRole, Statement, TimeRole,
-    audience::{discount_passing_groups, is_part_of_location},
+    audience::{discount_passing_groups, is_part_of_location, narrow_substituted_cancellations},
     boundary::{Outline, choose_section, turns_to_earlier_topic},
     calendar::revise_term_dates,
     letter::{Line, read_lines},
@@ -217,6 +217,7 @@ pub fn read_sections<'a>(
     revise_term_dates(&mut lines, &title);
     title.mark_updates(&mut lines);
     mark_reasons(&mut lines);
+    narrow_substituted_cancellations(&mut lines);
     mark_venue_rows(&mut lines, household_stems);
 
     let greeting = lines.iter().find(|line| line.is_greeting());

@@ -1,16 +1,6 @@
 //! Answers that the confidence model takes from a sentence that the rules passed over, and their limits.
 
-use bookbag_answerer::describe_answers;
-
-use crate::build_knowledge;
-
-fn list_quotations(letters: &[&str], question: &str) -> Vec<String> {
-    let answers = describe_answers(&[question], &build_knowledge(letters)).remove(0);
-    answers
-        .into_iter()
-        .filter_map(|(draft, _)| draft.citations[0].quotation.clone())
-        .collect()
-}
+use crate::list_quotations;
 
 #[test]
 fn each_sentence_with_the_fact_may_answer() {

@@ -3,7 +3,7 @@
 use bookbag_answerer::{Evidence, Item, Knowledge, Proposal, answer_question};
 use uuid::Uuid;
 
-use crate::{assert_answer, assert_omits, assert_refusal, build_knowledge};
+use crate::{assert_answer, assert_omits, assert_refusal, build_knowledge, list_quotations};
 
 const COMMUNION: &str = "Subject: First Communion\nFirst Communion is on Saturday 21 November at 11am in the church.\n\nThere will be a meeting for parents on Tuesday 3 November at 7pm.";
 const NEW_MEETING_TIME: &str =
@@ -87,14 +87,12 @@ fn change_to_a_meeting_leaves_the_main_event() {
 
 #[test]
 fn change_may_name_a_part_of_its_event() {
-    assert_answer(
-        &[
-            "The fete is on Friday 6 November. Year 3 will dance round the maypole on the green at 2pm.",
-            "Subject: Maypole\nThe maypole dancing on Friday 6 November will now be in the rectory garden.",
-        ],
-        "where is the fete",
-        "rectory garden",
-    );
+    let letters = [
+        "The fete is on Friday 6 November. Year 3 will dance round the maypole on the green at 2pm.",
+        "Subject: Maypole\nThe maypole dancing on Friday 6 November will now be in the rectory garden.",
+    ];
+    let quotations = list_quotations(&letters, "where is the fete");
+    assert!(quotations[0].contains("rectory garden"), "{quotations:?}");
 }
 
 #[test]

@@ -18,7 +18,8 @@ mod trimming;
 mod yes_or_no;
 
 use bookbag_answerer::{
-    Evidence, Item, ItemState, Knowledge, Source, answer_question, join_answer_text,
+    Evidence, Item, ItemState, Knowledge, Source, answer_question, describe_answers,
+    join_answer_text,
 };
 use bookbag_extraction::{
     Child, DateRange, Household, Letter, LetterKind, School, TimeRange, extract_items,
@@ -132,6 +133,15 @@ fn ask(letters: &[&str], question: &str) -> String {
             .iter()
             .filter_map(|citation| citation.quotation.as_deref()),
     )
+}
+
+/// Returns the first quotation of each answer that the confidence model chooses from, that of the rules first.
+fn list_quotations(letters: &[&str], question: &str) -> Vec<String> {
+    let answers = describe_answers(&[question], &build_knowledge(letters)).remove(0);
+    answers
+        .into_iter()
+        .filter_map(|(draft, _)| draft.citations[0].quotation.clone())
+        .collect()
 }
 
 #[track_caller]
