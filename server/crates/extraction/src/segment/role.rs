@@ -1,6 +1,7 @@
 //! Recognises subjects, salutations, headings, rows and boilerplate.
 
 use super::{MAX_RUN_IN_TOKEN_COUNT, Role, Sentence};
+use crate::title::is_bracketed;
 use crate::token::{BULLET, Case, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -158,13 +159,9 @@ fn has_main_clause(words: &[Token]) -> bool {
     // "May" and "AM".
     let is_date_word =
         words[index].has(Tag::MONTH | Tag::MERIDIEM) && words[index].is_capitalised();
-    let is_bracketed = words[..index]
-        .iter()
-        .rev()
-        .find(|token| token.is_any_symbol(&['(', ')']))
-        .is_some_and(|token| token.is_symbol('('))
-        && !words[0].is_symbol('(');
-    let is_closing_remark = is_bracketed && words[words.len() - 1].is_symbol(')');
+    let is_closing_remark = is_bracketed(words, index)
+        && !words[0].is_symbol('(')
+        && words[words.len() - 1].is_symbol(')');
     !(is_date_word || is_closing_remark || is_aside(words, index))
 }
 
