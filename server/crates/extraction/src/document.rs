@@ -126,6 +126,13 @@ impl<'a> Document<'a> {
         self.dates[token.as_date_index()?]
     }
 
+    /// Lists the resolved dates of `sentence`.
+    pub fn list_dates(&self, sentence: usize) -> impl Iterator<Item = ResolvedDate> + Clone {
+        self.get_words(sentence)
+            .iter()
+            .filter_map(|token| self.get_date(token))
+    }
+
     /// The byte range of `tokens` in the letter's body, or `None` if they are in the subject.
     pub fn get_body_span(&self, tokens: Range<usize>) -> Option<Range<usize>> {
         let span = self.tokens[tokens].get_span();
@@ -230,10 +237,9 @@ impl<'a> Document<'a> {
 
     pub fn has_future_date(&self, sentence: usize) -> bool {
         self.sentences[sentence].has(Tag::DATE)
-            && self.get_words(sentence).iter().any(|token| {
-                self.get_date(token)
-                    .is_some_and(|date| date.get_last_day() > self.today)
-            })
+            && self
+                .list_dates(sentence)
+                .any(|date| date.get_last_day() > self.today)
     }
 
     pub fn share_paragraph(&self, first: usize, second: usize) -> bool {

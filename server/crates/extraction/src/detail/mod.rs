@@ -34,8 +34,11 @@ pub fn list_passage(
     // Rows that only date one event share the sentences around their list.
     let is_sibling = |other: &usize| is_listed && !has_own_name && is_dated_row(*other);
     let is_undated = |other: &usize| is_undated(document, *other);
-    let is_same_day =
-        |other: usize| list_dates(document, other).any(|date| date.start == mention.date.start);
+    let is_same_day = |other: usize| {
+        document
+            .list_dates(other)
+            .any(|date| date.start == mention.date.start)
+    };
     let following = (index + 1..sentences.len().min(index + 1 + MAX_PASSAGE_SENTENCE_COUNT))
         .skip_while(is_sibling)
         .take_while(|&other| {
@@ -65,14 +68,6 @@ pub fn list_passage(
         .collect()
 }
 
-/// Lists the resolved dates of `sentence`.
-fn list_dates(document: &Document, sentence: usize) -> impl Iterator<Item = ResolvedDate> + Clone {
-    document
-        .get_words(sentence)
-        .iter()
-        .filter_map(|token| document.get_date(token))
-}
-
 fn is_dated_row(document: &Document, index: usize) -> bool {
     document
         .sentences
@@ -88,7 +83,7 @@ fn is_undated(document: &Document, index: usize) -> bool {
             || date.get_last_day() < document.today
             || (date.start == document.today && !sentence.tags.contains(Tag::TIME | Tag::EVENT))
     };
-    !sentence.has(Tag::DATE) || list_dates(document, index).all(is_incidental)
+    !sentence.has(Tag::DATE) || document.list_dates(index).all(is_incidental)
 }
 
 /// Whether `sentence` belongs to the earlier `row`, and not to the text after its list.

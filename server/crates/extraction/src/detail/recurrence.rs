@@ -2,7 +2,6 @@
 
 use chrono::{Datelike, Days, NaiveDate, Weekday};
 
-use super::list_dates;
 use crate::Recurrence;
 use crate::calendar::{Basis, ResolvedDate};
 use crate::document::Document;
@@ -92,7 +91,7 @@ fn find_weekly_rule<'a>(
             };
             let weekday = date.start.weekday();
             let applies = weekday == mention.date.start.weekday()
-                || (is_start && list_dates(document, mention.sentence).any(|own| own == date));
+                || (is_start && document.list_dates(mention.sentence).any(|own| own == date));
             applies.then_some((interval_weeks, weekday))
         })
 }

@@ -5,7 +5,6 @@ use smallvec::SmallVec;
 
 use super::cue::list_times;
 use crate::calendar::{Basis, ResolvedDate};
-use crate::detail::list_dates;
 use crate::document::Document;
 use crate::entity::Time;
 use crate::mention::Mention;
@@ -47,7 +46,7 @@ fn read_topic(document: &Document, mention: &Mention, index: usize) -> Topic {
     let is_during = |date: &ResolvedDate| {
         is_start(date) || is_on(date, last_day) || (first_day..last_day).contains(&date.start)
     };
-    let mut dates = list_dates(document, index);
+    let mut dates = document.list_dates(index);
     let Some(other_date) = dates.clone().find(|date| !is_during(date)) else {
         return match dates.next() {
             Some(date) if !is_start(&date) => Topic::Aside,
@@ -145,7 +144,7 @@ pub fn find_weekly_hours(document: &Document, mention: &Mention) -> Option<Time>
     };
     let states_series = |&index: &usize| {
         index == own && document.sentences[index].has(Tag::RECURRING)
-            || list_dates(document, index).any(is_event_day)
+            || document.list_dates(index).any(is_event_day)
     };
     [own]
         .into_iter()
@@ -192,7 +191,9 @@ pub fn list_distant_sentences(document: &Document, mention: &Mention) -> Sentenc
     // The times under an earlier event of the same day are that event's.
     let follows_same_day = earlier.clone().any(|other| {
         sentences[other].role == Role::Prose
-            && list_dates(document, other).any(|date| date.start == mention.date.start)
+            && document
+                .list_dates(other)
+                .any(|date| date.start == mention.date.start)
     });
     let preceding = document
         .list_preceding(index, MAX_SENTENCE_DISTANCE)
@@ -234,7 +235,7 @@ fn list_shared_notes(document: &Document, mention: &Mention) -> Sentences {
             && document.sentences[index].has(Tag::ANY_EVENT)
             && !mention.has(Tag::ANY_EVENT | Tag::SCHOOL_CALENDAR)
             && mention.has(Tag::GROUP);
-        let mut dates = list_dates(document, index);
+        let mut dates = document.list_dates(index);
         (refers_to_rows || introduces_rota) && dates.all(|date| is_on(&date, mention.date.start))
     };
     let before = (row.saturating_sub(MAX_SENTENCE_DISTANCE)..row)
@@ -278,7 +279,8 @@ pub fn is_off_topic(document: &Document, mention: &Mention, sentence: usize) -> 
                 && pair[1].has(Tag::START)
         });
     let is_about_today = || {
-        list_dates(document, sentence)
+        document
+            .list_dates(sentence)
             .any(|date| date.start == document.today && date.start != mention.date.start)
     };
     (is_side_activity && !states_start) || words[0].has(Tag::CONDITION) || is_about_today()
