@@ -22,10 +22,7 @@ pub fn find_price_change<'a>(
         .find(|amount| amount.pence.is_some() && amount.pence == item.amount_pence)?
         .role;
     let is_price = |role: AmountRole| matches!(role, AmountRole::Price | AmountRole::Total);
-    let mut later = topic.statements.iter().rev().filter(|later| {
-        later.stated_at > statement.stated_at && later.span.is_some() && later.is_change()
-    });
-    let revision = later.find_map(|later| {
+    let revision = list_later_changes(statement, topic).find_map(|later| {
         let amount = later.amounts.iter().find(|amount| {
             amount.role == own_role || is_price(amount.role) && is_price(own_role)
         })?;
@@ -90,14 +87,21 @@ fn list_event_changes<'a>(
     topic: &'a Topic<'a>,
 ) -> impl Iterator<Item = &'a Statement<'a>> + Clone {
     let is_unedited_event = item.item_type == ItemType::Event && item.edits.is_empty();
-    topic.statements.iter().rev().filter(move |later| {
+    list_later_changes(statement, topic).filter(move |later| {
         is_unedited_event
-            && later.stated_at > statement.stated_at
-            && later.span.is_some()
-            && later.is_change()
             && item
                 .child_ids
                 .iter()
                 .any(|id| later.audience.child_ids.contains(id))
+    })
+}
+
+/// Returns the changes that letters make after `statement`, latest first.
+fn list_later_changes<'a>(
+    statement: &Statement,
+    topic: &'a Topic<'a>,
+) -> impl Iterator<Item = &'a Statement<'a>> + Clone {
+    topic.statements.iter().rev().filter(move |later| {
+        later.stated_at > statement.stated_at && later.span.is_some() && later.is_change()
     })
 }
