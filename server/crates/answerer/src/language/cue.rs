@@ -165,7 +165,6 @@ impl Cues {
                     (found == Cue::Kit || found == Cue::Ending && outer.start < range.start)
                         && outer.contains(&range.start)
                 }
-
                 // "No later than" and "falls due" change nothing.
                 Cue::Due => {
                     found == Cue::Changed && outer.start <= range.start && range.end <= outer.end

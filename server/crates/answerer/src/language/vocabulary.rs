@@ -78,10 +78,11 @@ static BROADER_TERMS_BY_TERM: LazyLock<FxHashMap<String, Vec<String>>> = LazyLoc
 static BROAD_TERMS: LazyLock<Terms> =
     LazyLock::new(|| BROADER_TERMS_BY_TERM.values().flatten().cloned().collect());
 
-static PREPARATION_TERMS: LazyLock<Terms> = LazyLock::new(|| {
-    let keys = WordList::Preparation.get_words().iter();
-    keys.map(|key| convert_key_to_term(key)).collect()
-});
+static PREPARATION_TERMS: LazyLock<Terms> =
+    LazyLock::new(|| convert_list_to_terms(WordList::Preparation));
+
+static SESSION_TERMS: LazyLock<Terms> =
+    LazyLock::new(|| convert_list_to_terms(WordList::SessionNoun));
 
 /// The lines of both tables that give names for a term or for one of its narrower terms.
 static NAME_LINES_BY_TERM: LazyLock<FxHashMap<String, Vec<&str>>> = LazyLock::new(|| {
@@ -101,6 +102,11 @@ static NAME_LINES_BY_TERM: LazyLock<FxHashMap<String, Vec<&str>>> = LazyLock::ne
 
 fn get_broader_terms(term: &str) -> &'static [String] {
     BROADER_TERMS_BY_TERM.get(term).map_or(&[], Vec::as_slice)
+}
+
+fn convert_list_to_terms(list: WordList) -> Terms {
+    let keys = list.get_words().iter();
+    keys.map(|key| convert_key_to_term(key)).collect()
 }
 
 fn convert_key_to_term(key: &str) -> String {
@@ -132,8 +138,7 @@ pub fn is_preparation(term: &str) -> bool {
 
 /// Whether `term`, after a subject, names an occasion of its own: "communion *practice*".
 pub fn is_session(term: &str) -> bool {
-    let mut nouns = WordList::SessionNoun.get_words().iter();
-    nouns.any(|noun| stem_word(noun) == term)
+    SESSION_TERMS.contains(term)
 }
 
 /// Whether `term` is a kind of occasion of which a family has several: a trip, a club, an exam.

@@ -24,7 +24,6 @@ pub enum TermRole {
     Descriptive,
     /// Nothing, if another term singles the topic out and it is no other kind of occasion: "the rounders *match*".
     Category,
-
     /// The topic is a near miss: "the *zoo* trip".
     Essential,
 }
@@ -162,7 +161,6 @@ fn choose_role(
 ) -> TermRole {
     let unit = &units[index];
     let class = classify_word(&unit.text);
-
     let is_modified = index > 0 && units[index - 1].range.end == unit.range.start;
     let is_modifier = units
         .get(index + 1)
@@ -205,7 +203,6 @@ fn choose_role(
         _ if !is_first_topical && !is_modifier && is_in_phrase(units, index, words) => {
             TermRole::Descriptive
         }
-
         _ => TermRole::Essential,
     }
 }

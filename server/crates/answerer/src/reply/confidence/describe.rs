@@ -8,9 +8,8 @@ use super::{
     passage::Passage,
 };
 use crate::{
-    Knowledge,
     language::{
-        TextTerms, Word, WordClass, WordList, classify_word, is_generic, is_named_object,
+        Terms, TextTerms, Word, WordClass, WordList, classify_word, is_generic, is_named_object,
         is_occasion, is_preparation, is_season, split_words,
     },
     question::{Intent, Question, Term},
@@ -28,13 +27,13 @@ pub fn describe_passage(
     passage: &Passage,
     passages: &[Passage],
     rule_findings: &[Finding],
-    knowledge: &Knowledge,
+    name_stems: &Terms,
+    today: NaiveDate,
 ) -> Vec<Feature> {
-    let today = knowledge.today;
     let mut signals = [
         describe_question(question),
         describe_terms(question, passage),
-        describe_words(question, passage, knowledge),
+        describe_words(question, passage, name_stems),
         describe_sentence(question, passage, today),
         describe_topic(question, passage, today),
         describe_rivals(passage, passages),
@@ -47,7 +46,11 @@ pub fn describe_passage(
     let mut contexts = vec![Context::Any, Context::Intent(question.intent)];
     contexts.extend(question.is_yes_or_no.then_some(Context::YesOrNo));
     contexts.extend(Request::parse(question).map(|_| Context::TermDates));
-    contexts.extend(passage.leads(rule_findings).then_some(Context::RuleAnswer));
+    contexts.extend(
+        passage
+            .is_first_quotation_of(rule_findings)
+            .then_some(Context::RuleAnswer),
+    );
     contexts
         .into_iter()
         .flat_map(|context| signals.iter().map(move |signal| Feature(context, *signal)))
@@ -122,9 +125,8 @@ fn classify_term(Term { text, .. }: &Term) -> TermKind {
     }
 }
 
-fn describe_words(question: &Question, passage: &Passage, knowledge: &Knowledge) -> Vec<Signal> {
+fn describe_words(question: &Question, passage: &Passage, name_stems: &Terms) -> Vec<Signal> {
     let words = split_words(&passage.statement.text);
-    let name_stems = knowledge.list_name_stems();
     let is_unasked = |word: &Word| {
         classify_word(&word.stem) == WordClass::Distinctive
             && !name_stems.contains(&word.stem)
@@ -308,7 +310,7 @@ fn describe_rules(
         Signal::TopicAnswerPart(find_answer_part(passage, topic_finding.as_slice())),
         Signal::RuleAnswerPart(find_answer_part(passage, rule_findings)),
     ];
-    if passage.leads(rule_findings) {
+    if passage.is_first_quotation_of(rule_findings) {
         let others = rule_findings
             .iter()
             .filter(|finding| !finding.has_quoted(statement));
@@ -322,7 +324,7 @@ fn find_answer_part(passage: &Passage, findings: &[Finding]) -> AnswerPart {
     let is_quoted = |statement| findings.iter().any(|finding| finding.has_quoted(statement));
     match findings {
         [] => AnswerPart::NoAnswer,
-        _ if passage.leads(findings) => AnswerPart::FirstQuotation,
+        _ if passage.is_first_quotation_of(findings) => AnswerPart::FirstQuotation,
         _ if is_quoted(passage.statement) => AnswerPart::OtherQuotation,
         _ if passage.get_view().statements.iter().copied().any(is_quoted) => AnswerPart::SameTopic,
         _ => AnswerPart::OtherTopic,

@@ -45,28 +45,38 @@ pub fn list_hypotheses<'a>(
     rule_findings: &[Finding<'a>],
     knowledge: &Knowledge,
 ) -> Vec<Hypothesis<'a>> {
-    let passages = list_passages(question, topics, knowledge);
+    let (name_stems, today) = (knowledge.list_name_stems(), knowledge.today);
+    let passages = list_passages(question, topics, &name_stems, today);
     let build_hypothesis = |passage: &Passage<'a>| {
-        let is_rule_answer = passage.leads(rule_findings);
+        let is_rule_answer = passage.is_first_quotation_of(rule_findings);
         let findings = if is_rule_answer {
             rule_findings.to_vec()
         } else {
-            passage.quote(question)?
+            passage.build_findings(question)?
         };
         Some(Hypothesis {
             findings,
             is_rule_answer,
-            features: describe_passage(question, passage, &passages, rule_findings, knowledge),
+            features: describe_passage(
+                question,
+                passage,
+                &passages,
+                rule_findings,
+                &name_stems,
+                today,
+            ),
         })
     };
     let mut relevant: Vec<_> = passages
         .iter()
-        .filter(|passage| passage.leads(rule_findings) || passage.is_relevant(question))
+        .filter(|passage| {
+            passage.is_first_quotation_of(rule_findings) || passage.is_relevant(question)
+        })
         .collect();
     relevant.sort_by(|passage, other| {
         let get_priority = |passage: &Passage| {
             (
-                passage.leads(rule_findings),
+                passage.is_first_quotation_of(rule_findings),
                 passage.coverage,
                 passage.statement.stated_at,
             )

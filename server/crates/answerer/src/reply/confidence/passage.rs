@@ -8,8 +8,7 @@ use uuid::Uuid;
 
 use super::coverage::{Proximity, compute_coverage};
 use crate::{
-    Knowledge,
-    language::{Cue, Word, WordList},
+    language::{Cue, Terms, Word, WordList},
     question::{Intent, Question, Subject, Term, TermRole},
     reading::{DateRole, Statement, Topic},
     reply::{
@@ -50,9 +49,10 @@ struct MatchedView<'a> {
 pub fn list_passages<'a>(
     question: &'a Question,
     topics: &'a [Topic<'a>],
-    knowledge: &Knowledge,
+    name_stems: &Terms,
+    today: NaiveDate,
 ) -> Vec<Passage<'a>> {
-    let asking_words = list_asking_words(question, knowledge);
+    let asking_words = list_asking_words(question, name_stems);
     let source_ids_by_term: Vec<_> = question
         .terms
         .iter()
@@ -60,7 +60,7 @@ pub fn list_passages<'a>(
         .collect();
     let mut passages = Vec::new();
     for (topic_index, topic) in topics.iter().enumerate() {
-        let topic_views = match_views(question, topic, knowledge.today);
+        let topic_views = match_views(question, topic, today);
         for statement in &topic.statements {
             let mut views = topic_views.clone();
             views.retain(|matched| statement.addresses(matched.view.subject));
@@ -139,15 +139,14 @@ impl<'a> Passage<'a> {
         *self.get_view().subject != Subject::Anyone
     }
 
-    /// Whether it is the first quotation of `findings`.
-    pub fn leads(&self, findings: &[Finding]) -> bool {
+    pub fn is_first_quotation_of(&self, findings: &[Finding]) -> bool {
         findings
             .first()
             .is_some_and(|finding| std::ptr::eq(finding.quotes[0].statement, self.statement))
     }
 
     /// Returns its finding for each subject, or `None` where it must not answer `question`.
-    pub fn quote(&self, question: &Question) -> Option<Vec<Finding<'a>>> {
+    pub fn build_findings(&self, question: &Question) -> Option<Vec<Finding<'a>>> {
         let needs_fact = !question.is_yes_or_no
             && matches!(
                 question.intent,
@@ -222,8 +221,7 @@ impl<'a> Passage<'a> {
 }
 
 /// Returns the words outside the question's terms that say what is asked: "finish", "wear", "deadline".
-fn list_asking_words<'q>(question: &'q Question, knowledge: &Knowledge) -> Vec<&'q Word> {
-    let name_stems = knowledge.list_name_stems();
+fn list_asking_words<'q>(question: &'q Question, name_stems: &Terms) -> Vec<&'q Word> {
     let is_asking = |word: &&Word| {
         word.text.len() >= MIN_ASKING_WORD_LENGTH
             && !WordList::QuestionWord.contains(&word.text)
