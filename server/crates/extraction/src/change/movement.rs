@@ -160,11 +160,9 @@ fn is_superseded(document: &Document, mention: &Mention) -> bool {
     let is_explained_as_former = rest.at(0).is_symbol(',')
         && rest.at(1).is_any(&["when", "which"])
         && rest.collect_tags().contains(Tag::FORMER);
-    let has_past_verb = clause.iter().any(|token| {
-        token.is_past_form || (token.has(Tag::PAST) && token.has(Tag::VERB | Tag::AUXILIARY))
-    });
+    let has_past_form = clause.iter().any(|token| token.is_past_form);
     let is_told_as_past = mention.date.basis == Basis::Calendar
-        && has_past_verb
+        && (has_past_form || mention.has_past_verb(document))
         && mention.is_in_past_tense(document);
     ends_in_former_plan(lead) || is_explained_as_former || is_told_as_past
 }

@@ -172,13 +172,9 @@ fn is_reported(document: &Document, mention: &Mention, has_own_name: bool) -> bo
 
 /// Whether prose has a past verb for a date that is still ahead: "we won the tournament on 7 November".
 pub(super) fn is_past_news(document: &Document, mention: &Mention) -> bool {
-    let is_past_verb =
-        |token: &Token| token.has(Tag::PAST) && token.has(Tag::VERB | Tag::AUXILIARY);
     document.sentences[mention.sentence].role == Role::Prose
         && !mention.has(Tag::MODAL)
-        && document.tokens[mention.clause.clone()]
-            .iter()
-            .any(is_past_verb)
+        && mention.has_past_verb(document)
         && mention.is_in_past_tense(document)
 }
 

@@ -46,6 +46,13 @@ impl Mention {
         })
     }
 
+    /// Whether the clause has a verb or an auxiliary that the vocabulary tags as past.
+    pub fn has_past_verb(&self, document: &Document) -> bool {
+        document.tokens[self.clause.clone()]
+            .iter()
+            .any(|token| token.has(Tag::PAST) && token.has(Tag::VERB | Tag::AUXILIARY))
+    }
+
     pub fn is_in_past_tense(&self, document: &Document) -> bool {
         is_past_tense(
             &document.tokens[self.clause.clone()],
