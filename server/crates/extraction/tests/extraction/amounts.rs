@@ -96,7 +96,7 @@ fn the_price_per_child_outranks_its_breakdown() {
 }
 
 #[test]
-fn the_nearest_sum_needs_no_word_for_a_price() {
+fn the_nearest_amount_needs_no_word_for_a_price() {
     assert_amount(
         "Locker hire is £10. Please pay by 14 November. New keys cost £3.",
         Some(1000),

@@ -76,7 +76,7 @@ fn an_action_that_the_request_does_not_govern_is_no_todo() {
 }
 
 #[test]
-fn a_sum_to_send_in_before_an_event_is_a_todo() {
+fn an_amount_to_send_in_before_an_event_is_a_todo() {
     let todos = list_todos("The puppet show is on 14 November. Please send £4 towards the cost.");
     assert_eq!(todos, ["Pay £4 for puppet show"]);
 }

@@ -37,7 +37,7 @@ pub fn name_school_calendar_event(
     sentence: &[Token],
     date: NaiveDate,
 ) -> Option<Name> {
-    let words = drop_closing_clause(skip_opening_clause(words));
+    let words = drop_trailing_clause(skip_leading_clause(words));
     let tags = words.collect_tags();
     let is_candidate =
         |token: &Token| token.is_any(&["day", "training", "train", "again", "sent home"]);
@@ -118,7 +118,7 @@ fn name_stated_boundary(text: &str, words: &[Token]) -> Option<Name> {
 }
 
 /// Skips the "Before we break up," that comes before the main clause.
-fn skip_opening_clause(words: &[Token]) -> &[Token] {
+fn skip_leading_clause(words: &[Token]) -> &[Token] {
     let is_subordinate = words.at(0).has(Tag::BACKGROUND)
         || words.at(0).is_any(&["when", "once", "although", "while"]);
     match words
@@ -131,7 +131,7 @@ fn skip_opening_clause(words: &[Token]) -> &[Token] {
 }
 
 /// Drops the "which is the day we break up" that comes after an event and its date.
-fn drop_closing_clause(words: &[Token]) -> &[Token] {
+fn drop_trailing_clause(words: &[Token]) -> &[Token] {
     let end = words
         .iter()
         .position(|token| token.has(Tag::DATE))
