@@ -350,8 +350,7 @@ fn doubt_restated_dates(document: &Document, drafts: &mut [Draft]) {
                     && draft.name.count_shared_words(&document.text, words) > 0
             });
         let mut days = restatements
-            .flat_map(|later| document.get_words(later))
-            .filter_map(|token| document.get_date(token))
+            .flat_map(|later| document.list_dates(later))
             .map(|other| other.start);
         if let Some(other) = days
             .find(|day| *day > document.today && !(date.start..=date.get_last_day()).contains(day))

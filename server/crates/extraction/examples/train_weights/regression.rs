@@ -3,6 +3,7 @@
 use std::hash::Hash;
 use std::io::Write;
 
+use bookbag_extraction::to_probability;
 use rustc_hash::FxHashMap;
 use serde::Serialize;
 
@@ -30,7 +31,7 @@ pub fn fit_weights<Feature: Copy + Eq + Hash>(
             let mut curvature = penalty(feature);
             let mut gradient = curvature * *weight;
             for &row in rows {
-                let probability = 1.0 / (1.0 + (-logits[row]).exp());
+                let probability = to_probability(logits[row]);
                 gradient += probability - f32::from(examples[row].is_positive);
                 curvature += probability * (1.0 - probability);
             }

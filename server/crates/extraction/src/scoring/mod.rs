@@ -15,7 +15,7 @@ use crate::draft::Draft;
 
 pub use feature::{Feature, ItemFeature};
 pub use stem::Stem;
-pub use weights::Weights;
+pub use weights::{Weights, to_probability};
 
 const MIN_TITLE_PROBABILITY: f32 = 0.3;
 

@@ -2,6 +2,7 @@
 
 use std::sync::LazyLock;
 
+use bookbag_extraction::to_probability;
 use rustc_hash::FxHashMap;
 
 use super::Feature;
@@ -29,6 +30,6 @@ impl Weights {
             .iter()
             .filter_map(|feature| self.0.get(feature))
             .sum();
-        1.0 / (1.0 + (-logit).exp())
+        to_probability(logit)
     }
 }

@@ -52,7 +52,7 @@ pub fn name_term(document: &Document, mention: &Mention, words: &[Token]) -> Opt
 fn name_term_column(document: &Document, mention: &Mention) -> Option<Name> {
     let words = document.get_words(mention.sentence);
     let term = find_term_name(words)?;
-    let mut dates = words.iter().filter_map(|token| document.get_date(token));
+    let mut dates = document.list_dates(mention.sentence);
     let (first_day, half_term, last_day) = (dates.next()?, dates.next()?, dates.next()?);
     if first_day.end.is_some() || half_term.end.is_none() || last_day.end.is_some() {
         return None;
