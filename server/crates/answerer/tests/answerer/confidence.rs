@@ -1,6 +1,8 @@
 //! Answers that the confidence model takes from a sentence that the rules passed over, and their limits.
 
-use crate::list_quotations;
+use bookbag_answerer::describe_answers;
+
+use crate::{build_knowledge, list_quotations};
 
 #[test]
 fn each_sentence_with_the_fact_may_answer() {
@@ -46,4 +48,19 @@ fn number_of_possible_answers_is_bounded() {
         list_quotations(&[&letter], "how much is the raffle").len(),
         20
     );
+}
+
+#[test]
+fn each_sentence_that_changes_the_fact_says_so() {
+    let letters = [
+        "The disco is on 5 November. Disco tickets cost £3.",
+        "Tickets for the disco now cost £2. Disco tickets at the door now cost £2.50.",
+    ];
+    let answers =
+        describe_answers(&["how much is the disco"], &build_knowledge(&letters)).remove(0);
+    let says_changed: Vec<_> = answers
+        .iter()
+        .map(|(draft, _)| draft.summary.contains("This has changed."))
+        .collect();
+    assert_eq!(says_changed, [true, true]);
 }

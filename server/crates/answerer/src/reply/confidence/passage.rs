@@ -12,7 +12,7 @@ use crate::{
     question::{Intent, Question, Subject, Term, TermRole},
     reading::{DateRole, Statement, Topic},
     reply::{
-        finding::{Finding, Quote, Timing},
+        finding::{Finding, Note, Quote, Timing},
         view::View,
     },
 };
@@ -158,7 +158,7 @@ impl<'a> Passage<'a> {
             && !self.lacks_essential_term(question);
         may_answer.then(|| {
             self.list_views()
-                .map(|view| self.build_finding(view))
+                .map(|view| self.build_finding(question.intent, view))
                 .collect()
         })
     }
@@ -195,7 +195,7 @@ impl<'a> Passage<'a> {
         })
     }
 
-    fn build_finding(&self, view: &View<'a>) -> Finding<'a> {
+    fn build_finding(&self, intent: Intent, view: &View<'a>) -> Finding<'a> {
         let quotes = vec![Quote {
             statement: self.statement,
             offset: self.fact_offset.unwrap_or(0),
@@ -216,7 +216,14 @@ impl<'a> Passage<'a> {
             }
             _ => Finding::about_event(view, quotes),
         };
-        finding.with_later_changes(view)
+        let is_changed = self.statement.is_change()
+            && view.statements.iter().any(|earlier| {
+                earlier.stated_at < self.statement.stated_at
+                    && find_fact_offset(intent, earlier).is_some()
+            });
+        finding
+            .with_later_changes(view)
+            .with_note(is_changed.then_some(Note::Changed))
     }
 }
 
