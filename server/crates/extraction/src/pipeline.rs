@@ -13,7 +13,7 @@ use crate::draft::Draft;
 use crate::event::draft_events;
 use crate::mention::find_mentions;
 use crate::merge::merge_drafts;
-use crate::review::{is_negligible, review_draft};
+use crate::review::{find_doubt, is_negligible, review_draft};
 use crate::scoring::{ItemFeatures, Score, Scorer, Weights};
 use crate::todo::{draft_fallback, draft_todos};
 use crate::vocabulary::Tag;
@@ -38,8 +38,12 @@ pub fn describe_items(
     let drafts = draft_items(&document);
     let mut scorer = Scorer::new(&document, weights, &drafts);
     let describe = |draft| {
-        let item = finish_item(&document, draft, scorer.score(draft))?;
-        Some((item, scorer.describe(draft)))
+        let score = scorer.score(draft);
+        let features = ItemFeatures {
+            is_doubted: find_doubt(draft, &score).is_some(),
+            ..scorer.describe(draft)
+        };
+        Some((finish_item(&document, draft, score)?, features))
     };
     drafts.iter().filter_map(describe).collect()
 }
@@ -93,7 +97,7 @@ fn draft_items(document: &Document) -> Vec<Draft> {
 }
 
 fn finish_item(document: &Document, draft: &Draft, score: Score) -> Option<ExtractedItem> {
-    if is_negligible(document, draft, score.confidence) {
+    if is_negligible(document, draft, &score) {
         return None;
     }
     let (confidence, review) = review_draft(document, draft, &score);
@@ -108,10 +112,7 @@ fn finish_item(document: &Document, draft: &Draft, score: Score) -> Option<Extra
             .filter(|_| draft.item_type == ItemType::Event),
         start_time: draft.time.map(|time| time.start),
         end_time: draft.time.and_then(|time| time.end),
-        child_ids: roster
-            .list_children(draft.addressees.children)
-            .map(|child| child.id)
-            .collect(),
+        child_ids: roster.list_child_ids(draft.addressees.children),
         school_id: letter_school.or_else(|| roster.find_shared_school(draft.addressees.children)),
         amount_pence: draft.amount_pence,
         confidence,

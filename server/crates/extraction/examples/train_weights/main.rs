@@ -2,7 +2,7 @@
 //!
 //! CALIBRATION holds letters that no rule was written for, on which the rules err as often as on new
 //! ones, so they set the level of the confidence. The rules err less on the letters of the OTHER files,
-//! which `ItemFeature::KnownLetter` accounts for.
+//! which `ItemFeature::KnownLetter` and `AudienceFeature::ChosenInKnownLetter` account for.
 
 #[expect(
     dead_code,
@@ -13,31 +13,33 @@ mod case;
 #[path = "../../tests/extraction/label.rs"]
 mod label;
 mod regression;
+mod softmax;
 
 use std::path::{Path, PathBuf};
 
 use anyhow::Context;
 use bookbag_extraction::{
-    Change, ExtractedItem, Feature, ItemFeature, ItemFeatures, ReviewReason, Weights, WordFeatures,
-    describe_items,
+    AudienceFeature, AudienceFeatures, Change, ExtractedItem, Feature, ItemFeature, ItemFeatures,
+    Weights, WordFeatures, describe_items,
 };
 use bookbag_mail_reader::strip_forward_headers;
 
 use case::{Case, read_lines};
 use label::{Expected, Labels, take_match};
 use regression::{fit_weights, print_weights};
+use softmax::{Alternative, fit_choices};
 
 const FOLD_COUNT: usize = 5;
 const KEYWORD_PENALTY: f32 = 2.0;
 const KEYWORD_PASS_COUNT: usize = 20;
 const CONFIDENCE_PASS_COUNT: usize = 300;
-/// The odds that an item is right are divided by this, so that a confidence of 0.8 is a cautious one.
-const ERROR_COST: f32 = 1.8;
+const AUDIENCE_PASS_COUNT: usize = 200;
 /// Smaller weights of the keyword model are left out, as they are many and take time to load.
 const MIN_KEYWORD_WEIGHT: f32 = 0.2;
 const MIN_STORED_WEIGHT: f32 = 0.03;
 
 type Example = regression::Example<Feature>;
+type Choice = Vec<Alternative<AudienceFeature>>;
 type LabelledCase = (Case, Labels);
 
 fn main() -> anyhow::Result<()> {
@@ -53,25 +55,19 @@ fn main() -> anyhow::Result<()> {
     let word_examples: Vec<_> = cases.iter().map(list_word_examples).collect();
 
     // An item's features come from keyword weights that were fitted without its letter.
-    let mut item_examples = Vec::new();
+    let mut examples = ItemExamples::default();
     for fold in 0..FOLD_COUNT {
         let is_held_out = |index: usize| index % FOLD_COUNT == fold;
         let weights = fit_keywords(&word_examples, |index| !is_held_out(index));
         let weights = Weights::from_iter(weights);
         for index in (0..cases.len()).filter(|&index| is_held_out(index)) {
-            for mut example in list_item_examples(&cases[index], &weights) {
-                if index >= calibration_count {
-                    example
-                        .features
-                        .push(Feature::Item(ItemFeature::KnownLetter));
-                }
-                item_examples.push(example);
-            }
+            examples.add_case(&cases[index], &weights, index >= calibration_count);
         }
     }
 
     let mut weights = fit_keywords(&word_examples, |_| true);
-    weights.extend(fit_confidence(&item_examples));
+    weights.extend(fit_content(&examples.contents));
+    weights.extend(fit_audience(&examples.audiences));
     print_weights(weights, MIN_STORED_WEIGHT)
 }
 
@@ -132,45 +128,83 @@ fn fit_keywords(
     weights
 }
 
-/// An item is positive if it may be confirmed. One that a rule sends to review is no example.
-fn list_item_examples((case, labels): &LabelledCase, weights: &Weights) -> Vec<Example> {
-    let mut unmatched: Vec<_> = labels.expected_items.iter().collect();
-    let mut examples = Vec::new();
-    for (item, features) in describe_live_items(case, weights) {
-        let prediction = case.to_prediction(&item);
-        let label = take_match(&mut unmatched, &prediction);
-        let is_positive = label.is_some_and(|label| label.allows_confirming(&prediction));
-        if item
-            .review
-            .is_none_or(|review| review.reason == ReviewReason::LowConfidence)
-        {
-            examples.push(Example {
-                features: features.item,
-                is_positive,
-            });
-        }
-    }
-    examples
+#[derive(Default)]
+struct ItemExamples {
+    /// An item is positive if it could be confirmed with the right children. One that a rule sends to review is no example.
+    contents: Vec<Example>,
+    /// One for each item that matches a label.
+    audiences: Vec<Choice>,
 }
 
-fn fit_confidence(examples: &[Example]) -> Vec<(Feature, f32)> {
-    let examples: Vec<_> = examples.iter().collect();
-    let mut weights = fit_weights(&examples, CONFIDENCE_PASS_COUNT, get_confidence_penalty);
-    for (feature, weight) in &mut weights {
-        if *feature == Feature::Item(ItemFeature::Bias) {
-            *weight -= ERROR_COST.ln();
+impl ItemExamples {
+    fn add_case(&mut self, (case, labels): &LabelledCase, weights: &Weights, is_known: bool) {
+        let mut unmatched: Vec<_> = labels.expected_items.iter().collect();
+        for (item, mut features) in describe_live_items(case, weights) {
+            if is_known {
+                features.item.push(Feature::Item(ItemFeature::KnownLetter));
+                let chosen = &mut features.audiences[0];
+                chosen.features.push(AudienceFeature::ChosenInKnownLetter);
+            }
+            let prediction = case.to_prediction(&item);
+            let label = take_match(&mut unmatched, &prediction);
+            if let Some(label) = label {
+                self.audiences
+                    .push(build_choice(case, label, features.audiences));
+            }
+            if !features.is_doubted {
+                self.contents.push(Example {
+                    features: features.item,
+                    is_positive: label.is_some_and(|label| label.allows_content(&prediction)),
+                });
+            }
         }
     }
-    weights
+}
+
+/// A candidate is right if it has the children of `label`. The one without children is right if no other is.
+fn build_choice(case: &Case, label: &Expected, candidates: Vec<AudienceFeatures>) -> Choice {
+    let has_label_children = |candidate: &AudienceFeatures| {
+        let child_ids = candidate.child_ids.as_ref()?;
+        Some(label.has_children(&case.to_case_ids(child_ids)))
+    };
+    let is_unlisted = !candidates
+        .iter()
+        .any(|candidate| has_label_children(candidate) == Some(true));
+    let to_alternative = |candidate: AudienceFeatures| Alternative {
+        is_right: has_label_children(&candidate).unwrap_or(is_unlisted),
+        features: candidate.features,
+    };
+    candidates.into_iter().map(to_alternative).collect()
+}
+
+fn fit_content(examples: &[Example]) -> Vec<(Feature, f32)> {
+    let examples: Vec<_> = examples.iter().collect();
+    fit_weights(&examples, CONFIDENCE_PASS_COUNT, get_content_penalty)
+}
+
+fn fit_audience(choices: &[Choice]) -> impl Iterator<Item = (Feature, f32)> {
+    let weights = fit_choices(choices, AUDIENCE_PASS_COUNT, get_audience_penalty).into_iter();
+    weights.map(|(feature, weight)| (Feature::Audience(feature), weight))
+}
+
+fn get_audience_penalty(feature: &AudienceFeature) -> f32 {
+    match feature {
+        AudienceFeature::SchoolForClause(_) => 12.0,
+        AudienceFeature::SchoolForName(_) => 6.0,
+        AudienceFeature::SchoolForStem(_) => 2.0,
+        AudienceFeature::ChosenInKnownLetter => 0.5,
+        _ => 2.0,
+    }
 }
 
 /// Tags are many and each says little, so their weights are held nearer to 0.
-fn get_confidence_penalty(feature: &Feature) -> f32 {
+fn get_content_penalty(feature: &Feature) -> f32 {
     use ItemFeature::{ClauseTag, NameTag};
     match feature {
-        Feature::Item(ClauseTag(_) | NameTag(_)) => 50.0,
-        Feature::ItemOf(_, ClauseTag(_) | NameTag(_)) => 100.0,
+        Feature::Item(ClauseTag(_) | NameTag(_)) => 20.0,
+        Feature::ItemOf(_, ClauseTag(_) | NameTag(_)) => 50.0,
         Feature::ItemOf(..) => 12.0,
+        Feature::TitleStem(_) => 6.0,
         _ => 5.0,
     }
 }

@@ -15,7 +15,6 @@ use crate::entity::fold_entities;
 use crate::lexer::tokenize;
 
 pub use context::{AudienceReader, Subject};
-pub use relevance::list_relevant_groups;
 pub use roster::Roster;
 pub use school::{find_named_school, infer_school};
 pub use scope::{Addressees, Scope};
@@ -52,10 +51,7 @@ pub fn resolve_audience(text: &str, school_id: Option<Uuid>, household: &Househo
         .unwrap_or_default()
         .select_children(&roster, pupils);
     Audience {
-        child_ids: roster
-            .list_children(addressees.children)
-            .map(|child| child.id)
-            .collect(),
+        child_ids: roster.list_child_ids(addressees.children),
         other_group_label: addressees
             .label
             .filter(|_| addressees.children.is_empty())

@@ -1,6 +1,6 @@
 //! Tells a group that an item is for from one that its sentence only mentions.
 
-use crate::entity::{Group, GroupKind};
+use crate::entity::GroupKind;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -16,15 +16,6 @@ pub enum Relevance {
     /// It is the topic or the background: "about the Year 6 trip". Any other group outranks it.
     Topic,
     Strong,
-}
-
-/// Returns the groups of `words` that an item could be for.
-pub fn list_relevant_groups(words: &[Token]) -> impl Iterator<Item = Group> {
-    (0..words.len()).filter_map(|index| {
-        words[index]
-            .as_group()
-            .filter(|_| rate_relevance(words, index) > Relevance::None)
-    })
 }
 
 /// Rates the group at `index`.

@@ -126,13 +126,11 @@ impl<'a> Roster<'a> {
         (0..self.children.len()).collect()
     }
 
-    pub fn list_children(&self, set: ChildSet) -> impl Iterator<Item = &'a Child> {
-        let is_in_set = move |index| set.intersects(ChildSet::from_index(index));
-        self.children
-            .iter()
-            .enumerate()
-            .filter(move |(index, _)| is_in_set(*index))
-            .map(|(_, child)| child)
+    pub fn list_child_ids(&self, set: ChildSet) -> Vec<Uuid> {
+        (0..self.children.len())
+            .filter(|&index| set.intersects(ChildSet::from_index(index)))
+            .map(|index| self.children[index].id)
+            .collect()
     }
 
     /// The school that all of `set` attend.

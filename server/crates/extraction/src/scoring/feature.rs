@@ -2,6 +2,7 @@
 
 use serde::{Deserialize, Serialize};
 
+use super::audience::AudienceFeature;
 use super::stem::Stem;
 use crate::LetterKind;
 use crate::calendar::Basis;
@@ -19,6 +20,9 @@ pub enum Feature {
     Item(ItemFeature),
     /// What a feature adds for one class of item, beyond its weight for all.
     ItemOf(ItemClass, ItemFeature),
+    /// What a word of the title says of any item.
+    TitleStem(Stem),
+    Audience(AudienceFeature),
 }
 
 /// A property of a candidate keyword.
@@ -78,11 +82,6 @@ pub enum ItemFeature {
     NameTag(TagName),
     ClauseTag(TagName),
     LetterTag(TagName),
-    Children(Coverage, GroupSource),
-    /// The nearest zone that names a group whose children are not the item's.
-    OtherGroup(Zone, Coverage),
-    /// The role of another sentence whose group selected some of the children, and whether it has a date.
-    GroupSentence(Role, bool),
     Flag(Flag),
 }
 
@@ -116,7 +115,6 @@ pub enum Zone {
     NewsletterSubject,
     PreviousSentence,
     PreviousParagraph,
-    NextSentence,
     Elsewhere,
 }
 
@@ -156,29 +154,12 @@ impl WordClass {
     }
 }
 
-/// How many of the household's children at the letter's school an item is for.
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
-pub enum Coverage {
-    OnlyChild,
-    Some,
-    All,
-}
-
 /// Where the text gives a time or an amount of an item.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
 pub enum ValueSource {
     None,
     Clause,
     Context,
-}
-
-/// Where the text names the group that an item is for.
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
-pub enum GroupSource {
-    None,
-    Clause,
-    Before,
-    After,
 }
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
@@ -196,10 +177,6 @@ pub enum Flag {
     SharesSentence,
     SharesDate,
     IsLastDayOfOther,
-    /// The letter names groups that have some of the item's children, and none that has the others.
-    IsWiderThanGroups,
-    /// The letter names a group that has a child of another school.
-    NamesOtherSchool,
 }
 
 /// Returns how many of the ascending `limits` are at most `value`.

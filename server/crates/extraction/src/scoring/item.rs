@@ -1,15 +1,11 @@
 //! Lists the features from which an item's confidence is computed.
 
 use chrono::{Datelike, Weekday};
-use smallvec::SmallVec;
 
 use super::Scorer;
-use super::feature::{
-    Coverage, Flag, GroupSource, ItemClass, ItemFeature, ValueSource, Zone, find_bucket,
-};
+use super::feature::{Flag, ItemClass, ItemFeature, ValueSource, Zone, find_bucket};
 use super::title::TitleRating;
 use crate::ItemType;
-use crate::audience::{ChildSet, list_relevant_groups};
 use crate::document::Document;
 use crate::draft::{Draft, get_neighbours};
 use crate::segment::Role;
@@ -25,7 +21,6 @@ const SENTENCE_COUNT_LIMITS: [usize; 3] = [4, 8, 16];
 const TITLE_LENGTH_LIMITS: [usize; 4] = [8, 16, 28, 40];
 const TITLE_RATING_LIMITS: [f32; 6] = [0.3, 0.5, 0.7, 0.85, 0.93, 0.97];
 const MISSED_KEYWORD_LIMITS: [f32; 4] = [0.15, 0.3, 0.5, 0.75];
-const MAX_GROUP_COUNT: usize = 8;
 const OPENING_SENTENCE_COUNT: usize = 3;
 
 const CHANGE_TAGS: Tag = Tag::CANCEL
@@ -33,38 +28,6 @@ const CHANGE_TAGS: Tag = Tag::CANCEL
     .union(Tag::TENTATIVE)
     .union(Tag::FORMER)
     .union(Tag::RESERVE);
-
-/// What the features of all the items of one letter share.
-pub struct LetterSummary {
-    pupils: ChildSet,
-    amount_count: usize,
-    /// The distinct sets of children that the letter's groups select.
-    groups: SmallVec<[ChildSet; MAX_GROUP_COUNT]>,
-}
-
-impl LetterSummary {
-    pub fn new(document: &Document) -> Self {
-        let mut summary = Self {
-            pupils: document.get_pupils(),
-            amount_count: 0,
-            groups: SmallVec::new(),
-        };
-        for (index, sentence) in document.sentences.iter().enumerate() {
-            summary.amount_count += document.count_tagged_tokens(index, Tag::AMOUNT);
-            if !sentence.has(Tag::GROUP) {
-                continue;
-            }
-            for group in list_relevant_groups(document.get_words(index)) {
-                if summary.groups.len() < MAX_GROUP_COUNT
-                    && !summary.groups.contains(&group.children)
-                {
-                    summary.groups.push(group.children);
-                }
-            }
-        }
-        summary
-    }
-}
 
 impl Scorer<'_> {
     pub(super) fn visit_item_features(
@@ -144,7 +107,6 @@ impl Scorer<'_> {
             }
         }
         self.visit_value_features(draft, &mut visit);
-        self.visit_audience_features(draft, &mut visit);
         for (flag, is_set) in self.list_flags(draft, rating) {
             if is_set {
                 visit(ItemFeature::Flag(flag));
@@ -162,68 +124,8 @@ impl Scorer<'_> {
         ));
         visit(ItemFeature::Amount(
             find_source(draft.amount_pence, amounts),
-            find_bucket(self.letter.amount_count, &AMOUNT_COUNT_LIMITS),
+            find_bucket(self.amount_count, &AMOUNT_COUNT_LIMITS),
         ));
-    }
-
-    fn visit_audience_features(&self, draft: &Draft, mut visit: impl FnMut(ItemFeature)) {
-        let (document, children) = (self.document, draft.addressees.children);
-        let coverage = match (children == self.letter.pupils, self.letter.pupils.count()) {
-            (true, 1) => Coverage::OnlyChild,
-            (true, _) => Coverage::All,
-            (false, _) => Coverage::Some,
-        };
-        let clause = document.tokens[draft.clause.clone()].get_span();
-        let source = match &draft.addressees.label {
-            None => GroupSource::None,
-            Some(label) if label.start < clause.start => GroupSource::Before,
-            Some(label) if label.start < clause.end => GroupSource::Clause,
-            Some(_) => GroupSource::After,
-        };
-        visit(ItemFeature::Children(coverage, source));
-        if let Some(label) = &draft.addressees.label
-            && coverage == Coverage::Some
-        {
-            let index = document.find_sentence(label.start);
-            let sentence = &document.sentences[index];
-            if index != draft.sentence {
-                visit(ItemFeature::GroupSentence(
-                    sentence.role,
-                    sentence.has(Tag::DATE),
-                ));
-            }
-        }
-        if self.letter.groups.iter().all(|group| *group == children) {
-            return;
-        }
-        let members = self
-            .letter
-            .groups
-            .iter()
-            .fold(ChildSet::default(), |all, group| all | *group);
-        if children.intersects(members) && !(children - members).is_empty() {
-            visit(ItemFeature::Flag(Flag::IsWiderThanGroups));
-        }
-        if !(members - self.letter.pupils).is_empty() {
-            visit(ItemFeature::Flag(Flag::NamesOtherSchool));
-        }
-        let next = document.list_following(draft.sentence, 1).map(|index| {
-            (
-                index,
-                document.sentences[index].tokens.clone(),
-                Zone::NextSentence,
-            )
-        });
-        let nearest_zone = self
-            .list_zones(draft)
-            .chain(next)
-            .find(|(sentence, tokens, _)| {
-                let mut groups = list_relevant_groups(&document.tokens[tokens.clone()]);
-                document.sentences[*sentence].has(Tag::GROUP)
-                    && groups.any(|group| group.children != children)
-            });
-        let zone = nearest_zone.map_or(Zone::Elsewhere, |(_, _, zone)| zone);
-        visit(ItemFeature::OtherGroup(zone, coverage));
     }
 
     fn list_flags(&self, draft: &Draft, rating: TitleRating) -> [(Flag, bool); 13] {

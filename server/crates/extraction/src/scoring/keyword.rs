@@ -72,7 +72,7 @@ impl Scorer<'_> {
     }
 
     /// Lists the sentence, the tokens and the zone of each part of the text around `draft`, nearest first.
-    pub(super) fn list_zones(
+    fn list_zones(
         &self,
         draft: &Draft,
     ) -> impl Iterator<Item = (usize, Range<usize>, Zone)> + use<'_> {

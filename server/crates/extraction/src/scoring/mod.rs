@@ -1,8 +1,9 @@
-//! Two logistic models, whose weights the example `train_weights` fits to labelled letters.
+//! Three linear models, whose weights the example `train_weights` fits to labelled letters.
 //!
 //! `keyword` rates each word near an item as a word that identifies it, and `title` adds a missed
-//! one to the title. `item` lists the features from which the item's confidence is computed.
+//! one to the title. `audience` rates the item's children, and `item` the rest of it.
 
+mod audience;
 mod feature;
 mod item;
 mod keyword;
@@ -10,9 +11,15 @@ mod stem;
 mod title;
 mod weights;
 
+use uuid::Uuid;
+
+use self::audience::{AudienceRater, GroupMention, list_group_mentions};
+use self::stem::list_stems;
 use crate::document::Document;
 use crate::draft::Draft;
+use crate::vocabulary::Tag;
 
+pub use audience::AudienceFeature;
 pub use feature::{Feature, ItemFeature};
 pub use stem::Stem;
 pub use weights::{Weights, to_probability};
@@ -22,8 +29,10 @@ const MIN_TITLE_PROBABILITY: f32 = 0.3;
 pub struct Score {
     pub title: String,
     pub has_likely_keyword: bool,
-    /// The estimate that the item is right, between 0 and 1.
-    pub confidence: f32,
+    /// The probability that the item is right in everything but its children.
+    pub content_probability: f32,
+    /// The probability that its children are right.
+    pub audience_probability: f32,
 }
 
 /// The features from which one item was scored.
@@ -33,6 +42,17 @@ pub struct ItemFeatures {
     pub draft_title: String,
     pub words: Vec<WordFeatures>,
     pub item: Vec<Feature>,
+    pub audiences: Vec<AudienceFeatures>,
+    /// Whether a rule sends the item to review, whatever its score.
+    pub is_doubted: bool,
+}
+
+/// The features from which one candidate audience was rated.
+#[derive(Debug)]
+pub struct AudienceFeatures {
+    /// `None` for the candidate that stands for all other sets of children.
+    pub child_ids: Option<Vec<Uuid>>,
+    pub features: Vec<AudienceFeature>,
 }
 
 /// The features from which one candidate keyword was rated.
@@ -49,7 +69,8 @@ pub struct Scorer<'a> {
     document: &'a Document<'a>,
     weights: &'a Weights,
     drafts: &'a [Draft],
-    letter: item::LetterSummary,
+    amount_count: usize,
+    group_mentions: Vec<GroupMention>,
     candidates: Vec<keyword::Candidate>,
 }
 
@@ -59,7 +80,10 @@ impl<'a> Scorer<'a> {
             document,
             weights,
             drafts,
-            letter: item::LetterSummary::new(document),
+            amount_count: (0..document.sentences.len())
+                .map(|index| document.count_tagged_tokens(index, Tag::AMOUNT))
+                .sum(),
+            group_mentions: list_group_mentions(document),
             candidates: Vec::with_capacity(keyword::MAX_CANDIDATE_COUNT),
         }
     }
@@ -68,7 +92,8 @@ impl<'a> Scorer<'a> {
         let (title, rating) = self.complete_title(draft);
         let class = item::classify_item(self.document, draft);
         let class_weights = self.weights.get_item_weights(class);
-        let mut logit = 0.0;
+        let stem_weights = list_stems(&title).map(|stem| self.weights.get_title_weight(stem));
+        let mut logit = stem_weights.sum();
         self.visit_item_features(
             draft,
             &title,
@@ -79,16 +104,17 @@ impl<'a> Scorer<'a> {
             },
         );
         Score {
-            title,
             has_likely_keyword: rating.probability >= MIN_TITLE_PROBABILITY,
-            confidence: weights::to_probability(logit),
+            content_probability: to_probability(logit),
+            audience_probability: AudienceRater::new(self, draft, &title, class).rate_children(),
+            title,
         }
     }
 
     pub fn describe(&mut self, draft: &Draft) -> ItemFeatures {
         let (title, rating) = self.complete_title(draft);
         let class = item::classify_item(self.document, draft);
-        let mut item = Vec::new();
+        let mut item: Vec<_> = list_stems(&title).map(Feature::TitleStem).collect();
         self.visit_item_features(draft, &title, rating, |feature| {
             item.extend([Feature::Item(feature), Feature::ItemOf(class, feature)]);
         });
@@ -110,6 +136,20 @@ impl<'a> Scorer<'a> {
             words: words.collect(),
             draft_title,
             item,
+            audiences: self.describe_audiences(&AudienceRater::new(self, draft, &title, class)),
+            is_doubted: false,
         }
+    }
+
+    fn describe_audiences(&self, rater: &AudienceRater) -> Vec<AudienceFeatures> {
+        let describe = |candidate| {
+            let mut features = Vec::new();
+            let children = rater.visit_features(candidate, |feature| features.push(feature));
+            AudienceFeatures {
+                child_ids: children.map(|children| self.document.roster.list_child_ids(children)),
+                features,
+            }
+        };
+        rater.list_candidates().map(describe).collect()
     }
 }

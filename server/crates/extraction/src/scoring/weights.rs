@@ -4,9 +4,8 @@ use std::sync::LazyLock;
 
 use rustc_hash::FxHashMap;
 
-use super::feature::{
-    Coverage, Feature, ItemClass, ItemFeature, Purpose, WordClass, WordFeature, Zone,
-};
+use super::audience::AudienceFeature;
+use super::feature::{Feature, ItemClass, ItemFeature, Purpose, WordClass, WordFeature, Zone};
 use super::stem::Stem;
 use crate::calendar::Basis;
 use crate::segment::Role;
@@ -17,8 +16,7 @@ const ZONE_COUNT: usize = Zone::Elsewhere as usize + 1;
 const ROLE_COUNT: usize = Role::Boilerplate as usize + 1;
 const WORD_CLASS_COUNT: usize = WordClass::Unknown as usize + 1;
 const ITEM_CLASS_COUNT: usize = ItemClass::Todo as usize + 1;
-const COVERAGE_COUNT: usize = Coverage::All as usize + 1;
-const ITEM_VARIANT_COUNT: usize = 26;
+const ITEM_VARIANT_COUNT: usize = 23;
 const MAX_BUCKET_COUNT: usize = 8;
 
 static TRAINED: LazyLock<Weights> = LazyLock::new(|| parse_trained_entries().collect());
@@ -34,6 +32,8 @@ fn parse_trained_entries() -> impl Iterator<Item = (Feature, f32)> {
 pub struct Weights {
     pub(super) words: WordWeights,
     items: [ItemWeights; ITEM_CLASS_COUNT],
+    title_stems: FxHashMap<Stem, f32>,
+    audiences: FxHashMap<AudienceFeature, f32>,
 }
 
 impl Weights {
@@ -43,6 +43,14 @@ impl Weights {
 
     pub(super) fn get_item_weights(&self, class: ItemClass) -> &ItemWeights {
         &self.items[class as usize]
+    }
+
+    pub(super) fn get_title_weight(&self, stem: Stem) -> f32 {
+        self.title_stems.get(&stem).copied().unwrap_or_default()
+    }
+
+    pub(super) fn get_audience_weight(&self, feature: AudienceFeature) -> f32 {
+        self.audiences.get(&feature).copied().unwrap_or_default()
     }
 }
 
@@ -54,6 +62,10 @@ impl FromIterator<(Feature, f32)> for Weights {
                 Feature::Word(feature) => weights.words.add(feature, weight),
                 Feature::ItemOf(class, feature) => {
                     weights.items[class as usize].add(feature, weight)
+                }
+                Feature::TitleStem(stem) => *weights.title_stems.entry(stem).or_default() += weight,
+                Feature::Audience(feature) => {
+                    *weights.audiences.entry(feature).or_default() += weight
                 }
                 Feature::Item(feature) => {
                     for class_weights in &mut weights.items {
@@ -210,25 +222,16 @@ fn locate_item_feature(feature: ItemFeature) -> (usize, usize) {
         ItemFeature::NameTag(tag) => (14, tag as usize),
         ItemFeature::ClauseTag(tag) => (15, tag as usize),
         ItemFeature::LetterTag(tag) => (16, tag as usize),
-        ItemFeature::Children(coverage, source) => {
-            (17, source as usize * COVERAGE_COUNT + coverage as usize)
-        }
-        ItemFeature::OtherGroup(zone, coverage) => {
-            (18, zone as usize * COVERAGE_COUNT + coverage as usize)
-        }
-        ItemFeature::Flag(flag) => (19, flag as usize),
+        ItemFeature::Flag(flag) => (17, flag as usize),
         ItemFeature::Time(source, bucket) => {
-            (20, source as usize * MAX_BUCKET_COUNT + usize::from(bucket))
+            (18, source as usize * MAX_BUCKET_COUNT + usize::from(bucket))
         }
         ItemFeature::Amount(source, bucket) => {
-            (21, source as usize * MAX_BUCKET_COUNT + usize::from(bucket))
+            (19, source as usize * MAX_BUCKET_COUNT + usize::from(bucket))
         }
-        ItemFeature::OpeningRole(role) => (22, role as usize),
-        ItemFeature::TodayRole(role) => (23, role as usize),
-        ItemFeature::TitleTopic(zone) => (24, zone as usize),
-        ItemFeature::GroupSentence(role, is_dated) => {
-            (25, 2 * role as usize + usize::from(is_dated))
-        }
+        ItemFeature::OpeningRole(role) => (20, role as usize),
+        ItemFeature::TodayRole(role) => (21, role as usize),
+        ItemFeature::TitleTopic(zone) => (22, zone as usize),
     }
 }
 

@@ -117,6 +117,15 @@ impl Case {
         items.iter().map(|item| self.to_prediction(item)).collect()
     }
 
+    /// Returns the ids that the case gives to the children with `child_ids`.
+    pub fn to_case_ids(&self, child_ids: &[Uuid]) -> Vec<String> {
+        self.children
+            .iter()
+            .filter(|child| child_ids.contains(&derive_uuid(&child.id)))
+            .map(|child| child.id.clone())
+            .collect()
+    }
+
     pub fn to_prediction(&self, item: &ExtractedItem) -> Prediction {
         Prediction {
             item_type: match item.item_type {
@@ -132,12 +141,7 @@ impl Case {
             date: item.date,
             end_date: item.end_date,
             start_time: item.start_time.map(|time| time.format("%H:%M").to_string()),
-            child_ids: self
-                .children
-                .iter()
-                .filter(|child| item.child_ids.contains(&derive_uuid(&child.id)))
-                .map(|child| child.id.clone())
-                .collect(),
+            child_ids: self.to_case_ids(&item.child_ids),
             amount_pence: item.amount_pence,
             title: item.title.clone(),
         }

@@ -40,16 +40,21 @@ impl Expected {
             .any(|keyword| text.contains(keyword))
     }
 
-    fn has_children_of(&self, item: &Prediction) -> bool {
-        self.child_ids.len() == item.child_ids.len()
-            && self.child_ids.iter().all(|id| item.child_ids.contains(id))
+    pub fn has_children(&self, child_ids: &[String]) -> bool {
+        self.child_ids.len() == child_ids.len()
+            && self.child_ids.iter().all(|id| child_ids.contains(id))
     }
 
-    pub fn allows_confirming(&self, item: &Prediction) -> bool {
+    /// Whether `item` could be confirmed if it had the right children.
+    pub fn allows_content(&self, item: &Prediction) -> bool {
         let has_conflict = is_conflict(&self.start_time, &item.start_time)
             || is_conflict(&self.end_date, &item.end_date)
             || is_conflict(&self.amount_pence, &item.amount_pence);
-        !self.cancelled && !self.must_review && !has_conflict && self.has_children_of(item)
+        !self.cancelled && !self.must_review && !has_conflict
+    }
+
+    pub fn allows_confirming(&self, item: &Prediction) -> bool {
+        self.allows_content(item) && self.has_children(&item.child_ids)
     }
 }
 
@@ -66,7 +71,7 @@ pub fn take_match<'a>(labels: &mut Vec<&'a Expected>, item: &Prediction) -> Opti
     let (index, _) = matches.rev().max_by_key(|(_, label)| {
         (
             label.allows_confirming(item),
-            label.has_children_of(item),
+            label.has_children(&item.child_ids),
             label.is_required(),
         )
     })?;

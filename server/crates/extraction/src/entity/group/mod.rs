@@ -4,6 +4,8 @@ mod class;
 mod first_name;
 mod years;
 
+use serde::{Deserialize, Serialize};
+
 use self::class::{parse_class_name, parse_house_form};
 use self::first_name::parse_child_name;
 use self::years::{extend_open_range, find_numbered_years, is_code, is_next_school_year};
@@ -16,7 +18,7 @@ pub use years::parse_years;
 
 const MAX_FORM_SUFFIX_LENGTH: usize = 3;
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
 pub enum GroupKind {
     Name,
     Class,

@@ -1,0 +1,84 @@
+//! The properties of a candidate audience that have a weight.
+
+use serde::{Deserialize, Serialize};
+
+use crate::entity::GroupKind;
+use crate::scoring::Stem;
+use crate::scoring::feature::{Bucket, ItemClass};
+use crate::segment::Role;
+use crate::vocabulary::TagName;
+
+/// Each variant describes one kind of candidate. An `Option<Relation>` is where the text names the
+/// group that the rules chose.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
+pub enum AudienceFeature {
+    /// The children that the rules chose.
+    Chosen(Option<Relation>, Coverage),
+    ChosenFor(Option<Relation>, ItemClass),
+    /// Set only in training, on the letters that the rules were written for.
+    ChosenInKnownLetter,
+    /// Every child at the letter's school.
+    School(ItemClass, Role),
+    SchoolForStem(Stem),
+    SchoolForName(TagName),
+    SchoolForClause(TagName),
+    /// Children that no other candidate stands for.
+    Unlisted(Option<Relation>),
+    /// With how many children the household has at the letter's school.
+    UnlistedAmong(Bucket),
+    /// The children that a sentence names.
+    Group(GroupProperty),
+    GroupAt(Relation, GroupProperty),
+}
+
+/// A property of a sentence that names children, alone or with the item.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
+pub enum GroupProperty {
+    Bias,
+    Kind(GroupKind),
+    /// The token before the sentence's first group.
+    Follows(Stem),
+    /// The token after it.
+    Precedes(Stem),
+    IsInOpening(bool),
+    HasDate(bool),
+    HasNoChild(bool),
+    /// The roles of the sentence and of the item's sentence.
+    Roles(Role, Role),
+    ItemCount(Bucket),
+    /// How many words of the item's name the sentence has.
+    SharedWords(Bucket),
+    ParagraphDistance(Bucket),
+    ItemsBetween(Bucket),
+    /// How many sentences between the two name other children.
+    GroupsBetween(Bucket),
+}
+
+/// Where a sentence that names children stands, relative to an item.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
+pub enum Relation {
+    Clause,
+    /// Another clause of the item's sentence.
+    Sentence,
+    Subject,
+    Salutation,
+    Boilerplate,
+    /// The heading directly above the item.
+    Heading,
+    EarlierHeading,
+    LaterHeading,
+    EarlierInParagraph,
+    EarlierInSection,
+    Earlier,
+    LaterInParagraph,
+    LaterInSection,
+    Later,
+}
+
+/// How many of the household's children at the letter's school an item is for.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
+pub enum Coverage {
+    None,
+    Some,
+    All,
+}
