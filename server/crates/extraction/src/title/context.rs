@@ -2,7 +2,7 @@
 
 use super::Name;
 use super::heading::{find_heading_phrase, is_generic_heading};
-use super::phrase::{CLEAR_SCORE, Phrase, find_governor, list_event_phrases};
+use super::phrase::{CLEAR_SCORE, Phrase, find_governor, has_anaphor, list_event_phrases};
 use crate::LetterKind;
 use crate::calendar::is_past_tense;
 use crate::document::Document;
@@ -16,6 +16,9 @@ const LOOKBACK_SENTENCE_COUNT: usize = 10;
 const MAX_SENTENCE_SCORE: i32 = 8;
 /// Nearness alone does not let a noun that names no event outrank a heading or the subject.
 const MAX_ORDINARY_NOUN_SCORE: i32 = 3;
+/// The bonus for an event in the sentence that introduces the date.
+const INTRODUCTION_BONUS: i32 = 2;
+const MAX_CAPTION_TOKEN_COUNT: usize = 5;
 
 /// A phrase of the sentence `source`, scored for its distance from the date.
 pub struct Candidate<'a> {
@@ -81,6 +84,7 @@ pub fn list_candidates<'a>(
 ) -> impl Iterator<Item = Candidate<'a>> + use<'a> {
     let index = mention.sentence;
     let is_row = document.sentences[index].role == Role::Row;
+    let introduction = find_introduction(document, mention);
 
     let headings = document
         .list_headings(index)
@@ -107,6 +111,8 @@ pub fn list_candidates<'a>(
             let mut candidate = read_candidate(document, source, bonus)?;
             if !candidate.names_event() {
                 candidate.phrase.score = candidate.phrase.score.min(MAX_ORDINARY_NOUN_SCORE);
+            } else if introduction == Some(source) {
+                candidate.phrase.score += INTRODUCTION_BONUS;
             }
             Some(candidate)
         });
@@ -118,6 +124,46 @@ pub fn list_candidates<'a>(
         .chain(same_sentence)
         .chain(preceding)
         .chain(following)
+}
+
+/// Returns the sentence that introduces `mention`: a caption, its pronoun's antecedent or its list's lead-in.
+fn find_introduction(document: &Document, mention: &Mention) -> Option<usize> {
+    let previous = mention.sentence.checked_sub(1)?;
+    if document.sentences[mention.sentence].role == Role::Row {
+        return find_list_introduction(document, mention.sentence);
+    }
+    (is_caption(document, previous) || has_anaphor(mention.get_lead(document))).then_some(previous)
+}
+
+/// Whether the sentence `index` is a few words with no verb, which serve as a heading: "Christmas Dinner."
+fn is_caption(document: &Document, index: usize) -> bool {
+    let sentence = &document.sentences[index];
+    sentence.tokens.len() <= MAX_CAPTION_TOKEN_COUNT
+        && sentence.has(Tag::ANY_EVENT)
+        && !sentence.has(Tag::CLAUSE_WORD | Tag::PREPOSITION | Tag::DETERMINER | Tag::DATE)
+}
+
+/// Returns the sentence that ends in a colon above the dated rows around the sentence `row`.
+fn find_list_introduction(document: &Document, row: usize) -> Option<usize> {
+    document
+        .list_preceding(row, LOOKBACK_SENTENCE_COUNT)
+        .find(|&index| {
+            !document.sentences[index].has(Tag::DATE) || document.sentences[index].role != Role::Row
+        })
+        .filter(|&index| {
+            document.sentences[index].role == Role::Prose
+                && document
+                    .get_words(index)
+                    .last()
+                    .is_some_and(|token| token.is_symbol(':'))
+        })
+}
+
+/// Returns the event that the introduction to the list of the sentence `row` names.
+pub fn find_list_topic(document: &Document, row: usize) -> Option<Name> {
+    let candidate = read_candidate(document, find_list_introduction(document, row)?, 0)?;
+    (candidate.phrase.score >= CLEAR_SCORE && candidate.names_event())
+        .then(|| candidate.to_name(document))
 }
 
 /// Lists the undated sentences after the dated sentence `index` that can name its event.
@@ -191,7 +237,9 @@ fn rate_preceding(document: &Document, index: usize, source: usize, distance: i3
     if is_row && sentence.role == Role::Row && sentence.has(Tag::DATE) {
         return None;
     }
-    let is_near = document.share_paragraph(source, index) || (is_row && !sentence.has(Tag::DATE));
+    let is_near = document.share_paragraph(source, index)
+        || (is_row && !sentence.has(Tag::DATE))
+        || is_caption(document, source);
     let proximity = if is_near { (2 - distance).max(0) } else { -2 };
     let penalty = if sentence.has(Tag::PAST) && is_past_tense(words, words.len() - 1) {
         4

@@ -102,7 +102,8 @@ fn is_list_heading(heading: &Sentence, words: &[Token]) -> bool {
         && words
             .windows(2)
             .any(|pair| pair[0].is("week") && pair[1].as_count().is_some());
-    let is_column_titles = words[0].is("date")
+    let is_column_titles = words.iter().any(|token| token.is("date"))
+        && words[0].has(Tag::FIELD)
         && words.len() > 2
         && words
             .iter()

@@ -169,6 +169,11 @@ impl Name {
         1 + self.text.bytes().filter(|byte| *byte == b' ').count()
     }
 
+    /// Whether the name is one noun with at most an ordinal: "meeting", "first session".
+    pub fn is_bare(&self) -> bool {
+        self.word_count() == 1 || (self.word_count() == 2 && self.tags.contains(Tag::ORDINAL))
+    }
+
     /// Whether the names share a word that says what they are about.
     pub fn is_related(&self, other: &Name) -> bool {
         self.stems.iter().any(|stem| other.stems.contains(stem))

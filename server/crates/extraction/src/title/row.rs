@@ -153,7 +153,7 @@ fn find_remark_start(words: &[Token], cell: &Range<usize>) -> Option<usize> {
     };
     let is_predicate = |index: usize| {
         let (token, subject) = (&words[index], &words[cell.start..index]);
-        let starts_event = token.has(Tag::START)
+        let starts_event = token.has(Tag::START | Tag::DEPARTURE)
             && !subject.collect_tags().intersects(Tag::CLOSURE | Tag::TERM)
             && words[index - 1].has(Tag::ANY_EVENT);
         (token.has(Tag::SCHEDULE | Tag::AUXILIARY | Tag::MODAL) || starts_event)

@@ -4,7 +4,7 @@ use bookbag_extraction::{ItemType, Letter, extract_items};
 
 use crate::support::{build_household, build_letter};
 
-fn list_titles(subject: &str, text: &str) -> Vec<String> {
+pub fn list_titles(subject: &str, text: &str) -> Vec<String> {
     let letter = Letter {
         subject: Some(subject),
         ..build_letter(text)
@@ -235,4 +235,82 @@ fn term_row_names_each_date_by_its_column() {
 fn break_up_in_february_is_for_half_term() {
     let titles = list_titles("News", "We break up on Friday 13 February.");
     assert_eq!(titles, ["School breaks up for half term"]);
+}
+
+#[test]
+fn meeting_for_a_trip_keeps_both_names() {
+    let text = "The meeting for the Paris trip is on 4 November.";
+    assert_eq!(list_titles("News", text), ["Paris trip: meeting"]);
+}
+
+#[test]
+fn labelled_verb_names_the_event() {
+    let text = "Miss Reed will visit you at home on 4 November.";
+    assert_eq!(list_titles("News", text), ["Home visit"]);
+}
+
+#[test]
+fn verb_without_an_object_names_the_event() {
+    let text = "Year 3 will perform on 9 December at 2pm.";
+    assert_eq!(list_titles("Peter Pan", text), ["Peter Pan performance"]);
+}
+
+#[test]
+fn meeting_a_person_is_an_activity() {
+    let text = "You are invited to meet his teacher on 4 November at 5pm.";
+    assert_eq!(list_titles("News", text), ["Meet his teacher"]);
+}
+
+#[test]
+fn time_spent_in_a_new_class_is_a_visit() {
+    let text = "Year 3 will spend 4 November in their new classrooms.";
+    assert_eq!(list_titles("News", text), ["Visit to new classrooms"]);
+}
+
+#[test]
+fn day_at_a_venue_is_a_trip() {
+    let text = "Year 3 have a day at the aquarium on 4 November.";
+    assert_eq!(list_titles("News", text), ["Trip to aquarium"]);
+}
+
+#[test]
+fn quoted_name_keeps_its_event_noun() {
+    let text = "Our 'Ready to Learn' evening is on 4 November.";
+    assert_eq!(list_titles("News", text), ["Ready to Learn evening"]);
+}
+
+#[test]
+fn pronoun_after_a_preposition_does_not_demote_the_subject() {
+    let text = "The builders are coming soon. Because of this the assembly is on 4 November.";
+    assert_eq!(list_titles("News", text), ["Assembly"]);
+}
+
+#[test]
+fn verb_form_after_a_possessive_is_part_of_the_name() {
+    let text = "Anna's leaving tea is on 7 November.";
+    assert_eq!(list_titles("News", text), ["Anna's leaving tea"]);
+}
+
+#[test]
+fn row_omits_its_departure() {
+    let text = "3 November - Science fair\n6 November - Cinema trip leaving at 9.30am";
+    assert_eq!(list_titles("News", text), ["Science fair", "Cinema trip"]);
+}
+
+#[test]
+fn information_night_is_a_name() {
+    let text = "Our information night is on 4 November.";
+    assert_eq!(list_titles("News", text), ["Information night"]);
+}
+
+#[test]
+fn possessive_of_a_group_is_not_in_the_name() {
+    let text = "Year 3's pottery workshop is on 4 November.";
+    assert_eq!(list_titles("News", text), ["Pottery workshop"]);
+}
+
+#[test]
+fn evening_keeps_the_families_that_it_is_for() {
+    let text = "There is an evening for Year 3 families on 4 November.";
+    assert_eq!(list_titles("News", text), ["Evening for Year 3 families"]);
 }

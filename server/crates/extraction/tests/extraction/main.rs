@@ -10,6 +10,7 @@ mod corpus;
 mod date_forms;
 mod dates;
 mod details;
+mod event_title_context;
 mod event_titles;
 mod group_context;
 mod group_extent;

@@ -28,6 +28,12 @@ impl Namer<'_> {
                 ..own
             };
         }
+        if let Some(name) = self.find_earlier_sitting(&own.name) {
+            return EventName {
+                name: name.clone(),
+                ..own
+            };
+        }
         if own.support == Support::Own
             && own.name.tags.contains(Tag::TRIP)
             && let Some(location) = find_named_location(self.words)
@@ -65,6 +71,17 @@ impl Namer<'_> {
             .find(|(name, _)| {
                 name.word_count() > 1 && name.includes(own) && !name.tags.contains(Tag::CONJUNCTION)
             })
+    }
+
+    /// Returns the name of the paragraph's previous event, where "the performance" `own` repeats it.
+    fn find_earlier_sitting(&self, own: &Name) -> Option<&Name> {
+        let previous = self.earlier.last()?;
+        let is_repeat = own.tags.contains(Tag::SITTING)
+            && previous.name.includes(own)
+            && self
+                .document
+                .share_paragraph(previous.sentence, self.mention.sentence);
+        is_repeat.then_some(&previous.name)
     }
 
     /// Returns the topic that a vague `own` needs: the heading "An Inspector Calls" above "the visit".

@@ -12,7 +12,7 @@ use std::ops::Range;
 use smallvec::SmallVec;
 
 use super::Name;
-use super::context::{find_topic, read_candidate};
+use super::context::{find_list_topic, find_topic, read_candidate};
 use super::phrase::{
     CLEAR_SCORE, Phrase, choose_best, find_noun_phrases, is_distinctive, list_event_phrases,
 };
@@ -224,6 +224,15 @@ impl Namer<'_> {
         let name = self.render_phrase(phrase);
         let is_known = name.tags.intersects(Tag::ANY_EVENT | Tag::SCHOOL_CALENDAR)
             || (self.is_row && self.document.kind == LetterKind::Text);
+        // A row such as "Periods 1 & 2" is a detail of the event that introduces its list.
+        if self.is_row
+            && !is_known
+            && let Some(mut topic) = find_list_topic(self.document, self.mention.sentence)
+            && topic.has_room_for(&name)
+        {
+            topic.push_detail(&name);
+            return self.accept(topic, Support::Likely);
+        }
         let is_diary_entry = self.is_row
             && self.document.is_in_dated_list(self.mention.sentence)
             && !self.is_among_classes(phrase);

@@ -2,8 +2,9 @@
 
 use super::{EventName, Namer};
 use crate::title::Name;
+use crate::title::context::find_topic;
 use crate::title::phrase::{
-    CLEAR_SCORE, Phrase, choose_best, find_governor, is_distinctive, list_event_phrases,
+    CLEAR_SCORE, MEETING, Phrase, choose_best, find_governor, is_distinctive, list_event_phrases,
 };
 use crate::token::TokenSlice;
 use crate::vocabulary::Tag;
@@ -26,8 +27,18 @@ const DETAIL_NOUN: Tag = Tag::ROOM
 impl Namer<'_> {
     /// Adds the clause's second event, or the reason for a closure.
     pub(super) fn add_remark(&self, mut event: EventName) -> EventName {
-        if let Some(remark) = self.find_remark(&event.name) {
-            event.name.push_remark(&remark);
+        let remark = self
+            .find_remark(&event.name)
+            .or_else(|| self.find_closure_topic(&event.name));
+        let is_meeting = event.name.tags.contains(MEETING) && !event.name.has_detail();
+        match remark {
+            // A meeting depends on the trip that it is about.
+            Some(mut trip) if is_meeting && trip.tags.contains(Tag::TRIP) => {
+                trip.push_detail(&event.name);
+                event.name = trip;
+            }
+            Some(remark) => event.name.push_remark(&remark),
+            None => {}
         }
         event
     }
@@ -49,6 +60,21 @@ impl Namer<'_> {
         let remark = choose_best(phrases)?.to_name(text, self.words);
         let fits = name.text.len() + remark.text.len() <= MAX_REMARKED_LENGTH;
         (fits && !name.text.eq_ignore_ascii_case(&remark.text)).then_some(remark)
+    }
+
+    /// Returns the "Half term" of the heading or subject, where `name` says only that the school is closed.
+    fn find_closure_topic(&self, name: &Name) -> Option<Name> {
+        let is_unexplained = name.tags.contains(Tag::SHUT) && name.word_count() <= 2;
+        if !is_unexplained || self.is_row || !self.is_first_in_section() {
+            return None;
+        }
+        find_topic(self.document, self.mention.sentence).filter(|topic| {
+            topic.tags.contains(Tag::EVENT)
+                && !topic
+                    .tags
+                    .intersects(Tag::SHUT | Tag::TERM_BOUNDARY | Tag::EARLY_FINISH)
+                && !topic.is_related(&Name::from_label("closure", Tag::CLOSURE))
+        })
     }
 
     /// Whether `phrase` is affirmed, is no mere detail and shares no word with `name`.

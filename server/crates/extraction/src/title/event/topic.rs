@@ -49,8 +49,7 @@ impl Namer<'_> {
         // Any other topic may be a pun or a greeting, so only a name that lacks a subject takes it.
         let is_specific_topic =
             topic.word_count() > 1 && !topic.tags.intersects(Tag::PAYMENT | Tag::GENERIC);
-        let is_vague =
-            name.word_count() == 1 && (name.tags.contains(Tag::SUBSIDIARY) || is_specific_topic);
+        let is_vague = name.is_bare() && (name.tags.contains(Tag::SUBSIDIARY) || is_specific_topic);
         (is_vague || name.tags.contains(Tag::TRIP) || !name.tags.intersects(Tag::ANY_EVENT))
             && is_main()
     }
@@ -75,7 +74,7 @@ impl Namer<'_> {
     }
 
     /// Whether no earlier sentence under the same heading gave an event.
-    fn is_first_in_section(&self) -> bool {
+    pub(super) fn is_first_in_section(&self) -> bool {
         let (sentences, index) = (&self.document.sentences, self.mention.sentence);
         let mut earlier = self.earlier.iter().rev();
         earlier

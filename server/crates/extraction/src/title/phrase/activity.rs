@@ -1,6 +1,7 @@
 //! Finds what happens on a date where no noun names it: "planting the raised beds", "read with your child".
 
-use super::{Phrase, find_governor, find_phrase_end, is_distinctive, is_nominal};
+use super::position::is_in_later_clause;
+use super::{CLEAR_SCORE, Phrase, find_governor, find_phrase_end, is_distinctive, is_nominal};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -13,12 +14,21 @@ const INFINITIVE_SCORE: i32 = 3;
 /// Returns the first verb of `words` that states an activity, with its object.
 pub(super) fn find_activity(words: &[Token]) -> Option<Phrase> {
     (1..words.len()).find_map(|start| {
+        let verb = &words[start];
         let score = rate_verb(words, start)?;
-        let end = find_activity_end(words, start)?;
+        let date = words.iter().position(|token| token.has(Tag::DATE));
+        if is_in_later_clause(words, date, start) {
+            return None;
+        }
+        let end = match get_activity_label(verb) {
+            Some(_) if verb.has(Tag::EVENT) => start + 1,
+            Some(_) => find_activity_end(words, start).unwrap_or(start + 1),
+            None => find_activity_end(words, start)?,
+        };
         // In "going to see Aladdin" the name says it all.
-        let is_show = words[start].is_any(&["see", "watch"])
-            && words[start + 1].is_word()
-            && words[start + 1].is_capitalised();
+        let is_show = verb.is_any(&["see", "watch", "hear"])
+            && words.at(start + 1).is_word()
+            && words.at(start + 1).is_capitalised();
         Some(Phrase {
             prefix: "",
             tokens: start + usize::from(is_show)..end,
@@ -27,10 +37,35 @@ pub(super) fn find_activity(words: &[Token]) -> Option<Phrase> {
     })
 }
 
+/// Returns the event name that the vocabulary gives `verb`: "home visit" for "visit you at home".
+pub(super) fn get_activity_label(verb: &Token) -> Option<&'static str> {
+    let has_label =
+        verb.has(Tag::ACTIVITY) && !verb.has(Tag::ACTION) && !verb.term.label.is_empty();
+    has_label.then_some(verb.term.label)
+}
+
+/// Finds the destination in "will spend the morning in their new class".
+pub(super) fn find_stay(words: &[Token]) -> Option<Phrase> {
+    let verb = words
+        .iter()
+        .position(|token| token.is_any(&["spend", "spending"]))?;
+    let start = (verb + 1..words.len()).find(|&index| {
+        words[index].is("new") && find_governor(words, index).is_any(&["at", "in", "with"])
+    })?;
+    Some(Phrase {
+        prefix: "visit to",
+        tokens: start..find_phrase_end(words, start),
+        score: ANNOUNCED_SCORE,
+    })
+}
+
 /// Returns the score of an activity that starts at `index`, or `None` if no such verb stands there.
 fn rate_verb(words: &[Token], index: usize) -> Option<i32> {
     let (token, previous) = (&words[index], &words[index - 1]);
     let is_unlisted = token.is_word() && token.term.tags.is_empty() && !token.is_capitalised();
+    if token.has(Tag::EVENT) && get_activity_label(token).is_some() {
+        return Some(CLEAR_SCORE);
+    }
     if token.is_ing_form {
         let is_continuous = previous.has(Tag::AUXILIARY) || previous.is_any(&["by", "go", "going"]);
         let is_lexical = token.has(Tag::ACTIVITY) || !token.has(Tag::VERB | Tag::FUNCTION_WORD);
@@ -69,7 +104,8 @@ fn find_activity_end(words: &[Token], start: usize) -> Option<usize> {
         return Some(limit + 1);
     }
     let is_object = |&index: &usize| {
-        let is_companion = words[index].has(Tag::PERSON) && find_governor(words, index).is("with");
+        let is_companion =
+            words[index].has(Tag::PERSON) && find_governor(words, index).is_any(&["with", "meet"]);
         is_nominal(words, index) && (is_distinctive(&words[index]) || is_companion)
     };
     let object = (start + 1..limit).find(is_object)?;

@@ -10,7 +10,7 @@ use std::ops::Range;
 use super::Name;
 use crate::token::{Case, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
-use activity::find_activity;
+use activity::{find_activity, find_stay, get_activity_label};
 use position::rate_position;
 use proper_name::{find_quoted_name, find_slogan_name};
 use score::score_phrase;
@@ -21,6 +21,9 @@ pub use proper_name::find_exclaimed_name;
 /// From this score a phrase names an event without help from its context.
 pub const CLEAR_SCORE: i32 = 5;
 const MAX_PHRASE_TOKEN_COUNT: usize = 8;
+
+/// An event with both tags is often held about another: a meeting, a briefing, a talk.
+pub const MEETING: Tag = Tag::SITTING.union(Tag::SUBSIDIARY);
 
 const NOUN: Tag = Tag::ANY_EVENT
     .union(Tag::OBJECT)
@@ -62,6 +65,16 @@ pub struct Phrase {
 
 impl Phrase {
     pub fn to_name(&self, text: &str, words: &[Token]) -> Name {
+        if let [verb] = &words[self.tokens.clone()]
+            && let Some(label) = get_activity_label(verb)
+        {
+            let tags = if verb.has(Tag::EVENT) {
+                Tag::EVENT
+            } else {
+                Tag::WEAK_EVENT | Tag::SUBSIDIARY
+            };
+            return Name::from_label(label, tags);
+        }
         let mut name = if self.prefix.is_empty() {
             Name::default()
         } else {
@@ -108,7 +121,8 @@ fn is_in_verb_position(words: &[Token], index: usize) -> bool {
         let is_modifier = (previous.has(Tag::DETERMINER | Tag::GROUP) || index == 0)
             && next.has(Tag::ANY_EVENT)
             && !token.has(Tag::ACTION | Tag::PREPARE | Tag::START);
-        let is_noun = previous.is_any(&["a", "an", "the", "your", "our", "their", "this"])
+        let is_noun = (previous.is_any(&["a", "an", "the", "your", "our", "their", "this"])
+            || (previous.is_possessive && next.has(Tag::ANY_EVENT)))
             && skipped == 0
             && !token.is_plural;
         return !is_modifier && !is_noun;
@@ -140,6 +154,14 @@ fn is_nominal(words: &[Token], index: usize) -> bool {
         && !is_verb(words, index)
 }
 
+/// Whether the word at `index` is the "s" of "Year 3's".
+fn is_group_possessive(words: &[Token], index: usize) -> bool {
+    words[index].is_attached()
+        && words.before(index, 1).is_symbol('\'')
+        && words.before(index, 2).has(Tag::GROUP)
+        && words[index].span().len() == 1
+}
+
 /// Whether `token` says something about which event or object is meant.
 pub fn is_distinctive(token: &Token) -> bool {
     token.is_word()
@@ -151,7 +173,8 @@ pub fn is_distinctive(token: &Token) -> bool {
 pub fn find_noun_phrases(words: &[Token]) -> impl Iterator<Item = Range<usize>> {
     let mut position = 0;
     std::iter::from_fn(move || {
-        let start = (position..words.len()).find(|&index| is_nominal(words, index))?;
+        let start = (position..words.len())
+            .find(|&index| is_nominal(words, index) && !is_group_possessive(words, index))?;
         position = find_phrase_end(words, start);
         let is_padding = |token: &Token| {
             let is_common_adjective = token.has(Tag::ADJECTIVE | Tag::EVERYONE | Tag::WHOLE_SCHOOL)
@@ -255,9 +278,19 @@ pub fn list_event_phrases(words: &[Token]) -> impl Iterator<Item = Phrase> {
         .map(|phrase| rate_position(words, phrase))
         .filter(|phrase| phrase.score > 0)
         .chain(find_activity(words))
+        .chain(find_stay(words))
         .chain(find_slogan_name(words))
         .chain(find_quoted_name(words))
         .chain(find_exclaimed_name(words))
+}
+
+/// Whether `lead`, the words before a date, refer to an earlier sentence: "This is on", "We will mark it on".
+pub fn has_anaphor(lead: &[Token]) -> bool {
+    let is_subject = lead.at(0).is_any(&["it", "this", "that", "these"])
+        && find_main_verb(lead, 1)
+            .is_some_and(|verb| verb.has(Tag::START | Tag::SCHEDULE) || verb.is("on"));
+    is_subject
+        || matches!(lead, [.., object, link] if object.is_any(&["it", "ours"]) && link.is("on"))
 }
 
 /// Whether the token at `index` is inside round brackets.
@@ -274,11 +307,16 @@ pub fn find_governor(words: &[Token], start: usize) -> &Token {
 }
 
 fn count_determiners(words: &[Token], start: usize) -> usize {
-    words[..start]
-        .iter()
+    (0..start)
         .rev()
-        .take_while(|token| {
-            token.has(Tag::DETERMINER | Tag::ADJECTIVE | Tag::GROUP) && !token.is("welcome")
+        .take_while(|&index| {
+            let token = &words[index];
+            // "This" is a pronoun in "after this the assembly".
+            let is_pronoun =
+                token.is_any(&["this", "that"]) && words[index + 1].has(Tag::DETERMINER);
+            token.has(Tag::DETERMINER | Tag::ADJECTIVE | Tag::GROUP)
+                && !token.is("welcome")
+                && !is_pronoun
         })
         .count()
 }
@@ -294,6 +332,8 @@ pub fn find_main_verb(words: &[Token], end: usize) -> Option<&Token> {
 pub fn is_event_modifier(modifier: &Token, head: &Token) -> bool {
     let is_meeting = head.is_any(&[
         "evening",
+        "night",
+        "event",
         "meeting",
         "session",
         "morning",

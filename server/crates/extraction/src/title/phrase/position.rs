@@ -2,7 +2,9 @@
 
 use std::ops::Range;
 
-use super::{CLEAR_SCORE, Phrase, find_governor, find_main_verb};
+use super::{
+    CLEAR_SCORE, MEETING, Phrase, count_determiners, find_governor, find_main_verb, has_anaphor,
+};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -38,8 +40,10 @@ pub(super) fn rate_position(words: &[Token], phrase: Phrase) -> Phrase {
     let is_background = position.governor.has(Tag::BACKGROUND) && !position.governor.is("as");
     let score = if is_start_of_other_event(words, end - 1) {
         0
-    } else if position.is_in_later_clause() || position.is_time_reference() {
+    } else if is_in_later_clause(words, position.date, start) || position.is_time_reference() {
         phrase.score - 4
+    } else if position.is_purpose_of_meeting() {
+        phrase.score.min(CLEAR_SCORE)
     } else if is_kit || is_background {
         phrase.score
     } else if has_event_noun {
@@ -64,6 +68,26 @@ pub fn is_start_of_other_event(words: &[Token], index: usize) -> bool {
             .intersects(Tag::SCHOOL_CALENDAR | Tag::TERM)
 }
 
+/// Whether the token at `index` is in a clause after `date`, which already has an event before it.
+pub(super) fn is_in_later_clause(words: &[Token], date: Option<usize>, index: usize) -> bool {
+    let starts_clause = |link: usize| {
+        let token = &words[link];
+        token.is_symbol(';')
+            || token.is_any(&["when", "where", "which", "so", "because", "but"])
+            || (token.is("with") && words[link - 1].is_symbol(','))
+    };
+    date.is_some_and(|date| {
+        let lead = &words[..date];
+        (3..index).contains(&date)
+            && (date..index).any(starts_clause)
+            && (lead.collect_tags().intersects(Tag::ANY_EVENT) || has_anaphor(lead))
+    })
+}
+
+fn is_meeting(noun: &Token) -> bool {
+    noun.term.tags.contains(MEETING)
+}
+
 /// The phrase `words[start..end]` in its clause.
 struct Position<'a> {
     words: &'a [Token],
@@ -76,6 +100,12 @@ struct Position<'a> {
 
 impl Position<'_> {
     fn rate_event_noun(&self, score: i32) -> i32 {
+        let is_meeting = is_meeting(&self.words[self.end - 1]);
+        let has_purpose = self.words.at(self.end).is("for")
+            && self.words.at(self.end + 1).is_any(&["the", "our"]);
+        if is_meeting && has_purpose && score < CLEAR_SCORE {
+            return CLEAR_SCORE;
+        }
         if score >= 3 {
             let is_dated = self.is_tied_to_date() || self.is_scheduled_subject();
             return score
@@ -87,7 +117,7 @@ impl Position<'_> {
         let opens_clause = self.start <= 2
             && self.date.is_some_and(|date| date > self.end)
             && !self.governor.has(Tag::PREPOSITION);
-        if follows_scheduling_verb {
+        if follows_scheduling_verb || (is_meeting && self.is_tied_to_date()) {
             score + 2
         } else if opens_clause {
             3
@@ -156,17 +186,13 @@ impl Position<'_> {
                 && self.words.before(self.start, 1).has(Tag::DETERMINER))
     }
 
-    /// Whether the phrase is in a clause after the date, which already has an event before it.
-    fn is_in_later_clause(&self) -> bool {
-        let starts_clause = |token: &Token| {
-            token.is_symbol(';')
-                || token.is_any(&["when", "where", "which", "so", "because", "but"])
-        };
-        self.date.is_some_and(|date| {
-            (3..self.start).contains(&date)
-                && self.words[date..self.start].iter().any(starts_clause)
-                && self.words[..date].collect_tags().intersects(Tag::ANY_EVENT)
-        })
+    /// Whether the phrase is the "ski trip" of "a meeting for the ski trip".
+    fn is_purpose_of_meeting(&self) -> bool {
+        self.governor.is("for")
+            && is_meeting(
+                self.words
+                    .before(self.start, count_determiners(self.words, self.start) + 2),
+            )
     }
 
     /// Whether the phrase only says when another event happens: "in half term", "into the holidays".
@@ -185,7 +211,7 @@ impl Position<'_> {
                     .collect_tags()
                     .intersects(Tag::SHUT | Tag::CLOSE | Tag::END)
         } else {
-            governor.is_any(&["in", "into"])
+            governor.is_any(&["in", "into", "at"])
         }
     }
 }

@@ -1,12 +1,14 @@
 //! Finds the names that their capitals or quotation marks set apart, whatever words they hold.
 
 use super::score::SHOW_NAME_SCORE;
-use super::{CLEAR_SCORE, MAX_PHRASE_TOKEN_COUNT, Phrase};
+use super::{CLEAR_SCORE, MAX_PHRASE_TOKEN_COUNT, Phrase, is_verb};
 use crate::token::{Case, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// Two words with a comma are more often a greeting than a name: "Congratulations, Amy!"
 const MIN_EXCLAIMED_WORD_COUNT: usize = 3;
+/// A name that ends in its event noun outscores the noun phrase inside it.
+const FULL_NAME_SCORE: i32 = 11;
 
 /// Finds a name of capitalised words, parted by commas, before an exclamation mark: "Ready, Steady, Cook!"
 pub fn find_exclaimed_name(words: &[Token]) -> Option<Phrase> {
@@ -41,6 +43,13 @@ pub(super) fn find_quoted_name(words: &[Token]) -> Option<Phrase> {
         .position(|token| !token.is_word())
         .filter(|&length| length > 0 && is_mark(&words[start + length]))?;
     let end = start + length;
+    if words.at(end + 1).has(Tag::ANY_EVENT) && !is_verb(words, end + 1) {
+        return Some(Phrase {
+            prefix: "",
+            tokens: start..end + 2,
+            score: FULL_NAME_SCORE,
+        });
+    }
     // "Our topic 'Rocks'" and "the 'All About Me' form" name no event.
     let is_other_object = words.before(start, 2).has(Tag::GENERIC | Tag::BACKGROUND)
         || words.at(end + 1).has(Tag::OBJECT | Tag::GENERIC);
@@ -76,6 +85,6 @@ pub(super) fn find_slogan_name(words: &[Token]) -> Option<Phrase> {
     is_title_case.then_some(Phrase {
         prefix: "",
         tokens: start..head + 1,
-        score: 10,
+        score: FULL_NAME_SCORE,
     })
 }

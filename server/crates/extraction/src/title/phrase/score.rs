@@ -212,9 +212,10 @@ fn is_destination(words: &[Token], tokens: &Range<usize>) -> bool {
     let is_day_out = words[governor].is_any(&["at", "down", "round", "around"])
         && run[run.len() - 1].has(Tag::VENUE)
         && !words[..governor].collect_tags().contains(Tag::EVENT)
-        && words[..governor]
-            .iter()
-            .any(|token| token.is_any(&["spend", "spending", "going", "out"]));
+        && (words.before(governor, 1).is_any(&["day", "a day"])
+            || words[..governor]
+                .iter()
+                .any(|token| token.is_any(&["spend", "spending", "going", "out"])));
     follows_travel
         || is_day_out
         || (words[governor].is_any(&["visit", "visiting"]) && is_verb(words, governor))
@@ -241,8 +242,9 @@ fn find_complement_end(words: &[Token], end: usize) -> Option<usize> {
         && link.is_any(&["to", "from", "at"]);
     // "An evening for new parents".
     let is_lone_day_part = head.has(Tag::DAY_PART) && words.before(end, 2).is_any(&["a", "an"]);
-    if is_lone_day_part && link.is("for") && is_nominal(words, end + 1) {
-        let audience_end = find_phrase_end(words, end + 1);
+    let audience = end + 1 + usize::from(words.at(end + 1).has(Tag::GROUP));
+    if is_lone_day_part && link.is("for") && is_nominal(words, audience) {
+        let audience_end = find_phrase_end(words, audience);
         let is_for_adults = words[audience_end - 1].is_any(&[
             "parent",
             "family",
