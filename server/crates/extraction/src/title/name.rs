@@ -226,6 +226,8 @@ impl Name {
                     .unwrap_or(end),
             );
         }
+        // A closing quotation mark after a plural is read as part of that word.
+        title.truncate(title.trim_end_matches(['\'', '’']).len());
         if let Some(initial) = title.get_mut(..1) {
             initial.make_ascii_uppercase();
         }

@@ -314,3 +314,18 @@ fn evening_keeps_the_families_that_it_is_for() {
     let text = "There is an evening for Year 3 families on 4 November.";
     assert_eq!(list_titles("News", text), ["Evening for Year 3 families"]);
 }
+
+#[test]
+fn closing_quotation_mark_is_not_in_the_title() {
+    let text = "4 November - 'Singing Snowflakes'\n6 November - Science fair";
+    assert_eq!(
+        list_titles("News", text),
+        ["Singing Snowflakes", "Science fair"]
+    );
+}
+
+#[test]
+fn verb_after_a_plural_event_is_not_in_the_name() {
+    let text = "The spelling tests run from 3 to 7 November.";
+    assert_eq!(list_titles("News", text), ["Spelling tests"]);
+}

@@ -136,10 +136,15 @@ fn is_in_verb_position(words: &[Token], index: usize) -> bool {
         && (token.has(Tag::VERB) || takes_object);
     let is_participle = token.is_past_form
         && (previous.has(Tag::AUXILIARY) || !next.is_word() || next.has(Tag::FUNCTION_WORD));
+    // "The mocks run from Monday".
+    let follows_plural_event = previous.has(Tag::ANY_EVENT)
+        && !previous.is_possessive
+        && (previous.is_plural || previous.term.text.ends_with('s'));
     let is_bare_verb = token.has(Tag::VERB)
         && (takes_object && !next.has(Tag::PRONOUN)
             || token.is_plural
                 && (token.has(Tag::START | Tag::END | Tag::SCHEDULE) || next.has(Tag::AMOUNT))
+            || (follows_plural_event && token.has(Tag::SCHEDULE))
             || (previous.is_and() && token.has(Tag::ACTION) && !token.is_plural));
     (follows_subject && !token.is_capitalised()) || is_infinitive || is_participle || is_bare_verb
 }
