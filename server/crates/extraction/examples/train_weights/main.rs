@@ -189,7 +189,8 @@ fn fit_audience(choices: &[Choice]) -> impl Iterator<Item = (Feature, f32)> {
 
 fn get_audience_penalty(feature: &AudienceFeature) -> f32 {
     match feature {
-        AudienceFeature::SchoolForClause(_) => 12.0,
+        AudienceFeature::SchoolForClause(_) => 6.0,
+        AudienceFeature::Group(bookbag_extraction::GroupProperty::Tag(_)) => 6.0,
         AudienceFeature::SchoolForName(_) => 6.0,
         AudienceFeature::SchoolForStem(_) => 2.0,
         AudienceFeature::ChosenInKnownLetter => 0.5,

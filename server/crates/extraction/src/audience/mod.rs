@@ -14,7 +14,7 @@ use crate::Household;
 use crate::entity::fold_entities;
 use crate::lexer::tokenize;
 
-pub use context::{AudienceReader, Subject};
+pub use context::{AudienceReader, Subject, changes_topic, is_group_news};
 pub use roster::Roster;
 pub use school::{find_named_school, infer_school};
 pub use scope::{Addressees, Scope};

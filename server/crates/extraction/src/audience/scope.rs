@@ -18,6 +18,8 @@ pub struct Addressees {
     pub children: ChildSet,
     /// The byte span of the group that the text names.
     pub label: Option<Range<usize>>,
+    /// The children that the text explicitly excludes.
+    pub excluded: ChildSet,
     pub doubt: Option<ReviewReason>,
 }
 
@@ -204,6 +206,7 @@ impl Scope {
         Addressees {
             children,
             label: self.label,
+            excluded: self.excluded,
             doubt,
         }
     }

@@ -19,7 +19,7 @@ use crate::document::Document;
 use crate::draft::Draft;
 use crate::vocabulary::Tag;
 
-pub use audience::AudienceFeature;
+pub use audience::{AudienceFeature, GroupProperty};
 pub use feature::{Feature, ItemFeature};
 pub use stem::Stem;
 pub use weights::{Weights, to_probability};

@@ -251,7 +251,7 @@ fn read_signature(document: &Document) -> Option<Scope> {
 }
 
 /// Whether `words` praise a pupil to other readers: "Congratulations to Amy".
-fn is_praise(words: &[Token]) -> bool {
+pub(super) fn is_praise(words: &[Token]) -> bool {
     words
         .windows(2)
         .any(|pair| pair[0].is_any(&["well done", "congratulations"]) && pair[1].is("to"))

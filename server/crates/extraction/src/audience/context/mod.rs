@@ -12,7 +12,7 @@ use std::ops::Range;
 
 use self::calendar::{is_school_date, read_calendar_scope};
 use self::heading::read_heading_scope;
-use self::letter::{infer_letter_scope, read_stated_scope};
+use self::letter::{infer_letter_scope, is_praise, read_stated_scope};
 use self::rota::names_other_class;
 use super::{Addressees, ChildSet, Scope, YearSet};
 use crate::ReviewReason;
@@ -279,7 +279,7 @@ impl<'a> AudienceReader<'a> {
             Some(children) if children != everyone.children => Addressees {
                 children,
                 doubt: Some(ReviewReason::UnknownChild),
-                label: None,
+                ..Addressees::default()
             },
             _ => everyone,
         }
@@ -290,6 +290,12 @@ impl<'a> AudienceReader<'a> {
 fn is_report(document: &Document, sentence: usize) -> bool {
     let words = document.get_words(sentence);
     is_past_tense(words, words.len() - 1)
+}
+
+/// Whether `sentence` names children only to report on them.
+pub fn is_group_news(document: &Document, sentence: usize) -> bool {
+    is_praise(document.get_words(sentence))
+        || document.sentences[sentence].role == Role::Heading && is_past_news(document, sentence)
 }
 
 /// Whether a heading reports what a group did: "Year 2 won the attendance cup".
@@ -311,6 +317,6 @@ fn continues_group_list(document: &Document, sentence: usize) -> bool {
     sentence > 0 && is_entry(sentence - 1) && is_entry(sentence)
 }
 
-fn changes_topic(document: &Document, sentence: usize) -> bool {
+pub fn changes_topic(document: &Document, sentence: usize) -> bool {
     document.get_words(sentence)[0].has(Tag::TOPIC_CHANGE)
 }

@@ -40,6 +40,7 @@ pub enum GroupProperty {
     Follows(Stem),
     /// The token after it.
     Precedes(Stem),
+    Tag(TagName),
     IsInOpening(bool),
     HasDate(bool),
     HasNoChild(bool),

@@ -3,7 +3,7 @@
 use std::ops::Range;
 
 use super::feature::Relation;
-use crate::audience::{ChildSet, Scope};
+use crate::audience::{ChildSet, Scope, is_group_news};
 use crate::document::Document;
 use crate::draft::Draft;
 use crate::segment::Role;
@@ -45,6 +45,7 @@ pub fn list_group_mentions(document: &Document) -> Vec<GroupMention> {
     let sentences = document.sentences.iter().enumerate();
     sentences
         .filter(|(_, sentence)| sentence.has(Tag::GROUP | Tag::WHOLE_SCHOOL))
+        .filter(|(index, _)| !is_group_news(document, *index))
         .filter_map(|(index, sentence)| {
             GroupMention::read(document, index, sentence.tokens.clone())
         })

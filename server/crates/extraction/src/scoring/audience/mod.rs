@@ -6,18 +6,18 @@
 mod feature;
 mod mention;
 
-use self::feature::{Coverage, GroupProperty, Relation};
+use self::feature::{Coverage, Relation};
 use self::mention::find_relation;
 use super::Scorer;
 use super::feature::{Bucket, ItemClass, find_bucket};
 use super::stem::{Stem, list_stems};
-use crate::audience::ChildSet;
+use crate::audience::{ChildSet, changes_topic};
 use crate::draft::{Draft, get_neighbours};
 use crate::segment::Role;
 use crate::token::TokenSlice;
 use crate::vocabulary::Tag;
 
-pub use feature::AudienceFeature;
+pub use feature::{AudienceFeature, GroupProperty};
 pub use mention::{GroupMention, list_group_mentions};
 
 /// The first mentions of a letter are candidates for every item, and so are these many on each side of it.
@@ -87,10 +87,25 @@ impl<'a> AudienceRater<'a> {
     pub fn list_candidates(&self) -> impl Iterator<Item = Candidate> {
         let start = self.next_mention.saturating_sub(EARLIER_MENTION_COUNT);
         let end = (self.next_mention + LATER_MENTION_COUNT).min(self.scorer.group_mentions.len());
-        let mentions = (0..start.min(OPENING_MENTION_COUNT)).chain(start..end);
-        [Candidate::Chosen, Candidate::School, Candidate::Unlisted]
+        let mentions = (0..start.min(OPENING_MENTION_COUNT))
+            .chain(start..end)
+            .filter(|&index| !self.is_ruled_out(&self.scorer.group_mentions[index]));
+        let pupils = self.scorer.document.get_pupils();
+        let school =
+            (!pupils.intersects(self.draft.addressees.excluded)).then_some(Candidate::School);
+        [Candidate::Chosen, Candidate::Unlisted]
             .into_iter()
+            .chain(school)
             .chain(mentions.map(Candidate::Group))
+    }
+
+    /// Whether the text says that the item is not for `mention`: "Separately, ...", "all other classes".
+    fn is_ruled_out(&self, mention: &GroupMention) -> bool {
+        let (document, draft) = (self.scorer.document, self.draft);
+        let is_earlier_topic = mention.sentence < draft.sentence
+            && document.sentences[mention.sentence].role == Role::Prose
+            && changes_topic(document, draft.sentence);
+        is_earlier_topic || mention.children.intersects(draft.addressees.excluded)
     }
 
     /// Returns the children of `candidate`, which are `None` for `Candidate::Unlisted`.
@@ -154,6 +169,9 @@ impl<'a> AudienceRater<'a> {
         for property in self.list_properties(index, &mention) {
             visit(AudienceFeature::Group(property));
             visit(AudienceFeature::GroupAt(relation, property));
+        }
+        for tag in document.sentences[mention.sentence].tags.list_names() {
+            visit(AudienceFeature::Group(GroupProperty::Tag(tag)));
         }
         if let Some(token) = mention.group_token
             && let Some(group) = document.tokens[token].as_group()
