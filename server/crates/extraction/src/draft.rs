@@ -89,7 +89,7 @@ impl Draft {
             return Cow::Borrowed(&self.name);
         };
         let mut name = Name::default();
-        name.push_text(&document.get_line(label));
+        name.push_group(&document.get_line(label));
         name.push_name(&self.name);
         Cow::Owned(name)
     }

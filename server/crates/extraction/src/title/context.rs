@@ -18,6 +18,9 @@ const MAX_SENTENCE_SCORE: i32 = 8;
 const MAX_ORDINARY_NOUN_SCORE: i32 = 3;
 /// The bonus for an event in the sentence that introduces the date.
 const INTRODUCTION_BONUS: i32 = 2;
+const POSTER_TITLE_BONUS: i32 = 3;
+/// A poster's title is among this many first lines.
+const MAX_POSTER_TITLE_LINE_COUNT: usize = 3;
 const MAX_CAPTION_TOKEN_COUNT: usize = 5;
 
 /// A phrase of the sentence `source`, scored for its distance from the date.
@@ -42,6 +45,10 @@ impl Candidate<'_> {
                 .collect_tags()
                 .intersects(Tag::ANY_EVENT | Tag::OBJECT)
         })
+    }
+
+    pub fn get_last_word(&self) -> &Token {
+        &self.words[self.phrase.tokens.end - 1]
     }
 
     pub fn to_name(&self, document: &Document) -> Name {
@@ -120,10 +127,30 @@ pub fn list_candidates<'a>(
         read_candidate(document, source, rate_following(document, index, source))
     });
     headings
+        .chain(find_poster_title(document, index))
         .chain(subject)
         .chain(same_sentence)
         .chain(preceding)
         .chain(following)
+}
+
+/// Returns the event in capitals at the top of a poster, if the sentence `index` has the first date below it.
+fn find_poster_title<'a>(document: &'a Document, index: usize) -> Option<Candidate<'a>> {
+    if document.kind != LetterKind::Photo || index > LOOKBACK_SENTENCE_COUNT {
+        return None;
+    }
+    (0..index)
+        .rev()
+        .take_while(|&source| !document.sentences[source].has(Tag::DATE))
+        .filter(|&source| source < MAX_POSTER_TITLE_LINE_COUNT)
+        .filter_map(|source| read_candidate(document, source, POSTER_TITLE_BONUS))
+        .find(|title| title.names_event() && is_capitals(&title.words[title.phrase.tokens.clone()]))
+}
+
+fn is_capitals(words: &[Token]) -> bool {
+    words
+        .iter()
+        .all(|token| !token.is_word() || token.case == Case::Upper)
 }
 
 /// Returns the sentence that introduces `mention`: a caption, its pronoun's antecedent or its list's lead-in.
@@ -182,30 +209,33 @@ fn list_following_sources(document: &Document, index: usize) -> impl Iterator<It
                 && match document.sentences[source].role {
                     Role::Boilerplate => false,
                     // A poster's date can stand above its title, but prose ends at the next heading.
-                    Role::Heading => is_row,
+                    Role::Heading => is_row && !has_own_heading(document, index),
                     _ => true,
                 }
         })
 }
 
+/// Whether the sentence `index` has the first date of a section, other than that of a poster's title.
+fn has_own_heading(document: &Document, index: usize) -> bool {
+    document.sentences[index].heading.is_some_and(|heading| {
+        heading >= MAX_POSTER_TITLE_LINE_COUNT
+            && !is_generic_heading(document, heading)
+            && (heading..index).all(|line| !document.sentences[line].has(Tag::DATE))
+    })
+}
+
 /// Returns the bonus for `heading`, which has `depth` other headings between it and the date.
 fn rate_heading(document: &Document, heading: usize, depth: usize) -> i32 {
-    let is_capitals = |index: usize| {
-        document
-            .get_words(index)
-            .iter()
-            .all(|token| !token.is_word() || token.case == Case::Upper)
-    };
     if !document.sentences[heading].has(Tag::ANY_EVENT) {
         return 0;
     }
     // A poster gives its name in capitals, and its organiser or attractions below.
     let is_poster_title = document.kind == LetterKind::Photo
         && depth == 1
-        && is_capitals(heading)
-        && !is_capitals(heading + 1);
+        && is_capitals(document.get_words(heading))
+        && !is_capitals(document.get_words(heading + 1));
     if is_poster_title {
-        3
+        POSTER_TITLE_BONUS
     } else {
         i32::from(depth == 0)
     }

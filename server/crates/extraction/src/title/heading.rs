@@ -19,9 +19,10 @@ const SLOGAN_SCORE: i32 = 3;
 /// Returns the topic of a heading or subject. One that names no event is taken with its subtitle.
 pub fn find_heading_phrase(words: &[Token]) -> Option<Phrase> {
     let is_topic = |phrase: &Phrase| {
-        !words[phrase.tokens.clone()]
-            .iter()
-            .all(|token| token.has(Tag::SEASON | Tag::GENERIC | Tag::TERM) || !token.is_word())
+        !words[phrase.tokens.clone()].iter().all(|token| {
+            token.has(Tag::SEASON | Tag::GENERIC | Tag::TERM | Tag::FUNCTION_WORD)
+                || !token.is_word()
+        })
     };
     let mut best = list_cell_phrases(words)
         .filter(is_topic)
@@ -33,9 +34,12 @@ pub fn find_heading_phrase(words: &[Token]) -> Option<Phrase> {
         && !tags.contains(Tag::EVENT)
         && (last.has(Tag::GENERIC) || last.is_past_form)
         && !last.has(Tag::WEAK_EVENT);
+    // "Thank you for coming", "Well done".
+    let is_thanks = words[0].term.tags.contains(Tag::PAST | Tag::ADVERB);
     let is_slogan = (words[0].has(Tag::ACTION | Tag::MODAL) && words.at(1).has(Tag::FUNCTION_WORD))
         || tags.intersects(Tag::SALUTATION)
-        || words[0].is("welcome");
+        || words[0].is("welcome")
+        || is_thanks;
     if has_generic_head {
         best.score = LONE_NOUN_HEADING_SCORE;
     } else if tags.intersects(Tag::ANY_EVENT) {
@@ -66,6 +70,7 @@ pub fn is_generic_heading(document: &Document, heading: usize) -> bool {
     let (sentence, words) = (&document.sentences[heading], document.get_words(heading));
     let is_newsletter_subject = sentence.role == Role::Subject
         && !sentence.has(Tag::EVENT | Tag::OBJECT)
+        && !is_labelled_topic(sentence, words)
         && count_sections(document) >= MIN_NEWSLETTER_SECTION_COUNT;
     let is_note = sentence.role == Role::Heading
         && (words[0].is_any(&["from", "forwarding"])
@@ -74,6 +79,13 @@ pub fn is_generic_heading(document: &Document, heading: usize) -> bool {
         || is_note
         || is_list_heading(sentence, words)
         || names_sender(document, heading)
+}
+
+/// Whether `subject`, whose tokens are `words`, is one topic with a label: "Isle of Wight - final details".
+fn is_labelled_topic(subject: &Sentence, words: &[Token]) -> bool {
+    subject.has(Tag::TITLE_SUFFIX)
+        && !subject.has(Tag::PUBLICATION)
+        && words.iter().any(|token| token.is_any_symbol(&['-', ':']))
 }
 
 /// Counts the headings after the first prose.
@@ -120,6 +132,10 @@ fn names_sender(document: &Document, heading: usize) -> bool {
     let is_topic_noun = |token: &Token| {
         token.has(Tag::ANY_EVENT | Tag::OBJECT | Tag::PAYMENT) && !token.is_any(&["class", "week"])
     };
+    // "Half term newsletter".
+    if sentence.has(Tag::CLOSURE) && words[words.len() - 1].has(Tag::PUBLICATION) {
+        return true;
+    }
     if words.iter().any(is_topic_noun) {
         return false;
     }
@@ -132,7 +148,10 @@ fn names_sender(document: &Document, heading: usize) -> bool {
             .take(6)
             .skip(2)
             .any(|later| later.role == Role::Salutation);
-    names_school
-        || is_letterhead
-        || sentence.has(Tag::PUBLICATION | Tag::PLATFORM | Tag::PERSON | Tag::HONORIFIC)
+    // The people of "Phonics for parents" are the audience.
+    let names_person = words
+        .iter()
+        .take_while(|token| !token.is("for") && !token.is_symbol('('))
+        .any(|token| token.has(Tag::PERSON | Tag::HONORIFIC));
+    names_school || is_letterhead || names_person || sentence.has(Tag::PUBLICATION | Tag::PLATFORM)
 }

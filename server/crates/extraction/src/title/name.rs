@@ -4,7 +4,7 @@ use smallvec::SmallVec;
 
 use crate::lexer::repair_word;
 use crate::token::{Case, Token, TokenSlice};
-use crate::vocabulary::Tag;
+use crate::vocabulary::{Tag, VOCABULARY, WordKey};
 
 const STEM_LENGTH: usize = 5;
 /// Extra capacity for the words that a title adds to a phrase, to avoid a reallocation.
@@ -12,6 +12,8 @@ const SPARE_LENGTH: usize = 24;
 /// Two names are joined into one title up to this many bytes.
 const MAX_JOINED_LENGTH: usize = 54;
 const MAX_TITLE_LENGTH: usize = 120;
+/// A shorter run of capitals in a group label is a class code.
+const MIN_GROUP_WORD_LENGTH: usize = 3;
 
 /// The first letters of a word, packed into an integer with the initial in its lowest byte.
 type Stem = u64;
@@ -70,6 +72,25 @@ impl Name {
             self.text.push(' ');
         }
         self.text.push_str(text);
+    }
+
+    /// Appends the group `label`, without capitals that are only for emphasis: "YEAR 6" becomes "Year 6".
+    pub fn push_group(&mut self, label: &str) {
+        for word in label.split(' ') {
+            self.push_text(word);
+            if word.len() < MIN_GROUP_WORD_LENGTH
+                || !word.bytes().all(|byte| byte.is_ascii_uppercase())
+            {
+                continue;
+            }
+            let term = VOCABULARY.find_term(WordKey::from_bytes(word.bytes()));
+            let tags = term.map_or(Tag::empty(), |(term, _)| term.tags);
+            if !tags.contains(Tag::ACRONYM) {
+                let initial_length = usize::from(!tags.contains(Tag::CONJUNCTION));
+                let start = self.text.len() - word.len();
+                make_lower_case_from(&mut self.text, start + initial_length);
+            }
+        }
     }
 
     pub fn push_name(&mut self, other: &Name) {
@@ -153,7 +174,7 @@ impl Name {
                 let initial = self.text[start..]
                     .chars()
                     .next()
-                    .filter(|_| token.has(Tag::PROPER_NOUN));
+                    .filter(|_| token.has(Tag::PROPER_NOUN | Tag::MONTH));
                 make_lower_case_from(&mut self.text, start + initial.map_or(0, char::len_utf8));
             }
             self.tags |= token.term.tags;
@@ -162,6 +183,15 @@ impl Name {
                     self.stems.push(stem);
                 }
             }
+        }
+    }
+
+    /// Removes the regular plural ending of the last word.
+    pub fn make_singular(&mut self) {
+        if let Some(stem) = self.text.strip_suffix("ies") {
+            self.text.replace_range(stem.len().., "y");
+        } else if self.text.ends_with('s') {
+            self.text.pop();
         }
     }
 
@@ -325,7 +355,9 @@ fn needs_lower_case(tokens: &[Token], index: usize, rendered: &str) -> bool {
     let is_common_word =
         !token.term.tags.is_empty() && !token.has(Tag::HONORIFIC | Tag::PLATFORM | Tag::MONTH);
     let is_emphasised = token.case == Case::Upper
-        && (is_common_word || (is_all_capitals() && token.span().len() > 3));
+        && (is_common_word
+            || token.has(Tag::MONTH)
+            || (is_all_capitals() && token.span().len() > 3));
     let is_sentence_case = index == 0
         && is_common_word
         && !is_title_case()

@@ -3,13 +3,15 @@
 use std::ops::Range;
 
 use super::phrase::{
-    CLEAR_SCORE, Phrase, find_event_phrase, find_exclaimed_name, is_bracketed, is_distinctive,
-    is_event_modifier,
+    CLEAR_SCORE, Phrase, find_event_phrase, find_exclaimed_name, find_noun_phrases, is_bracketed,
+    is_distinctive, is_event_modifier,
 };
-use crate::token::{Gap, Kind, Token, TokenSlice};
+use crate::token::{Case, Gap, Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const MAX_CELL_TOKEN_COUNT: usize = 8;
+/// The score of a cell that names a known event.
+const EVENT_CELL_SCORE: i32 = 7;
 
 /// Returns the cell of the row `words` that best names its event.
 pub fn find_row_phrase(words: &[Token]) -> Option<Phrase> {
@@ -36,7 +38,31 @@ pub fn find_row_phrase(words: &[Token]) -> Option<Phrase> {
 pub(super) fn list_cell_phrases(words: &[Token]) -> impl Iterator<Item = Phrase> {
     split_cells(words)
         .filter(|cell| !is_location_cell(&words[cell.clone()]) && !is_time_remark(words, cell))
-        .filter_map(|cell| score_cell(words, trim_cell(words, cell)))
+        .filter_map(|cell| {
+            read_journey(words, &cell).or_else(|| score_cell(words, trim_cell(words, cell)))
+        })
+}
+
+/// Reads a cell that only says where a group goes: "Year 3 to the castle", "P7 at the high school".
+fn read_journey(words: &[Token], cell: &Range<usize>) -> Option<Phrase> {
+    let tokens = &words[cell.clone()];
+    let prefix = match tokens.at(1) {
+        _ if !tokens[0].has(Tag::GROUP) => return None,
+        link if link.is("to") => "trip to",
+        link if link.is("at") => "visit to",
+        _ => return None,
+    };
+    let location = find_noun_phrases(tokens).next()?;
+    let tags = tokens[location.clone()].collect_tags();
+    let is_location = (tags.intersects(Tag::VENUE | Tag::SCHOOL_TYPE)
+        || tokens[location.start].case == Case::Capitalised)
+        && !tags.intersects(Tag::ANY_EVENT)
+        && location.start <= 3;
+    is_location.then(|| Phrase {
+        prefix,
+        tokens: cell.start + 2..cell.start + location.end,
+        score: EVENT_CELL_SCORE,
+    })
 }
 
 /// The first cell that names an event wins over later ones, which are remarks.
@@ -87,6 +113,17 @@ fn trim_cell(words: &[Token], mut cell: Range<usize>) -> Range<usize> {
         && !words.collect_tags().contains(Tag::DATE)
     {
         cell.start = link;
+    }
+    // So is "Arrangements for the zoo trip".
+    if words[cell.start].has(Tag::TITLE_SUFFIX)
+        && words
+            .at(cell.start + 1)
+            .is_any(&["for", "to", "of", "about", "on"])
+        && words[cell.clone()]
+            .collect_tags()
+            .intersects(Tag::ANY_EVENT)
+    {
+        cell.start += 1;
     }
     cell.end = find_remark_start(words, &cell).unwrap_or(cell.end);
     let is_leading_noise = |index: usize| {
@@ -178,7 +215,15 @@ fn score_cell(words: &[Token], cell: Range<usize>) -> Option<Phrase> {
         && !tags.intersects(Tag::FUNCTION_WORD | Tag::VERB)
         && last.is_any(&["team", "department", "office", "committee"]);
     let is_welsh_text = tags.contains(Tag::WELSH) && !tags.intersects(Tag::ANY_EVENT);
-    let is_room = last.has(Tag::ROOM) && tokens.len() <= 2 && !tags.intersects(Tag::EVENT);
+    // "Ford Hall" can be where a residential goes.
+    let is_named_building = cell.start <= 1
+        && tokens[0].is_word()
+        && tokens[0].is_capitalised()
+        && !tokens[0].term.is_known();
+    let is_room = last.has(Tag::ROOM)
+        && tokens.len() <= 2
+        && !tags.intersects(Tag::EVENT)
+        && !is_named_building;
     if is_organiser || is_label || is_welsh_text || is_room {
         return None;
     }
@@ -203,7 +248,7 @@ fn score_cell(words: &[Token], cell: Range<usize>) -> Option<Phrase> {
 /// Returns the score of the whole cell `tokens`, which has `tags`, as the name of an event.
 fn score_name(tokens: &[Token], tags: Tag) -> Option<i32> {
     if tags.intersects(Tag::EVENT) {
-        return Some(7);
+        return Some(EVENT_CELL_SCORE);
     }
     if tags.contains(Tag::SHUT) {
         // A reason beside it ("INSET day") is the better name.

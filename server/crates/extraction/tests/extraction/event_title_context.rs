@@ -1,6 +1,9 @@
 //! How the text around a date names an event that its own clause does not.
 
+use bookbag_extraction::{Letter, LetterKind, extract_items};
+
 use crate::event_titles::list_titles;
+use crate::support::{build_household, build_letter, take_only};
 
 #[test]
 fn detail_after_with_does_not_name_the_event() {
@@ -97,4 +100,63 @@ fn column_titles_are_no_topic() {
 fn meeting_beside_the_date_outranks_its_subject_matter() {
     let text = "We will explain the scheme at a meeting on 4 November.";
     assert_eq!(list_titles("Reading", text), ["Reading meeting"]);
+}
+
+#[test]
+fn educational_visit_takes_its_destination() {
+    let text = "Educational visit\n\nThe visit is on 4 November.";
+    assert_eq!(
+        list_titles("Visit to Brantley Castle", text),
+        ["Visit to Brantley Castle"]
+    );
+}
+
+#[test]
+fn definite_noun_refers_to_the_event_with_that_noun() {
+    let text = "We need guides for our Open Evening.\n\nThe evening is on 4 November at 6pm.";
+    assert_eq!(list_titles("Helpers wanted", text), ["Open Evening"]);
+}
+
+#[test]
+fn restart_under_an_activity_is_not_the_start_of_term() {
+    let text = "Lessons restart on 4 November.";
+    assert_eq!(list_titles("Swimming", text), ["Swimming lessons"]);
+}
+
+#[test]
+fn labelled_subject_names_a_letter_with_sections() {
+    let text = "We travel on 4 November at 9am.\n\nLuggage\nOne case each is plenty.\n\nMedicine\nIt stays with the staff.\n\nBedtime\nLights are out early.";
+    assert_eq!(
+        list_titles("Brantley Hall - final details", text),
+        ["Brantley Hall"]
+    );
+}
+
+#[test]
+fn announced_meeting_outranks_what_it_shows() {
+    let text = "I will show a sample test at a meeting on 4 November.";
+    assert_eq!(list_titles("News", text), ["Meeting (sample test)"]);
+}
+
+#[test]
+fn newsletter_named_after_a_holiday_is_no_topic() {
+    let text = "Juggling starts on 4 November at 3pm.";
+    assert_eq!(list_titles("Half term newsletter", text), ["Juggling"]);
+}
+
+#[test]
+fn heading_with_an_audience_is_a_topic() {
+    let text = "Fractions for parents\nThis is on 4 November at 9am.";
+    assert_eq!(list_titles("News", text), ["Fractions for parents"]);
+}
+
+#[test]
+fn poster_title_outranks_its_attractions() {
+    let text = "WINTER FAIR - WE NEED HELP!\nSaturday 8 November 2pm\nRaffle * Face painting";
+    let poster = Letter {
+        kind: LetterKind::Photo,
+        ..build_letter(text)
+    };
+    let item = take_only(extract_items(&poster, &build_household()));
+    assert_eq!(item.title, "Winter fair");
 }

@@ -11,6 +11,7 @@ mod date_forms;
 mod dates;
 mod details;
 mod event_title_context;
+mod event_title_wording;
 mod event_titles;
 mod group_context;
 mod group_extent;

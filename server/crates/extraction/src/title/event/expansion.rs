@@ -61,15 +61,24 @@ impl Namer<'_> {
     /// Returns a longer name of the context that includes `own`, and the sentence that has it.
     fn find_fuller_name(&self, own: &Name) -> Option<(Name, usize)> {
         let document = self.document;
+        // A sentence with a deadline dates no event of its own.
         let is_undated = |candidate: &Candidate| {
             let sentence = &document.sentences[candidate.source];
-            sentence.role == Role::Subject || !sentence.has(Tag::DATE)
+            sentence.role == Role::Subject
+                || !sentence.has(Tag::DATE)
+                || sentence.has(Tag::BY | Tag::DUE)
         };
         list_candidates(document, self.mention)
             .filter(|candidate| candidate.phrase.score >= CLEAR_SCORE && is_undated(candidate))
             .map(|candidate| (candidate.to_name(document), candidate.source))
             .find(|(name, _)| {
-                name.word_count() > 1 && name.includes(own) && !name.tags.contains(Tag::CONJUNCTION)
+                // "Educational visit" says no more than "visit", and "residential" does.
+                let is_fuller = if name.tags.contains(Tag::TRIP) {
+                    !own.includes(name)
+                } else {
+                    name.word_count() > 1
+                };
+                is_fuller && name.includes(own) && !name.tags.contains(Tag::CONJUNCTION)
             })
     }
 

@@ -209,7 +209,7 @@ impl Namer<'_> {
         let candidates = list_candidates(self.document, self.mention)
             .filter(|candidate| candidate.phrase.score >= DESCRIPTIVE_SCORE);
         let named = candidates
-            .map(|candidate| (candidate.to_name(self.document), candidate))
+            .map(|candidate| (self.render_candidate(&candidate), candidate))
             .filter(|(name, candidate)| {
                 !(self.is_in_other_event_paragraph(candidate.source)
                     && self.has_other_content(name))
@@ -243,7 +243,40 @@ impl Namer<'_> {
                 .any(|event| event.name.is_related(name));
         let is_adjacent_meeting = name.tags.contains(Tag::SITTING)
             && self.document.share_paragraph(source, self.mention.sentence);
-        score + 3 * i32::from(is_unused_title || is_adjacent_meeting)
+        score + 3 * i32::from(is_unused_title || is_adjacent_meeting || self.refers_to(candidate))
+    }
+
+    /// Whether the clause opens with "the" and the noun of `candidate`: "The evening" after "Open Evening".
+    fn refers_to(&self, candidate: &Candidate) -> bool {
+        let noun = self.words.at(1);
+        self.words.at(0).is("the")
+            && noun.has(Tag::ANY_EVENT)
+            && candidate.source < self.mention.sentence
+            && candidate
+                .get_last_word()
+                .term
+                .text
+                .ends_with(noun.term.text)
+    }
+
+    /// Returns the name of `candidate` for this date. One day under "Class assemblies" is a "Class assembly".
+    pub(super) fn render_candidate(&self, candidate: &Candidate) -> Name {
+        let mut name = candidate.to_name(self.document);
+        let noun = candidate.get_last_word();
+        let is_countable = noun.has(Tag::SITTING | Tag::TRIP)
+            || noun.is_any(&["party", "day"])
+            || noun.term.text.ends_with(" day");
+        let is_one_of_several = noun.is_plural
+            && is_countable
+            && !name.tags.intersects(Tag::CARDINAL | Tag::FUNCTION_WORD)
+            && self.is_row
+            && candidate.source < self.mention.sentence
+            && self.mention.date.end.is_none()
+            && self.document.is_in_dated_list(self.mention.sentence);
+        if is_one_of_several {
+            name.make_singular();
+        }
+        name
     }
 
     fn list_recent_events(&self) -> impl Iterator<Item = &Draft> {

@@ -91,6 +91,7 @@ impl Namer<'_> {
         match phrase {
             Some(phrase)
                 if !phrase.prefix.is_empty()
+                    && !self.is_row
                     && let Some(name) = self.find_section_event() =>
             {
                 Some(name)
@@ -132,6 +133,7 @@ impl Namer<'_> {
             && !is_listed
             && !self.words[cell.tokens.start].is_capitalised();
         let is_venue = !is_listed
+            && cell.prefix.is_empty()
             && self.words[cell.tokens.clone()]
                 .split_last()
                 .is_some_and(|(last, lead)| {
@@ -213,10 +215,23 @@ impl Namer<'_> {
                     let is_implied = name.text.starts_with("Start")
                         || name.text.starts_with("School finishes (");
                     !(is_implied && (follows_activity || self.find_section_event().is_some()))
+                        && !self.is_activity_restart(name)
                 })
             })
             .or_else(|| self.name_booking_opening(is_dominant))
             .or_else(|| self.name_host_meeting())
+    }
+
+    /// Whether the opening `name` is that of the topic and not of school: "Lessons restart" under "Swimming".
+    fn is_activity_restart(&self, name: &Name) -> bool {
+        (name.text.starts_with("Start") || name.text.starts_with("Back to school ("))
+            && !self.document.sentences[self.mention.sentence].has(Tag::TERM | Tag::SCHOOL_CALENDAR)
+            && find_topic(self.document, self.mention.sentence).is_some_and(|topic| {
+                topic.tags.intersects(Tag::ANY_EVENT)
+                    && !topic
+                        .tags
+                        .intersects(Tag::SCHOOL_CALENDAR | Tag::PERIOD | Tag::TERM)
+            })
     }
 
     /// Names the event from a clear `phrase` of its own clause.

@@ -4,7 +4,7 @@ use super::{EventName, Namer};
 use crate::segment::Role;
 use crate::title::Name;
 use crate::title::context::{find_topic, read_candidate};
-use crate::title::phrase::CLEAR_SCORE;
+use crate::title::phrase::{CLEAR_SCORE, MEETING};
 use crate::vocabulary::Tag;
 
 /// How many later sentences are searched for a date that is the topic's own.
@@ -62,7 +62,7 @@ impl Namer<'_> {
             .chain(document.get_subject())
             .filter_map(|source| read_candidate(document, source, 0));
         let candidate = candidates.find(|candidate| candidate.phrase.score >= CLEAR_SCORE - 1)?;
-        let topic = candidate.to_name(document);
+        let topic = self.render_candidate(&candidate);
         (!candidate.is_list() && !topic.tags.intersects(Tag::SCHOOL_CALENDAR | Tag::TERM))
             .then_some(topic)
     }
@@ -117,12 +117,14 @@ fn adds_information(topic: &Name, name: &Name) -> bool {
 }
 
 fn join_topic(mut topic: Name, name: Name) -> Name {
+    let is_bare_meeting = name.word_count() == 1 && name.tags.contains(MEETING);
     match name
         .get_destination()
         .filter(|_| topic.tags.contains(Tag::TRIP))
     {
         Some(destination) => topic.push_detail(&Name::from_label(destination, name.tags)),
         None if is_self_contained(&name) => return name.prefix_topic(topic),
+        None if is_bare_meeting && !topic.tags.contains(MEETING) => topic.push_name(&name),
         None => topic.push_detail(&name),
     }
     topic

@@ -84,7 +84,8 @@ fn rate_verb(words: &[Token], index: usize) -> Option<i32> {
     }
     let is_infinitive = previous.is("to") && !token.is_plural && !token.is_past_form;
     let follows_modal = previous.has(Tag::MODAL) && !previous.has(Tag::NEGATION);
-    (is_invitation || is_infinitive || follows_modal).then_some(INFINITIVE_SCORE)
+    let follows_subject = previous.is("we") && !token.is_past_form;
+    (is_invitation || is_infinitive || follows_modal || follows_subject).then_some(INFINITIVE_SCORE)
 }
 
 /// Returns the end of the object or time that completes the verb at `start`.

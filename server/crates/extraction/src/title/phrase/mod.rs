@@ -134,7 +134,9 @@ fn is_in_verb_position(words: &[Token], index: usize) -> bool {
         || previous.has(Tag::DUE) && previous.term.text.ends_with(" to"))
         && !token.is_capitalised()
         && (token.has(Tag::VERB) || takes_object);
+    // The event "sponsored run" has the form of its first word.
     let is_participle = token.is_past_form
+        && !(token.term.is_phrase && token.has(Tag::EVENT))
         && (previous.has(Tag::AUXILIARY) || !next.is_word() || next.has(Tag::FUNCTION_WORD));
     // "The mocks run from Monday".
     let follows_plural_event = previous.has(Tag::ANY_EVENT)
@@ -194,6 +196,12 @@ pub fn find_noun_phrases(words: &[Token]) -> impl Iterator<Item = Range<usize>> 
             .iter()
             .take_while(|token| is_padding(token) || token.is_symbol('-'))
             .count();
+        // The digits of "1940s" and "5k" are a token of their own.
+        let follows_digits =
+            words[start].is_attached() && words.before(start, 1).as_number().is_some();
+        if follows_digits && padding_count == 0 {
+            return Some(start - 1..position);
+        }
         Some(start + padding_count..position)
     })
 }
@@ -291,7 +299,9 @@ pub fn list_event_phrases(words: &[Token]) -> impl Iterator<Item = Phrase> {
 
 /// Whether `lead`, the words before a date, refer to an earlier sentence: "This is on", "We will mark it on".
 pub fn has_anaphor(lead: &[Token]) -> bool {
-    let is_subject = lead.at(0).is_any(&["it", "this", "that", "these"])
+    let is_subject = lead
+        .at(0)
+        .is_any(&["it", "this", "that", "these", "they", "yours", "hers"])
         && find_main_verb(lead, 1)
             .is_some_and(|verb| verb.has(Tag::START | Tag::SCHEDULE) || verb.is("on"));
     is_subject
@@ -348,9 +358,13 @@ pub fn is_event_modifier(modifier: &Token, head: &Token) -> bool {
     let is_audience = modifier.has(Tag::PERSON) && !modifier.is_any(&["child", "children"]);
     let is_subject =
         modifier.has(Tag::GENERIC) && is_meeting && !modifier.is_any(&["school", "following"]);
-    let is_proper_adjective =
-        modifier.is_capitalised() && modifier.has(Tag::ADJECTIVE) && head.is_capitalised();
-    is_distinctive(modifier) || is_audience || is_subject || is_proper_adjective
+    let is_proper_name = modifier.is_capitalised()
+        && modifier.has(Tag::ADJECTIVE | Tag::GENERIC)
+        && head.is_capitalised();
+    let is_year = modifier
+        .as_number()
+        .is_some_and(|number| number.digit_count == 4);
+    is_distinctive(modifier) || is_year || is_audience || is_subject || is_proper_name
 }
 
 /// Finds the location after "to" or "at": "the Folk Park", "Fairholme care home".

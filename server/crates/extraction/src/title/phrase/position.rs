@@ -74,6 +74,7 @@ pub(super) fn is_in_later_clause(words: &[Token], date: Option<usize>, index: us
         let token = &words[link];
         token.is_symbol(';')
             || token.is_any(&["when", "where", "which", "so", "because", "but"])
+            || token.is_any(&["so that", "although", "though", "while"])
             || (token.is("with") && words[link - 1].is_symbol(','))
     };
     date.is_some_and(|date| {
@@ -103,8 +104,10 @@ impl Position<'_> {
         let is_meeting = is_meeting(&self.words[self.end - 1]);
         let has_purpose = self.words.at(self.end).is("for")
             && self.words.at(self.end + 1).is_any(&["the", "our"]);
-        if is_meeting && has_purpose && score < CLEAR_SCORE {
-            return CLEAR_SCORE;
+        let is_announced = self.words.before(self.start, 1).is_any(&["a", "an"])
+            && (self.is_tied_to_date() || self.is_hosted());
+        if is_meeting && (has_purpose || is_announced) && score < CLEAR_SCORE {
+            return CLEAR_SCORE + i32::from(is_announced);
         }
         if score >= 3 {
             let is_dated = self.is_tied_to_date() || self.is_scheduled_subject();
@@ -181,8 +184,10 @@ impl Position<'_> {
 
     /// Whether the phrase is the object of "we are holding" or "there will be a".
     fn is_hosted(&self) -> bool {
+        let is_existential = self.governor.is("is") && self.words.before(self.start, 3).is("there");
         self.governor.has(Tag::SCHEDULE)
-            || (self.governor.is_any(&["be", "have", "having"])
+            || is_existential
+            || (self.governor.is_any(&["be", "there's", "have", "having"])
                 && self.words.before(self.start, 1).has(Tag::DETERMINER))
     }
 

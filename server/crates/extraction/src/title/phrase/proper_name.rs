@@ -60,31 +60,45 @@ pub(super) fn find_quoted_name(words: &[Token]) -> Option<Phrase> {
     })
 }
 
-/// Finds a name in title case that has verbs or function words in it: "Bring Your Bear to School Day".
+/// Finds a name in title case that has verbs or function words in it: "Be Bright, Be Seen day".
 pub(super) fn find_slogan_name(words: &[Token]) -> Option<Phrase> {
-    let head = words.iter().position(|token| {
-        token.case == Case::Capitalised && token.is_any(&["day", "week", "night"])
-    })?;
-    let is_part = |token: &&Token| {
-        token.is_word()
-            && (token.case == Case::Capitalised
-                || token.is_any(&["to", "a", "your", "of", "to school"]))
+    (2..words.len())
+        .filter(|&head| words[head].is_any(&["day", "week", "night", "evening"]))
+        .find_map(|head| {
+            Some(Phrase {
+                prefix: "",
+                tokens: find_slogan_start(words, head)?..head + 1,
+                score: FULL_NAME_SCORE,
+            })
+        })
+}
+
+/// Returns the index at which a slogan starts before the noun at `head`.
+fn find_slogan_start(words: &[Token], head: usize) -> Option<usize> {
+    let is_title_word = |token: &Token| token.is_word() && token.case == Case::Capitalised;
+    let is_part = |&index: &usize| {
+        let (token, next) = (&words[index], &words[index + 1]);
+        let is_link = token.is_any(&["to", "a", "your", "of", "to school"])
+            || (token.is_symbol(',') && next.has(Tag::AUXILIARY | Tag::VERB));
+        is_title_word(token) || (is_link && (index + 1 < head || is_title_word(next)))
     };
-    let length = words[..head]
-        .iter()
+    let can_start = |&index: &usize| {
+        let token = &words[index];
+        // The capital of a sentence's first word is no sign of a name.
+        let is_common_opener = token.has(Tag::FUNCTION_WORD) && !token.is("be");
+        let is_sentence_opener = index == 0 && (is_common_opener || !is_title_word(&words[1]));
+        is_title_word(token) && !token.has(Tag::DETERMINER | Tag::MODAL) && !is_sentence_opener
+    };
+    let first = (0..head)
         .rev()
         .take(MAX_PHRASE_TOKEN_COUNT)
         .take_while(is_part)
-        .count();
-    let start = (head - length..head).find(|&index| {
-        words[index].is_capitalised()
-            && words[index].has(Tag::VERB)
-            && !words[index].has(Tag::MODAL)
-    })?;
-    let is_title_case = words[start + 1..head].iter().any(Token::is_capitalised) && start > 0;
-    is_title_case.then_some(Phrase {
-        prefix: "",
-        tokens: start..head + 1,
-        score: FULL_NAME_SCORE,
-    })
+        .last()?;
+    let start = (first..head).find(can_start)?;
+    let mut title_words = words[start..head]
+        .iter()
+        .filter(|token| is_title_word(token));
+    let is_slogan = title_words.clone().count() > 1
+        && title_words.any(|token| token.has(Tag::VERB | Tag::FUNCTION_WORD));
+    is_slogan.then_some(start)
 }
