@@ -121,6 +121,11 @@ fn leads_to_value(token: &Token, next: &Token) -> bool {
     }
 }
 
+/// Whether "from A to B" after `token` gives an old and a new value. After "is now" it is a range.
+fn is_move_verb(token: &Token) -> bool {
+    token.has(Tag::MOVE) && !token.is_any(&["will now", "is now", "are now", "it's now", "now on"])
+}
+
 fn parse_value(
     text: &str,
     tokens: &[Token],

@@ -4,7 +4,7 @@ use std::ops::Range;
 
 use chrono::NaiveTime;
 
-use super::Parsed;
+use super::{Parsed, is_move_verb};
 use crate::token::{BULLET, Gap, Number, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -111,16 +111,20 @@ fn parse_range(
     let is_joined = (joint.is_symbol('-') && !joint.starts_line())
         || joint.has(Tag::RANGE)
         || (joint.is_and() && previous.is("between"));
-    let is_move = previous.is("from")
-        && earlier.has(Tag::MOVE)
-        && !earlier.is_any(&["will now", "is now", "are now", "it's now", "now on"]);
+    let is_move = previous.is("from") && is_move_verb(earlier);
     if !is_joined || is_move {
         return None;
     }
     let (last, end) = parse_clock(tokens, first_end + 1)?;
     let is_hour_end = || !tokens.at(end).is_word() || ends_hour(tokens.at(end));
+    let is_hours_cell = || {
+        let starts_cell = previous.is_symbol(',') || tokens[first_end - 1].gap == Gap::Wide;
+        starts_cell && is_around_noon(first, last)
+    };
     let is_range = last.is_plausible()
-        || ((first.is_plausible() || is_bare_range(first, last, previous, earlier))
+        || ((first.is_plausible()
+            || is_bare_range(first, last, previous, earlier)
+            || is_hours_cell())
             && is_hour_end());
     if !is_range {
         return None;
@@ -168,12 +172,16 @@ fn is_bare_range(first: Clock, last: Clock, previous: &Token, earlier: &Token) -
     let follows_date = previous.has(Tag::DATE)
         || ((previous.is_symbol(',') || previous.is_any(&["from", "between"]))
             && is_date_end(earlier));
-    let spans_noon = first.hour > last.hour
-        && first.hour >= FIRST_MORNING_HOUR
+    let spans_noon = is_around_noon(first, last)
         && (previous.has(Tag::EVENT) || previous.is_symbol('(') && is_date_end(earlier));
     let is_scheduled =
         previous.is("from") && earlier.has(Tag::AUXILIARY | Tag::SCHEDULE | Tag::EVENT);
     first.hour.max(last.hour) <= 12 && (follows_date || spans_noon || is_scheduled)
+}
+
+/// Whether the hours from `first` to `last` reach noon, as a range of ages or years rarely does: "10-2".
+fn is_around_noon(first: Clock, last: Clock) -> bool {
+    (FIRST_MORNING_HOUR..=12).contains(&first.hour) && (last.hour < first.hour || last.hour == 12)
 }
 
 fn convert_range(first: Clock, last: Clock) -> Option<Time> {
@@ -211,6 +219,10 @@ fn parse_clock(tokens: &[Token], start: usize) -> Parsed<Clock> {
         clock.meridiem = Some(0);
     }
     let unit = tokens.at(index);
+    // "Mon 17 AM" is a day and a session.
+    if unit.has(Tag::MERIDIEM) && !unit.is_attached() && clock.hour > 12 && clock.minute.is_none() {
+        return None;
+    }
     if unit.gap <= Gap::Line && unit.has(Tag::MERIDIEM | Tag::CLOCK_UNIT | Tag::NAMED_TIME) {
         if unit.has(Tag::NAMED_TIME) {
             return (clock.hour == 12).then(|| (convert_named_time(unit), index + 1));

@@ -113,7 +113,8 @@ pub fn scan_number(text: &str, start: usize, gap: Gap) -> Option<Token> {
                 .or_else(|| strip_any_word(rest, &MISREAD_SUFFIXES))
                 .or_else(|| strip_suffix_before_word(rest))
         })
-        .flatten();
+        .flatten()
+        .or_else(|| strip_detached_suffix(rest).filter(|_| digit_count <= 2));
     let number = Number {
         value,
         digit_count: digit_count as u8,
@@ -121,6 +122,12 @@ pub fn scan_number(text: &str, start: usize, gap: Gap) -> Option<Token> {
     };
     let end = text.len() - after_suffix.unwrap_or(rest).len();
     Some(Token::new(Kind::Number(number), start..end, gap))
+}
+
+/// Strips the suffix of "14 th", which is how a PDF's superscript often comes out.
+fn strip_detached_suffix(rest: &str) -> Option<&str> {
+    let word = rest.strip_prefix([' ', '\n'])?;
+    strip_any_word(word, &ORDINAL_SUFFIXES).filter(|_| word.starts_with(char::is_lowercase))
 }
 
 /// Strips the suffix of "14thof" and "14thnovember".

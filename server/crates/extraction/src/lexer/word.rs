@@ -17,6 +17,7 @@ const ADDRESS_SIGNS: [&str; 8] = ["://", "@", "www.", ".org", ".com", ".uk", ".n
 const DATE_OR_TIME_END: Tag = Tag::MERIDIEM
     .union(Tag::PERIOD)
     .union(Tag::DAY_PART)
+    .union(Tag::WEEKDAY)
     .union(Tag::MONTH);
 
 static ADVERB_TERM: Term = Term::new("", Tag::ADVERB);
@@ -199,8 +200,8 @@ fn find_join(word: &str) -> Option<usize> {
         // The "Ts" of "SATsFriday" is not a word.
         [b'A'..=b'Z', b'A'..=b'Z', b's', ..] => false,
         [b'A'..=b'Z' | b'a'..=b'z', b'A'..=b'Z', b'a'..=b'z', ..] => true,
-        // "pmPTA", but not "MenACWY".
-        [b'a'..=b'z', b'A'..=b'Z', b'A'..=b'Z', ..] => VOCABULARY
+        // "pmPTA" and the "MondayY" of "MondayY11", but not "MenACWY".
+        [b'a'..=b'z', b'A'..=b'Z', ..] => VOCABULARY
             .find_term(WordKey::from_bytes(word[..*index].bytes()))
             .is_some_and(|(term, _)| term.tags.intersects(DATE_OR_TIME_END)),
         _ => false,

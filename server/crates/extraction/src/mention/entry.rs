@@ -43,17 +43,33 @@ pub(super) fn split_entries(
             } else {
                 names_event && !tags.intersects(Tag::CLAUSE_WORD)
             };
-            is_entry
-                && !tags.intersects(Tag::DATE)
-                && tokens[start..index]
-                    .collect_tags()
-                    .intersects(Tag::ANY_EVENT)
+            let earlier = &tokens[start..index];
+            let follows_event = is_entry && has_event_word(earlier);
+            let follows_group_entry = || {
+                let line_start = earlier.iter().rposition(Token::starts_line);
+                is_group_entry(&tokens[index..entry_end])
+                    && line_start.is_some_and(|line_start| is_group_entry(&earlier[line_start..]))
+            };
+            !tags.intersects(Tag::DATE) && (follows_event || follows_group_entry())
         };
         let end = (start + 1..clause.end)
             .find(starts_entry)
             .unwrap_or(clause.end);
         Some(std::mem::replace(&mut start, end)..end)
     })
+}
+
+/// Whether `words` have a word for an event, which the "week" of "all week" is not.
+fn has_event_word(words: &[Token]) -> bool {
+    (0..words.len()).any(|index| {
+        let is_duration = words[index].has(Tag::PERIOD) && words.before(index, 1).is("all");
+        words[index].has(Tag::ANY_EVENT) && !is_duration
+    })
+}
+
+/// Whether `line` names a group and then its activity: "Year 7 - Safari park".
+fn is_group_entry(line: &[Token]) -> bool {
+    line[0].starts_line() && line[0].has(Tag::GROUP) && line.iter().any(Token::is_content_word)
 }
 
 /// Gives the undated sentence `index` the date of `previous`, where it adds an event to that day.

@@ -217,10 +217,9 @@ impl LineBreak<'_> {
             && !self
                 .get_last()
                 .has(Tag::CLOSE | Tag::DUE | Tag::START | Tag::END)
-            && self
-                .next_line
-                .iter()
-                .all(|token| token.has(Tag::DATE | Tag::TIME) || token.is_any_symbol(&[',', ':']));
+            && self.next_line.iter().all(|token| {
+                token.has(Tag::DATE | Tag::TIME) || token.is_any_symbol(&[',', ':', '(', ')'])
+            });
         is_opener || is_subject || is_dated_row || is_date_cell
     }
 

@@ -1,5 +1,6 @@
 //! Groups tokens into sentences and diary rows, and gives each its role in the letter.
 
+mod cell;
 mod line;
 mod role;
 mod table;
@@ -53,6 +54,7 @@ pub fn segment(text: &str, tokens: &[Token], body_start: usize) -> Vec<Sentence>
     let mut sentences = split_tokens(text, tokens, body_start);
     role::assign_roles(text, tokens, &mut sentences, body_start);
     let mut sentences = table::join_cells(tokens, sentences);
+    role::mark_list_headings(tokens, &mut sentences);
     role::link_headings(tokens, &mut sentences);
     sentences
 }
@@ -129,7 +131,11 @@ fn ends_sentence(tokens: &[Token], start: usize, index: usize) -> bool {
     let Kind::Symbol(symbol) = last.kind else {
         return false;
     };
-    if next.is_punctuation() && (next.is_attached() || next.is_symbol(BULLET)) {
+    if next.is_punctuation()
+        && (next.is_attached()
+            || next.is_symbol(BULLET)
+            || (next.is_symbol('|') && !next.starts_line()))
+    {
         return false;
     }
     let word = tokens.before(index, 2);

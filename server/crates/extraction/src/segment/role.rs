@@ -233,6 +233,28 @@ fn is_run_in_heading(words: &[Token], next: &Token) -> bool {
         && !words[words.len() - 1].is_symbol('!')
 }
 
+/// Makes a heading of each line that has a time and introduces dated rows: "Matches (kick-off 3.45pm)".
+pub fn mark_list_headings(tokens: &[Token], sentences: &mut [Sentence]) {
+    let is_dated_row = |sentence: &Sentence| sentence.role == Role::Row && sentence.has(Tag::DATE);
+    for index in 0..sentences.len().saturating_sub(2) {
+        let sentence = &sentences[index];
+        if sentence.role != Role::Row || sentence.has(Tag::DATE) || !sentence.has(Tag::TIME) {
+            continue;
+        }
+        let words = &tokens[sentence.tokens.clone()];
+        let (first, last) = (&words[0], &words[words.len() - 1]);
+        let is_set_apart = first.gap == Gap::Paragraph
+            || (first.starts_line()
+                && (first.case == Case::Upper
+                    || !sentences[..index].last().is_some_and(is_dated_row)));
+        let is_title =
+            last.is_symbol(':') || (last.is_symbol(')') && first.is_word() && is_set_apart);
+        if is_title && sentences[index + 1..index + 3].iter().all(is_dated_row) {
+            sentences[index].role = Role::Heading;
+        }
+    }
+}
+
 /// Gives each sentence the heading above it. A run-in heading covers only its own paragraph.
 pub fn link_headings(tokens: &[Token], sentences: &mut [Sentence]) {
     let mut heading = None;

@@ -2,27 +2,13 @@
 
 use std::ops::Range;
 
+use super::cell::{Cell, classify_cell};
 use super::{Role, Sentence};
-use crate::token::{Case, Gap, Token, TokenSlice};
+use crate::token::{BULLET, Case, Gap, Token};
 use crate::vocabulary::Tag;
 
 /// The most lines between two dates of one table.
 const MAX_CELL_COUNT: usize = 5;
-
-#[derive(Clone, Copy, PartialEq, Eq)]
-enum Cell {
-    /// A date, perhaps with a time, and no name.
-    Date,
-    Time,
-    /// A line that can name an entry.
-    Text,
-    /// A column title or the heading of a list.
-    Header,
-    /// A sentence without a date, which can describe the date above it.
-    Prose,
-    /// A line that ends the table.
-    Other,
-}
 
 pub fn join_cells(tokens: &[Token], mut sentences: Vec<Sentence>) -> Vec<Sentence> {
     let dated_rows = sentences
@@ -93,63 +79,14 @@ fn merge_rows(
     merged
 }
 
-fn classify_cell(tokens: &[Token], sentence: &Sentence) -> Cell {
-    let words = &tokens[sentence.tokens.clone()];
-    let is_only = |tags: Tag| {
-        words
-            .iter()
-            .all(|token| token.has(tags) || token.is_punctuation())
-    };
-    let is_date_with_hours = || {
-        words[0].has(Tag::DATE)
-            && sentence.has(Tag::TIME)
-            && is_only(Tag::DATE | Tag::TIME | Tag::START | Tag::END | Tag::PREPOSITION)
-    };
-    let date_phrase_tags = Tag::DATE
-        | Tag::TIME
-        | Tag::PREPOSITION
-        | Tag::CONJUNCTION
-        | Tag::DAY_PART
-        | Tag::TENTATIVE
-        | Tag::ADVERB;
-    let is_date_line =
-        || sentence.has(Tag::DATE) && words[0].starts_line() && is_only(date_phrase_tags);
-    let is_date_with_remark = || {
-        words[0].has(Tag::DATE)
-            && words[0].starts_line()
-            && words.at(1).is_symbol('(')
-            && words[words.len() - 1].is_symbol(')')
-            && !sentence.has(Tag::SCHOOL_CALENDAR)
-    };
-    let is_time_word = |word: &Token| {
-        word.has(Tag::DAY_PART | Tag::MERIDIEM | Tag::TENTATIVE)
-            || word.is_any(&["all day", "after school"])
-    };
-    match sentence.role {
-        Role::Row if is_date_with_hours() || is_date_line() || is_date_with_remark() => Cell::Date,
-        _ if sentence.has(Tag::DATE) || words.iter().any(|token| token.is_symbol('%')) => {
-            Cell::Other
-        }
-        Role::Row if is_only(Tag::TIME | Tag::PREPOSITION) => Cell::Time,
-        _ if words.len() == 1 && is_time_word(&words[0]) => Cell::Time,
-        Role::Heading
-            if is_only(Tag::FIELD | Tag::MONTH | Tag::TERM | Tag::HOMOGRAPH)
-                || (sentence.has(Tag::LIST_HEADING) && !sentence.has(Tag::EVENT)) =>
-        {
-            Cell::Header
-        }
-        Role::Heading | Role::Row => Cell::Text,
-        Role::Prose if !words[words.len() - 1].is_punctuation() => Cell::Text,
-        Role::Prose => Cell::Prose,
-        _ => Cell::Other,
-    }
-}
-
-/// Returns the date cells of the next table from `start`. A lone date is no table.
+/// Returns the date cells of the next table from `start`. A lone date is no table, and a lone entry
+/// does not end one.
 fn find_date_cells(cells: &[Cell], start: usize) -> Option<Vec<usize>> {
     let mut dates: Vec<usize> = Vec::new();
     for (index, cell) in cells.iter().enumerate().skip(start) {
+        let repeats_entry = *cell == Cell::Entry && cells.get(index + 1) == Some(&Cell::Entry);
         if *cell == Cell::Other
+            || repeats_entry
             || dates
                 .last()
                 .is_some_and(|last| index - last > MAX_CELL_COUNT + 1)
@@ -241,11 +178,15 @@ impl Table<'_> {
     /// Returns the sentences of each row of the table whose date cells are `dates`.
     fn find_rows(&self, dates: &[usize]) -> Vec<Range<usize>> {
         let (first, last) = (dates[0], dates[dates.len() - 1]);
-        if last - first + 1 == dates.len() {
+        if self.is_list_of_dates(dates) {
             return Vec::new();
         }
+        if let Some(rows) = self.find_titled_rows(dates) {
+            return rows;
+        }
         let is_spaced = dates.iter().all(|&date| {
-            (date == first || self.starts_paragraph(date)) && self.starts_paragraph(date + 1)
+            (date == first || self.starts_paragraph(date) || self.is_cell(date - 1, Cell::Entry))
+                && self.starts_paragraph(date + 1)
         });
         if !self.is_name_first(dates, is_spaced) {
             return dates
@@ -260,7 +201,10 @@ impl Table<'_> {
                     && self.starts_line(date - 1)
                     && !self.starts_paragraph(date)
             };
-            let has_name = date > row_end && (self.is_cell(date - 1, Cell::Text) || is_described());
+            // The line above several dates is the heading of them all.
+            let has_name = date > row_end
+                && !self.is_cell(date + 1, Cell::Date)
+                && (self.is_cell(date - 1, Cell::Text) || is_described());
             let has_two_names = has_name
                 && date > row_end + 1
                 && date != first
@@ -272,6 +216,50 @@ impl Table<'_> {
             date - usize::from(has_name) - usize::from(has_two_names || has_run_in_heading)..row_end
         };
         dates.iter().map(find_row).collect()
+    }
+
+    /// Whether most `dates` stand on consecutive lines, so that the lines between them are headings.
+    fn is_list_of_dates(&self, dates: &[usize]) -> bool {
+        let continues_list = |index: usize| {
+            index > 0
+                && self.is_cell(index - 1, Cell::Date)
+                && self.is_cell(index, Cell::Date)
+                && !self.starts_paragraph(index)
+        };
+        let is_listed = |date: &&usize| continues_list(**date) || continues_list(**date + 1);
+        dates.windows(2).all(|pair| pair[1] == pair[0] + 1)
+            || dates.iter().filter(is_listed).count() * 3 > dates.len() * 2
+    }
+
+    /// Returns the rows of a table with evenly spaced `dates` and a title for each of its columns.
+    fn find_titled_rows(&self, dates: &[usize]) -> Option<Vec<Range<usize>>> {
+        let column_count = dates[1] - dates[0];
+        let date_title = dates[0].checked_sub(column_count)?;
+        let is_title = |&index: &usize| {
+            index >= self.start
+                && self.sentences[index].role == Role::Heading
+                && self.sentences[index].tokens.len() == 1
+        };
+        let date_column = (0..date_title)
+            .rev()
+            .take(column_count - 1)
+            .take_while(|index| {
+                is_title(index) && self.sentences[*index].has(Tag::FIELD | Tag::PAYMENT)
+            })
+            .count();
+        let find_row = |&date: &usize| date - date_column..date - date_column + column_count;
+        let is_cell_of_row = |index: usize| {
+            [Cell::Date, Cell::Time, Cell::Text, Cell::Header]
+                .into_iter()
+                .any(|cell| self.is_cell(index, cell))
+        };
+        let is_regular = self.sentences[date_title].has(Tag::DATE_FIELD | Tag::DUE)
+            && find_row(&date_title).all(|index| is_title(&index))
+            && dates
+                .windows(2)
+                .all(|pair| pair[1] - pair[0] == column_count)
+            && dates.iter().flat_map(find_row).all(is_cell_of_row);
+        is_regular.then(|| dates.iter().map(find_row).collect())
     }
 
     fn skip_times(&self, start: usize) -> usize {
@@ -313,20 +301,39 @@ impl Table<'_> {
             .all(|&date| self.starts_paragraph(self.find_line_start(date - 1)));
         let has_name_below = self.is_name(below) && !self.starts_paragraph(below);
         let has_name_above = self.is_name(first_name) && !self.is_title(first_name, second_name);
-        ends_with_date || names_open_paragraphs || (has_name_above && !has_name_below)
+        let has_names_in_capitals = || {
+            self.is_in_capitals(first_name)
+                && self.is_in_capitals(second_name)
+                && !self.is_in_capitals(below)
+        };
+        ends_with_date
+            || names_open_paragraphs
+            || (has_name_above && !has_name_below)
+            || has_names_in_capitals()
+    }
+
+    fn list_words(&self, index: usize) -> impl Iterator<Item = &Token> {
+        let tokens = &self.tokens[self.sentences[index].tokens.clone()];
+        tokens.iter().filter(|token| token.is_word())
+    }
+
+    fn is_in_capitals(&self, index: usize) -> bool {
+        self.list_words(index).next().is_some()
+            && self.list_words(index).all(|word| word.case == Case::Upper)
+    }
+
+    fn is_bulleted(&self, index: usize) -> bool {
+        self.sentences.get(index).is_some_and(|sentence| {
+            self.tokens[sentence.tokens.start].is_any_symbol(&['-', BULLET])
+        })
     }
 
     /// Whether the line `index` is a table's title: it is in capitals or names a term, unlike the entry `other`.
     fn is_title(&self, index: usize, other: usize) -> bool {
-        let list_words = |index: usize| {
-            let tokens = &self.tokens[self.sentences[index].tokens.clone()];
-            tokens.iter().filter(|token| token.is_word())
-        };
-        let is_in_capitals = |index: usize| list_words(index).all(|word| word.case == Case::Upper);
-        let is_term_name = list_words(index).all(|word| word.has(Tag::TERM_NAME));
-        let is_distinct = (is_in_capitals(index) && !is_in_capitals(other))
+        let is_term_name = self.list_words(index).all(|word| word.has(Tag::TERM_NAME));
+        let is_distinct = (self.is_in_capitals(index) && !self.is_in_capitals(other))
             || (is_term_name && !self.sentences[other].has(Tag::TERM | Tag::CLOSURE));
-        is_distinct && list_words(index).next().is_some()
+        is_distinct && self.list_words(index).next().is_some()
     }
 
     /// Whether the column titles above the first date, `first`, start with "Date".
@@ -349,8 +356,9 @@ impl Table<'_> {
     fn find_row_end(&self, date: usize, is_last: bool, is_spaced: bool) -> usize {
         let mut has_name = false;
         let is_in_row = |index: &usize| {
-            let is_adjacent =
-                !self.starts_paragraph(*index) || (is_spaced && !(has_name && is_last));
+            let is_adjacent = !self.starts_paragraph(*index)
+                || (is_spaced && !(has_name && is_last))
+                || (*index == date + 1 && self.is_bulleted(*index));
             let is_part = match self.cells.get(*index) {
                 Some(Cell::Time) => true,
                 Some(Cell::Text) => {
@@ -358,6 +366,7 @@ impl Table<'_> {
                         || self.sentences[*index].has(Tag::GROUP)
                             && self.sentences[*index].has(Tag::ANY_EVENT)
                         || self.sentences[*index].has(Tag::TIME)
+                        || (self.is_bulleted(date + 1) && self.is_bulleted(*index))
                 }
                 Some(Cell::Prose) => !has_name,
                 _ => false,

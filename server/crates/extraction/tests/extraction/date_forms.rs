@@ -310,3 +310,49 @@ fn a_day_may_follow_the_time_of_the_day_before() {
 fn a_detached_suffix_may_precede_of() {
     assert_days("Disco on Monday 3 rd of November", "2025-11-03", None);
 }
+
+#[test]
+fn a_range_after_will_now_is_no_move() {
+    assert_days(
+        "The book fair will now run from 3 November to 7 November.",
+        "2025-11-03",
+        Some("2025-11-07"),
+    );
+}
+
+#[test]
+fn both_ends_of_a_range_may_have_a_detached_suffix() {
+    assert_days(
+        "Book fair 3 rd - 7 th November",
+        "2025-11-03",
+        Some("2025-11-07"),
+    );
+}
+
+#[test]
+fn a_range_of_ordinals_needs_no_month() {
+    assert_days(
+        "The book fair is 27th-29th.",
+        "2025-10-27",
+        Some("2025-10-29"),
+    );
+}
+
+#[test]
+fn an_ordinal_before_a_time_is_a_day() {
+    assert_days("The disco is 24th at 3.30.", "2025-10-24", None);
+}
+
+#[test]
+fn a_month_heading_governs_a_spaced_range() {
+    assert_days(
+        "NOVEMBER\n3 - 7 Book fair",
+        "2025-11-03",
+        Some("2025-11-07"),
+    );
+}
+
+#[test]
+fn a_day_before_am_is_no_hour() {
+    assert_days("NOVEMBER\nMon 17 AM Maths exam", "2025-11-17", None);
+}

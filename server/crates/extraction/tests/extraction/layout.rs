@@ -189,3 +189,40 @@ fn a_day_may_stand_above_its_month() {
         TWO_EVENTS
     );
 }
+
+#[test]
+fn a_heading_may_have_a_time() {
+    assert_eq!(
+        summarise_items(
+            "EXAMS\nYear 6 3 Nov\n\nParents' evenings (4.30pm)\nYear 3 5 Nov\nYear 6 7 Nov"
+        )[1..],
+        [
+            "2025-11-05 Parents' evenings",
+            "2025-11-07 Parents' evenings"
+        ]
+    );
+}
+
+#[test]
+fn a_date_that_is_the_subject_of_a_second_clause_joins_no_list() {
+    assert_eq!(
+        summarise_items("Half term is 27-31 October and Monday 3 November is an INSET day."),
+        ["2025-10-27 Half term", "2025-11-03 INSET day"]
+    );
+}
+
+#[test]
+fn a_date_that_ends_a_row_takes_the_words_before_it() {
+    assert_eq!(
+        summarise_items("5 Nov: Book fair, followed by a cake sale on 7 Nov"),
+        TWO_EVENTS
+    );
+}
+
+#[test]
+fn web_page_navigation_names_no_event() {
+    assert_eq!(
+        summarise_items("Book fair\nSkip to main content\nThis is on 5 November."),
+        ["2025-11-05 Book fair"]
+    );
+}

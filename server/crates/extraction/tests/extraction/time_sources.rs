@@ -150,3 +150,19 @@ fn later_event_of_a_day_takes_no_times_from_the_earlier_one() {
     );
     assert_eq!(items.last().unwrap().start_time, None);
 }
+
+#[test]
+fn the_time_in_a_heading_covers_its_rows() {
+    assert_start_times(
+        "Football matches (3.45pm)\n5 Nov v Elm Road\n12 Nov v Hilltop",
+        &[Some("15:45"); 2],
+    );
+}
+
+#[test]
+fn a_default_time_covers_the_rows_without_their_own() {
+    assert_start_times(
+        "Kick off is 3.45 unless stated.\nNOVEMBER\nWed 5 - Netball match\nFri 7 - Football match 2pm",
+        &[Some("15:45"), Some("14:00")],
+    );
+}

@@ -183,3 +183,8 @@ fn bare_hours_in_brackets_are_a_range() {
 fn a_time_may_run_on_from_the_year() {
     assert_start_time("Quiz night Friday 14 November 20255.30pm", Some("17:30"));
 }
+
+#[test]
+fn a_cell_of_plain_numbers_around_noon_is_a_time() {
+    assert_start_time("8 Nov - Craft market, 11-2", Some("11:00"));
+}

@@ -9,7 +9,7 @@ use smallvec::SmallVec;
 
 use self::cue::{Cue, list_special_times, list_times};
 use self::source::{
-    find_shared_words, find_weekly_hours, is_off_topic, list_close_sentences,
+    find_shared_words, find_timed_heading, find_weekly_hours, is_off_topic, list_close_sentences,
     list_distant_sentences,
 };
 use crate::document::Document;
@@ -175,7 +175,9 @@ fn find_calendar_time(
     let is_whole_day = name_tags.intersects(Tag::CLOSURE | Tag::SHUT)
         && !name_tags.contains(Tag::TERM_BOUNDARY)
         && !(closes_at_time || changes_hours);
-    if let Some((time, _)) = list_times(clause).next() {
+    let heading =
+        find_timed_heading(document, mention).map_or(&[][..], |index| document.get_words(index));
+    if let Some((time, _)) = list_times(clause).chain(list_times(heading)).next() {
         let is_own = !is_whole_day || is_row || time.end.is_some() || is_early_finish(time);
         return is_own.then_some(time);
     }

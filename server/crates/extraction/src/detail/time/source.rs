@@ -235,14 +235,19 @@ fn list_shared_notes(document: &Document, mention: &Mention) -> Sentences {
             && document.sentences[index].has(Tag::ANY_EVENT)
             && !mention.has(Tag::ANY_EVENT | Tag::SCHOOL_CALENDAR)
             && mention.has(Tag::GROUP);
+        let is_default = words.iter().any(|token| token.is("unless"));
+        let introduces_list = index < row && words[words.len() - 1].is_symbol(':');
         let mut dates = document.list_dates(index);
-        (refers_to_rows || introduces_rota) && dates.all(|date| is_on(&date, mention.date.start))
+        (refers_to_rows || introduces_rota || is_default || introduces_list)
+            && dates.all(|date| is_on(&date, mention.date.start))
     };
     let before = (row.saturating_sub(MAX_SENTENCE_DISTANCE)..row)
         .rev()
         .take_while(|&index| {
+            let words = document.get_words(index);
             document.sentences[index].role != Role::Heading
-                || has_columns(document.get_words(index))
+                || has_columns(words)
+                || matches!(words, [only] if only.has(Tag::MONTH))
         });
     let after = document.list_following(row, MAX_SENTENCE_DISTANCE);
     before
@@ -251,7 +256,16 @@ fn list_shared_notes(document: &Document, mention: &Mention) -> Sentences {
         .chain(after.filter(is_note).take(MAX_LIST_NOTE_COUNT))
         .filter(|&index| document.sentences[index].has(Tag::TIME))
         .filter(covers_list)
+        .chain(find_timed_heading(document, mention))
         .collect()
+}
+
+/// Returns the heading of the row of `mention`, where it has a time: "Matches (kick-off 3.45pm)".
+pub fn find_timed_heading(document: &Document, mention: &Mention) -> Option<usize> {
+    let sentence = &document.sentences[mention.sentence];
+    sentence
+        .heading
+        .filter(|&index| sentence.role == Role::Row && document.sentences[index].has(Tag::TIME))
 }
 
 fn has_columns(words: &[Token]) -> bool {

@@ -50,6 +50,9 @@ pub(super) fn parse_element(
     if weekday.is_none() && tokens.at(end).is_symbol('(') && tokens.at(end + 2).is_symbol(')') {
         day.weekday = parse_weekday(&tokens[end + 1]);
         end += if day.weekday.is_some() { 3 } else { 0 };
+    } else if weekday.is_none() && day.year.is_some() && is_weekday_cell(tokens, end) {
+        day.weekday = parse_weekday(&tokens[end]);
+        end += 1;
     }
     Some(Element {
         day,
@@ -58,6 +61,15 @@ pub(super) fn parse_element(
         is_month_first: is_month(&tokens[index]),
         ends_range: false,
     })
+}
+
+/// Whether the token at `index` is the weekday of the date before it: "14/10/27 Thursday".
+fn is_weekday_cell(tokens: &[Token], index: usize) -> bool {
+    let token = tokens.at(index);
+    token.has(Tag::WEEKDAY)
+        && !token.is_plural
+        && !token.starts_line()
+        && tokens.at(index + 1).as_number().is_none()
 }
 
 /// Skips the weekday at `start` and the words before its number: "Friday morning, the".
@@ -255,11 +267,6 @@ fn parse_day_first(
         ..DayReference::default()
     };
     let mut index = start + 1;
-    // A PDF's superscript suffix often comes out as a word of its own.
-    index += usize::from(
-        tokens.at(index).is_any(&["th", "st", "nd", "rd"])
-            && (tokens.at(index + 1).has(Tag::MONTH) || tokens.at(index + 1).is("of")),
-    );
     let joint = tokens.at(index);
     index +=
         usize::from(joint.is("of") || (joint.is_any_symbol(&['-', '/']) && joint.is_attached()));

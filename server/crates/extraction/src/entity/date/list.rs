@@ -2,6 +2,7 @@
 
 use super::day::parse_element;
 use super::{Element, Elements, is_row_start};
+use crate::entity::is_move_verb;
 use crate::token::{Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -23,7 +24,7 @@ pub(super) fn parse_elements(
     }
     let opener = tokens.before(start, 1 + usize::from(tokens.before(start, 1).is("the")));
     let is_move = opener.is("from")
-        && (2..MOVE_CUE_DISTANCE + 2).any(|distance| tokens.before(start, distance).has(Tag::MOVE));
+        && (2..MOVE_CUE_DISTANCE + 2).any(|distance| is_move_verb(tokens.before(start, distance)));
     while elements.len() < MAX_LIST_LENGTH {
         let previous = &elements[elements.len() - 1];
         let index = previous.tokens.end;
@@ -160,12 +161,12 @@ fn continues_month(tokens: &[Token], previous: &Element, last: &Element) -> bool
 }
 
 /// Whether `next` is no noun that the number before it could count.
-fn ends_phrase(next: &Token) -> bool {
+pub(super) fn ends_phrase(next: &Token) -> bool {
     !next.is_word() || next.starts_line() || next.has(Tag::FUNCTION_WORD)
 }
 
 /// Whether `last`, which ends a list, is a day. A bare number is not, except in "March 3-5",
-/// "Mon 3-5" and a month's row "3-5".
+/// "Mon 3-5" and a month's row "3-5" or "3 and 5".
 fn is_final_day(
     tokens: &[Token],
     previous: &Element,
@@ -178,7 +179,15 @@ fn is_final_day(
         && (previous.tokens.len() > 1 || is_under_heading)
         && tokens[previous.tokens.end - 1].as_number().is_some();
     let is_listed_ordinal = last.is_ordinal && (previous.day.month.is_none() || ends_phrase(next));
-    last.day.month.is_some() || last.day.weekday.is_some() || is_listed_ordinal || is_tight_range
+    let is_row_day = is_under_heading
+        && (last.ends_range || tokens[previous.tokens.end].is_and())
+        && last.day.day > previous.day.day
+        && (next.is_capitalised() || ends_phrase(next));
+    last.day.month.is_some()
+        || last.day.weekday.is_some()
+        || is_listed_ordinal
+        || is_tight_range
+        || is_row_day
 }
 
 /// Gives each day without a month that of the next day in its list, or else of the previous one.

@@ -9,8 +9,9 @@ use std::ops::Range;
 use chrono::Weekday;
 use smallvec::{SmallVec, smallvec};
 
-use self::list::{parse_elements, share_months};
+use self::list::{ends_phrase, parse_elements, share_months};
 use super::relative_date::parse_relative_date;
+use super::time::is_time_start;
 use super::weekday::{WeekdayQualifier, parse_weekday};
 use crate::token::{Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
@@ -156,6 +157,7 @@ fn parse_calendar_dates(
         if !(first.day.weekday.is_some()
             || is_under_heading
             || is_week
+            || is_ordinal_range(tokens, &elements)
             || is_lone_ordinal(tokens, first))
         {
             return None;
@@ -275,6 +277,14 @@ pub fn share_later_month(earlier: &mut DateExpression, between: &[Token], later:
     }
 }
 
+/// Whether `elements` are days such as "15th to 19th", and not the ranks of "1st to 3rd place".
+fn is_ordinal_range(tokens: &[Token], elements: &[Element]) -> bool {
+    matches!(elements, [first, last] if first.is_ordinal
+        && last.is_ordinal
+        && last.ends_range
+        && ends_phrase(tokens.at(last.tokens.end)))
+}
+
 /// Whether `element` is a day such as "on the 12th", and not a rank such as "came 2nd".
 fn is_lone_ordinal(tokens: &[Token], element: &Element) -> bool {
     let (previous, next) = (
@@ -288,7 +298,7 @@ fn is_lone_ordinal(tokens: &[Token], element: &Element) -> bool {
             || earlier.is_any(&["later", "this month", "next month"]));
     // "25th - Bank holiday", under a row that names the month.
     let continues_list = tokens[element.tokens.start].starts_line()
-        && next.is_symbol('-')
+        && next.is_any_symbol(&['-', ':'])
         && tokens[..element.tokens.start]
             .iter()
             .rev()
@@ -296,10 +306,10 @@ fn is_lone_ordinal(tokens: &[Token], element: &Element) -> bool {
             .any(|token| token.has(Tag::MONTH));
     let is_cued = previous.is_any(&["the", "on", "until", "till"])
         || previous.has(Tag::BY | Tag::DUE)
+        || previous.has(Tag::CLOSURE)
+        || (next.is("at") && is_time_start(tokens, element.tokens.end + 1))
         || (previous.is_and() && earlier.has(Tag::MERIDIEM) && next.is("at"))
         || is_gloss
         || continues_list;
-    let ends_phrase =
-        !next.is_word() || next.starts_line() || (next.has(Tag::FUNCTION_WORD) && !next.is("of"));
-    element.is_ordinal && is_cued && ends_phrase
+    element.is_ordinal && is_cued && ends_phrase(next) && !next.is("of")
 }
