@@ -194,12 +194,9 @@ fn a_day_may_stand_above_its_month() {
 fn a_heading_may_have_a_time() {
     assert_eq!(
         summarise_items(
-            "EXAMS\nYear 6 3 Nov\n\nParents' evenings (4.30pm)\nYear 3 5 Nov\nYear 6 7 Nov"
+            "EXAMS\nYear 6 3 Nov\n\nParents' evening (4.30pm)\nYear 3 5 Nov\nYear 6 7 Nov"
         )[1..],
-        [
-            "2025-11-05 Parents' evenings",
-            "2025-11-07 Parents' evenings"
-        ]
+        ["2025-11-05 Parents' evening", "2025-11-07 Parents' evening"]
     );
 }
 
