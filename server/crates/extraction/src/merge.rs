@@ -146,7 +146,10 @@ fn join_consecutive(document: &Document, previous: &mut Draft, draft: &Draft) ->
         && previous.clause == draft.clause
         && (previous_date.end.is_some()
             || !draft.name.tags.contains(Tag::CLOSURE)
-            || ["weekend", "break", "local holiday"]
+            || document.tokens[draft.clause.clone()]
+                .iter()
+                .any(|token| token.is_any(&["holiday", "mid term", "midterm", "half term"]))
+            || ["weekend", "break"]
                 .iter()
                 .any(|word| draft.name.text.contains(word)));
     let gap = (date.start - previous_date.get_last_day()).num_days();
@@ -180,6 +183,20 @@ fn is_same_item(document: &Document, first: &Draft, second: &Draft) -> bool {
         && is_same_audience(first, second)
         && !are_sittings(document, first, second)
         && !is_substitute
+        && !outlives_cancellation(first, second)
+        && !outlives_cancellation(second, first)
+}
+
+/// Whether `event` goes ahead on the day on which `other`, a different event, is cancelled.
+fn outlives_cancellation(event: &Draft, other: &Draft) -> bool {
+    let has_other_name = || {
+        event.support == Support::Own
+            && !event.name.includes(&other.name)
+            && !other.name.includes(&event.name)
+    };
+    other.is_cancelled()
+        && !event.is_cancelled()
+        && (event.name.tags.contains(Tag::SHUT) || has_other_name())
 }
 
 fn are_close(first: &Draft, second: &Draft) -> bool {

@@ -1,6 +1,7 @@
 //! Resolves date expressions to days, from the day of receipt and the dates around them.
 
 mod arithmetic;
+mod duration;
 mod letter_date;
 mod position;
 mod tense;
@@ -22,6 +23,7 @@ use crate::segment::{Role, Sentence};
 use crate::token::{Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
+pub use duration::find_stated_duration;
 pub use tense::{is_past_tense, is_record};
 
 const MAX_RANGE_DAYS: i64 = 200;
@@ -90,6 +92,10 @@ struct Context {
     academic_year: Option<i32>,
     /// The last calendar date of the text.
     previous: Option<NaiveDate>,
+    /// The paragraph of `previous`.
+    previous_paragraph: usize,
+    /// The first future calendar date of the text.
+    first_future: Option<NaiveDate>,
     /// The last future date that is not a deadline, from which "the day before" counts.
     anchor: Option<ResolvedDate>,
     /// The start of the week that a heading names.
@@ -179,6 +185,8 @@ impl Context {
             written_on: today,
             academic_year: None,
             previous: None,
+            previous_paragraph: 0,
+            first_future: None,
             anchor: None,
             week_start: None,
         }
@@ -216,6 +224,10 @@ impl Context {
                 .any(|token| token.has(Tag::END | Tag::RANGE));
             if !is_last_week || position.sentence.role != Role::Prose || self.previous.is_none() {
                 self.previous = Some(date.start);
+                self.previous_paragraph = position.sentence.paragraph;
+            }
+            if date.start > self.today {
+                self.first_future.get_or_insert(date.start);
             }
             if !is_last_week {
                 self.week_start = spans_week.then_some(date.start);
@@ -278,6 +290,9 @@ impl Context {
 
     /// Resolves "two days later" or "the day before". A later day counts from a date in its own sentence first.
     fn resolve_offset(&self, day_count: i64, position: &Position) -> Option<ResolvedDate> {
+        if position.is_in_apposition() {
+            return None;
+        }
         let lead = &position.words[..position.index];
         if day_count > 0 && lead.collect_tags().contains(Tag::DATE) {
             let day = add_days(self.previous?, day_count)?;

@@ -2,6 +2,7 @@
 
 use chrono::Weekday;
 
+use super::duration::{Duration, follows_lasting_verb};
 use super::is_past_tense;
 use crate::segment::Sentence;
 use crate::token::{Token, TokenSlice};
@@ -36,6 +37,14 @@ impl Position<'_> {
         previous.is_any(&["around", "approx", "approximately"])
             || is_allocated
             || (has_alternative && !is_choice)
+    }
+
+    /// Whether the date only describes the one beside it: "3 May, the day before half term".
+    pub fn is_in_apposition(&self) -> bool {
+        let is_beside = |comma: &Token, other: &Token| comma.is_symbol(',') && other.has(Tag::DATE);
+        let (words, index) = (self.words, self.index);
+        is_beside(words.before(index, 1), words.before(index, 2))
+            || is_beside(words.at(index + 1), words.at(index + 2))
     }
 
     /// Whether the date is when something that the text has dated is over: "children return on Tuesday".
@@ -83,26 +92,20 @@ impl Position<'_> {
         if token.is("all") && next.is_any(&["week", "wk"]) && index.abs_diff(self.index) <= 2 {
             return (first_weekday == Weekday::Mon).then_some(MONDAY_TO_FRIDAY_DAYS);
         }
-        let count = i64::from(token.as_count().or(token.is("a").then_some(1))?);
-        let is_compound = next.is_symbol('-');
-        let unit_index = index + 1 + usize::from(is_compound);
-        let (unit, next) = (self.words.at(unit_index), self.words.at(unit_index + 1));
-        let is_duration = self.words.before(index, 1).is("for")
-            && (index == self.index + 2
-                || self
-                    .words
-                    .before(index, 2)
-                    .is_any(&["lasts", "lasting", "run"]));
-        let is_stay = (2..=5).contains(&count) && !next.has(Tag::BY);
-        let is_school_weeks = first_weekday == Weekday::Mon
-            && (1..=2).contains(&count)
-            && index > self.index
-            && self.words.before(index, 1).is("for");
-        match unit.term.text {
-            "night" if is_stay => Some(count),
-            "day" if is_stay && (is_duration || next.has(Tag::TRIP)) => Some(count - 1),
-            "week" if is_school_weeks => Some(7 * count - 3),
-            _ => None,
+        let duration = Duration::parse(self.words, index)?;
+        let previous = self.words.before(index, 1);
+        let is_length = (previous.is("for") && index > self.index)
+            || (previous.is_symbol('(') && duration.next.is_symbol(')'))
+            || follows_lasting_verb(self.words, index);
+        if duration.unit.is("week") {
+            let is_school_weeks = first_weekday == Weekday::Mon
+                && (1..=2).contains(&duration.count)
+                && previous.is("for")
+                && index > self.index;
+            return is_school_weeks.then_some(7 * duration.count - 3);
         }
+        duration
+            .count_extra_days()
+            .filter(|_| is_length || duration.unit.is("night") || duration.next.has(Tag::TRIP))
     }
 }

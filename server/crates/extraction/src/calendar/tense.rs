@@ -93,19 +93,31 @@ fn follows_noun_subject(words: &[Token], index: usize) -> bool {
 
 /// False for the words to which `read_tense` gives no tense in any position.
 fn may_mark_tense(token: &Token) -> bool {
-    token.has(TENSE_WORD) || token.is_past_form || token.is("sent")
+    token.has(TENSE_WORD) || token.is_past_form || token.is_any(&["sent", "held", "brought in"])
+}
+
+/// Whether the word at `index`, which follows `previous`, is the verb of "the fair brought in £300".
+/// A passive participle has no object.
+fn is_past_with_object(words: &[Token], index: usize, previous: &Token) -> bool {
+    let (verb, next) = (&words[index], words.at(index + 1));
+    let has_subject = previous.has(Tag::DATE)
+        || (previous.is_word() && !previous.has(Tag::FUNCTION_WORD | Tag::VERB));
+    let has_object = next.has(Tag::AMOUNT)
+        || next.is_any(&["a", "an", "another", "some"])
+        || next.as_count().is_some();
+    (verb.is_past_form || verb.is_any(&["held", "brought in"])) && has_subject && has_object
 }
 
 /// Returns whether the word at `index` marks the past, or `None` if it marks no tense.
 fn read_tense(words: &[Token], index: usize) -> Option<bool> {
     let token = &words[index];
-    if token.is_any(&["being", "having"]) {
+    let is_in_compound = token.is_attached() && words.before(index, 1).is_symbol('-');
+    if token.is_any(&["being", "having"]) || is_in_compound {
         return None;
     }
-    let previous = words.before(
-        index,
-        1 + usize::from(words.before(index, 1).has(Tag::ADVERB)),
-    );
+    let is_modifier =
+        |token: &Token| token.has(Tag::ADVERB) || token.is_any(&["each", "all", "both"]);
+    let previous = words.before(index, 1 + usize::from(is_modifier(words.before(index, 1))));
     if token.has(Tag::CANCEL)
         && previous.term.tags.contains(Tag::AUXILIARY | Tag::PAST)
         && words.at(index + 1).is("on")
@@ -129,6 +141,9 @@ fn read_tense(words: &[Token], index: usize) -> Option<bool> {
     if (token.is_past_form || token.is("sent"))
         && previous.is_any(&["we", "i", "they", "you", "he", "she", "letter", "email"])
     {
+        return Some(true);
+    }
+    if is_past_with_object(words, index, previous) {
         return Some(true);
     }
     if token.is_past_form && !token.has(Tag::SCHEDULE | Tag::SHUT | Tag::ACTION | Tag::ADJECTIVE) {

@@ -3,7 +3,7 @@
 use chrono::{Datelike, NaiveDate, Weekday};
 
 use super::arithmetic::{add_days, find_monday, find_weekday_after, find_weekday_from};
-use super::{Basis, Context, Position, ResolvedDate, mark_ambiguous};
+use super::{Basis, Context, Position, ResolvedDate, is_past_tense, mark_ambiguous};
 use crate::ReviewReason;
 use crate::entity::WeekdayQualifier;
 use crate::segment::Role;
@@ -103,11 +103,16 @@ impl Context {
         })
     }
 
-    /// Returns the start of the week that a heading names, where the date heads a row and that week is not over.
+    /// Returns the start of the week that the text last named, where the date heads a row or is an "on Tuesday" of that week.
     fn find_listed_week(&self, position: &Position) -> Option<NaiveDate> {
+        let start = self.week_start?;
         let heads_row = position.index == 0 || position.sentence.role == Role::Row;
-        self.week_start
-            .filter(|start| heads_row && (self.today - *start).num_days() < 5)
+        let is_programme_day = || {
+            start > self.today
+                && position.words.before(position.index, 1).is("on")
+                && !is_past_tense(position.words, position.index)
+        };
+        ((heads_row || is_programme_day()) && (self.today - start).num_days() < 5).then_some(start)
     }
 
     /// Resolves "Monday to Wednesday next week". Without its week the range is a routine, and has no dates.

@@ -60,12 +60,7 @@ pub(super) fn resolve_day(
         {
             date
         }
-        (None, _) => infer_month(
-            day,
-            is_past(),
-            position.words.before(position.index, 2).has(Tag::BY),
-            context,
-        )?,
+        (None, _) => infer_month(day, context, position)?,
     };
     let date = ResolvedDate::new(start, Basis::Calendar);
     Some(match day.weekday {
@@ -156,17 +151,31 @@ fn infer_year(
         .or_else(|| find_cheapest(false))
 }
 
-fn infer_month(
+/// Returns the first day of the month last named. In a new paragraph of prose that month holds
+/// only if it is also the letter's first, or if `day` repeats the last date.
+fn find_current_month(
     day: DayReference,
-    is_past: bool,
-    is_deadline: bool,
     context: &Context,
+    position: &Position,
 ) -> Option<NaiveDate> {
-    let this_month = context.written_on.with_day(1)?;
-    let named_month = context
+    let previous = context
         .previous
-        .filter(|previous| *previous > context.today)
-        .and_then(|previous| previous.with_day(1));
+        .filter(|previous| *previous > context.today)?;
+    let sentence = position.sentence;
+    let is_continued = sentence.role != Role::Prose
+        || sentence.paragraph == context.previous_paragraph
+        || previous.day() == day.day
+        || context
+            .first_future
+            .is_some_and(|first| first.month() == previous.month());
+    previous.with_day(1).filter(|_| is_continued)
+}
+
+fn infer_month(day: DayReference, context: &Context, position: &Position) -> Option<NaiveDate> {
+    let is_past = is_past_tense(position.words, position.index);
+    let is_deadline = position.words.before(position.index, 2).has(Tag::BY);
+    let this_month = context.written_on.with_day(1)?;
+    let named_month = find_current_month(day, context, position);
     let months = [
         this_month.checked_sub_months(Months::new(1)),
         Some(this_month),

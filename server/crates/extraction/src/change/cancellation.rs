@@ -18,10 +18,23 @@ const MAX_LIST_LENGTH: usize = 12;
 const OBJECT_TOKEN_COUNT: usize = 5;
 
 /// Whether the clause of `mention`, or the text around it, calls its event off.
-pub(super) fn is_cancelled(document: &Document, mention: &Mention, passage: &[usize]) -> bool {
+/// `name_tags` are the tags of that event's name.
+pub(super) fn is_cancelled(
+    document: &Document,
+    mention: &Mention,
+    passage: &[usize],
+    name_tags: Tag,
+) -> bool {
     let words = &document.tokens[mention.clause.clone()];
     let lead = mention.get_lead(document);
-    if is_cancellation(words) || is_withheld(drop_later_clause(words, lead)) {
+    // "No clubs" is no change to the last day of term or to an early finish.
+    if name_tags.intersects(Tag::TERM_BOUNDARY | Tag::EARLY_FINISH) {
+        return is_cancellation(words);
+    }
+    let has_no_lessons = mention.has(Tag::SHUT)
+        && !name_tags.contains(Tag::CLOSURE)
+        && lead.iter().any(is_no_lessons);
+    if has_no_lessons || is_cancellation(words) || is_withheld(drop_later_clause(words, lead)) {
         return !is_resumption(lead)
             && !cancels_as_background(lead)
             && !cancels_other_event(words, lead.len());
@@ -30,6 +43,11 @@ pub(super) fn is_cancelled(document: &Document, mention: &Mention, passage: &[us
         return is_in_cancelled_list(document, mention);
     }
     shares_cancellation(document, mention) || is_cancelled_later(document, mention, passage)
+}
+
+/// Whether `token` closes the school or cancels a club, according to the topic of the letter.
+pub fn is_no_lessons(token: &Token) -> bool {
+    token.is_any(&["no lessons", "no classes"])
 }
 
 /// Drops the "and there is no club" that follows a full clause, whose words before its date are `lead`.
@@ -53,7 +71,11 @@ fn is_resumption(lead: &[Token]) -> bool {
     let mut later_clause = lead[cue..]
         .iter()
         .skip_while(|token| !token.has(Tag::CONJUNCTION) && !token.is_any_symbol(&[';', ',', '-']));
-    later_clause.any(|token| token.has(Tag::START | Tag::RETURN) || token.is("again"))
+    let goes_ahead = lead[cue..].windows(2).any(|pair| {
+        pair[0].is_any(&["will", "is", "still"])
+            && pair[1].term.tags.contains(Tag::SCHEDULE | Tag::OCCURRENCE)
+    });
+    goes_ahead || later_clause.any(|token| token.has(Tag::START | Tag::RETURN) || token.is("again"))
 }
 
 /// Whether the cancellation in `lead` only explains the date after it:
@@ -212,8 +234,9 @@ fn negates_occurrence(words: &[Token], index: usize) -> bool {
     if !is_negation {
         return false;
     }
-    let is_filler =
-        |token: &Token| token.has(Tag::AUXILIARY) || token.is_any(&["able", "to", "now", "going"]);
+    let is_filler = |token: &Token| {
+        token.has(Tag::AUXILIARY) || token.is_any(&["able", "to", "now", "go", "going"])
+    };
     let Some(verb) = (index + 1..words.len()).find(|&verb| !is_filler(&words[verb])) else {
         return false;
     };
@@ -230,18 +253,27 @@ fn negates_occurrence(words: &[Token], index: usize) -> bool {
         .take(OBJECT_TOKEN_COUNT)
         .take_while(|token| !token.has(Tag::PREPOSITION))
         .any(|token| token.has(Tag::ANY_EVENT));
-    words[verb].has(Tag::OCCURRENCE) && !is_about_reader && (has_no_object || has_event_object)
+    let is_delay = next.is_any(&["until", "till", "before"]);
+    words[verb].has(Tag::OCCURRENCE)
+        && !is_about_reader
+        && !is_delay
+        && (has_no_object || has_event_object)
 }
 
 /// Whether the cancellation whose word is at `cue` only may happen.
 fn is_hypothetical(words: &[Token], cue: usize) -> bool {
     let (before, after) = words.split_at(cue);
+    // "Could not go ahead" is a fact.
+    let before = match before {
+        [lead @ .., modal] if modal.is("could") && words[cue].term.text.starts_with("not") => lead,
+        _ => before,
+    };
     let is_uncertain = |token: &Token| {
         token.has(Tag::CONDITION)
             || token.is_any(&["might", "could", "insufficient", "without", "otherwise"])
             || (token.is("may") && !token.is_capitalised())
     };
-    let has_would = (0..cue)
+    let has_would = (0..before.len())
         .any(|index| before[index].is("would") && !before.at(index + 1).is_any(&["like", "have"]));
     let is_reserved_right = before.before(cue, 2).is("right");
     has_would
@@ -259,7 +291,8 @@ fn is_hypothetical(words: &[Token], cue: usize) -> bool {
 fn is_withheld(words: &[Token]) -> bool {
     let is_none = |index: usize| {
         words[index].is("no")
-            || (words[index].is_any(&["a", "an"]) && words.before(index, 1).is("no longer"))
+            || (words[index].is_any(&["a", "an"])
+                && (1..=2).any(|distance| words.before(index, distance).is("no longer")))
             || (words[index].is("any")
                 && (1..=2).any(|distance| words.before(index, distance).has(Tag::NEGATION)))
     };

@@ -10,10 +10,10 @@ use crate::document::Document;
 use crate::mention::Mention;
 use crate::vocabulary::Tag;
 
-pub use cancellation::{find_undated_cancellations, is_explicit_cancellation};
+pub use cancellation::{find_undated_cancellations, is_explicit_cancellation, is_no_lessons};
 pub use doubt::read_doubt;
 pub use link::{apply_subject_change, link_moves};
-pub use movement::read_move;
+pub use movement::{is_now_cue, read_move};
 
 /// Returns what the words of `mention`, and the sentences after it, say has happened to its event.
 /// `name_tags` are the tags of that event's name.
@@ -34,6 +34,7 @@ pub fn read_change(
         return cancellation::is_closure_withdrawn(words).then_some(Change::Cancelled);
     }
     read_move(document, mention).or_else(|| {
-        cancellation::is_cancelled(document, mention, passage).then_some(Change::Cancelled)
+        cancellation::is_cancelled(document, mention, passage, name_tags)
+            .then_some(Change::Cancelled)
     })
 }

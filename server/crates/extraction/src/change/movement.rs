@@ -29,6 +29,11 @@ pub fn read_move(document: &Document, mention: &Mention) -> Option<Change> {
     }
 }
 
+/// Whether `token` states the new plan of a move without a verb of moving.
+pub fn is_now_cue(token: &Token) -> bool {
+    token.is_any(&["is now", "are now", "it's now", "will now", "now on"])
+}
+
 fn get_near_lead<'a>(document: &'a Document, mention: &Mention) -> &'a [Token] {
     let lead = mention.get_lead(document);
     &lead[lead.len().saturating_sub(CUE_DISTANCE)..]
@@ -44,24 +49,31 @@ fn get_last_word(lead: &[Token]) -> &Token {
 fn ends_in_former_plan(lead: &[Token]) -> bool {
     let is_current =
         |token: &Token| token.has(Tag::MOVE | Tag::KIT) || token.is_any(&["is", "are", "will"]);
-    lead.iter()
+    // In "in the hall rather than the church, on 3 May" only the venue is former.
+    let compares_other_noun = |cue: usize| {
+        lead[cue].is_any(&["rather than", "instead of", "in place of"])
+            && lead[cue..].iter().any(|token| token.is_symbol(','))
+    };
+    (0..lead.len())
         .rev()
-        .take_while(|token| !is_current(token))
-        .any(|token| token.has(Tag::FORMER))
+        .take_while(|&index| !is_current(&lead[index]))
+        .any(|index| lead[index].has(Tag::FORMER) && !compares_other_noun(index))
 }
 
-/// "Instead of 3 May", "not 3 May", "moved from 3 May".
+/// "Instead of 3 May", "not 3 May", "moved from 3 May", "(was 3 May)".
 fn follows_former_cue(document: &Document, mention: &Mention) -> bool {
     let lead = get_near_lead(document, mention);
     let last = get_last_word(lead);
     let is_moved_from = last.is("from")
-        && document.sentences[mention.sentence].has(Tag::RANGE | Tag::RESCHEDULE)
+        && (document.sentences[mention.sentence].has(Tag::RANGE | Tag::RESCHEDULE)
+            || lead.before(lead.len(), 2).is_past_form)
         && lead
             .iter()
             .rfind(|token| token.has(Tag::MOVE))
-            .is_some_and(|verb| !verb.is_any(&["is now", "are now", "will now"]));
+            .is_some_and(|verb| !is_now_cue(verb));
     (document.sentences[mention.sentence].has(Tag::FORMER) && ends_in_former_plan(lead))
         || last.is("not")
+        || matches!(lead, [.., bracket, verb] if bracket.is_symbol('(') && verb.is("was"))
         || is_moved_from
 }
 
@@ -100,13 +112,9 @@ fn is_move_to_date(words: &[Token]) -> bool {
         ) || token.is_punctuation()
     };
     match words[0].term.text {
-        "is now" | "are now" | "it's now" | "will now" | "now on" => {
-            words[1..].iter().all(|token| {
-                is_filler(token) && !token.is("open")
-                    || token.has(Tag::TRAVEL)
-                    || token.is_past_form
-            })
-        }
+        _ if is_now_cue(&words[0]) => words[1..].iter().all(|token| {
+            is_filler(token) && !token.is("open") || token.has(Tag::TRAVEL) || token.is_past_form
+        }),
         text if text.ends_with("date")
             || matches!(text, "try again" | "forward to" | "back on for")
             || text.starts_with("should") =>
@@ -128,7 +136,8 @@ fn precedes_move(document: &Document, mention: &Mention) -> bool {
     }
     let rest = &document.tokens[mention.date_token + 1..sentence.tokens.end];
     let is_move_verb = |token: &Token| {
-        token.has(Tag::MOVE) && (token.is_past_form || token.is_plural || token.term.is_phrase)
+        token.has(Tag::MOVE)
+            && (token.is_past_form || token.is_ing_form || token.is_plural || token.term.is_phrase)
     };
     let Some(verb) = rest.iter().position(is_move_verb) else {
         return false;

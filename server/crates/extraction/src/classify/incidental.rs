@@ -4,7 +4,7 @@ use crate::calendar::{Basis, is_record};
 use crate::document::Document;
 use crate::mention::Mention;
 use crate::segment::Role;
-use crate::token::{Case, Gap, Token};
+use crate::token::{Case, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// How many tokens before a date the quotation that holds it can open.
@@ -35,6 +35,8 @@ pub(super) fn is_incidental(document: &Document, mention: &Mention, preposition:
         || is_record(&document.tokens[mention.clause.clone()], lead.len())
         || is_open_question(document, mention, preposition)
         || is_ordinary_day(document, mention)
+        || is_normal_day(document, mention)
+        || is_writer_away(mention, lead)
         || is_decision_day(document, mention)
         || is_bill_line(document, mention)
         || is_empty_cell(document, mention)
@@ -75,6 +77,31 @@ fn is_ordinary_day(document: &Document, mention: &Mention) -> bool {
         && !document
             .list_preceding(mention.sentence, 1)
             .any(|index| document.sentences[index].has(Tag::SHUT | Tag::CLOSURE))
+}
+
+/// "Monday is a normal day".
+fn is_normal_day(document: &Document, mention: &Mention) -> bool {
+    let mut rest = document.tokens
+        [mention.date_token + 1..mention.clause.end.max(mention.date_token + 1)]
+        .iter()
+        .skip_while(|token| {
+            token.is_punctuation() || token.has(Tag::CLAUSE_WORD | Tag::DETERMINER)
+        });
+    rest.next().is_some_and(|token| {
+        token.is_any(&["normal day", "ordinary day"])
+            || (token.is_any(&["normal", "ordinary", "regular"])
+                && rest.next().is_some_and(|noun| noun.is("school day")))
+    }) && !mention.has(Tag::EVENT)
+}
+
+/// "I am at a conference on Monday". `lead` holds the words before the date.
+fn is_writer_away(mention: &Mention, lead: &[Token]) -> bool {
+    let verb_end = match lead {
+        [subject, ..] if subject.is("i'm") => 1,
+        [subject, verb, ..] if subject.is("i") && verb.has(Tag::AUXILIARY) => 2,
+        _ => return false,
+    };
+    lead.at(verb_end).is_any(&["at", "in", "away", "out"]) && !mention.has(Tag::TIME | Tag::ROOM)
 }
 
 /// "We will make a decision on Monday".

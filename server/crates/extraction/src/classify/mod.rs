@@ -6,7 +6,7 @@ mod subject;
 
 use crate::LetterKind;
 use crate::calendar::Basis;
-use crate::change::is_explicit_cancellation;
+use crate::change::{is_explicit_cancellation, is_now_cue};
 use crate::document::Document;
 use crate::mention::Mention;
 use crate::segment::Role;
@@ -16,7 +16,7 @@ use crate::vocabulary::Tag;
 use deadline::is_deadline;
 use incidental::is_incidental;
 
-pub use subject::is_about_school;
+pub use subject::{find_period_verb, is_about_school};
 
 const MIN_ROUTINE_WEEKDAY_COUNT: usize = 5;
 
@@ -183,8 +183,9 @@ fn find_preposition(lead: &[Token]) -> &Token {
 fn is_end(document: &Document, mention: &Mention, preposition: &Token) -> bool {
     let words = &document.tokens[mention.clause.clone()];
     let sentence = &document.sentences[mention.sentence];
-    if sentence.has(Tag::MOVE)
+    if (sentence.has(Tag::MOVE) && !ends_new_range(document, mention))
         || mention.has(Tag::TERM_BOUNDARY)
+        || find_period_verb(words).is_some()
         || (sentence.has(Tag::TERM) && mention.has(Tag::END) && !preposition.has(Tag::RANGE))
         || mention.date.end.is_some()
     {
@@ -221,6 +222,21 @@ fn is_end(document: &Document, mention: &Mention, preposition: &Token) -> bool {
         || ((mention.has(Tag::RETURN) || is_ending) && !is_named_row())
 }
 
+/// Whether the date of `mention` is the second of "will now run from 3 May to 5 May", which moves nothing between them.
+fn ends_new_range(document: &Document, mention: &Mention) -> bool {
+    let start = document.sentences[mention.sentence].tokens.start;
+    let [lead @ .., opener, first_day, joint] = &document.tokens[start..mention.date_token] else {
+        return false;
+    };
+    opener.is("from")
+        && first_day.has(Tag::DATE)
+        && joint.has(Tag::RANGE)
+        && lead
+            .iter()
+            .rfind(|token| token.has(Tag::MOVE))
+            .is_some_and(is_now_cue)
+}
+
 /// Whether `lead` says that people come home, and not letters. `verb` is the word that governs the date.
 fn is_homecoming(lead: &[Token], verb: &Token) -> bool {
     verb.term.tags.contains(Tag::HOMECOMING | Tag::NOTICE)
@@ -237,7 +253,7 @@ fn is_notice(document: &Document, mention: &Mention) -> bool {
             && !document
                 .tokens
                 .before(index, 1)
-                .is_any(&["has", "have", "to"])
+                .is_any(&["has", "have", "to", "as"])
     }) else {
         return false;
     };
@@ -249,7 +265,7 @@ fn is_notice(document: &Document, mention: &Mention) -> bool {
     };
     let follows_stated_event = || {
         let lead = mention.get_lead(document);
-        cue > mention.date_token && lead.collect_tags().contains(Tag::EVENT | Tag::AUXILIARY)
+        cue > mention.date_token && lead.collect_tags().intersects(Tag::ANY_EVENT)
     };
     let introduces_news = between.iter().any(|token| {
         is_other_clause(token) || (cue < mention.date_token && token.has(Tag::CLAUSE_WORD))

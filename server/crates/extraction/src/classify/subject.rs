@@ -1,4 +1,4 @@
-//! Tells the closing of the school from that of a booking or a sale.
+//! Tells the closing of the school, or the end of its term, from that of a booking or a sale.
 
 use crate::token::{Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
@@ -36,6 +36,18 @@ pub fn is_about_school(words: &[Token]) -> bool {
             token.has(Tag::PERSON | Tag::CLOSURE | Tag::EVERYONE) || token.is("finish")
         }),
     }
+}
+
+/// Finds the verb of "this term ends" or "the year starts".
+pub fn find_period_verb(words: &[Token]) -> Option<&Token> {
+    let verb = words
+        .iter()
+        .position(|token| token.has(Tag::START | Tag::END))?;
+    let subject = (0..verb).rfind(|&index| !words[index].has(Tag::AUXILIARY | Tag::MODAL))?;
+    let is_year = words[subject].is("year") && words.before(subject, 1).is("the");
+    let opener = words.before(subject, 1 + usize::from(is_year));
+    let starts_clause = !opener.is_word() || opener.has(Tag::CONJUNCTION) || opener.is("that");
+    ((is_year || words[subject].has(Tag::TERM_SPAN)) && starts_clause).then(|| &words[verb])
 }
 
 /// Whether `subject`, the subject of `verb` in the clause `words`, is the school or its pupils.

@@ -7,7 +7,7 @@ use crate::draft::Support;
 use crate::mention::Mention;
 use crate::segment::Role;
 use crate::title::EventName;
-use crate::token::Token;
+use crate::token::{Gap, Token};
 use crate::vocabulary::Tag;
 use crate::{LetterKind, change};
 
@@ -19,8 +19,8 @@ pub(super) fn is_routine(document: &Document, mention: &Mention) -> bool {
         Basis::Weekday => {
             let is_standing =
                 mention.has(Tag::STANDING) && !mention.has(Tag::ANY_EVENT | Tag::BREAK_UP);
-            let is_announced =
-                is_message || mention.has(Tag::MODAL | Tag::SHUT | Tag::CLOSURE | Tag::NEXT_WEEK);
+            let is_announced = is_message
+                || mention.has(Tag::MODAL | Tag::SHUT | Tag::CLOSE | Tag::CLOSURE | Tag::NEXT_WEEK);
             is_standing
                 || (!is_announced && is_in_weekday_pair(document, mention))
                 || is_in_timetable(document, mention.sentence)
@@ -45,15 +45,19 @@ fn is_in_weekday_pair(document: &Document, mention: &Mention) -> bool {
         || is_other_weekday(mention.date_token + 2)
 }
 
-/// Whether `sentence` and a row beside it each give a weekday and its hours, with no week to date them.
+/// Whether `sentence` and a row beside it each give a weekday and its hours or cells, with no week to date them.
 fn is_in_timetable(document: &Document, sentence: usize) -> bool {
-    let is_time_range = |token: &Token| token.as_time().is_some_and(|time| time.end.is_some());
+    let is_timetable_cue = |token: &Token| {
+        token.as_time().is_some_and(|time| time.end.is_some())
+            || token.is_symbol('|')
+            || token.gap == Gap::Wide
+    };
     let is_timetable_row = |index: usize| {
         document
             .sentences
             .get(index)
             .is_some_and(|row| row.role == Role::Row)
-            && document.get_words(index).iter().any(is_time_range)
+            && document.get_words(index).iter().any(is_timetable_cue)
             && is_bare_weekday(document, &document.get_words(index)[0])
     };
     document.kind != LetterKind::Text
@@ -76,7 +80,8 @@ pub(super) fn is_credible(document: &Document, mention: &Mention, name: &EventNa
     if is_day_of_writing(document, mention) {
         return false;
     }
-    let is_dated_event = mention.date.basis == Basis::Calendar && mention.has(Tag::EVENT);
+    let is_dated_event =
+        mention.date.basis == Basis::Calendar && mention.has(Tag::EVENT | Tag::TIME);
     if !is_own
         && !is_dated_event
         && is_in_condition(mention.get_lead(document))

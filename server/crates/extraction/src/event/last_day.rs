@@ -2,9 +2,9 @@
 
 use std::ops::Range;
 
-use chrono::{Datelike, NaiveDate, Weekday};
+use chrono::{Datelike, NaiveDate, TimeDelta, Weekday};
 
-use crate::calendar::Basis;
+use crate::calendar::{Basis, find_stated_duration};
 use crate::document::Document;
 use crate::draft::Draft;
 use crate::mention::Mention;
@@ -36,7 +36,8 @@ pub(super) fn end_overnight_stay(
             .get_subject()
             .chain(heading)
             .chain([event.sentence])
-            .any(|index| sentences[index].has(Tag::OVERNIGHT));
+            .any(|index| sentences[index].has(Tag::OVERNIGHT))
+        || (event.time.is_some() && is_return_of_party(document, mention));
     let is_other_event = mention.has(Tag::EVENT) && !mention.has(Tag::TRIP);
     let is_stay = is_overnight
         && !event
@@ -48,6 +49,30 @@ pub(super) fn end_overnight_stay(
         && sentences[mention.sentence].heading == heading
         && count_days(event, mention).is_some_and(|count| (1..=MAX_OVERNIGHT_DAYS).contains(&count))
         && set_last_day(event, mention)
+}
+
+/// Whether `mention` is a "we get back on" in a letter with no closure to come back from.
+fn is_return_of_party(document: &Document, mention: &Mention) -> bool {
+    mention.has(Tag::RETURN | Tag::HOMECOMING)
+        && document.tokens[mention.clause.start].is_any(&["we", "we'll", "we're", "our"])
+        && !document
+            .tags
+            .intersects(Tag::SCHOOL_CALENDAR | Tag::BREAK_UP | Tag::CANCEL)
+}
+
+/// Gives `event` the last day that its next sentence implies: "It lasts for four days."
+pub(super) fn apply_later_duration(document: &Document, event: &mut Draft) {
+    let Some(date) = event.date.as_mut().filter(|date| date.end.is_none()) else {
+        return;
+    };
+    date.end = document
+        .list_following(event.sentence, 1)
+        .filter(|&index| {
+            let sentence = &document.sentences[index];
+            sentence.has(Tag::PERIOD | Tag::DAY_PART) && !sentence.has(Tag::DATE)
+        })
+        .find_map(|index| find_stated_duration(document.get_words(index)))
+        .and_then(|day_count| date.start.checked_add_signed(TimeDelta::days(day_count)));
 }
 
 /// Makes the date of `mention`, which ends something, the last day of `event` if it can be.
@@ -163,7 +188,7 @@ fn set_last_day(event: &mut Draft, mention: &Mention) -> bool {
 /// Whether `mention` is the return from `event`, and not the first day after a holiday.
 fn is_return_from(document: &Document, event: &Draft, mention: &Mention) -> bool {
     let is_same_sentence = mention.sentence == event.sentence;
-    let is_stay = is_same_sentence
+    let is_stay = (is_same_sentence && !mention.has(Tag::REMAINDER | Tag::GROUP))
         || event.name.tags.contains(Tag::TRIP)
         || document.sentences[event.sentence].has(Tag::DEPARTURE)
         || mention.date.basis == Basis::Anchored;

@@ -1,5 +1,6 @@
 //! Builds the drafts of events from their mentions.
 
+mod activity;
 mod credibility;
 mod last_day;
 
@@ -14,8 +15,12 @@ use crate::segment::Role;
 use crate::title::{EventName, Name, name_event, name_term_day};
 use crate::vocabulary::Tag;
 use crate::{ItemType, ReviewReason, change};
+use activity::prefer_activity;
 use credibility::{is_credible, is_past_news, is_routine};
-use last_day::{MAX_STAY_DAYS, can_stand_alone, end_overnight_stay, extend_event, infer_last_day};
+use last_day::{
+    MAX_STAY_DAYS, apply_later_duration, can_stand_alone, end_overnight_stay, extend_event,
+    infer_last_day,
+};
 
 /// A text with at most this many sentences is a message, which states no routine without a reason.
 const MAX_MESSAGE_SENTENCE_COUNT: usize = 5;
@@ -40,6 +45,7 @@ pub fn draft_events(
         if is_event
             && !is_routine(document, mention)
             && let Some(name) = name_event(document, mention, &events)
+                .map(|name| prefer_activity(document, mention, name, events.last()))
                 .or_else(|| name_diary_entry(document, mention))
             && is_credible(document, mention, &name)
         {
@@ -122,8 +128,13 @@ fn draft_event(
     let passage = list_passage(document, mention, name.support == Support::Own);
     let tags = name.name.tags;
     let addressees = read_addressees(document, audience, mention, &name, &passage, events.last());
-    let series = recurrence::find_series(document, mention, &passage)
-        .filter(|_| !tags.intersects(Tag::SCHOOL_CALENDAR));
+    let is_within_week = mention
+        .date
+        .end
+        .is_some_and(|end| (end - mention.date.start).num_weeks() == 0);
+    let series = (!is_within_week && !tags.intersects(Tag::SCHOOL_CALENDAR))
+        .then(|| recurrence::find_series(document, mention, &passage))
+        .flatten();
     let mut event = Draft {
         support: name.support,
         date: Some(series.map_or(mention.date, |(date, _)| date)),
@@ -148,6 +159,7 @@ fn draft_event(
             addressees,
         )
     };
+    apply_later_duration(document, &mut event);
     lower_weekday_confidence(document, mention, &mut event);
     if event.change.is_none() && is_past_news(document, mention) {
         event.doubt = event.doubt.or(Some(ReviewReason::AmbiguousDate));

@@ -185,3 +185,66 @@ fn the_day_that_an_event_is_brought_forward_from_is_cancelled() {
     let dates = list_cancelled_dates("7 November - INSET day, brought forward from 21 November");
     assert_eq!(dates, ["2025-11-21"]);
 }
+
+#[test]
+fn not_going_swimming_is_a_cancellation() {
+    let dates = list_cancelled_dates("Year 3 will not go swimming on 12 November.");
+    assert_eq!(dates, ["2025-11-12"]);
+}
+
+#[test]
+fn not_starting_until_a_date_is_no_cancellation() {
+    let item = extract_one("Chess club will not start until 12 November.");
+    assert_eq!(item.change, None);
+}
+
+#[test]
+fn could_not_go_ahead_is_a_cancellation() {
+    let dates = list_cancelled_dates("The disco on 14 November could not go ahead.");
+    assert_eq!(dates, ["2025-11-14"]);
+}
+
+#[test]
+fn a_bracketed_was_gives_the_old_date() {
+    let dates = list_cancelled_dates("Bake sale 21 November (was 14 November)");
+    assert_eq!(dates, ["2025-11-14"]);
+}
+
+#[test]
+fn an_event_that_is_moving_cancels_its_old_date() {
+    let dates = list_cancelled_dates("The quiz on 14 November is moving to 21 November.");
+    assert_eq!(dates, ["2025-11-14"]);
+}
+
+#[test]
+fn a_former_venue_does_not_cancel_the_date() {
+    let item = extract_one("The concert will be in the gym, rather than the hall, on 14 November.");
+    assert_eq!(item.change, None);
+}
+
+#[test]
+fn no_clubs_does_not_cancel_the_last_day_of_term() {
+    let item = extract_one("Term ends on 19 December - no football club.");
+    assert_eq!(item.change, None);
+}
+
+#[test]
+fn an_event_that_will_go_ahead_after_all_is_not_cancelled() {
+    let item = extract_one("The fair that we called off will go ahead on 14 November.");
+    assert_ne!(item.change, Some(Change::Cancelled));
+}
+
+#[test]
+fn a_cancellation_spares_another_event_on_its_day() {
+    let items = extract_all(
+        "The Christmas disco on 12 December is cancelled. The Christmas concert is on 12 December at 6pm.",
+    );
+    let changes: Vec<_> = items.iter().map(|item| item.change).collect();
+    assert_eq!(changes, [Some(Change::Cancelled), None]);
+}
+
+#[test]
+fn no_lessons_under_an_activity_cancels_the_activity() {
+    let dates = list_cancelled_dates("Swimming\n\nThere are no lessons on 12 November.");
+    assert_eq!(dates, ["2025-11-12"]);
+}

@@ -152,3 +152,59 @@ fn possessive_weekday_dates_a_coming_event() {
     let item = extract_one("Amy will get her badge in Friday's assembly at 2.45.");
     assert_eq!(item.date, Some(parse_date("2025-10-24")));
 }
+
+#[test]
+fn a_bare_day_in_a_new_paragraph_ignores_a_passing_month() {
+    let items = extract_all(
+        "The disco is on 24 October. The panto is on 12 December.\n\nThe bake sale is on the 28th.",
+    );
+    assert_eq!(items.last().unwrap().date, Some(parse_date("2025-10-28")));
+}
+
+#[test]
+fn a_weekday_after_a_themed_week_falls_in_that_week() {
+    let items = extract_all("Arts Week is 10-14 November. On Thursday there is a concert at 6pm.");
+    assert_eq!(items.last().unwrap().date, Some(parse_date("2025-11-13")));
+}
+
+#[test]
+fn a_reserve_row_needs_review() {
+    let item = extract_one("2 July Reserve Sports Day");
+    assert_eq!(get_reason(&item), Some(ReviewReason::ToBeConfirmed));
+}
+
+#[test]
+fn the_end_of_this_term_is_an_event() {
+    let items = extract_all("This term finishes on 19 December.");
+    assert_eq!(items.last().unwrap().title, "Term ends");
+}
+
+#[test]
+fn a_numbered_term_has_a_first_day() {
+    let items = extract_all("Term 3 will begin on 5 January.");
+    assert_eq!(items.last().unwrap().title, "Term 3 starts");
+}
+
+#[test]
+fn seeing_the_children_is_the_return_to_school() {
+    let items = extract_all("We look forward to seeing the children on 3 November.");
+    assert_eq!(items.last().unwrap().title, "Back to school");
+}
+
+#[test]
+fn lessons_that_restart_under_an_activity_are_that_activity() {
+    let items = extract_all("Swimming\n\nLessons restart on 12 November.");
+    assert_eq!(items.last().unwrap().title, "Swimming");
+}
+
+#[test]
+fn a_bracketed_range_after_a_return_is_the_holiday() {
+    let items = extract_all("Coats are needed when we return from half term (27-31 October).");
+    assert_eq!(items.last().unwrap().title, "Half term");
+}
+
+#[test]
+fn finishing_with_an_event_does_not_close_the_school() {
+    let items = extract_all("We finish with a picnic on 14 November.");
+    assert_eq!(items.last().unwrap().title, "Picnic");
+}

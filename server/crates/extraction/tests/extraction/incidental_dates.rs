@@ -84,3 +84,29 @@ fn past_news_with_a_coming_date_needs_review() {
     let item = extract_one("Our netball team won the tournament on 7 November.");
     assert_eq!(get_reason(&item), Some(ReviewReason::AmbiguousDate));
 }
+
+#[test]
+fn a_normal_day_is_no_event() {
+    assert_no_event("Strike update\n\n12 November is a normal school day.");
+}
+
+#[test]
+fn the_absence_of_the_writer_is_no_event() {
+    assert_no_event("I am at a conference on Thursday.");
+}
+
+#[test]
+fn takings_date_a_past_event() {
+    assert_no_event("The Easter fair on 28 March brought in £900.");
+}
+
+#[test]
+fn a_table_of_bare_weekdays_is_routine() {
+    assert_no_event("Tuesday | Choir | Mr Ash\nThursday | Netball | Mrs Elm");
+}
+
+#[test]
+fn a_day_in_apposition_is_no_second_event() {
+    let item = extract_one("The disco is on 13 February, the day before half term.");
+    assert_eq!(item.date, Some(parse_date("2026-02-13")));
+}

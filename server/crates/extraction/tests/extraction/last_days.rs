@@ -138,3 +138,65 @@ fn coming_home_ends_a_trip() {
         "2025-11-14",
     );
 }
+
+#[test]
+fn a_duration_in_the_next_sentence_gives_the_last_day() {
+    assert_range(
+        "Bikeability starts on 10 November. It lasts for 4 days.",
+        "2025-11-10",
+        "2025-11-13",
+    );
+}
+
+#[test]
+fn a_bracketed_duration_gives_the_last_day() {
+    assert_range(
+        "10 November Mock exams (three days)",
+        "2025-11-10",
+        "2025-11-12",
+    );
+}
+
+#[test]
+fn a_new_range_is_no_move_between_its_days() {
+    assert_range(
+        "The book fair will now run from 10 November to 14 November.",
+        "2025-11-10",
+        "2025-11-14",
+    );
+}
+
+#[test]
+fn getting_back_ends_a_tour() {
+    assert_range(
+        "The choir tour meets at 6am on 10 November. We get back on 14 November.",
+        "2025-11-10",
+        "2025-11-14",
+    );
+}
+
+#[test]
+fn a_mid_term_spans_its_weekend() {
+    assert_range(
+        "Mid term is Friday 13 and Monday 16 February.",
+        "2026-02-13",
+        "2026-02-16",
+    );
+}
+
+#[test]
+fn weekly_payments_do_not_make_a_stay_a_series() {
+    assert_range(
+        "The residential is from 11 to 13 May. Weekly payments are welcome.",
+        "2026-05-11",
+        "2026-05-13",
+    );
+}
+
+#[test]
+fn the_return_of_other_pupils_is_no_last_day() {
+    let items = extract_all(
+        "Year 3 have an induction on 5 January, and everyone else returns on 6 January.",
+    );
+    assert_eq!(items[0].end_date, None);
+}

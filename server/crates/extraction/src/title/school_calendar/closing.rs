@@ -28,11 +28,26 @@ pub(super) fn is_closing(words: &[Token]) -> bool {
                     | Tag::GENERIC,
             )
     };
-    words
-        .collect_tags()
-        .intersects(Tag::SHUT | Tag::CLOSE | Tag::END | Tag::EARLY_FINISH)
+    (0..words.len()).any(|index| is_closing_word(words, index))
         && (is_about_school(words) || words.iter().any(is_shut) || is_closing_for_holiday(words))
         && !words.windows(3).any(has_other_object)
+}
+
+/// Whether the word at `index` can close the school, unlike "to that end" and "we finish with a disco".
+fn is_closing_word(words: &[Token], index: usize) -> bool {
+    let token = &words[index];
+    let is_finale = || {
+        words[index + 1..]
+            .iter()
+            .find(|next| !next.has(Tag::DATE) && !next.is("on"))
+            .is_some_and(|next| next.is("with"))
+    };
+    let is_noun = || token.is("end") && words.before(index, 1).has(Tag::DETERMINER);
+    let ends_journey = || {
+        words.before(index, 1).is_and() && words[..index].collect_tags().contains(Tag::DEPARTURE)
+    };
+    token.has(Tag::SHUT | Tag::EARLY_FINISH)
+        || (token.has(Tag::CLOSE | Tag::END) && !is_finale() && !is_noun() && !ends_journey())
 }
 
 /// Whether "closes for Easter" has a subject that is no event, such as the school's short name.

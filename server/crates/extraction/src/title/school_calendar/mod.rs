@@ -14,7 +14,7 @@ use closing::{
     find_holiday, is_closing, name_closing, name_early_dismissal, name_end_of_term, name_last_day,
 };
 use opening::{name_late_start, name_opening};
-use term::{name_term_boundary, name_term_edge};
+use term::{name_current_term_day, name_term_boundary, name_term_edge};
 
 pub use term::{find_term_name, name_term, name_term_day};
 
@@ -45,6 +45,7 @@ pub fn name_school_calendar_event(
         return None;
     }
     let named = name_changed_hours(text, words)
+        .or_else(|| name_holiday_before_return(text, words))
         .or_else(|| name_late_start(words))
         .or_else(|| name_early_dismissal(words))
         .or_else(|| name_staff_training(words))
@@ -53,6 +54,7 @@ pub fn name_school_calendar_event(
             tags.contains(Tag::TERM)
                 .then(|| name_term_edge(text, words))?
         })
+        .or_else(|| name_current_term_day(words))
         .or_else(|| name_last_day(words))
         .or_else(|| {
             tags.contains(Tag::BREAK_UP)
@@ -84,6 +86,17 @@ fn name_changed_hours(text: &str, words: &[Token]) -> Option<Name> {
         .iter()
         .position(|token| token.term.tags.contains(Tag::EARLY_FINISH | Tag::EVENT))?;
     (!is_start_of_other_event(words, index)).then(|| Name::from_tokens(text, &words[index..=index]))
+}
+
+/// Names "when we return from half term (26-30 May)", where the date is that of the holiday.
+fn name_holiday_before_return(text: &str, words: &[Token]) -> Option<Name> {
+    let index = words.windows(3).position(|run| {
+        run[0].has(Tag::CLOSURE) && run[1].is_symbol('(') && run[2].has(Tag::DATE)
+    })?;
+    words
+        .before(index, 1)
+        .is("from")
+        .then(|| Name::from_tokens(text, &words[index..=index]))
 }
 
 /// Names "staff are training on Friday", unless the clause closes the school or only shortens its day.

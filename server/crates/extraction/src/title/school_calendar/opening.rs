@@ -51,14 +51,15 @@ pub(super) fn name_opening(words: &[Token], sentence: &[Token]) -> Option<Name> 
         "Start of term (first day)"
     } else if has_index(is_first_day) && !tags.contains(Tag::EVENT) {
         "First day at school"
-    } else if has_index(is_seeing_again) {
+    } else if has_index(is_seeing_pupils) {
         "Back to school"
     } else {
         let verb = find_return_verb(words, sentence)?;
-        if words
-            .iter()
-            .filter_map(Token::as_time)
-            .any(|time| time.start.hour() >= TRIP_RETURN_HOUR)
+        if !verb.has(Tag::START)
+            && words
+                .iter()
+                .filter_map(Token::as_time)
+                .any(|time| time.start.hour() >= TRIP_RETURN_HOUR)
         {
             return Some(Name::from_label(
                 "return time (back at school)",
@@ -83,6 +84,13 @@ fn is_school_subject(lead: &[Token]) -> bool {
         | Tag::CLOSURE
         | Tag::TERM
         | Tag::SCHOOL_BODY;
+    // "Pupils in both phases".
+    let first = lead.at(0);
+    if (first.term.tags.contains(Tag::SCHOOL_BODY | Tag::PERSON) || first.has(Tag::EVERYONE))
+        && !lead.collect_tags().intersects(Tag::VERB | Tag::OBJECT)
+    {
+        return true;
+    }
     let noun = find_noun_phrases(lead).last();
     let rest = &lead[noun.as_ref().map_or(0, |noun| noun.end)..];
     match rest
@@ -145,20 +153,24 @@ fn is_first_day(words: &[Token], index: usize) -> bool {
         && words.at(index + 2).has(Tag::AUXILIARY | Tag::MODAL)
 }
 
-/// "We will see everybody again on Monday".
-fn is_seeing_again(words: &[Token], index: usize) -> bool {
+/// "We will see everybody on Monday", with no time.
+fn is_seeing_pupils(words: &[Token], index: usize) -> bool {
     let rest = &words[index + 1..];
     words[index].is_any(&["see", "seeing", "see you"])
-        && rest.iter().take(4).any(|token| token.is("again"))
+        && !words.collect_tags().intersects(Tag::TIME)
+        && rest
+            .windows(2)
+            .any(|pair| pair[0].is_any(&["on", "again"]) && pair[1].has(Tag::DATE))
         && is_followed_by_date(rest)
 }
 
 /// Finds the verb of "the children return on Monday", where nothing else is returned and nobody is on a trip.
 fn find_return_verb<'a>(words: &'a [Token], sentence: &[Token]) -> Option<&'a Token> {
-    let verb = words
-        .iter()
-        .position(|token| token.has(Tag::RETURN) || token.is("due back"))
-        .filter(|&verb| is_followed_by_date(&words[verb + 1..]))?;
+    let verb = (0..words.len()).find(|&index| {
+        (words[index].has(Tag::RETURN) || words[index].is("due back"))
+            && (!words[index].is("resume") || words.before(index, 1).has(Tag::SCHOOL_BODY))
+            && is_followed_by_date(&words[index + 1..])
+    })?;
     let lead = &words[..verb];
     // "And should come back on Monday" is said of an object.
     let is_due = lead.iter().any(|token| token.is_any(&["should", "must"]))

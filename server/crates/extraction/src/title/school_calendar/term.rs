@@ -2,6 +2,7 @@
 
 use std::ops::Range;
 
+use crate::classify::find_period_verb;
 use crate::document::Document;
 use crate::mention::Mention;
 use crate::segment::Role;
@@ -97,6 +98,12 @@ fn push_boundary_verb(term: &mut Name, is_start: bool) {
     term.push_name(&Name::from_label(verb, Tag::TERM_BOUNDARY));
 }
 
+/// "This term finishes" gives "Term ends".
+pub(super) fn name_current_term_day(words: &[Token]) -> Option<Name> {
+    let is_start = find_period_verb(words)?.has(Tag::START);
+    Some(name_term_day(Name::from_label("Term", Tag::TERM), is_start))
+}
+
 /// "Lent Term begins" gives "Lent Term starts".
 pub(super) fn name_term_boundary(text: &str, words: &[Token], sentence: &[Token]) -> Option<Name> {
     let verb = words
@@ -118,7 +125,10 @@ pub(super) fn name_term_boundary(text: &str, words: &[Token], sentence: &[Token]
         .rev()
         .find(|token| !token.has(Tag::DETERMINER | Tag::ADJECTIVE))
         .is_some_and(|token| token.has(Tag::PREPOSITION));
-    if !tokens[subject.end - 1].has(Tag::TERM) || is_governed {
+    let head = tokens[subject.clone()]
+        .iter()
+        .rfind(|token| token.as_count().is_none())?;
+    if !head.has(Tag::TERM) || is_governed {
         return None;
     }
     let mut name = Name::from_tokens(text, &tokens[subject]);
