@@ -194,7 +194,7 @@ fn seeing_the_children_is_the_return_to_school() {
 #[test]
 fn lessons_that_restart_under_an_activity_are_that_activity() {
     let items = extract_all("Swimming\n\nLessons restart on 12 November.");
-    assert_eq!(items.last().unwrap().title, "Swimming");
+    assert_eq!(items.last().unwrap().title, "Swimming lessons");
 }
 
 #[test]

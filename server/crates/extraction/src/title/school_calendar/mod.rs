@@ -40,7 +40,7 @@ pub fn name_school_calendar_event(
     let words = drop_trailing_clause(skip_leading_clause(words));
     let tags = words.collect_tags();
     let is_candidate =
-        |token: &Token| token.is_any(&["day", "training", "train", "again", "sent home"]);
+        |token: &Token| token.is_any(&["day", "training", "train", "again", "seeing", "sent home"]);
     if !tags.intersects(CALENDAR_WORD) && !words.iter().any(is_candidate) {
         return None;
     }

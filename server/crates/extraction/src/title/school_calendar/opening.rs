@@ -51,7 +51,7 @@ pub(super) fn name_opening(words: &[Token], sentence: &[Token]) -> Option<Name> 
         "Start of term (first day)"
     } else if has_index(is_first_day) && !tags.contains(Tag::EVENT) {
         "First day at school"
-    } else if has_index(is_seeing_pupils) {
+    } else if has_index(is_seeing_again) {
         "Back to school"
     } else {
         let verb = find_return_verb(words, sentence)?;
@@ -153,14 +153,20 @@ fn is_first_day(words: &[Token], index: usize) -> bool {
         && words.at(index + 2).has(Tag::AUXILIARY | Tag::MODAL)
 }
 
-/// "We will see everybody on Monday", with no time.
-fn is_seeing_pupils(words: &[Token], index: usize) -> bool {
+/// "We will see everybody again on Monday", "we look forward to seeing the children on Monday".
+fn is_seeing_again(words: &[Token], index: usize) -> bool {
     let rest = &words[index + 1..];
+    let is_welcome = || {
+        words
+            .before(index, 2)
+            .is_any(&["look forward", "looking forward"])
+            && rest
+                .iter()
+                .take(2)
+                .any(|token| token.has(Tag::SCHOOL_BODY | Tag::EVERYONE))
+    };
     words[index].is_any(&["see", "seeing", "see you"])
-        && !words.collect_tags().intersects(Tag::TIME)
-        && rest
-            .windows(2)
-            .any(|pair| pair[0].is_any(&["on", "again"]) && pair[1].has(Tag::DATE))
+        && (rest.iter().take(4).any(|token| token.is("again")) || is_welcome())
         && is_followed_by_date(rest)
 }
 
