@@ -3,7 +3,6 @@
 use crate::ReviewReason;
 use crate::document::Document;
 use crate::mention::Mention;
-use crate::segment::Role;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -37,11 +36,7 @@ pub fn read_doubt(
     let is_proposal = words[words.len() - 1].is_symbol('?')
         && words[0].has(Tag::MODAL | Tag::AUXILIARY | Tag::DATE)
         && !mention.has(Tag::REQUEST);
-    let is_reserve_row = document.sentences[mention.sentence].role == Role::Row
-        && mention.has(Tag::EVENT)
-        && clause.iter().any(|token| token.is("reserve"));
     let is_uncertain = is_tentative
-        || is_reserve_row
         || is_proposal
         || is_strike
         || is_under_tentative_heading
