@@ -49,8 +49,8 @@ fn is_due(words: &[Token]) -> bool {
         .filter(|&index| words[index].has(Tag::DUE))
         .any(|index| {
             let (token, next) = (&words[index], words.at(index + 1));
-            let is_last_school_day =
-                token.term.text.ends_with("day for") && next.has(Tag::GROUP | Tag::PERSON);
+            let is_last_school_day = token.term.text.ends_with("day for")
+                && next.has(Tag::GROUP | Tag::PERSON | Tag::EVERYONE);
             let is_on_the_day = next.term.tags.contains(Tag::ON_THE_DAY | Tag::ADVERB);
             let is_visit = token.is_any(&["due", "due in", "due back"])
                 && (has_person_subject(words, index)
@@ -75,7 +75,9 @@ fn is_closing(document: &Document, mention: &Mention) -> bool {
     let words = &document.tokens[mention.clause.clone()];
     let is_sale_end = mention.has(Tag::END)
         && words.windows(2).any(|pair| {
-            (pair[0].has(Tag::BOOKING) || (pair[0].is("sale") && pair[0].is_plural))
+            (pair[0].has(Tag::BOOKING)
+                || pair[0].is("window")
+                || (pair[0].is("sale") && pair[0].is_plural))
                 && pair[1].has(Tag::END)
         });
     let is_holiday = mention.has(Tag::CLOSURE)
@@ -88,11 +90,21 @@ fn is_closing(document: &Document, mention: &Mention) -> bool {
         document.sentences[mention.sentence]
             .has(Tag::OBJECT | Tag::PLATFORM | Tag::PAYMENT | Tag::ACTION)
             || mention.has(Tag::CLOSABLE)
+            || refers_to_form(document, mention.sentence)
     };
     (mention.has(Tag::CLOSE) || is_sale_end)
         && !is_holiday
         && !is_about_school(words)
         && takes_responses()
+}
+
+/// Whether `sentence` starts with an "it" that follows a form: "Please fill in our survey. It closes on".
+fn refers_to_form(document: &Document, sentence: usize) -> bool {
+    document.get_words(sentence)[0].is_any(&["it", "this"])
+        && document
+            .list_preceding(sentence, 2)
+            .chain(document.sentences[sentence].heading)
+            .any(|index| document.sentences[index].has(Tag::FORM))
 }
 
 /// "Guides can be ordered until".
@@ -152,7 +164,8 @@ fn is_payment_row(document: &Document, mention: &Mention) -> bool {
 /// "£50 on 1 December", after a sentence about paying.
 fn is_instalment(document: &Document, mention: &Mention) -> bool {
     let is_money_word = |token: &Token| {
-        !token.is_word() || token.has(Tag::FUNCTION_WORD | Tag::PAYMENT | Tag::ADJECTIVE)
+        !token.is_word()
+            || token.has(Tag::FUNCTION_WORD | Tag::PAYMENT | Tag::ADJECTIVE | Tag::CARDINAL)
     };
     let mut nearby = document
         .list_preceding(mention.sentence, PAYMENT_SENTENCE_DISTANCE)

@@ -18,6 +18,8 @@ pub use request::draft_request;
 /// How many sentences from a request the rest of its bill can stand.
 const BILL_SENTENCE_COUNT: usize = 6;
 const CANCELLATION_SENTENCE_COUNT: usize = 3;
+/// The label of the words that show a text to advertise a job.
+const JOB: &str = "job";
 
 pub fn draft_deadline(
     document: &Document,
@@ -31,6 +33,8 @@ pub fn draft_deadline(
     if is_example
         || is_condition(document, mention)
         || is_paid_row(document, mention)
+        || forbids_booking(document, mention)
+        || is_job_advert(document, mention)
         || is_event_detail(&request, mention, events)
     {
         return None;
@@ -69,6 +73,29 @@ fn is_condition(document: &Document, mention: &Mention) -> bool {
         && !lead.iter().any(|token| {
             token.has(Tag::ACTION | Tag::OBJECT | Tag::PAYMENT | Tag::REQUEST | Tag::DUE)
                 || token.is_symbol(',')
+        })
+}
+
+/// Whether the date ends a time that must stay free: "do not book a holiday before 24 June".
+fn forbids_booking(document: &Document, mention: &Mention) -> bool {
+    let lead = mention.get_lead(document);
+    let verb = lead.iter().rposition(|token| token.has(Tag::ACTION));
+    verb.is_some_and(|index| {
+        let negation = lead.before(index, 1 + usize::from(lead.before(index, 1).is("to")));
+        lead[index].is("book") && negation.has(Tag::NEGATION)
+    })
+}
+
+/// Whether the date closes the applications for a job at the school.
+fn is_job_advert(document: &Document, mention: &Mention) -> bool {
+    let heading = document.sentences[mention.sentence].heading;
+    let mut sources = document.list_preceding(mention.sentence, 1).chain(heading);
+    mention.has(Tag::CLOSE | Tag::DUE)
+        && sources.any(|index| {
+            document
+                .get_words(index)
+                .iter()
+                .any(|token| token.term.label == JOB)
         })
 }
 

@@ -66,8 +66,10 @@ fn find_amount(
         && document.list_preceding(sentence, 1).any(|index| {
             document.share_paragraph(index, sentence) && document.sentences[index].has(Tag::AMOUNT)
         });
+    let ends_sale = !request.is_clear() && tags.intersects(Tag::CLOSE | Tag::DUE);
     // The money goes in with the slip or the object, unless the letter gives it a date of its own.
-    let carries_money = (is_slip || follows_price) && !has_other_deadline(document, sentence);
+    let carries_money =
+        (is_slip || follows_price || ends_sale) && !has_other_deadline(document, sentence);
     if !(request.is_purchase() || tags.contains(Tag::BOOKING) || carries_money) {
         return None;
     }
@@ -126,6 +128,9 @@ fn add_context(
         return push_context(name, &section);
     }
     let is_doubtful = support <= Support::Likely;
+    if request.is_named_payment() {
+        return;
+    }
     let is_other_topic = request.is_specific
         && (request.has_object(Tag::PAYMENT)
             || request.verb == "Apply for"

@@ -66,7 +66,7 @@ pub(super) fn find_request_start(document: &Document, sentence: usize) -> Option
     else {
         return is_implied_request(document, sentence).then_some(0);
     };
-    let is_prohibition = words.before(start, 1).is("nothing")
+    let is_prohibition = is_negated_duty(words, start)
         || words[start + 1..]
             .iter()
             .take(2)
@@ -86,6 +86,17 @@ pub(super) fn find_request_start(document: &Document, sentence: usize) -> Option
     } else {
         start
     })
+}
+
+/// Whether a negation comes before the cue at `index`: "you do not need to", "nobody has to".
+fn is_negated_duty(words: &[Token], index: usize) -> bool {
+    let mut lead = words[..index]
+        .iter()
+        .rev()
+        .take(2)
+        .take_while(|token| token.is_word());
+    !words[index].is_any(&["please", "pls", "kindly"])
+        && lead.any(|token| token.has(Tag::NEGATION) || token.is("nobody"))
 }
 
 fn is_standing_rule(document: &Document, sentence: usize) -> bool {

@@ -90,16 +90,19 @@ fn is_todo(document: &Document, request: &Request, sentence: usize, events: &[Dr
         "Opt out of" | "Withdraw from" | "Offer to help with" => false,
         "Top up" | "Activate" => true,
         _ if request.is_payment => {
-            let has_pay_verb = words.iter().any(|token| token.term.label == "Pay");
+            let has_pay_verb = words
+                .iter()
+                .any(|token| matches!(token.term.label, "Pay" | "Clear"));
             let is_paid_in_advance =
-                own.has(Tag::AMOUNT) && !own.has(Tag::ON_THE_DAY | Tag::NOT_COST);
+                own.has(Tag::AMOUNT) && !own.has(Tag::ON_THE_DAY | Tag::SAME_DAY | Tag::NOT_COST);
             (has_pay_verb && (own.has(Tag::AMOUNT | Tag::PAYMENT) || !is_duty_of_others(words)))
                 || own.has(Tag::DEBT | Tag::DUE)
                 || (is_form && !request.verb.is_empty())
                 || is_paid_in_advance
                 || (own.has(Tag::AMOUNT | Tag::ACTION) && !is_event_detail)
         }
-        "" | "Enter" | "Collect" | "Request" => false,
+        "" | "Enter" | "Collect" | "Request" | "Clear" => false,
+        _ if request.is_confirmation() => !own.has(Tag::CONDITION),
         verb if is_enrolment(verb) => request.object.is_some(),
         verb if takes_topic(verb) => {
             is_message(document) && events.is_empty() && !own.has(Tag::CONDITION)
@@ -107,7 +110,9 @@ fn is_todo(document: &Document, request: &Request, sentence: usize, events: &[Dr
         _ if is_form => true,
         _ if is_duty_of_others(words) => false,
         _ if !own.has(Tag::ACTION) => {
-            is_known_object && !is_event_detail && (is_message(document) || is_singled_out)
+            let is_known_request = is_known_object && (is_message(document) || is_singled_out);
+            let is_further_request = own.has(Tag::ASIDE) && request.object.is_some();
+            !is_event_detail && (is_known_request || is_further_request)
         }
         "Send in" | "Bring in" | "Provide" | "Check" | "Choose" if is_event_detail => {
             names_record(words)

@@ -110,3 +110,72 @@ fn paid_deposit_is_not_the_amount_due() {
     );
     assert_eq!(item.amount_pence, Some(19_800));
 }
+
+#[test]
+fn the_amount_beside_the_deadline_outranks_the_whole_fee() {
+    assert_amount(
+        "The fee is £90, so please pay £45 by 14 November.",
+        Some(4500),
+    );
+}
+
+#[test]
+fn a_part_outranks_the_price_that_it_is_part_of() {
+    assert_amount(
+        "You still owe £20 of the £90. Please pay by 14 November.",
+        Some(2000),
+    );
+}
+
+#[test]
+fn a_price_outranks_its_breakdown() {
+    assert_amount(
+        "The charge is £12, comprising £7 entry and £5 travel. Please pay by 14 November.",
+        Some(1200),
+    );
+}
+
+#[test]
+fn a_price_outranks_a_concession() {
+    assert_amount(
+        "The cost is £30, falling to £10 for those on a low wage. Please pay by 14 November.",
+        Some(3000),
+    );
+}
+
+#[test]
+fn a_price_for_comparison_is_ignored() {
+    assert_amount(
+        "The cost is £30 rather than the usual £50. Please pay by 14 November.",
+        Some(3000),
+    );
+}
+
+#[test]
+fn a_limit_on_a_count_is_not_a_limit_on_the_price() {
+    assert_amount(
+        "You can have up to four tickets at £3 each. Please order by 14 November.",
+        Some(300),
+    );
+}
+
+#[test]
+fn a_due_date_below_a_price_is_a_bill() {
+    assert_amount("Cello hire\nAmount: £40\nDue: 14 November", Some(4000));
+}
+
+#[test]
+fn a_notice_of_one_dress_up_day_gives_its_amount_anywhere() {
+    assert_amount(
+        "NON-UNIFORM DAY\nFriday 14 November\nWear green for the hospice\nBring £2\nThank you",
+        Some(200),
+    );
+}
+
+#[test]
+fn the_remainder_outranks_a_subsidy() {
+    assert_amount(
+        "The Friends give £3 per child, which leaves £8. Please pay by 14 November.",
+        Some(800),
+    );
+}

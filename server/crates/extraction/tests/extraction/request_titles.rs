@@ -99,3 +99,93 @@ fn a_paid_instalment_is_no_deadline() {
     let item = extract_deadline("Ski trip\nDeposit £20 paid 6 February\nBalance £25 due 22 May");
     assert_eq!(item.amount_pence, Some(2500));
 }
+
+#[test]
+fn a_payment_names_the_subject_of_its_price() {
+    let item = extract_deadline(
+        "The regatta is on 14 November. Team caps are £7. Please pay by 7 November.",
+    );
+    assert_eq!(item.title, "Pay £7 for team caps (regatta)");
+}
+
+#[test]
+fn a_bare_order_takes_the_priced_item_before_it() {
+    let item = extract_deadline("The aprons, printed by hand, are £9. Orders close on 7 November.");
+    assert_eq!(item.title, "Order aprons");
+}
+
+#[test]
+fn a_pronoun_refers_to_a_noun_introduced_as_new() {
+    let item = extract_deadline("We have started a bird log. Please hand it in by 7 November.");
+    assert_eq!(item.title, "Hand in bird log");
+}
+
+#[test]
+fn a_request_to_tell_the_school_keeps_its_question() {
+    let item = extract_deadline(
+        "The concert is on 14 November. Please tell us who is driving by 7 November.",
+    );
+    assert_eq!(item.title, "Tell school who is driving (concert)");
+}
+
+#[test]
+fn a_call_to_confirm_says_so() {
+    let item = extract_deadline(
+        "The review meeting is on 14 November. Please phone us by 7 November to confirm.",
+    );
+    assert_eq!(item.title, "Contact school to confirm review meeting");
+}
+
+#[test]
+fn a_needed_object_is_sent_in() {
+    let item = extract_deadline("We need a wooden peg doll from each child by 7 November.");
+    assert_eq!(item.title, "Send in wooden peg doll");
+}
+
+#[test]
+fn needed_numbers_are_confirmed() {
+    let item = extract_deadline(
+        "The barbecue is on 14 November. The butcher needs numbers by 7 November.",
+    );
+    assert_eq!(item.title, "Confirm numbers for barbecue");
+}
+
+#[test]
+fn an_irregular_participle_after_be_is_the_verb() {
+    let item = extract_deadline("Lanterns should be brought to the hall by 7 November.");
+    assert_eq!(item.title, "Bring in Lanterns");
+}
+
+#[test]
+fn a_count_after_a_form_is_not_part_of_it() {
+    let item = extract_deadline("Please return the diet form two weeks early, by 7 November.");
+    assert_eq!(item.title, "Return diet form");
+}
+
+#[test]
+fn clearing_something_other_than_a_debt_is_no_payment() {
+    let item = extract_deadline("Please clear the lockers by 7 November.");
+    assert_eq!(item.title, "Clear lockers");
+}
+
+#[test]
+fn an_offer_is_accepted_and_not_booked() {
+    let item = extract_deadline("Please accept the place by 7 November.");
+    assert_eq!(item.title, "Accept place");
+}
+
+#[test]
+fn money_after_a_sponsored_event_is_sponsor_money() {
+    let item = extract_deadline(
+        "We held a sponsored skip. It was hot. Nobody gave up. The ropes survived. Cash should be in by 7 November.",
+    );
+    assert_eq!(item.title, "Hand in sponsor money");
+}
+
+#[test]
+fn a_pronoun_subject_leaves_later_nouns_out() {
+    let item = extract_deadline(
+        "Please sign the travel form. It must reach the Welfare Hub by 7 November.",
+    );
+    assert!(item.title.starts_with("Sign travel form"), "{}", item.title);
+}

@@ -118,3 +118,32 @@ fn what_should_be_emailed_is_a_deadline() {
     let item = extract_one("Yearbook photos should be emailed to Miss Bell by 7 November.");
     assert_eq!(item.item_type, ItemType::Deadline);
 }
+
+fn list_deadline_dates(text: &str) -> Vec<String> {
+    extract_all(text)
+        .into_iter()
+        .filter(|item| item.item_type == ItemType::Deadline)
+        .map(|item| item.date.unwrap().to_string())
+        .collect()
+}
+
+#[test]
+fn a_pronoun_for_a_form_can_close() {
+    assert_eq!(
+        list_deadline_dates("Have you seen our travel survey? It closes on 7 November."),
+        ["2025-11-07"]
+    );
+}
+
+#[test]
+fn a_request_not_to_book_is_no_deadline() {
+    assert!(list_deadline_dates("Please do not book a holiday before 7 November.").is_empty());
+}
+
+#[test]
+fn the_closing_date_of_a_job_is_no_deadline() {
+    assert!(
+        list_deadline_dates("We have a vacancy for a cook. Applications close on 7 November.")
+            .is_empty()
+    );
+}

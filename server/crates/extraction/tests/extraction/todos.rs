@@ -86,3 +86,29 @@ fn kit_under_a_later_heading_is_no_todo() {
     let text = "The picnic is on 14 November.\nThe concert is on 21 November.\n\nWhat to wear\nPlease send a raincoat.";
     assert!(list_todos(text).is_empty());
 }
+
+#[test]
+fn a_negated_duty_is_no_todo() {
+    assert!(list_todos("You do not need to return the consent form again.").is_empty());
+}
+
+#[test]
+fn cash_for_the_day_of_an_event_is_no_todo() {
+    assert!(list_todos("The bun sale is on 14 November. Please send 50p that day.").is_empty());
+}
+
+#[test]
+fn a_label_on_an_object_makes_no_standing_rule() {
+    assert_eq!(
+        list_todos("Please send in an inhaler with its label."),
+        ["Send in inhaler"]
+    );
+}
+
+#[test]
+fn a_further_request_needs_no_known_object() {
+    assert_eq!(
+        list_todos("We also need a flowerpot."),
+        ["Send in flowerpot"]
+    );
+}

@@ -10,6 +10,8 @@ use crate::vocabulary::Tag;
 const CUE_DISTANCE: usize = 4;
 /// How many tokens before an amount can name the supplier that charges it.
 const SUPPLIER_DISTANCE: usize = 7;
+/// The label of the words that lead from a price to its parts.
+const BREAKDOWN: &str = "breakdown";
 const MIN_GROUP_TOTAL_PENCE: i32 = 10_000;
 
 /// Lists the indexes of the amounts in `words` that are not spending money, prizes or amounts raised.
@@ -24,11 +26,15 @@ pub(super) fn list_costs(words: &[Token]) -> impl Iterator<Item = usize> + Clone
                 && !token.is_any_symbol(&[',', ';', '(', ')'])
                 && !token.is_and()
         };
+        // A cue that is a preposition, such as "up to", governs only the next two tokens.
         let before = words[..index]
             .iter()
             .rev()
             .take(CUE_DISTANCE)
-            .take_while(is_same_part);
+            .take_while(is_same_part)
+            .filter(|token| {
+                !token.has(Tag::PREPOSITION) || token.start >= words.before(index, 2).start
+            });
         let after = words[index + 1..]
             .iter()
             .take(CUE_DISTANCE - 1)
@@ -36,6 +42,7 @@ pub(super) fn list_costs(words: &[Token]) -> impl Iterator<Item = usize> + Clone
         !before.chain(after).any(|token| token.has(Tag::NOT_COST))
             && !is_former(words, index)
             && !is_paid_part(words, index)
+            && !is_whole_of_part(words, index)
             && !is_group_total(words, index)
             && !is_in_price_range(words, index)
             && !words.at(index + 1).is_any(&["buy", "more", "extra"])
@@ -50,7 +57,11 @@ pub fn has_cost(words: &[Token]) -> bool {
 /// Whether the amount at `index` no longer holds or is taken off: "reduced from £16", "less £50".
 fn is_former(words: &[Token], index: usize) -> bool {
     let previous = words.before(index, 1);
-    previous.has(Tag::FORMER)
+    let is_comparison = words[..index]
+        .iter()
+        .rfind(|token| !token.has(Tag::DETERMINER | Tag::ADJECTIVE))
+        .is_some_and(|token| token.has(Tag::FORMER) || token.is("than"));
+    is_comparison
         || previous.is_any(&["was", "rrp", "less", "minus", "not"])
         || (previous.is("from") && words.before(index, 2).is_any(&["down", "reduced", "up"]))
 }
@@ -67,6 +78,11 @@ fn is_paid_part(words: &[Token], index: usize) -> bool {
             .iter()
             .any(|token| token.is("be") || token.has(Tag::NEGATION))
         && words[index + 1..].collect_tags().contains(Tag::AMOUNT)
+}
+
+/// Whether the amount at `index` is the price of which a part is named: the £90 of "£20 of the £90".
+fn is_whole_of_part(words: &[Token], index: usize) -> bool {
+    words.before(index, 2).is("of") && words.before(index, 3).has(Tag::AMOUNT)
 }
 
 /// Whether the amount at `index` is for the whole group: "the coach costs £400".
@@ -99,7 +115,7 @@ fn is_in_price_range(words: &[Token], index: usize) -> bool {
     opens_range(index) || (words.before(index, 2).has(Tag::AMOUNT) && opens_range(index - 2))
 }
 
-pub(super) fn is_per_child(words: &[Token], index: usize) -> bool {
+fn is_per_child(words: &[Token], index: usize) -> bool {
     words[index + 1..]
         .iter()
         .take(3)
@@ -118,13 +134,25 @@ pub(super) fn is_per_child(words: &[Token], index: usize) -> bool {
 }
 
 /// Whether the amount at `index` is the one that the school asks for: "we ask you for £9".
-pub(super) fn is_asked_for(words: &[Token], index: usize) -> bool {
+fn is_asked_for(words: &[Token], index: usize) -> bool {
     words[..index]
         .iter()
         .rev()
         .take(CUE_DISTANCE)
         .take_while(|token| token.is_word())
         .any(|token| token.is_any(&["ask", "asking", "we ask", "we would ask"]))
+}
+
+/// Whether the amount at `index` is what is left to pay: "which leaves a contribution of £14".
+fn is_remainder(words: &[Token], index: usize) -> bool {
+    let lead = words[..index].iter().rev().take(CUE_DISTANCE + 1);
+    lead.take_while(|token| token.is_word())
+        .any(|token| token.is_any(&["leave", "leaving"]))
+}
+
+/// Whether the amount at `index` is one family's share of a cost.
+pub(super) fn is_share(words: &[Token], index: usize) -> bool {
+    is_remainder(words, index) || is_asked_for(words, index) || is_per_child(words, index)
 }
 
 /// Whether the amount at `index` is for one of several occasions: "£4 per session", "£4 a week".
@@ -135,11 +163,29 @@ pub(super) fn is_rate(words: &[Token], index: usize) -> bool {
             && unit.is_any(&["week", "session", "lesson", "time", "hour", "strip"]))
 }
 
+/// Whether the amount at `second` is only a part of the price at `first`, or a concession:
+/// "£26, made up of £18", "£16, or £4 for those on free school meals".
+fn qualifies_price(words: &[Token], first: usize, second: usize) -> bool {
+    let is_concession = words.before(second, 1).is_any(&["or", "to"])
+        && words.at(second + 1).is_any(&["for", "if"]);
+    is_concession
+        || words[first..second]
+            .iter()
+            .any(|token| token.term.label == BREAKDOWN)
+}
+
 /// Returns the one cost that `words` state. Of several, the one per child or the one now owed counts.
 pub(super) fn choose_cost(words: &[Token]) -> Option<i32> {
     let mut costs: SmallVec<[usize; 4]> = list_costs(words).collect();
     if costs.iter().any(|&index| !is_rate(words, index)) {
         costs.retain(|index| !is_rate(words, *index));
+    }
+    if let [first, ref rest @ ..] = costs[..]
+        && rest
+            .first()
+            .is_some_and(|&second| qualifies_price(words, first, second))
+    {
+        return words[first].as_amount();
     }
     if costs.len() <= 1 {
         return words[*costs.first()?].as_amount();
@@ -148,7 +194,7 @@ pub(super) fn choose_cost(words: &[Token]) -> Option<i32> {
     if let (Some(&only), None) = (unbracketed.next(), unbracketed.next()) {
         return words[only].as_amount();
     }
-    let is_chosen = |index: &usize| {
+    let is_final_sum = |index: &usize| {
         let is_owed = words[index + 1..]
             .iter()
             .take(3)
@@ -156,17 +202,15 @@ pub(super) fn choose_cost(words: &[Token]) -> Option<i32> {
             .any(|token| {
                 token.has(Tag::DUE | Tag::DEBT) || token.is_any(&["remaining", "left", "in total"])
             });
-        is_per_child(words, *index)
-            || is_asked_for(words, *index)
-            || is_owed
+        is_owed
             || words.before(*index, 1).has(Tag::FINAL_SUM)
+            || words.before(*index, 2).is("total")
     };
-    // "£16, or £4 for those on free school meals".
-    let standard_price = match costs[..] {
-        [first, second] if words.before(second, 1).is("or") && words.at(second + 1).is("for") => {
-            Some(first)
-        }
-        _ => None,
-    };
-    words[costs.into_iter().find(is_chosen).or(standard_price)?].as_amount()
+    let costs = costs.iter().copied();
+    let index = costs
+        .clone()
+        .find(|&index| is_remainder(words, index))
+        .or_else(|| costs.clone().find(|&index| is_share(words, index)))
+        .or_else(|| costs.clone().find(is_final_sum))?;
+    words[index].as_amount()
 }

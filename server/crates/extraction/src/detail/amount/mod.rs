@@ -10,7 +10,7 @@ use crate::title::{Request, is_bracketed};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 pub use cost::has_cost;
-use cost::{choose_cost, is_asked_for, is_per_child, is_rate, list_costs};
+use cost::{choose_cost, is_rate, is_share, list_costs};
 
 const LOOKBACK_SENTENCE_COUNT: usize = 12;
 const LOOKAHEAD_SENTENCE_COUNT: usize = 3;
@@ -19,6 +19,7 @@ const MAX_BREAKDOWN_LENGTH: usize = 5;
 const MAX_SLIP_SENTENCE_COUNT: usize = 6;
 const MAX_PASSAGE_SENTENCE_COUNT: usize = 6;
 const MAX_CASH_PENCE: i32 = 500;
+const DRESS_UP_DAY: Tag = Tag::PREPARATION.union(Tag::SCHOOL_WIDE);
 
 /// Whether `words` ask for a part of a price: "the rest", "the first payment", "what you still owe".
 fn asks_for_part(words: &[Token]) -> bool {
@@ -57,11 +58,19 @@ pub fn find_own_amount(document: &Document, clause: Range<usize>) -> Option<i32>
             .collect_tags()
             .contains(Tag::PAYMENT_STAGE)
     };
+    let is_due = |index: &usize| {
+        let next = words[index + 1..]
+            .iter()
+            .find(|token| !token.is_symbol(','));
+        next.is_some_and(|token| token.has(Tag::BY | Tag::DUE))
+    };
+    let stages = list_costs(words).filter(is_stage);
     list_costs(words)
-        .filter(is_stage)
-        .max_by_key(|&index| !is_bracketed(words, index))
+        .find(is_due)
+        .or_else(|| stages.max_by_key(|&index| !is_bracketed(words, index)))
         .and_then(|index| words[index].as_amount())
         .or_else(|| choose_cost(words))
+        .or_else(|| choose_cost(words.split(|token| token.has(Tag::DATE)).next()?))
 }
 
 /// Returns the price that the text around `sentence` gives. A deposit or a balance must be named with it,
@@ -85,7 +94,7 @@ pub fn find_nearby_amount(
     let states_share = |index: &usize| {
         let words = document.get_words(*index);
         (document.sentences[*index].has(Tag::DEBT)
-            || list_costs(words).any(|cost| is_asked_for(words, cost) || is_per_child(words, cost)))
+            || list_costs(words).any(|cost| is_share(words, cost)))
             && is_price(index)
     };
     let index = priced
@@ -175,11 +184,20 @@ pub fn find_amount_on_the_day(
             .iter()
             .any(|token| token.is_any(&["on sale", "sell", "selling", "sold"]))
     };
+
+    // All of a notice with one date is about that day.
+    let notice_length = if name_tags.contains(DRESS_UP_DAY) && document.count_dates() == 1 {
+        document.sentences.len()
+    } else {
+        0
+    };
     let nearby = passage
         .iter()
+        .copied()
         .take(MAX_PASSAGE_SENTENCE_COUNT)
-        .filter(|&&index| document.sentences[index].has(Tag::AMOUNT))
-        .map(|&index| document.get_words(index))
+        .chain(0..notice_length)
+        .filter(|&index| document.sentences[index].has(Tag::AMOUNT))
+        .map(|index| document.get_words(index))
         .filter(|words| !is_for_sale(words));
     let is_row_price = || {
         !clause
@@ -214,7 +232,7 @@ fn is_collected_on_the_day(words: &[Token], name_tags: Tag) -> bool {
     if tags.intersects(Tag::BY) {
         return false;
     }
-    let is_dress_up_day = name_tags.contains(Tag::PREPARATION | Tag::SCHOOL_WIDE);
+    let is_dress_up_day = name_tags.contains(DRESS_UP_DAY);
     let is_advance_ticket = || {
         words.iter().any(|token| token.is("ticket"))
             && !words

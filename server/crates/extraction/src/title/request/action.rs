@@ -1,6 +1,6 @@
 //! Finds the verb of a request, and the part of a clause that the request takes up.
 
-use super::PAY;
+use super::{CONTACT_TO_CONFIRM, PAY};
 use crate::title::phrase::is_verb;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
@@ -61,12 +61,19 @@ pub(super) fn find_action(words: &[Token]) -> Option<usize> {
         .or(Some(first))
 }
 
+/// Whether `words` give a confirmation as the purpose of a message: "ring the office to confirm".
+pub(super) fn asks_to_confirm(words: &[Token]) -> bool {
+    words
+        .windows(2)
+        .any(|pair| pair[0].is("to") && pair[1].is("confirm"))
+}
+
 /// Whether the word at `index` is a verb for an action of the reader.
 #[inline]
 pub fn is_action(words: &[Token], index: usize) -> bool {
     let token = &words[index];
     token.has(Tag::ACTION | Tag::RETURN)
-        && !token.has(Tag::PAST)
+        && (!token.has(Tag::PAST) || words.before(index, 1).is("be"))
         && !token.is_plural
         && is_asked_of_reader(words, index)
 }
@@ -85,7 +92,12 @@ fn is_asked_of_reader(words: &[Token], index: usize) -> bool {
             .find(|token| !token.has(Tag::MODAL | Tag::ADVERB) || token.has(Tag::PRONOUN))
             .is_some_and(|token| token.is_any(&["we", "i", "we'll", "i'll"]));
     let is_done = previous.is_any(&["have", "has"]) && !words.before(index, 2).has(Tag::MODAL);
-    !is_adjective && !is_done && !is_by_school && (is_imperative || is_verb(words, index))
+    let is_negated = previous.has(Tag::NEGATION) || words.before(index, 2).is("unable");
+    !is_adjective
+        && !is_done
+        && !is_negated
+        && !is_by_school
+        && (is_imperative || is_verb(words, index))
 }
 
 /// Returns the title's verb for the action at `index`.
@@ -128,6 +140,11 @@ pub(super) fn is_pro_form(words: &[Token], index: usize) -> bool {
             || next.has(Tag::FUNCTION_WORD | Tag::DELIVERY))
 }
 
+/// Whether `token` is "need" with a noun as its object, alone or in a phrase such as "we also need".
+pub(super) fn is_need(token: &Token) -> bool {
+    token.has(Tag::PREPARE | Tag::REQUEST) && token.term.text.ends_with("need")
+}
+
 /// Whether the title's `verb` gets an object to the school.
 fn is_delivery(verb: &str) -> bool {
     matches!(
@@ -141,7 +158,10 @@ pub fn takes_topic(verb: &str) -> bool {
     is_enrolment(verb)
         || matches!(
             verb,
-            "Tell school about" | "Let school know about" | "Contact school about"
+            "Tell school about"
+                | "Let school know about"
+                | "Contact school about"
+                | CONTACT_TO_CONFIRM
         )
 }
 
@@ -152,5 +172,5 @@ pub fn is_enrolment(verb: &str) -> bool {
 
 /// Whether the title's `verb` asks for a purchase, which can have a price.
 pub(super) fn is_purchase(verb: &str) -> bool {
-    is_enrolment(verb) || matches!(verb, "Buy" | "Order" | "Book" | "Top up")
+    is_enrolment(verb) || matches!(verb, "Buy" | "Order" | "Book" | "Top up" | "Request")
 }

@@ -1,10 +1,10 @@
 //! Finds the object of a request in the text before it: what "it", "these" or "the form" refers to.
 
 use super::action::{find_action, get_action_label};
-use super::object::{find_object, score};
+use super::object::{find_object, is_meaningful, score, trim_phrase};
 use crate::detail::amount::has_cost;
 use crate::document::Document;
-use crate::title::phrase::{find_governor, find_noun_phrases};
+use crate::title::phrase::{find_governor, find_noun_phrases, is_distinctive};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -33,6 +33,66 @@ pub(super) fn list_antecedents<'a>(
                 verb: verb.map(|index| get_action_label(words, index)),
             })
         })
+}
+
+/// Returns the unknown noun that `lead`, or the sentence before `sentence`, introduces with "a": "keep a moon diary".
+pub(super) fn find_introduced_object<'a>(
+    document: &'a Document,
+    sentence: usize,
+    lead: &'a [Token],
+) -> Option<&'a [Token]> {
+    let find_indefinite_phrase = |words: &'a [Token]| {
+        find_noun_phrases(words)
+            .find(|phrase| {
+                let run = &words[phrase.clone()];
+                let article = words[..phrase.start]
+                    .iter()
+                    .rfind(|token| !token.has(Tag::ADJECTIVE | Tag::AMOUNT));
+                article.is_some_and(|token| token.is_any(&["a", "an", "a copy of"]))
+                    && !find_governor(words, phrase.start).has(Tag::PREPOSITION)
+                    && !run[run.len() - 1].has(Tag::EVENT | Tag::PERSON | Tag::PAYMENT)
+                    && is_meaningful(run, true)
+            })
+            .map(|phrase| &words[phrase])
+    };
+    find_indefinite_phrase(lead).or_else(|| {
+        let previous = list_earlier_sentences(document, sentence).next()?;
+        find_indefinite_phrase(document.get_words(previous))
+    })
+}
+
+/// Returns the subject of the nearest price in `sentence` or before it: the "hoodies" of "Hoodies are £18".
+pub(super) fn find_priced_item<'a>(document: &'a Document, sentence: usize) -> Option<&'a [Token]> {
+    let priced = [sentence]
+        .into_iter()
+        .chain(list_earlier_sentences(document, sentence))
+        .find(|&index| document.sentences[index].has(Tag::AMOUNT))?;
+    let words = document.get_words(priced);
+    let phrase = find_noun_phrases(words).next()?;
+    let (item, rest) = (
+        &words[trim_phrase(words, phrase.clone())],
+        &words[phrase.end..],
+    );
+    let is_subject = words[..phrase.start]
+        .iter()
+        .all(|token| token.has(Tag::DETERMINER | Tag::ADJECTIVE | Tag::GROUP) || !token.is_word());
+    let price = rest.iter().position(|token| token.has(Tag::AMOUNT))?;
+    let is_price_of_item = rest.before(price, 1).is_any(&["is", "are", "cost", "at"])
+        || rest[..price]
+            .iter()
+            .all(|token| token.is("of") || token.is_punctuation());
+    (is_subject && is_price_of_item && names_goods(item) && has_cost(words)).then_some(item)
+}
+
+/// Whether `item` says what is bought, and is not an event, a part of its cost or a word for a price.
+fn names_goods(item: &[Token]) -> bool {
+    let head = item.before(item.len(), 1);
+    let is_other_noun = head.has(
+        Tag::ANY_EVENT | Tag::FORM | Tag::PERSON | Tag::SUBSTITUTE | Tag::SUPPLIER | Tag::VERB,
+    ) || item
+        .collect_tags()
+        .intersects(Tag::COST | Tag::PAYMENT_STAGE);
+    head.is_word() && (head.has(Tag::BOOKING) || !is_other_noun) && item.iter().any(is_distinctive)
 }
 
 /// Returns the title's verb for the request that a bare "The closing date is" in `sentence` follows.

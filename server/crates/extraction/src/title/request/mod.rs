@@ -4,6 +4,7 @@ mod action;
 mod antecedent;
 mod object;
 mod payment;
+mod question;
 mod wording;
 
 use std::ops::Range;
@@ -14,15 +15,20 @@ use crate::detail::amount::has_cost;
 use crate::document::Document;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
-use action::{find_action, get_action_label, has_new_object, is_purchase, narrow_to_request};
+use action::{
+    asks_to_confirm, find_action, get_action_label, has_new_object, is_need, is_pro_form,
+    is_purchase, narrow_to_request,
+};
 pub use action::{is_action, is_enrolment, takes_topic};
 use antecedent::{
     Antecedent, expand_object, find_condition_object, find_earlier_verb, find_heading_object,
-    list_antecedents,
+    find_introduced_object, find_priced_item, list_antecedents,
 };
 use object::{find_object, score};
+use question::find_question;
 
 const PAY: &str = "Pay";
+const CONTACT_TO_CONFIRM: &str = "Contact school to confirm";
 /// Verbs that say more than any other in their clause, and that the topic completes.
 const DECISIVE_VERBS: [&str; 3] = ["Opt out of", "Withdraw from", "Offer to help with"];
 /// Words that need a topic to mean anything: "the yellow form", "tickets".
@@ -42,6 +48,10 @@ pub struct Request {
     /// Whether `object` says what the request is about without a topic.
     pub is_specific: bool,
     pub is_payment: bool,
+    /// What a payment buys, where the text gives the price with it: "hoodies are £18".
+    priced_item: Option<Name>,
+    /// What the school asks to be told: "who is collecting".
+    question: Option<Name>,
     /// Whether `object` is a slip or a form to send back, and not an entry or an application.
     is_reply_form: bool,
     /// Whether an amount stands in the request itself, and not only in the reason for it.
@@ -59,6 +69,17 @@ impl Request {
     /// Whether the request can have a price.
     pub fn is_purchase(&self) -> bool {
         self.is_payment || is_purchase(self.verb)
+    }
+
+    /// Whether the request is for a payment that has a name of its own, such as "subs".
+    pub fn is_named_payment(&self) -> bool {
+        let item = self.priced_item.as_ref();
+        item.is_some_and(|item| item.tags.contains(Tag::PAYMENT))
+    }
+
+    /// Whether the request asks to confirm an invitation or a meeting.
+    pub fn is_confirmation(&self) -> bool {
+        self.verb == CONTACT_TO_CONFIRM
     }
 
     /// Whether the object has a word with any of `tags`.
@@ -138,14 +159,18 @@ impl<'a> Reader<'a> {
         let object = object
             .map(|object| drop_action_noun(object, verb))
             .filter(|object| !object.is_empty());
+        let to_name = |words| Name::from_tokens(&self.document.text, words);
+        let priced_item = is_payment.then(|| find_priced_item(self.document, self.sentence));
         Request {
             verb,
+            priced_item: priced_item.flatten().map(to_name),
+            question: self.read_question(verb).map(to_name),
             is_specific: object.is_some_and(|object| {
                 object
                     .iter()
                     .any(|token| is_distinctive(token) && !token.has(PLAIN_OBJECT))
             }),
-            object: object.map(|object| Name::from_tokens(&self.document.text, object)),
+            object: object.map(to_name),
             is_payment,
             is_reply_form: object
                 .unwrap_or_default()
@@ -156,6 +181,16 @@ impl<'a> Reader<'a> {
         }
     }
 
+    fn read_question(&self, verb: &str) -> Option<&'a [Token]> {
+        let index = self
+            .verb_index
+            .filter(|_| matches!(verb, "Tell school about" | "Let school know about"))?;
+        let start = self
+            .clause
+            .partition_point(|token| token.start <= self.core[index].start);
+        find_question(&self.clause[start..])
+    }
+
     /// Fills in the `verb` or the `object` that the clause leaves to the text before it.
     fn resolve_from_context(
         &self,
@@ -163,6 +198,12 @@ impl<'a> Reader<'a> {
         mut object: Option<&'a [Token]>,
     ) -> (&'static str, Option<&'a [Token]>) {
         let (document, sentence) = (self.document, self.sentence);
+        if verb.is_empty() && matches!(object, Some([only]) if only.is("order")) {
+            (verb, object) = ("Order", None);
+        }
+        if object.is_none() && matches!(verb, "Order" | "Buy") {
+            object = find_priced_item(document, sentence);
+        }
         if object.is_none_or(is_envelope)
             && let Some(antecedent) = self.find_antecedent(verb)
         {
@@ -193,6 +234,12 @@ impl<'a> Reader<'a> {
         let is_closing = self.words.collect_tags().intersects(Tag::CLOSE | Tag::END);
         list_antecedents(self.document, self.sentence, self.lead)
             .find(|antecedent| suits_verb(antecedent.object, verb, is_closing))
+            .or_else(|| {
+                (0..self.core.len())
+                    .find(|&index| is_pro_form(self.core, index) && !is_purchase(verb))?;
+                let object = find_introduced_object(self.document, self.sentence, self.lead)?;
+                Some(Antecedent { object, verb: None })
+            })
     }
 
     fn read_verb(&self) -> &'static str {
@@ -205,10 +252,16 @@ impl<'a> Reader<'a> {
                 .find(|token| !token.has(Tag::DETERMINER))
                 .is_some_and(|token| token.has(Tag::PERSON | Tag::HONORIFIC | Tag::LINK))
             && !self.core.collect_tags().intersects(Tag::OBJECT | Tag::KIT);
-        if is_message {
+        let verb = if is_message {
             "Contact school about"
         } else {
             get_action_label(self.core, index)
+        };
+        match verb {
+            "Contact school about" | "Reply about" if asks_to_confirm(self.words) => {
+                CONTACT_TO_CONFIRM
+            }
+            _ => verb,
         }
     }
 
@@ -230,10 +283,25 @@ impl<'a> Reader<'a> {
         };
         match (verb, usual_verb) {
             ("" | PAY | "Provide", Some(usual_verb)) => usual_verb,
-            ("", None) if is_delivered() => "Send in",
+            ("", None) if object.is_some_and(is_asked_detail) => "Confirm",
+            ("", None) if is_delivered() || object.is_some_and(|object| self.is_needed(object)) => {
+                "Send in"
+            }
             (PAY, None) => "",
             _ => verb,
         }
+    }
+
+    /// Whether the request says that `object` is needed, on no condition: "we need a pillowcase".
+    fn is_needed(&self, object: &[Token]) -> bool {
+        let start = self
+            .core
+            .partition_point(|token| token.start < object[0].start);
+        let mut lead = self.core[..start]
+            .iter()
+            .rev()
+            .take_while(|token| !token.has(Tag::PREPOSITION));
+        lead.any(is_need) && !self.core.collect_tags().contains(Tag::CONDITION)
     }
 
     /// Whether `object` is only the website or the list that closes, and not what is asked for.
@@ -255,6 +323,11 @@ fn suits_verb(object: &[Token], verb: &str, is_closing: bool) -> bool {
         "Order" | "Choose" | "Confirm" | "Reply about" => tags.intersects(Tag::OBJECT | Tag::KIT),
         _ => true,
     }
+}
+
+fn is_asked_detail(object: &[Token]) -> bool {
+    let head = object.before(object.len(), 1);
+    head.has(Tag::ASKED_DETAIL) && head.is_plural
 }
 
 fn is_envelope(object: &[Token]) -> bool {

@@ -4,7 +4,7 @@ use std::ops::Range;
 
 use smallvec::SmallVec;
 
-use super::action::{has_pro_form_object, takes_topic};
+use super::action::{has_pro_form_object, is_need, is_pro_form, takes_topic};
 use crate::title::phrase::{find_noun_phrases, is_distinctive};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
@@ -33,7 +33,9 @@ pub(super) fn find_object(
     min_score: i32,
 ) -> Option<&[Token]> {
     let phrases: SmallVec<[Range<usize>; 8]> = find_noun_phrases(words)
-        .map(|phrase| phrase.start + usize::from(Some(phrase.start) == verb)..phrase.end)
+        .map(|phrase| {
+            phrase.start + usize::from(Some(phrase.start) == verb)..find_head_end(words, phrase)
+        })
         .filter(|phrase| !phrase.is_empty())
         .collect();
     let (_, best) = phrases
@@ -42,6 +44,13 @@ pub(super) fn find_object(
         .filter(|(score, _)| *score >= min_score)
         .reduce(|best, next| if next.0 > best.0 { next } else { best })?;
     Some(&words[join_conjuncts(words, &phrases, trim_phrase(words, best.clone()))])
+}
+
+/// Returns the end of `phrase`, or of its known object where a count follows that: "the form ten days ahead".
+fn find_head_end(words: &[Token], phrase: Range<usize>) -> usize {
+    (phrase.start + 1..phrase.end)
+        .find(|&index| words[index].has(Tag::CARDINAL) && words[index - 1].has(Tag::OBJECT))
+        .unwrap_or(phrase.end)
 }
 
 /// A noun phrase that may be the object, with its relation to the request's verb.
@@ -106,8 +115,14 @@ impl<'a> Candidate<'a> {
     /// Whether the phrase, which has `tags`, cannot be the object.
     fn is_excluded(&self, tags: Tag) -> bool {
         let head = self.head;
-        let follows_pro_form =
-            self.follows_verb && !tags.contains(Tag::FORM) && self.has_pro_form_object();
+        let has_pro_form_subject = is_pro_form(self.words, 0)
+            && self
+                .words
+                .at(1)
+                .has(Tag::MODAL | Tag::AUXILIARY | Tag::REQUEST);
+        let follows_pro_form = !tags.contains(Tag::FORM)
+            && ((self.follows_verb && self.has_pro_form_object())
+                || (has_pro_form_subject && !tags.intersects(Tag::OBJECT | Tag::KIT)));
         let is_packaging =
             head.has(Tag::CONTAINER) && self.is_oblique() && !self.governor.is_any(&["for", "of"]);
         let has_no_noun = self
@@ -148,8 +163,10 @@ impl<'a> Candidate<'a> {
             .is_some_and(|verb| takes_topic(verb.term.label) && !verb.is_past_form);
         let is_addressee =
             has_topic_verb && is_direct_object && (head.is_capitalised() || governor.is("tell"));
-        let is_asked_detail =
-            is_direct_object && !has_topic_verb && follows_verb && head.has(Tag::ASKED_DETAIL);
+        let is_asked_detail = is_direct_object
+            && !has_topic_verb
+            && (follows_verb || is_need(governor))
+            && head.has(Tag::ASKED_DETAIL);
         if is_asked_detail {
             score::DIRECT
         } else if (has_topic_verb && !follows_verb)
@@ -209,7 +226,7 @@ fn count_premodifiers(words: &[Token], start: usize) -> usize {
 }
 
 /// Whether the unknown phrase `run` can name an object.
-fn is_meaningful(run: &[Token], is_direct_object: bool) -> bool {
+pub(super) fn is_meaningful(run: &[Token], is_direct_object: bool) -> bool {
     let is_doubtful_word = matches!(run, [only] if only.has(Tag::VERB)
         || only.is_past_form
         || only.is_ing_form
@@ -221,7 +238,7 @@ fn is_meaningful(run: &[Token], is_direct_object: bool) -> bool {
 }
 
 /// Drops the "child's" of "child's passport" and the "deadline" of "order deadline".
-fn trim_phrase(words: &[Token], mut phrase: Range<usize>) -> Range<usize> {
+pub(super) fn trim_phrase(words: &[Token], mut phrase: Range<usize>) -> Range<usize> {
     let is_owner =
         |token: &Token| token.has(Tag::PERSON) && token.is_possessive && !token.is_plural;
     while phrase.len() > 1 && is_owner(&words[phrase.start]) {
@@ -232,9 +249,7 @@ fn trim_phrase(words: &[Token], mut phrase: Range<usize>) -> Range<usize> {
     {
         phrase.end -= 1;
     }
-    if phrase.len() > 1
-        && words[phrase.end - 1].is("cost")
-        && words[phrase.end - 2].has(Tag::BOOKING)
+    if phrase.len() > 1 && words[phrase.end - 1].is("cost") && words.at(phrase.end).has(Tag::AMOUNT)
     {
         phrase.end -= 1;
     }

@@ -8,6 +8,9 @@ use crate::title::Name;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
+/// How many sentences before a request for money can say that it is sponsor money.
+const SPONSOR_SENTENCE_COUNT: usize = 6;
+
 impl Reader<'_> {
     /// Whether the request with `verb` and `object` asks for money.
     pub(super) fn is_payment(&self, verb: &str, object: Option<&[Token]>) -> bool {
@@ -15,6 +18,7 @@ impl Reader<'_> {
         let has_pay_verb = (0..words.len()).any(|index| {
             words[index].term.label == PAY
                 && words[index].has(Tag::ACTION)
+                && !words[index].is_plural
                 && !words.before(index, 1).has(Tag::DETERMINER)
         });
         let is_goods = |object: &[Token]| {
@@ -31,8 +35,21 @@ impl Reader<'_> {
                 let head = &object[object.len() - 1];
                 head.is("booking") || (head.has(Tag::BOOKING) && head.term.object_label != "Book")
             });
-        let is_other_action = is_handed_back || is_order || is_purchase(verb) || verb == "Activate";
-        has_pay_verb || (!is_other_action && self.is_priced(object))
+        let is_other_action = is_handed_back
+            || is_order
+            || is_purchase(verb)
+            || verb == "Activate"
+            || (matches!(verb, "Apply for" | "Claim") && !has_cost(words));
+        let clears_debt = verb == "Clear" && self.is_near(Tag::AMOUNT | Tag::PAYMENT | Tag::DEBT);
+        has_pay_verb || clears_debt || (!is_other_action && self.is_priced(object))
+    }
+
+    /// Whether the request's sentence, or the one before it, has any of `tags`.
+    fn is_near(&self, tags: Tag) -> bool {
+        let previous = self.document.list_preceding(self.sentence, 1);
+        previous
+            .chain([self.sentence])
+            .any(|index| self.document.sentences[index].has(tags))
     }
 
     /// Whether the request mentions money that is still to be paid, or refers back to a price.
@@ -59,7 +76,11 @@ impl Reader<'_> {
         let has_open_reference = pro_form.is_some_and(|index| {
             object.is_none_or(|object| object[0].start > self.core[index].start)
         }) || words.iter().any(|token| token.is("donation"));
+        let is_bill_date = object.is_none()
+            && words.at(0).is_any(&["due", "due date", "payable"])
+            && self.is_near(Tag::AMOUNT);
         states_money
+            || is_bill_date
             || (object.is_none() && has_cost(self.clause) && self.verb_index.is_none())
             || (has_open_reference && refers_to_money(self.document, self.sentence, self.lead))
     }
@@ -86,20 +107,26 @@ impl Reader<'_> {
 
     /// Reads a request for money that was raised, which has no price.
     pub(super) fn read_sponsor_money(&self) -> Option<Request> {
-        let names_money =
-            |token: &Token| token.term.text.contains("money") || token.is("sponsorship");
+        let names_money = |token: &Token| {
+            token.term.text.contains("money") || token.is_any(&["cash", "sponsorship"])
+        };
         let is_sponsored = |index: usize| {
             let mut words = self.document.get_words(index).iter();
             words.any(|token| token.term.text.starts_with("sponsor"))
         };
-        let nearby = self.document.list_preceding(self.sentence, 2);
-        let is_sponsor_money = nearby.chain([self.sentence]).any(is_sponsored)
-            && self.clause.iter().any(names_money)
+        let nearby = self
+            .document
+            .list_preceding(self.sentence, SPONSOR_SENTENCE_COUNT);
+        let is_sponsor_money = self.clause.iter().any(names_money)
+            && nearby
+                .chain(self.document.get_subject())
+                .chain([self.sentence])
+                .any(is_sponsored)
             && !has_cost(self.clause)
             && !self
                 .clause
                 .iter()
-                .any(|token| token.is_any(&["raffle", "stub"]));
+                .any(|token| token.has(Tag::DEBT) || token.is_any(&["raffle", "stub"]));
         is_sponsor_money.then(|| Request {
             verb: "Hand in",
             object: Some(Name::from_label("sponsor money", Tag::OBJECT)),

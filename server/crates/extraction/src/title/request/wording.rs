@@ -10,6 +10,9 @@ impl Request {
         if self.is_payment {
             return Some(self.name_payment(amount_pence, topic));
         }
+        if let Some(question) = &self.question {
+            return Some(self.name_question(question, topic));
+        }
         // With no verb, a noun that is no known object may be anything: "the printers have given us until".
         let is_better_topic = !self.is_clear()
             && topic.is_some_and(|topic| topic.tags.intersects(Tag::OBJECT | Tag::EVENT));
@@ -43,11 +46,24 @@ impl Request {
         Some(name)
     }
 
+    /// "Tell school who is coming (afternoon tea)".
+    fn name_question(&self, question: &Name, topic: Option<&Name>) -> Name {
+        let mut name = Name::default();
+        name.push_text(trim_preposition(self.verb));
+        name.push_name(question);
+        if let Some(topic) = topic.filter(|topic| !topic.is_related(question)) {
+            name.push_remark(topic);
+        }
+        name
+    }
+
     /// Returns the noun that the verb needs where the request has no object and `topic` cannot be one.
     fn choose_generic_object(&self, topic: &Name) -> Option<&'static str> {
         match self.verb {
             _ if topic.tags.contains(Tag::OBJECT) => None,
             "Return" | "Complete" | "Sign" | "Submit" => Some("form"),
+            "Accept" | "Accept or decline" => Some("offer"),
+            "Learn" => Some("words"),
             "Send in" | "Hand in" | "Bring in" | "Provide" if !topic.tags.contains(Tag::KIT) => {
                 Some("items")
             }
@@ -69,11 +85,16 @@ impl Request {
                 self.is_specific && is_known_object && !topic.is_related(object)
             })
         };
+        let priced_item = self
+            .priced_item
+            .as_ref()
+            .filter(|item| form.is_none() && topic.is_none_or(|topic| !topic.includes(item)));
         let purpose = self
             .object
             .as_ref()
             .filter(|_| form.is_none())
             .filter(is_better_than_topic)
+            .or(priced_item)
             .or(topic.filter(|topic| form.is_none_or(|form| form.text != topic.text)));
         name.push_text(
             self.payment_stage
