@@ -33,9 +33,9 @@ pub fn rate_relevance(words: &[Token], index: usize) -> Relevance {
     let governor = find_governor(words, index);
     let is_included_in_everyone = || {
         governor.is("including")
-            && words[..index]
-                .collect_tags()
-                .intersects(Tag::EVERYONE | Tag::WHOLE_SCHOOL)
+            && words[..index].collect_tags().intersects(
+                Tag::EVERYONE | Tag::WHOLE_SCHOOL | Tag::SCHOOL_CALENDAR | Tag::SCHOOL_BODY,
+            )
     };
     let is_topic = || {
         governor.is_any(&[
@@ -53,7 +53,11 @@ pub fn rate_relevance(words: &[Token], index: usize) -> Relevance {
         Relevance::None
     } else if governor.has(Tag::CONTRIBUTOR_CUE) || is_programme_entry(words, index) {
         Relevance::Weak
-    } else if is_in_background(words, index) || is_destination(words, index) || is_topic() {
+    } else if is_in_background(words, index)
+        || is_destination(words, index)
+        || is_topic()
+        || is_narrowed(words, index)
+    {
         Relevance::Topic
     } else {
         Relevance::Strong
@@ -86,8 +90,10 @@ fn is_bystander(words: &[Token], index: usize, governor: &Token) -> bool {
 /// "In the Year 2 classroom", "Mrs Jones, our Year 2 teacher".
 fn describes_room_or_teacher(words: &[Token], index: usize, governor: &Token) -> bool {
     let next = words.at(index + 1);
-    let is_room =
-        next.has(Tag::ROOM | Tag::VENUE) && !next.has(Tag::EVENT) && governor.has(Tag::PREPOSITION);
+    let is_room = governor.is("outside")
+        || next.has(Tag::ROOM | Tag::VENUE)
+            && !next.has(Tag::EVENT)
+            && governor.has(Tag::PREPOSITION);
     let is_teacher =
         next.is("teacher") && !next.is_plural && words.before(index, 2).is_any_symbol(&[',', '(']);
     is_room || is_teacher
@@ -107,7 +113,9 @@ fn is_programme_entry(words: &[Token], index: usize) -> bool {
 /// and nursery", "Nursery included", "pre-school siblings", "depending on how fast Reception walk".
 fn is_not_restriction(words: &[Token], index: usize) -> bool {
     let next = words.at(index + 1);
-    let follows_school = words.before(index, 1).is_and() && words.before(index, 2).is("school");
+    let distance = 1 + usize::from(words.before(index, 1).is("the"));
+    let follows_school =
+        words.before(index, distance).is_and() && words.before(index, distance + 1).is("school");
     let mut clause = words[..index]
         .iter()
         .rev()
@@ -115,7 +123,8 @@ fn is_not_restriction(words: &[Token], index: usize) -> bool {
         .take_while(|token| !token.is_punctuation() && !token.has(Tag::DATE));
     follows_school
         || next.is_any(&["included", "sibling", "brother", "sister"])
-        || clause.any(|token| token.is_any(&["depending on", "unless", "whilst", "while"]))
+        || clause
+            .any(|token| token.is_any(&["depending on", "unless", "whilst", "while", "so that"]))
 }
 
 /// Whether the group at `index` is in a clause of reason or time: "following the Year 5 trip".
@@ -129,6 +138,35 @@ fn is_in_background(words: &[Token], index: usize) -> bool {
         });
     clause.any(|token| token.is_any(&["following", "because", "although"]))
         || words.before(index, 1).is("as")
+}
+
+/// Whether the group at `index` is a stage or a year of which `words` go on to name a part: "KS2 tests
+/// for Year 6", "Year 5 (Cedar Class)". A class also narrows the year in brackets after it: "Cedar (Y5)".
+fn is_narrowed(words: &[Token], index: usize) -> bool {
+    let Some(group) = words[index]
+        .as_group()
+        .filter(|group| group.kind == GroupKind::Years)
+    else {
+        return false;
+    };
+    let is_class = |token: &Token| {
+        token.as_group().is_some_and(|class| {
+            class.kind == GroupKind::Class && class.possible_children.is_empty()
+        })
+    };
+    let has_class = words.at(index + 1).is_symbol('(') && is_class(words.at(index + 2))
+        || words.before(index, 1).is_symbol('(') && is_class(words.before(index, 2));
+    let is_part = |other: usize| {
+        let is_addressed =
+            words.before(other, 1).is("for") || words.before(other, 1).is_symbol('(');
+        is_addressed
+            && words[other].as_group().is_some_and(|part| {
+                !part.years.is_empty()
+                    && part.years != group.years
+                    && (part.years - group.years).is_empty()
+            })
+    };
+    has_class || (index + 1..words.len().min(index + 2 * MAX_VERB_DISTANCE)).any(is_part)
 }
 
 /// Whether the group at `index` is the one that the children will join: "moving up to the Juniors", "S2 into S3".

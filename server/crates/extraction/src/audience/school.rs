@@ -9,6 +9,8 @@ use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const MAX_NAME_WORD_COUNT: usize = 15;
+/// "All of our primary and secondary".
+const MAX_MODIFIER_COUNT: usize = 6;
 const OPENING_WORD_COUNT: usize = 2;
 const MIN_SECONDARY_CUE_COUNT: usize = 2;
 const INFANT_YEARS: &str = "N R Y1 Y2";
@@ -39,15 +41,51 @@ pub fn find_named_school(
     };
     find_best(roster, |school| score_name(school, sender, &sender_words))
         .or_else(|| find_best(roster, |school| score_address(school, &address)))
-        .or_else(|| find_best(roster, |school| score_name(school, text, words)))
+        .or_else(|| {
+            // In a joint letter the order of the names says nothing, so all of them tie.
+            let max_score = if is_joint_letter(roster, words) {
+                1
+            } else {
+                usize::MAX
+            };
+            find_best(roster, |school| {
+                score_name(school, text, words).min(max_score)
+            })
+        })
         .or_else(|| find_best(roster, |school| usize::from(has_domain(school))))
         .or_else(|| find_best(roster, |school| score_opening(school, text, words)))
 }
 
 /// Returns the school that the groups in the `folded` tokens single out, or the only one with children.
 pub fn infer_school(roster: &Roster, folded: &[Token]) -> Option<usize> {
+    if is_joint_letter(roster, folded) {
+        return None;
+    }
     find_only_fit(roster, folded)
         .or_else(|| find_best(roster, |school| usize::from(!school.children.is_empty())))
+}
+
+/// Whether `words` address several of the household's schools: "all of our schools", "both schools".
+/// A bare "all schools" is a remark on schools in general.
+pub(super) fn is_joint_letter(roster: &Roster, words: &[Token]) -> bool {
+    let attended = roster
+        .schools
+        .iter()
+        .filter(|school| !school.children.is_empty());
+    let is_quantified = |index: usize| {
+        let is_modifier =
+            |token: &&Token| token.has(Tag::SCHOOL_TYPE | Tag::CARDINAL | Tag::DETERMINER);
+        let mut modifiers = words[..index]
+            .iter()
+            .rev()
+            .take(MAX_MODIFIER_COUNT)
+            .take_while(is_modifier);
+        !words.before(index, 1).is("all") && modifiers.any(|token| token.is_any(&["all", "both"]))
+    };
+    attended.count() > 1
+        && (0..words.len()).any(|index| {
+            words[index].is_plural && words[index].is("school") && is_quantified(index)
+        })
 }
 
 /// Returns the school with the highest score, unless it is 0 or shared.
@@ -66,7 +104,7 @@ fn score_name(school: &RosterSchool, text: &str, words: &[Token]) -> usize {
         .iter()
         .filter(|token| !token.has(Tag::SCHOOL_TYPE))
         .count();
-    let is_rare_word = school.name_tokens.at(0).term.tags.is_empty();
+    let is_rare_word = Tag::CLASS_NAME.contains(school.name_tokens.at(0).term.tags);
     let starts = (0..words.len()).filter(|&index| school.may_start_name(text, &words[index]));
     let matches = starts.filter_map(|index| {
         let count = school.count_name_words(text, words, index);

@@ -3,7 +3,9 @@
 use bookbag_extraction::{Household, Letter, extract_items};
 use uuid::Uuid;
 
-use crate::support::{AMY, LEO, build_household, build_letter, extract_one, take_only};
+use crate::support::{
+    AMY, LEO, build_household, build_letter, extract_all, extract_one, take_only,
+};
 
 fn build_household_with_classes(class_names: [&str; 2]) -> Household {
     let mut household = build_household();
@@ -115,4 +117,60 @@ fn next_year_may_follow_its_year_group() {
         list_disco_children("children in Year 4 next year", &build_household()),
         [AMY]
     );
+}
+
+#[test]
+fn a_bare_number_below_a_year_header_is_a_year() {
+    let items = extract_all(
+        "Year | Event | Date\n3 | Farm trip | 13 November\n6 | Museum trip | 20 November",
+    );
+    let children: Vec<_> = items.into_iter().map(|item| item.child_ids).collect();
+    assert_eq!(children, [[AMY], [LEO]]);
+}
+
+#[test]
+fn a_bare_number_below_another_header_is_no_year() {
+    let item = extract_one("Week | Event | Date\n3 | Farm trip | 13 November");
+    assert_eq!(item.child_ids, [AMY, LEO]);
+}
+
+#[test]
+fn welsh_years_are_joined_by_a() {
+    assert_eq!(
+        list_disco_children("Blwyddyn 5 a 6", &build_household()),
+        [LEO]
+    );
+}
+
+#[test]
+fn a_year_narrows_the_key_stage_before_it() {
+    let item = extract_one("The KS2 reading test for Year 6 is on 14 November.");
+    assert_eq!(item.child_ids, [LEO]);
+}
+
+#[test]
+fn a_class_narrows_the_year_beside_it() {
+    let household = build_household_with_classes(["Oak", "Elm"]);
+    assert!(list_disco_children("Year 3 (Beech Class)", &household).is_empty());
+}
+
+#[test]
+fn a_phase_of_an_all_through_school_is_a_range_of_years() {
+    let mut household = build_household();
+    household.children[1].year_group = Some("Year 9".into());
+    assert_eq!(list_disco_children("the primary phase", &household), [AMY]);
+}
+
+#[test]
+fn sixth_form_interviews_are_for_year_11() {
+    let mut household = build_household();
+    household.children[1].year_group = Some("Year 11".into());
+    let letter = build_letter("Sixth form interviews are on 14 November.");
+    assert_eq!(list_children(&letter, &household), [LEO]);
+}
+
+#[test]
+fn a_first_name_before_the_class_field_of_a_form_is_a_child() {
+    let item = extract_one("Pupil: Leo Class: 6T\nYour appointment is on 14 November.");
+    assert_eq!(item.child_ids, [LEO]);
 }

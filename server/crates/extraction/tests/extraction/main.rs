@@ -16,6 +16,7 @@ mod event_titles;
 mod group_context;
 mod group_extent;
 mod group_forms;
+mod group_invitations;
 mod group_roles;
 mod incidental_dates;
 mod label;

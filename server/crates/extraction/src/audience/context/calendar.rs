@@ -25,8 +25,8 @@ pub(super) fn is_school_date(document: &Document, subject: &Subject) -> bool {
             .any(is_for_group)
 }
 
-/// Returns the scope of a closure or a term date: the whole school, unless its name, its row's
-/// heading or a subject about it names a group, or the next sentences send only some home.
+/// Returns the scope of a closure or a term date: the whole school, unless its name, a subject
+/// about it or the heading of a term date's row names a group, or the next sentences send only some home.
 pub(super) fn read_calendar_scope(document: &Document, subject: &Subject) -> Option<Scope> {
     let name_source = Some(subject.name_source).filter(|index| *index != subject.sentence);
     let subject_line = document
@@ -36,7 +36,8 @@ pub(super) fn read_calendar_scope(document: &Document, subject: &Subject) -> Opt
         .chain(name_source)
         .find_map(|index| Scope::read_sentence(document, index));
     if document.sentences[subject.sentence].role == Role::Row {
-        return named.or_else(|| read_heading_scope(document, subject));
+        let is_holiday = subject.tags.contains(Tag::CLOSURE);
+        return named.or_else(|| read_heading_scope(document, subject).filter(|_| !is_holiday));
     }
     let stays_home = |words: &&[Token]| {
         subject.tags.intersects(Tag::CLOSURE | Tag::SHUT)

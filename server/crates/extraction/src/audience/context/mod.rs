@@ -1,7 +1,10 @@
 //! Finds the audience of an item whose own clause may name none: the nearest scope that covers it wins.
 
+mod absence;
 mod calendar;
+mod diary;
 mod heading;
+mod invitation;
 mod letter;
 mod nearby;
 mod own;
@@ -10,10 +13,13 @@ mod rota;
 use std::cell::OnceCell;
 use std::ops::Range;
 
+use self::absence::find_non_participants;
 use self::calendar::{is_school_date, read_calendar_scope};
+use self::diary::read_referenced_row;
 use self::heading::read_heading_scope;
 use self::letter::{infer_letter_scope, is_praise, read_stated_scope};
 use self::rota::names_other_class;
+use super::school::is_joint_letter;
 use super::{Addressees, ChildSet, Scope, YearSet};
 use crate::ReviewReason;
 use crate::calendar::is_past_tense;
@@ -62,6 +68,8 @@ pub struct AudienceReader<'a> {
     document: &'a Document<'a>,
     /// The children at the letter's school, or all of them where it is unknown.
     pupils: ChildSet,
+    /// The letter is from one of several schools, and nothing singles it out.
+    is_school_unknown: bool,
     /// The scope of the whole letter.
     letter_scope: Option<Scope>,
     /// Whether the letter is addressed to `letter_scope`, and not only about it.
@@ -76,6 +84,8 @@ impl<'a> AudienceReader<'a> {
         Self {
             document,
             pupils: document.get_pupils(),
+            is_school_unknown: document.school.is_none()
+                && !is_joint_letter(&document.roster, &document.tokens),
             is_letter_scope_stated: stated_scope.is_some(),
             letter_scope: stated_scope.or_else(|| infer_letter_scope(document)),
             is_about_one_group: OnceCell::new(),
@@ -99,14 +109,14 @@ impl<'a> AudienceReader<'a> {
     }
 
     pub fn select_children(&self, scope: Scope) -> Addressees {
-        if self.document.school.is_none() && scope.is_whole_school() {
+        if self.is_school_unknown && scope.is_whole_school() {
             return Addressees {
                 doubt: Some(ReviewReason::UnknownSchool),
                 ..Addressees::default()
             };
         }
         let addressees = scope.select_children(&self.document.roster, self.pupils);
-        let spans_schools = self.document.school.is_none()
+        let spans_schools = self.is_school_unknown
             && addressees.label.is_some()
             && !addressees.children.is_empty()
             && self
@@ -124,14 +134,25 @@ impl<'a> AudienceReader<'a> {
 
     /// Returns the audience that the text around the item names, or else the whole school.
     pub fn read_context(&self, subject: &Subject) -> Addressees {
-        if is_school_date(self.document, subject) {
+        let is_finish_of_readers =
+            self.is_letter_scope_stated && subject.tags.contains(Tag::EARLY_FINISH);
+        if is_school_date(self.document, subject) && !is_finish_of_readers {
             let scope = read_calendar_scope(self.document, subject);
             return self.select_children(scope.unwrap_or_default());
         }
         if names_other_class(self.document, subject.sentence) {
             return Addressees::default().with_doubt();
         }
+        if self.letter_scope.is_none()
+            && let Some(scope) = read_referenced_row(self.document, subject)
+        {
+            return self.select_children(scope);
+        }
         let outer_scope = self.read_outer_scope(subject);
+        let absent = find_non_participants(self.document, subject);
+        if outer_scope.is_none() && !absent.is_empty() {
+            return self.select_children(Scope::from_excluded(absent));
+        }
         let outer = self.select_outer_children(subject, outer_scope.clone());
         let Some((scope, is_certain)) = self.read_nearby_scope(subject).filter(|(scope, _)| {
             scope.has_names() || !outer_scope.as_ref().is_some_and(Scope::has_names)
@@ -183,7 +204,7 @@ impl<'a> AudienceReader<'a> {
             nearby
         } else if has_outer_scope || subject.tags.contains(Tag::SCHOOL_WIDE) {
             outer
-        } else if self.is_about_one_group() {
+        } else if self.is_about_one_group() && !nearby.children.is_empty() {
             nearby
         } else {
             outer.with_doubt()
@@ -198,6 +219,8 @@ impl<'a> AudienceReader<'a> {
         let addressees = self.select_children(scope);
         if self.is_school_wide_aside(subject) && addressees.children != self.pupils {
             addressees.with_doubt()
+        } else if addressees.children.count() > 1 {
+            self.narrow_to_implied_years(subject, addressees)
         } else {
             addressees
         }
@@ -247,12 +270,15 @@ impl<'a> AudienceReader<'a> {
         let scope = Scope::read(words).filter(|_| {
             (self.is_about_one_group() || prose.next().is_none()) && !is_report(document, first)
         })?;
-        Some(self.select_children(scope))
+        Some(self.select_children(scope)).filter(|group| !group.children.is_empty())
     }
 
     /// "Leavers" and "SATs" suggest the years, though the letter names none, so a member confirms them.
     fn narrow_to_implied_years(&self, subject: &Subject, everyone: Addressees) -> Addressees {
         let document = self.document;
+        if document.sentences[subject.sentence].has(Tag::EVERYONE) {
+            return everyone;
+        }
         let paragraph = document
             .list_preceding(subject.sentence, MAX_SIBLING_DISTANCE)
             .take_while(|&index| {

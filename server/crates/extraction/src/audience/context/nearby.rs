@@ -12,6 +12,9 @@ use crate::title::find_topic;
 use crate::token::{BULLET, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
+/// How many sentences before a pronoun its group can stand.
+const MAX_PRONOUN_DISTANCE: usize = 3;
+
 impl AudienceReader<'_> {
     /// Returns the scope of a nearby sentence, and whether that sentence is surely about this item.
     pub(super) fn read_nearby_scope(&self, subject: &Subject) -> Option<(Scope, bool)> {
@@ -23,18 +26,19 @@ impl AudienceReader<'_> {
                 || document.sentences[subject.name_source].role != Role::Prose;
             return Some((scope, is_certain));
         }
-        let is_for_everyone = document.sentences[subject.sentence].has(Tag::EVERYONE)
-            && document.get_words(subject.sentence).windows(2).any(|pair| {
-                pair[1].has(Tag::EVERYONE)
-                    && (pair[0].is("for") || subject.tags.contains(Tag::SCHOOL_WIDE))
-            });
-        if (is_for_everyone && self.letter_scope.is_none())
-            || changes_topic(document, subject.sentence)
-        {
+        if changes_topic(document, subject.sentence) {
             return None;
         }
-        self.read_preceding_scope(subject)
-            .or_else(|| self.read_following_scope(subject))
+        let following = self.read_following_scope(subject);
+        let is_restricted = following
+            .as_ref()
+            .is_some_and(|(_, is_certain)| *is_certain);
+        let is_for_everyone = self.letter_scope.is_none()
+            && document.sentences[subject.sentence].has(Tag::EVERYONE | Tag::WHOLE_SCHOOL);
+        if is_for_everyone || is_restricted {
+            return following.filter(|_| is_restricted);
+        }
+        self.read_preceding_scope(subject).or(following)
     }
 
     fn read_preceding_scope(&self, subject: &Subject) -> Option<(Scope, bool)> {
@@ -56,7 +60,17 @@ impl AudienceReader<'_> {
                     || is_report(document, index)
             })
             .filter_map(|index| Some((index, Scope::read_sentence(document, index)?)))
-            .find(|&(index, _)| is_same_paragraph(index) || !is_news_or_timetable(index))?;
+            .find(|&(index, _)| {
+                is_same_paragraph(index)
+                    || !is_news_or_timetable(index)
+                    || refers_to_group(document, subject, index)
+            })?;
+        if refers_to_group(document, subject, index)
+            && !scope.is_doubtful
+            && self.letter_scope.is_none()
+        {
+            return Some((scope, true));
+        }
         let is_new_event = subject.is_named_event() && subject.tags.contains(Tag::EVENT);
         if is_new_event && document.has_future_date(index) {
             return None;
@@ -99,6 +113,7 @@ impl AudienceReader<'_> {
             document.share_paragraph(index, subject.sentence)
                 || words[0].has(Tag::OTHER_FIELD)
                 || has_restriction(words)
+                || states_participants(words) && !document.sentences[index].has(Tag::EVENT)
                 || document.sentences[index].role == Role::Row && is_exclusive(words)
                 || is_offered_to_group(words)
                     && !document.sentences[index].has(Tag::EVENT)
@@ -116,6 +131,7 @@ impl AudienceReader<'_> {
                 let scope = Scope::read(words)?;
                 let is_open_to = is_offered_to_group(words)
                     || is_exclusive(words)
+                    || states_participants(words)
                     || words[0].has(Tag::OTHER_FIELD);
                 let is_subject = words[0].has(Tag::GROUP)
                     && (words.at(1).has(Tag::MODAL | Tag::AUXILIARY) || !subject.is_event);
@@ -142,6 +158,21 @@ fn may_be_unrelated(document: &Document, sentence: usize, scope: &Scope) -> bool
         || scope.get_members().is_empty() && !is_introduction(document, sentence)
 }
 
+/// Whether the sentence of `subject` has a pronoun for the group of the sentence at `index`: "Their play is ...".
+fn refers_to_group(document: &Document, subject: &Subject, index: usize) -> bool {
+    let words = document.get_words(subject.sentence);
+    let reach = if document.share_paragraph(index, subject.sentence) {
+        words.len()
+    } else {
+        1
+    };
+    subject.sentence - index <= MAX_PRONOUN_DISTANCE
+        && words[..reach]
+            .iter()
+            .take_while(|token| !token.has(Tag::PERSON | Tag::EVERYONE))
+            .any(|token| token.is_any(&["their", "they"]))
+}
+
 /// Whether `sentence` leads into the lines below it: "Year 3 dates:", "Who: Year 3".
 fn is_introduction(document: &Document, sentence: usize) -> bool {
     let words = document.get_words(sentence);
@@ -165,12 +196,8 @@ fn states_other_event(document: &Document, subject: &Subject, index: usize) -> b
     let words = document.get_words(index);
     let is_label_end = |token: &Token| token.is_any_symbol(&[':', '-']);
     let is_labelled = words[0].has(Tag::GROUP) && words.iter().take(5).any(is_label_end);
-    let has_own_topic = if is_report(document, index) {
-        subject.is_event
-    } else {
-        document.sentences[index].has(Tag::DATE)
-    };
-    !is_labelled && has_own_topic && subject.name_source == subject.sentence
+    let has_own_topic = is_report(document, index) || document.sentences[index].has(Tag::DATE);
+    subject.is_event && !is_labelled && has_own_topic && subject.name_source == subject.sentence
 }
 
 /// Whether the sentence at `index`, in an earlier paragraph, is about the item of `subject`.
@@ -211,7 +238,8 @@ fn add_parallel_groups(document: &Document, sentence: usize, scope: Scope) -> Sc
 /// Whether `words` have "for Year 3" or "to pupils in Year 3".
 fn is_offered_to_group(words: &[Token]) -> bool {
     let is_filler = |token: &&Token| {
-        token.has(Tag::PERSON | Tag::EVERYONE | Tag::DETERMINER) || token.is_any(&["in", "from"])
+        token.has(Tag::PERSON | Tag::EVERYONE | Tag::DETERMINER | Tag::AUXILIARY)
+            || token.is_any(&["in", "from", "of", "who", "now"])
     };
     (0..words.len())
         .filter(|&index| words[index].has(Tag::GROUP))
@@ -226,6 +254,20 @@ fn has_restriction(words: &[Token]) -> bool {
             && (pair[1].has(Tag::AUXILIARY | Tag::PARTICIPATION | Tag::ANY_EVENT))
     });
     refers_back && (words.iter().any(|token| token.is("only")) || is_offered_to_group(words))
+}
+
+/// Whether `words` say which groups come: "Years 6 to 8 attend", "any child in Year 5 may take part".
+fn states_participants(words: &[Token]) -> bool {
+    let Some(group) = words.iter().position(|token| token.has(Tag::GROUP)) else {
+        return false;
+    };
+    let is_filler = |token: &&Token| {
+        token.has(Tag::GROUP | Tag::PERSON | Tag::AUXILIARY | Tag::MODAL)
+            && !token.has(Tag::NEGATION)
+            || token.is_and()
+    };
+    let verb = words[group..].iter().find(|token| !is_filler(token));
+    verb.is_some_and(|verb| verb.is_any(&["attend", "attending", "take part", "taking part"]))
 }
 
 /// Whether `words` have "Year 3 only".

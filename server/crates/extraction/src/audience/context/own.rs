@@ -1,6 +1,7 @@
 //! Reads the audience that an item's own clause names.
 
 use super::heading::read_heading_scope;
+use super::invitation::is_open_to_everyone;
 use super::{
     AudienceReader, LOOKBACK_SENTENCE_COUNT, MAX_SIBLING_DISTANCE, Subject, changes_topic,
 };
@@ -15,6 +16,9 @@ const FINAL_YEARS: &str = "N Y2 Y6 Y11 P7";
 impl AudienceReader<'_> {
     /// Returns the audience that the item's own sentence names, or for a request its paragraph.
     pub fn read_own(&self, subject: &Subject) -> Option<Addressees> {
+        if !self.is_letter_scope_stated && is_open_to_everyone(self.document, subject) {
+            return Some(self.select_children(Scope::default()));
+        }
         self.read_sentence(subject)
             .or_else(|| (!subject.is_event).then(|| self.read_paragraph(subject))?)
     }
@@ -73,7 +77,13 @@ impl AudienceReader<'_> {
             .is_some_and(|letter| !letter.is_whole_school());
         // In a letter to one group, the rest of the school only watches that group.
         let has_spectators = || words.iter().any(|token| token.is("rest of the school"));
-        if has_letter_group && (scope.is_doubtful || scope.is_whole_school() && has_spectators()) {
+        // A request to "everyone else" in such a letter is to the rest of that group.
+        let is_rest_of_group = scope.is_remainder && !subject.is_event;
+        if has_letter_group
+            && (scope.is_doubtful
+                || is_rest_of_group
+                || scope.is_whole_school() && has_spectators())
+        {
             return None;
         }
         let scope = self.complete_scope(subject, words, scope);

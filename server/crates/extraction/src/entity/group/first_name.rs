@@ -53,6 +53,7 @@ fn is_in_other_name(tokens: &[Token], name: Range<usize>) -> bool {
         && next.is_word()
         && next.is_capitalised()
         && next.gap == Gap::Space
+        && !tokens.at(name.end + 1).is_symbol(':')
         && (next.has(Tag::CLASS_WORD | Tag::VENUE)
             || previous.has(Tag::DETERMINER) && token.gap == Gap::Space);
     // The first word of a sentence has a capital whether or not it is a name.

@@ -1,14 +1,18 @@
 //! Parses references to children: first names, year groups in every UK form, classes and form groups.
 
 mod class;
+mod column;
 mod first_name;
 mod years;
 
 use serde::{Deserialize, Serialize};
 
 use self::class::{parse_class_name, parse_house_form};
+use self::column::parse_year_cell;
 use self::first_name::parse_child_name;
-use self::years::{extend_open_range, find_numbered_years, is_code, is_next_school_year};
+use self::years::{
+    extend_open_range, find_applicants, find_numbered_years, is_code, is_next_school_year,
+};
 use super::Parsed;
 use crate::audience::{ChildSet, Roster, YearSet};
 use crate::token::{Case, Token, TokenSlice};
@@ -43,6 +47,13 @@ impl Group {
             possible_children: ChildSet::default(),
         }
     }
+
+    fn from_years(roster: &Roster, years: YearSet) -> Self {
+        Self {
+            years,
+            ..Self::new(GroupKind::Years, roster.find_children_in(years))
+        }
+    }
 }
 
 pub fn parse_group(text: &str, tokens: &[Token], start: usize, roster: &Roster) -> Parsed<Group> {
@@ -57,6 +68,9 @@ pub fn parse_group(text: &str, tokens: &[Token], start: usize, roster: &Roster) 
 }
 
 fn parse_year_group(tokens: &[Token], start: usize, roster: &Roster) -> Parsed<Group> {
+    if let Some(years) = parse_year_cell(tokens, start) {
+        return Some((Group::from_years(roster, years), start + 1));
+    }
     if !tokens[start].has(Tag::COHORT | Tag::NUMBERED_COHORT) {
         return None;
     }
@@ -68,8 +82,8 @@ fn parse_year_group(tokens: &[Token], start: usize, roster: &Roster) -> Parsed<G
     if is_next_school_year(tokens, start..end, roster) {
         years = years.to_previous_years();
     }
-    let group = Group::new(GroupKind::Years, roster.find_children_in(years));
-    Some((Group { years, ..group }, end))
+    let years = find_applicants(tokens, start..end, roster).unwrap_or(years);
+    Some((Group::from_years(roster, years), end))
 }
 
 /// Parses "5R", "8JK", "Y5R" and "P4a".
@@ -103,7 +117,8 @@ fn parse_form_group(text: &str, tokens: &[Token], start: usize, roster: &Roster)
         && roster
             .find_children_in(YearSet::from_number(number.value))
             .is_empty()
-        || tokens.at(end).is_any(&["pitch", "astro", "astroturf"]);
+        || tokens.at(end).is_any(&["pitch", "astro", "astroturf"])
+        || matches!(name, "3G" | "4G") && tokens.before(start, 1).is("the");
     let is_reference = tokens.before(start, 1).has(Tag::CODE_LEAD)
         || has_set_number && tokens.at(end).is_symbol('-') && tokens.at(end).is_attached();
     if is_reference || children.is_empty() && (!is_form_name || is_measure) {

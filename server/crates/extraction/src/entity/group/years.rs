@@ -30,8 +30,9 @@ pub fn parse_years(tokens: &[Token], start: usize) -> Parsed<YearSet> {
             continue;
         }
         let is_range = joint.has(Tag::RANGE) || joint.is_symbol('-');
+        let is_conjunction = joint.is_and() || joint.is("or") || is_welsh_and(prefix, joint);
         if joint.starts_line() && !joint.is_word()
-            || !(is_range || joint.is_and() || joint.is("or") || joint.is_any_symbol(&[',', '/']))
+            || !(is_range || is_conjunction || joint.is_any_symbol(&[',', '/']))
         {
             break;
         }
@@ -50,6 +51,11 @@ pub fn parse_years(tokens: &[Token], start: usize) -> Parsed<YearSet> {
         years |= last;
     }
     Some((years, end))
+}
+
+/// Whether `joint` is the "a" of "Blwyddyn 1 a 2".
+fn is_welsh_and(prefix: &Token, joint: &Token) -> bool {
+    joint.is("a") && prefix.is_any(&["blwyddyn", "blynyddoedd", "bl"])
 }
 
 /// Extends the `years` between `start` and `end` for "Year 3 and above" and "children up to Year 4".
@@ -115,6 +121,18 @@ pub(super) fn is_next_school_year(tokens: &[Token], range: Range<usize>, roster:
         || is_next_years
         || is_intake
         || previous.is_any(&["prospective", "incoming"])
+}
+
+/// Returns the year that applies to the stage in `range`, for "sixth form interviews" where a child is in it.
+pub(super) fn find_applicants(
+    tokens: &[Token],
+    range: Range<usize>,
+    roster: &Roster,
+) -> Option<YearSet> {
+    let next = tokens.at(range.end);
+    (tokens[range.start].is("sixth form") && (next.has(Tag::ENTRY) || next.is("open evening")))
+        .then(|| YearSet::parse("Y11"))
+        .filter(|years| !roster.find_children_in(*years).is_empty())
 }
 
 /// Whether the initial and number in `range` label a paper, a room or a seat: "Biology P1", "room S6".
@@ -216,6 +234,11 @@ fn is_other_sense(tokens: &[Token], index: usize) -> bool {
                 || next.is("trust")
         }
         "nursery" if token.is_plural => true,
+        // "Junior School" alone on its line or before a colon labels a section.
+        _ if token.starts_line() && next.is("school") => {
+            let after = tokens.at(index + 2);
+            !(after.starts_line() || after.is_symbol(':'))
+        }
         _ => is_in_name || next.is_any(&["school", "rhyme"]) || next.has(Tag::ROOM),
     }
 }
