@@ -38,8 +38,8 @@ pub use item::{
 pub use pipeline::{describe_items, extract_items, identify_school};
 pub use preparation::{is_closure, needs_preparation};
 pub use scoring::{
-    AudienceFeature, AudienceFeatures, Feature, GroupProperty, ItemFeature, ItemFeatures, Weights,
-    WordFeatures, to_probability,
+    AudienceFeature, AudienceFeatures, Feature, ItemFeature, ItemFeatures, Weights, WordFeatures,
+    to_probability,
 };
 pub use search::{
     DateRange, Spanned, TimeRange, find_amounts, find_dates, find_times, split_sentences,

@@ -130,7 +130,8 @@ fn fit_keywords(
 
 #[derive(Default)]
 struct ItemExamples {
-    /// An item is positive if it could be confirmed with the right children. One that a rule sends to review is no example.
+    /// An item is positive if it could be confirmed with the right children.
+    /// One that a rule sends to review is no example.
     contents: Vec<Example>,
     /// One for each item that matches a label.
     audiences: Vec<Choice>,
@@ -190,7 +191,7 @@ fn fit_audience(choices: &[Choice]) -> impl Iterator<Item = (Feature, f32)> {
 fn get_audience_penalty(feature: &AudienceFeature) -> f32 {
     match feature {
         AudienceFeature::SchoolForClause(_) => 6.0,
-        AudienceFeature::Group(bookbag_extraction::GroupProperty::Tag(_)) => 6.0,
+        AudienceFeature::GroupTag(_) => 6.0,
         AudienceFeature::SchoolForName(_) => 6.0,
         AudienceFeature::SchoolForStem(_) => 2.0,
         AudienceFeature::ChosenInKnownLetter => 0.5,

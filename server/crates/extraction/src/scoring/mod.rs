@@ -13,13 +13,13 @@ mod weights;
 
 use uuid::Uuid;
 
-use self::audience::{AudienceRater, GroupMention, list_group_mentions};
+use self::audience::{AudienceRater, Candidate, GroupMention, list_group_mentions};
 use self::stem::list_stems;
 use crate::document::Document;
 use crate::draft::Draft;
 use crate::vocabulary::Tag;
 
-pub use audience::{AudienceFeature, GroupProperty};
+pub use audience::AudienceFeature;
 pub use feature::{Feature, ItemFeature};
 pub use stem::Stem;
 pub use weights::{Weights, to_probability};
@@ -142,14 +142,17 @@ impl<'a> Scorer<'a> {
     }
 
     fn describe_audiences(&self, rater: &AudienceRater) -> Vec<AudienceFeatures> {
-        let describe = |candidate| {
+        let describe = |candidate: &Candidate| {
             let mut features = Vec::new();
-            let children = rater.visit_features(candidate, |feature| features.push(feature));
+            rater.visit_features(candidate, |feature| features.push(feature));
+            let roster = &self.document.roster;
             AudienceFeatures {
-                child_ids: children.map(|children| self.document.roster.list_child_ids(children)),
+                child_ids: candidate
+                    .children
+                    .map(|children| roster.list_child_ids(children)),
                 features,
             }
         };
-        rater.list_candidates().map(describe).collect()
+        rater.list_candidates().iter().map(describe).collect()
     }
 }

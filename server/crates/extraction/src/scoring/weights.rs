@@ -4,7 +4,7 @@ use std::sync::LazyLock;
 
 use rustc_hash::FxHashMap;
 
-use super::audience::AudienceFeature;
+use super::audience::AudienceWeights;
 use super::feature::{Feature, ItemClass, ItemFeature, Purpose, WordClass, WordFeature, Zone};
 use super::stem::Stem;
 use crate::calendar::Basis;
@@ -13,15 +13,15 @@ use crate::vocabulary::Tag;
 
 const PURPOSE_COUNT: usize = Purpose::Request as usize + 1;
 const ZONE_COUNT: usize = Zone::Elsewhere as usize + 1;
-const ROLE_COUNT: usize = Role::Boilerplate as usize + 1;
+pub(super) const ROLE_COUNT: usize = Role::Boilerplate as usize + 1;
 const WORD_CLASS_COUNT: usize = WordClass::Unknown as usize + 1;
-const ITEM_CLASS_COUNT: usize = ItemClass::Todo as usize + 1;
+pub(super) const ITEM_CLASS_COUNT: usize = ItemClass::Todo as usize + 1;
 const ITEM_VARIANT_COUNT: usize = 23;
 const MAX_BUCKET_COUNT: usize = 8;
 
 static TRAINED: LazyLock<Weights> = LazyLock::new(|| parse_trained_entries().collect());
 
-fn parse_trained_entries() -> impl Iterator<Item = (Feature, f32)> {
+pub(super) fn parse_trained_entries() -> impl Iterator<Item = (Feature, f32)> {
     include_str!("../../weights.jsonl").lines().map(|line| {
         serde_json::from_str(line).expect("a line of weights.jsonl is [feature, weight]")
     })
@@ -33,7 +33,7 @@ pub struct Weights {
     pub(super) words: WordWeights,
     items: [ItemWeights; ITEM_CLASS_COUNT],
     title_stems: FxHashMap<Stem, f32>,
-    audiences: FxHashMap<AudienceFeature, f32>,
+    pub(super) audiences: AudienceWeights,
 }
 
 impl Weights {
@@ -48,10 +48,6 @@ impl Weights {
     pub(super) fn get_title_weight(&self, stem: Stem) -> f32 {
         self.title_stems.get(&stem).copied().unwrap_or_default()
     }
-
-    pub(super) fn get_audience_weight(&self, feature: AudienceFeature) -> f32 {
-        self.audiences.get(&feature).copied().unwrap_or_default()
-    }
 }
 
 impl FromIterator<(Feature, f32)> for Weights {
@@ -64,9 +60,7 @@ impl FromIterator<(Feature, f32)> for Weights {
                     weights.items[class as usize].add(feature, weight)
                 }
                 Feature::TitleStem(stem) => *weights.title_stems.entry(stem).or_default() += weight,
-                Feature::Audience(feature) => {
-                    *weights.audiences.entry(feature).or_default() += weight
-                }
+                Feature::Audience(feature) => weights.audiences.add(feature, weight),
                 Feature::Item(feature) => {
                     for class_weights in &mut weights.items {
                         class_weights.add(feature, weight);

@@ -28,19 +28,20 @@ pub enum AudienceFeature {
     UnlistedAmong(Bucket),
     /// The children that a sentence names.
     Group(GroupProperty),
+    /// What a property adds for one relation, beyond its weight for all.
     GroupAt(Relation, GroupProperty),
+    GroupKind(GroupKind),
+    GroupTag(TagName),
+    /// The token before the sentence's first group.
+    GroupFollows(Stem),
+    /// The token after it.
+    GroupPrecedes(Stem),
 }
 
-/// A property of a sentence that names children, alone or with the item.
+/// A property of a sentence that names children, whose meaning depends on where the item stands.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
 pub enum GroupProperty {
     Bias,
-    Kind(GroupKind),
-    /// The token before the sentence's first group.
-    Follows(Stem),
-    /// The token after it.
-    Precedes(Stem),
-    Tag(TagName),
     IsInOpening(bool),
     HasDate(bool),
     HasNoChild(bool),

@@ -1,55 +1,56 @@
 //! Lists the sentences that name children, and says where each stands relative to an item.
 
-use std::ops::Range;
-
 use super::feature::Relation;
 use crate::audience::{ChildSet, Scope, is_group_news};
 use crate::document::Document;
 use crate::draft::Draft;
 use crate::segment::Role;
-use crate::token::TokenSlice;
+use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
-/// A sentence or a clause that names a child, a group or the whole school.
-#[derive(Clone)]
+/// A sentence that names a child, a group or the whole school.
 pub struct GroupMention {
     pub sentence: usize,
     pub children: ChildSet,
-    /// The index of its first group in `Document::tokens`.
-    pub group_token: Option<usize>,
+    /// No prose stands before it.
+    pub is_in_opening: bool,
 }
 
 impl GroupMention {
-    fn read(document: &Document, sentence: usize, mut tokens: Range<usize>) -> Option<Self> {
-        let addressees = Scope::read(&document.tokens[tokens.clone()])?
-            .select_children(&document.roster, document.get_pupils());
-        Some(Self {
-            sentence,
-            children: addressees.children,
-            group_token: tokens.find(|&index| document.tokens[index].has(Tag::GROUP)),
-        })
-    }
-
-    /// Returns the mention in the clause of `draft`, where that is a part of this one's sentence.
-    pub fn narrow_to(&self, document: &Document, draft: &Draft) -> Self {
+    /// Returns the children that this mention offers to `draft`: in its own sentence, those of its clause.
+    pub fn find_children(&self, document: &Document, draft: &Draft) -> ChildSet {
         let is_in_part = self.sentence == draft.sentence
             && draft.clause != document.sentences[self.sentence].tokens;
         is_in_part
-            .then(|| Self::read(document, self.sentence, draft.clause.clone()))
+            .then(|| read_children(document, &document.tokens[draft.clause.clone()]))
             .flatten()
-            .unwrap_or_else(|| self.clone())
+            .unwrap_or(self.children)
     }
 }
 
 pub fn list_group_mentions(document: &Document) -> Vec<GroupMention> {
-    let sentences = document.sentences.iter().enumerate();
-    sentences
-        .filter(|(_, sentence)| sentence.has(Tag::GROUP | Tag::WHOLE_SCHOOL))
-        .filter(|(index, _)| !is_group_news(document, *index))
-        .filter_map(|(index, sentence)| {
-            GroupMention::read(document, index, sentence.tokens.clone())
+    let sentences = &document.sentences;
+    let opening_length = sentences
+        .iter()
+        .take_while(|sentence| sentence.role != Role::Prose)
+        .count();
+    let read_mention = |index: usize| {
+        Some(GroupMention {
+            sentence: index,
+            children: read_children(document, document.get_words(index))?,
+            is_in_opening: index <= opening_length,
         })
+    };
+    (0..sentences.len())
+        .filter(|&index| sentences[index].has(Tag::GROUP | Tag::WHOLE_SCHOOL))
+        .filter(|&index| !is_group_news(document, index))
+        .filter_map(read_mention)
         .collect()
+}
+
+fn read_children(document: &Document, words: &[Token]) -> Option<ChildSet> {
+    let addressees = Scope::read(words)?.select_children(&document.roster, document.get_pupils());
+    Some(addressees.children)
 }
 
 /// Returns where the sentence at `index` stands, relative to `draft`.

@@ -5,8 +5,11 @@
 
 mod feature;
 mod mention;
+mod weights;
 
-use self::feature::{Coverage, Relation};
+use smallvec::SmallVec;
+
+use self::feature::{Coverage, GroupProperty, Relation};
 use self::mention::find_relation;
 use super::Scorer;
 use super::feature::{Bucket, ItemClass, find_bucket};
@@ -17,8 +20,9 @@ use crate::segment::Role;
 use crate::token::TokenSlice;
 use crate::vocabulary::Tag;
 
-pub use feature::{AudienceFeature, GroupProperty};
+pub use feature::AudienceFeature;
 pub use mention::{GroupMention, list_group_mentions};
+pub use weights::AudienceWeights;
 
 /// The first mentions of a letter are candidates for every item, and so are these many on each side of it.
 const OPENING_MENTION_COUNT: usize = 2;
@@ -29,11 +33,16 @@ const ITEM_COUNT_LIMITS: [usize; 3] = [2, 4, 7];
 const PARAGRAPH_DISTANCE_LIMITS: [usize; 4] = [1, 2, 3, 5];
 const SMALL_COUNT_LIMITS: [usize; 2] = [1, 2];
 
-#[derive(Clone, Copy)]
-pub(super) enum Candidate {
+/// A candidate and its children, which are `None` for `Origin::Unlisted`.
+pub(super) struct Candidate {
+    origin: Origin,
+    pub children: Option<ChildSet>,
+}
+
+enum Origin {
     Chosen,
-    School,
     Unlisted,
+    School,
     /// An index into `Scorer::group_mentions`.
     Group(usize),
 }
@@ -44,23 +53,17 @@ pub(super) struct AudienceRater<'a> {
     draft: &'a Draft,
     title: &'a str,
     class: ItemClass,
-    /// Where the text names the group that the rules chose.
-    source: Option<Relation>,
     /// The index of the first of `Scorer::group_mentions` that is not before the item's sentence.
     next_mention: usize,
 }
 
 impl<'a> AudienceRater<'a> {
     pub fn new(scorer: &'a Scorer, draft: &'a Draft, title: &'a str, class: ItemClass) -> Self {
-        let document = scorer.document;
-        let label = draft.addressees.label.as_ref();
         Self {
             scorer,
             draft,
             title,
             class,
-            source: label
-                .map(|label| find_relation(document, draft, document.find_sentence(label.start))),
             next_mention: scorer
                 .group_mentions
                 .partition_point(|mention| mention.sentence < draft.sentence),
@@ -69,34 +72,44 @@ impl<'a> AudienceRater<'a> {
 
     /// Returns the probability of the children that the rules chose.
     pub fn rate_children(&self) -> f32 {
-        let (mut chosen_odds, mut total_odds) = (0.0, 0.0);
-        for candidate in self.list_candidates() {
+        let (mut chosen_odds, mut rival_odds) = (0.0, 0.0);
+        for candidate in &self.list_candidates() {
             let mut logit = 0.0;
-            let children = self.visit_features(candidate, |feature| {
-                logit += self.scorer.weights.get_audience_weight(feature);
-            });
-            let odds = f32::exp(logit);
-            total_odds += odds;
-            if children == Some(self.draft.addressees.children) {
-                chosen_odds += odds;
+            self.visit_features(
+                candidate,
+                #[inline(always)]
+                |feature| logit += self.scorer.weights.audiences.get(feature),
+            );
+            if candidate.children == Some(self.draft.addressees.children) {
+                chosen_odds += f32::exp(logit);
+            } else {
+                rival_odds += f32::exp(logit);
             }
         }
-        chosen_odds / total_odds
+        chosen_odds / (chosen_odds + rival_odds)
     }
 
-    pub fn list_candidates(&self) -> impl Iterator<Item = Candidate> {
+    /// Lists the candidates, the chosen one first.
+    pub fn list_candidates(&self) -> SmallVec<[Candidate; 8]> {
+        let (document, draft) = (self.scorer.document, self.draft);
+        let (chosen, pupils) = (draft.addressees.children, document.get_pupils());
+        let build = |origin, children| Candidate { origin, children };
+        let mut candidates = SmallVec::new();
+        candidates.push(build(Origin::Chosen, Some(chosen)));
+        if !pupils.intersects(draft.addressees.excluded) {
+            candidates.push(build(Origin::School, Some(pupils)));
+        }
+        let mentions = &self.scorer.group_mentions;
         let start = self.next_mention.saturating_sub(EARLIER_MENTION_COUNT);
-        let end = (self.next_mention + LATER_MENTION_COUNT).min(self.scorer.group_mentions.len());
-        let mentions = (0..start.min(OPENING_MENTION_COUNT))
-            .chain(start..end)
-            .filter(|&index| !self.is_ruled_out(&self.scorer.group_mentions[index]));
-        let pupils = self.scorer.document.get_pupils();
-        let school =
-            (!pupils.intersects(self.draft.addressees.excluded)).then_some(Candidate::School);
-        [Candidate::Chosen, Candidate::Unlisted]
-            .into_iter()
-            .chain(school)
-            .chain(mentions.map(Candidate::Group))
+        let end = (self.next_mention + LATER_MENTION_COUNT).min(mentions.len());
+        for index in (0..start.min(OPENING_MENTION_COUNT)).chain(start..end) {
+            if !self.is_ruled_out(&mentions[index]) {
+                let children = mentions[index].find_children(document, draft);
+                candidates.push(build(Origin::Group(index), Some(children)));
+            }
+        }
+        candidates.push(build(Origin::Unlisted, None));
+        candidates
     }
 
     /// Whether the text says that the item is not for `mention`: "Separately, ...", "all other classes".
@@ -108,37 +121,43 @@ impl<'a> AudienceRater<'a> {
         is_earlier_topic || mention.children.intersects(draft.addressees.excluded)
     }
 
-    /// Returns the children of `candidate`, which are `None` for `Candidate::Unlisted`.
-    pub fn visit_features(
-        &self,
-        candidate: Candidate,
-        mut visit: impl FnMut(AudienceFeature),
-    ) -> Option<ChildSet> {
+    pub fn visit_features(&self, candidate: &Candidate, mut visit: impl FnMut(AudienceFeature)) {
         let pupils = self.scorer.document.get_pupils();
-        match candidate {
-            Candidate::Chosen => {
-                let children = self.draft.addressees.children;
+        let children = candidate.children.unwrap_or_default();
+        match candidate.origin {
+            Origin::Chosen => {
                 let coverage = match children {
                     _ if children == pupils => Coverage::All,
                     _ if children.is_empty() => Coverage::None,
                     _ => Coverage::Some,
                 };
-                visit(AudienceFeature::Chosen(self.source, coverage));
-                visit(AudienceFeature::ChosenFor(self.source, self.class));
-                Some(children)
+                let source = self.find_source();
+                visit(AudienceFeature::Chosen(source, coverage));
+                visit(AudienceFeature::ChosenFor(source, self.class));
             }
-            Candidate::School => {
-                self.visit_school_features(visit);
-                Some(pupils)
-            }
-            Candidate::Unlisted => {
+            Origin::Unlisted => {
                 let pupil_count = find_bucket(pupils.count(), &PUPIL_COUNT_LIMITS);
-                visit(AudienceFeature::Unlisted(self.source));
+                visit(AudienceFeature::Unlisted(self.find_source()));
                 visit(AudienceFeature::UnlistedAmong(pupil_count));
-                None
             }
-            Candidate::Group(index) => Some(self.visit_group_features(index, visit)),
+            Origin::School => self.visit_school_features(visit),
+            Origin::Group(index) => {
+                let sentence = self.scorer.group_mentions[index].sentence;
+                let relation = find_relation(self.scorer.document, self.draft, sentence);
+                for property in self.list_properties(index, children) {
+                    visit(AudienceFeature::Group(property));
+                    visit(AudienceFeature::GroupAt(relation, property));
+                }
+                self.visit_wording_features(sentence, visit);
+            }
         }
+    }
+
+    /// Returns where the text names the group that the rules chose.
+    fn find_source(&self) -> Option<Relation> {
+        let document = self.scorer.document;
+        let sentence = document.find_sentence(self.draft.addressees.label.as_ref()?.start);
+        Some(find_relation(document, self.draft, sentence))
     }
 
     fn visit_school_features(&self, mut visit: impl FnMut(AudienceFeature)) {
@@ -157,55 +176,43 @@ impl<'a> AudienceRater<'a> {
         }
     }
 
-    /// Returns the children of the mention at `index`.
-    fn visit_group_features(
-        &self,
-        index: usize,
-        mut visit: impl FnMut(AudienceFeature),
-    ) -> ChildSet {
-        let (document, draft) = (self.scorer.document, self.draft);
-        let mention = self.scorer.group_mentions[index].narrow_to(document, draft);
-        let relation = find_relation(document, draft, mention.sentence);
-        for property in self.list_properties(index, &mention) {
-            visit(AudienceFeature::Group(property));
-            visit(AudienceFeature::GroupAt(relation, property));
+    /// Visits the properties of the mention in `sentence` that do not depend on the item.
+    fn visit_wording_features(&self, sentence: usize, mut visit: impl FnMut(AudienceFeature)) {
+        let document = self.scorer.document;
+        for tag in document.sentences[sentence].tags.list_names() {
+            visit(AudienceFeature::GroupTag(tag));
         }
-        for tag in document.sentences[mention.sentence].tags.list_names() {
-            visit(AudienceFeature::Group(GroupProperty::Tag(tag)));
+        let words = document.get_words(sentence);
+        let first_group =
+            (0..words.len()).find_map(|index| Some((index, words[index].as_group()?)));
+        if let Some((index, group)) = first_group {
+            visit(AudienceFeature::GroupKind(group.kind));
+            visit(AudienceFeature::GroupFollows(Stem::from_neighbour(
+                words.before(index, 1),
+            )));
+            visit(AudienceFeature::GroupPrecedes(Stem::from_neighbour(
+                words.at(index + 1),
+            )));
         }
-        if let Some(token) = mention.group_token
-            && let Some(group) = document.tokens[token].as_group()
-        {
-            let words = document.get_words(mention.sentence);
-            let offset = token - document.sentences[mention.sentence].tokens.start;
-            for property in [
-                GroupProperty::Kind(group.kind),
-                GroupProperty::Follows(Stem::from_neighbour(words.before(offset, 1))),
-                GroupProperty::Precedes(Stem::from_neighbour(words.at(offset + 1))),
-            ] {
-                visit(AudienceFeature::Group(property));
-            }
-        }
-        mention.children
     }
 
-    /// Lists the properties of `mention`, which is at `index`, whose weight depends on its relation.
-    fn list_properties(&self, index: usize, mention: &GroupMention) -> [GroupProperty; 10] {
+    /// Lists the properties of the mention at `index`, which offers `children`, whose weight depends on its relation.
+    fn list_properties(&self, index: usize, children: ChildSet) -> [GroupProperty; 10] {
+        let mention = &self.scorer.group_mentions[index];
         let (document, draft) = (self.scorer.document, self.draft);
         let (own, other) = (
             &document.sentences[draft.sentence],
             &document.sentences[mention.sentence],
         );
-        let mut earlier = document.sentences[..mention.sentence].iter().rev();
         let shared_word_count = draft
             .name
             .count_shared_words(&document.text, document.get_words(mention.sentence));
         let paragraph_distance = own.paragraph.abs_diff(other.paragraph);
         [
             GroupProperty::Bias,
-            GroupProperty::IsInOpening(earlier.all(|sentence| sentence.role != Role::Prose)),
+            GroupProperty::IsInOpening(mention.is_in_opening),
             GroupProperty::HasDate(other.has(Tag::DATE)),
-            GroupProperty::HasNoChild(mention.children.is_empty()),
+            GroupProperty::HasNoChild(children.is_empty()),
             GroupProperty::Roles(other.role, own.role),
             GroupProperty::ItemCount(find_bucket(self.scorer.drafts.len(), &ITEM_COUNT_LIMITS)),
             GroupProperty::SharedWords(find_bucket(shared_word_count, &SMALL_COUNT_LIMITS)),
@@ -214,7 +221,7 @@ impl<'a> AudienceRater<'a> {
                 &PARAGRAPH_DISTANCE_LIMITS,
             )),
             GroupProperty::ItemsBetween(self.count_items_between(mention.sentence)),
-            GroupProperty::GroupsBetween(self.count_groups_between(index, mention.children)),
+            GroupProperty::GroupsBetween(self.count_groups_between(index, children)),
         ]
     }
 
