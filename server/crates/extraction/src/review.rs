@@ -10,6 +10,7 @@ use crate::{LetterKind, Review, ReviewReason};
 /// The highest confidence of an item that has a reason for review.
 const DOUBTED_CONFIDENCE: f32 = 0.6;
 const MIN_REVIEW_PROBABILITY: f32 = 0.25;
+const UNCLEAR_AUDIENCE_PROBABILITY: f32 = 0.75;
 /// The odds that an item is right are divided by this, so that a confidence of 0.8 is a cautious one.
 const ERROR_COST: f32 = 1.5;
 
@@ -29,7 +30,7 @@ pub fn is_negligible(document: &Document, draft: &Draft, score: &Score) -> bool 
 pub fn review_draft(document: &Document, draft: &Draft, score: &Score) -> (f32, Option<Review>) {
     let probability = score.content_probability * score.audience_probability;
     let confidence = probability / (probability + ERROR_COST * (1.0 - probability));
-    let low_score = (confidence < CONFIRMATION_THRESHOLD).then_some(ReviewReason::LowConfidence);
+    let low_score = (confidence < CONFIRMATION_THRESHOLD).then(|| explain_low_score(score));
     let Some(reason) = find_doubt(draft, score).or(low_score) else {
         return (confidence, None);
     };
@@ -46,6 +47,15 @@ pub fn review_draft(document: &Document, draft: &Draft, score: &Score) -> (f32, 
             .map(|span| document.get_line(span)),
     };
     (confidence.min(DOUBTED_CONFIDENCE), Some(review))
+}
+
+/// Asks about the children only where they are the item's main doubt.
+fn explain_low_score(score: &Score) -> ReviewReason {
+    if score.audience_probability < score.content_probability.min(UNCLEAR_AUDIENCE_PROBABILITY) {
+        ReviewReason::UnknownChild
+    } else {
+        ReviewReason::LowConfidence
+    }
 }
 
 /// Returns the reason for which a rule sends `draft` to review, whatever its confidence.

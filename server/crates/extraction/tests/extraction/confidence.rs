@@ -1,8 +1,8 @@
 //! What the trained weights decide: an item's confidence, and the words added to its title.
 
 use bookbag_extraction::{
-    ExtractedItem, Feature, ItemFeature, ItemFeatures, Letter, LetterKind, ReviewReason, Weights,
-    describe_items, extract_items,
+    AudienceFeature, ExtractedItem, Feature, ItemFeature, ItemFeatures, Letter, LetterKind,
+    ReviewReason, Weights, describe_items, extract_items,
 };
 
 use crate::support::*;
@@ -68,6 +68,36 @@ fn a_title_loses_a_topic_that_has_no_likely_keyword() {
 fn describe_with_low_confidence(text: &str) -> Vec<(ExtractedItem, ItemFeatures)> {
     let weights = Weights::from_iter([(Feature::Item(ItemFeature::Bias), -3.0)]);
     describe_items(&build_letter(text), &build_household(), &weights)
+}
+
+fn describe_with_unlikely_children(text: &str) -> ExtractedItem {
+    let weights = Weights::from_iter([
+        (Feature::Item(ItemFeature::Bias), 5.0),
+        (Feature::Audience(AudienceFeature::UnlistedAmong(1)), 5.0),
+    ]);
+    let mut items = describe_items(&build_letter(text), &build_household(), &weights);
+    items.pop().unwrap().0
+}
+
+#[test]
+fn an_item_with_unlikely_children_asks_about_them() {
+    let item = describe_with_unlikely_children("The disco is on 14 November.");
+    assert_eq!(get_reason(&item), Some(ReviewReason::UnknownChild));
+}
+
+#[test]
+fn an_item_is_not_dropped_for_its_unlikely_children() {
+    let item = describe_with_unlikely_children("The disco is on Friday.");
+    assert_eq!(item.child_ids, [AMY, LEO]);
+}
+
+#[test]
+fn another_group_nearby_lowers_the_confidence() {
+    let extract_quiz = |text| extract_all(text).pop().unwrap();
+    let alone = extract_quiz("The trip is on 7 November. The quiz is on 14 November.");
+    let beside_group =
+        extract_quiz("The Year 6 trip is on 7 November. The quiz is on 14 November.");
+    assert!(beside_group.confidence < alone.confidence);
 }
 
 #[test]

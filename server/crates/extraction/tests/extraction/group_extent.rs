@@ -1,6 +1,8 @@
 //! How much of a letter a group covers.
 
-use bookbag_extraction::{ExtractedItem, Letter, ReviewReason, extract_items};
+use bookbag_extraction::{
+    ExtractedItem, Letter, ReviewReason, Weights, describe_items, extract_items,
+};
 
 use crate::support::{AMY, LEO, build_household, build_letter, get_reason};
 
@@ -10,6 +12,16 @@ fn extract_last(subject: Option<&str>, text: &str) -> ExtractedItem {
         ..build_letter(text)
     };
     extract_items(&letter, &build_household()).pop().unwrap()
+}
+
+/// Whether a rule sends the last item to review. Its score can do so too.
+fn is_last_doubted_by_rule(subject: Option<&str>, text: &str) -> bool {
+    let letter = Letter {
+        subject,
+        ..build_letter(text)
+    };
+    let mut items = describe_items(&letter, &build_household(), Weights::get_trained());
+    items.pop().unwrap().1.is_doubted
 }
 
 #[test]
@@ -143,35 +155,34 @@ fn a_negated_sentence_does_not_give_its_group_to_the_next_item() {
 
 #[test]
 fn a_named_event_takes_no_doubt_from_the_group_of_the_event_before_it() {
-    let item = extract_last(
+    assert!(!is_last_doubted_by_rule(
         None,
         "Year 6 visit the zoo on 7 November. The quiz is on 14 November.",
-    );
-    assert_ne!(get_reason(&item), Some(ReviewReason::UnknownChild));
+    ));
 }
 
 #[test]
-fn the_readers_of_a_letter_need_no_review_where_its_event_names_another_year() {
-    let item = extract_last(
+fn the_readers_of_a_letter_raise_no_doubt_where_its_event_names_another_year() {
+    assert!(!is_last_doubted_by_rule(
         Some("Year 3 theatre trip"),
         "Year 4 are appearing in the gala on 14 November.",
-    );
-    assert_ne!(get_reason(&item), Some(ReviewReason::UnknownChild));
+    ));
 }
 
 #[test]
-fn the_group_that_stays_at_home_needs_no_review() {
-    let item = extract_last(
+fn the_group_that_stays_at_home_raises_no_doubt() {
+    assert!(!is_last_doubted_by_rule(
         None,
         "There is a partial closure on 14 November. Year 3 must stay at home.",
-    );
-    assert_ne!(get_reason(&item), Some(ReviewReason::UnknownChild));
+    ));
 }
 
 #[test]
 fn a_group_that_leads_an_assembly_is_its_audience() {
-    let item = extract_last(None, "Year 3 are leading assembly on 14 November.");
-    assert_ne!(get_reason(&item), Some(ReviewReason::UnknownChild));
+    assert!(!is_last_doubted_by_rule(
+        None,
+        "Year 3 are leading assembly on 14 November."
+    ));
 }
 
 #[test]

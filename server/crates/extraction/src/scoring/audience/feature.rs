@@ -48,8 +48,6 @@ pub enum GroupProperty {
     /// The roles of the sentence and of the item's sentence.
     Roles(Role, Role),
     ItemCount(Bucket),
-    /// How many words of the item's name the sentence has.
-    SharedWords(Bucket),
     ParagraphDistance(Bucket),
     ItemsBetween(Bucket),
     /// How many sentences between the two name other children.

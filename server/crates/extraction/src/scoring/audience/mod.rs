@@ -197,16 +197,13 @@ impl<'a> AudienceRater<'a> {
     }
 
     /// Lists the properties of the mention at `index`, which offers `children`, whose weight depends on its relation.
-    fn list_properties(&self, index: usize, children: ChildSet) -> [GroupProperty; 10] {
+    fn list_properties(&self, index: usize, children: ChildSet) -> [GroupProperty; 9] {
         let mention = &self.scorer.group_mentions[index];
         let (document, draft) = (self.scorer.document, self.draft);
         let (own, other) = (
             &document.sentences[draft.sentence],
             &document.sentences[mention.sentence],
         );
-        let shared_word_count = draft
-            .name
-            .count_shared_words(&document.text, document.get_words(mention.sentence));
         let paragraph_distance = own.paragraph.abs_diff(other.paragraph);
         [
             GroupProperty::Bias,
@@ -215,7 +212,6 @@ impl<'a> AudienceRater<'a> {
             GroupProperty::HasNoChild(children.is_empty()),
             GroupProperty::Roles(other.role, own.role),
             GroupProperty::ItemCount(find_bucket(self.scorer.drafts.len(), &ITEM_COUNT_LIMITS)),
-            GroupProperty::SharedWords(find_bucket(shared_word_count, &SMALL_COUNT_LIMITS)),
             GroupProperty::ParagraphDistance(find_bucket(
                 paragraph_distance,
                 &PARAGRAPH_DISTANCE_LIMITS,

@@ -11,7 +11,7 @@ const RELATION_COUNT: usize = Relation::Later as usize + 1;
 const COVERAGE_COUNT: usize = Coverage::All as usize + 1;
 const TABLE_ROW_COUNT: usize = 10;
 const STEM_MAP_COUNT: usize = 3;
-const PROPERTY_ROW_COUNT: usize = 10;
+const PROPERTY_ROW_COUNT: usize = 9;
 
 /// A feature that has no entry has a weight of 0.
 #[derive(Debug)]
@@ -122,10 +122,9 @@ fn locate_property(property: GroupProperty) -> (usize, usize) {
             (4, role as usize * ROLE_COUNT + item_role as usize)
         }
         GroupProperty::ItemCount(bucket) => (5, bucket.into()),
-        GroupProperty::SharedWords(bucket) => (6, bucket.into()),
-        GroupProperty::ParagraphDistance(bucket) => (7, bucket.into()),
-        GroupProperty::ItemsBetween(bucket) => (8, bucket.into()),
-        GroupProperty::GroupsBetween(bucket) => (9, bucket.into()),
+        GroupProperty::ParagraphDistance(bucket) => (6, bucket.into()),
+        GroupProperty::ItemsBetween(bucket) => (7, bucket.into()),
+        GroupProperty::GroupsBetween(bucket) => (8, bucket.into()),
     }
 }
 
