@@ -21,6 +21,13 @@ function addOtherQuestions({ database }: Backend): void {
       evidence: buildEvidence("We are sorry to say that ", "the winter disco is cancelled"),
     }),
     buildItem({
+      id: "film-night",
+      title: "Pyjama film night",
+      ...buildEventFields("2026-11-06", { startTime: "15:15" }),
+      ...buildReviewFields("unknown_child"),
+      evidence: buildEvidence("The younger classes have voted for ", "a film night on Friday 6th November"),
+    }),
+    buildItem({
       id: "choir",
       title: "Return choir permission slip",
       childIds: [],

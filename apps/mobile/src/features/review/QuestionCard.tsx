@@ -15,7 +15,7 @@ import { formatSchedule, getSchedule, moveSchedule, toItemTimes } from "../plan/
 import { useItemActions } from "../plan/item/useItemActions";
 import type { ReviewEntry } from "./buildReviewQueue";
 import { ReviewCardFrame } from "./ReviewCardFrame";
-import { getReviewQuestion } from "./reviewQuestion";
+import { getReviewQuestion, needsChildChoice } from "./reviewQuestion";
 
 /** "Friday 6 November" for one item, "5 dates, from Tue 3 Nov until Tue 1 Dec" for a series in date order. */
 function formatDates(items: readonly PlanItem[], timeZone: string, today: LocalDate): string {
@@ -36,10 +36,10 @@ export function QuestionCard({ item, seriesItems }: ReviewEntry) {
   const schedule = getSchedule(item, household.timeZone);
   const candidateDays = [...(item.review?.candidateDates ?? [])].sort();
   const hasDayChoice = candidateDays.length > 1;
-  const needsChild = item.childIds.length === 0;
+  const needsChild = needsChildChoice(item);
   const [chosenDay, setChosenDay] = useState<string>();
   const [childIds, setChildIds] = useState(
-    household.children.length === 1 ? household.children.map(({ id }) => id) : [],
+    household.children.length === 1 ? household.children.map(({ id }) => id) : item.childIds,
   );
   const day = chosenDay ?? schedule?.firstDay;
 

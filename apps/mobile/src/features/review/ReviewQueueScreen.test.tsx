@@ -49,6 +49,28 @@ test("an item for no child is accepted only once a child is chosen", async () =>
   await waitForItem("Disco", { state: "confirmed", childIds: ["leo"], schoolId: "riverside" });
 });
 
+const buildItemWithSuggestedChild = () =>
+  buildUnsureItem("Disco", { ...buildReviewFields("unknown_child"), childIds: ["amy"], schoolId: "oakfield" });
+
+test("a suggested child is accepted with one tap", async () => {
+  const { user, waitForItem } = await openQueue([buildItemWithSuggestedChild()]);
+  expect(await screen.findByRole("checkbox", { name: "Amy" })).toBeChecked();
+
+  await user.press(await findButton("Accept: Disco"));
+
+  await waitForItem("Disco", { state: "confirmed", childIds: ["amy"] });
+});
+
+test("a suggested child can be replaced on the card", async () => {
+  const { user, waitForItem } = await openQueue([buildItemWithSuggestedChild()]);
+
+  await user.press(await screen.findByRole("checkbox", { name: "Amy" }));
+  await user.press(screen.getByRole("checkbox", { name: "Leo" }));
+  await user.press(await findButton("Accept: Disco"));
+
+  await waitForItem("Disco", { state: "confirmed", childIds: ["leo"] });
+});
+
 test("a move shows the old and the new date, and accepting it moves the item", async () => {
   const { user, waitForItem } = await openQueue(buildDemoPlan());
   expect(await screen.findByLabelText("Was Fri 20 Nov")).toBeVisible();

@@ -17,6 +17,7 @@ test.each([
   [buildReviewFields("other_year_group", [], "Year 6"), "This is for Year 6. Is it for one of yours?"],
   [buildReviewFields("unknown_school"), "We couldn’t tell which school sent this. Who is it for?"],
   [{ ...buildReviewFields("unknown_child"), childIds: [] }, "Who is this for?"],
+  [buildReviewFields("unknown_child"), "Who is this for?"],
   [buildReviewFields("low_confidence"), "We’re not sure about this one. Have we read it right?"],
 ])("the question for $review.reason", (overrides, expected) => {
   expect(getReviewQuestion(buildItem({ ...buildEventFields("2026-11-18"), ...overrides }), "Europe/London")).toBe(

@@ -10,6 +10,12 @@ function getWeekdayQuestion(item: PlanItem, timeZone: string, hasChoice: boolean
   return `The ${formatDate(day, "ordinalDay")} is a ${formatDate(day, "weekday")}. Which day is it?`;
 }
 
+/** Whether a member has to say, or to confirm, which children `item` is for. */
+export function needsChildChoice(item: PlanItem): boolean {
+  const reason = item.review?.reason;
+  return item.childIds.length === 0 || reason === "unknown_child" || reason === "unknown_school";
+}
+
 /** The one thing that a member has to decide about `item`. */
 export function getReviewQuestion(item: PlanItem, timeZone: string): string {
   const hasChoice = (item.review?.candidateDates.length ?? 0) > 1;
@@ -28,6 +34,6 @@ export function getReviewQuestion(item: PlanItem, timeZone: string): string {
     case "unknown_school":
       return "We couldn’t tell which school sent this. Who is it for?";
     default:
-      return item.childIds.length === 0 ? "Who is this for?" : "We’re not sure about this one. Have we read it right?";
+      return needsChildChoice(item) ? "Who is this for?" : "We’re not sure about this one. Have we read it right?";
   }
 }
