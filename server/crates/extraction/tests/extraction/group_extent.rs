@@ -1,10 +1,8 @@
 //! How much of a letter a group covers.
 
-use bookbag_extraction::{
-    ExtractedItem, Letter, ReviewReason, Weights, describe_items, extract_items,
-};
+use bookbag_extraction::{ExtractedItem, Letter, Weights, describe_items, extract_items};
 
-use crate::support::{AMY, LEO, build_household, build_letter, get_reason};
+use crate::support::{AMY, LEO, build_household, build_letter};
 
 fn extract_last(subject: Option<&str>, text: &str) -> ExtractedItem {
     let letter = Letter {
