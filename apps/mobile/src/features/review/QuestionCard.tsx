@@ -48,7 +48,7 @@ export function QuestionCard({ item, seriesItems }: ReviewEntry) {
     return {
       isConfirmed: true,
       ...(isMoved && toItemTimes(target.type, moveSchedule(schedule, day), household.timeZone)),
-      ...(needsChild && { childIds, schoolId: target.schoolId ?? getSharedSchoolId(childIds, household) }),
+      ...(needsChild && { childIds, schoolId: getSharedSchoolId(childIds, household) ?? target.schoolId }),
     };
   }
 

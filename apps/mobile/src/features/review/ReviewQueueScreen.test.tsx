@@ -68,7 +68,7 @@ test("a suggested child can be replaced on the card", async () => {
   await user.press(screen.getByRole("checkbox", { name: "Leo" }));
   await user.press(await findButton("Accept: Disco"));
 
-  await waitForItem("Disco", { state: "confirmed", childIds: ["leo"] });
+  await waitForItem("Disco", { state: "confirmed", childIds: ["leo"], schoolId: "riverside" });
 });
 
 test("a move shows the old and the new date, and accepting it moves the item", async () => {
