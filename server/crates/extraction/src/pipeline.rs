@@ -39,10 +39,7 @@ pub fn describe_items(
     let mut scorer = Scorer::new(&document, weights, &drafts);
     let describe = |draft| {
         let score = scorer.score(draft);
-        let features = ItemFeatures {
-            is_doubted: find_doubt(draft, &score).is_some(),
-            ..scorer.describe(draft)
-        };
+        let features = scorer.describe(draft, find_doubt(draft, &score).is_some());
         Some((finish_item(&document, draft, score)?, features))
     };
     drafts.iter().filter_map(describe).collect()

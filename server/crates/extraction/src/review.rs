@@ -10,6 +10,7 @@ use crate::{LetterKind, Review, ReviewReason};
 /// The highest confidence of an item that has a reason for review.
 const DOUBTED_CONFIDENCE: f32 = 0.6;
 const MIN_REVIEW_PROBABILITY: f32 = 0.25;
+/// Below this probability the children of an item are worth a question of their own.
 const UNCLEAR_AUDIENCE_PROBABILITY: f32 = 0.75;
 /// The odds that an item is right are divided by this, so that a confidence of 0.8 is a cautious one.
 const ERROR_COST: f32 = 1.5;

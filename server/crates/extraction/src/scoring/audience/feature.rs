@@ -8,7 +8,7 @@ use crate::scoring::feature::{Bucket, ItemClass};
 use crate::segment::Role;
 use crate::vocabulary::TagName;
 
-/// Each variant describes one kind of candidate. An `Option<Relation>` is where the text names the
+/// Each variant describes one origin of candidate. An `Option<Relation>` is where the text names the
 /// group that the rules chose.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
 pub enum AudienceFeature {
