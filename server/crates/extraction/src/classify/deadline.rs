@@ -50,7 +50,8 @@ fn is_due(words: &[Token]) -> bool {
         .any(|index| {
             let (token, next) = (&words[index], words.at(index + 1));
             let is_last_school_day = token.term.text.ends_with("day for")
-                && next.has(Tag::GROUP | Tag::PERSON | Tag::EVERYONE);
+                && next.has(Tag::GROUP | Tag::PERSON | Tag::EVERYONE)
+                && !has_action(&words[index..]);
             let is_on_the_day = next.term.tags.contains(Tag::ON_THE_DAY | Tag::ADVERB);
             let is_visit = token.is_any(&["due", "due in", "due back"])
                 && (has_person_subject(words, index)
@@ -88,8 +89,7 @@ fn is_closing(document: &Document, mention: &Mention) -> bool {
             .contains(Tag::FORM);
     let takes_responses = || {
         document.sentences[mention.sentence]
-            .has(Tag::OBJECT | Tag::PLATFORM | Tag::PAYMENT | Tag::ACTION)
-            || mention.has(Tag::CLOSABLE)
+            .has(Tag::OBJECT | Tag::PLATFORM | Tag::PAYMENT | Tag::ACTION | Tag::CLOSABLE)
             || refers_to_form(document, mention.sentence)
     };
     (mention.has(Tag::CLOSE) || is_sale_end)

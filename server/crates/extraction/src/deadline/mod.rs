@@ -160,8 +160,15 @@ fn is_waived(document: &Document, mention: &Mention) -> bool {
         token.is_any(&["do not", "don't", "no longer", "no need"])
             || token.term.tags.contains(Tag::AUXILIARY | Tag::PAST)
     });
-    is_negated
-        && document
+    let follows_cancellation = || {
+        document
             .list_preceding(mention.sentence, CANCELLATION_SENTENCE_COUNT)
             .any(|index| document.sentences[index].has(Tag::CANCEL))
+    };
+    let is_no_longer_due = || {
+        words
+            .windows(2)
+            .any(|pair| pair[0].is("no longer") && pair[1].has(Tag::DUE))
+    };
+    is_negated && (is_no_longer_due() || follows_cancellation())
 }

@@ -15,6 +15,8 @@ use crate::token::TokenSlice;
 use crate::vocabulary::Tag;
 
 const MAX_SECTION_SENTENCE_COUNT: usize = 5;
+/// The largest amount that goes in with a slip or an object.
+const MAX_ENCLOSED_PENCE: i32 = 100_000;
 
 /// Drafts `request`, which stands in `clause` of `sentence`, as a to-do.
 pub fn draft_request(
@@ -62,20 +64,27 @@ fn find_amount(
     }
     let is_slip = (request.has_object(Tag::FORM) || request.object.is_none())
         && matches!(request.verb, "" | "Return" | "Sign");
-    let follows_price = request.verb == "Send in"
-        && document.list_preceding(sentence, 1).any(|index| {
-            document.share_paragraph(index, sentence) && document.sentences[index].has(Tag::AMOUNT)
-        });
+    let mut neighbours = document
+        .list_preceding(sentence, 1)
+        .chain(document.list_following(sentence, 1));
+    let is_beside_price = matches!(request.verb, "Send in" | "Bring in" | "Submit")
+        && neighbours.any(|index| document.sentences[index].has(Tag::AMOUNT));
     let ends_sale = !request.is_clear() && tags.intersects(Tag::CLOSE | Tag::DUE);
     // The money goes in with the slip or the object, unless the letter gives it a date of its own.
     let carries_money =
-        (is_slip || follows_price || ends_sale) && !has_other_deadline(document, sentence);
+        (is_slip || is_beside_price || ends_sale) && !has_other_deadline(document, sentence);
     if !(request.is_purchase() || tags.contains(Tag::BOOKING) || carries_money) {
         return None;
     }
     let event_sentence = purpose.and_then(|purpose| purpose.sentence);
     amount::find_nearby_amount(document, sentence, request, event_sentence)
+        .filter(|&pence| request.is_purchase() || pence <= MAX_ENCLOSED_PENCE)
         .or_else(|| is_slip.then(|| amount::find_slip_amount(document, sentence))?)
+        .or_else(|| {
+            request
+                .is_payment
+                .then(|| amount::find_cost_row_amount(document, sentence, request))?
+        })
 }
 
 /// Whether the text around `sentence` has another deadline, which may be the one for paying.

@@ -107,6 +107,7 @@ fn is_todo(document: &Document, request: &Request, sentence: usize, events: &[Dr
         verb if takes_topic(verb) => {
             is_message(document) && events.is_empty() && !own.has(Tag::CONDITION)
         }
+        "Bring in" if is_form && is_event_detail => false,
         _ if is_form => true,
         _ if is_duty_of_others(words) => false,
         _ if !own.has(Tag::ACTION) => {
@@ -117,7 +118,7 @@ fn is_todo(document: &Document, request: &Request, sentence: usize, events: &[Dr
         "Send in" | "Bring in" | "Provide" | "Check" | "Choose" if is_event_detail => {
             names_record(words)
         }
-        "Choose" => is_known_object,
+        "Choose" | "Replace" => is_known_object,
         "Check" => names_record(words) || (is_message(document) && request.object.is_some()),
         "Apply for" => words
             .windows(2)

@@ -179,3 +179,91 @@ fn the_remainder_outranks_a_subsidy() {
         Some(800),
     );
 }
+
+#[test]
+fn a_shop_price_given_for_comparison_is_not_the_amount() {
+    assert_amount(
+        "The atlas is £6, compared with about £11 elsewhere. Please pay by 14 November.",
+        Some(600),
+    );
+}
+
+#[test]
+fn a_negated_earlier_price_is_not_the_amount() {
+    assert_amount(
+        "It will cost £5 and not the £9 first quoted. Please pay by 14 November.",
+        Some(500),
+    );
+}
+
+#[test]
+fn the_basic_price_outranks_the_price_with_an_extra() {
+    assert_amount(
+        "The price is £12, or £15 with a frame. Please pay by 14 November.",
+        Some(1200),
+    );
+}
+
+#[test]
+fn the_unit_price_outranks_the_bulk_price() {
+    assert_amount(
+        "Mugs cost £4 each or 3 for £10. Please pay by 14 November.",
+        Some(400),
+    );
+}
+
+#[test]
+fn a_remainder_after_a_received_payment_is_the_amount() {
+    assert_amount(
+        "We have received £30 from you, which leaves £45. Please pay by 14 November.",
+        Some(4500),
+    );
+}
+
+#[test]
+fn a_present_price_beside_a_past_participle_is_the_amount() {
+    assert_amount(
+        "Enrolment is £14, found on ParentPay. Please pay by 14 November.",
+        Some(1400),
+    );
+}
+
+#[test]
+fn a_competition_entry_takes_the_price_beside_it() {
+    assert_amount(
+        "It is £2 per team. Entries close on 14 November.",
+        Some(200),
+    );
+}
+
+#[test]
+fn a_delivery_takes_the_price_in_the_next_sentence() {
+    assert_amount(
+        "Please send in your shoebox by 14 November. Tape £2 to the lid.",
+        Some(200),
+    );
+}
+
+#[test]
+fn a_payment_takes_the_only_cost_row_across_a_heading() {
+    assert_amount(
+        "Museum visit\nCost: £9.50\nWear: school jumper\n\nPlease pay by 14 November.",
+        Some(950),
+    );
+}
+
+#[test]
+fn a_sentence_that_starts_with_a_small_amount_prices_the_event() {
+    assert_amount(
+        "Wear Green Day is on 14 November. £1 if you can.",
+        Some(100),
+    );
+}
+
+#[test]
+fn a_school_budget_does_not_go_in_with_a_slip() {
+    assert_amount(
+        "The new roof will cost £90,000. Please return the slip by 14 November.",
+        None,
+    );
+}

@@ -189,3 +189,31 @@ fn a_pronoun_subject_leaves_later_nouns_out() {
     );
     assert!(item.title.starts_with("Sign travel form"), "{}", item.title);
 }
+
+#[test]
+fn an_email_with_only_a_recipient_is_a_contact() {
+    let item = extract_deadline(
+        "The choir concert is on 20 November. If there is a clash, please email me by 7 November.",
+    );
+    assert_eq!(item.title, "Contact school about choir concert");
+}
+
+#[test]
+fn the_object_can_follow_the_recipient() {
+    let item = extract_deadline("Each speaker must email me a biography by 7 November.");
+    assert_eq!(item.title, "Send in biography");
+}
+
+#[test]
+fn names_that_the_school_must_have_are_the_object() {
+    let item = extract_deadline("We must have the names by 7 November.");
+    assert_eq!(item.title, "Confirm names");
+}
+
+#[test]
+fn a_deposit_that_holds_a_booking_is_a_payment() {
+    let item = extract_deadline(
+        "The camp is on 20 November. We need a deposit of £25 by 7 November to hold our booking.",
+    );
+    assert_eq!(item.title, "Pay £25 deposit for camp");
+}

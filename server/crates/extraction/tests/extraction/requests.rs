@@ -1,6 +1,6 @@
 //! Deadlines and to-dos.
 
-use bookbag_extraction::ItemType;
+use bookbag_extraction::{Change, ItemType};
 
 use crate::support::*;
 
@@ -146,4 +146,22 @@ fn the_closing_date_of_a_job_is_no_deadline() {
         list_deadline_dates("We have a vacancy for a cook. Applications close on 7 November.")
             .is_empty()
     );
+}
+
+#[test]
+fn the_last_day_for_a_group_to_act_is_a_deadline() {
+    let item = extract_one("The last day for Year 6 to order a hoodie is 7 November.");
+    assert_eq!(item.item_type, ItemType::Deadline);
+}
+
+#[test]
+fn a_closing_date_in_a_second_clause_is_a_deadline() {
+    let item = extract_one("The consultation opened last week and closes on 7 November.");
+    assert_eq!(item.item_type, ItemType::Deadline);
+}
+
+#[test]
+fn a_payment_that_is_no_longer_due_is_cancelled() {
+    let item = extract_one("The £40 instalment due on 7 November is no longer payable.");
+    assert_eq!(item.change, Some(Change::Cancelled));
 }

@@ -112,3 +112,31 @@ fn a_further_request_needs_no_known_object() {
         ["Send in flowerpot"]
     );
 }
+
+#[test]
+fn a_form_to_bring_to_an_event_is_no_todo() {
+    let todos = list_todos("The options evening is on 12 November. Please bring the blue booklet.");
+    assert!(todos.is_empty(), "{todos:?}");
+}
+
+#[test]
+fn a_repair_to_the_building_is_no_todo() {
+    let todos = list_todos("The roof tiles need to be replaced.");
+    assert!(todos.is_empty(), "{todos:?}");
+}
+
+#[test]
+fn a_document_that_the_school_needs_to_see_is_a_todo() {
+    assert_eq!(
+        list_todos("We also need to see her passport."),
+        ["Send in passport"]
+    );
+}
+
+#[test]
+fn a_check_of_what_the_school_holds_is_a_todo() {
+    assert_eq!(
+        list_todos("Please check that we have your mobile number."),
+        ["Check school has mobile number"]
+    );
+}

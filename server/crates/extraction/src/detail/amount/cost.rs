@@ -12,6 +12,8 @@ const CUE_DISTANCE: usize = 4;
 const SUPPLIER_DISTANCE: usize = 7;
 /// The label of the words that lead from a price to its parts.
 const BREAKDOWN: &str = "breakdown";
+/// The label of the words that lead to a price that is charged elsewhere.
+const COMPARISON: &str = "comparison";
 const MIN_GROUP_TOTAL_PENCE: i32 = 10_000;
 
 /// Lists the indexes of the amounts in `words` that are not spending money, prizes or amounts raised.
@@ -59,10 +61,15 @@ fn is_former(words: &[Token], index: usize) -> bool {
     let previous = words.before(index, 1);
     let is_comparison = words[..index]
         .iter()
-        .rfind(|token| !token.has(Tag::DETERMINER | Tag::ADJECTIVE))
-        .is_some_and(|token| token.has(Tag::FORMER) || token.is("than"));
+        .rfind(|token| {
+            !token.has(Tag::DETERMINER | Tag::ADJECTIVE) && !token.is_any(&["about", "around"])
+        })
+        .is_some_and(|token| {
+            token.has(Tag::FORMER) || token.is("than") || token.term.label == COMPARISON
+        });
     is_comparison
         || previous.is_any(&["was", "rrp", "less", "minus", "not"])
+        || (previous.is("the") && words.before(index, 2).is("not"))
         || (previous.is("from") && words.before(index, 2).is_any(&["down", "reduced", "up"]))
 }
 
@@ -163,12 +170,14 @@ pub(super) fn is_rate(words: &[Token], index: usize) -> bool {
             && unit.is_any(&["week", "session", "lesson", "time", "hour", "strip"]))
 }
 
-/// Whether the amount at `second` is only a part of the price at `first`, or a concession:
-/// "£26, made up of £18", "£16, or £4 for those on free school meals".
+/// Whether the amount at `second` is only a part of the price at `first`, or an alternative:
+/// "£26, made up of £18", "£16, or £4 for those on free school meals", "£3 each or 4 for £10".
 fn qualifies_price(words: &[Token], first: usize, second: usize) -> bool {
     let is_concession = words.before(second, 1).is_any(&["or", "to"])
-        && words.at(second + 1).is_any(&["for", "if"]);
+        && words.at(second + 1).is_any(&["for", "if", "with"]);
+    let is_bulk_price = words.before(second, 1).is("for") && words.before(second, 3).is("or");
     is_concession
+        || is_bulk_price
         || words[first..second]
             .iter()
             .any(|token| token.term.label == BREAKDOWN)

@@ -145,7 +145,10 @@ fn states_price(document: &Document, sentence: usize, request: &Request, is_part
     let has_only_rates = request.is_payment && list_costs(words).all(|cost| is_rate(words, cost));
     let is_whole_price =
         is_part && request.payment_stage.is_none() && !asks_for_part(words) && !other.has(Tag::DUE);
-    let is_past_payment = !other.has(Tag::DEBT)
+    let is_current = other.has(Tag::DEBT)
+        || list_costs(words)
+            .any(|cost| is_share(words, cost) || words.before(cost, 1).is_any(&["is", "are"]));
+    let is_past_payment = !is_current
         && (other.has(Tag::SETTLED) || (other.has(Tag::PAST) && !other.has(Tag::COST | Tag::DUE)));
     has_cost(words) && is_right_stage && !(has_only_rates || is_whole_price || is_past_payment)
 }
@@ -158,6 +161,23 @@ fn has_own_deadline(document: &Document, sentence: usize, request_sentence: usiz
         .filter(|pair| pair[0].has(Tag::BY | Tag::DUE) && pair[1].has(Tag::DATE))
         .count();
     deadline_count > usize::from(sentence == request_sentence) && document.has_future_date(sentence)
+}
+
+/// Returns the price in the letter's only "Cost:" row, if `request` in `sentence` can ask for it.
+pub fn find_cost_row_amount(
+    document: &Document,
+    sentence: usize,
+    request: &Request,
+) -> Option<i32> {
+    let mut rows = (0..sentence).filter(|&index| {
+        let row = &document.sentences[index];
+        row.role == Role::Row && row.has(Tag::AMOUNT) && document.get_words(index)[0].has(Tag::COST)
+    });
+    let row = rows.next().filter(|_| rows.next().is_none())?;
+    let is_part = asks_for_part(document.get_words(sentence));
+    choose_cost(document.get_words(row)).filter(|_| {
+        states_price(document, row, request, is_part) && !has_own_deadline(document, row, sentence)
+    })
 }
 
 /// Returns the amount that the reply slip below `sentence` states: "I have paid £14".
@@ -216,9 +236,8 @@ pub fn find_amount_on_the_day(
         .or_else(|| {
             nearby
                 .filter(|words| {
-                    words
-                        .collect_tags()
-                        .intersects(Tag::COST | Tag::REQUEST | Tag::ACTION)
+                    let cues = Tag::COST | Tag::REQUEST | Tag::ACTION | Tag::PREPARE;
+                    words[0].has(Tag::AMOUNT) || words.collect_tags().intersects(cues)
                 })
                 .chain([clause])
                 .find_map(choose_cost)

@@ -252,7 +252,9 @@ impl<'a> Reader<'a> {
                 .find(|token| !token.has(Tag::DETERMINER))
                 .is_some_and(|token| token.has(Tag::PERSON | Tag::HONORIFIC | Tag::LINK))
             && !self.core.collect_tags().intersects(Tag::OBJECT | Tag::KIT);
-        let verb = if is_message {
+        let has_only_recipient =
+            self.core.at(index + 1).is_any(&["me", "us"]) && self.core.at(index + 2).has(Tag::BY);
+        let verb = if is_message || (has_only_recipient && self.core[index].is("email")) {
             "Contact school about"
         } else {
             get_action_label(self.core, index)

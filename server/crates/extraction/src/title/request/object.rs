@@ -167,7 +167,10 @@ impl<'a> Candidate<'a> {
             && !has_topic_verb
             && (follows_verb || is_need(governor))
             && head.has(Tag::ASKED_DETAIL);
-        if is_asked_detail {
+        let is_asked_list = head.has(Tag::ASKED_DETAIL)
+            && head.is_plural
+            && governor.is_any(&["have", "know", "want"]);
+        if is_asked_detail || is_asked_list {
             score::DIRECT
         } else if (has_topic_verb && !follows_verb)
             || is_addressee
@@ -209,16 +212,18 @@ fn disagrees_in_number(pronoun: &Token, head: &Token) -> bool {
     (pronoun.is("it") && head.is_plural) || (pronoun.is("them") && !head.is_plural)
 }
 
-/// Counts the determiners, adjectives and particles between the phrase at `start` and its governor.
+/// Counts the determiners, adjectives, particles and recipients between the phrase at `start` and its governor.
 fn count_premodifiers(words: &[Token], start: usize) -> usize {
     let is_premodifier = |index: &usize| {
         let token = &words[*index];
         let is_particle = token.is_any(&["in", "out"]) && words.before(*index, 1).has(Tag::VERB);
+        let is_recipient = token.is_any(&["me", "us"]) && words.before(*index, 1).has(Tag::ACTION);
         token.has(Tag::DETERMINER | Tag::ADJECTIVE | Tag::GROUP | Tag::ADVERB | Tag::PERSON)
             || token.has(Tag::QUALIFIER)
             || (token.has(Tag::SUBSTITUTE) && words.at(index + 1).is("of"))
             || (token.is("of") && words.before(*index, 1).has(Tag::SUBSTITUTE))
             || token.as_number().is_some()
+            || is_recipient
             || token.is_any_symbol(&['\'', '"'])
             || is_particle
     };

@@ -41,7 +41,13 @@ impl Reader<'_> {
             || verb == "Activate"
             || (matches!(verb, "Apply for" | "Claim") && !has_cost(words));
         let clears_debt = verb == "Clear" && self.is_near(Tag::AMOUNT | Tag::PAYMENT | Tag::DEBT);
-        has_pay_verb || clears_debt || (!is_other_action && self.is_priced(object))
+        let is_priced_stage = words
+            .collect_tags()
+            .contains(Tag::PAYMENT_STAGE | Tag::AMOUNT);
+        has_pay_verb
+            || clears_debt
+            || (is_priced_stage && (is_order || verb == "Book"))
+            || (!is_other_action && self.is_priced(object))
     }
 
     /// Whether the request's sentence, or the one before it, has any of `tags`.
