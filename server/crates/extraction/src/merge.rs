@@ -129,11 +129,15 @@ fn join_consecutive(document: &Document, previous: &mut Draft, draft: &Draft) ->
         return false;
     };
     let is_closure = draft.name.tags.intersects(Tag::CLOSURE | Tag::SHUT);
-    // Two days of a parents' evening in prose are alternatives. More days, or a diary's row, are one event.
+    // Two days of a parents' evening in prose, with an "or" or with hours, are alternatives.
+    // More days, or a diary's row, are one event.
     let are_alternatives = || {
         let words = &document.tokens[draft.clause.clone()];
         (draft.name.tags | words.collect_tags()).contains(Tag::SITTING)
             && document.sentences[draft.sentence].role != Role::Row
+            && words
+                .iter()
+                .any(|token| token.is_any(&["or", "either"]) || token.has(Tag::TIME))
             && words.iter().filter(|token| token.has(Tag::DATE)).count() <= 2
     };
     let is_one_event = is_closure

@@ -112,7 +112,12 @@ fn is_past_with_object(words: &[Token], index: usize, previous: &Token) -> bool 
 fn read_tense(words: &[Token], index: usize) -> Option<bool> {
     let token = &words[index];
     let is_in_compound = token.is_attached() && words.before(index, 1).is_symbol('-');
-    if token.is_any(&["being", "having"]) || is_in_compound {
+    // "Since 3 May is a holiday".
+    let gives_reason = token.is("since")
+        && words.at(index + 1).has(Tag::DATE)
+        && words.at(index + 2).is("is")
+        && words.at(index + 3).has(Tag::DETERMINER);
+    if token.is_any(&["being", "having"]) || is_in_compound || gives_reason {
         return None;
     }
     let is_modifier =

@@ -55,7 +55,7 @@ impl Context {
                     .map(|day| ResolvedDate::new(day, Basis::Calendar))
             }
             // "Closed next Monday. Children return on Tuesday."
-            WeekdayQualifier::None if self.anchor.is_some() && position.is_return_day() => {
+            WeekdayQualifier::None if self.ends_anchor(weekday, position) => {
                 let anchor = self.anchor?;
                 Some(ResolvedDate {
                     start: find_next(anchor.get_last_day())?,
@@ -66,6 +66,16 @@ impl Context {
             }
             _ => self.resolve_coming_weekday(weekday, qualifier, position),
         }
+    }
+
+    /// Whether `weekday` is a return from the anchor's event, or a "collect at 9am" on the day after it.
+    fn ends_anchor(&self, weekday: Weekday, position: &Position) -> bool {
+        let is_collection = position.sentence.tags.contains(Tag::END | Tag::TIME)
+            && !position.sentence.has(Tag::CLOSE);
+        self.anchor.is_some_and(|anchor| {
+            position.is_return_day()
+                || (is_collection && anchor.get_last_day().weekday().succ() == weekday)
+        })
     }
 
     /// Resolves `weekday` to its next occurrence, and doubts that where the text may mean another.

@@ -4,7 +4,7 @@ use crate::calendar::{Basis, is_record};
 use crate::document::Document;
 use crate::mention::Mention;
 use crate::segment::Role;
-use crate::token::{Case, Gap, Token, TokenSlice};
+use crate::token::{Case, Gap, Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// How many tokens before a date the quotation that holds it can open.
@@ -13,6 +13,7 @@ const MAX_QUOTATION_TOKEN_COUNT: usize = 40;
 const QUOTATION_CUE_DISTANCE: usize = 10;
 /// A reply in a chat starts with at most this many tokens of its sender's name.
 const MAX_SENDER_TOKEN_COUNT: usize = 3;
+const MIN_TAKINGS_PENCE: i32 = 50_000;
 
 /// Whether the date of `mention`, which follows `preposition`, is no item.
 pub(super) fn is_incidental(document: &Document, mention: &Mention, preposition: &Token) -> bool {
@@ -21,7 +22,8 @@ pub(super) fn is_incidental(document: &Document, mention: &Mention, preposition:
         && !preposition.starts_line()
         && mention.date.basis == Basis::Weekday;
     let is_reference = preposition.is_any(&["since", "after", "dated", "as of", "following"])
-        && !mention.has(Tag::REQUEST);
+        && !mention.has(Tag::REQUEST)
+        && !(preposition.is("since") && document.tokens.at(mention.date_token + 1).is("is"));
     let sentence = &document.sentences[mention.sentence];
     let is_example = sentence.has(Tag::EXAMPLE_CUE)
         && (sentence.tokens.start..mention.date_token)
@@ -39,6 +41,8 @@ pub(super) fn is_incidental(document: &Document, mention: &Mention, preposition:
         || is_writer_away(mention, lead)
         || is_decision_day(document, mention)
         || is_bill_line(document, mention)
+        || is_receipt(document, mention, lead)
+        || is_takings_row(document, mention)
         || is_empty_cell(document, mention)
         || is_in_quoted_schoolwork(document, mention)
 }
@@ -123,6 +127,23 @@ fn is_bill_line(document: &Document, mention: &Mention) -> bool {
     document.sentences[mention.sentence].role == Role::Row
         && !mention.has(Tag::EVENT | Tag::BY | Tag::DUE)
         && (is_billed_period || mention.tags.contains(Tag::SETTLED | Tag::AMOUNT))
+}
+
+/// "We have received £20 on 3 May", where 3 May is today. `lead` holds the words before the date.
+fn is_receipt(document: &Document, mention: &Mention, lead: &[Token]) -> bool {
+    mention.date.start == document.today
+        && lead.collect_tags().contains(Tag::COMPLETED | Tag::AMOUNT)
+        && !mention.has(Tag::MODAL | Tag::BY)
+}
+
+/// "Summer fair (6 June) £2,400": the sum is too large for a price, so the event is over.
+fn is_takings_row(document: &Document, mention: &Mention) -> bool {
+    let last = &document.tokens[mention.clause.end - 1];
+    matches!(last.kind, Kind::Amount(pence) if pence >= MIN_TAKINGS_PENCE)
+        && document.sentences[mention.sentence].role != Role::Prose
+        && mention.date.end.is_none()
+        && mention.has(Tag::ANY_EVENT)
+        && !mention.has(Tag::TRIP | Tag::OVERNIGHT | Tag::PAYMENT | Tag::BY | Tag::DUE | Tag::TIME)
 }
 
 /// "Mon 8 |", a day of a calendar on which nothing happens.

@@ -216,10 +216,13 @@ fn is_end(document: &Document, mention: &Mention, preposition: &Token) -> bool {
     // "The nurses are not coming until 3 May" gives their first day.
     let is_first_day =
         preposition.is_any(&["until", "till"]) && lead.iter().any(|token| token.is("not"));
+    // "On 3 May, leaving at 8am and back at 4pm" is a day trip.
+    let is_day_trip = mention.tags.contains(Tag::DEPARTURE | Tag::TIME)
+        && !lead.collect_tags().intersects(Tag::RETURN | Tag::END);
     (is_range_end && !is_first_day)
         || is_last_session
         || is_homecoming(lead, preposition)
-        || ((mention.has(Tag::RETURN) || is_ending) && !is_named_row())
+        || ((mention.has(Tag::RETURN) || is_ending) && !is_day_trip && !is_named_row())
 }
 
 /// Whether the date of `mention` is the second of "will now run from 3 May to 5 May", which moves nothing between them.

@@ -54,15 +54,22 @@ pub fn find_period_verb(words: &[Token]) -> Option<&Token> {
 fn refers_to_school(subject: &Token, verb: &Token, words: &[Token]) -> bool {
     let has = |tags: Tag| words.collect_tags().intersects(tags);
     let is_school = subject.kind == Kind::School
-        || subject.has(Tag::SCHOOL_TYPE | Tag::TERM)
+        || subject.has(Tag::SCHOOL_TYPE | Tag::WHOLE_SCHOOL | Tag::TERM)
         || subject.is_any(&["site", "building"]);
     let is_unknown_school =
         subject.is_capitalised() && subject.term.tags.is_empty() && verb.has(Tag::SHUT);
     let is_dismissal = subject.has(Tag::PERSON | Tag::EVERYONE)
         && verb.is_any(&["dismissed", "finish", "go home"]);
     let is_year_group = || subject.has(Tag::GROUP) && !has(Tag::ANY_EVENT | Tag::OBJECT);
-    let is_writer =
-        || subject.is_any(&["we", "we're", "we'll"]) && !has(Tag::OBJECT) && !verb.is("stop");
+    // "We stop taking orders" and "we stop at the services" do not close the school.
+    let stops_other_activity = || {
+        words
+            .windows(2)
+            .any(|pair| pair[0].is("stop") && !pair[1].is("on"))
+    };
+    let is_writer = || {
+        subject.is_any(&["we", "we're", "we'll"]) && !has(Tag::OBJECT) && !stops_other_activity()
+    };
     let is_school_day =
         || subject.is("lesson") && subject.is_plural && has(Tag::TIME) && !has(Tag::EVENT);
     is_school

@@ -37,9 +37,7 @@ pub fn find_series(
     let stated_interval = sentences
         .clone()
         .take(if is_start { 3 } else { 0 })
-        .flatten()
-        .find(|token| token.has(Tag::RECURRING))
-        .map(|token| token.term.value);
+        .find_map(read_interval);
     let interval_weeks = stated_interval.max(weekly.map(|(interval_weeks, _)| interval_weeks))?;
     let first = mention.date.start;
     let start = match weekly {
@@ -144,6 +142,13 @@ fn find_term_end(document: &Document, series: &Draft, events: &[Draft]) -> Optio
         .iter()
         .filter_map(read_last_day)
         .min()
+}
+
+/// Reads the weeks of "weekly" or "fortnightly", but not of "rather than once a week".
+fn read_interval(words: &[Token]) -> Option<u8> {
+    (0..words.len())
+        .find(|&index| words[index].has(Tag::RECURRING) && !words.before(index, 1).has(Tag::FORMER))
+        .map(|index| words[index].term.value)
 }
 
 /// Reads the count of "for 5 weeks" or "six sessions".

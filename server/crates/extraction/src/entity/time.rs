@@ -147,7 +147,7 @@ fn ends_hour(next: &Token) -> bool {
         || next.has(Tag::SAME_DAY | Tag::RELATIVE_DAY | Tag::WEEKDAY)
 }
 
-/// Whether the four digits at `index` are a 24-hour time: "0730", "at 1430", "1000-1050".
+/// Whether the four digits at `index` are a 24-hour time: "0730", "at 1430", "1000-1050", "3 May, 1400".
 fn is_compact_time(tokens: &[Token], index: usize) -> bool {
     let read_digits = |token: &Token| {
         token.as_number().filter(|number| {
@@ -163,7 +163,9 @@ fn is_compact_time(tokens: &[Token], index: usize) -> bool {
     let is_in_range = next.is_symbol('-') && read_digits(tokens.at(index + 2)).is_some()
         || previous.is_symbol('-') && read_digits(tokens.before(index, 2)).is_some();
     let is_cued = previous.is_any(&["at", "by", "from", "to", "until"])
-        || previous.has(Tag::TIME_CUE) && number.value < 1000;
+        || previous.has(Tag::TIME_CUE) && number.value < 1000
+        || previous.is_symbol(',') && tokens.before(index, 2).has(Tag::MONTH)
+        || tokens[index].starts_line() && next.is_capitalised() && !next.starts_line();
     (is_cued || is_in_range) && next.as_number().is_none()
 }
 

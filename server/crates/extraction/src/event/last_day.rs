@@ -16,6 +16,7 @@ use crate::vocabulary::Tag;
 pub(super) const MAX_STAY_DAYS: i64 = 21;
 /// The longest stay whose return day the text can give in any later sentence of its section.
 const MAX_OVERNIGHT_DAYS: i64 = 8;
+const DAYS_PER_WEEK: i64 = 7;
 const MAX_END_SENTENCE_DISTANCE: usize = 4;
 
 /// Makes the date of `mention` the last day of `event`, where that is a stay and this its homecoming.
@@ -188,7 +189,11 @@ fn set_last_day(event: &mut Draft, mention: &Mention) -> bool {
 /// Whether `mention` is the return from `event`, and not the first day after a holiday.
 fn is_return_from(document: &Document, event: &Draft, mention: &Mention) -> bool {
     let is_same_sentence = mention.sentence == event.sentence;
-    let is_stay = (is_same_sentence && !mention.has(Tag::REMAINDER | Tag::GROUP))
+    // An absence of a week or more is a holiday, unless the letter speaks of a journey.
+    let may_be_stay = count_days(event, mention).is_some_and(|count| count < DAYS_PER_WEEK)
+        || document.tags.contains(Tag::OVERNIGHT)
+        || document.sentences[event.sentence].has(Tag::TRAVEL);
+    let is_stay = (is_same_sentence && may_be_stay && !mention.has(Tag::REMAINDER | Tag::GROUP))
         || event.name.tags.contains(Tag::TRIP)
         || document.sentences[event.sentence].has(Tag::DEPARTURE)
         || mention.date.basis == Basis::Anchored;

@@ -5,11 +5,12 @@ use std::ops::Range;
 use chrono::Timelike;
 
 use super::{Mention, TokenRanges};
+use crate::classify::is_about_school;
 use crate::document::Document;
 use crate::token::{BULLET, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
-const EARLY_DISMISSAL_HOURS: Range<u32> = 11..14;
+const EARLY_DISMISSAL_HOURS: Range<u32> = 12..15;
 const MAX_DISMISSAL_SENTENCE_DISTANCE: usize = 4;
 
 /// Splits "2 July: Y1 farm trip; Y5 safety talk" into its entries.
@@ -41,7 +42,8 @@ pub(super) fn split_entries(
             let is_entry = if tokens[index].is_symbol(BULLET) {
                 tags.intersects(Tag::ANY_EVENT | Tag::GROUP)
             } else {
-                names_event && !tags.intersects(Tag::CLAUSE_WORD)
+                (names_event && !tags.intersects(Tag::CLAUSE_WORD))
+                    || states_early_finish(&tokens[index..entry_end])
             };
             let earlier = &tokens[start..index];
             let follows_event = is_entry && has_event_word(earlier);
@@ -109,18 +111,41 @@ fn is_early_dismissal(document: &Document, index: usize, previous: &Mention) -> 
     let sentence = &document.sentences[index];
     let states_own_finish = previous
         .has(Tag::TERM_BOUNDARY | Tag::SHUT | Tag::END | Tag::BREAK_UP | Tag::TERM | Tag::TRIP);
-    let mut times = document.get_words(index).iter().filter_map(Token::as_time);
-    sentence.has(Tag::DISMISSAL)
-        && sentence.has(Tag::PERSON | Tag::EVERYONE)
+    sentence.has(Tag::TIME)
         && index - previous.sentence <= MAX_DISMISSAL_SENTENCE_DISTANCE
         && previous.has(Tag::EVENT)
         && !previous.has(Tag::BY)
         && !states_own_finish
-        && times.any(|time| EARLY_DISMISSAL_HOURS.contains(&time.start.hour()))
+        && states_early_finish(document.get_words(index))
 }
 
-/// Splits "On 6 May, Year 3 have a workshop and Year 6 will visit the library" into its two events.
-pub(super) fn split_by_group(tokens: &[Token], clause: Range<usize>, date: usize) -> TokenRanges {
+/// "School closes at 1.30pm", "students will be sent home at 12.10".
+fn states_early_finish(words: &[Token]) -> bool {
+    let Some(verb) = words
+        .iter()
+        .position(|token| token.has(Tag::DISMISSAL | Tag::END | Tag::CLOSE))
+    else {
+        return false;
+    };
+    let (lead, rest) = words.split_at(verb);
+    let is_dismissal =
+        rest[0].has(Tag::DISMISSAL) && lead.collect_tags().intersects(Tag::PERSON | Tag::EVERYONE);
+    let is_school_day = is_about_school(words)
+        && lead
+            .iter()
+            .any(|token| token.has(Tag::EVERYONE) || token.is_any(&["school", "lesson", "all"]));
+    let time = words.iter().find_map(Token::as_time);
+    (is_dismissal || is_school_day)
+        && time.is_some_and(|time| EARLY_DISMISSAL_HOURS.contains(&time.start.hour()))
+}
+
+/// Splits "On 6 May, Year 3 have a workshop and Year 6 will visit the library" into its two events,
+/// and likewise "the fair is on 6 May, which is also the last day of term".
+pub(super) fn split_second_event(
+    tokens: &[Token],
+    clause: Range<usize>,
+    date: usize,
+) -> TokenRanges {
     let is_second_subject = |index: &usize| {
         let (link, group, verb) = (&tokens[*index], tokens.at(index + 1), tokens.at(index + 2));
         let has_own_verb = || verb.has(Tag::AUXILIARY | Tag::MODAL) && !verb.has(Tag::NEGATION);
@@ -134,8 +159,18 @@ pub(super) fn split_by_group(tokens: &[Token], clause: Range<usize>, date: usize
                 .collect_tags()
                 .intersects(Tag::ANY_EVENT)
     };
+    let adds_term_day = |index: usize| {
+        tokens[index].is("which")
+            && tokens[index..clause.end]
+                .iter()
+                .take(3)
+                .any(|token| token.is("also"))
+            && tokens[index..clause.end]
+                .collect_tags()
+                .intersects(Tag::TERM_BOUNDARY | Tag::BREAK_UP)
+    };
     let split = (date + 1..clause.end)
-        .find(is_second_subject)
+        .find(|index| is_second_subject(index) || adds_term_day(*index))
         .unwrap_or(clause.end);
     [clause.start..split, split..clause.end]
         .into_iter()

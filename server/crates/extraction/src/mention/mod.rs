@@ -15,7 +15,7 @@ use crate::segment::Role;
 use crate::token::{Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 use clause::find_clause_end;
-use entry::{find_same_day_event, split_by_group, split_entries};
+use entry::{find_same_day_event, split_entries, split_second_event};
 
 type TokenRanges = SmallVec<[Range<usize>; 4]>;
 
@@ -109,7 +109,7 @@ fn push_sentence_mentions(document: &Document, index: usize, mentions: &mut Vec<
         let entries = if sentence.role == Role::Row {
             split_entries(&document.tokens, start..end, is_date_first).collect()
         } else {
-            split_by_group(&document.tokens, start..end, list.start)
+            split_second_event(&document.tokens, start..end, list.start)
         };
         for clause in entries {
             let tags = document.tokens[clause.clone()].collect_tags();

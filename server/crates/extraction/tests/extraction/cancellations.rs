@@ -248,3 +248,19 @@ fn no_lessons_under_an_activity_cancels_the_activity() {
     let dates = list_cancelled_dates("Swimming\n\nThere are no lessons on 12 November.");
     assert_eq!(dates, ["2025-11-12"]);
 }
+
+#[test]
+fn a_date_that_an_event_was_down_for_is_cancelled() {
+    assert_eq!(
+        list_cancelled_dates("The disco, which was down for 7 November, will be on 14 November."),
+        ["2025-11-07"]
+    );
+}
+
+#[test]
+fn pushing_an_event_back_cancels_its_first_date() {
+    assert_eq!(
+        list_cancelled_dates("We are pushing the disco back from 7 to 14 November."),
+        ["2025-11-07"]
+    );
+}

@@ -202,3 +202,19 @@ fn finishing_with_an_event_does_not_close_the_school() {
     let items = extract_all("We finish with a picnic on 14 November.");
     assert_eq!(items.last().unwrap().title, "Picnic");
 }
+
+#[test]
+fn a_month_that_ends_an_introduction_governs_the_rows() {
+    assert_eq!(
+        summarise_items("And in December:\n4th - Disco\n11th - Book fair"),
+        ["2025-12-04 Disco", "2025-12-11 Book fair"]
+    );
+}
+
+#[test]
+fn a_class_code_under_a_month_heading_is_no_day() {
+    assert_eq!(
+        extract_one("November 2025\n3DN swimming gala - 20 November").date,
+        Some(parse_date("2025-11-20"))
+    );
+}

@@ -110,3 +110,18 @@ fn a_day_in_apposition_is_no_second_event() {
     let item = extract_one("The disco is on 13 February, the day before half term.");
     assert_eq!(item.date, Some(parse_date("2026-02-13")));
 }
+
+#[test]
+fn a_receipt_dated_today_is_no_event() {
+    assert_no_event("We have received £12 for the zoo trip on 20/10/2025.");
+}
+
+#[test]
+fn a_row_of_takings_is_no_event() {
+    assert_no_event("Winter fair (6 Dec) £1,870\nQuiz night (7 Feb) £640");
+}
+
+#[test]
+fn the_day_that_offers_are_emailed_is_no_event() {
+    assert_no_event("Offers are emailed on 2 March.");
+}

@@ -200,3 +200,39 @@ fn the_return_of_other_pupils_is_no_last_day() {
     );
     assert_eq!(items[0].end_date, None);
 }
+
+#[test]
+fn a_collection_on_the_next_weekday_ends_a_sleepover() {
+    assert_range(
+        "The Year 3 sleepover is on Friday 14 November. Please collect at 9am on Saturday.",
+        "2025-11-14",
+        "2025-11-15",
+    );
+}
+
+#[test]
+fn a_move_in_an_earlier_sentence_leaves_a_range_whole() {
+    assert_range(
+        "The rules have changed. Exams run from 10 to 14 November.",
+        "2025-11-10",
+        "2025-11-14",
+    );
+}
+
+#[test]
+fn two_days_of_meetings_without_hours_are_one_event() {
+    assert_range(
+        "Parent consultations are on 11 and 12 November.",
+        "2025-11-11",
+        "2025-11-12",
+    );
+}
+
+#[test]
+fn a_rejected_weekly_interval_makes_no_series() {
+    assert_range(
+        "Instead of weekly lessons, Year 3 swimming runs daily from 10 to 21 November.",
+        "2025-11-10",
+        "2025-11-21",
+    );
+}

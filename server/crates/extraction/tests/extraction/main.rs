@@ -28,6 +28,7 @@ mod request_titles;
 mod requests;
 mod schools;
 mod search;
+mod separate_events;
 mod series;
 mod support;
 mod tables;

@@ -166,3 +166,37 @@ fn a_default_time_covers_the_rows_without_their_own() {
         &[Some("15:45"), Some("14:00")],
     );
 }
+
+#[test]
+fn a_return_after_going_home_starts_the_event() {
+    assert_start_times(
+        "The Year 3 sleepover is on 14 November. Children go home first and come back at 7pm.",
+        &[Some("19:00")],
+    );
+}
+
+#[test]
+fn doors_after_the_start_time_do_not_replace_it() {
+    assert_start_times(
+        "The nativity is on 9 December at 2pm (doors open 1.40pm).",
+        &[Some("14:00")],
+    );
+}
+
+#[test]
+fn four_digits_after_a_date_and_a_comma_are_a_time() {
+    assert_start_times("Swimming gala: Friday 14 November, 1330", &[Some("13:30")]);
+}
+
+#[test]
+fn four_digits_that_open_a_row_are_a_time() {
+    assert_start_times("Friday 14 November\n0945 Swimming gala", &[Some("09:45")]);
+}
+
+#[test]
+fn an_early_departure_is_the_time_of_the_last_day() {
+    assert_start_times(
+        "The last day of term is 19 December. Pupils will leave at 1.15pm.",
+        &[Some("13:15")],
+    );
+}

@@ -47,6 +47,12 @@ pub fn read_cue(words: &[Token], index: usize) -> Cue {
     });
     match cue {
         _ if next.is("start") => Cue::Start,
+        // "Children go home as usual and come back at 6pm".
+        Some(token)
+            if token.has(Tag::RETURN) && words[..index].iter().any(|token| token.is("go home")) =>
+        {
+            Cue::Arrival
+        }
         _ if is_conclusion(words, index) => Cue::End,
         Some(token) if opens_period(words, index, token) => Cue::None,
         _ if next.is_any(&["finish", "pick up"]) => Cue::End,
@@ -59,7 +65,9 @@ pub fn read_cue(words: &[Token], index: usize) -> Cue {
         }
         _ if follows_location(words, index) => Cue::Arrival,
         Some(token) if token.has(Tag::BY) && is_after_return => Cue::End,
-        Some(_) if is_after_doors => Cue::Admission,
+        Some(_) if is_after_doors && !words[..index].collect_tags().contains(Tag::TIME) => {
+            Cue::Admission
+        }
         Some(_) if is_after_arrival => Cue::Arrival,
         Some(token) if token.has(Tag::BY) => Cue::Arrival,
         Some(token) if token.has(Tag::START | Tag::DEPARTURE) => Cue::Start,

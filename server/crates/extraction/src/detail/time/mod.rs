@@ -189,7 +189,8 @@ fn find_calendar_time(
     let is_changed = |(time, cue): &(Time, Cue)| match cue {
         Cue::End => !is_start,
         Cue::None => !is_start && is_early_finish(*time),
-        Cue::Arrival | Cue::Admission | Cue::Start => is_start,
+        Cue::Start => is_start || is_early_finish(*time),
+        Cue::Arrival | Cue::Admission => is_start,
     };
     let find_changed_time = |sentences: &[usize]| {
         sentences

@@ -5,7 +5,7 @@ use super::{DayReference, Element};
 use crate::entity::Parsed;
 use crate::entity::time::is_time_start;
 use crate::entity::weekday::parse_weekday;
-use crate::token::{Gap, Token, TokenSlice};
+use crate::token::{Case, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// "Third to the fifth".
@@ -306,7 +306,12 @@ fn parse_day_first(
         || is_other_word
         || is_street
     {
-        return Some((reference, start + 1));
+        // "3DN" is a class.
+        let is_code = !is_day_certain
+            && joint.is_attached()
+            && joint.case == Case::Upper
+            && !joint.has(Tag::WEEKDAY | Tag::NUMBERED_COHORT);
+        return (!is_code).then_some((reference, start + 1));
     }
     reference.month = Some(token.term.value.into());
     Some(parse_year(tokens, index + 1, reference))

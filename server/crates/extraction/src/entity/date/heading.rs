@@ -25,12 +25,20 @@ pub fn parse_month_heading(tokens: &[Token], index: usize) -> Option<u32> {
         let previous = tokens.before(index, 1);
         previous.is_symbol(BULLET) && previous.starts_line()
     };
+    // "Then in December:".
+    let ends_introduction = || {
+        tokens.at(index + 1).is_symbol(':')
+            && tokens.at(index + 2).starts_line()
+            && tokens.before(index, 1).has(Tag::FUNCTION_WORD)
+            && !tokens.before(index, 1).is("of")
+    };
     if !(is_month(token)
         && token.is_capitalised()
         && (token.starts_line()
             || follows_translation()
             || follows_list_title()
-            || follows_bullet()))
+            || follows_bullet()
+            || ends_introduction()))
     {
         return None;
     }

@@ -24,7 +24,10 @@ pub(super) fn parse_elements(
     }
     let opener = tokens.before(start, 1 + usize::from(tokens.before(start, 1).is("the")));
     let is_move = opener.is("from")
-        && (2..MOVE_CUE_DISTANCE + 2).any(|distance| is_move_verb(tokens.before(start, distance)));
+        && (2..MOVE_CUE_DISTANCE + 2)
+            .map(|distance| tokens.before(start, distance))
+            .take_while(|token| !token.is_any_symbol(&['.', '!', '?']) && !token.is("so"))
+            .any(is_move_verb);
     while elements.len() < MAX_LIST_LENGTH {
         let previous = &elements[elements.len() - 1];
         let index = previous.tokens.end;
@@ -43,7 +46,9 @@ pub(super) fn parse_elements(
             });
             break;
         }
-        let Some(next) = skip_joint(tokens, previous, ends_range) else {
+        // In "moved from 7 to 14 May" the old date takes its month from the new one.
+        let precedes_new_date = is_move && joint.is("to") && previous.day.month.is_none();
+        let Some(next) = skip_joint(tokens, previous, ends_range || precedes_new_date) else {
             break;
         };
         match parse_element(tokens, next, heading_month, ends_range) {

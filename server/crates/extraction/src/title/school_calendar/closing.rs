@@ -72,6 +72,12 @@ pub(super) fn name_closing(text: &str, words: &[Token]) -> Option<Name> {
     if tags.contains(Tag::SHUT) && !is_shut_from_time {
         return Some(name_closure(text, words));
     }
+    if words
+        .windows(2)
+        .any(|pair| pair[0].is("we") && pair[1].is("stop"))
+    {
+        return Some(name_end_of_term(text, words, "School stops"));
+    }
     let says_close = words
         .iter()
         .any(|token| token.has(Tag::CLOSE) || token.is("close early"));
