@@ -1,7 +1,7 @@
 //! Tells a group that an item is for from one that its sentence only mentions.
 
 use crate::entity::GroupKind;
-use crate::token::{Token, TokenSlice};
+use crate::token::{Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// How many tokens can stand between a group and a word that says what it does.
@@ -114,8 +114,9 @@ fn is_programme_entry(words: &[Token], index: usize) -> bool {
 fn is_not_restriction(words: &[Token], index: usize) -> bool {
     let next = words.at(index + 1);
     let distance = 1 + usize::from(words.before(index, 1).is("the"));
-    let follows_school =
-        words.before(index, distance).is_and() && words.before(index, distance + 1).is("school");
+    let partner = words.before(index, distance + 1);
+    let follows_school = words.before(index, distance).is_and()
+        && (partner.is("school") || matches!(partner.kind, Kind::School));
     let mut clause = words[..index]
         .iter()
         .rev()
@@ -214,7 +215,7 @@ pub fn is_organiser(words: &[Token], index: usize) -> bool {
 pub fn is_absent(words: &[Token], index: usize) -> bool {
     let is_filler = |token: &&Token| {
         (token.has(Tag::PERSON | Tag::AUXILIARY | Tag::MODAL | Tag::GROUP) || token.is_and())
-            && !token.has(Tag::NEGATION)
+            && !token.has(Tag::NEGATION | Tag::PAST)
     };
     let mut after = words[index + 1..]
         .iter()

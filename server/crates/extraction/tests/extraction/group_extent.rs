@@ -218,3 +218,75 @@ fn whole_school_event_stays_apart_from_a_group_row_of_its_day() {
     );
     assert_eq!(party.child_ids, [AMY, LEO]);
 }
+
+#[test]
+fn a_group_named_before_any_date_covers_a_letter_with_no_other_group() {
+    let item = extract_last(
+        None,
+        "A judo coach has offered to teach Year 6 some throws.\n\nKit\nPlease return the consent form by 7 November.",
+    );
+    assert_eq!(item.child_ids, [LEO]);
+}
+
+#[test]
+fn a_later_statement_of_whom_a_letter_is_for_covers_earlier_items() {
+    let item = extract_last(
+        None,
+        "Please return the consent form by 7 November.\n\nPlaces\nThe course is for Year 6 pupils.",
+    );
+    assert_eq!(item.child_ids, [LEO]);
+}
+
+#[test]
+fn the_author_line_of_a_post_covers_its_paragraph() {
+    let item = extract_last(
+        None,
+        "Mr Day posted in Year 6 - 16 Oct\nWell done on the spelling test.\n\nMrs Lee posted in Year 3 - 17 Oct\nOur museum trip is on 14 November.",
+    );
+    assert_eq!(item.child_ids, [AMY]);
+}
+
+#[test]
+fn another_year_in_the_first_paragraph_does_not_end_a_section() {
+    let item = extract_last(
+        None,
+        "Dear Parents,\n\nIt has been a busy week.\n\nYear 6\nThe children loved helping Year 1 to read. The museum trip is on 14 November.\n\nYear 3\nWe have all the boxes that we need.",
+    );
+    assert_eq!(item.child_ids, [LEO]);
+}
+
+#[test]
+fn a_heading_outranks_another_year_in_its_first_paragraph() {
+    let item = extract_last(
+        None,
+        "Dear Parents,\n\nIt has been a busy week.\n\nYear 6\nThere is a talk on life in Year 9 on 14 November.\n\nYear 3\nWe have all the boxes that we need.",
+    );
+    assert_eq!(item.child_ids, [LEO]);
+}
+
+#[test]
+fn a_heading_for_another_year_is_a_topic_in_a_letter_to_one_year() {
+    let item = extract_last(
+        None,
+        "Dear Year 3 Parents,\n\nWe have some news.\n\nGetting ready for Year 4\nThere is a meeting on 14 November.",
+    );
+    assert_eq!(item.child_ids, [AMY]);
+}
+
+#[test]
+fn a_title_outranks_the_group_in_the_letterhead() {
+    let item = extract_last(
+        None,
+        "Key Stage 2 Office\nYEAR 6 NOTICES\n\nWe have had a busy week.\n\nTrips\nThe museum trip is on 14 November.",
+    );
+    assert_eq!(item.child_ids, [LEO]);
+}
+
+#[test]
+fn praise_names_the_child_of_a_letter_on_one_topic() {
+    let item = extract_last(
+        Some("Winter concert"),
+        "Congratulations to Amy, who has a part.\n\nCostumes\nThe dress rehearsal is on 14 November.",
+    );
+    assert_eq!(item.child_ids, [AMY]);
+}

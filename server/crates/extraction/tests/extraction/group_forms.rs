@@ -4,7 +4,8 @@ use bookbag_extraction::{Household, Letter, extract_items};
 use uuid::Uuid;
 
 use crate::support::{
-    AMY, LEO, build_household, build_letter, extract_all, extract_one, take_only,
+    AMY, LEO, MIA, build_household, build_letter, build_two_school_household, extract_all,
+    extract_one, take_only,
 };
 
 fn build_household_with_classes(class_names: [&str; 2]) -> Household {
@@ -173,4 +174,35 @@ fn sixth_form_interviews_are_for_year_11() {
 fn a_first_name_before_the_class_field_of_a_form_is_a_child() {
     let item = extract_one("Pupil: Leo Class: 6T\nYour appointment is on 14 November.");
     assert_eq!(item.child_ids, [LEO]);
+}
+
+#[test]
+fn a_box_in_reception_is_at_the_front_desk() {
+    let item = extract_one("Please leave the form in the box in reception by 7 November.");
+    assert_eq!(item.child_ids, [AMY, LEO]);
+}
+
+#[test]
+fn rec_at_the_end_of_a_name_is_a_recreation_ground() {
+    let item = extract_one("The picnic at Hartwell Rec is on 14 November.");
+    assert_eq!(item.child_ids, [AMY, LEO]);
+}
+
+#[test]
+fn a_word_with_a_misread_letter_is_not_a_year() {
+    let item = extract_one("The disco is on 14 November, no f1ip flops.");
+    assert_eq!(item.child_ids, [AMY, LEO]);
+}
+
+#[test]
+fn a_year_group_field_names_its_year() {
+    let item = extract_one("Cycle training\nYear group: 6\nDate: 14 November");
+    assert_eq!(item.child_ids, [LEO]);
+}
+
+#[test]
+fn key_stage_4_options_are_for_year_9() {
+    let letter = build_letter("Riverside Academy\n\nThe KS4 options meeting is on 14 November.");
+    let item = take_only(extract_items(&letter, &build_two_school_household()));
+    assert_eq!(item.child_ids, [MIA]);
 }

@@ -244,3 +244,58 @@ fn a_group_that_carries_on_as_usual_does_not_confirm_a_request() {
 fn a_3g_pitch_is_no_class() {
     assert_confirmed_for("Sports day is on 14 November on the 3G pitch.", &[AMY, LEO]);
 }
+
+#[test]
+fn a_group_in_a_remark_after_a_term_date_is_not_its_audience() {
+    let item = extract_one("Term ends on 19 December, when Year 6 will ring the bell.");
+    assert_eq!(item.child_ids, [AMY, LEO]);
+}
+
+#[test]
+fn a_child_who_was_absent_in_the_past_is_not_excluded() {
+    let item = extract_one("Leo did not attend last week so he has a detention on 24 October.");
+    assert_eq!(item.child_ids, [LEO]);
+}
+
+#[test]
+fn a_following_exception_narrows_an_event() {
+    let item =
+        extract_one("The museum trip is on 14 November. Every class is going except Year 6.");
+    assert_eq!(item.child_ids, [AMY]);
+}
+
+#[test]
+fn a_following_offer_to_anyone_in_a_year_narrows_an_event() {
+    let item = extract_one("The race is on 14 November. It is open to anyone in Year 6.");
+    assert_eq!(item.child_ids, [LEO]);
+}
+
+#[test]
+fn a_nursery_in_the_name_of_the_school_is_not_an_audience() {
+    let item = extract_one("Oakfield Primary School and Nursery\n\nThe concert is on 14 November.");
+    assert_eq!(item.child_ids, [AMY, LEO]);
+}
+
+#[test]
+fn an_invitation_to_all_families_in_the_school_overrides_the_salutation() {
+    let item = extract_one(
+        "Dear Year 3 Parents,\n\nThe art show is on 14 November and all families in the school are welcome.",
+    );
+    assert_eq!(item.child_ids, [AMY, LEO]);
+}
+
+#[test]
+fn a_request_after_a_semicolon_keeps_the_group_of_its_sentence() {
+    let items = extract_all(
+        "Year 3 visit the farm on 3 November.\nThe disco is on 5 November.\nYear 6 have a workshop on 14 November; £5 by 7 November, please.",
+    );
+    assert_eq!(items.last().unwrap().child_ids, [LEO]);
+}
+
+#[test]
+fn a_return_with_a_pronoun_is_for_the_group_before_it() {
+    let item = extract_one(
+        "Year 3 must stay at home while their room dries out. We hope to have them back on 4 November.",
+    );
+    assert_eq!(item.child_ids, [AMY]);
+}

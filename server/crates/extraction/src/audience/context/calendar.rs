@@ -10,11 +10,13 @@ use crate::segment::Role;
 use crate::token::Token;
 use crate::vocabulary::Tag;
 
+const THIRD_PERSON_PRONOUNS: [&str; 7] = ["their", "them", "they", "her", "she", "his", "he"];
+
 /// Whether `subject` is a date of the school's calendar. "Their last day" is that of the group that
 /// the text is about, and so is a "training day" on a Saturday.
 pub(super) fn is_school_date(document: &Document, subject: &Subject) -> bool {
     let is_for_group = |token: &Token| {
-        token.is_any(&["their", "her", "his"])
+        token.is_any(&THIRD_PERSON_PRONOUNS)
             || document.get_date(token).is_some_and(|date| {
                 date.end.is_none() && matches!(date.start.weekday(), Weekday::Sat | Weekday::Sun)
             })

@@ -3,6 +3,7 @@
 use super::{Subject, continues_group_list, is_past_news};
 use crate::audience::Scope;
 use crate::document::Document;
+use crate::segment::Role;
 use crate::vocabulary::Tag;
 
 /// How many sentences before an item are searched for the end of its heading's section.
@@ -10,6 +11,9 @@ const MAX_SECTION_SENTENCE_COUNT: usize = 16;
 
 /// Returns the scope of the nearest heading that names one and covers `subject`.
 pub(super) fn read_heading_scope(document: &Document, subject: &Subject) -> Option<Scope> {
+    if let Some(scope) = read_post_header(document, subject.sentence) {
+        return Some(scope);
+    }
     document
         .list_headings(subject.sentence)
         .filter(|&heading| {
@@ -24,6 +28,21 @@ pub(super) fn read_heading_scope(document: &Document, subject: &Subject) -> Opti
                 .filter(|scope| !is_after_section(document, subject, heading, scope))
                 .or_else(|| is_everyone.then(Scope::default))
         })
+}
+
+/// Reads the line that names the author of the paragraph of `sentence`: "Mr Day posted in Year 4".
+fn read_post_header(document: &Document, sentence: usize) -> Option<Scope> {
+    if !document.tags.contains(Tag::GROUP | Tag::HONORIFIC) {
+        return None;
+    }
+    let header = (sentence.saturating_sub(MAX_SECTION_SENTENCE_COUNT)..sentence)
+        .rfind(|&index| !document.share_paragraph(index, sentence))?;
+    let first = &document.get_words(header)[0];
+    let is_header = first.has(Tag::HONORIFIC)
+        && first.starts_line()
+        && document.sentences[header].role != Role::Prose
+        && document.sentences[sentence].role == Role::Prose;
+    is_header.then(|| Scope::read_sentence(document, header))?
 }
 
 /// The last line of a list of awards ("Year 3 Marcus") looks like a heading above the next one.
@@ -41,15 +60,17 @@ fn is_list_entry(document: &Document, subject: &Subject, heading: usize) -> bool
 }
 
 /// Whether the section of `heading`, which has `scope`, ends before `subject`. No heading need mark
-/// the end: the text turns to other years, or a later paragraph has an event for the whole school.
+/// the end: a later paragraph turns to other years, or has an event for the whole school.
 fn is_after_section(document: &Document, subject: &Subject, heading: usize, scope: &Scope) -> bool {
     let is_school_wide = subject.is_named_event()
         && subject.tags.contains(Tag::SCHOOL_WIDE)
+        && !subject.tags.contains(Tag::SITTING)
         && !document.share_paragraph(heading + 1, subject.sentence);
     is_school_wide
         || (heading + 1..subject.sentence)
             .rev()
             .take(MAX_SECTION_SENTENCE_COUNT)
+            .filter(|&index| !document.share_paragraph(heading + 1, index))
             .filter_map(|index| Scope::read_sentence(document, index))
             .any(|other| other.has_other_years(scope))
 }

@@ -1,5 +1,6 @@
 //! Reads the audience of a whole letter.
 
+use super::nearby::{is_bulleted, is_offered_to_group};
 use super::{MAX_PERSONAL_SENTENCE_COUNT, is_past_news, is_report};
 use crate::audience::Scope;
 use crate::document::Document;
@@ -46,7 +47,7 @@ fn read_named_child(document: &Document) -> Option<Scope> {
         sentences[index].has(Tag::GROUP)
             && sentences[index].role != Role::Boilerplate
             && groups.any(|group| group.kind == GroupKind::Name)
-            && !is_praise(words)
+            && (!is_praise(words) || has_topic_subject(document))
     };
     let (index, scope) = (0..sentences.len())
         .filter(names_child)
@@ -58,7 +59,7 @@ fn read_named_child(document: &Document) -> Option<Scope> {
         .then_some(scope)
 }
 
-/// Reads the salutation, the "To:" line, the subject or the title.
+/// Reads the salutation, the "To:" line, the subject or the last title, which is below the letterhead.
 fn read_opening(document: &Document) -> Option<Scope> {
     let sentences = &document.sentences;
     let read = |index: usize| Scope::read_sentence(document, index);
@@ -81,7 +82,7 @@ fn read_opening(document: &Document) -> Option<Scope> {
         let words = document.get_words(index);
         words[0].is("to") && words.at(1).is_symbol(':')
     });
-    let mut titles = with_role(Role::Heading).filter(|&index| {
+    let titles = with_role(Role::Heading).filter(|&index| {
         !is_past_news(document, index)
             && salutation.is_none_or(|salutation| index <= salutation + 1)
             && sentences[..index]
@@ -93,7 +94,12 @@ fn read_opening(document: &Document) -> Option<Scope> {
         .chain(document.get_subject())
         .chain(recipients)
         .find_map(read)
-        .or_else(|| titles.find_map(read).filter(|_| !is_newsletter(document)))
+        .or_else(|| {
+            titles
+                .filter_map(read)
+                .last()
+                .filter(|_| !is_newsletter(document))
+        })
 }
 
 /// Whether the subject names a publication, or the body has a section for a group.
@@ -133,7 +139,7 @@ fn read_introduction(document: &Document) -> Option<Scope> {
     (!has_earlier_item && is_letter_audience()).then_some(scope)
 }
 
-/// Reads the one group of a letter that is about a trip, or that names the group in a dated title.
+/// Reads the one group of a letter that is about a trip, names the group in a dated title or is for the group.
 fn read_only_group(document: &Document) -> Option<Scope> {
     let sentences = &document.sentences;
     let source = sentences
@@ -148,10 +154,38 @@ fn read_only_group(document: &Document) -> Option<Scope> {
             && sentences[source].role == Role::Row
             && !document.is_in_dated_list(source)
     };
-    if !(is_about_trip || is_title()) {
+    if !(is_about_trip || is_title() || states_readers(document, source)) {
         return None;
     }
     read_household_scope(document, source).filter(|scope| is_only_audience(document, scope))
+}
+
+/// Whether a letter with nothing for the whole school names its group at `source` before any date,
+/// or says there whom it is for: "This course is for Year 5".
+fn states_readers(document: &Document, source: usize) -> bool {
+    let sentence = &document.sentences[source];
+    let is_school_wide = || {
+        document
+            .tags
+            .intersects(Tag::EVERYONE | Tag::SCHOOL_WIDE | Tag::CLOSURE)
+            || document
+                .sentences
+                .iter()
+                .any(|line| line.role != Role::Prose && line.has(Tag::PUBLICATION))
+    };
+    let precedes_dates = || !(0..source).any(|index| document.has_future_date(index));
+    let is_offer = || {
+        sentence.role == Role::Prose
+            && !sentence.has(Tag::DATE | Tag::AMOUNT)
+            && is_offered_to_group(document.get_words(source))
+    };
+    let is_news = || {
+        let is_undated_subject = document.get_words(source)[0].has(Tag::GROUP)
+            && sentence.role == Role::Prose
+            && !sentence.has(Tag::DATE);
+        is_undated_subject || is_report(document, source) || is_bulleted(document, source)
+    };
+    !is_school_wide() && !is_news() && (precedes_dates() || is_offer())
 }
 
 /// Reads the scope of `sentence`, unless it is doubtful or has no child of the household. A household
@@ -167,6 +201,11 @@ fn find_topic_subject(document: &Document) -> Option<usize> {
         .get_subject()
         .next()
         .filter(|&subject| !document.sentences[subject].has(Tag::PUBLICATION | Tag::LIST_HEADING))
+}
+
+/// Whether the subject names an event or another topic that the whole letter is about.
+fn has_topic_subject(document: &Document) -> bool {
+    find_topic_subject(document).is_some_and(|subject| find_topic(document, subject).is_some())
 }
 
 /// Whether the subject names a topic, and a word of it recurs in the paragraph of `sentence` up to that sentence.
@@ -216,6 +255,7 @@ fn is_only_audience(document: &Document, scope: &Scope) -> bool {
     (0..document.sentences.len())
         .filter(|&index| document.sentences[index].role != Role::Boilerplate)
         .filter_map(|index| Scope::read_sentence(document, index))
+        .filter(|other| !other.is_whole_school() || !other.excluded.is_empty())
         .all(|other| {
             other.get_members() == scope.get_members() && (other.years - scope.years).is_empty()
         })

@@ -175,9 +175,15 @@ impl<'a> AudienceReader<'a> {
         self.choose_audience(subject, outer, outer_scope.is_some(), nearby, is_certain)
     }
 
-    /// Returns the scope of the heading above `subject`, or else that of the letter.
+    /// Returns the scope of the heading above `subject`, or else that of the letter. In a letter to one
+    /// year, a heading that names another year without a child of the household is only a topic.
     fn read_outer_scope(&self, subject: &Subject) -> Option<Scope> {
-        read_heading_scope(self.document, subject).or_else(|| self.letter_scope.clone())
+        let is_topic = |heading: &Scope| {
+            heading.get_members().is_empty() && self.find_readers_instead(heading).is_some()
+        };
+        read_heading_scope(self.document, subject)
+            .filter(|heading| !is_topic(heading))
+            .or_else(|| self.letter_scope.clone())
     }
 
     /// Chooses between the `outer` audience and that of a `nearby` sentence, which `is_certain` to be about the item or not.

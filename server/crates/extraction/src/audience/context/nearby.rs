@@ -14,6 +14,20 @@ use crate::vocabulary::Tag;
 
 /// How many sentences before a pronoun its group can stand.
 const MAX_PRONOUN_DISTANCE: usize = 3;
+/// The words that can stand between "for" and its group: "for those who are now in Year 3".
+const MEMBERSHIP_WORDS: [&str; 11] = [
+    "in",
+    "from",
+    "of",
+    "who",
+    "now",
+    "are now",
+    "anyone",
+    "any",
+    "those",
+    "currently",
+    "current",
+];
 
 impl AudienceReader<'_> {
     /// Returns the scope of a nearby sentence, and whether that sentence is surely about this item.
@@ -123,7 +137,7 @@ impl AudienceReader<'_> {
             .list_following(subject.sentence, 2)
             .take_while(|&index| !document.sentences[index].has(Tag::DATE))
             .filter(|&index| document.sentences[index].has(Tag::GROUP | Tag::WHOLE_SCHOOL))
-            .filter(|&index| !document.sentences[index].has(Tag::PAST))
+            .filter(|&index| !is_report(document, index))
             .filter(continues_item)
             .filter(|&index| self.read_absentees(index).is_empty())
             .find_map(|index| {
@@ -131,6 +145,7 @@ impl AudienceReader<'_> {
                 let scope = Scope::read(words)?;
                 let is_open_to = is_offered_to_group(words)
                     || is_exclusive(words)
+                    || !scope.excluded.is_empty()
                     || states_participants(words)
                     || words[0].has(Tag::OTHER_FIELD);
                 let is_subject = words[0].has(Tag::GROUP)
@@ -236,10 +251,10 @@ fn add_parallel_groups(document: &Document, sentence: usize, scope: Scope) -> Sc
 }
 
 /// Whether `words` have "for Year 3" or "to pupils in Year 3".
-fn is_offered_to_group(words: &[Token]) -> bool {
+pub(super) fn is_offered_to_group(words: &[Token]) -> bool {
     let is_filler = |token: &&Token| {
         token.has(Tag::PERSON | Tag::EVERYONE | Tag::DETERMINER | Tag::AUXILIARY)
-            || token.is_any(&["in", "from", "of", "who", "now"])
+            || token.is_any(&MEMBERSHIP_WORDS)
     };
     (0..words.len())
         .filter(|&index| words[index].has(Tag::GROUP))
@@ -277,7 +292,7 @@ fn is_exclusive(words: &[Token]) -> bool {
         .any(|pair| pair[0].has(Tag::GROUP) && pair[1].is("only"))
 }
 
-fn is_bulleted(document: &Document, sentence: usize) -> bool {
+pub(super) fn is_bulleted(document: &Document, sentence: usize) -> bool {
     let start = document.sentences[sentence].tokens.start;
     [document.tokens.before(start, 1), &document.tokens[start]]
         .iter()

@@ -12,6 +12,8 @@ use crate::vocabulary::Tag;
 
 /// The years after which children move to another stage or school.
 const FINAL_YEARS: &str = "N Y2 Y6 Y11 P7";
+/// After an item's date, these start a clause that is not about the item's audience.
+const REMARK_CONJUNCTIONS: [&str; 3] = ["when", "so", "before"];
 
 impl AudienceReader<'_> {
     /// Returns the audience that the item's own sentence names, or for a request its paragraph.
@@ -70,6 +72,7 @@ impl AudienceReader<'_> {
             document.widen_clause(subject.sentence, subject.clause.clone()),
             |cell| document.get_words(cell),
         );
+        let words = strip_remark(subject, words);
         let scope = self.read_clause_scope(subject, words)?;
         let has_letter_group = self
             .letter_scope
@@ -99,6 +102,12 @@ impl AudienceReader<'_> {
         {
             return Some(readers);
         }
+        if scope.names_group()
+            && scope.get_members().is_empty()
+            && let Some(readers) = self.find_section_readers(subject)
+        {
+            return Some(readers);
+        }
         if own.children.is_empty() && scope.is_doubtful {
             return Some(self.read_context(subject).with_doubt());
         }
@@ -124,8 +133,8 @@ impl AudienceReader<'_> {
             || (words[0].is("all") && words.at(1).is_symbol(':'));
         let continues_prose =
             sentence.role == Role::Prose && !subject.tags.contains(Tag::SCHOOL_WIDE);
-        let is_independent =
-            words[0].is_symbol(';') || (subject.is_named_event() && !continues_prose);
+        let is_independent = (subject.is_event && words[0].is_symbol(';'))
+            || (subject.is_named_event() && !continues_prose);
         if is_everyone || is_school_calendar || is_independent {
             return None;
         }
@@ -154,6 +163,21 @@ impl AudienceReader<'_> {
             return None;
         }
         Some(self.select_children(letter.clone())).filter(|readers| !readers.children.is_empty())
+    }
+
+    /// Returns the child of a personal letter, or the children of a heading directly above the
+    /// paragraph of `subject`. A group that only the item names is then its topic.
+    fn find_section_readers(&self, subject: &Subject) -> Option<Addressees> {
+        let document = self.document;
+        let sentence = &document.sentences[subject.sentence];
+        let opens_section = sentence
+            .heading
+            .is_some_and(|heading| document.share_paragraph(heading + 1, subject.sentence));
+        let scope = read_heading_scope(document, subject)
+            .filter(|_| opens_section)
+            .or_else(|| self.letter_scope.clone().filter(Scope::has_names))?;
+        (sentence.role == Role::Prose && !scope.get_members().is_empty())
+            .then(|| self.select_children(scope).with_doubt())
     }
 
     /// Resolves a scope that `words` state as a complement: "all other classes", or a closure's "open to Year 11".
@@ -185,6 +209,30 @@ impl AudienceReader<'_> {
             return Scope::from_excluded(scope.get_members());
         }
         scope
+    }
+}
+
+/// Cuts from a date for the whole school the clause that follows it: "We close on Friday, when Year 6 leave".
+fn strip_remark<'a>(subject: &Subject, words: &'a [Token]) -> &'a [Token] {
+    if !subject
+        .tags
+        .intersects(Tag::SCHOOL_CALENDAR | Tag::SCHOOL_WIDE)
+    {
+        return words;
+    }
+    let date = words.iter().position(|token| token.has(Tag::DATE));
+    let remark = date.and_then(|date| {
+        (date + 1..words.len()).find(|&index| words[index].is_any(&REMARK_CONJUNCTIONS))
+    });
+    match remark {
+        Some(start)
+            if !words[start..]
+                .collect_tags()
+                .intersects(Tag::SCHOOL_CALENDAR) =>
+        {
+            &words[..start]
+        }
+        _ => words,
     }
 }
 

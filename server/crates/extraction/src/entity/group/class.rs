@@ -118,7 +118,8 @@ fn is_numbered_class(tokens: &[Token], start: usize) -> bool {
             || after.is_any_symbol(&[',', ':', '.', ')', '!', '?', '-', '/'])
                 && !is_time_start(tokens, start + 1)
     };
-    first.is("dosbarth") || number.as_count().is_some_and(is_class_number)
+    first.is("dosbarth") && !number.is_punctuation()
+        || number.as_count().is_some_and(is_class_number)
 }
 
 /// "Kingfisher Class". At the start of a line, "Pottery class" can be a lesson.

@@ -57,7 +57,7 @@ impl Group {
 }
 
 pub fn parse_group(text: &str, tokens: &[Token], start: usize, roster: &Roster) -> Parsed<Group> {
-    if tokens[start].is_punctuation() {
+    if tokens[start].is_punctuation() || is_misread_word(tokens, start) {
         return None;
     }
     parse_form_group(text, tokens, start, roster)
@@ -65,6 +65,19 @@ pub fn parse_group(text: &str, tokens: &[Token], start: usize, roster: &Roster) 
         .or_else(|| parse_year_group(tokens, start, roster))
         .or_else(|| parse_child_name(text, tokens, start, roster))
         .or_else(|| parse_class_name(text, tokens, start, roster))
+}
+
+/// Whether the initial at `start` begins a word in which text recognition read l as 1: "f1ip".
+fn is_misread_word(tokens: &[Token], start: usize) -> bool {
+    let (number, rest) = (tokens.at(start + 1), tokens.at(start + 2));
+    tokens[start].is_any(&["f", "p", "s"])
+        && number.is_attached()
+        && number.as_count() == Some(1)
+        && rest.is_attached()
+        && rest.is_word()
+        && !rest.is_capitalised()
+        && !rest.is_and()
+        && rest.span().len() > 1
 }
 
 fn parse_year_group(tokens: &[Token], start: usize, roster: &Roster) -> Parsed<Group> {
@@ -82,7 +95,7 @@ fn parse_year_group(tokens: &[Token], start: usize, roster: &Roster) -> Parsed<G
     if is_next_school_year(tokens, start..end, roster) {
         years = years.to_previous_years();
     }
-    let years = find_applicants(tokens, start..end, roster).unwrap_or(years);
+    let years = find_applicants(tokens, start..end, years, roster).unwrap_or(years);
     Some((Group::from_years(roster, years), end))
 }
 

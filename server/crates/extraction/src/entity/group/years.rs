@@ -13,6 +13,20 @@ const MAX_RECIPIENT_DISTANCE: usize = 5;
 /// "New S4 and S5 and".
 const MAX_YEAR_LIST_TOKEN_COUNT: usize = 7;
 
+/// The years in which pupils choose their courses for the next stage.
+const APPLICANT_YEARS: &str = "Y9 Y11";
+const STAGE_NAMES: [&str; 3] = ["sixth form", "ks", "key stage"];
+/// A stage before one of these is the one that the pupils apply to.
+const APPLICATION_NOUNS: [&str; 5] = [
+    "open evening",
+    "option",
+    "options evening",
+    "pathway",
+    "choice",
+];
+/// "Reception" after one of these is the front desk.
+const DESK_MODIFIERS: [&str; 4] = ["student", "pupil", "visitor", "front"];
+
 /// Parses "Year 3", "Y3/4", "Years 7-9", "KS1", "P1 to P3" and "Reception to Year 6".
 pub fn parse_years(tokens: &[Token], start: usize) -> Parsed<YearSet> {
     let (mut years, mut end) = parse_cohort(tokens, start)?;
@@ -123,15 +137,18 @@ pub(super) fn is_next_school_year(tokens: &[Token], range: Range<usize>, roster:
         || previous.is_any(&["prospective", "incoming"])
 }
 
-/// Returns the year that applies to the stage in `range`, for "sixth form interviews" where a child is in it.
+/// Returns the year that applies to the stage in `range`, for "sixth form interviews" or "KS4 options", where a child is in it.
 pub(super) fn find_applicants(
     tokens: &[Token],
     range: Range<usize>,
+    years: YearSet,
     roster: &Roster,
 ) -> Option<YearSet> {
     let next = tokens.at(range.end);
-    (tokens[range.start].is("sixth form") && (next.has(Tag::ENTRY) || next.is("open evening")))
-        .then(|| YearSet::parse("Y11"))
+    let is_stage = tokens[range.start].is_any(&STAGE_NAMES);
+    let is_application = next.has(Tag::ENTRY) || next.is_any(&APPLICATION_NOUNS);
+    (is_stage && is_application)
+        .then(|| (years.to_previous_years() - years) & YearSet::parse(APPLICANT_YEARS))
         .filter(|years| !roster.find_children_in(*years).is_empty())
 }
 
@@ -166,9 +183,10 @@ fn parse_cohort(tokens: &[Token], start: usize) -> Parsed<YearSet> {
         return Some((YearSet::parse("R"), start + 1));
     }
     let next = tokens.at(start + 1);
-    // "(Year) 3", "Yr. 3", "Year-3".
+    // "(Year) 3", "Yr. 3", "Year-3", "Year group: 3".
     let has_separator =
         (token.is("year") && tokens.before(start, 1).is_symbol('(') && next.is_symbol(')'))
+            || (token.is("year group") && next.is_symbol(':'))
             || (token.has(Tag::ABBREVIATION) && next.is_symbol('.'))
             || (token.is("year") && next.is_symbol('-') && next.is_attached());
     let index = start + 1 + usize::from(has_separator);
@@ -214,8 +232,15 @@ fn is_other_sense(tokens: &[Token], index: usize) -> bool {
             .collect_tags()
             .contains(Tag::OBJECT);
     let is_signature = tokens.before(index, 2).has(Tag::SIGN_OFF) && !next.is_word();
+    let is_desk = !token.is_capitalised()
+        && previous.is("in")
+        && !tokens
+            .before(index, 2)
+            .has(Tag::PERSON | Tag::AUXILIARY | Tag::EVERYONE)
+        || previous.is_any(&DESK_MODIFIERS) && !token.starts_line();
     match token.term.text {
-        "reception" | "rec" if ends_phrase && (is_recipient || is_signature) => true,
+        "rec" if is_in_name => true,
+        "reception" | "rec" if ends_phrase && (is_recipient || is_signature || is_desk) => true,
         "reception" | "rec" => {
             ends_phrase
                 && previous.is_any(&[
