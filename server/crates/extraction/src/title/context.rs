@@ -270,6 +270,10 @@ fn rate_preceding(document: &Document, index: usize, source: usize, distance: i3
     let is_near = document.share_paragraph(source, index)
         || (is_row && !sentence.has(Tag::DATE))
         || is_caption(document, source);
+    // A paragraph that has another date, or stands above one, is about another event.
+    if !is_near && (source..index).any(|between| document.sentences[between].has(Tag::DATE)) {
+        return None;
+    }
     let proximity = if is_near { (2 - distance).max(0) } else { -2 };
     let penalty = if sentence.has(Tag::PAST) && is_past_tense(words, words.len() - 1) {
         4

@@ -317,7 +317,11 @@ fn is_location_cell(cell: &[Token]) -> bool {
         && (is_definite_location || !tags.intersects(Tag::ANY_EVENT))
 }
 
-/// Whether `cell` only says when, by another event: "(after the leavers' breakfast)".
+/// Whether `cell` only says when: "(after the leavers' breakfast)", or the "back" of "leave 8am, back 5pm".
 fn is_time_remark(words: &[Token], cell: &Range<usize>) -> bool {
-    words.before(cell.start, 1).is_symbol('(') && words[cell.start].has(Tag::BACKGROUND)
+    let opens_bracket = words.before(cell.start, 1).is_symbol('(');
+    let is_return_time = words.at(cell.end).has(Tag::TIME)
+        && words[cell.clone()].collect_tags().contains(Tag::RETURN)
+        && (opens_bracket || words[..cell.start].collect_tags().contains(Tag::DEPARTURE));
+    is_return_time || (opens_bracket && words[cell.start].has(Tag::BACKGROUND))
 }

@@ -158,3 +158,32 @@ fn poster_title_outranks_its_attractions() {
     let item = take_only(extract_items(&poster, &build_household()));
     assert_eq!(item.title, "Winter fair");
 }
+
+#[test]
+fn paragraph_with_another_date_lends_no_name() {
+    let text = "The book fair is in the hall. It opens on 4 November.\n\n\
+                Year 3 will be planting bulbs on 12 November.";
+    assert_eq!(list_titles("News", text), ["Book fair", "Planting bulbs"]);
+}
+
+#[test]
+fn term_date_in_the_subject_does_not_name_a_later_section() {
+    let text = "The disco is on 4 November.\n\nWinter Sparkle\nThis is on 12 November at 5pm.";
+    assert_eq!(list_titles("End of term", text)[1], "Winter Sparkle");
+}
+
+#[test]
+fn event_in_the_prose_above_a_date_field_follows_the_title() {
+    let text = "Please join us for our winter concert:\nDate: 4 November\nTime: 2pm";
+    assert_eq!(
+        list_titles("Recorder club", text),
+        ["Recorder club: winter concert"]
+    );
+}
+
+#[test]
+fn event_in_a_later_clause_does_not_name_the_date() {
+    let text = "We are hoping for 4 November, but that depends on the rugby club.";
+    let titles = list_titles("Sports day", text);
+    assert!(titles[0].starts_with("Sports day"), "{titles:?}");
+}

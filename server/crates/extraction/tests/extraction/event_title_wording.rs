@@ -88,3 +88,40 @@ fn present_tense_states_an_activity() {
     let text = "On 4 November we plant the tulip bulbs at 2pm.";
     assert_eq!(list_titles("News", text), ["Plant the tulip bulbs"]);
 }
+
+#[test]
+fn quoted_name_keeps_its_commas() {
+    let text = "Year 3 present \"Bells, Stars, Sheep\" on 4 November.";
+    assert_eq!(list_titles("News", text), ["Bells, Stars, Sheep"]);
+}
+
+#[test]
+fn definite_noun_after_a_verb_of_travel_is_a_destination() {
+    let text = "Year 3 will walk to the viaduct on 4 November.";
+    assert_eq!(list_titles("News", text), ["Trip to viaduct"]);
+}
+
+#[test]
+fn group_before_to_implies_a_trip() {
+    let text = "On 4 November, Year 3 to the aquarium.";
+    assert_eq!(list_titles("News", text), ["Trip to aquarium"]);
+}
+
+#[test]
+fn going_back_to_a_venue_is_no_trip() {
+    let text = "Come and see them on 4 November at 3pm before they go back to the farm.";
+    let titles = list_titles("Lambs", text);
+    assert!(titles[0].starts_with("Lambs"), "{titles:?}");
+}
+
+#[test]
+fn return_time_does_not_name_a_row() {
+    let text = "Pantomime\nTuesday 4 November, leave 9am, back 2pm";
+    assert_eq!(list_titles("News", text), ["Pantomime"]);
+}
+
+#[test]
+fn coming_dressed_as_something_is_dressing_up() {
+    let text = "On 4 November the children can come dressed as whatever they like.";
+    assert_eq!(list_titles("News", text), ["Dressing up"]);
+}

@@ -18,6 +18,12 @@ const MAX_TITLE_LINE_TOKEN_COUNT: usize = 4;
 /// From this score a phrase says what happens, though it is no known kind of event.
 const DESCRIPTIVE_SCORE: i32 = 3;
 
+/// From this score an event in the prose above a dated row is added to the row's title.
+const INTRODUCED_SCORE: i32 = 7;
+
+/// What a subject such as "End of term" loses as the name of any event but the first.
+const TERM_SUBJECT_PENALTY: i32 = 3;
+
 /// Below this score a name from the context is a guess.
 pub(super) const CONTEXT_SCORE: i32 = 4;
 
@@ -74,6 +80,11 @@ impl Namer<'_> {
             } else {
                 name.push_name(&line);
             }
+        }
+        if own.is_none()
+            && let Some(detail) = self.find_introduced_event(&name, &best)
+        {
+            name.push_detail(&detail);
         }
         let mut support = self.rate_borrowed_name(&name, &best);
         let is_new = |(own, _): &(Name, Phrase)| {
@@ -194,6 +205,25 @@ impl Namer<'_> {
             .then(|| line.to_name(document))
     }
 
+    /// Returns the event that prose announces between `title`, whose name is `name`, and its first dated row.
+    fn find_introduced_event(&self, name: &Name, title: &Candidate) -> Option<Name> {
+        let document = self.document;
+        let get_role = |candidate: &Candidate| document.sentences[candidate.source].role;
+        let is_under_title = matches!(get_role(title), Role::Heading | Role::Subject);
+        if !self.is_row || !is_under_title || name.has_detail() || !self.is_first_in_section() {
+            return None;
+        }
+        list_candidates(document, self.mention)
+            .filter(|candidate| {
+                candidate.source < self.mention.sentence
+                    && get_role(candidate) == Role::Prose
+                    && candidate.phrase.score >= INTRODUCED_SCORE
+            })
+            .max_by_key(|candidate| candidate.phrase.score)
+            .map(|candidate| candidate.to_name(document))
+            .filter(|event| !event.is_related(name) && name.has_room_for(event))
+    }
+
     /// Whether `source` is prose in another paragraph, which has a date of its own.
     fn is_in_other_event_paragraph(&self, source: usize) -> bool {
         let document = self.document;
@@ -233,11 +263,16 @@ impl Namer<'_> {
                 (false, _) => score - 1,
             };
         }
+        let role = self.document.sentences[source].role;
+        if role == Role::Subject
+            && name.tags.intersects(Tag::SCHOOL_CALENDAR)
+            && !self.earlier.is_empty()
+        {
+            return score - TERM_SUBJECT_PENALTY;
+        }
         // The first date under a title is the title's own, unless a meeting about it comes first.
-        let is_unused_title = matches!(
-            self.document.sentences[source].role,
-            Role::Heading | Role::Subject
-        ) && score > CLEAR_SCORE
+        let is_unused_title = matches!(role, Role::Heading | Role::Subject)
+            && score > CLEAR_SCORE
             && !self
                 .list_recent_events()
                 .any(|event| event.name.is_related(name));

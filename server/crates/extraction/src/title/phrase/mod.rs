@@ -1,6 +1,7 @@
 //! Finds the noun phrases of a clause and scores each as the name of an event.
 
 mod activity;
+mod destination;
 mod position;
 mod proper_name;
 mod score;

@@ -2,9 +2,7 @@
 
 use std::ops::Range;
 
-use super::{
-    CLEAR_SCORE, MEETING, Phrase, count_determiners, find_governor, find_main_verb, has_anaphor,
-};
+use super::{CLEAR_SCORE, MEETING, Phrase, count_determiners, find_governor, find_main_verb};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -68,7 +66,7 @@ pub fn is_start_of_other_event(words: &[Token], index: usize) -> bool {
             .intersects(Tag::SCHOOL_CALENDAR | Tag::TERM)
 }
 
-/// Whether the token at `index` is in a clause after `date`, which already has an event before it.
+/// Whether the token at `index` is in a clause after that of `date`, which has words of its own before it.
 pub(super) fn is_in_later_clause(words: &[Token], date: Option<usize>, index: usize) -> bool {
     let starts_clause = |link: usize| {
         let token = &words[link];
@@ -77,12 +75,7 @@ pub(super) fn is_in_later_clause(words: &[Token], date: Option<usize>, index: us
             || token.is_any(&["so that", "although", "though", "while"])
             || (token.is("with") && words[link - 1].is_symbol(','))
     };
-    date.is_some_and(|date| {
-        let lead = &words[..date];
-        (3..index).contains(&date)
-            && (date..index).any(starts_clause)
-            && (lead.collect_tags().intersects(Tag::ANY_EVENT) || has_anaphor(lead))
-    })
+    date.is_some_and(|date| (3..index).contains(&date) && (date..index).any(starts_clause))
 }
 
 fn is_meeting(noun: &Token) -> bool {

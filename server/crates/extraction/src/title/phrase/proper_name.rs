@@ -37,10 +37,12 @@ pub(super) fn find_quoted_name(words: &[Token]) -> Option<Phrase> {
             && words[index].is_attached()
             && words[index].is_capitalised()
     })?;
+    let is_part =
+        |token: &Token| token.is_word() || token.is_symbol(',') || token.as_number().is_some();
     let length = words[start..]
         .iter()
         .take(MAX_PHRASE_TOKEN_COUNT)
-        .position(|token| !token.is_word())
+        .position(|token| !is_part(token))
         .filter(|&length| length > 0 && is_mark(&words[start + length]))?;
     let end = start + length;
     if words.at(end + 1).has(Tag::ANY_EVENT) && !is_verb(words, end + 1) {

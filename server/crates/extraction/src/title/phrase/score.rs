@@ -2,9 +2,10 @@
 
 use std::ops::Range;
 
+use super::destination::is_destination;
 use super::{
-    CLEAR_SCORE, NOUN, Phrase, count_determiners, find_governor, find_main_verb, find_phrase_end,
-    is_bracketed, is_distinctive, is_event_modifier, is_nominal, is_verb,
+    CLEAR_SCORE, NOUN, Phrase, find_governor, find_main_verb, find_phrase_end, is_bracketed,
+    is_distinctive, is_event_modifier, is_nominal,
 };
 use crate::token::{Case, Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
@@ -180,45 +181,6 @@ fn is_uninformative(run: &[Token]) -> bool {
         || run
             .iter()
             .all(|token| token.has(Tag::FORM | Tag::BOOKING) || !is_distinctive(token))
-}
-
-/// Whether the phrase is the location in "going to the farm" or "visiting Caldwick Villa".
-fn is_destination(words: &[Token], tokens: &Range<usize>) -> bool {
-    let run = &words[tokens.clone()];
-    let Some(governor) = tokens
-        .start
-        .checked_sub(count_determiners(words, tokens.start) + 1)
-    else {
-        return false;
-    };
-    let names_location = run.collect_tags().intersects(Tag::VENUE)
-        || (run[0].case == Case::Capitalised
-            && !run
-                .collect_tags()
-                .intersects(Tag::ANY_EVENT | Tag::PLATFORM | Tag::PERSON));
-    if !names_location {
-        return false;
-    }
-    let is_travel = |index: usize| {
-        words[index].has(Tag::TRAVEL)
-            && (words[index].has(Tag::ADVERB | Tag::PREPOSITION) || is_verb(words, index))
-    };
-    let follows_travel = (words[governor].is("to")
-        && (governor.saturating_sub(4)..governor).any(is_travel))
-        || (words[governor].is("for")
-            && words.before(governor, 1).has(Tag::DEPARTURE)
-            && !run[0].has(Tag::SEASON));
-    // "Year 1 will spend the day at the farm", "Year 8 are out at the heritage centre".
-    let is_day_out = words[governor].is_any(&["at", "down", "round", "around"])
-        && run[run.len() - 1].has(Tag::VENUE)
-        && !words[..governor].collect_tags().contains(Tag::EVENT)
-        && (words.before(governor, 1).is_any(&["day", "a day"])
-            || words[..governor]
-                .iter()
-                .any(|token| token.is_any(&["spend", "spending", "going", "out"])));
-    follows_travel
-        || is_day_out
-        || (words[governor].is_any(&["visit", "visiting"]) && is_verb(words, governor))
 }
 
 /// Whether the name at `start` follows "rehearsals for" or "tickets for" in a clause with no date.

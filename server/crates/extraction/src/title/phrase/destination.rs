@@ -1,0 +1,68 @@
+//! Recognises the noun phrase that says where a trip goes.
+
+use std::ops::Range;
+
+use super::{count_determiners, is_distinctive, is_verb};
+use crate::token::{Case, Token, TokenSlice};
+use crate::vocabulary::Tag;
+
+/// How many tokens before "to" the verb of travel can stand.
+const MAX_VERB_DISTANCE: usize = 4;
+
+/// Whether the phrase `tokens` is the location in "going to the farm" or "visiting Caldwick Villa".
+pub(super) fn is_destination(words: &[Token], tokens: &Range<usize>) -> bool {
+    let Some(governor) = tokens
+        .start
+        .checked_sub(count_determiners(words, tokens.start) + 1)
+    else {
+        return false;
+    };
+    let (run, previous) = (&words[tokens.clone()], words.before(governor, 1));
+    let tags = run.collect_tags();
+    let may_be_location = !tags.intersects(Tag::ANY_EVENT | Tag::PLATFORM | Tag::PERSON);
+    let is_visited = words[governor].is_any(&["visit", "visiting"]);
+    // Directly after the verb, any definite noun is a location: "walk to the weir".
+    let is_unlisted_venue = || {
+        (is_visited || previous.has(Tag::TRAVEL))
+            && words.before(tokens.start, 1).is("the")
+            && !tags.contains(Tag::OBJECT)
+            && run.iter().any(is_distinctive)
+    };
+    let names_location = tags.contains(Tag::VENUE)
+        || (may_be_location && (run[0].case == Case::Capitalised || is_unlisted_venue()));
+    let is_departure =
+        || words[governor].is("for") && previous.has(Tag::DEPARTURE) && !run[0].has(Tag::SEASON);
+    names_location
+        && (is_journey_link(words, governor)
+            || is_departure()
+            || (run[run.len() - 1].has(Tag::VENUE) && is_day_out_link(words, governor))
+            || (is_visited && is_verb(words, governor)))
+}
+
+/// Whether the token at `link` is the "to" of "going to" or "Year 1 to", but not of "go back to".
+fn is_journey_link(words: &[Token], link: usize) -> bool {
+    let previous = words.before(link, 1);
+    let is_travel = |index: usize| {
+        words[index].has(Tag::TRAVEL)
+            && (words[index].has(Tag::ADVERB | Tag::PREPOSITION) || is_verb(words, index))
+    };
+    let omits_verb = || {
+        previous.has(Tag::GROUP)
+            && !words.before(link, 2).has(Tag::PREPOSITION)
+            && !words[..link].collect_tags().contains(Tag::VERB)
+    };
+    words[link].is("to")
+        && !previous.is("back")
+        && ((link.saturating_sub(MAX_VERB_DISTANCE)..link).any(is_travel) || omits_verb())
+}
+
+/// Whether the token at `link` is the "at" of "spend the day at" or "are out at".
+fn is_day_out_link(words: &[Token], link: usize) -> bool {
+    let lead = &words[..link];
+    words[link].is_any(&["at", "down", "round", "around"])
+        && !lead.collect_tags().contains(Tag::EVENT)
+        && (words.before(link, 1).is_any(&["day", "a day"])
+            || lead
+                .iter()
+                .any(|token| token.is_any(&["spend", "spending", "going", "out"])))
+}
