@@ -228,12 +228,14 @@ fn is_end(document: &Document, mention: &Mention, preposition: &Token) -> bool {
 /// Whether the date of `mention` is the second of "will now run from 3 May to 5 May", which moves nothing between them.
 fn ends_new_range(document: &Document, mention: &Mention) -> bool {
     let start = document.sentences[mention.sentence].tokens.start;
-    let [lead @ .., opener, first_day, joint] = &document.tokens[start..mention.date_token] else {
+    // `date_token` is before `start` where the mention inherits the date of an earlier sentence.
+    let before_date = document.tokens.get(start..mention.date_token);
+    let Some([lead @ .., opener, first_day, separator]) = before_date else {
         return false;
     };
     opener.is("from")
         && first_day.has(Tag::DATE)
-        && joint.has(Tag::RANGE)
+        && separator.has(Tag::RANGE)
         && lead
             .iter()
             .rfind(|token| token.has(Tag::MOVE))

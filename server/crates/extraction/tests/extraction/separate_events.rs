@@ -83,3 +83,11 @@ fn a_school_that_cannot_open_is_closed() {
         &["2025-10-21"],
     );
 }
+
+#[test]
+fn a_changed_dismissal_time_takes_the_date_of_the_event_before_it() {
+    assert_dates(
+        "Open evening is on 6 November. Students will now be dismissed at 12.10pm.",
+        &["2025-11-06", "2025-11-06"],
+    );
+}
