@@ -101,6 +101,14 @@ impl<'a> Document<'a> {
         &self.text[token.span()]
     }
 
+    /// Whether a token of `sentence` has the text of `word`, ignoring ASCII case.
+    pub fn contains_word(&self, sentence: usize, word: &Token) -> bool {
+        let text = self.get_text(word);
+        self.get_words(sentence).iter().any(|token| {
+            token.span().len() == text.len() && self.get_text(token).eq_ignore_ascii_case(text)
+        })
+    }
+
     /// The text of the byte range `span`, without line breaks.
     pub fn get_line(&self, span: Range<usize>) -> String {
         self.text[span]
@@ -202,11 +210,7 @@ impl<'a> Document<'a> {
 
     /// Whether `sentence` has several dates, or a dated row stands next to it.
     pub fn is_in_dated_list(&self, sentence: usize) -> bool {
-        let is_dated_row = |index: usize| {
-            index != sentence
-                && self.sentences[index].role == Role::Row
-                && self.sentences[index].has(Tag::DATE)
-        };
+        let is_dated_row = |index: usize| index != sentence && self.sentences[index].is_dated_row();
         (sentence.saturating_sub(2)..self.sentences.len().min(sentence + 3)).any(is_dated_row)
             || self.count_tagged_tokens(sentence, Tag::DATE) > 1
     }

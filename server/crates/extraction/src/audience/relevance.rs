@@ -6,6 +6,8 @@ use crate::vocabulary::Tag;
 
 /// How many tokens can stand between a group and a word that says what it does.
 const MAX_VERB_DISTANCE: usize = 5;
+/// How many tokens after a stage the year that narrows it can stand.
+const MAX_PART_DISTANCE: usize = 9;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
 pub enum Relevance {
@@ -158,16 +160,18 @@ fn is_narrowed(words: &[Token], index: usize) -> bool {
     let has_class = words.at(index + 1).is_symbol('(') && is_class(words.at(index + 2))
         || words.before(index, 1).is_symbol('(') && is_class(words.before(index, 2));
     let is_part = |other: usize| {
-        let is_addressed =
-            words.before(other, 1).is("for") || words.before(other, 1).is_symbol('(');
-        is_addressed
-            && words[other].as_group().is_some_and(|part| {
-                !part.years.is_empty()
-                    && part.years != group.years
-                    && (part.years - group.years).is_empty()
-            })
+        words[other].as_group().is_some_and(|part| {
+            let previous = &words[other - 1];
+            (previous.is("for") || previous.is_symbol('('))
+                && !part.years.is_empty()
+                && part.years != group.years
+                && (part.years - group.years).is_empty()
+        })
     };
-    has_class || (index + 1..words.len().min(index + 2 * MAX_VERB_DISTANCE)).any(is_part)
+    has_class
+        || (index + 1..words.len())
+            .take(MAX_PART_DISTANCE)
+            .any(is_part)
 }
 
 /// Whether the group at `index` is the one that the children will join: "moving up to the Juniors", "S2 into S3".

@@ -9,7 +9,7 @@ use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const MAX_NAME_WORD_COUNT: usize = 15;
-/// "All of our primary and secondary".
+/// How many tokens before "schools" its "all" or "both" can stand.
 const MAX_MODIFIER_COUNT: usize = 6;
 const OPENING_WORD_COUNT: usize = 2;
 const MIN_SECONDARY_CUE_COUNT: usize = 2;
@@ -41,19 +41,19 @@ pub fn find_named_school(
     };
     find_best(roster, |school| score_name(school, sender, &sender_words))
         .or_else(|| find_best(roster, |school| score_address(school, &address)))
-        .or_else(|| {
-            // In a joint letter the order of the names says nothing, so all of them tie.
-            let max_score = if is_joint_letter(roster, words) {
-                1
-            } else {
-                usize::MAX
-            };
-            find_best(roster, |school| {
-                score_name(school, text, words).min(max_score)
-            })
-        })
+        .or_else(|| find_school_in_text(roster, text, words))
         .or_else(|| find_best(roster, |school| usize::from(has_domain(school))))
         .or_else(|| find_best(roster, |school| score_opening(school, text, words)))
+}
+
+/// Returns the school that `text` names first. A joint letter must name only one.
+fn find_school_in_text(roster: &Roster, text: &str, words: &[Token]) -> Option<usize> {
+    let score = |school: &RosterSchool| score_name(school, text, words);
+    let first_named = find_best(roster, score)?;
+    if is_joint_letter(roster, words) {
+        return find_best(roster, |school| usize::from(score(school) > 0));
+    }
+    Some(first_named)
 }
 
 /// Returns the school that the groups in the `folded` tokens single out, or the only one with children.

@@ -2,6 +2,8 @@
 
 use chrono::{Datelike, Months, NaiveDate, TimeDelta, Weekday};
 
+pub(super) const MONDAY_TO_FRIDAY_DAYS: i64 = 4;
+
 pub(super) fn add_days(date: NaiveDate, day_count: i64) -> Option<NaiveDate> {
     date.checked_add_signed(TimeDelta::days(day_count))
 }

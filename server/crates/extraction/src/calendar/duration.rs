@@ -6,7 +6,7 @@ use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// The numbers of days or nights that give an event a last day.
-const STAY_COUNTS: RangeInclusive<i64> = 2..=5;
+const MULTI_DAY_COUNTS: RangeInclusive<i64> = 2..=5;
 
 /// A number and its unit: "four days", "two-night".
 pub(super) struct Duration<'a> {
@@ -31,10 +31,10 @@ impl<'a> Duration<'a> {
 
     /// Counts the days after the first, for a duration in days or nights.
     pub fn count_extra_days(&self) -> Option<i64> {
-        let is_stay = STAY_COUNTS.contains(&self.count) && !self.next.has(Tag::BY);
+        let is_multi_day = MULTI_DAY_COUNTS.contains(&self.count) && !self.next.has(Tag::BY);
         match self.unit.term.text {
-            "night" if is_stay => Some(self.count),
-            "day" if is_stay => Some(self.count - 1),
+            "night" if is_multi_day => Some(self.count),
+            "day" if is_multi_day => Some(self.count - 1),
             _ => None,
         }
     }

@@ -2,6 +2,7 @@
 
 use chrono::Weekday;
 
+use super::arithmetic::MONDAY_TO_FRIDAY_DAYS;
 use super::duration::{Duration, follows_lasting_verb};
 use super::is_past_tense;
 use crate::segment::Sentence;
@@ -10,7 +11,6 @@ use crate::vocabulary::Tag;
 
 /// How many tokens before a date its "return" can stand.
 const RETURN_CUE_DISTANCE: usize = 4;
-const MONDAY_TO_FRIDAY_DAYS: i64 = 4;
 
 /// Where a date stands.
 pub(super) struct Position<'a> {
@@ -94,18 +94,18 @@ impl Position<'_> {
         }
         let duration = Duration::parse(self.words, index)?;
         let previous = self.words.before(index, 1);
-        let is_length = (previous.is("for") && index > self.index)
-            || (previous.is_symbol('(') && duration.next.is_symbol(')'))
-            || follows_lasting_verb(self.words, index);
+        let follows_for = previous.is("for") && index > self.index;
         if duration.unit.is("week") {
-            let is_school_weeks = first_weekday == Weekday::Mon
-                && (1..=2).contains(&duration.count)
-                && previous.is("for")
-                && index > self.index;
-            return is_school_weeks.then_some(7 * duration.count - 3);
+            let is_school_weeks =
+                first_weekday == Weekday::Mon && (1..=2).contains(&duration.count) && follows_for;
+            return is_school_weeks.then_some(7 * (duration.count - 1) + MONDAY_TO_FRIDAY_DAYS);
         }
-        duration
-            .count_extra_days()
-            .filter(|_| is_length || duration.unit.is("night") || duration.next.has(Tag::TRIP))
+        let extra_day_count = duration.count_extra_days()?;
+        let is_event_length = follows_for
+            || (previous.is_symbol('(') && duration.next.is_symbol(')'))
+            || follows_lasting_verb(self.words, index)
+            || duration.unit.is("night")
+            || duration.next.has(Tag::TRIP);
+        is_event_length.then_some(extra_day_count)
     }
 }

@@ -4,6 +4,8 @@ use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const MAX_VERB_DISTANCE: usize = 24;
+/// The past forms without "ed" that are also passive participles.
+const IRREGULAR_PAST_FORMS: [&str; 2] = ["held", "brought in"];
 /// The tags of the words that `read_tense` can give a tense.
 const TENSE_WORD: Tag = Tag::CANCEL
     .union(Tag::FORMER)
@@ -93,7 +95,10 @@ fn follows_noun_subject(words: &[Token], index: usize) -> bool {
 
 /// False for the words to which `read_tense` gives no tense in any position.
 fn may_mark_tense(token: &Token) -> bool {
-    token.has(TENSE_WORD) || token.is_past_form || token.is_any(&["sent", "held", "brought in"])
+    token.has(TENSE_WORD)
+        || token.is_past_form
+        || token.is("sent")
+        || token.is_any(&IRREGULAR_PAST_FORMS)
 }
 
 /// Whether the word at `index`, which follows `previous`, is the verb of "the fair brought in £300".
@@ -105,7 +110,7 @@ fn is_past_with_object(words: &[Token], index: usize, previous: &Token) -> bool 
     let has_object = next.has(Tag::AMOUNT)
         || next.is_any(&["a", "an", "another", "some"])
         || next.as_count().is_some();
-    (verb.is_past_form || verb.is_any(&["held", "brought in"])) && has_subject && has_object
+    (verb.is_past_form || verb.is_any(&IRREGULAR_PAST_FORMS)) && has_subject && has_object
 }
 
 /// Returns whether the word at `index` marks the past, or `None` if it marks no tense.

@@ -2,7 +2,9 @@
 
 use chrono::{Datelike, NaiveDate, Weekday};
 
-use super::arithmetic::{add_days, find_monday, find_weekday_after, find_weekday_from};
+use super::arithmetic::{
+    MONDAY_TO_FRIDAY_DAYS, add_days, find_monday, find_weekday_after, find_weekday_from,
+};
 use super::{Basis, Context, Position, ResolvedDate, is_past_tense, mark_ambiguous};
 use crate::ReviewReason;
 use crate::entity::WeekdayQualifier;
@@ -113,7 +115,8 @@ impl Context {
         })
     }
 
-    /// Returns the start of the week that the text last named, where the date heads a row or is an "on Tuesday" of that week.
+    /// Returns the start of the week that the text last named, unless that week is over. The date must
+    /// head a row or be an "on Tuesday" of that week.
     fn find_listed_week(&self, position: &Position) -> Option<NaiveDate> {
         let start = self.week_start?;
         let heads_row = position.index == 0 || position.sentence.role == Role::Row;
@@ -122,7 +125,8 @@ impl Context {
                 && position.words.before(position.index, 1).is("on")
                 && !is_past_tense(position.words, position.index)
         };
-        ((heads_row || is_programme_day()) && (self.today - start).num_days() < 5).then_some(start)
+        let is_over = (self.today - start).num_days() > MONDAY_TO_FRIDAY_DAYS;
+        (!is_over && (heads_row || is_programme_day())).then_some(start)
     }
 
     /// Resolves "Monday to Wednesday next week". Without its week the range is a routine, and has no dates.

@@ -3,6 +3,7 @@
 use crate::token::{Gap, Kind, Number, Token};
 
 const MAX_DIGIT_COUNT: usize = 9;
+const MAX_ORDINAL_DIGIT_COUNT: usize = 2;
 const YEAR_DIGIT_COUNT: usize = 4;
 const ORDINAL_SUFFIXES: [&str; 8] = ["th", "st", "nd", "rd", "ᵗʰ", "ˢᵗ", "ⁿᵈ", "ʳᵈ"];
 /// What text recognition makes of a superscript suffix.
@@ -103,18 +104,9 @@ pub fn scan_number(text: &str, start: usize, gap: Gap) -> Option<Token> {
         .bytes()
         .filter_map(read_digit)
         .fold(0, |value, digit| value * 10 + digit);
-    let can_be_ordinal = digit_count <= 2
-        && rest.starts_with(|character: char| {
-            character.is_alphabetic() || !character.is_ascii() || matches!(character, '\'' | '"')
-        });
-    let after_suffix = can_be_ordinal
-        .then(|| {
-            strip_any_word(rest, &ORDINAL_SUFFIXES)
-                .or_else(|| strip_any_word(rest, &MISREAD_SUFFIXES))
-                .or_else(|| strip_suffix_before_word(rest))
-        })
-        .flatten()
-        .or_else(|| strip_detached_suffix(rest).filter(|_| digit_count <= 2));
+    let after_suffix = (digit_count <= MAX_ORDINAL_DIGIT_COUNT)
+        .then(|| strip_attached_suffix(rest).or_else(|| strip_detached_suffix(rest)))
+        .flatten();
     let number = Number {
         value,
         digit_count: digit_count as u8,
@@ -122,6 +114,19 @@ pub fn scan_number(text: &str, start: usize, gap: Gap) -> Option<Token> {
     };
     let end = text.len() - after_suffix.unwrap_or(rest).len();
     Some(Token::new(Kind::Number(number), start..end, gap))
+}
+
+/// Strips the suffix of "14th", or what text recognition made of it.
+fn strip_attached_suffix(rest: &str) -> Option<&str> {
+    let can_start_suffix = |character: char| {
+        character.is_alphabetic() || !character.is_ascii() || matches!(character, '\'' | '"')
+    };
+    if !rest.starts_with(can_start_suffix) {
+        return None;
+    }
+    strip_any_word(rest, &ORDINAL_SUFFIXES)
+        .or_else(|| strip_any_word(rest, &MISREAD_SUFFIXES))
+        .or_else(|| strip_suffix_before_word(rest))
 }
 
 /// Strips the suffix of "14 th", which is how a PDF's superscript often comes out.

@@ -12,6 +12,8 @@ use crate::vocabulary::Tag;
 
 const EARLY_DISMISSAL_HOURS: Range<u32> = 12..15;
 const MAX_DISMISSAL_SENTENCE_DISTANCE: usize = 4;
+/// The length of "which is also".
+const ALSO_PHRASE_TOKEN_COUNT: usize = 3;
 
 /// Splits "2 July: Y1 farm trip; Y5 safety talk" into its entries.
 pub(super) fn split_entries(
@@ -34,7 +36,11 @@ pub(super) fn split_entries(
             let entry_end = (index + 1..clause.end)
                 .find(|&next| is_separator(next))
                 .unwrap_or(clause.end);
-            let tags = tokens[index..entry_end].collect_tags();
+            let entry = &tokens[index..entry_end];
+            let tags = entry.collect_tags();
+            if tags.contains(Tag::DATE) {
+                return false;
+            }
             let is_qualified = tags.contains(Tag::GROUP)
                 || (tags.contains(Tag::TIME) && tokens[index].starts_line());
             let names_event =
@@ -42,17 +48,15 @@ pub(super) fn split_entries(
             let is_entry = if tokens[index].is_symbol(BULLET) {
                 tags.intersects(Tag::ANY_EVENT | Tag::GROUP)
             } else {
-                (names_event && !tags.intersects(Tag::CLAUSE_WORD))
-                    || states_early_finish(&tokens[index..entry_end])
+                (names_event && !tags.intersects(Tag::CLAUSE_WORD)) || states_early_finish(entry)
             };
             let earlier = &tokens[start..index];
-            let follows_event = is_entry && has_event_word(earlier);
             let follows_group_entry = || {
                 let line_start = earlier.iter().rposition(Token::starts_line);
-                is_group_entry(&tokens[index..entry_end])
-                    && line_start.is_some_and(|line_start| is_group_entry(&earlier[line_start..]))
+                line_start.is_some_and(|line_start| is_group_entry(&earlier[line_start..]))
             };
-            !tags.intersects(Tag::DATE) && (follows_event || follows_group_entry())
+            (is_entry && has_event_word(earlier))
+                || (is_group_entry(entry) && follows_group_entry())
         };
         let end = (start + 1..clause.end)
             .find(starts_entry)
@@ -119,8 +123,12 @@ fn is_early_dismissal(document: &Document, index: usize, previous: &Mention) -> 
         && states_early_finish(document.get_words(index))
 }
 
-/// "School closes at 1.30pm", "students will be sent home at 12.10".
+/// Whether `words` end the school day early: "School closes at 1.30pm", "students will be sent home at 12.10".
 fn states_early_finish(words: &[Token]) -> bool {
+    let time = words.iter().find_map(Token::as_time);
+    if !time.is_some_and(|time| EARLY_DISMISSAL_HOURS.contains(&time.start.hour())) {
+        return false;
+    }
     let Some(verb) = words
         .iter()
         .position(|token| token.has(Tag::DISMISSAL | Tag::END | Tag::CLOSE))
@@ -134,9 +142,7 @@ fn states_early_finish(words: &[Token]) -> bool {
         && lead
             .iter()
             .any(|token| token.has(Tag::EVERYONE) || token.is_any(&["school", "lesson", "all"]));
-    let time = words.iter().find_map(Token::as_time);
-    (is_dismissal || is_school_day)
-        && time.is_some_and(|time| EARLY_DISMISSAL_HOURS.contains(&time.start.hour()))
+    is_dismissal || is_school_day
 }
 
 /// Splits "On 6 May, Year 3 have a workshop and Year 6 will visit the library" into its two events,
@@ -146,16 +152,16 @@ pub(super) fn split_second_event(
     clause: Range<usize>,
     date: usize,
 ) -> TokenRanges {
-    let is_second_subject = |index: &usize| {
-        let (link, group, verb) = (&tokens[*index], tokens.at(index + 1), tokens.at(index + 2));
+    let starts_group_clause = |index: usize| {
+        let (link, group, verb) = (&tokens[index], tokens.at(index + 1), tokens.at(index + 2));
         let has_own_verb = || verb.has(Tag::AUXILIARY | Tag::MODAL) && !verb.has(Tag::NEGATION);
-        let first = || tokens[date + 1..*index].collect_tags();
+        let first = || tokens[date + 1..index].collect_tags();
         group.has(Tag::GROUP)
             && (link.is_and() || link.is_any(&["while", "whilst"]))
             && has_own_verb()
             && first().contains(Tag::GROUP)
             && first().intersects(Tag::CLAUSE_WORD)
-            && tokens[*index..clause.end]
+            && tokens[index..clause.end]
                 .collect_tags()
                 .intersects(Tag::ANY_EVENT)
     };
@@ -163,14 +169,14 @@ pub(super) fn split_second_event(
         tokens[index].is("which")
             && tokens[index..clause.end]
                 .iter()
-                .take(3)
+                .take(ALSO_PHRASE_TOKEN_COUNT)
                 .any(|token| token.is("also"))
             && tokens[index..clause.end]
                 .collect_tags()
                 .intersects(Tag::TERM_BOUNDARY | Tag::BREAK_UP)
     };
     let split = (date + 1..clause.end)
-        .find(|index| is_second_subject(index) || adds_term_day(*index))
+        .find(|&index| starts_group_clause(index) || adds_term_day(index))
         .unwrap_or(clause.end);
     [clause.start..split, split..clause.end]
         .into_iter()

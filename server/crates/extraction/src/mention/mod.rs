@@ -101,7 +101,7 @@ fn push_sentence_mentions(document: &Document, index: usize, mentions: &mut Vec<
             Some(next) => find_clause_end(
                 &document.tokens,
                 list.end..next.start,
-                is_date_first && !ends_sentence(&document.tokens, next, sentence.tokens.end),
+                is_date_first && !is_trailing_date(&document.tokens, next, sentence.tokens.end),
                 sentence.role == Role::Prose,
             ),
             None => sentence.tokens.end,
@@ -159,7 +159,7 @@ fn find_date_lists(document: &Document, sentence: Range<usize>) -> TokenRanges {
             Some(list)
                 if (list.end < index || tokens[index].gap == Gap::Space)
                     && tokens[list.end..index].iter().all(is_joint)
-                    && !is_second_subject(tokens, sentence.start..list.start, index) =>
+                    && !is_clause_subject(tokens, sentence.start..list.start, index) =>
             {
                 list.end = index + 1
             }
@@ -171,7 +171,7 @@ fn find_date_lists(document: &Document, sentence: Range<usize>) -> TokenRanges {
 
 /// Whether the date at `index` is the subject of a second clause, after the words `lead` of the first:
 /// "Half term is 16-20 February and Monday 23rd is an INSET day".
-fn is_second_subject(tokens: &[Token], lead: Range<usize>, index: usize) -> bool {
+fn is_clause_subject(tokens: &[Token], lead: Range<usize>, index: usize) -> bool {
     let verb = tokens.at(index + 1);
     let follows_comma = tokens.before(index, 2).is_symbol(',');
     tokens.before(index, 1).is_and()
@@ -180,7 +180,7 @@ fn is_second_subject(tokens: &[Token], lead: Range<usize>, index: usize) -> bool
 }
 
 /// Whether the dates `list` are the "on 3 May" that ends a sentence at `end`, so that their words precede them.
-fn ends_sentence(tokens: &[Token], list: &Range<usize>, end: usize) -> bool {
+fn is_trailing_date(tokens: &[Token], list: &Range<usize>, end: usize) -> bool {
     tokens.before(list.start, 1).is("on") && !tokens[list.end..end].iter().any(Token::is_word)
 }
 

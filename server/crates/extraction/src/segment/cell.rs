@@ -21,73 +21,79 @@ pub enum Cell {
     Other,
 }
 
+/// The tags of the words that can accompany a date on a line with no name.
+const DATE_PHRASE_WORD: Tag = Tag::DATE
+    .union(Tag::TIME)
+    .union(Tag::PREPOSITION)
+    .union(Tag::CONJUNCTION)
+    .union(Tag::DAY_PART)
+    .union(Tag::TENTATIVE)
+    .union(Tag::ADVERB)
+    .union(Tag::MERIDIEM)
+    .union(Tag::WELSH);
+
 pub fn classify_cell(tokens: &[Token], sentence: &Sentence) -> Cell {
     let words = &tokens[sentence.tokens.clone()];
-    let is_only = |tags: Tag| {
-        words
-            .iter()
-            .all(|token| token.has(tags) || token.is_punctuation())
-    };
-    let is_date_with_hours = || {
-        words[0].has(Tag::DATE)
-            && sentence.has(Tag::TIME)
-            && is_only(Tag::DATE | Tag::TIME | Tag::START | Tag::END | Tag::PREPOSITION)
-    };
-    let is_date_with_duration = || {
-        words[0].has(Tag::DATE)
-            && words[words.len() - 1].has(Tag::PERIOD)
-            && is_only(Tag::DATE | Tag::LIST_REFERENCE | Tag::CARDINAL | Tag::PERIOD)
-    };
-    let date_phrase_tags = Tag::DATE
-        | Tag::TIME
-        | Tag::PREPOSITION
-        | Tag::CONJUNCTION
-        | Tag::DAY_PART
-        | Tag::TENTATIVE
-        | Tag::ADVERB
-        | Tag::MERIDIEM
-        | Tag::WELSH;
-    let is_date_line =
-        || sentence.has(Tag::DATE) && words[0].starts_line() && is_only(date_phrase_tags);
-    let is_date_with_remark = || {
-        words[0].has(Tag::DATE)
-            && words[0].starts_line()
-            && words.at(1).is_symbol('(')
-            && words[words.len() - 1].is_symbol(')')
-            && !sentence.has(Tag::SCHOOL_CALENDAR)
-    };
-    let is_time_word = |word: &Token| {
-        word.has(Tag::DAY_PART | Tag::MERIDIEM | Tag::TENTATIVE)
-            || word.is_any(&["all day", "after school"])
-    };
-    let is_week_number =
-        || matches!(words, [label, number] if label.is("week") && number.as_count().is_some());
     match sentence.role {
-        Role::Row
-            if is_date_with_hours()
-                || is_date_with_duration()
-                || is_date_line()
-                || is_date_with_remark() =>
-        {
-            Cell::Date
-        }
+        Role::Row if sentence.has(Tag::DATE) && is_date_cell(words, sentence) => Cell::Date,
         Role::Row if sentence.has(Tag::DATE) => Cell::Entry,
         _ if sentence.has(Tag::DATE) || words.iter().any(|token| token.is_symbol('%')) => {
             Cell::Other
         }
-        Role::Row if is_only(Tag::TIME | Tag::PREPOSITION) => Cell::Time,
+        Role::Row if has_only_tags(words, Tag::TIME | Tag::PREPOSITION) => Cell::Time,
         _ if words.len() == 1 && is_time_word(&words[0]) => Cell::Time,
-        Role::Heading
-            if is_only(Tag::FIELD | Tag::MONTH | Tag::TERM | Tag::HOMOGRAPH)
-                || is_week_number()
-                || (sentence.has(Tag::LIST_HEADING)
-                    && !sentence.has(Tag::EVENT | Tag::START | Tag::END)) =>
-        {
-            Cell::Header
-        }
+        Role::Heading if is_header_cell(words, sentence) => Cell::Header,
         Role::Heading | Role::Row => Cell::Text,
         Role::Prose if !words[words.len() - 1].is_punctuation() => Cell::Text,
         Role::Prose => Cell::Prose,
         _ => Cell::Other,
     }
+}
+
+/// Whether the `words` of the dated row `sentence` name no event: "3 May at 2pm", "3 May (hall)".
+fn is_date_cell(words: &[Token], sentence: &Sentence) -> bool {
+    let (first, last) = (&words[0], &words[words.len() - 1]);
+    let has_hours = || {
+        sentence.has(Tag::TIME)
+            && has_only_tags(
+                words,
+                Tag::DATE | Tag::TIME | Tag::START | Tag::END | Tag::PREPOSITION,
+            )
+    };
+    let has_duration = || {
+        last.has(Tag::PERIOD)
+            && has_only_tags(
+                words,
+                Tag::DATE | Tag::LIST_REFERENCE | Tag::CARDINAL | Tag::PERIOD,
+            )
+    };
+    let has_remark = || {
+        first.starts_line()
+            && words.at(1).is_symbol('(')
+            && last.is_symbol(')')
+            && !sentence.has(Tag::SCHOOL_CALENDAR)
+    };
+    (first.has(Tag::DATE) && (has_hours() || has_duration() || has_remark()))
+        || (first.starts_line() && has_only_tags(words, DATE_PHRASE_WORD))
+}
+
+/// Whether the `words` of the heading `sentence` title a column or a list: "Date", "Week 2".
+fn is_header_cell(words: &[Token], sentence: &Sentence) -> bool {
+    let is_week_number =
+        matches!(words, [label, number] if label.is("week") && number.as_count().is_some());
+    has_only_tags(words, Tag::FIELD | Tag::MONTH | Tag::TERM | Tag::HOMOGRAPH)
+        || is_week_number
+        || (sentence.has(Tag::LIST_HEADING) && !sentence.has(Tag::EVENT | Tag::START | Tag::END))
+}
+
+fn is_time_word(word: &Token) -> bool {
+    word.has(Tag::DAY_PART | Tag::MERIDIEM | Tag::TENTATIVE)
+        || word.is_any(&["all day", "after school"])
+}
+
+/// Whether each of `words` is punctuation or has any of `tags`.
+fn has_only_tags(words: &[Token], tags: Tag) -> bool {
+    words
+        .iter()
+        .all(|token| token.has(tags) || token.is_punctuation())
 }

@@ -47,6 +47,10 @@ impl Sentence {
     pub fn has(&self, tags: Tag) -> bool {
         self.tags.intersects(tags)
     }
+
+    pub fn is_dated_row(&self) -> bool {
+        self.role == Role::Row && self.has(Tag::DATE)
+    }
 }
 
 /// Segments `tokens`, of which those before the byte offset `body_start` are the subject.

@@ -8,6 +8,7 @@ use crate::vocabulary::Tag;
 const MAX_HEADING_TOKEN_COUNT: usize = 12;
 const MIN_PROSE_FUNCTION_WORD_COUNT: usize = 3;
 const MAX_SIGNATURE_LINE_COUNT: usize = 4;
+const MIN_LIST_ROW_COUNT: usize = 2;
 
 pub fn assign_roles(text: &str, tokens: &[Token], sentences: &mut [Sentence], body_start: usize) {
     let may_have_tick_boxes = memchr::memchr(b'[', text.as_bytes()).is_some();
@@ -235,8 +236,7 @@ fn is_run_in_heading(words: &[Token], next: &Token) -> bool {
 
 /// Makes a heading of each line that has a time and introduces dated rows: "Matches (kick-off 3.45pm)".
 pub fn mark_list_headings(tokens: &[Token], sentences: &mut [Sentence]) {
-    let is_dated_row = |sentence: &Sentence| sentence.role == Role::Row && sentence.has(Tag::DATE);
-    for index in 0..sentences.len().saturating_sub(2) {
+    for index in 0..sentences.len().saturating_sub(MIN_LIST_ROW_COUNT) {
         let sentence = &sentences[index];
         if sentence.role != Role::Row || sentence.has(Tag::DATE) || !sentence.has(Tag::TIME) {
             continue;
@@ -246,10 +246,16 @@ pub fn mark_list_headings(tokens: &[Token], sentences: &mut [Sentence]) {
         let is_set_apart = first.gap == Gap::Paragraph
             || (first.starts_line()
                 && (first.case == Case::Upper
-                    || !sentences[..index].last().is_some_and(is_dated_row)));
+                    || !sentences[..index]
+                        .last()
+                        .is_some_and(Sentence::is_dated_row)));
         let is_title =
             last.is_symbol(':') || (last.is_symbol(')') && first.is_word() && is_set_apart);
-        if is_title && sentences[index + 1..index + 3].iter().all(is_dated_row) {
+        if is_title
+            && sentences[index + 1..=index + MIN_LIST_ROW_COUNT]
+                .iter()
+                .all(Sentence::is_dated_row)
+        {
             sentences[index].role = Role::Heading;
         }
     }

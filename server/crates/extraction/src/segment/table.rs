@@ -11,9 +11,7 @@ use crate::vocabulary::Tag;
 const MAX_CELL_COUNT: usize = 5;
 
 pub fn join_cells(tokens: &[Token], mut sentences: Vec<Sentence>) -> Vec<Sentence> {
-    let dated_rows = sentences
-        .iter()
-        .filter(|sentence| sentence.role == Role::Row && sentence.has(Tag::DATE));
+    let dated_rows = sentences.iter().filter(|sentence| sentence.is_dated_row());
     if dated_rows.count() < 2 {
         return sentences;
     }
@@ -218,7 +216,7 @@ impl Table<'_> {
         dates.iter().map(find_row).collect()
     }
 
-    /// Whether most `dates` stand on consecutive lines, so that the lines between them are headings.
+    /// Whether over two thirds of `dates` stand on consecutive lines, so that the lines between them are headings.
     fn is_list_of_dates(&self, dates: &[usize]) -> bool {
         let continues_list = |index: usize| {
             index > 0
@@ -235,16 +233,12 @@ impl Table<'_> {
     fn find_titled_rows(&self, dates: &[usize]) -> Option<Vec<Range<usize>>> {
         let column_count = dates[1] - dates[0];
         let date_title = dates[0].checked_sub(column_count)?;
-        let is_title = |&index: &usize| {
-            index >= self.start
-                && self.sentences[index].role == Role::Heading
-                && self.sentences[index].tokens.len() == 1
-        };
+        let is_title = |index: usize| index >= self.start && self.is_column_title(index);
         let date_column = (0..date_title)
             .rev()
             .take(column_count - 1)
-            .take_while(|index| {
-                is_title(index) && self.sentences[*index].has(Tag::FIELD | Tag::PAYMENT)
+            .take_while(|&index| {
+                is_title(index) && self.sentences[index].has(Tag::FIELD | Tag::PAYMENT)
             })
             .count();
         let find_row = |&date: &usize| date - date_column..date - date_column + column_count;
@@ -254,7 +248,7 @@ impl Table<'_> {
                 .any(|cell| self.is_cell(index, cell))
         };
         let is_regular = self.sentences[date_title].has(Tag::DATE_FIELD | Tag::DUE)
-            && find_row(&date_title).all(|index| is_title(&index))
+            && find_row(&date_title).all(is_title)
             && dates
                 .windows(2)
                 .all(|pair| pair[1] - pair[0] == column_count)
@@ -300,7 +294,8 @@ impl Table<'_> {
             .iter()
             .all(|&date| self.starts_paragraph(self.find_line_start(date - 1)));
         let has_name_below = self.is_name(below) && !self.starts_paragraph(below);
-        let has_name_above = self.is_name(first_name) && !self.is_title(first_name, second_name);
+        let has_name_above =
+            self.is_name(first_name) && !self.is_table_title(first_name, second_name);
         let has_names_in_capitals = || {
             self.is_in_capitals(first_name)
                 && self.is_in_capitals(second_name)
@@ -329,7 +324,7 @@ impl Table<'_> {
     }
 
     /// Whether the line `index` is a table's title: it is in capitals or names a term, unlike the entry `other`.
-    fn is_title(&self, index: usize, other: usize) -> bool {
+    fn is_table_title(&self, index: usize, other: usize) -> bool {
         let is_term_name = self.list_words(index).all(|word| word.has(Tag::TERM_NAME));
         let is_distinct = (self.is_in_capitals(index) && !self.is_in_capitals(other))
             || (is_term_name && !self.sentences[other].has(Tag::TERM | Tag::CLOSURE));
@@ -344,12 +339,16 @@ impl Table<'_> {
         else {
             return false;
         };
-        let is_title = |index: usize| {
-            self.sentences[index].tokens.len() == 1 && self.sentences[index].role == Role::Heading
-        };
-        self.sentences[title].has(Tag::DATE_FIELD)
-            && is_title(title)
-            && !(title > 0 && is_title(title - 1) && self.sentences[title - 1].has(Tag::FIELD))
+        let follows_field = title > 0
+            && self.is_column_title(title - 1)
+            && self.sentences[title - 1].has(Tag::FIELD);
+        self.sentences[title].has(Tag::DATE_FIELD) && self.is_column_title(title) && !follows_field
+    }
+
+    /// Whether the line `index` is a heading of one token.
+    fn is_column_title(&self, index: usize) -> bool {
+        let sentence = &self.sentences[index];
+        sentence.role == Role::Heading && sentence.tokens.len() == 1
     }
 
     /// Returns the end of the row that starts with the cell `date`.

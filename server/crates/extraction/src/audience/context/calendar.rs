@@ -38,8 +38,10 @@ pub(super) fn read_calendar_scope(document: &Document, subject: &Subject) -> Opt
         .chain(name_source)
         .find_map(|index| Scope::read_sentence(document, index));
     if document.sentences[subject.sentence].role == Role::Row {
-        let is_holiday = subject.tags.contains(Tag::CLOSURE);
-        return named.or_else(|| read_heading_scope(document, subject).filter(|_| !is_holiday));
+        if subject.tags.contains(Tag::CLOSURE) {
+            return named;
+        }
+        return named.or_else(|| read_heading_scope(document, subject));
     }
     let stays_home = |words: &&[Token]| {
         subject.tags.intersects(Tag::CLOSURE | Tag::SHUT)

@@ -19,24 +19,30 @@ pub(super) fn read_referenced_row(document: &Document, subject: &Subject) -> Opt
     {
         return None;
     }
-    let rows =
-        (subject.sentence.saturating_sub(MAX_ROW_DISTANCE)..subject.sentence).filter(|&index| {
-            document.sentences[index].role == Role::Row && document.sentences[index].has(Tag::DATE)
-        });
-    let is_name = |token: &&Token| {
-        token.is_word()
-            && token.span().len() >= MIN_NAME_LENGTH
-            && (token.term.tags.is_empty() || token.has(Tag::TRIP | Tag::VENUE | Tag::OVERNIGHT))
-    };
+    let rows = (subject.sentence.saturating_sub(MAX_ROW_DISTANCE)..subject.sentence)
+        .filter(|&index| document.sentences[index].is_dated_row());
+    if !rows
+        .clone()
+        .any(|row| document.sentences[row].has(Tag::GROUP | Tag::WHOLE_SCHOOL))
+    {
+        return None;
+    }
     let find_only_row = |name: &Token| {
-        let text = document.get_text(name);
-        let mut matches = rows.clone().filter(|&row| {
-            let mut words = document.get_words(row).iter();
-            words.any(|word| document.get_text(word).eq_ignore_ascii_case(text))
-        });
+        let mut matches = rows
+            .clone()
+            .filter(|&row| document.contains_word(row, name));
         matches.next().filter(|_| matches.next().is_none())
     };
-    rows.clone().next()?;
-    let words = document.tokens[subject.clause.clone()].iter();
-    Scope::read_sentence(document, words.filter(is_name).find_map(find_only_row)?)
+    let row = document.tokens[subject.clause.clone()]
+        .iter()
+        .filter(|token| is_name(token))
+        .find_map(find_only_row)?;
+    Scope::read_sentence(document, row)
+}
+
+/// Whether `token` can identify a row: it is not in the vocabulary, or is a word for a trip or a venue.
+fn is_name(token: &Token) -> bool {
+    token.is_word()
+        && token.span().len() >= MIN_NAME_LENGTH
+        && (token.term.tags.is_empty() || token.has(Tag::TRIP | Tag::VENUE | Tag::OVERNIGHT))
 }

@@ -1,6 +1,7 @@
 //! Reads the audience from the headings above an item.
 
-use super::{Subject, continues_group_list, is_past_news};
+use super::Subject;
+use super::sentence::{continues_group_list, is_past_news};
 use crate::audience::Scope;
 use crate::document::Document;
 use crate::segment::Role;
@@ -32,7 +33,9 @@ pub(super) fn read_heading_scope(document: &Document, subject: &Subject) -> Opti
 
 /// Reads the line that names the author of the paragraph of `sentence`: "Mr Day posted in Year 4".
 fn read_post_header(document: &Document, sentence: usize) -> Option<Scope> {
-    if !document.tags.contains(Tag::GROUP | Tag::HONORIFIC) {
+    if !document.tags.contains(Tag::GROUP | Tag::HONORIFIC)
+        || document.sentences[sentence].role != Role::Prose
+    {
         return None;
     }
     let header = (sentence.saturating_sub(MAX_SECTION_SENTENCE_COUNT)..sentence)
@@ -40,8 +43,7 @@ fn read_post_header(document: &Document, sentence: usize) -> Option<Scope> {
     let first = &document.get_words(header)[0];
     let is_header = first.has(Tag::HONORIFIC)
         && first.starts_line()
-        && document.sentences[header].role != Role::Prose
-        && document.sentences[sentence].role == Role::Prose;
+        && document.sentences[header].role != Role::Prose;
     is_header.then(|| Scope::read_sentence(document, header))?
 }
 
@@ -63,8 +65,7 @@ fn is_list_entry(document: &Document, subject: &Subject, heading: usize) -> bool
 /// the end: a later paragraph turns to other years, or has an event for the whole school.
 fn is_after_section(document: &Document, subject: &Subject, heading: usize, scope: &Scope) -> bool {
     let is_school_wide = subject.is_named_event()
-        && subject.tags.contains(Tag::SCHOOL_WIDE)
-        && !subject.tags.contains(Tag::SITTING)
+        && subject.has_school_wide_name()
         && !document.share_paragraph(heading + 1, subject.sentence);
     is_school_wide
         || (heading + 1..subject.sentence)

@@ -7,27 +7,27 @@ use crate::vocabulary::Tag;
 
 /// How many sentences after an event its invitation can stand.
 const MAX_INVITATION_DISTANCE: usize = 2;
-/// How many tokens after "all families" the word "welcome" can stand.
-const MAX_WELCOME_DISTANCE: usize = 4;
+/// How many tokens from "all families" are searched for "welcome" or for a restriction.
+const LOOKAHEAD_TOKEN_COUNT: usize = 4;
+const EVERYONE_WORD: Tag = Tag::EVERYONE.union(Tag::WHOLE_SCHOOL);
 
 /// Whether the clause of `subject`, or an undated sentence after it in its paragraph, invites everyone.
 pub(super) fn is_open_to_everyone(document: &Document, subject: &Subject) -> bool {
-    let following = document
+    if !subject.is_event || !document.tags.intersects(EVERYONE_WORD) {
+        return false;
+    }
+    let names_everyone = |index: usize| document.sentences[index].has(EVERYONE_WORD);
+    let clause = &document.tokens[subject.clause.clone()];
+    if names_everyone(subject.sentence) && (is_for_everyone(clause) || invites_everyone(clause)) {
+        return true;
+    }
+    document
         .list_following(subject.sentence, MAX_INVITATION_DISTANCE)
         .take_while(|&index| {
             document.share_paragraph(index, subject.sentence)
                 && !document.sentences[index].has(Tag::DATE | Tag::GROUP)
-        });
-    let invites = |index: usize| {
-        document.sentences[index].has(Tag::EVERYONE | Tag::WHOLE_SCHOOL)
-            && if index == subject.sentence {
-                let clause = &document.tokens[subject.clause.clone()];
-                is_for_everyone(clause) || invites_everyone(clause)
-            } else {
-                invites_everyone(document.get_words(index))
-            }
-    };
-    subject.is_event && [subject.sentence].into_iter().chain(following).any(invites)
+        })
+        .any(|index| names_everyone(index) && invites_everyone(document.get_words(index)))
 }
 
 /// Whether `words` have "an assembly for everyone".
@@ -39,7 +39,7 @@ fn is_for_everyone(words: &[Token]) -> bool {
 fn invites_everyone(words: &[Token]) -> bool {
     list_unrestricted_mentions(words).any(|index| {
         let previous = words.before(index, 1);
-        let mut after = words[index..].iter().take(MAX_WELCOME_DISTANCE);
+        let mut after = words[index..].iter().take(LOOKAHEAD_TOKEN_COUNT);
         after.any(|token| token.is_any(&["welcome", "all welcome", "all are welcome", "invited"]))
             || previous.is("invite")
             || previous.is("to") && words.before(index, 2).is("open")
@@ -51,11 +51,11 @@ fn list_unrestricted_mentions(words: &[Token]) -> impl Iterator<Item = usize> {
     let is_restriction = |token: &Token| token.has(Tag::GROUP | Tag::REMAINDER) || token.is("who");
     let has_exception = words.collect_tags().contains(Tag::EXCLUSION);
     (0..words.len()).filter(move |&index| {
-        words[index].has(Tag::EVERYONE | Tag::WHOLE_SCHOOL)
+        words[index].has(EVERYONE_WORD)
             && !has_exception
             && !words[index..]
                 .iter()
-                .take(MAX_WELCOME_DISTANCE)
+                .take(LOOKAHEAD_TOKEN_COUNT)
                 .any(is_restriction)
     })
 }

@@ -1,7 +1,8 @@
 //! Reads the audience of a whole letter.
 
-use super::nearby::{is_bulleted, is_offered_to_group};
-use super::{MAX_PERSONAL_SENTENCE_COUNT, is_past_news, is_report};
+use super::MAX_PERSONAL_SENTENCE_COUNT;
+use super::restriction::is_offered_to_group;
+use super::sentence::{is_bulleted, is_past_news, is_praise, is_report};
 use crate::audience::Scope;
 use crate::document::Document;
 use crate::entity::{GroupKind, parse_years};
@@ -38,7 +39,7 @@ pub(super) fn infer_letter_scope(document: &Document) -> Option<Scope> {
 
 fn read_named_child(document: &Document) -> Option<Scope> {
     let sentences = &document.sentences;
-    if sentences.len() > MAX_PERSONAL_SENTENCE_COUNT {
+    if !document.tags.contains(Tag::GROUP) || sentences.len() > MAX_PERSONAL_SENTENCE_COUNT {
         return None;
     }
     let names_child = |&index: &usize| {
@@ -185,7 +186,7 @@ fn states_readers(document: &Document, source: usize) -> bool {
             && !sentence.has(Tag::DATE);
         is_undated_subject || is_report(document, source) || is_bulleted(document, source)
     };
-    !is_school_wide() && !is_news() && (precedes_dates() || is_offer())
+    !is_school_wide() && (precedes_dates() || is_offer()) && !is_news()
 }
 
 /// Reads the scope of `sentence`, unless it is doubtful or has no child of the household. A household
@@ -213,12 +214,8 @@ fn repeats_subject(document: &Document, sentence: usize) -> bool {
     let Some(subject) = find_topic_subject(document) else {
         return false;
     };
-    let is_subject_word = |token: &Token| {
-        let text = document.get_text(token);
-        let mut words = document.get_words(subject).iter();
-        token.is_content_word()
-            && words.any(|word| document.get_text(word).eq_ignore_ascii_case(text))
-    };
+    let is_subject_word =
+        |token: &Token| token.is_content_word() && document.contains_word(subject, token);
     document
         .list_preceding(sentence, INTRODUCTION_SENTENCE_COUNT)
         .take_while(|&index| document.share_paragraph(index, sentence))
@@ -288,11 +285,4 @@ fn read_signature(document: &Document) -> Option<Scope> {
         .take(SIGNATURE_LINE_COUNT);
     Scope::read_sentence(document, last_lines.find(is_signature)?)
         .filter(|scope| is_only_audience(document, scope))
-}
-
-/// Whether `words` praise a pupil to other readers: "Congratulations to Amy".
-pub(super) fn is_praise(words: &[Token]) -> bool {
-    words
-        .windows(2)
-        .any(|pair| pair[0].is_any(&["well done", "congratulations"]) && pair[1].is("to"))
 }

@@ -8,26 +8,29 @@ mod invitation;
 mod letter;
 mod nearby;
 mod own;
+mod restriction;
 mod rota;
+mod sentence;
 
 use std::cell::OnceCell;
 use std::ops::Range;
 
-use self::absence::find_non_participants;
 use self::calendar::{is_school_date, read_calendar_scope};
 use self::diary::read_referenced_row;
 use self::heading::read_heading_scope;
-use self::letter::{infer_letter_scope, is_praise, read_stated_scope};
+use self::letter::{infer_letter_scope, read_stated_scope};
 use self::rota::names_other_class;
+use self::sentence::is_report;
 use super::school::is_joint_letter;
 use super::{Addressees, ChildSet, Scope, YearSet};
 use crate::ReviewReason;
-use crate::calendar::is_past_tense;
 use crate::document::Document;
 use crate::segment::Role;
 use crate::title::find_topic;
 use crate::token::Token;
 use crate::vocabulary::Tag;
+
+pub use sentence::{changes_topic, is_group_news};
 
 const LOOKBACK_SENTENCE_COUNT: usize = 10;
 /// How many sentences apart the rows of one rota, or a group and "all other classes", can stand.
@@ -61,6 +64,11 @@ impl Subject {
     /// Whether it is an event that its own sentence names.
     fn is_named_event(&self) -> bool {
         self.is_event && self.name_source == self.sentence
+    }
+
+    /// Whether its name is that of an event for the whole school, and not of one sitting of it.
+    fn has_school_wide_name(&self) -> bool {
+        self.tags.contains(Tag::SCHOOL_WIDE) && !self.tags.contains(Tag::SITTING)
     }
 }
 
@@ -134,9 +142,9 @@ impl<'a> AudienceReader<'a> {
 
     /// Returns the audience that the text around the item names, or else the whole school.
     pub fn read_context(&self, subject: &Subject) -> Addressees {
-        let is_finish_of_readers =
+        let is_early_finish_of_addressees =
             self.is_letter_scope_stated && subject.tags.contains(Tag::EARLY_FINISH);
-        if is_school_date(self.document, subject) && !is_finish_of_readers {
+        if is_school_date(self.document, subject) && !is_early_finish_of_addressees {
             let scope = read_calendar_scope(self.document, subject);
             return self.select_children(scope.unwrap_or_default());
         }
@@ -149,9 +157,11 @@ impl<'a> AudienceReader<'a> {
             return self.select_children(scope);
         }
         let outer_scope = self.read_outer_scope(subject);
-        let absent = find_non_participants(self.document, subject);
-        if outer_scope.is_none() && !absent.is_empty() {
-            return self.select_children(Scope::from_excluded(absent));
+        if outer_scope.is_none() {
+            let excluded = self.find_non_participants(subject);
+            if !excluded.is_empty() {
+                return self.select_children(Scope::from_excluded(excluded));
+            }
         }
         let outer = self.select_outer_children(subject, outer_scope.clone());
         let Some((scope, is_certain)) = self.read_nearby_scope(subject).filter(|(scope, _)| {
@@ -223,7 +233,7 @@ impl<'a> AudienceReader<'a> {
             return self.narrow_to_implied_years(subject, self.select_children(Scope::default()));
         };
         let addressees = self.select_children(scope);
-        if self.is_school_wide_aside(subject) && addressees.children != self.pupils {
+        if addressees.children != self.pupils && self.is_school_wide_aside(subject) {
             addressees.with_doubt()
         } else if addressees.children.count() > 1 {
             self.narrow_to_implied_years(subject, addressees)
@@ -235,18 +245,18 @@ impl<'a> AudienceReader<'a> {
     /// Whether text for one group goes on, after its own event, to one that is usually for everyone.
     fn is_school_wide_aside(&self, subject: &Subject) -> bool {
         let document = self.document;
-        let is_by_parents = document
-            .get_words(subject.sentence)
-            .iter()
-            .any(|token| token.is_any(&["pta", "ptfa", "psa"]));
-        let is_school_wide = is_by_parents
-            || (subject.tags.contains(Tag::SCHOOL_WIDE) && !subject.tags.contains(Tag::SITTING));
+        let is_by_parents = || {
+            document
+                .get_words(subject.sentence)
+                .iter()
+                .any(|token| token.is_any(&["pta", "ptfa", "psa"]))
+        };
         let is_other_event = |index: usize| {
             document.has_future_date(index)
                 && !document.sentences[index].has(Tag::SCHOOL_WIDE | Tag::BY)
         };
         subject.is_named_event()
-            && is_school_wide
+            && (subject.has_school_wide_name() || is_by_parents())
             && document
                 .list_preceding(subject.sentence, LOOKBACK_SENTENCE_COUNT)
                 .any(is_other_event)
@@ -316,39 +326,4 @@ impl<'a> AudienceReader<'a> {
             _ => everyone,
         }
     }
-}
-
-/// Whether `sentence` is in the past tense.
-fn is_report(document: &Document, sentence: usize) -> bool {
-    let words = document.get_words(sentence);
-    is_past_tense(words, words.len() - 1)
-}
-
-/// Whether `sentence` names children only to report on them.
-pub fn is_group_news(document: &Document, sentence: usize) -> bool {
-    is_praise(document.get_words(sentence))
-        || document.sentences[sentence].role == Role::Heading && is_past_news(document, sentence)
-}
-
-/// Whether a heading reports what a group did: "Year 2 won the attendance cup".
-fn is_past_news(document: &Document, heading: usize) -> bool {
-    document
-        .get_words(heading)
-        .windows(2)
-        .any(|pair| pair[0].has(Tag::GROUP) && pair[1].term.tags.contains(Tag::VERB | Tag::PAST))
-}
-
-/// Whether `sentence` and the line above it each start with a group, as in a list with a line for each year.
-fn continues_group_list(document: &Document, sentence: usize) -> bool {
-    let is_entry = |index: usize| {
-        let line = &document.sentences[index];
-        !matches!(line.role, Role::Prose | Role::Subject)
-            && !line.has(Tag::DATE)
-            && document.get_words(index)[0].has(Tag::GROUP)
-    };
-    sentence > 0 && is_entry(sentence - 1) && is_entry(sentence)
-}
-
-pub fn changes_topic(document: &Document, sentence: usize) -> bool {
-    document.get_words(sentence)[0].has(Tag::TOPIC_CHANGE)
 }

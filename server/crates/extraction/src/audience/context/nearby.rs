@@ -1,33 +1,19 @@
 //! Reads the audience from the sentences before and after an item.
 
-use super::{
-    AudienceReader, LOOKBACK_SENTENCE_COUNT, MAX_SIBLING_DISTANCE, Subject, changes_topic,
-    continues_group_list, is_report,
+use super::restriction::{has_restriction, is_exclusive, is_offered_to_group, states_participants};
+use super::sentence::{
+    changes_topic, continues_group_list, is_bulleted, is_introduction, is_report,
 };
-use crate::audience::relevance::is_absent;
-use crate::audience::{ChildSet, Scope};
+use super::{AudienceReader, LOOKBACK_SENTENCE_COUNT, MAX_SIBLING_DISTANCE, Subject};
+use crate::audience::Scope;
 use crate::document::Document;
 use crate::segment::Role;
 use crate::title::find_topic;
-use crate::token::{BULLET, Token, TokenSlice};
+use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// How many sentences before a pronoun its group can stand.
 const MAX_PRONOUN_DISTANCE: usize = 3;
-/// The words that can stand between "for" and its group: "for those who are now in Year 3".
-const MEMBERSHIP_WORDS: [&str; 11] = [
-    "in",
-    "from",
-    "of",
-    "who",
-    "now",
-    "are now",
-    "anyone",
-    "any",
-    "those",
-    "currently",
-    "current",
-];
 
 impl AudienceReader<'_> {
     /// Returns the scope of a nearby sentence, and whether that sentence is surely about this item.
@@ -79,9 +65,9 @@ impl AudienceReader<'_> {
                     || !is_news_or_timetable(index)
                     || refers_to_group(document, subject, index)
             })?;
-        if refers_to_group(document, subject, index)
-            && !scope.is_doubtful
+        if !scope.is_doubtful
             && self.letter_scope.is_none()
+            && refers_to_group(document, subject, index)
         {
             return Some((scope, true));
         }
@@ -137,12 +123,12 @@ impl AudienceReader<'_> {
             .list_following(subject.sentence, 2)
             .take_while(|&index| !document.sentences[index].has(Tag::DATE))
             .filter(|&index| document.sentences[index].has(Tag::GROUP | Tag::WHOLE_SCHOOL))
-            .filter(|&index| !is_report(document, index))
             .filter(continues_item)
+            .filter(|&index| !is_report(document, index))
             .filter(|&index| self.read_absentees(index).is_empty())
             .find_map(|index| {
                 let words = document.get_words(index);
-                let scope = Scope::read(words)?;
+                let scope = Scope::read_sentence(document, index)?;
                 let is_open_to = is_offered_to_group(words)
                     || is_exclusive(words)
                     || !scope.excluded.is_empty()
@@ -153,15 +139,6 @@ impl AudienceReader<'_> {
                 let is_certain = is_open_to && !scope.is_doubtful;
                 (is_open_to || is_subject || scope.has_names()).then_some((scope, is_certain))
             })
-    }
-
-    /// Returns the children whom a later sentence leaves out: "Reception will not be taking part."
-    pub fn read_absentees(&self, sentence: usize) -> ChildSet {
-        let words = self.document.get_words(sentence);
-        (0..words.len())
-            .filter(|&index| words[index].has(Tag::GROUP) && is_absent(words, index))
-            .filter_map(|index| words[index].as_group())
-            .fold(ChildSet::default(), |set, group| set | group.children)
     }
 }
 
@@ -176,22 +153,16 @@ fn may_be_unrelated(document: &Document, sentence: usize, scope: &Scope) -> bool
 /// Whether the sentence of `subject` has a pronoun for the group of the sentence at `index`: "Their play is ...".
 fn refers_to_group(document: &Document, subject: &Subject, index: usize) -> bool {
     let words = document.get_words(subject.sentence);
-    let reach = if document.share_paragraph(index, subject.sentence) {
+    let searched_count = if document.share_paragraph(index, subject.sentence) {
         words.len()
     } else {
         1
     };
     subject.sentence - index <= MAX_PRONOUN_DISTANCE
-        && words[..reach]
+        && words[..searched_count]
             .iter()
             .take_while(|token| !token.has(Tag::PERSON | Tag::EVERYONE))
             .any(|token| token.is_any(&["their", "they"]))
-}
-
-/// Whether `sentence` leads into the lines below it: "Year 3 dates:", "Who: Year 3".
-fn is_introduction(document: &Document, sentence: usize) -> bool {
-    let words = document.get_words(sentence);
-    words[words.len() - 1].is_symbol(':') || words[0].has(Tag::OTHER_FIELD)
 }
 
 /// Whether the sentence at `index` is another entry of a list than that of `subject`.
@@ -211,8 +182,8 @@ fn states_other_event(document: &Document, subject: &Subject, index: usize) -> b
     let words = document.get_words(index);
     let is_label_end = |token: &Token| token.is_any_symbol(&[':', '-']);
     let is_labelled = words[0].has(Tag::GROUP) && words.iter().take(5).any(is_label_end);
-    let has_own_topic = is_report(document, index) || document.sentences[index].has(Tag::DATE);
-    subject.is_event && !is_labelled && has_own_topic && subject.name_source == subject.sentence
+    let has_own_topic = || document.sentences[index].has(Tag::DATE) || is_report(document, index);
+    subject.is_named_event() && !is_labelled && has_own_topic()
 }
 
 /// Whether the sentence at `index`, in an earlier paragraph, is about the item of `subject`.
@@ -248,53 +219,4 @@ fn add_parallel_groups(document: &Document, sentence: usize, scope: Scope) -> Sc
         .take_while(is_parallel)
         .filter_map(|index| Scope::read_sentence(document, index))
         .fold(scope, Scope::merge)
-}
-
-/// Whether `words` have "for Year 3" or "to pupils in Year 3".
-pub(super) fn is_offered_to_group(words: &[Token]) -> bool {
-    let is_filler = |token: &&Token| {
-        token.has(Tag::PERSON | Tag::EVERYONE | Tag::DETERMINER | Tag::AUXILIARY)
-            || token.is_any(&MEMBERSHIP_WORDS)
-    };
-    (0..words.len())
-        .filter(|&index| words[index].has(Tag::GROUP))
-        .filter_map(|index| words[..index].iter().rev().find(|token| !is_filler(token)))
-        .any(|governor| governor.is_any(&["for", "to"]))
-}
-
-/// Whether `words` limit what the text has just announced: "This is for KS2 only".
-fn has_restriction(words: &[Token]) -> bool {
-    let refers_back = words.windows(2).any(|pair| {
-        pair[0].is_any(&["this", "it"])
-            && (pair[1].has(Tag::AUXILIARY | Tag::PARTICIPATION | Tag::ANY_EVENT))
-    });
-    refers_back && (words.iter().any(|token| token.is("only")) || is_offered_to_group(words))
-}
-
-/// Whether `words` say which groups come: "Years 6 to 8 attend", "any child in Year 5 may take part".
-fn states_participants(words: &[Token]) -> bool {
-    let Some(group) = words.iter().position(|token| token.has(Tag::GROUP)) else {
-        return false;
-    };
-    let is_filler = |token: &&Token| {
-        token.has(Tag::GROUP | Tag::PERSON | Tag::AUXILIARY | Tag::MODAL)
-            && !token.has(Tag::NEGATION)
-            || token.is_and()
-    };
-    let verb = words[group..].iter().find(|token| !is_filler(token));
-    verb.is_some_and(|verb| verb.is_any(&["attend", "attending", "take part", "taking part"]))
-}
-
-/// Whether `words` have "Year 3 only".
-fn is_exclusive(words: &[Token]) -> bool {
-    words
-        .windows(2)
-        .any(|pair| pair[0].has(Tag::GROUP) && pair[1].is("only"))
-}
-
-pub(super) fn is_bulleted(document: &Document, sentence: usize) -> bool {
-    let start = document.sentences[sentence].tokens.start;
-    [document.tokens.before(start, 1), &document.tokens[start]]
-        .iter()
-        .any(|token| token.starts_line() && token.is_any_symbol(&[BULLET, '-', '*']))
 }

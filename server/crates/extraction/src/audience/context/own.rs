@@ -2,9 +2,8 @@
 
 use super::heading::read_heading_scope;
 use super::invitation::is_open_to_everyone;
-use super::{
-    AudienceReader, LOOKBACK_SENTENCE_COUNT, MAX_SIBLING_DISTANCE, Subject, changes_topic,
-};
+use super::sentence::changes_topic;
+use super::{AudienceReader, LOOKBACK_SENTENCE_COUNT, MAX_SIBLING_DISTANCE, Subject};
 use crate::audience::{Addressees, ChildSet, Scope, YearSet};
 use crate::segment::Role;
 use crate::token::{Token, TokenSlice};
@@ -170,14 +169,16 @@ impl AudienceReader<'_> {
     fn find_section_readers(&self, subject: &Subject) -> Option<Addressees> {
         let document = self.document;
         let sentence = &document.sentences[subject.sentence];
+        if sentence.role != Role::Prose {
+            return None;
+        }
         let opens_section = sentence
             .heading
             .is_some_and(|heading| document.share_paragraph(heading + 1, subject.sentence));
         let scope = read_heading_scope(document, subject)
             .filter(|_| opens_section)
             .or_else(|| self.letter_scope.clone().filter(Scope::has_names))?;
-        (sentence.role == Role::Prose && !scope.get_members().is_empty())
-            .then(|| self.select_children(scope).with_doubt())
+        (!scope.get_members().is_empty()).then(|| self.select_children(scope).with_doubt())
     }
 
     /// Resolves a scope that `words` state as a complement: "all other classes", or a closure's "open to Year 11".
@@ -220,20 +221,15 @@ fn strip_remark<'a>(subject: &Subject, words: &'a [Token]) -> &'a [Token] {
     {
         return words;
     }
-    let date = words.iter().position(|token| token.has(Tag::DATE));
-    let remark = date.and_then(|date| {
-        (date + 1..words.len()).find(|&index| words[index].is_any(&REMARK_CONJUNCTIONS))
-    });
-    match remark {
-        Some(start)
-            if !words[start..]
+    let remark_start = (0..words.len())
+        .skip_while(|&index| !words[index].has(Tag::DATE))
+        .find(|&index| words[index].is_any(&REMARK_CONJUNCTIONS))
+        .filter(|&start| {
+            !words[start..]
                 .collect_tags()
-                .intersects(Tag::SCHOOL_CALENDAR) =>
-        {
-            &words[..start]
-        }
-        _ => words,
-    }
+                .intersects(Tag::SCHOOL_CALENDAR)
+        });
+    &words[..remark_start.unwrap_or(words.len())]
 }
 
 /// Whether a row names its first group only in a remark: "Family singing - then Year 1 stay and build".

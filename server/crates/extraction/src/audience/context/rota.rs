@@ -3,13 +3,12 @@
 use super::MAX_SIBLING_DISTANCE;
 use crate::document::Document;
 use crate::entity::GroupKind;
-use crate::segment::Role;
 use crate::token::{Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// Whether `row` has an unknown name where nearby rows have one of the household's.
 pub(super) fn names_other_class(document: &Document, row: usize) -> bool {
-    if !is_dated_row(document, row) {
+    if !document.sentences[row].is_dated_row() {
         return false;
     }
     let words = document.get_words(row);
@@ -29,13 +28,10 @@ pub(super) fn names_other_class(document: &Document, row: usize) -> bool {
     document
         .list_preceding(row, MAX_SIBLING_DISTANCE)
         .chain(document.list_following(row, MAX_SIBLING_DISTANCE))
-        .filter(|&index| document.sentences[index].has(Tag::GROUP) && is_dated_row(document, index))
+        .filter(|&index| {
+            document.sentences[index].has(Tag::GROUP) && document.sentences[index].is_dated_row()
+        })
         .any(is_counterpart)
-}
-
-fn is_dated_row(document: &Document, index: usize) -> bool {
-    let sentence = &document.sentences[index];
-    sentence.role == Role::Row && sentence.has(Tag::DATE)
 }
 
 /// Whether `token` is the name or the class of one of the household's children.

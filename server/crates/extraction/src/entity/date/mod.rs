@@ -305,8 +305,7 @@ fn is_lone_ordinal(tokens: &[Token], element: &Element) -> bool {
             .take(MAX_ROW_TOKEN_COUNT)
             .any(|token| token.has(Tag::MONTH));
     let is_cued = previous.is_any(&["the", "on", "until", "till"])
-        || previous.has(Tag::BY | Tag::DUE)
-        || previous.has(Tag::CLOSURE)
+        || previous.has(Tag::BY | Tag::DUE | Tag::CLOSURE)
         || (next.is("at") && is_time_start(tokens, element.tokens.end + 1))
         || (previous.is_and() && earlier.has(Tag::MERIDIEM) && next.is("at"))
         || is_gloss

@@ -7,7 +7,8 @@ use crate::vocabulary::Tag;
 /// How many tokens above a row the header of its table can start.
 const MAX_HEADER_DISTANCE: usize = 200;
 
-/// Returns the years of the number at `start`, where it and every line up to the header start with a cell.
+/// Returns the years of the number at `start`, where it is a first cell and only rows that start with
+/// a number lie between it and the header.
 pub(super) fn parse_year_cell(tokens: &[Token], start: usize) -> Option<YearSet> {
     let is_first_cell = |index: usize| {
         let next = tokens.at(index + 1);

@@ -126,6 +126,7 @@ fn parse_form_group(text: &str, tokens: &[Token], start: usize, roster: &Roster)
         && !number.is_ordinal
         && suffix.span().len() <= MAX_FORM_SUFFIX_LENGTH
         && (suffix.case == Case::Upper || suffix.is_possessive || (has_prefix && !suffix.is("s")));
+    // "3D printing", "the 3G" and "4G pitch".
     let is_measure = matches!(name, "3D" | "2D")
         && roster
             .find_children_in(YearSet::from_number(number.value))

@@ -137,7 +137,8 @@ pub(super) fn is_next_school_year(tokens: &[Token], range: Range<usize>, roster:
         || previous.is_any(&["prospective", "incoming"])
 }
 
-/// Returns the year that applies to the stage in `range`, for "sixth form interviews" or "KS4 options", where a child is in it.
+/// Returns the year whose pupils apply to the stage `years` named in `range`, if the household has a
+/// child in it: "sixth form interviews", "KS4 options".
 pub(super) fn find_applicants(
     tokens: &[Token],
     range: Range<usize>,
@@ -146,8 +147,8 @@ pub(super) fn find_applicants(
 ) -> Option<YearSet> {
     let next = tokens.at(range.end);
     let is_stage = tokens[range.start].is_any(&STAGE_NAMES);
-    let is_application = next.has(Tag::ENTRY) || next.is_any(&APPLICATION_NOUNS);
-    (is_stage && is_application)
+    let is_application = || next.has(Tag::ENTRY) || next.is_any(&APPLICATION_NOUNS);
+    (is_stage && is_application())
         .then(|| (years.to_previous_years() - years) & YearSet::parse(APPLICANT_YEARS))
         .filter(|years| !roster.find_children_in(*years).is_empty())
 }
