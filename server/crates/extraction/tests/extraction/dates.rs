@@ -168,42 +168,6 @@ fn a_weekday_after_a_themed_week_falls_in_that_week() {
 }
 
 #[test]
-fn the_end_of_this_term_is_an_event() {
-    let items = extract_all("This term finishes on 19 December.");
-    assert_eq!(items.last().unwrap().title, "Term ends");
-}
-
-#[test]
-fn a_numbered_term_has_a_first_day() {
-    let items = extract_all("Term 3 will begin on 5 January.");
-    assert_eq!(items.last().unwrap().title, "Term 3 starts");
-}
-
-#[test]
-fn seeing_the_children_is_the_return_to_school() {
-    let items = extract_all("We look forward to seeing the children on 3 November.");
-    assert_eq!(items.last().unwrap().title, "Back to school");
-}
-
-#[test]
-fn lessons_that_restart_under_an_activity_are_that_activity() {
-    let items = extract_all("Swimming\n\nLessons restart on 12 November.");
-    assert_eq!(items.last().unwrap().title, "Swimming lessons");
-}
-
-#[test]
-fn a_bracketed_range_after_a_return_is_the_holiday() {
-    let items = extract_all("Coats are needed when we return from half term (27-31 October).");
-    assert_eq!(items.last().unwrap().title, "Half term");
-}
-
-#[test]
-fn finishing_with_an_event_does_not_close_the_school() {
-    let items = extract_all("We finish with a picnic on 14 November.");
-    assert_eq!(items.last().unwrap().title, "Picnic");
-}
-
-#[test]
 fn a_month_that_ends_an_introduction_governs_the_rows() {
     assert_eq!(
         summarise_items("And in December:\n4th - Disco\n11th - Book fair"),

@@ -32,6 +32,7 @@ mod separate_events;
 mod series;
 mod support;
 mod tables;
+mod term_titles;
 mod time_sources;
 mod times;
 mod todos;
