@@ -19,7 +19,7 @@ pub use request::draft_request;
 const BILL_SENTENCE_COUNT: usize = 6;
 const CANCELLATION_SENTENCE_COUNT: usize = 3;
 /// The label of the words that show a text to advertise a job.
-const JOB: &str = "job";
+const JOB_LABEL: &str = "job";
 
 pub fn draft_deadline(
     document: &Document,
@@ -95,7 +95,7 @@ fn is_job_advert(document: &Document, mention: &Mention) -> bool {
             document
                 .get_words(index)
                 .iter()
-                .any(|token| token.term.label == JOB)
+                .any(|token| token.term.label == JOB_LABEL)
         })
 }
 

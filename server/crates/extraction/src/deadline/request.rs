@@ -15,7 +15,7 @@ use crate::token::TokenSlice;
 use crate::vocabulary::Tag;
 
 const MAX_SECTION_SENTENCE_COUNT: usize = 5;
-/// The largest amount that goes in with a slip or an object.
+/// The largest amount that a parent encloses with a slip or an object.
 const MAX_ENCLOSED_PENCE: i32 = 100_000;
 
 /// Drafts `request`, which stands in `clause` of `sentence`, as a to-do.
@@ -136,10 +136,10 @@ fn add_context(
     {
         return push_context(name, &section);
     }
-    let is_doubtful = support <= Support::Likely;
     if request.is_named_payment() {
         return;
     }
+    let is_doubtful = support <= Support::Likely;
     let is_other_topic = request.is_specific
         && (request.has_object(Tag::PAYMENT)
             || request.verb == "Apply for"

@@ -2,13 +2,15 @@
 
 use super::Name;
 use super::heading::{find_heading_phrase, is_generic_heading};
-use super::phrase::{CLEAR_SCORE, Phrase, find_governor, has_anaphor, list_event_phrases};
+use super::introduction::{find_introduction, find_list_introduction, is_caption};
+use super::name::is_capitals;
+use super::phrase::{CLEAR_SCORE, Phrase, find_governor, list_event_phrases};
 use crate::LetterKind;
 use crate::calendar::is_past_tense;
 use crate::document::Document;
 use crate::mention::Mention;
 use crate::segment::Role;
-use crate::token::{Case, Gap, Token, TokenSlice};
+use crate::token::{Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const LOOKBACK_SENTENCE_COUNT: usize = 10;
@@ -18,10 +20,10 @@ const MAX_SENTENCE_SCORE: i32 = 8;
 const MAX_ORDINARY_NOUN_SCORE: i32 = 3;
 /// The bonus for an event in the sentence that introduces the date.
 const INTRODUCTION_BONUS: i32 = 2;
+/// The bonus for a poster's title in capitals.
 const POSTER_TITLE_BONUS: i32 = 3;
 /// A poster's title is among this many first lines.
 const MAX_POSTER_TITLE_LINE_COUNT: usize = 3;
-const MAX_CAPTION_TOKEN_COUNT: usize = 5;
 
 /// A phrase of the sentence `source`, scored for its distance from the date.
 pub struct Candidate<'a> {
@@ -31,10 +33,8 @@ pub struct Candidate<'a> {
 }
 
 impl Candidate<'_> {
-    /// Whether the phrase has a noun that the vocabulary lists as an event.
     fn names_event(&self) -> bool {
-        let tags = self.words[self.phrase.tokens.clone()].collect_tags();
-        !self.phrase.prefix.is_empty() || tags.intersects(Tag::ANY_EVENT)
+        self.phrase.names_event(self.words)
     }
 
     /// Whether the phrase names two events or objects: "Cake sale and forest day".
@@ -145,45 +145,6 @@ fn find_poster_title<'a>(document: &'a Document, index: usize) -> Option<Candida
         .filter(|&source| source < MAX_POSTER_TITLE_LINE_COUNT)
         .filter_map(|source| read_candidate(document, source, POSTER_TITLE_BONUS))
         .find(|title| title.names_event() && is_capitals(&title.words[title.phrase.tokens.clone()]))
-}
-
-fn is_capitals(words: &[Token]) -> bool {
-    words
-        .iter()
-        .all(|token| !token.is_word() || token.case == Case::Upper)
-}
-
-/// Returns the sentence that introduces `mention`: a caption, its pronoun's antecedent or its list's lead-in.
-fn find_introduction(document: &Document, mention: &Mention) -> Option<usize> {
-    let previous = mention.sentence.checked_sub(1)?;
-    if document.sentences[mention.sentence].role == Role::Row {
-        return find_list_introduction(document, mention.sentence);
-    }
-    (is_caption(document, previous) || has_anaphor(mention.get_lead(document))).then_some(previous)
-}
-
-/// Whether the sentence `index` is a few words with no verb, which serve as a heading: "Christmas Dinner."
-fn is_caption(document: &Document, index: usize) -> bool {
-    let sentence = &document.sentences[index];
-    sentence.tokens.len() <= MAX_CAPTION_TOKEN_COUNT
-        && sentence.has(Tag::ANY_EVENT)
-        && !sentence.has(Tag::CLAUSE_WORD | Tag::PREPOSITION | Tag::DETERMINER | Tag::DATE)
-}
-
-/// Returns the sentence that ends in a colon above the dated rows around the sentence `row`.
-fn find_list_introduction(document: &Document, row: usize) -> Option<usize> {
-    document
-        .list_preceding(row, LOOKBACK_SENTENCE_COUNT)
-        .find(|&index| {
-            !document.sentences[index].has(Tag::DATE) || document.sentences[index].role != Role::Row
-        })
-        .filter(|&index| {
-            document.sentences[index].role == Role::Prose
-                && document
-                    .get_words(index)
-                    .last()
-                    .is_some_and(|token| token.is_symbol(':'))
-        })
 }
 
 /// Returns the event that the introduction to the list of the sentence `row` names.
@@ -323,8 +284,7 @@ fn score_antecedent(words: &[Token], phrase: &Phrase) -> i32 {
     if is_time_reference || is_negated_activity {
         return 0;
     }
-    let is_known = !phrase.prefix.is_empty()
-        || tags.intersects(Tag::ANY_EVENT)
+    let is_known = phrase.names_event(words)
         || run[0].is_ing_form
         || (start > 0 && run[0].is_capitalised() && !run[run.len() - 1].has(Tag::SEASON));
     if !is_known {

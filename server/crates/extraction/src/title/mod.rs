@@ -3,6 +3,7 @@
 mod context;
 mod event;
 mod heading;
+mod introduction;
 mod name;
 mod phrase;
 mod request;
@@ -16,5 +17,7 @@ pub use phrase::{
     CLEAR_SCORE, Phrase, find_event_phrase, find_governor, find_noun_phrases, is_bracketed,
     is_distinctive, is_verb,
 };
-pub use request::{PLAIN_OBJECT, Request, is_action, is_enrolment, read_request, takes_topic};
+pub use request::{
+    PLAIN_OBJECT, Request, is_action, is_decisive, is_enrolment, read_request, takes_topic,
+};
 pub use school_calendar::{find_term_name, name_term_day};

@@ -332,6 +332,13 @@ const fn pack_stem(word: &[u8]) -> Stem {
     stem
 }
 
+/// Whether every word of `tokens` is in upper case.
+pub(super) fn is_capitals(tokens: &[Token]) -> bool {
+    tokens
+        .iter()
+        .all(|token| !token.is_word() || token.case == Case::Upper)
+}
+
 fn is_quotation_mark(token: &Token) -> bool {
     token.is_any_symbol(&['\'', '"'])
 }
@@ -342,11 +349,6 @@ fn needs_lower_case(tokens: &[Token], index: usize, rendered: &str) -> bool {
     if !token.is_word() || token.has(Tag::ACRONYM) {
         return false;
     }
-    let is_all_capitals = || {
-        tokens
-            .iter()
-            .all(|token| !token.is_word() || token.case == Case::Upper)
-    };
     let is_title_case = || {
         let is_capitalised_word =
             |token: &Token| token.is_word() && token.is_capitalised() && !token.has(Tag::ACRONYM);
@@ -357,7 +359,7 @@ fn needs_lower_case(tokens: &[Token], index: usize, rendered: &str) -> bool {
     let is_emphasised = token.case == Case::Upper
         && (is_common_word
             || token.has(Tag::MONTH)
-            || (is_all_capitals() && token.span().len() > 3));
+            || (is_capitals(tokens) && token.span().len() > 3));
     let is_sentence_case = index == 0
         && is_common_word
         && !is_title_case()

@@ -10,6 +10,8 @@ use crate::token::{Case, Gap, Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const MAX_CELL_TOKEN_COUNT: usize = 8;
+/// The group and the preposition of "Year 3 to the castle".
+const JOURNEY_LEAD_TOKEN_COUNT: usize = 2;
 /// The score of a cell that names a known event.
 const EVENT_CELL_SCORE: i32 = 7;
 
@@ -46,8 +48,10 @@ pub(super) fn list_cell_phrases(words: &[Token]) -> impl Iterator<Item = Phrase>
 /// Reads a cell that only says where a group goes: "Year 3 to the castle", "P7 at the high school".
 fn read_journey(words: &[Token], cell: &Range<usize>) -> Option<Phrase> {
     let tokens = &words[cell.clone()];
+    if !tokens[0].has(Tag::GROUP) {
+        return None;
+    }
     let prefix = match tokens.at(1) {
-        _ if !tokens[0].has(Tag::GROUP) => return None,
         link if link.is("to") => "trip to",
         link if link.is("at") => "visit to",
         _ => return None,
@@ -57,10 +61,10 @@ fn read_journey(words: &[Token], cell: &Range<usize>) -> Option<Phrase> {
     let is_location = (tags.intersects(Tag::VENUE | Tag::SCHOOL_TYPE)
         || tokens[location.start].case == Case::Capitalised)
         && !tags.intersects(Tag::ANY_EVENT)
-        && location.start <= 3;
+        && location.start <= JOURNEY_LEAD_TOKEN_COUNT + 1;
     is_location.then(|| Phrase {
         prefix,
-        tokens: cell.start + 2..cell.start + location.end,
+        tokens: cell.start + JOURNEY_LEAD_TOKEN_COUNT..cell.start + location.end,
         score: EVENT_CELL_SCORE,
     })
 }

@@ -8,7 +8,7 @@ use crate::deadline::draft_request;
 use crate::document::Document;
 use crate::draft::{Draft, Support, get_neighbours};
 use crate::segment::Role;
-use crate::title::{Request, is_enrolment, read_request, takes_topic};
+use crate::title::{Request, is_decisive, is_enrolment, read_request, takes_topic};
 use crate::token::Token;
 use crate::vocabulary::Tag;
 use cue::{find_request_start, is_message, is_obligation};
@@ -87,7 +87,7 @@ fn is_todo(document: &Document, request: &Request, sentence: usize, events: &[Dr
     let is_form = request.has_object(Tag::FORM);
     let is_known_object = request.has_object(Tag::OBJECT | Tag::KIT);
     match request.verb {
-        "Opt out of" | "Withdraw from" | "Offer to help with" => false,
+        verb if is_decisive(verb) => false,
         "Top up" | "Activate" => true,
         _ if request.is_payment => {
             let has_pay_verb = words

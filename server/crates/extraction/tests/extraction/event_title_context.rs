@@ -2,8 +2,7 @@
 
 use bookbag_extraction::{Letter, LetterKind, extract_items};
 
-use crate::event_titles::list_titles;
-use crate::support::{build_household, build_letter, take_only};
+use crate::support::{build_household, build_letter, list_titles, take_only};
 
 #[test]
 fn detail_after_with_does_not_name_the_event() {

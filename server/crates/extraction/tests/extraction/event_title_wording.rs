@@ -1,6 +1,6 @@
 //! Which words of a name a title keeps, and in what form.
 
-use crate::event_titles::list_titles;
+use crate::support::list_titles;
 
 #[test]
 fn slogan_keeps_its_comma() {

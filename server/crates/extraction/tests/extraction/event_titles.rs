@@ -1,20 +1,8 @@
 //! How an event's title is chosen from its clause, its row and its topic.
 
-use bookbag_extraction::{ItemType, Letter, extract_items};
+use bookbag_extraction::{Letter, extract_items};
 
-use crate::support::{build_household, build_letter};
-
-pub fn list_titles(subject: &str, text: &str) -> Vec<String> {
-    let letter = Letter {
-        subject: Some(subject),
-        ..build_letter(text)
-    };
-    extract_items(&letter, &build_household())
-        .into_iter()
-        .filter(|item| item.item_type == ItemType::Event)
-        .map(|item| item.title)
-        .collect()
-}
+use crate::support::{build_household, build_letter, list_titles};
 
 #[test]
 fn dependent_event_keeps_the_topic() {

@@ -4,6 +4,14 @@ use bookbag_extraction::{Change, ItemType};
 
 use crate::support::*;
 
+fn list_deadline_dates(text: &str) -> Vec<String> {
+    extract_all(text)
+        .into_iter()
+        .filter(|item| item.item_type == ItemType::Deadline)
+        .map(|item| item.date.unwrap().to_string())
+        .collect()
+}
+
 #[test]
 fn a_trip_and_its_payment_are_two_confirmed_items() {
     let items = extract_all("Year 3 trip Fri 14 Nov, £5 by 7 Nov");
@@ -117,14 +125,6 @@ fn a_duty_of_the_school_keeps_the_deadline_that_it_explains() {
 fn what_should_be_emailed_is_a_deadline() {
     let item = extract_one("Yearbook photos should be emailed to Miss Bell by 7 November.");
     assert_eq!(item.item_type, ItemType::Deadline);
-}
-
-fn list_deadline_dates(text: &str) -> Vec<String> {
-    extract_all(text)
-        .into_iter()
-        .filter(|item| item.item_type == ItemType::Deadline)
-        .map(|item| item.date.unwrap().to_string())
-        .collect()
 }
 
 #[test]

@@ -1,7 +1,8 @@
 //! A household and letters for the tests. Letters arrive on Monday 20 October 2025.
 
 use bookbag_extraction::{
-    Child, ExtractedItem, Household, Letter, LetterKind, ReviewReason, School, extract_items,
+    Child, ExtractedItem, Household, ItemType, Letter, LetterKind, ReviewReason, School,
+    extract_items,
 };
 use chrono::{NaiveDate, NaiveTime};
 use uuid::Uuid;
@@ -80,6 +81,19 @@ pub fn take_only(mut items: Vec<ExtractedItem>) -> ExtractedItem {
 #[track_caller]
 pub fn extract_one(text: &str) -> ExtractedItem {
     take_only(extract_all(text))
+}
+
+/// Returns the titles of the events in a letter with `subject` and `text`.
+pub fn list_titles(subject: &str, text: &str) -> Vec<String> {
+    let letter = Letter {
+        subject: Some(subject),
+        ..build_letter(text)
+    };
+    extract_items(&letter, &build_household())
+        .into_iter()
+        .filter(|item| item.item_type == ItemType::Event)
+        .map(|item| item.title)
+        .collect()
 }
 
 /// Returns each item as "date title".

@@ -1,6 +1,7 @@
 //! Names an event: from its own clause, or else from the heading, the subject or a nearby sentence.
 
 mod booking;
+mod candidate;
 mod expansion;
 mod fallback;
 mod neighbour;

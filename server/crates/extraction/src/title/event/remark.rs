@@ -11,6 +11,8 @@ use crate::vocabulary::Tag;
 
 /// A name with its remark has at most this many bytes.
 const MAX_REMARKED_LENGTH: usize = 48;
+/// "School closed" gives no reason.
+const MAX_BARE_CLOSURE_WORD_COUNT: usize = 2;
 
 /// Nouns that belong in an event's location or notes, or that say when it is.
 const DETAIL_NOUN: Tag = Tag::ROOM
@@ -64,7 +66,8 @@ impl Namer<'_> {
 
     /// Returns the "Half term" of the heading or subject, where `name` says only that the school is closed.
     fn find_closure_topic(&self, name: &Name) -> Option<Name> {
-        let is_unexplained = name.tags.contains(Tag::SHUT) && name.word_count() <= 2;
+        let is_unexplained =
+            name.tags.contains(Tag::SHUT) && name.word_count() <= MAX_BARE_CLOSURE_WORD_COUNT;
         if !is_unexplained || self.is_row || !self.is_first_in_section() {
             return None;
         }

@@ -2,7 +2,7 @@
 
 use std::ops::Range;
 
-use super::{count_determiners, is_distinctive, is_verb};
+use super::{count_determiners, find_governor, find_noun_phrases, is_distinctive, is_verb};
 use crate::token::{Case, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -65,4 +65,18 @@ fn is_day_out_link(words: &[Token], link: usize) -> bool {
             || lead
                 .iter()
                 .any(|token| token.is_any(&["spend", "spending", "going", "out"])))
+}
+
+/// Finds the location after "to" or "at": "the Folk Park", "Fairholme care home".
+pub fn find_named_location(words: &[Token]) -> Option<&[Token]> {
+    let is_location = |phrase: &Range<usize>| {
+        let tags = words[phrase.clone()].collect_tags();
+        let is_name = words[phrase.start].case == Case::Capitalised
+            && !tags.intersects(Tag::PLATFORM | Tag::HONORIFIC | Tag::PERSON);
+        find_governor(words, phrase.start).is_any(&["to", "at"])
+            && (is_name || tags.contains(Tag::VENUE))
+    };
+    find_noun_phrases(words)
+        .find(is_location)
+        .map(|phrase| &words[phrase])
 }

@@ -16,6 +16,7 @@ use position::rate_position;
 use proper_name::{find_quoted_name, find_slogan_name};
 use score::score_phrase;
 
+pub use destination::find_named_location;
 pub use position::is_start_of_other_event;
 pub use proper_name::find_exclaimed_name;
 
@@ -65,6 +66,14 @@ pub struct Phrase {
 }
 
 impl Phrase {
+    /// Whether the phrase, which indexes `words`, is a trip or has a noun that the vocabulary lists as an event.
+    pub fn names_event(&self, words: &[Token]) -> bool {
+        !self.prefix.is_empty()
+            || words[self.tokens.clone()]
+                .iter()
+                .any(|token| token.has(Tag::ANY_EVENT))
+    }
+
     pub fn to_name(&self, text: &str, words: &[Token]) -> Name {
         if let [verb] = &words[self.tokens.clone()]
             && let Some(label) = get_activity_label(verb)
@@ -298,17 +307,6 @@ pub fn list_event_phrases(words: &[Token]) -> impl Iterator<Item = Phrase> {
         .chain(find_exclaimed_name(words))
 }
 
-/// Whether `lead`, the words before a date, refer to an earlier sentence: "This is on", "We will mark it on".
-pub fn has_anaphor(lead: &[Token]) -> bool {
-    let is_subject = lead
-        .at(0)
-        .is_any(&["it", "this", "that", "these", "they", "yours", "hers"])
-        && find_main_verb(lead, 1)
-            .is_some_and(|verb| verb.has(Tag::START | Tag::SCHEDULE) || verb.is("on"));
-    is_subject
-        || matches!(lead, [.., object, link] if object.is_any(&["it", "ours"]) && link.is("on"))
-}
-
 /// Whether the token at `index` is inside round brackets.
 pub fn is_bracketed(words: &[Token], index: usize) -> bool {
     words[..index]
@@ -366,18 +364,4 @@ pub fn is_event_modifier(modifier: &Token, head: &Token) -> bool {
         .as_number()
         .is_some_and(|number| number.digit_count == 4);
     is_distinctive(modifier) || is_year || is_audience || is_subject || is_proper_name
-}
-
-/// Finds the location after "to" or "at": "the Folk Park", "Fairholme care home".
-pub fn find_named_location(words: &[Token]) -> Option<&[Token]> {
-    let is_location = |phrase: &Range<usize>| {
-        let tags = words[phrase.clone()].collect_tags();
-        let is_name = words[phrase.start].case == Case::Capitalised
-            && !tags.intersects(Tag::PLATFORM | Tag::HONORIFIC | Tag::PERSON);
-        find_governor(words, phrase.start).is_any(&["to", "at"])
-            && (is_name || tags.contains(Tag::VENUE))
-    };
-    find_noun_phrases(words)
-        .find(is_location)
-        .map(|phrase| &words[phrase])
 }

@@ -6,6 +6,11 @@ use super::{CLEAR_SCORE, MEETING, Phrase, count_determiners, find_governor, find
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
+/// What a phrase loses where it is in a later clause, or only says when the event happens.
+const ADJUNCT_PENALTY: i32 = 4;
+/// With fewer tokens before it, a date has no clause of its own: "On Monday, when".
+const MIN_CLAUSE_LEAD_TOKEN_COUNT: usize = 3;
+
 /// Words that can stand between an event's name and its date.
 const LINK_WORD: Tag = Tag::FUNCTION_WORD
     .union(Tag::SCHEDULE)
@@ -32,14 +37,13 @@ pub(super) fn rate_position(words: &[Token], phrase: Phrase) -> Phrase {
         governor: find_governor(words, start),
         date: words.iter().position(|token| token.has(Tag::DATE)),
     };
-    let has_event_noun =
-        !phrase.prefix.is_empty() || words[start..end].collect_tags().intersects(Tag::ANY_EVENT);
+    let has_event_noun = phrase.names_event(words);
     let is_kit = words[end - 1].has(Tag::KIT) && !has_event_noun;
     let is_background = position.governor.has(Tag::BACKGROUND) && !position.governor.is("as");
     let score = if is_start_of_other_event(words, end - 1) {
         0
     } else if is_in_later_clause(words, position.date, start) || position.is_time_reference() {
-        phrase.score - 4
+        phrase.score - ADJUNCT_PENALTY
     } else if position.is_purpose_of_meeting() {
         phrase.score.min(CLEAR_SCORE)
     } else if is_kit || is_background {
@@ -75,7 +79,9 @@ pub(super) fn is_in_later_clause(words: &[Token], date: Option<usize>, index: us
             || token.is_any(&["so that", "although", "though", "while"])
             || (token.is("with") && words[link - 1].is_symbol(','))
     };
-    date.is_some_and(|date| (3..index).contains(&date) && (date..index).any(starts_clause))
+    date.is_some_and(|date| {
+        (MIN_CLAUSE_LEAD_TOKEN_COUNT..index).contains(&date) && (date..index).any(starts_clause)
+    })
 }
 
 fn is_meeting(noun: &Token) -> bool {

@@ -7,6 +7,8 @@ use crate::vocabulary::Tag;
 
 /// How many tokens can stand between a verb and its particle: "send the blue form back".
 const MAX_PARTICLE_DISTANCE: usize = 5;
+/// How many tokens after a verb can belong to its object.
+const MAX_OBJECT_TOKEN_COUNT: usize = 5;
 
 /// Drops the reasons before and after the request: "The kitchen needs numbers, so ... so that we can order".
 pub(super) fn narrow_to_request(words: &[Token]) -> &[Token] {
@@ -116,18 +118,18 @@ pub(super) fn get_action_label(words: &[Token], index: usize) -> &'static str {
 
 /// Whether the object of the verb at `index` is only "it", "them" or the like.
 pub(super) fn has_pro_form_object(words: &[Token], index: usize) -> bool {
-    let object = index + 1 + usize::from(words.at(index + 1).is_any(&["me", "us"]));
+    let object = index + 1 + usize::from(is_recipient(words.at(index + 1)));
     words[index].has(Tag::PRO_FORM) || is_pro_form(words, object)
 }
 
 /// Whether the verb at `index` introduces a new object, and not more of one named earlier ("a new one").
 pub(super) fn has_new_object(words: &[Token], index: usize) -> bool {
     let rest = &words[index + 1..];
-    let first = rest.at(usize::from(rest.at(0).is_any(&["me", "us"])));
+    let first = rest.at(usize::from(is_recipient(rest.at(0))));
     first.is_any(&["a", "an", "anything", "something"])
         && !rest
             .iter()
-            .take(MAX_PARTICLE_DISTANCE)
+            .take(MAX_OBJECT_TOKEN_COUNT)
             .any(|token| token.has(Tag::SUBSTITUTE | Tag::PRO_FORM))
 }
 
@@ -138,6 +140,16 @@ pub(super) fn is_pro_form(words: &[Token], index: usize) -> bool {
         && (token.has(Tag::PRONOUN)
             || !next.is_word()
             || next.has(Tag::FUNCTION_WORD | Tag::DELIVERY))
+}
+
+/// Whether any of `words` stands for an object.
+pub(super) fn has_pro_form(words: &[Token]) -> bool {
+    (0..words.len()).any(|index| is_pro_form(words, index))
+}
+
+/// Whether `token` is the writer as the recipient of a request: the "us" of "send us a photo".
+pub(super) fn is_recipient(token: &Token) -> bool {
+    token.is_any(&["me", "us"])
 }
 
 /// Whether `token` is "need" with a noun as its object, alone or in a phrase such as "we also need".
@@ -156,13 +168,18 @@ fn is_delivery(verb: &str) -> bool {
 /// Whether the title's `verb` is completed by the letter's topic and not by an object.
 pub fn takes_topic(verb: &str) -> bool {
     is_enrolment(verb)
-        || matches!(
-            verb,
-            "Tell school about"
-                | "Let school know about"
-                | "Contact school about"
-                | CONTACT_TO_CONFIRM
-        )
+        || is_notification(verb)
+        || matches!(verb, "Contact school about" | CONTACT_TO_CONFIRM)
+}
+
+/// Whether the title's `verb` asks to tell the school something.
+pub(super) fn is_notification(verb: &str) -> bool {
+    matches!(verb, "Tell school about" | "Let school know about")
+}
+
+/// Whether the title's `verb` says more than any other in its clause, and the topic completes it.
+pub fn is_decisive(verb: &str) -> bool {
+    matches!(verb, "Opt out of" | "Withdraw from" | "Offer to help with")
 }
 
 /// Whether the title's `verb` asks to enrol a child.

@@ -16,10 +16,10 @@ use crate::document::Document;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 use action::{
-    asks_to_confirm, find_action, get_action_label, has_new_object, is_need, is_pro_form,
-    is_purchase, narrow_to_request,
+    asks_to_confirm, find_action, get_action_label, has_new_object, has_pro_form, is_need,
+    is_notification, is_purchase, is_recipient, narrow_to_request,
 };
-pub use action::{is_action, is_enrolment, takes_topic};
+pub use action::{is_action, is_decisive, is_enrolment, takes_topic};
 use antecedent::{
     Antecedent, expand_object, find_condition_object, find_earlier_verb, find_heading_object,
     find_introduced_object, find_priced_item, list_antecedents,
@@ -29,8 +29,6 @@ use question::find_question;
 
 const PAY: &str = "Pay";
 const CONTACT_TO_CONFIRM: &str = "Contact school to confirm";
-/// Verbs that say more than any other in their clause, and that the topic completes.
-const DECISIVE_VERBS: [&str; 3] = ["Opt out of", "Withdraw from", "Offer to help with"];
 /// Words that need a topic to mean anything: "the yellow form", "tickets".
 pub const PLAIN_OBJECT: Tag = Tag::FORM
     .union(Tag::BOOKING)
@@ -137,7 +135,7 @@ impl<'a> Reader<'a> {
 
     fn read_decisive_verb(&self) -> Option<Request> {
         let mut labels = self.clause.iter().map(|token| token.term.label);
-        let verb = labels.find(|label| DECISIVE_VERBS.contains(label))?;
+        let verb = labels.find(|label| is_decisive(label))?;
         (!self.core.collect_tags().contains(Tag::OBJECT)).then(|| Request {
             verb,
             ..Request::default()
@@ -181,10 +179,9 @@ impl<'a> Reader<'a> {
         }
     }
 
+    /// Returns the indirect question after the request's verb, where `verb` asks to tell the school.
     fn read_question(&self, verb: &str) -> Option<&'a [Token]> {
-        let index = self
-            .verb_index
-            .filter(|_| matches!(verb, "Tell school about" | "Let school know about"))?;
+        let index = self.verb_index.filter(|_| is_notification(verb))?;
         let start = self
             .clause
             .partition_point(|token| token.start <= self.core[index].start);
@@ -235,8 +232,9 @@ impl<'a> Reader<'a> {
         list_antecedents(self.document, self.sentence, self.lead)
             .find(|antecedent| suits_verb(antecedent.object, verb, is_closing))
             .or_else(|| {
-                (0..self.core.len())
-                    .find(|&index| is_pro_form(self.core, index) && !is_purchase(verb))?;
+                if is_purchase(verb) || !has_pro_form(self.core) {
+                    return None;
+                }
                 let object = find_introduced_object(self.document, self.sentence, self.lead)?;
                 Some(Antecedent { object, verb: None })
             })
@@ -253,7 +251,7 @@ impl<'a> Reader<'a> {
                 .is_some_and(|token| token.has(Tag::PERSON | Tag::HONORIFIC | Tag::LINK))
             && !self.core.collect_tags().intersects(Tag::OBJECT | Tag::KIT);
         let has_only_recipient =
-            self.core.at(index + 1).is_any(&["me", "us"]) && self.core.at(index + 2).has(Tag::BY);
+            is_recipient(self.core.at(index + 1)) && self.core.at(index + 2).has(Tag::BY);
         let verb = if is_message || (has_only_recipient && self.core[index].is("email")) {
             "Contact school about"
         } else {
@@ -327,6 +325,7 @@ fn suits_verb(object: &[Token], verb: &str, is_closing: bool) -> bool {
     }
 }
 
+/// Whether `object` is information that the school asks for: "names", "numbers".
 fn is_asked_detail(object: &[Token]) -> bool {
     let head = object.before(object.len(), 1);
     head.has(Tag::ASKED_DETAIL) && head.is_plural

@@ -4,7 +4,7 @@ use std::ops::Range;
 
 use smallvec::SmallVec;
 
-use super::action::{has_pro_form_object, is_need, is_pro_form, takes_topic};
+use super::action::{has_pro_form_object, is_need, is_pro_form, is_recipient, takes_topic};
 use crate::title::phrase::{find_noun_phrases, is_distinctive};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
@@ -217,13 +217,13 @@ fn count_premodifiers(words: &[Token], start: usize) -> usize {
     let is_premodifier = |index: &usize| {
         let token = &words[*index];
         let is_particle = token.is_any(&["in", "out"]) && words.before(*index, 1).has(Tag::VERB);
-        let is_recipient = token.is_any(&["me", "us"]) && words.before(*index, 1).has(Tag::ACTION);
+        let is_indirect_object = is_recipient(token) && words.before(*index, 1).has(Tag::ACTION);
         token.has(Tag::DETERMINER | Tag::ADJECTIVE | Tag::GROUP | Tag::ADVERB | Tag::PERSON)
             || token.has(Tag::QUALIFIER)
             || (token.has(Tag::SUBSTITUTE) && words.at(index + 1).is("of"))
             || (token.is("of") && words.before(*index, 1).has(Tag::SUBSTITUTE))
             || token.as_number().is_some()
-            || is_recipient
+            || is_indirect_object
             || token.is_any_symbol(&['\'', '"'])
             || is_particle
     };

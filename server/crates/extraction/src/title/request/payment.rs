@@ -1,6 +1,6 @@
 //! Reads whether a request asks for money, and for which part of a price.
 
-use super::action::{is_pro_form, is_purchase};
+use super::action::{has_pro_form, is_pro_form, is_purchase};
 use super::antecedent::refers_to_money;
 use super::{PAY, PLAIN_OBJECT, Reader, Request};
 use crate::detail::amount::has_cost;
@@ -93,8 +93,7 @@ impl Reader<'_> {
 
     /// Reads "deposit" or the like from the request, or from the price that it refers back to.
     pub(super) fn read_payment_stage(&self) -> Option<&'static str> {
-        let refers_back = (0..self.core.len()).any(|index| is_pro_form(self.core, index))
-            && !has_cost(self.words);
+        let refers_back = has_pro_form(self.core) && !has_cost(self.words);
         let previous = self
             .document
             .list_preceding(self.sentence, usize::from(refers_back))

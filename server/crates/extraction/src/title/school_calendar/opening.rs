@@ -55,12 +55,8 @@ pub(super) fn name_opening(words: &[Token], sentence: &[Token]) -> Option<Name> 
         "Back to school"
     } else {
         let verb = find_return_verb(words, sentence)?;
-        if !verb.has(Tag::START)
-            && words
-                .iter()
-                .filter_map(Token::as_time)
-                .any(|time| time.start.hour() >= TRIP_RETURN_HOUR)
-        {
+        let mut times = words.iter().filter_map(Token::as_time);
+        if !verb.has(Tag::START) && times.any(|time| time.start.hour() >= TRIP_RETURN_HOUR) {
             return Some(Name::from_label(
                 "return time (back at school)",
                 Tag::empty(),
