@@ -27,7 +27,6 @@ pub fn draft_deadline(
     mention: &Mention,
     events: &[Draft],
 ) -> Option<Draft> {
-    let request = read_deadline_request(document, mention);
     let is_example =
         document.get_words(mention.sentence)[0].is_any(&["for instance", "for example"]);
     if is_example
@@ -35,8 +34,11 @@ pub fn draft_deadline(
         || is_paid_row(document, mention)
         || forbids_booking(document, mention)
         || is_job_advert(document, mention)
-        || is_event_detail(&request, mention, events)
     {
+        return None;
+    }
+    let request = read_deadline_request(document, mention);
+    if is_event_detail(&request, mention, events) {
         return None;
     }
     let draft = draft_request(

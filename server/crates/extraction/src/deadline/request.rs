@@ -57,10 +57,10 @@ fn find_amount(
     purpose: Option<&Purpose>,
 ) -> Option<i32> {
     let tags = document.tokens[clause.clone()].collect_tags();
-    let own_amount = amount::find_own_amount(document, clause)
-        .filter(|_| request.is_purchase() || request.states_cost);
-    if own_amount.is_some() {
-        return own_amount;
+    if (request.is_purchase() || request.states_cost)
+        && let Some(pence) = amount::find_own_amount(document, clause)
+    {
+        return Some(pence);
     }
     let is_slip = (request.has_object(Tag::FORM) || request.object.is_none())
         && matches!(request.verb, "" | "Return" | "Sign");
@@ -72,8 +72,8 @@ fn find_amount(
     let ends_sale = !request.is_clear() && tags.intersects(Tag::CLOSE | Tag::DUE);
     // The money goes in with the slip or the object, unless the letter gives it a date of its own.
     let carries_money =
-        (is_slip || is_beside_price || ends_sale) && !has_other_deadline(document, sentence);
-    if !(request.is_purchase() || tags.contains(Tag::BOOKING) || carries_money) {
+        || (is_slip || is_beside_price || ends_sale) && !has_other_deadline(document, sentence);
+    if !(request.is_purchase() || tags.contains(Tag::BOOKING) || carries_money()) {
         return None;
     }
     let event_sentence = purpose.and_then(|purpose| purpose.sentence);

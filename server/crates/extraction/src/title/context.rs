@@ -108,7 +108,8 @@ pub fn list_candidates<'a>(
         });
     let same_sentence = (!is_row)
         .then_some(index)
-        .and_then(|index| read_candidate(document, index, 1))
+        .into_iter()
+        .filter_map(move |index| read_candidate(document, index, 1))
         .filter(|candidate| candidate.phrase.score > CLEAR_SCORE);
     let preceding = document
         .list_preceding(index, LOOKBACK_SENTENCE_COUNT)
@@ -179,9 +180,10 @@ fn list_following_sources(document: &Document, index: usize) -> impl Iterator<It
 /// Whether the sentence `index` has the first date of a section, other than that of a poster's title.
 fn has_own_heading(document: &Document, index: usize) -> bool {
     document.sentences[index].heading.is_some_and(|heading| {
+        let is_undated = |line: usize| !document.sentences[line].has(Tag::DATE);
         heading >= MAX_POSTER_TITLE_LINE_COUNT
+            && (heading..index).rev().all(is_undated)
             && !is_generic_heading(document, heading)
-            && (heading..index).all(|line| !document.sentences[line].has(Tag::DATE))
     })
 }
 

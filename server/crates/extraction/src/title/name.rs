@@ -346,7 +346,8 @@ fn is_quotation_mark(token: &Token) -> bool {
 /// Whether the token at `index`, written as `rendered`, has capitals only for emphasis or to start a sentence.
 fn needs_lower_case(tokens: &[Token], index: usize, rendered: &str) -> bool {
     let token = &tokens[index];
-    if !token.is_word() || token.has(Tag::ACRONYM) {
+    let may_change = index == 0 || token.case == Case::Upper;
+    if !may_change || !token.is_word() || token.has(Tag::ACRONYM) {
         return false;
     }
     let is_title_case = || {

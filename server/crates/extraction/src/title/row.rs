@@ -195,8 +195,8 @@ fn find_remark_start(words: &[Token], cell: &Range<usize>) -> Option<usize> {
     let is_predicate = |index: usize| {
         let (token, subject) = (&words[index], &words[cell.start..index]);
         let starts_event = token.has(Tag::START | Tag::DEPARTURE)
-            && !subject.collect_tags().intersects(Tag::CLOSURE | Tag::TERM)
-            && words[index - 1].has(Tag::ANY_EVENT);
+            && words[index - 1].has(Tag::ANY_EVENT)
+            && !subject.collect_tags().intersects(Tag::CLOSURE | Tag::TERM);
         (token.has(Tag::SCHEDULE | Tag::AUXILIARY | Tag::MODAL) || starts_event)
             && !token.is_capitalised()
             && subject.collect_tags().intersects(Tag::ANY_EVENT)
@@ -314,11 +314,12 @@ pub fn is_term_boundary(cell: &[Token]) -> bool {
 
 /// Whether `cell` only says where: "in the hall", "at the rugby club".
 fn is_location_cell(cell: &[Token]) -> bool {
+    if !cell[0].is_any(&["in", "at"]) {
+        return false;
+    }
     let tags = cell.collect_tags();
     let is_definite_location = cell.at(1).is("the") && cell[0].is("at");
-    cell[0].is_any(&["in", "at"])
-        && !tags.intersects(Tag::CLAUSE_WORD)
-        && (is_definite_location || !tags.intersects(Tag::ANY_EVENT))
+    !tags.intersects(Tag::CLAUSE_WORD) && (is_definite_location || !tags.intersects(Tag::ANY_EVENT))
 }
 
 /// Whether `cell` only says when: "(after the leavers' breakfast)", or the "back" of "leave 8am, back 5pm".

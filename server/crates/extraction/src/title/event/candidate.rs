@@ -1,7 +1,5 @@
 //! Chooses among the names that the context offers for an event.
 
-use std::cmp::Reverse;
-
 use super::Namer;
 use super::fallback::DESCRIPTIVE_SCORE;
 use crate::segment::Role;
@@ -29,15 +27,22 @@ impl Namer<'_> {
 
     /// Returns the best name that the context offers. One that an earlier event has counts for less.
     pub(super) fn choose_candidate(&self) -> Option<(Name, Candidate<'_>)> {
-        let candidates = list_candidates(self.document, self.mention)
-            .filter(|candidate| candidate.phrase.score >= DESCRIPTIVE_SCORE);
-        let named = candidates
-            .map(|candidate| (self.render_candidate(&candidate), candidate))
-            .filter(|(name, candidate)| {
-                !(self.is_in_other_event_paragraph(candidate.source)
-                    && self.has_other_content(name))
-            });
-        named.min_by_key(|(name, candidate)| Reverse(self.rank_candidate(name, candidate)))
+        let (mut best, mut best_rank) = (None, i32::MIN);
+        for candidate in list_candidates(self.document, self.mention) {
+            let score = candidate.phrase.score;
+            if score < DESCRIPTIVE_SCORE || score + PREFERENCE_BONUS <= best_rank {
+                continue;
+            }
+            let name = self.render_candidate(&candidate);
+            if self.is_in_other_event_paragraph(candidate.source) && self.has_other_content(&name) {
+                continue;
+            }
+            let rank = self.rank_candidate(&name, &candidate);
+            if rank > best_rank {
+                (best, best_rank) = (Some((name, candidate)), rank);
+            }
+        }
+        best
     }
 
     /// Returns the score of `candidate`, whose name is `name`, given the events before it.
@@ -92,11 +97,13 @@ impl Namer<'_> {
     pub(super) fn render_candidate(&self, candidate: &Candidate) -> Name {
         let mut name = candidate.to_name(self.document);
         let noun = candidate.get_last_word();
-        let is_countable = noun.has(Tag::SITTING | Tag::TRIP)
-            || noun.is_any(&["party", "day"])
-            || noun.term.text.ends_with(" day");
+        let is_countable = || {
+            noun.has(Tag::SITTING | Tag::TRIP)
+                || noun.is_any(&["party", "day"])
+                || noun.term.text.ends_with(" day")
+        };
         let is_one_of_several = noun.is_plural
-            && is_countable
+            && is_countable()
             && !name.tags.intersects(Tag::CARDINAL | Tag::FUNCTION_WORD)
             && self.is_row
             && candidate.source < self.mention.sentence

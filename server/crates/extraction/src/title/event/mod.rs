@@ -197,10 +197,12 @@ impl Namer<'_> {
                 .collect_tags()
                 .intersects(Tag::SHUT | Tag::CLOSE | Tag::BREAK_UP | Tag::EARLY_FINISH);
         let is_named_row = self.is_row && !phrase.is_none_or(is_lone_verb);
-        let follows_activity = self.earlier.last().is_some_and(|event| {
-            document.share_paragraph(event.sentence, self.mention.sentence)
-                && !event.name.tags.intersects(Tag::SCHOOL_CALENDAR)
-        });
+        let follows_activity = || {
+            self.earlier.last().is_some_and(|event| {
+                document.share_paragraph(event.sentence, self.mention.sentence)
+                    && !event.name.tags.intersects(Tag::SCHOOL_CALENDAR)
+            })
+        };
         name_term(document, self.mention, words)
             .or_else(|| {
                 if is_named_row || is_dominant {
@@ -215,7 +217,7 @@ impl Namer<'_> {
                 .filter(|name| {
                     let is_implied = name.text.starts_with("Start")
                         || name.text.starts_with("School finishes (");
-                    !(is_implied && (follows_activity || self.find_section_event().is_some()))
+                    !(is_implied && (follows_activity() || self.find_section_event().is_some()))
                         && !self.is_activity_restart(name)
                 })
             })

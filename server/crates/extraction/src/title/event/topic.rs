@@ -25,6 +25,9 @@ impl Namer<'_> {
         if name.tags.intersects(Tag::SCHOOL_CALENDAR | Tag::TERM) || name.has_detail() {
             return event;
         }
+        if is_self_contained(name) && !self.may_be_main_event() {
+            return event;
+        }
         let topic = self.find_nearest_topic().filter(|topic| {
             adds_information(topic, name)
                 && topic.has_room_for(name)
@@ -41,8 +44,7 @@ impl Namer<'_> {
 
     /// Whether the event called `name` is the main event of `topic`, or depends on it.
     fn is_part_of(&self, topic: &Name, name: &Name) -> bool {
-        let is_listed = self.is_row && self.document.is_in_dated_list(self.mention.sentence);
-        let is_main = || !is_listed && self.is_first_in_section() && !self.is_dated_later(topic);
+        let is_main = || self.may_be_main_event() && !self.is_dated_later(topic);
         if topic.tags.intersects(Tag::ANY_EVENT) {
             return !is_self_contained(name) || is_main();
         }
@@ -54,6 +56,12 @@ impl Namer<'_> {
             && is_main()
     }
 
+    /// Whether the event is the first of its section, and is not one row of a list.
+    fn may_be_main_event(&self) -> bool {
+        let is_listed = self.is_row && self.document.is_in_dated_list(self.mention.sentence);
+        !is_listed && self.is_first_in_section()
+    }
+
     /// Returns the name in the heading above the date, or else in the subject.
     fn find_nearest_topic(&self) -> Option<Name> {
         let document = self.document;
@@ -62,9 +70,11 @@ impl Namer<'_> {
             .chain(document.get_subject())
             .filter_map(|source| read_candidate(document, source, 0));
         let candidate = candidates.find(|candidate| candidate.phrase.score >= CLEAR_SCORE - 1)?;
+        if candidate.is_list() {
+            return None;
+        }
         let topic = self.render_candidate(&candidate);
-        (!candidate.is_list() && !topic.tags.intersects(Tag::SCHOOL_CALENDAR | Tag::TERM))
-            .then_some(topic)
+        (!topic.tags.intersects(Tag::SCHOOL_CALENDAR | Tag::TERM)).then_some(topic)
     }
 
     /// Returns the "End of term" in the heading above the date or in the subject, which explains an early finish.

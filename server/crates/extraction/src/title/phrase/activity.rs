@@ -12,11 +12,11 @@ const ANNOUNCED_SCORE: i32 = 4;
 const INFINITIVE_SCORE: i32 = 3;
 
 /// Returns the first verb of `words` that states an activity, with its object.
-pub(super) fn find_activity(words: &[Token]) -> Option<Phrase> {
+/// `date` is the index of the first date in `words`.
+pub(super) fn find_activity(words: &[Token], date: Option<usize>) -> Option<Phrase> {
     (1..words.len()).find_map(|start| {
         let verb = &words[start];
         let score = rate_verb(words, start)?;
-        let date = words.iter().position(|token| token.has(Tag::DATE));
         if is_in_later_clause(words, date, start) {
             return None;
         }
@@ -62,7 +62,6 @@ pub(super) fn find_stay(words: &[Token]) -> Option<Phrase> {
 /// Returns the score of an activity that starts at `index`, or `None` if no such verb stands there.
 fn rate_verb(words: &[Token], index: usize) -> Option<i32> {
     let (token, previous) = (&words[index], &words[index - 1]);
-    let is_unlisted = token.is_word() && token.term.tags.is_empty() && !token.is_capitalised();
     if token.has(Tag::EVENT) && get_activity_label(token).is_some() {
         return Some(CLEAR_SCORE);
     }
@@ -71,6 +70,7 @@ fn rate_verb(words: &[Token], index: usize) -> Option<i32> {
         let is_lexical = token.has(Tag::ACTIVITY) || !token.has(Tag::VERB | Tag::FUNCTION_WORD);
         return (is_continuous && is_lexical).then_some(ANNOUNCED_SCORE);
     }
+    let is_unlisted = token.term.tags.is_empty() && token.is_word() && !token.is_capitalised();
     if !is_unlisted && !token.has(Tag::ACTIVITY | Tag::DESCRIPTIVE_VERB) {
         return None;
     }

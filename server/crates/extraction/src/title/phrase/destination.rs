@@ -18,25 +18,25 @@ pub(super) fn is_destination(words: &[Token], tokens: &Range<usize>) -> bool {
         return false;
     };
     let (run, previous) = (&words[tokens.clone()], words.before(governor, 1));
+    let is_visited = words[governor].is_any(&["visit", "visiting"]);
+    let is_departure =
+        words[governor].is("for") && previous.has(Tag::DEPARTURE) && !run[0].has(Tag::SEASON);
+    let follows_travel = is_departure
+        || is_journey_link(words, governor)
+        || (run[run.len() - 1].has(Tag::VENUE) && is_day_out_link(words, governor))
+        || (is_visited && is_verb(words, governor));
+    if !follows_travel {
+        return false;
+    }
     let tags = run.collect_tags();
     let may_be_location = !tags.intersects(Tag::ANY_EVENT | Tag::PLATFORM | Tag::PERSON);
-    let is_visited = words[governor].is_any(&["visit", "visiting"]);
     // Directly after the verb, any definite noun is a location: "walk to the weir".
-    let is_unlisted_venue = || {
-        (is_visited || previous.has(Tag::TRAVEL))
-            && words.before(tokens.start, 1).is("the")
-            && !tags.contains(Tag::OBJECT)
-            && run.iter().any(is_distinctive)
-    };
-    let names_location = tags.contains(Tag::VENUE)
-        || (may_be_location && (run[0].case == Case::Capitalised || is_unlisted_venue()));
-    let is_departure =
-        || words[governor].is("for") && previous.has(Tag::DEPARTURE) && !run[0].has(Tag::SEASON);
-    names_location
-        && (is_journey_link(words, governor)
-            || is_departure()
-            || (run[run.len() - 1].has(Tag::VENUE) && is_day_out_link(words, governor))
-            || (is_visited && is_verb(words, governor)))
+    let is_unlisted_venue = (is_visited || previous.has(Tag::TRAVEL))
+        && words.before(tokens.start, 1).is("the")
+        && !tags.contains(Tag::OBJECT)
+        && run.iter().any(is_distinctive);
+    tags.contains(Tag::VENUE)
+        || (may_be_location && (run[0].case == Case::Capitalised || is_unlisted_venue))
 }
 
 /// Whether the token at `link` is the "to" of "going to" or "Year 1 to", but not of "go back to".

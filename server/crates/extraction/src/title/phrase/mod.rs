@@ -295,12 +295,13 @@ pub fn choose_best(phrases: impl Iterator<Item = Phrase>) -> Option<Phrase> {
 }
 
 pub fn list_event_phrases(words: &[Token]) -> impl Iterator<Item = Phrase> {
+    let date = words.iter().position(|token| token.has(Tag::DATE));
     find_noun_phrases(words)
         .map(|tokens| score_phrase(words, tokens))
         .filter(|phrase| phrase.score > 0)
-        .map(|phrase| rate_position(words, phrase))
+        .map(move |phrase| rate_position(words, date, phrase))
         .filter(|phrase| phrase.score > 0)
-        .chain(find_activity(words))
+        .chain(find_activity(words, date))
         .chain(find_stay(words))
         .chain(find_slogan_name(words))
         .chain(find_quoted_name(words))

@@ -28,21 +28,22 @@ const LINK_WORD: Tag = Tag::FUNCTION_WORD
     .union(Tag::DATE);
 
 /// Adds to the positive score of a phrase that the grammar ties to the date, or to a verb such as "hold".
-pub(super) fn rate_position(words: &[Token], phrase: Phrase) -> Phrase {
+/// `date` is the index of the first date in `words`.
+pub(super) fn rate_position(words: &[Token], date: Option<usize>, phrase: Phrase) -> Phrase {
     let Range { start, end } = phrase.tokens;
     let position = Position {
         words,
         start,
         end,
         governor: find_governor(words, start),
-        date: words.iter().position(|token| token.has(Tag::DATE)),
+        date,
     };
     let has_event_noun = phrase.names_event(words);
     let is_kit = words[end - 1].has(Tag::KIT) && !has_event_noun;
     let is_background = position.governor.has(Tag::BACKGROUND) && !position.governor.is("as");
     let score = if is_start_of_other_event(words, end - 1) {
         0
-    } else if is_in_later_clause(words, position.date, start) || position.is_time_reference() {
+    } else if is_in_later_clause(words, date, start) || position.is_time_reference() {
         phrase.score - ADJUNCT_PENALTY
     } else if position.is_purpose_of_meeting() {
         phrase.score.min(CLEAR_SCORE)

@@ -16,11 +16,14 @@ impl Reader<'_> {
     pub(super) fn is_payment(&self, verb: &str, object: Option<&[Token]>) -> bool {
         let words = self.words;
         let has_pay_verb = (0..words.len()).any(|index| {
-            words[index].term.label == PAY
-                && words[index].has(Tag::ACTION)
+            words[index].has(Tag::ACTION)
+                && words[index].term.label == PAY
                 && !words[index].is_plural
                 && !words.before(index, 1).has(Tag::DETERMINER)
         });
+        if has_pay_verb {
+            return true;
+        }
         let is_goods = |object: &[Token]| {
             !object
                 .collect_tags()
@@ -44,8 +47,7 @@ impl Reader<'_> {
         let is_priced_stage = words
             .collect_tags()
             .contains(Tag::PAYMENT_STAGE | Tag::AMOUNT);
-        has_pay_verb
-            || clears_debt
+        clears_debt
             || (is_priced_stage && (is_order || verb == "Book"))
             || (!is_other_action && self.is_priced(object))
     }
@@ -72,6 +74,9 @@ impl Reader<'_> {
         };
         let states_money = (scope.collect_tags().contains(Tag::PAYMENT) || has_cost(words))
             && !words.iter().any(is_settled_or_voucher);
+        if states_money {
+            return true;
+        }
         let pro_form = (0..self.core.len()).find(|&index| {
             is_pro_form(self.core, index)
                 || self.core[index]
@@ -85,8 +90,7 @@ impl Reader<'_> {
         let is_bill_date = object.is_none()
             && words.at(0).is_any(&["due", "due date", "payable"])
             && self.is_near(Tag::AMOUNT);
-        states_money
-            || is_bill_date
+        is_bill_date
             || (object.is_none() && has_cost(self.clause) && self.verb_index.is_none())
             || (has_open_reference && refers_to_money(self.document, self.sentence, self.lead))
     }

@@ -45,7 +45,10 @@ pub fn name_school_calendar_event(
         return None;
     }
     let named = name_changed_hours(text, words)
-        .or_else(|| name_holiday_before_return(text, words))
+        .or_else(|| {
+            tags.contains(Tag::CLOSURE)
+                .then(|| name_holiday_before_return(text, words))?
+        })
         .or_else(|| name_late_start(words))
         .or_else(|| name_early_dismissal(words))
         .or_else(|| name_staff_training(words))
