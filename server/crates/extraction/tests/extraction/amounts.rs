@@ -267,3 +267,12 @@ fn a_school_budget_does_not_go_in_with_a_slip() {
         None,
     );
 }
+
+#[test]
+fn a_payment_ignores_a_distant_cost_row() {
+    let news = "Thank you for your support.\n".repeat(100);
+    assert_amount(
+        &format!("Museum visit\nCost: £9.50\n\n{news}\nPlease pay by 14 November."),
+        None,
+    );
+}

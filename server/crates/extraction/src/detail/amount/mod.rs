@@ -18,6 +18,10 @@ const LOOKAHEAD_SENTENCE_COUNT: usize = 3;
 const MAX_BREAKDOWN_LENGTH: usize = 5;
 const MAX_SLIP_SENTENCE_COUNT: usize = 6;
 const MAX_PASSAGE_SENTENCE_COUNT: usize = 6;
+/// How many sentences above a request to pay its "Cost:" row can stand.
+const MAX_COST_ROW_DISTANCE: usize = 64;
+/// How many sentences of a notice with one date can state the amount to bring on that date.
+const MAX_NOTICE_SENTENCE_COUNT: usize = 64;
 const MAX_CASH_PENCE: i32 = 500;
 const DRESS_UP_DAY: Tag = Tag::PREPARATION.union(Tag::SCHOOL_WIDE);
 
@@ -163,13 +167,13 @@ fn has_own_deadline(document: &Document, sentence: usize, request_sentence: usiz
     deadline_count > usize::from(sentence == request_sentence) && document.has_future_date(sentence)
 }
 
-/// Returns the price in the letter's only "Cost:" row, if `request` in `sentence` can ask for it.
+/// Returns the price in the only "Cost:" row above `sentence`, if its `request` can ask for it.
 pub fn find_cost_row_amount(
     document: &Document,
     sentence: usize,
     request: &Request,
 ) -> Option<i32> {
-    let mut rows = (0..sentence).filter(|&index| {
+    let mut rows = (sentence.saturating_sub(MAX_COST_ROW_DISTANCE)..sentence).filter(|&index| {
         let row = &document.sentences[index];
         row.role == Role::Row && row.has(Tag::AMOUNT) && document.get_words(index)[0].has(Tag::COST)
     });
@@ -207,7 +211,7 @@ pub fn find_amount_on_the_day(
 
     // All of a notice with one date is about that day.
     let notice_length = if name_tags.contains(DRESS_UP_DAY) && document.count_dates() == 1 {
-        document.sentences.len()
+        document.sentences.len().min(MAX_NOTICE_SENTENCE_COUNT)
     } else {
         0
     };
