@@ -43,7 +43,12 @@ impl Scorer<'_> {
     pub fn describe(&mut self, draft: &Draft, is_doubted: bool) -> ItemFeatures {
         let (title, rating) = self.complete_title(draft);
         let class = classify_item(self.document, draft);
-        let mut item: Vec<_> = list_stems(&title).map(Feature::TitleStem).collect();
+        let title_stems: Vec<_> = list_stems(&title).collect();
+        let mut item: Vec<_> = title_stems
+            .iter()
+            .copied()
+            .map(Feature::TitleStem)
+            .collect();
         self.visit_item_features(draft, &title, rating, |feature| {
             item.extend([Feature::Item(feature), Feature::ItemOf(class, feature)]);
         });
@@ -61,11 +66,12 @@ impl Scorer<'_> {
                 features,
             }
         });
+        let rater = AudienceRater::new(self, draft, &title_stems, class);
         ItemFeatures {
             words: words.collect(),
             draft_title,
             item,
-            audiences: self.describe_audiences(&AudienceRater::new(self, draft, &title, class)),
+            audiences: self.describe_audiences(&rater),
             is_doubted,
         }
     }

@@ -12,6 +12,8 @@ mod stem;
 mod title;
 mod weights;
 
+use smallvec::SmallVec;
+
 use self::audience::{AudienceRater, GroupMention, list_group_mentions};
 use self::stem::list_stems;
 use crate::document::Document;
@@ -29,9 +31,9 @@ const MIN_TITLE_PROBABILITY: f32 = 0.3;
 pub struct Score {
     pub title: String,
     pub has_likely_keyword: bool,
-    /// The probability that the item is right in everything but its children.
+    /// The probability that the item is correct in everything but its children.
     pub content_probability: f32,
-    /// The probability that its children are right.
+    /// The probability that its children are correct.
     pub audience_probability: f32,
 }
 
@@ -63,7 +65,10 @@ impl<'a> Scorer<'a> {
         let (title, rating) = self.complete_title(draft);
         let class = item::classify_item(self.document, draft);
         let class_weights = self.weights.get_item_weights(class);
-        let stem_weights = list_stems(&title).map(|stem| self.weights.get_title_weight(stem));
+        let title_stems: SmallVec<[Stem; 8]> = list_stems(&title).collect();
+        let stem_weights = title_stems
+            .iter()
+            .map(|&stem| self.weights.get_title_weight(stem));
         let mut logit = stem_weights.sum();
         self.visit_item_features(
             draft,
@@ -77,7 +82,8 @@ impl<'a> Scorer<'a> {
         Score {
             has_likely_keyword: rating.probability >= MIN_TITLE_PROBABILITY,
             content_probability: to_probability(logit),
-            audience_probability: AudienceRater::new(self, draft, &title, class).rate_children(),
+            audience_probability: AudienceRater::new(self, draft, &title_stems, class)
+                .rate_children(),
             title,
         }
     }

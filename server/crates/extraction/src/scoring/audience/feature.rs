@@ -26,7 +26,7 @@ pub enum AudienceFeature {
     Unlisted(Option<Relation>),
     /// With how many children the household has at the letter's school.
     UnlistedAmong(Bucket),
-    /// The children that a sentence names.
+    /// A property of a sentence that names children.
     Group(GroupProperty),
     /// What a property adds for one relation, beyond its weight for all.
     GroupAt(Relation, GroupProperty),

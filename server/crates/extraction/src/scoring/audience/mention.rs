@@ -4,6 +4,8 @@ use super::feature::Relation;
 use crate::audience::{ChildSet, Scope, is_group_news};
 use crate::document::Document;
 use crate::draft::Draft;
+use crate::entity::GroupKind;
+use crate::scoring::Stem;
 use crate::segment::Role;
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
@@ -14,6 +16,15 @@ pub struct GroupMention {
     pub children: ChildSet,
     /// No prose stands before it.
     pub is_in_opening: bool,
+    /// `None` where the sentence names only the whole school.
+    pub first_group: Option<GroupWording>,
+}
+
+/// The kind of a group, and the tokens on each side of it.
+pub struct GroupWording {
+    pub kind: GroupKind,
+    pub previous_stem: Stem,
+    pub next_stem: Stem,
 }
 
 impl GroupMention {
@@ -35,10 +46,12 @@ pub fn list_group_mentions(document: &Document) -> Vec<GroupMention> {
         .take_while(|sentence| sentence.role != Role::Prose)
         .count();
     let read_mention = |index: usize| {
+        let words = document.get_words(index);
         Some(GroupMention {
             sentence: index,
-            children: read_children(document, document.get_words(index))?,
+            children: read_children(document, words)?,
             is_in_opening: index <= opening_length,
+            first_group: read_first_group(words),
         })
     };
     (0..sentences.len())
@@ -51,6 +64,16 @@ pub fn list_group_mentions(document: &Document) -> Vec<GroupMention> {
 fn read_children(document: &Document, words: &[Token]) -> Option<ChildSet> {
     let addressees = Scope::read(words)?.select_children(&document.roster, document.get_pupils());
     Some(addressees.children)
+}
+
+fn read_first_group(words: &[Token]) -> Option<GroupWording> {
+    words.iter().enumerate().find_map(|(index, token)| {
+        Some(GroupWording {
+            kind: token.as_group()?.kind,
+            previous_stem: Stem::from_neighbour(words.before(index, 1)),
+            next_stem: Stem::from_neighbour(words.at(index + 1)),
+        })
+    })
 }
 
 /// Returns where the sentence at `index` stands, relative to `draft`.

@@ -83,7 +83,8 @@ impl AudienceWeights {
 
 #[inline(always)]
 fn locate_feature(feature: AudienceFeature) -> Address {
-    let to_index = |source: Option<Relation>| source.map_or(RELATION_COUNT, |at| at as usize);
+    let to_index =
+        |source: Option<Relation>| source.map_or(RELATION_COUNT, |relation| relation as usize);
     let (row, column) = match feature {
         AudienceFeature::SchoolForStem(stem) => return Address::StemMap(0, stem),
         AudienceFeature::GroupFollows(stem) => return Address::StemMap(1, stem),
