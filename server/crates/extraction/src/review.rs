@@ -9,8 +9,9 @@ use crate::{LetterKind, Review, ReviewReason};
 
 /// The highest confidence of an item that has a reason for review.
 const DOUBTED_CONFIDENCE: f32 = 0.6;
+/// Below this content probability an item with an implied date is dropped.
 const MIN_REVIEW_PROBABILITY: f32 = 0.25;
-/// Below this probability the children of an item are worth a question of their own.
+/// Below this audience probability a review can have the reason `UnknownChild`.
 const UNCLEAR_AUDIENCE_PROBABILITY: f32 = 0.75;
 /// The odds that an item is right are divided by this, so that a confidence of 0.8 is a cautious one.
 const ERROR_COST: f32 = 1.5;
@@ -50,7 +51,7 @@ pub fn review_draft(document: &Document, draft: &Draft, score: &Score) -> (f32, 
     (confidence.min(DOUBTED_CONFIDENCE), Some(review))
 }
 
-/// Asks about the children only where they are the item's main doubt.
+/// Returns `UnknownChild` only where the children are the least probable part of `score`.
 fn explain_low_score(score: &Score) -> ReviewReason {
     if score.audience_probability < score.content_probability.min(UNCLEAR_AUDIENCE_PROBABILITY) {
         ReviewReason::UnknownChild

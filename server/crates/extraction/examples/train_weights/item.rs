@@ -15,7 +15,7 @@ type Choice = Vec<Alternative<AudienceFeature>>;
 
 #[derive(Default)]
 pub struct ItemExamples {
-    /// An item is positive if it could be confirmed with the right children.
+    /// An item is positive if it could be confirmed with the correct children.
     /// One that a rule sends to review is no example.
     contents: Vec<Example>,
     /// One for each item that matches a label.
@@ -23,6 +23,7 @@ pub struct ItemExamples {
 }
 
 impl ItemExamples {
+    /// Adds the items of a case, as `weights` score them. `is_known` is whether the rules were written for it.
     pub fn add_case(&mut self, (case, labels): &LabelledCase, weights: &Weights, is_known: bool) {
         let mut unmatched: Vec<_> = labels.expected_items.iter().collect();
         for (item, mut features) in describe_live_items(case, weights) {
@@ -57,7 +58,7 @@ impl ItemExamples {
     }
 }
 
-/// A candidate is right if it has the children of `label`. The one without children is right if no other is.
+/// A candidate is correct if it has the children of `label`. The one without children is correct if no other is.
 fn build_choice(case: &Case, label: &Expected, candidates: Vec<AudienceFeatures>) -> Choice {
     let has_label_children = |candidate: &AudienceFeatures| {
         let child_ids = candidate.child_ids.as_ref()?;
@@ -67,13 +68,13 @@ fn build_choice(case: &Case, label: &Expected, candidates: Vec<AudienceFeatures>
         .iter()
         .any(|candidate| has_label_children(candidate) == Some(true));
     let to_alternative = |candidate: AudienceFeatures| Alternative {
-        is_right: has_label_children(&candidate).unwrap_or(is_unlisted),
+        is_correct: has_label_children(&candidate).unwrap_or(is_unlisted),
         features: candidate.features,
     };
     candidates.into_iter().map(to_alternative).collect()
 }
 
-/// Tags are many and each says little, so their weights are held nearer to 0.
+/// Returns the L2 penalty of `feature`. It is highest for tags, which are numerous and weakly predictive.
 fn get_content_penalty(feature: &Feature) -> f32 {
     use ItemFeature::{ClauseTag, NameTag};
     match feature {

@@ -6,13 +6,13 @@ use rustc_hash::FxHashMap;
 
 const LEARNING_RATE: f32 = 0.3;
 
-/// One of the alternatives of a choice. Several can be right, and at least one is.
+/// One of the alternatives of a choice. Several can be correct, and at least one is.
 pub struct Alternative<Feature> {
     pub features: Vec<Feature>,
-    pub is_right: bool,
+    pub is_correct: bool,
 }
 
-/// Returns the weights that make the right alternatives of each of `choices` most likely.
+/// Returns the weights that make the correct alternatives of each of `choices` most likely.
 pub fn fit_choices<Feature: Copy + Eq + Hash>(
     choices: &[Vec<Alternative<Feature>>],
     pass_count: usize,
@@ -38,7 +38,7 @@ pub fn fit_choices<Feature: Copy + Eq + Hash>(
     features.into_iter().zip(weights).collect()
 }
 
-/// Adds the gradient of the negative log probability that `choice` gives to its right alternatives.
+/// Adds the gradient of the negative log probability that `choice` gives to its correct alternatives.
 fn add_gradients(choice: &[Alternative<usize>], weights: &[f32], gradients: &mut [f32]) {
     let compute_odds = |alternative: &Alternative<usize>| {
         let indexes = alternative.features.iter();
@@ -46,10 +46,12 @@ fn add_gradients(choice: &[Alternative<usize>], weights: &[f32], gradients: &mut
     };
     let rated: Vec<_> = choice.iter().zip(choice.iter().map(compute_odds)).collect();
     let total_odds: f32 = rated.iter().map(|(_, odds)| odds).sum();
-    let right = rated.iter().filter(|(alternative, _)| alternative.is_right);
-    let right_odds: f32 = right.map(|(_, odds)| odds).sum();
+    let correct = rated
+        .iter()
+        .filter(|(alternative, _)| alternative.is_correct);
+    let correct_odds: f32 = correct.map(|(_, odds)| odds).sum();
     for (alternative, odds) in rated {
-        let gradient = odds / total_odds - f32::from(alternative.is_right) * odds / right_odds;
+        let gradient = odds / total_odds - f32::from(alternative.is_correct) * odds / correct_odds;
         for &index in &alternative.features {
             gradients[index] += gradient;
         }
@@ -70,7 +72,7 @@ fn index_features<Feature: Copy + Eq + Hash>(
     };
     let mut index_alternative = |alternative: &Alternative<Feature>| Alternative {
         features: alternative.features.iter().map(&mut find_index).collect(),
-        is_right: alternative.is_right,
+        is_correct: alternative.is_correct,
     };
     let choices = choices
         .iter()

@@ -45,7 +45,7 @@ pub(super) fn is_cancelled(
     shares_cancellation(document, mention) || is_cancelled_later(document, mention, passage)
 }
 
-/// Whether `token` closes the school or cancels a club, according to the topic of the letter.
+/// Whether `token` is a phrase that can close the school or cancel a club, depending on the letter's topic.
 pub fn is_no_lessons(token: &Token) -> bool {
     token.is_any(&["no lessons", "no classes"])
 }

@@ -111,10 +111,12 @@ fn is_move_to_date(words: &[Token]) -> bool {
                 | Tag::VISITOR,
         ) || token.is_punctuation()
     };
-    match words[0].term.text {
-        _ if is_now_cue(&words[0]) => words[1..].iter().all(|token| {
+    if is_now_cue(&words[0]) {
+        return words[1..].iter().all(|token| {
             is_filler(token) && !token.is("open") || token.has(Tag::TRAVEL) || token.is_past_form
-        }),
+        });
+    }
+    match words[0].term.text {
         text if text.ends_with("date")
             || matches!(text, "try again" | "forward to" | "back on for")
             || text.starts_with("should") =>

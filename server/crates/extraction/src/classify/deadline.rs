@@ -11,6 +11,7 @@ use crate::vocabulary::Tag;
 
 const OBJECT_OR_MONEY: Tag = Tag::OBJECT.union(Tag::PAYMENT).union(Tag::AMOUNT);
 const PAYMENT_SENTENCE_DISTANCE: usize = 6;
+const FORM_SENTENCE_DISTANCE: usize = 2;
 const MAX_LIST_LENGTH: usize = 12;
 
 /// Whether `mention`, whose date follows `preposition`, asks a parent to act by that date.
@@ -102,7 +103,7 @@ fn is_closing(document: &Document, mention: &Mention) -> bool {
 fn refers_to_form(document: &Document, sentence: usize) -> bool {
     document.get_words(sentence)[0].is_any(&["it", "this"])
         && document
-            .list_preceding(sentence, 2)
+            .list_preceding(sentence, FORM_SENTENCE_DISTANCE)
             .chain(document.sentences[sentence].heading)
             .any(|index| document.sentences[index].has(Tag::FORM))
 }

@@ -4,7 +4,7 @@ use crate::calendar::{Basis, is_record};
 use crate::document::Document;
 use crate::mention::Mention;
 use crate::segment::Role;
-use crate::token::{Case, Gap, Kind, Token, TokenSlice};
+use crate::token::{Case, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 /// How many tokens before a date the quotation that holds it can open.
@@ -13,6 +13,7 @@ const MAX_QUOTATION_TOKEN_COUNT: usize = 40;
 const QUOTATION_CUE_DISTANCE: usize = 10;
 /// A reply in a chat starts with at most this many tokens of its sender's name.
 const MAX_SENDER_TOKEN_COUNT: usize = 3;
+/// From this amount, the sum that ends the row of an event is its takings and not its price.
 const MIN_TAKINGS_PENCE: i32 = 50_000;
 
 /// Whether the date of `mention`, which follows `preposition`, is no item.
@@ -21,9 +22,11 @@ pub(super) fn is_incidental(document: &Document, mention: &Mention, preposition:
         && preposition.case == Case::Capitalised
         && !preposition.starts_line()
         && mention.date.basis == Basis::Weekday;
+    // "Since 3 May is an INSET day" gives a reason.
+    let is_reason = preposition.is("since") && document.tokens.at(mention.date_token + 1).is("is");
     let is_reference = preposition.is_any(&["since", "after", "dated", "as of", "following"])
         && !mention.has(Tag::REQUEST)
-        && !(preposition.is("since") && document.tokens.at(mention.date_token + 1).is("is"));
+        && !is_reason;
     let sentence = &document.sentences[mention.sentence];
     let is_example = sentence.has(Tag::EXAMPLE_CUE)
         && (sentence.tokens.start..mention.date_token)
@@ -38,7 +41,7 @@ pub(super) fn is_incidental(document: &Document, mention: &Mention, preposition:
         || is_open_question(document, mention, preposition)
         || is_ordinary_day(document, mention)
         || is_normal_day(document, mention)
-        || is_writer_away(mention, lead)
+        || is_writer_absent(mention, lead)
         || is_decision_day(document, mention)
         || is_bill_line(document, mention)
         || is_receipt(document, mention, lead)
@@ -85,21 +88,22 @@ fn is_ordinary_day(document: &Document, mention: &Mention) -> bool {
 
 /// "Monday is a normal day".
 fn is_normal_day(document: &Document, mention: &Mention) -> bool {
-    let mut rest = document.tokens
-        [mention.date_token + 1..mention.clause.end.max(mention.date_token + 1)]
-        .iter()
-        .skip_while(|token| {
-            token.is_punctuation() || token.has(Tag::CLAUSE_WORD | Tag::DETERMINER)
-        });
-    rest.next().is_some_and(|token| {
-        token.is_any(&["normal day", "ordinary day"])
-            || (token.is_any(&["normal", "ordinary", "regular"])
-                && rest.next().is_some_and(|noun| noun.is("school day")))
-    }) && !mention.has(Tag::EVENT)
+    let after_date = document
+        .tokens
+        .get(mention.date_token + 1..mention.clause.end);
+    let mut rest = after_date.unwrap_or_default().iter().skip_while(|token| {
+        token.is_punctuation() || token.has(Tag::CLAUSE_WORD | Tag::DETERMINER)
+    });
+    !mention.has(Tag::EVENT)
+        && rest.next().is_some_and(|token| {
+            token.is_any(&["normal day", "ordinary day"])
+                || (token.is_any(&["normal", "ordinary", "regular"])
+                    && rest.next().is_some_and(|noun| noun.is("school day")))
+        })
 }
 
 /// "I am at a conference on Monday". `lead` holds the words before the date.
-fn is_writer_away(mention: &Mention, lead: &[Token]) -> bool {
+fn is_writer_absent(mention: &Mention, lead: &[Token]) -> bool {
     let verb_end = match lead {
         [subject, ..] if subject.is("i'm") => 1,
         [subject, verb, ..] if subject.is("i") && verb.has(Tag::AUXILIARY) => 2,
@@ -139,7 +143,8 @@ fn is_receipt(document: &Document, mention: &Mention, lead: &[Token]) -> bool {
 /// "Summer fair (6 June) £2,400": the sum is too large for a price, so the event is over.
 fn is_takings_row(document: &Document, mention: &Mention) -> bool {
     let last = &document.tokens[mention.clause.end - 1];
-    matches!(last.kind, Kind::Amount(pence) if pence >= MIN_TAKINGS_PENCE)
+    last.as_amount()
+        .is_some_and(|pence| pence >= MIN_TAKINGS_PENCE)
         && document.sentences[mention.sentence].role != Role::Prose
         && mention.date.end.is_none()
         && mention.has(Tag::ANY_EVENT)

@@ -185,7 +185,7 @@ fn is_end(document: &Document, mention: &Mention, preposition: &Token) -> bool {
     let sentence = &document.sentences[mention.sentence];
     if (sentence.has(Tag::MOVE) && !ends_new_range(document, mention))
         || mention.has(Tag::TERM_BOUNDARY)
-        || find_period_verb(words).is_some()
+        || (mention.has(Tag::START | Tag::END) && find_period_verb(words).is_some())
         || (sentence.has(Tag::TERM) && mention.has(Tag::END) && !preposition.has(Tag::RANGE))
         || mention.date.end.is_some()
     {

@@ -26,10 +26,11 @@ pub(super) fn prefer_activity(
     }
     let cancelled_name = previous
         .filter(|event| {
-            event.is_cancelled() && document.share_paragraph(event.sentence, mention.sentence)
+            event.is_cancelled()
+                && document.share_paragraph(event.sentence, mention.sentence)
+                && !event.name.tags.intersects(Tag::SCHOOL_CALENDAR)
         })
-        .map(|event| event.name.clone())
-        .filter(|name| !name.tags.intersects(Tag::SCHOOL_CALENDAR));
+        .map(|event| event.name.clone());
     let activity =
         cancelled_name.or_else(|| find_topic(document, mention.sentence).filter(is_activity));
     match activity {

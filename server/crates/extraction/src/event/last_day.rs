@@ -38,7 +38,7 @@ pub(super) fn end_overnight_stay(
             .chain(heading)
             .chain([event.sentence])
             .any(|index| sentences[index].has(Tag::OVERNIGHT))
-        || (event.time.is_some() && is_return_of_party(document, mention));
+        || (event.time.is_some() && is_group_return(document, mention));
     let is_other_event = mention.has(Tag::EVENT) && !mention.has(Tag::TRIP);
     let is_stay = is_overnight
         && !event
@@ -52,8 +52,8 @@ pub(super) fn end_overnight_stay(
         && set_last_day(event, mention)
 }
 
-/// Whether `mention` is a "we get back on" in a letter with no closure to come back from.
-fn is_return_of_party(document: &Document, mention: &Mention) -> bool {
+/// Whether `mention` is a "we get back on", in a letter that has no closure which it could end.
+fn is_group_return(document: &Document, mention: &Mention) -> bool {
     mention.has(Tag::RETURN | Tag::HOMECOMING)
         && document.tokens[mention.clause.start].is_any(&["we", "we'll", "we're", "our"])
         && !document

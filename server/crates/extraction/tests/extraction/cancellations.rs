@@ -235,7 +235,7 @@ fn an_event_that_will_go_ahead_after_all_is_not_cancelled() {
 }
 
 #[test]
-fn a_cancellation_spares_another_event_on_its_day() {
+fn a_cancellation_does_not_affect_another_event_on_its_day() {
     let items = extract_all(
         "The Christmas disco on 12 December is cancelled. The Christmas concert is on 12 December at 6pm.",
     );

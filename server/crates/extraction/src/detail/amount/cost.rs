@@ -8,12 +8,14 @@ use crate::vocabulary::Tag;
 
 /// How many tokens before an amount can say what kind it is.
 const CUE_DISTANCE: usize = 4;
+/// The same limit for a cue that is a preposition, such as "up to".
+const PREPOSITION_CUE_DISTANCE: usize = 2;
 /// How many tokens before an amount can name the supplier that charges it.
 const SUPPLIER_DISTANCE: usize = 7;
 /// The label of the words that lead from a price to its parts.
-const BREAKDOWN: &str = "breakdown";
+const BREAKDOWN_LABEL: &str = "breakdown";
 /// The label of the words that lead to a price that is charged elsewhere.
-const COMPARISON: &str = "comparison";
+const COMPARISON_LABEL: &str = "comparison";
 const MIN_GROUP_TOTAL_PENCE: i32 = 10_000;
 
 /// Lists the indexes of the amounts in `words` that are not spending money, prizes or amounts raised.
@@ -28,15 +30,16 @@ pub(super) fn list_costs(words: &[Token]) -> impl Iterator<Item = usize> + Clone
                 && !token.is_any_symbol(&[',', ';', '(', ')'])
                 && !token.is_and()
         };
-        // A cue that is a preposition, such as "up to", governs only the next two tokens.
         let before = words[..index]
             .iter()
             .rev()
             .take(CUE_DISTANCE)
             .take_while(is_same_part)
-            .filter(|token| {
-                !token.has(Tag::PREPOSITION) || token.start >= words.before(index, 2).start
-            });
+            .enumerate()
+            .filter(|(offset, token)| {
+                *offset < PREPOSITION_CUE_DISTANCE || !token.has(Tag::PREPOSITION)
+            })
+            .map(|(_, token)| token);
         let after = words[index + 1..]
             .iter()
             .take(CUE_DISTANCE - 1)
@@ -65,7 +68,7 @@ fn is_former(words: &[Token], index: usize) -> bool {
             !token.has(Tag::DETERMINER | Tag::ADJECTIVE) && !token.is_any(&["about", "around"])
         })
         .is_some_and(|token| {
-            token.has(Tag::FORMER) || token.is("than") || token.term.label == COMPARISON
+            token.has(Tag::FORMER) || token.is("than") || token.term.label == COMPARISON_LABEL
         });
     is_comparison
         || previous.is_any(&["was", "rrp", "less", "minus", "not"])
@@ -180,7 +183,7 @@ fn qualifies_price(words: &[Token], first: usize, second: usize) -> bool {
         || is_bulk_price
         || words[first..second]
             .iter()
-            .any(|token| token.term.label == BREAKDOWN)
+            .any(|token| token.term.label == BREAKDOWN_LABEL)
 }
 
 /// Returns the one cost that `words` state. Of several, the one per child or the one now owed counts.
@@ -189,10 +192,8 @@ pub(super) fn choose_cost(words: &[Token]) -> Option<i32> {
     if costs.iter().any(|&index| !is_rate(words, index)) {
         costs.retain(|index| !is_rate(words, *index));
     }
-    if let [first, ref rest @ ..] = costs[..]
-        && rest
-            .first()
-            .is_some_and(|&second| qualifies_price(words, first, second))
+    if let [first, second, ..] = costs[..]
+        && qualifies_price(words, first, second)
     {
         return words[first].as_amount();
     }

@@ -143,18 +143,24 @@ fn list_nearby_sentences(
 /// Whether `sentence` states a price that `request` can ask for. `is_part` is whether it asks for part of one.
 fn states_price(document: &Document, sentence: usize, request: &Request, is_part: bool) -> bool {
     let (other, words) = (&document.sentences[sentence], document.get_words(sentence));
-    let is_right_stage = request
+    let is_requested_stage = request
         .payment_stage
         .is_none_or(|stage| words.iter().any(|token| token.is(stage)));
-    let has_only_rates = request.is_payment && list_costs(words).all(|cost| is_rate(words, cost));
     let is_whole_price =
         is_part && request.payment_stage.is_none() && !asks_for_part(words) && !other.has(Tag::DUE);
-    let is_current = other.has(Tag::DEBT)
-        || list_costs(words)
-            .any(|cost| is_share(words, cost) || words.before(cost, 1).is_any(&["is", "are"]));
-    let is_past_payment = !is_current
-        && (other.has(Tag::SETTLED) || (other.has(Tag::PAST) && !other.has(Tag::COST | Tag::DUE)));
-    has_cost(words) && is_right_stage && !(has_only_rates || is_whole_price || is_past_payment)
+    let is_current = || {
+        other.has(Tag::DEBT)
+            || list_costs(words)
+                .any(|cost| is_share(words, cost) || words.before(cost, 1).is_any(&["is", "are"]))
+    };
+    let is_past =
+        other.has(Tag::SETTLED) || (other.has(Tag::PAST) && !other.has(Tag::COST | Tag::DUE));
+    // A request to pay asks for no rate such as "£4 a week".
+    let is_payable = |cost: usize| !(request.is_payment && is_rate(words, cost));
+    is_requested_stage
+        && !is_whole_price
+        && list_costs(words).any(is_payable)
+        && (!is_past || is_current())
 }
 
 /// Whether `sentence` has a deadline other than that of the request in `request_sentence`.
@@ -201,6 +207,9 @@ pub fn find_amount_on_the_day(
     passage: &[usize],
     name_tags: Tag,
 ) -> Option<i32> {
+    if !document.tags.contains(Tag::AMOUNT) {
+        return None;
+    }
     let clause = &document.tokens[clause];
     let is_collected = |words: &&[Token]| is_collected_on_the_day(words, name_tags);
     let is_for_sale = |words: &&[Token]| {
@@ -208,8 +217,7 @@ pub fn find_amount_on_the_day(
             .iter()
             .any(|token| token.is_any(&["on sale", "sell", "selling", "sold"]))
     };
-
-    // All of a notice with one date is about that day.
+    // Every sentence of a notice with one date is about that day.
     let notice_length = if name_tags.contains(DRESS_UP_DAY) && document.count_dates() == 1 {
         document.sentences.len().min(MAX_NOTICE_SENTENCE_COUNT)
     } else {
