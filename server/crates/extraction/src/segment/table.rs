@@ -256,10 +256,12 @@ impl Table<'_> {
         is_regular.then(|| dates.iter().map(find_row).collect())
     }
 
+    /// Skips up to `MAX_CELL_COUNT` time cells from `start`.
     fn skip_times(&self, start: usize) -> usize {
-        (start..)
+        let limit = start + MAX_CELL_COUNT;
+        (start..limit)
             .find(|&index| !self.is_cell(index, Cell::Time))
-            .unwrap_or(start)
+            .unwrap_or(limit)
     }
 
     /// Whether names stand above their dates. The lines at the two ends of the table tell: one

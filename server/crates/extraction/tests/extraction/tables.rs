@@ -137,3 +137,11 @@ fn each_group_under_a_date_has_its_own_entry() {
 fn a_weekday_cell_belongs_to_the_date_before_it() {
     assert_fair_then_sale("05/11/25WednesdayBook fair\n07/11/25FridayCake sale");
 }
+
+#[test]
+fn a_long_list_of_times_is_not_joined_to_the_last_row() {
+    let table = "Book fair\n5 Nov\nCake sale\n7 Nov\n";
+    let text = [table, &"3pm\n".repeat(100), "9pm"].concat();
+    let evidence = extract_all(&text).pop().unwrap().evidence.unwrap();
+    assert!(!text[evidence].contains("9pm"));
+}
