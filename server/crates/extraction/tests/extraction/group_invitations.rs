@@ -105,3 +105,11 @@ fn a_holiday_below_the_last_year_heading_is_for_the_whole_school() {
         &[AMY, LEO],
     );
 }
+
+#[test]
+fn a_negated_invitation_does_not_widen_an_event() {
+    assert_last_item_children(
+        "The Year 6 concert is on 12 December. Not everyone is invited.",
+        &[LEO],
+    );
+}

@@ -46,13 +46,14 @@ fn invites_everyone(words: &[Token]) -> bool {
     })
 }
 
-/// Lists the indexes of the words for everyone that no group, "who" or exception restricts.
+/// Lists the indexes of the words for everyone that no "not", group, "who" or exception restricts.
 fn list_unrestricted_mentions(words: &[Token]) -> impl Iterator<Item = usize> {
     let is_restriction = |token: &Token| token.has(Tag::GROUP | Tag::REMAINDER) || token.is("who");
     let has_exception = words.collect_tags().contains(Tag::EXCLUSION);
     (0..words.len()).filter(move |&index| {
         words[index].has(EVERYONE_WORD)
             && !has_exception
+            && !words.before(index, 1).is("not")
             && !words[index..]
                 .iter()
                 .take(LOOKAHEAD_TOKEN_COUNT)
