@@ -8,6 +8,8 @@ use crate::vocabulary::Tag;
 const MAX_VERB_DISTANCE: usize = 5;
 /// How many tokens after a stage the year that narrows it can stand.
 const MAX_PART_DISTANCE: usize = 9;
+/// The vocabulary's label for "stay in school" and its synonyms.
+const ABSENT_LABEL: &str = "absent";
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
 pub enum Relevance {
@@ -215,6 +217,11 @@ pub fn is_organiser(words: &[Token], index: usize) -> bool {
         || verb.is_some_and(|verb| verb.has(Tag::ORGANISER))
 }
 
+/// Whether `token` leaves its subject out of an event: "stay in school".
+pub fn states_absence(token: &Token) -> bool {
+    token.term.label == ABSENT_LABEL
+}
+
 /// Whether the group at `index` is left out: "Year 2 are not affected", "it does not apply to Year 2".
 pub fn is_absent(words: &[Token], index: usize) -> bool {
     let is_filler = |token: &&Token| {
@@ -226,7 +233,9 @@ pub fn is_absent(words: &[Token], index: usize) -> bool {
         .take(2 * MAX_VERB_DISTANCE)
         .skip_while(is_filler);
     let is_subject = after.next().is_some_and(|token| token.has(Tag::NEGATION))
-        && after.take(3).any(|token| token.has(Tag::PARTICIPATION));
+        && after
+            .take(3)
+            .any(|token| token.has(Tag::PARTICIPATION) && !states_absence(token));
     let mut before = words[..index]
         .iter()
         .rev()

@@ -113,3 +113,11 @@ fn a_negated_invitation_does_not_widen_an_event() {
         &[LEO],
     );
 }
+
+#[test]
+fn a_year_that_will_not_stay_in_school_takes_part() {
+    assert_last_item_children(
+        "The pantomime trip is on 12 December. Year 3 will not stay in school.",
+        &[AMY, LEO],
+    );
+}

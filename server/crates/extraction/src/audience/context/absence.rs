@@ -2,7 +2,7 @@
 
 use super::{AudienceReader, Subject};
 use crate::audience::ChildSet;
-use crate::audience::relevance::is_absent;
+use crate::audience::relevance::{is_absent, states_absence};
 use crate::token::Token;
 use crate::vocabulary::Tag;
 
@@ -10,8 +10,6 @@ use crate::vocabulary::Tag;
 const MAX_SENTENCE_DISTANCE: usize = 3;
 /// How many tokens after a group "stay in school" can stand.
 const MAX_VERB_DISTANCE: usize = 5;
-/// The vocabulary's label for "stay in school" and its synonyms.
-const ABSENT_LABEL: &str = "absent";
 
 impl AudienceReader<'_> {
     /// Returns the children whom `sentence` leaves out with a negation: "Reception will not be taking part."
@@ -35,13 +33,14 @@ impl AudienceReader<'_> {
     }
 }
 
-/// Whether "stay in school" follows the group at `index`.
+/// Whether "stay in school" follows the group at `index`, with no negation before it.
 fn has_ordinary_day(words: &[Token], index: usize) -> bool {
     words[index + 1..]
         .iter()
         .take(MAX_VERB_DISTANCE)
         .take_while(|token| !token.is_punctuation())
-        .any(|token| token.term.label == ABSENT_LABEL)
+        .find(|token| states_absence(token) || token.has(Tag::NEGATION))
+        .is_some_and(states_absence)
 }
 
 /// Returns the children of the groups in `words` whose index satisfies `predicate`.
