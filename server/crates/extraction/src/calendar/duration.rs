@@ -43,10 +43,15 @@ impl<'a> Duration<'a> {
 /// Whether the number at `index` follows "lasts" or "runs for".
 pub(super) fn follows_lasting_verb(words: &[Token], index: usize) -> bool {
     let distance = 1 + usize::from(words.before(index, 1).is_any(&["for", "over"]));
-    words
-        .before(index, distance)
-        .is_any(&["last", "lasts", "lasting", "run"])
-        && !words.before(index, distance + 1).has(Tag::DETERMINER)
+    let (verb, previous) = (
+        words.before(index, distance),
+        words.before(index, distance + 1),
+    );
+    // "Last three days to pay".
+    let is_adjective = verb.is("last") && !verb.is_plural && previous.is_punctuation();
+    verb.is_any(&["last", "lasts", "lasting", "run"])
+        && !previous.has(Tag::DETERMINER)
+        && !is_adjective
 }
 
 /// Counts the days after the first that "it lasts for four days" in `words` adds.

@@ -236,3 +236,9 @@ fn a_rejected_weekly_interval_makes_no_series() {
         "2025-11-21",
     );
 }
+
+#[test]
+fn the_last_days_to_pay_are_no_duration() {
+    let items = extract_all("The museum trip is on 3 November. Last three days to pay!");
+    assert_eq!(items[0].end_date, None);
+}
