@@ -35,6 +35,7 @@ pub fn fold_entities(text: &str, tokens: &mut Vec<Token>, roster: &Roster) -> Ve
     let mut heading_month = None;
     let mut date_end = 0;
     let mut rows = diary::DiaryRows::default();
+    let mut year_column = group::YearColumn::default();
     let mut index = 0;
     while let Some(start) = find_value_start(text, tokens, index, roster) {
         heading_month = date::parse_month_heading(tokens, start).or(heading_month);
@@ -59,6 +60,8 @@ pub fn fold_entities(text: &str, tokens: &mut Vec<Token>, roster: &Roster) -> Ve
             }
         } else if let Some((kind, end)) = parse_value(text, tokens, start, previous, roster) {
             values.push(join_tokens(tokens, start..end, kind));
+        } else if let Some(group) = year_column.parse_cell(tokens, start, roster) {
+            values.push(join_tokens(tokens, start..start + 1, Kind::Group(group)));
         }
         index = values
             .last()

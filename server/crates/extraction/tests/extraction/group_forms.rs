@@ -206,3 +206,10 @@ fn key_stage_4_options_are_for_year_9() {
     let item = take_only(extract_items(&letter, &build_two_school_household()));
     assert_eq!(item.child_ids, [MIA]);
 }
+
+#[test]
+fn a_year_header_covers_the_last_row_of_a_long_table() {
+    let rows = "3 | Farm trip | 13 November\n".repeat(100);
+    let text = format!("Year | Event | Date\n{rows}6 | Museum trip | 20 November");
+    assert_eq!(extract_all(&text).pop().unwrap().child_ids, [LEO]);
+}

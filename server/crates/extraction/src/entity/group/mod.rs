@@ -8,7 +8,6 @@ mod years;
 use serde::{Deserialize, Serialize};
 
 use self::class::{parse_class_name, parse_house_form};
-use self::column::parse_year_cell;
 use self::first_name::parse_child_name;
 use self::years::{
     extend_open_range, find_applicants, find_numbered_years, is_code, is_next_school_year,
@@ -18,6 +17,7 @@ use crate::audience::{ChildSet, Roster, YearSet};
 use crate::token::{Case, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
+pub use column::YearColumn;
 pub use years::parse_years;
 
 const MAX_FORM_SUFFIX_LENGTH: usize = 3;
@@ -81,9 +81,6 @@ fn is_misread_word(tokens: &[Token], start: usize) -> bool {
 }
 
 fn parse_year_group(tokens: &[Token], start: usize, roster: &Roster) -> Parsed<Group> {
-    if let Some(years) = parse_year_cell(tokens, start) {
-        return Some((Group::from_years(roster, years), start + 1));
-    }
     if !tokens[start].has(Tag::COHORT | Tag::NUMBERED_COHORT) {
         return None;
     }
