@@ -217,3 +217,15 @@ fn a_deposit_that_holds_a_booking_is_a_payment() {
     );
     assert_eq!(item.title, "Pay £25 deposit for camp");
 }
+
+#[test]
+fn the_cause_of_a_sponsored_event_is_no_sponsor_money() {
+    let item = extract_deadline(
+        "We are planning a sponsored skip. We are raising money for the hospice, so please return the consent form by 7 November.",
+    );
+    assert!(
+        item.title.starts_with("Return consent form"),
+        "{}",
+        item.title
+    );
+}

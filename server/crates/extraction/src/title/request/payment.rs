@@ -117,7 +117,7 @@ impl Reader<'_> {
     /// Reads a request for money that was raised, which has no price.
     pub(super) fn read_sponsor_money(&self) -> Option<Request> {
         let names_money = |token: &Token| {
-            token.term.text.contains("money") || token.is_any(&["cash", "sponsorship"])
+            token.term.text.ends_with("money") || token.is_any(&["cash", "sponsorship"])
         };
         let is_sponsored = |index: usize| {
             let mut words = self.document.get_words(index).iter();
