@@ -200,3 +200,51 @@ fn an_early_departure_is_the_time_of_the_last_day() {
         &[Some("13:15")],
     );
 }
+
+#[test]
+fn a_departure_outranks_the_later_start_of_the_show() {
+    assert_start_times(
+        "The theatre trip is on 14 November and the play starts at 7pm. The coach leaves at 4.30pm.",
+        &[Some("16:30")],
+    );
+}
+
+#[test]
+fn a_meeting_time_outranks_the_later_departure() {
+    assert_start_times(
+        "The zoo trip is on 14 November. The train leaves at 9.30am. Meet us at the ticket office at 9.10am.",
+        &[Some("09:10")],
+    );
+}
+
+#[test]
+fn a_coach_that_collects_us_is_a_departure() {
+    assert_start_times(
+        "The zoo trip is on 14 November. The coach collects us at 9.20am.",
+        &[Some("09:20")],
+    );
+}
+
+#[test]
+fn a_subheading_does_not_hide_the_time_of_the_only_event() {
+    assert_start_times(
+        "The hike is on 14 November.\n\nTransport\nPlease arrive at 8.10am.",
+        &[Some("08:10")],
+    );
+}
+
+#[test]
+fn the_end_of_lessons_outranks_a_later_time_on_the_last_day() {
+    assert_start_times(
+        "Term ends on 19 December. Lessons finish at 12.15pm and the buses go at 12.30pm.",
+        &[Some("12:15")],
+    );
+}
+
+#[test]
+fn a_dated_notice_does_not_end_the_search_for_a_time() {
+    let items = extract_all(
+        "The zoo trip is on 14 November.\n\nA kit list will be sent home on 3 November.\n\nThe coach leaves at 8.45am.",
+    );
+    assert_eq!(items[0].start_time, Some(parse_time("08:45")));
+}

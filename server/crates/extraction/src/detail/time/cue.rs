@@ -9,6 +9,7 @@ use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const CUE_DISTANCE: usize = 8;
+const MEETING_CUE_DISTANCE: usize = 14;
 /// Without am or pm, a coach that leaves in these hours may leave at dawn or at dusk.
 const AMBIGUOUS_DEPARTURE_HOURS: RangeInclusive<u32> = 17..=18;
 
@@ -21,6 +22,9 @@ pub enum Cue {
     /// The doors or gates open.
     Admission,
     Start,
+    Departure,
+    /// The group assembles, or parents hand their children over.
+    Meeting,
 }
 
 /// Returns what the time at `index` is the time of.
@@ -63,6 +67,7 @@ pub fn read_cue(words: &[Token], index: usize) -> Cue {
         {
             Cue::End
         }
+        _ if is_meeting_time(words, index) => Cue::Meeting,
         _ if follows_location(words, index) => Cue::Arrival,
         Some(token) if token.has(Tag::BY) && is_after_return => Cue::End,
         Some(_) if is_after_doors && !words[..index].collect_tags().contains(Tag::TIME) => {
@@ -70,7 +75,8 @@ pub fn read_cue(words: &[Token], index: usize) -> Cue {
         }
         Some(_) if is_after_arrival => Cue::Arrival,
         Some(token) if token.has(Tag::BY) => Cue::Arrival,
-        Some(token) if token.has(Tag::START | Tag::DEPARTURE) => Cue::Start,
+        Some(token) if token.has(Tag::DEPARTURE) => Cue::Departure,
+        Some(token) if token.has(Tag::START) => Cue::Start,
         None if words.before(index, 2).has(Tag::SCHEDULE) => Cue::Start,
         _ => Cue::None,
     }
@@ -101,6 +107,17 @@ fn follows_location(words: &[Token], index: usize) -> bool {
     words.before(index, 1).is("for")
         && (location.has(Tag::ROOM)
             || location.is_any(&["in", "here", "there", "in school", "at school", "to school"]))
+}
+
+/// Whether the time at `index` is that of "bring your child to the station at 9am" or "meet me at the gate at 9am".
+fn is_meeting_time(words: &[Token], index: usize) -> bool {
+    let lead = &words[index.saturating_sub(MEETING_CUE_DISTANCE)..index];
+    let opens_meeting = |verb: usize| {
+        let mut object = lead[verb + 1..].iter().take(2);
+        (lead[verb].is("bring") && object.any(|token| token.has(Tag::PERSON)))
+            || (lead[verb].is("meet") && object.any(|token| token.is_any(&["at", "in"])))
+    };
+    !lead.collect_tags().contains(Tag::TIME) && (0..lead.len()).any(opens_meeting)
 }
 
 fn is_pupil(token: &Token) -> bool {
@@ -154,7 +171,7 @@ fn is_routine(words: &[Token], index: usize) -> bool {
     let tags = part.fold(Tag::empty(), |tags, token| tags | token.term.tags);
     // "Curtain up is at 6.30 each night" is no routine.
     tags.intersects(Tag::COURTESY | Tag::AS_USUAL)
-        || (tags.contains(Tag::STANDING) && read_cue(words, index) != Cue::Start)
+        || (tags.contains(Tag::STANDING) && read_cue(words, index) < Cue::Start)
 }
 
 fn list_current_times(words: &[Token]) -> impl Iterator<Item = (usize, Time)> {

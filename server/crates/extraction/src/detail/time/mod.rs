@@ -128,14 +128,27 @@ fn list_candidates(document: &Document, mention: &Mention, sentences: &[usize]) 
 /// Returns the time that is most like a start, and among equals the first. One that is long after
 /// the first is part of the programme: "we set off home at 3.45".
 fn choose_start(candidates: &[Candidate]) -> Option<Time> {
-    let rank = |start: &&Candidate| (start.is_own && start.cue > Cue::Arrival, start.cue);
+    let rank = |start: &&Candidate| {
+        (
+            start.is_own && start.cue > Cue::Arrival,
+            start.cue.min(Cue::Start),
+        )
+    };
     let starts = candidates.iter().filter(|start| start.cue != Cue::End);
     let first = starts.clone().next()?.time.start;
-    starts
+    let start = starts
+        .clone()
         .filter(|start| start.is_own || start.time.start - first <= MAX_START_DELAY)
         .rev()
-        .max_by_key(rank)
-        .map(|start| start.time)
+        .max_by_key(rank)?;
+    // An outing begins when the group meets or leaves, and not when its show does.
+    let earlier_start = starts
+        .filter(|other| {
+            other.cue > start.cue.max(Cue::Start) && other.time.start < start.time.start
+        })
+        .rev()
+        .max_by_key(|other| other.cue);
+    Some(earlier_start.unwrap_or(start).time)
 }
 
 /// Returns the time after "at" in the clause of `mention`. Where that is an end and the text gives no
@@ -189,8 +202,8 @@ fn find_calendar_time(
     let is_changed = |(time, cue): &(Time, Cue)| match cue {
         Cue::End => !is_start,
         Cue::None => !is_start && is_early_finish(*time),
-        Cue::Start => is_start || is_early_finish(*time),
-        Cue::Arrival | Cue::Admission => is_start,
+        Cue::Start | Cue::Departure => is_start || is_early_finish(*time),
+        Cue::Arrival | Cue::Admission | Cue::Meeting => is_start,
     };
     let find_changed_time = |sentences: &[usize]| {
         sentences
@@ -200,7 +213,7 @@ fn find_calendar_time(
             .find_map(|&index| {
                 list_special_times(document.get_words(index))
                     .filter(is_changed)
-                    .last()
+                    .max_by_key(|(_, cue)| *cue == Cue::End)
             })
             .map(|(time, _)| time)
     };

@@ -20,6 +20,11 @@ const MAX_SERIES_SENTENCE_DISTANCE: usize = 2;
 const MAX_LIST_NOTE_COUNT: usize = 4;
 /// How many tokens at the start of a sentence can say that it covers a whole list.
 const MAX_LIST_REFERENCE_TOKEN_COUNT: usize = 3;
+/// The tags of a sentence that gives an event's times under a subheading of its own.
+const SCHEDULE_CUES: Tag = Tag::START
+    .union(Tag::ARRIVAL)
+    .union(Tag::HOMECOMING)
+    .union(Tag::RETURN);
 
 pub type Sentences = SmallVec<[usize; 4]>;
 
@@ -28,7 +33,7 @@ pub type Sentences = SmallVec<[usize; 4]>;
 enum Topic {
     /// It has no date, or only the event's first day.
     Event,
-    /// A deadline, a reserve date or the past, after which the text can return to the event.
+    /// A deadline, a notice, a reserve date or the past, after which the text can return to the event.
     Aside,
     OtherEvent,
 }
@@ -54,7 +59,10 @@ fn read_topic(document: &Document, mention: &Mention, index: usize) -> Topic {
             _ => Topic::Event,
         };
     };
-    let is_aside = sentence.has(Tag::BY | Tag::DUE | Tag::RESERVE | Tag::CONDITION)
+    let is_notice = sentence.has(Tag::OBJECT | Tag::NOTICE | Tag::RETURN)
+        && !sentence.has(Tag::EVENT | Tag::TIME);
+    let is_aside = is_notice
+        || sentence.has(Tag::BY | Tag::DUE | Tag::RESERVE | Tag::CONDITION)
         || other_date.start <= document.today;
     if is_aside {
         Topic::Aside
@@ -206,6 +214,7 @@ pub fn list_distant_sentences(document: &Document, mention: &Mention) -> Sentenc
             let sentence = &sentences[other];
             sentence.heading == sentences[index].heading
                 || sentence.role == Role::Row
+                || (is_only_event && sentence.has(SCHEDULE_CUES) && !sentence.has(Tag::GROUP))
                 || sentence.has(Tag::DATE | Tag::DEPARTURE | Tag::END | Tag::ANY_EVENT)
         })
         .filter(|&other| {
