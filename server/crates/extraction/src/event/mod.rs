@@ -141,12 +141,7 @@ fn draft_event(
         recurrence: series.map(|(_, recurrence)| recurrence),
         time: time::find_event_time(document, mention, &passage, tags)
             .filter(|_| mention.date.basis != Basis::Week || series.is_some()),
-        amount_pence: amount::find_amount_on_the_day(
-            document,
-            mention.clause.clone(),
-            &passage,
-            tags,
-        ),
+        amount_pence: amount::find_amount_on_the_day(document, mention, &passage, tags),
         location: location::find_location(document, mention, &passage),
         notes: notes::find_notes(document, mention, &passage),
         doubt: change::read_doubt(document, mention, &passage),

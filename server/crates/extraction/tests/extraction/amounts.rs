@@ -1,6 +1,6 @@
 //! The choice of the amount to pay among a letter's sums of money.
 
-use crate::support::extract_one;
+use crate::support::{extract_all, extract_one};
 
 #[track_caller]
 fn assert_amount(text: &str, expected_pence: Option<i32>) {
@@ -275,4 +275,52 @@ fn a_payment_ignores_a_distant_cost_row() {
         &format!("Museum visit\nCost: £9.50\n\n{news}\nPlease pay by 14 November."),
         None,
     );
+}
+
+#[test]
+fn a_further_sum_with_a_due_date_is_the_amount() {
+    assert_amount(
+        "The ski trip costs £600. Please pay £150 more by 14 November.",
+        Some(15000),
+    );
+}
+
+#[test]
+fn the_part_that_is_payable_outranks_the_whole_price() {
+    assert_amount(
+        "The trip is £180, of which £60 is payable by 14 November.",
+        Some(6000),
+    );
+}
+
+#[test]
+fn a_price_in_the_next_paragraph_is_the_amount() {
+    assert_amount(
+        "Please book a place by 14 November.\n\nIt costs £12 per child.",
+        Some(1200),
+    );
+}
+
+#[test]
+fn a_deposit_that_is_not_refunded_is_still_owed() {
+    assert_amount(
+        "There is a deposit of £30, which we cannot refund. Please pay the deposit by 14 November.",
+        Some(3000),
+    );
+}
+
+#[test]
+fn money_collected_by_staff_is_paid_on_the_day() {
+    assert_amount(
+        "Mufti day is on 14 November. £6, collected by class teachers.",
+        Some(600),
+    );
+}
+
+#[test]
+fn a_donation_under_a_subheading_belongs_to_the_dress_up_day() {
+    let items = extract_all(
+        "The disco is on 7 November.\n\nChildren in Need is on 14 November.\n\nWhole school Danceathon\n\nA £2 donation is welcome.",
+    );
+    assert_eq!(items[1].amount_pence, Some(200));
 }

@@ -50,7 +50,8 @@ pub(super) fn list_costs(words: &[Token]) -> impl Iterator<Item = usize> + Clone
             && !is_whole_of_part(words, index)
             && !is_group_total(words, index)
             && !is_in_price_range(words, index)
-            && !words.at(index + 1).is_any(&["buy", "more", "extra"])
+            && (!words.at(index + 1).is_any(&["buy", "more", "extra"])
+                || words.at(index + 2).has(Tag::BY | Tag::DUE))
     })
 }
 

@@ -5,6 +5,7 @@ mod cost;
 use std::ops::Range;
 
 use crate::document::Document;
+use crate::mention::Mention;
 use crate::segment::Role;
 use crate::title::{Request, is_bracketed};
 use crate::token::{Token, TokenSlice};
@@ -22,6 +23,8 @@ const MAX_PASSAGE_SENTENCE_COUNT: usize = 6;
 const MAX_COST_ROW_DISTANCE: usize = 64;
 /// How many sentences of a notice with one date can state the amount to bring on that date.
 const MAX_NOTICE_SENTENCE_COUNT: usize = 64;
+/// How many sentences after the date of a dress-up day can state the amount to bring.
+const MAX_SECTION_SENTENCE_COUNT: usize = 12;
 const MAX_CASH_PENCE: i32 = 500;
 const DRESS_UP_DAY: Tag = Tag::PREPARATION.union(Tag::SCHOOL_WIDE);
 
@@ -65,7 +68,7 @@ pub fn find_own_amount(document: &Document, clause: Range<usize>) -> Option<i32>
     let is_due = |index: &usize| {
         let next = words[index + 1..]
             .iter()
-            .find(|token| !token.is_symbol(','));
+            .find(|token| !token.is_symbol(',') && !token.has(Tag::AUXILIARY));
         next.is_some_and(|token| token.has(Tag::BY | Tag::DUE))
     };
     let stages = list_costs(words).filter(is_stage);
@@ -138,6 +141,7 @@ fn list_nearby_sentences(
         .chain(preceding.clone().filter(is_near))
         .chain(following.filter(is_near))
         .chain(preceding)
+        .chain(document.list_following(sentence, 1))
 }
 
 /// Whether `sentence` states a price that `request` can ask for. `is_part` is whether it asks for part of one.
@@ -153,8 +157,8 @@ fn states_price(document: &Document, sentence: usize, request: &Request, is_part
             || list_costs(words)
                 .any(|cost| is_share(words, cost) || words.before(cost, 1).is_any(&["is", "are"]))
     };
-    let is_past =
-        other.has(Tag::SETTLED) || (other.has(Tag::PAST) && !other.has(Tag::COST | Tag::DUE));
+    let is_settled = other.has(Tag::SETTLED) && !other.has(Tag::NEGATION);
+    let is_past = is_settled || (other.has(Tag::PAST) && !other.has(Tag::COST | Tag::DUE));
     // A request to pay asks for no rate such as "£4 a week".
     let is_payable = |cost: usize| !(request.is_payment && is_rate(words, cost));
     is_requested_stage
@@ -203,14 +207,14 @@ pub fn find_slip_amount(document: &Document, sentence: usize) -> Option<i32> {
 /// Returns the money that a child brings on the day of an event.
 pub fn find_amount_on_the_day(
     document: &Document,
-    clause: Range<usize>,
+    mention: &Mention,
     passage: &[usize],
     name_tags: Tag,
 ) -> Option<i32> {
     if !document.tags.contains(Tag::AMOUNT) {
         return None;
     }
-    let clause = &document.tokens[clause];
+    let clause = &document.tokens[mention.clause.clone()];
     let is_collected = |words: &&[Token]| is_collected_on_the_day(words, name_tags);
     let is_for_sale = |words: &&[Token]| {
         words
@@ -227,6 +231,7 @@ pub fn find_amount_on_the_day(
         .iter()
         .copied()
         .take(MAX_PASSAGE_SENTENCE_COUNT)
+        .chain(list_dress_up_sentences(document, mention, name_tags))
         .chain(0..notice_length)
         .filter(|&index| document.sentences[index].has(Tag::AMOUNT))
         .map(|index| document.get_words(index))
@@ -257,10 +262,27 @@ pub fn find_amount_on_the_day(
         })
 }
 
+/// Lists the sentences that ask for something on a dress-up day, past its subheadings and up to the next date.
+fn list_dress_up_sentences(
+    document: &Document,
+    mention: &Mention,
+    name_tags: Tag,
+) -> impl Iterator<Item = usize> + Clone {
+    let is_same_day = move |index: usize| {
+        document
+            .list_dates(index)
+            .all(|date| date.start == mention.date.start || date.start <= document.today)
+    };
+    (mention.sentence + 1..document.sentences.len())
+        .take(MAX_SECTION_SENTENCE_COUNT)
+        .take_while(move |&index| name_tags.contains(DRESS_UP_DAY) && is_same_day(index))
+        .filter(|&index| document.sentences[index].has(Tag::ON_THE_DAY))
+}
+
 /// Whether the amount in `words` is collected on the day of the event whose name has `name_tags`.
 fn is_collected_on_the_day(words: &[Token], name_tags: Tag) -> bool {
     let tags = words.collect_tags();
-    if tags.intersects(Tag::BY) {
+    if tags.contains(Tag::BY | Tag::DATE) {
         return false;
     }
     let is_dress_up_day = name_tags.contains(DRESS_UP_DAY);
