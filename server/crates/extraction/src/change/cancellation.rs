@@ -240,6 +240,9 @@ fn negates_occurrence(words: &[Token], index: usize) -> bool {
     let Some(verb) = (index + 1..words.len()).find(|&verb| !is_filler(&words[verb])) else {
         return false;
     };
+    // "Be" and "going" are the main verb in "it won't be tomorrow" and "we are not going."
+    let is_main_verb_filler = (words[verb - 1].is("be") && words[verb].has(Tag::DATE))
+        || (words[verb - 1].is("going") && words[verb].is_punctuation());
     let is_about_reader = words[..index]
         .iter()
         .rev()
@@ -254,10 +257,8 @@ fn negates_occurrence(words: &[Token], index: usize) -> bool {
         .take_while(|token| !token.has(Tag::PREPOSITION))
         .any(|token| token.has(Tag::ANY_EVENT));
     let is_delay = next.is_any(&["until", "till", "before"]);
-    words[verb].has(Tag::OCCURRENCE)
-        && !is_about_reader
-        && !is_delay
-        && (has_no_object || has_event_object)
+    let is_occurrence = words[verb].has(Tag::OCCURRENCE) && (has_no_object || has_event_object);
+    (is_occurrence || is_main_verb_filler) && !is_about_reader && !is_delay
 }
 
 /// Whether the cancellation whose word is at `cue` only may happen.

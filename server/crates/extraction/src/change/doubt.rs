@@ -39,6 +39,7 @@ pub fn read_doubt(
     let is_uncertain = is_tentative
         || is_proposal
         || is_strike
+        || is_one_of_two_dates(document, mention)
         || is_under_tentative_heading
         || is_under_condition(document, mention)
         || is_qualified_later(document, mention, passage);
@@ -62,6 +63,16 @@ fn has_tentative_date(clause: &[Token]) -> bool {
         clause[index].has(Tag::RESERVE)
             || (clause[index].has(Tag::TENTATIVE) && !is_about_other_detail(index))
     })
+}
+
+/// Whether the sentence of `mention` leaves its date open: "on either 3 May or 10 May".
+fn is_one_of_two_dates(document: &Document, mention: &Mention) -> bool {
+    let words = document.get_words(mention.sentence);
+    document.count_tagged_tokens(mention.sentence, Tag::DATE) == 2
+        && !mention.has(Tag::SITTING | Tag::TIME)
+        && words
+            .windows(2)
+            .any(|pair| pair[0].is("either") && pair[1].has(Tag::DATE | Tag::WEEK_START))
 }
 
 /// "If it rains, we will try again on Friday".

@@ -19,11 +19,7 @@ pub fn is_deadline(document: &Document, mention: &Mention, preposition: &Token) 
     let words = &document.tokens[mention.clause.clone()];
     if preposition.has(Tag::BY) {
         // "Be at school by 8am on Monday" gives an event's time.
-        let is_arrival = mention.has(Tag::TIME)
-            && mention
-                .get_lead(document)
-                .collect_tags()
-                .intersects(Tag::ARRIVAL | Tag::RETURN | Tag::END | Tag::DELIVERY);
+        let is_arrival = mention.has(Tag::TIME) && describes_arrival(mention.get_lead(document));
         let starts_with_object = document.get_words(mention.sentence)[0].has(OBJECT_OR_MONEY);
         return !is_arrival || mention.has(OBJECT_OR_MONEY) || starts_with_object;
     }
@@ -37,6 +33,16 @@ pub fn is_deadline(document: &Document, mention: &Mention, preposition: &Token) 
         || (!is_opening
             && (is_same_day_task(document, mention, preposition)
                 || is_instalment(document, mention)))
+}
+
+/// Whether `lead` says where people must be: "arrive", "we need everyone in school".
+fn describes_arrival(lead: &[Token]) -> bool {
+    let verbs = Tag::ARRIVAL | Tag::RETURN | Tag::END | Tag::DELIVERY;
+    lead.collect_tags().intersects(verbs)
+        || lead.windows(2).any(|pair| {
+            pair[0].has(Tag::PERSON | Tag::EVERYONE)
+                && pair[1].is_any(&["in", "at", "here", "in school", "at school"])
+        })
 }
 
 fn has_action(words: &[Token]) -> bool {

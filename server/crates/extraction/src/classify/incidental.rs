@@ -94,7 +94,7 @@ fn is_normal_day(document: &Document, mention: &Mention) -> bool {
     let mut rest = after_date.unwrap_or_default().iter().skip_while(|token| {
         token.is_punctuation() || token.has(Tag::CLAUSE_WORD | Tag::DETERMINER)
     });
-    !mention.has(Tag::EVENT)
+    (!mention.has(Tag::EVENT) || document.tokens.at(mention.date_token + 1).is("is"))
         && rest.next().is_some_and(|token| {
             token.is_any(&["normal day", "ordinary day"])
                 || (token.is_any(&["normal", "ordinary", "regular"])
@@ -151,9 +151,17 @@ fn is_takings_row(document: &Document, mention: &Mention) -> bool {
         && !mention.has(Tag::TRIP | Tag::OVERNIGHT | Tag::PAYMENT | Tag::BY | Tag::DUE | Tag::TIME)
 }
 
-/// "Mon 8 |", a day of a calendar on which nothing happens.
+/// "Mon 8 |", or a day number above the next date: a day of a calendar on which nothing happens.
 fn is_empty_cell(document: &Document, mention: &Mention) -> bool {
-    matches!(document.get_words(mention.sentence), [_, rule] if rule.is_symbol('|'))
+    match document.get_words(mention.sentence) {
+        [_, rule] => rule.is_symbol('|'),
+        [day] => {
+            let mut next = document.list_following(mention.sentence, 1);
+            document.get_text(day).parse::<u8>().is_ok()
+                && next.all(|index| document.get_words(index)[0].has(Tag::DATE | Tag::MONTH))
+        }
+        _ => false,
+    }
 }
 
 /// Whether the date is inside a quotation from a child's diary entry or a maths question.

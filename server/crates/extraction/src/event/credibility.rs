@@ -80,6 +80,9 @@ pub(super) fn is_credible(document: &Document, mention: &Mention, name: &EventNa
     if is_day_of_writing(document, mention) {
         return false;
     }
+    if is_issue_date(document, mention) {
+        return false;
+    }
     let is_dated_event =
         mention.date.basis == Basis::Calendar && mention.has(Tag::EVENT | Tag::TIME);
     if !is_own
@@ -143,6 +146,14 @@ fn is_day_of_writing(document: &Document, mention: &Mention) -> bool {
             .last()
             .is_some_and(|token| token.is_any(&["is", "are"]))
         && !is_diary_entry
+}
+
+/// Whether the subject line gives the date of receipt as the letter's own: "3 May - Year 3 swimming".
+fn is_issue_date(document: &Document, mention: &Mention) -> bool {
+    document.sentences[mention.sentence].role == Role::Subject
+        && mention.date.basis == Basis::Calendar
+        && mention.date.get_last_day() == document.today
+        && !mention.has(Tag::TIME | Tag::CANCEL | Tag::SCHOOL_CALENDAR)
 }
 
 /// Whether the letter is a short message that asks for something on the day: "Wellies on Friday please".

@@ -38,6 +38,8 @@ pub(super) fn end_overnight_stay(
             .chain(heading)
             .chain([event.sentence])
             .any(|index| sentences[index].has(Tag::OVERNIGHT))
+        || (sentences[event.sentence].has(Tag::DEPARTURE)
+            && mention.tags.contains(Tag::RETURN | Tag::TIME))
         || (event.time.is_some() && is_group_return(document, mention));
     let is_other_event = mention.has(Tag::EVENT) && !mention.has(Tag::TRIP);
     let is_stay = is_overnight

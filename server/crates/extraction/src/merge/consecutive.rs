@@ -14,8 +14,9 @@ pub(super) fn join_consecutive(document: &Document, previous: &mut Draft, draft:
     let (Some(previous_date), Some(date)) = (&mut previous.date, draft.date) else {
         return false;
     };
+    let is_same_clause = previous.clause == draft.clause;
     let is_alike = draft.item_type == ItemType::Event
-        && previous.name.text == draft.name.text
+        && (is_same_clause || previous.name.text == draft.name.text)
         && previous.addressees.children == draft.addressees.children
         && previous.time == draft.time
         && previous.change == draft.change;
@@ -23,7 +24,6 @@ pub(super) fn join_consecutive(document: &Document, previous: &mut Draft, draft:
         return false;
     }
     let is_closure = draft.name.tags.intersects(Tag::CLOSURE | Tag::SHUT);
-    let is_same_clause = previous.clause == draft.clause;
     let is_one_event = is_closure
         || (is_same_clause && draft.recurrence.is_none() && !has_alternative_days(document, draft));
     let is_break = is_closure

@@ -264,3 +264,25 @@ fn pushing_an_event_back_cancels_its_first_date() {
         ["2025-11-07"]
     );
 }
+
+#[test]
+fn an_event_that_will_not_be_on_its_day_is_cancelled() {
+    assert_eq!(
+        list_cancelled_dates("The field is flooded, so sports day won't be tomorrow."),
+        ["2025-10-21"]
+    );
+}
+
+#[test]
+fn a_trip_on_which_we_are_not_going_is_cancelled() {
+    assert_eq!(
+        list_cancelled_dates("It is too icy for tomorrow's farm trip so we are not going."),
+        ["2025-10-21"]
+    );
+}
+
+#[test]
+fn either_of_two_dates_is_to_be_confirmed() {
+    let items = extract_all("Cycle training will be on either 4 November or 18 November.");
+    assert_eq!(get_reason(&items[0]), Some(ReviewReason::ToBeConfirmed));
+}

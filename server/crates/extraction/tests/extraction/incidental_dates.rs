@@ -125,3 +125,31 @@ fn a_row_of_takings_is_no_event() {
 fn the_day_that_offers_are_emailed_is_no_event() {
     assert_no_event("Offers are emailed on 2 March.");
 }
+
+#[test]
+fn a_day_number_without_an_entry_is_no_event() {
+    assert_eq!(
+        summarise_items(
+            "November 2025\nMon Tue Wed Thu Fri Sat Sun\n3\nBook fair\n4\n\n5\nSchool disco\n6\n"
+        )
+        .len(),
+        2
+    );
+}
+
+#[test]
+fn an_ordinary_day_beside_a_named_event_is_no_event() {
+    assert_no_event("Despite the festival, 14 November is an ordinary school day.");
+}
+
+#[test]
+fn the_date_of_receipt_in_the_subject_is_no_event() {
+    assert_eq!(
+        list_titles(
+            "20 October 2025 - Year 3 swimming",
+            "Year 3 swimming starts on 10 November."
+        )
+        .len(),
+        1
+    );
+}

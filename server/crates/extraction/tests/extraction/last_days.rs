@@ -242,3 +242,30 @@ fn the_last_days_to_pay_are_no_duration() {
     let items = extract_all("The museum trip is on 3 November. Last three days to pay!");
     assert_eq!(items[0].end_date, None);
 }
+
+#[test]
+fn a_timed_return_ends_the_event_that_departed() {
+    assert_range(
+        "Activity week\nMonday 10 November - Departure at 7.30am\nFriday 14 November - Return at 4pm",
+        "2025-11-10",
+        "2025-11-14",
+    );
+}
+
+#[test]
+fn the_time_to_have_everyone_in_school_starts_a_stay() {
+    assert_range(
+        "Year 6 residential\n\nWe need everyone in school by 8.15am on 10 November. We get back at 5pm on 14 November.",
+        "2025-11-10",
+        "2025-11-14",
+    );
+}
+
+#[test]
+fn consecutive_days_of_one_clause_are_one_event_under_any_name() {
+    assert_range(
+        "High school induction\n\nPupils spend Thursday 13th and Friday 14th November at their new schools.",
+        "2025-11-13",
+        "2025-11-14",
+    );
+}
