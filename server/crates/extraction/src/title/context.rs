@@ -158,10 +158,13 @@ pub fn find_list_topic(document: &Document, row: usize) -> Option<Name> {
 /// Lists the undated sentences after the dated sentence `index` that can name its event.
 fn list_following_sources(document: &Document, index: usize) -> impl Iterator<Item = usize> {
     let is_row = document.sentences[index].role == Role::Row;
+    // The rows of a rota share the name above them, and the text below belongs to a later date.
+    let is_rota_row = is_row && find_list_introduction(document, index).is_some();
     (index + 1..document.sentences.len())
         .take(LOOKBACK_SENTENCE_COUNT)
         .skip_while(move |&source| {
             is_row
+                && !is_rota_row
                 && document.sentences[source].role == Role::Row
                 && document.sentences[source].has(Tag::DATE)
         })
@@ -232,7 +235,10 @@ fn rate_preceding(document: &Document, index: usize, source: usize, distance: i3
     }
     let is_near = document.share_paragraph(source, index)
         || (is_row && !sentence.has(Tag::DATE))
-        || is_caption(document, source);
+        || is_caption(document, source)
+        || (is_row
+            && find_list_introduction(document, index)
+                .is_some_and(|introduction| document.share_paragraph(source, introduction)));
     // A paragraph that has another date, or stands above one, is about another event.
     if !is_near && (source..index).any(|between| document.sentences[between].has(Tag::DATE)) {
         return None;

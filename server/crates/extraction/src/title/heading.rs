@@ -123,7 +123,18 @@ fn is_list_heading(heading: &Sentence, words: &[Token]) -> bool {
     let is_list_title = words.iter().all(|token| {
         token.has(Tag::LIST_HEADING | Tag::FUNCTION_WORD) || token.is("event") || !token.is_word()
     });
-    names_diary || names_week || is_week_number || is_column_titles || is_list_title
+    // "Groups travel on these days:".
+    let points_to_list = !heading.has(Tag::EVENT)
+        && words
+            .iter()
+            .any(|token| token.is_any(&["these", "following", "as follows", "like"]))
+        && words[words.len() - 1].is_symbol(':');
+    points_to_list
+        || names_diary
+        || names_week
+        || is_week_number
+        || is_column_titles
+        || is_list_title
 }
 
 /// Whether the sentence `heading` names only the school, a publication, a platform or a person.

@@ -99,6 +99,14 @@ fn is_negated_duty(words: &[Token], index: usize) -> bool {
         && lead.any(|token| token.has(Tag::NEGATION) || token.is("nobody"))
 }
 
+/// Whether `sentence` asks for haste: "as soon as you can", "ASAP".
+fn is_urgent(document: &Document, sentence: usize) -> bool {
+    let is_haste =
+        |token: &Token| token.has(Tag::ONE_OFF) && !token.is_any(&["already", "still", "yet"]);
+    document.sentences[sentence].has(Tag::ONE_OFF)
+        && document.get_words(sentence).iter().any(is_haste)
+}
+
 fn is_standing_rule(document: &Document, sentence: usize) -> bool {
     let own = &document.sentences[sentence];
     let is_for_a_day = own.has(Tag::ON_THE_DAY)
@@ -106,18 +114,20 @@ fn is_standing_rule(document: &Document, sentence: usize) -> bool {
             .get_words(sentence)
             .iter()
             .any(|token| token.has(Tag::ON_THE_DAY) && !token.has(Tag::ACTION));
-    own.has(Tag::COURTESY | Tag::STANDING)
+    own.has(Tag::COURTESY)
+        || (own.has(Tag::STANDING) && !is_urgent(document, sentence))
         || ((own.has(Tag::RECURRING) || is_for_a_day) && !own.has(Tag::PAYMENT | Tag::FORM))
 }
 
 /// Whether `sentence` reports a debt, a shortage or an open survey, and the next one leaves the request unsaid.
 fn is_implied_request(document: &Document, sentence: usize) -> bool {
     let (own, words) = (&document.sentences[sentence], document.get_words(sentence));
-    let is_past_due = own.has(Tag::DUE)
-        && words
-            .windows(2)
-            .any(|pair| pair[0].has(Tag::PAST) && pair[1].has(Tag::DUE));
-    let is_debt = (own.has(Tag::DEBT) || is_past_due)
+    let is_already_due = own.has(Tag::DUE)
+        && words.windows(2).any(|pair| {
+            (pair[0].has(Tag::PAST) || pair[0].is_any(&["now", "is now", "are now"]))
+                && pair[1].has(Tag::DUE)
+        });
+    let is_debt = (own.has(Tag::DEBT) || is_already_due)
         && (has_cost(words) || own.has(Tag::OBJECT))
         && !own.has(Tag::SETTLED);
     let is_shortage = own.has(Tag::SHORTAGE) && own.has(Tag::OBJECT | Tag::KIT);
@@ -144,7 +154,8 @@ fn is_request_cue(words: &[Token], index: usize) -> bool {
     let is_question = cue.is_any(&["could", "can"])
         && (index == 0 || words[index - 1].is_any_symbol(&[',', '-']) || words[index - 1].is("so"))
         && !next.is_any(&["i", "we"]);
-    if !cue.has(Tag::REQUEST) && !is_question {
+    let is_emphatic = index == 0 && cue.is("do") && next.has(Tag::ACTION);
+    if !cue.has(Tag::REQUEST) && !is_question && !is_emphatic {
         return false;
     }
     let has_own_verb = cue.has(Tag::PRONOUN | Tag::ACTION);
@@ -180,7 +191,7 @@ fn has_later_action(words: &[Token], verb: usize) -> bool {
     })
 }
 
-/// Finds a bare command: "Sign the form", and in a message "also buy new plimsolls".
+/// Finds a bare command: "Sign the form", and in a message or an urgent sentence "also buy new plimsolls".
 fn find_imperative(document: &Document, sentence: usize) -> Option<usize> {
     let (words, role) = (
         document.get_words(sentence),
@@ -188,19 +199,24 @@ fn find_imperative(document: &Document, sentence: usize) -> Option<usize> {
     );
     let is_command = |index: usize| {
         let may_be_noun = words[index].has(Tag::OBJECT)
-            && !words.at(index + 1).has(Tag::DETERMINER | Tag::ADJECTIVE);
+            && !words.at(index + 1).has(Tag::DETERMINER | Tag::ADJECTIVE)
+            && !words.at(index + 1).is("yes");
         words[index].has(Tag::ACTION)
             && !may_be_noun
             && !words[index].is_past_form
             && is_action(words, index)
     };
-    if !is_message(document) {
+    let is_urgent = is_urgent(document, sentence);
+    if !is_message(document) && !is_urgent {
         return (role == Role::Prose && is_command(0) && words.at(1).has(Tag::DETERMINER))
             .then_some(0);
     }
     (0..words.len()).find(|&index| {
         let previous = words.before(index, 1);
-        (index == 0 || previous.is_symbol('-') || previous.is_any(&["so", "also"]))
+        (index == 0
+            || previous.is_symbol('-')
+            || previous.is_any(&["so", "also"])
+            || (is_urgent && previous.is_symbol(',')))
             && is_command(index)
             && role != Role::Heading
     })

@@ -102,7 +102,7 @@ fn is_todo(document: &Document, request: &Request, sentence: usize, events: &[Dr
                 || (own.has(Tag::AMOUNT | Tag::ACTION) && !is_event_detail)
         }
         "" | "Enter" | "Collect" | "Request" | "Clear" => false,
-        _ if request.is_confirmation() => !own.has(Tag::CONDITION),
+        _ if request.is_confirmation() || request.has_question() => !own.has(Tag::CONDITION),
         verb if is_enrolment(verb) => request.object.is_some(),
         verb if takes_topic(verb) => {
             is_message(document) && events.is_empty() && !own.has(Tag::CONDITION)

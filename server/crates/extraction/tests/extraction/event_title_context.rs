@@ -186,3 +186,36 @@ fn event_in_a_later_clause_does_not_name_the_date() {
     let titles = list_titles("Sports day", text);
     assert!(titles[0].starts_with("Sports day"), "{titles:?}");
 }
+
+#[test]
+fn a_term_under_an_activity_is_that_activity() {
+    let titles = list_titles("Chess club", "Spring Term: 12 January - 23 March");
+    assert_eq!(titles, ["Chess club: Spring Term"]);
+}
+
+#[test]
+fn a_rota_takes_its_name_from_the_paragraph_that_introduces_it() {
+    let text = "Class assemblies are on Fridays. The rota is:\n\
+                7 November Year 3\n14 November Year 6\n\nFriday 21 November\n- Flu vaccinations";
+    let titles = list_titles("Autumn dates", text);
+    assert_eq!(titles[..2], ["Class assembly", "Class assembly"]);
+}
+
+#[test]
+fn a_line_that_points_to_a_list_is_no_topic() {
+    let text = "Dear parents,\n\nWe go on these days:\n4 November - Year 3\n6 November - Year 6";
+    let titles = list_titles("River fieldwork", text);
+    assert_eq!(titles, ["River fieldwork", "River fieldwork"]);
+}
+
+#[test]
+fn a_clause_after_and_with_its_own_subject_does_not_name_the_event() {
+    let text = "The others take their turn on 4 November and they will need a picnic.";
+    assert!(list_titles("Bikeability", text)[0].starts_with("Bikeability"));
+}
+
+#[test]
+fn collection_early_in_the_morning_is_no_early_finish() {
+    let titles = list_titles("Results day", "Year 6 collect on 4 November from 9am.");
+    assert_eq!(titles, ["Results day"]);
+}

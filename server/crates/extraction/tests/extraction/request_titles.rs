@@ -229,3 +229,21 @@ fn the_cause_of_a_sponsored_event_is_no_sponsor_money() {
         item.title
     );
 }
+
+#[test]
+fn a_noun_that_starts_with_a_participle_is_an_object() {
+    let item = extract_deadline("Please order a packed lunch by 7 November.");
+    assert_eq!(item.title, "Order packed lunch");
+}
+
+#[test]
+fn it_refers_to_a_quoted_title() {
+    let item = extract_deadline("Amy has 'The Iron Man' at home. Please return it by 7 November.");
+    assert_eq!(item.title, "Return The Iron Man");
+}
+
+#[test]
+fn them_refers_to_kit_that_was_lent() {
+    let item = extract_deadline("Leo left in our wellies. Please send them back by 7 November.");
+    assert_eq!(item.title, "Return wellies");
+}

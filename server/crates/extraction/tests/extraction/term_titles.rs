@@ -45,3 +45,40 @@ fn a_bracketed_range_after_a_return_is_the_holiday() {
 fn finishing_with_an_event_does_not_close_the_school() {
     assert_last_title("We finish with a picnic on 14 November.", "Picnic");
 }
+
+#[test]
+fn the_date_after_reopen_ends_the_closure() {
+    assert_last_title(
+        "We close for Easter and reopen on 13 April.",
+        "School reopens",
+    );
+}
+
+#[test]
+fn see_you_after_a_holiday_is_the_return() {
+    assert_last_title(
+        "We hope you enjoy half term. See you on 3 November.",
+        "Back to school",
+    );
+}
+
+#[test]
+fn classes_resume_when_school_does() {
+    assert_last_title(
+        "Classes resume on 3 November.",
+        "Back to school (lessons resume)",
+    );
+}
+
+#[test]
+fn an_adverb_can_precede_the_start_of_a_group() {
+    assert_last_title(
+        "Pupils now start on 6 January.",
+        "Start of term (first day)",
+    );
+}
+
+#[test]
+fn lessons_in_one_subject_do_not_reopen_the_school() {
+    assert_last_title("Cello lessons restart on 4 November.", "Cello lessons");
+}

@@ -140,3 +140,50 @@ fn a_check_of_what_the_school_holds_is_a_todo() {
         ["Check school has mobile number"]
     );
 }
+
+#[test]
+fn a_question_to_answer_is_a_todo_beside_an_event() {
+    let text = "The disco is on 14 November. Please tell us who is collecting.";
+    assert!(list_todos(text)[0].starts_with("Tell school who is collecting"));
+}
+
+#[test]
+fn a_reply_is_titled_with_its_question() {
+    let todos = list_todos("Please reply to say which size you need.");
+    assert_eq!(todos, ["Reply to say which size you need"]);
+}
+
+#[test]
+fn emphatic_do_starts_a_request() {
+    let todos = list_todos("Do return the medical form.");
+    assert_eq!(todos, ["Return medical form"]);
+}
+
+#[test]
+fn a_payment_that_is_now_due_is_a_todo() {
+    assert_eq!(
+        extract_one("Milk money of £8 is now due.").amount_pence,
+        Some(800)
+    );
+}
+
+#[test]
+fn an_urgent_command_can_follow_a_condition() {
+    let todos = list_todos("If he is coming, complete the medical form ASAP.");
+    assert_eq!(todos, ["Complete medical form"]);
+}
+
+#[test]
+fn an_urgent_request_is_no_standing_rule() {
+    let text = "Please replace her inhaler as soon as possible so that she can continue to swim.";
+    assert_eq!(list_todos(text), ["Replace inhaler"]);
+}
+
+#[test]
+fn reply_yes_is_a_command() {
+    let todos = list_todos("Leo has a place in the choir. Reply YES to confirm.");
+    assert!(
+        todos[0].starts_with("Contact school to confirm"),
+        "{todos:?}"
+    );
+}

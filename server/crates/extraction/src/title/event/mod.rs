@@ -6,6 +6,7 @@ mod expansion;
 mod fallback;
 mod neighbour;
 mod remark;
+mod rule;
 mod topic;
 
 use std::ops::Range;
@@ -18,7 +19,6 @@ use super::phrase::{
     CLEAR_SCORE, Phrase, choose_best, find_noun_phrases, is_distinctive, list_event_phrases,
 };
 use super::row::{find_row_phrase, is_term_boundary};
-use super::school_calendar::{name_school_calendar_event, name_term};
 use crate::document::Document;
 use crate::draft::{Draft, Support};
 use crate::mention::Mention;
@@ -27,9 +27,6 @@ use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 use crate::{LetterKind, is_closure};
 use neighbour::find_name_below;
-
-/// From this score a phrase is plainly what the date is for, whatever else the clause says.
-const DOMINANT_SCORE: i32 = 8;
 
 pub struct EventName {
     pub name: Name,
@@ -168,73 +165,6 @@ impl Namer<'_> {
                 .filter(|_| !is_meeting && !self.is_topic(&best))
                 .unwrap_or(best),
         )
-    }
-
-    /// Names the events that have set titles: term dates, closures and the opening of bookings.
-    fn name_by_rule(&self, phrase: Option<&Phrase>) -> Option<Name> {
-        let (document, words) = (self.document, self.words);
-        let is_lone_verb = |phrase: &Phrase| match &words[phrase.tokens.clone()] {
-            [verb] => verb.has(Tag::RETURN | Tag::BREAK_UP | Tag::CLOSE),
-            _ => false,
-        };
-        let is_return_date = || {
-            self.mention
-                .get_lead(document)
-                .iter()
-                .rev()
-                .take(2)
-                .any(|token| token.has(Tag::RETURN))
-        };
-        let is_term_subject = || {
-            words.windows(2).any(|pair| {
-                pair[0].is("term") && pair[1].has(Tag::START | Tag::END) && pair[1].is_plural
-            })
-        };
-        let is_dominant = phrase.is_some_and(|phrase| phrase.score >= DOMINANT_SCORE)
-            && !is_return_date()
-            && !is_term_subject()
-            && !words
-                .collect_tags()
-                .intersects(Tag::SHUT | Tag::CLOSE | Tag::BREAK_UP | Tag::EARLY_FINISH);
-        let is_named_row = self.is_row && !phrase.is_none_or(is_lone_verb);
-        let follows_activity = || {
-            self.earlier.last().is_some_and(|event| {
-                document.share_paragraph(event.sentence, self.mention.sentence)
-                    && !event.name.tags.intersects(Tag::SCHOOL_CALENDAR)
-            })
-        };
-        name_term(document, self.mention, words)
-            .or_else(|| {
-                if is_named_row || is_dominant {
-                    return None;
-                }
-                name_school_calendar_event(
-                    &document.text,
-                    words,
-                    document.get_words(self.mention.sentence),
-                    self.mention.date.start,
-                )
-                .filter(|name| {
-                    let is_implied = name.text.starts_with("Start")
-                        || name.text.starts_with("School finishes (");
-                    !(is_implied && (follows_activity() || self.find_section_event().is_some()))
-                        && !self.is_activity_restart(name)
-                })
-            })
-            .or_else(|| self.name_booking_opening(is_dominant))
-            .or_else(|| self.name_host_meeting())
-    }
-
-    /// Whether the opening `name` is that of the topic and not of school: "Lessons restart" under "Swimming".
-    fn is_activity_restart(&self, name: &Name) -> bool {
-        (name.text.starts_with("Start") || name.text.starts_with("Back to school ("))
-            && !self.document.sentences[self.mention.sentence].has(Tag::TERM | Tag::SCHOOL_CALENDAR)
-            && find_topic(self.document, self.mention.sentence).is_some_and(|topic| {
-                topic.tags.intersects(Tag::ANY_EVENT)
-                    && !topic
-                        .tags
-                        .intersects(Tag::SCHOOL_CALENDAR | Tag::PERIOD | Tag::TERM)
-            })
     }
 
     /// Names the event from a clear `phrase` of its own clause.

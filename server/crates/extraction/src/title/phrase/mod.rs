@@ -13,12 +13,12 @@ use crate::token::{Case, Gap, Token, TokenSlice};
 use crate::vocabulary::Tag;
 use activity::{find_activity, find_stay, get_activity_label};
 use position::rate_position;
-use proper_name::{find_quoted_name, find_slogan_name};
+use proper_name::find_slogan_name;
 use score::score_phrase;
 
 pub use destination::find_named_location;
 pub use position::is_start_of_other_event;
-pub use proper_name::find_exclaimed_name;
+pub use proper_name::{find_exclaimed_name, find_quoted_name};
 
 /// From this score a phrase names an event without help from its context.
 pub const CLEAR_SCORE: i32 = 5;
@@ -47,6 +47,7 @@ const EMPTY_NOUN: Tag = Tag::GENERIC
     .union(Tag::MONTH)
     .union(Tag::PERIOD)
     .union(Tag::DAY_PART)
+    .union(Tag::MERIDIEM)
     .union(Tag::DATE_FIELD)
     .union(Tag::TIME_FIELD)
     .union(Tag::LOCATION_FIELD)
@@ -144,9 +145,9 @@ fn is_in_verb_position(words: &[Token], index: usize) -> bool {
         || previous.has(Tag::DUE) && previous.term.text.ends_with(" to"))
         && !token.is_capitalised()
         && (token.has(Tag::VERB) || takes_object);
-    // The event "sponsored run" has the form of its first word.
+    // The nouns "sponsored run" and "packed lunch" have the form of their first word.
     let is_participle = token.is_past_form
-        && !(token.term.is_phrase && token.has(Tag::EVENT))
+        && !(token.term.is_phrase && token.has(NOUN))
         && (previous.has(Tag::AUXILIARY) || !next.is_word() || next.has(Tag::FUNCTION_WORD));
     // "The mocks run from Monday".
     let follows_plural_event = previous.has(Tag::ANY_EVENT)

@@ -79,6 +79,7 @@ pub(super) fn is_in_later_clause(words: &[Token], date: Option<usize>, index: us
             || token.is_any(&["when", "where", "which", "so", "because", "but"])
             || token.is_any(&["so that", "although", "though", "while"])
             || (token.is("with") && words[link - 1].is_symbol(','))
+            || (token.is_and() && words.at(link + 1).has(Tag::PRONOUN))
     };
     date.is_some_and(|date| {
         (MIN_CLAUSE_LEAD_TOKEN_COUNT..index).contains(&date) && (date..index).any(starts_clause)

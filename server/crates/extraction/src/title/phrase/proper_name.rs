@@ -28,7 +28,7 @@ pub fn find_exclaimed_name(words: &[Token]) -> Option<Phrase> {
 }
 
 /// Finds a quoted name: "On Tuesday we have 'Open Books'".
-pub(super) fn find_quoted_name(words: &[Token]) -> Option<Phrase> {
+pub fn find_quoted_name(words: &[Token]) -> Option<Phrase> {
     let is_mark = |token: &Token| token.is_any_symbol(&['\'', '"']);
     let start = (1..words.len()).find(|&index| {
         let mark = &words[index - 1];

@@ -4,7 +4,7 @@ use super::action::{find_action, get_action_label};
 use super::object::{find_object, is_meaningful, score, trim_phrase};
 use crate::detail::amount::has_cost;
 use crate::document::Document;
-use crate::title::phrase::{find_governor, find_noun_phrases, is_distinctive};
+use crate::title::phrase::{find_governor, find_noun_phrases, find_quoted_name, is_distinctive};
 use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -59,6 +59,18 @@ pub(super) fn find_introduced_object<'a>(
         let previous = list_earlier_sentences(document, sentence).next()?;
         find_indefinite_phrase(document.get_words(previous))
     })
+}
+
+/// Returns the quoted title or the kit in the sentence before `sentence`: "went home in our spare joggers".
+pub(super) fn find_borrowed_object<'a>(
+    document: &'a Document,
+    sentence: usize,
+) -> Option<&'a [Token]> {
+    let words = document.get_words(document.list_preceding(sentence, 1).next()?);
+    let phrase = find_quoted_name(words)
+        .map(|name| name.tokens)
+        .or_else(|| find_noun_phrases(words).find(|phrase| words[phrase.end - 1].has(Tag::KIT)))?;
+    Some(&words[phrase])
 }
 
 /// Returns the subject of the nearest price in `sentence` or before it: the "hoodies" of "Hoodies are £18".

@@ -21,8 +21,8 @@ use action::{
 };
 pub use action::{is_action, is_decisive, is_enrolment, takes_topic};
 use antecedent::{
-    Antecedent, expand_object, find_condition_object, find_earlier_verb, find_heading_object,
-    find_introduced_object, find_priced_item, list_antecedents,
+    Antecedent, expand_object, find_borrowed_object, find_condition_object, find_earlier_verb,
+    find_heading_object, find_introduced_object, find_priced_item, list_antecedents,
 };
 use object::{find_object, score};
 use question::find_question;
@@ -78,6 +78,11 @@ impl Request {
     /// Whether the request asks to confirm an invitation or a meeting.
     pub fn is_confirmation(&self) -> bool {
         self.verb == CONTACT_TO_CONFIRM
+    }
+
+    /// Whether the request asks for the answer to a question: "tell us who is collecting".
+    pub fn has_question(&self) -> bool {
+        self.question.is_some()
     }
 
     /// Whether the object has a word with any of `tags`.
@@ -181,7 +186,9 @@ impl<'a> Reader<'a> {
 
     /// Returns the indirect question after the request's verb, where `verb` asks to tell the school.
     fn read_question(&self, verb: &str) -> Option<&'a [Token]> {
-        let index = self.verb_index.filter(|_| is_notification(verb))?;
+        let index = self
+            .verb_index
+            .filter(|_| is_notification(verb) || verb == "Reply about")?;
         let start = self
             .clause
             .partition_point(|token| token.start <= self.core[index].start);
@@ -235,7 +242,11 @@ impl<'a> Reader<'a> {
                 if is_purchase(verb) || !has_pro_form(self.core) {
                     return None;
                 }
-                let object = find_introduced_object(self.document, self.sentence, self.lead)?;
+                let object = find_introduced_object(self.document, self.sentence, self.lead)
+                    .or_else(|| {
+                        (verb == "Return")
+                            .then(|| find_borrowed_object(self.document, self.sentence))?
+                    })?;
                 Some(Antecedent { object, verb: None })
             })
     }

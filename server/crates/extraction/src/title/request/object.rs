@@ -169,7 +169,7 @@ impl<'a> Candidate<'a> {
             && head.has(Tag::ASKED_DETAIL);
         let is_asked_list = head.has(Tag::ASKED_DETAIL)
             && head.is_plural
-            && governor.is_any(&["have", "know", "want"]);
+            && governor.is_any(&["have", "we must have", "know", "want"]);
         if is_asked_detail || is_asked_list {
             score::DIRECT
         } else if (has_topic_verb && !follows_verb)

@@ -49,7 +49,10 @@ impl Request {
     /// "Tell school who is coming (afternoon tea)".
     fn name_question(&self, question: &Name, topic: Option<&Name>) -> Name {
         let mut name = Name::default();
-        name.push_text(trim_preposition(self.verb));
+        name.push_text(match self.verb {
+            "Reply about" => "Reply to say",
+            verb => trim_preposition(verb),
+        });
         name.push_name(question);
         if let Some(topic) = topic.filter(|topic| !topic.is_related(question)) {
             name.push_remark(topic);

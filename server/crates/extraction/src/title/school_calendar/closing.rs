@@ -10,6 +10,8 @@ use crate::token::{Token, TokenSlice};
 use crate::vocabulary::Tag;
 
 const EARLY_FINISH_HOURS: Range<u32> = 11..15;
+/// The hours in which a stated time of closing can be earlier than usual.
+const FINISH_HOURS: Range<u32> = 10..16;
 
 /// Whether the clause `words` says that the school closes or finishes.
 pub(super) fn is_closing(words: &[Token]) -> bool {
@@ -89,7 +91,13 @@ pub(super) fn name_closing(text: &str, words: &[Token]) -> Option<Name> {
     if find_holiday(words).is_some() {
         return Some(name_end_of_term(text, words, lead));
     }
-    if tags.intersects(Tag::TIME | Tag::EARLY_FINISH) || words.iter().any(|token| token.is("early"))
+    let is_during_school = words
+        .iter()
+        .filter_map(Token::as_time)
+        .any(|time| FINISH_HOURS.contains(&time.start.hour()));
+    if is_during_school
+        || tags.contains(Tag::EARLY_FINISH)
+        || words.iter().any(|token| token.is("early"))
     {
         return Some(if tags.contains(Tag::TERM) {
             Name::from_label("End of term (early finish)", Tag::TERM_BOUNDARY)

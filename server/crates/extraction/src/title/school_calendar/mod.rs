@@ -16,6 +16,7 @@ use closing::{
 use opening::{name_late_start, name_opening};
 use term::{name_current_term_day, name_term_boundary, name_term_edge};
 
+pub use opening::name_end_of_closure;
 pub use term::{find_term_name, name_term, name_term_day};
 
 const CALENDAR_WORD: Tag = Tag::SCHOOL_CALENDAR

@@ -2,7 +2,7 @@
 
 use chrono::Timelike;
 
-use crate::title::{Name, find_noun_phrases};
+use crate::title::{Name, find_noun_phrases, is_distinctive};
 use crate::token::{Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
@@ -34,6 +34,28 @@ pub(super) fn name_late_start(words: &[Token]) -> Option<Name> {
     (0..words.len())
         .any(is_late_start)
         .then(|| Name::from_label("School opens late (late start)", Tag::EARLY_FINISH))
+}
+
+/// Names the date after `lead` as the end of a closure: "we close for half term and reopen on".
+/// `follows_holiday` is whether the text just before the date mentions a holiday.
+pub fn name_end_of_closure(lead: &[Token], follows_holiday: bool) -> Option<Name> {
+    let verb = lead
+        .iter()
+        .rposition(|token| token.has(Tag::RETURN) || token.is_any(&["see", "see you"]))?;
+    let (before, rest) = (&lead[..verb], &lead[verb + 1..]);
+    let follows_closing = before
+        .collect_tags()
+        .intersects(Tag::SHUT | Tag::CLOSE | Tag::BREAK_UP);
+    let label = if lead[verb].has(Tag::RETURN) {
+        let is_joined = before
+            .last()
+            .is_some_and(|token| token.is_and() || token.is_symbol(','));
+        (follows_closing && is_joined).then_some(lead[verb].term.label)?
+    } else {
+        follows_holiday.then_some("Back to school")?
+    };
+    (!rest.collect_tags().contains(Tag::DATE) && is_followed_by_date(rest))
+        .then(|| Name::from_label(label, Tag::TERM_BOUNDARY))
 }
 
 /// Names a clause that says that school starts or that the children return.
@@ -94,7 +116,12 @@ fn is_school_subject(lead: &[Token]) -> bool {
         .rfind(|token| token.has(Tag::PRONOUN | Tag::GROUP))
     {
         Some(subject) => !subject.is_any(&["it", "it's", "it'll"]),
-        None => noun.is_none_or(|noun| lead[noun.end - 1].has(school_noun)),
+        None => noun.is_none_or(|noun| {
+            // "Violin lessons" are not the school's.
+            let is_activity = lead[noun.end - 1].has(Tag::WEAK_EVENT)
+                && lead[noun.start..noun.end - 1].iter().any(is_distinctive);
+            lead[noun.end - 1].has(school_noun) && !is_activity
+        }),
     }
 }
 
@@ -132,10 +159,13 @@ fn is_resuming(words: &[Token], index: usize) -> bool {
 /// "Reception start on Monday".
 fn is_joining(words: &[Token], index: usize) -> bool {
     let rest = &words[index + 1..];
+    let is_filler =
+        |token: &Token| token.has(Tag::ADVERB | Tag::MODAL | Tag::MOVE) || token.is("therefore");
     words[index].is_any(&["start", "begin"])
-        && words
-            .before(index, 1)
-            .has(Tag::PERSON | Tag::GROUP | Tag::EVERYONE)
+        && words[..index]
+            .iter()
+            .rfind(|token| !is_filler(token))
+            .is_some_and(|subject| subject.has(Tag::PERSON | Tag::GROUP | Tag::EVERYONE))
         && is_followed_by_date(rest)
         && rest.collect_tags().contains(Tag::DATE)
 }
@@ -171,7 +201,7 @@ fn find_return_verb<'a>(words: &'a [Token], sentence: &[Token]) -> Option<&'a To
     let verb = (0..words.len()).find(|&index| {
         (words[index].has(Tag::RETURN) || words[index].is("due back"))
             && (!words[index].is("resume") || words.before(index, 1).has(Tag::SCHOOL_BODY))
-            && is_followed_by_date(&words[index + 1..])
+            && (words[index].is("reopen") || is_followed_by_date(&words[index + 1..]))
     })?;
     let lead = &words[..verb];
     // "And should come back on Monday" is said of an object.
