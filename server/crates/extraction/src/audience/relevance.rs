@@ -10,6 +10,8 @@ const MAX_VERB_DISTANCE: usize = 5;
 const MAX_PART_DISTANCE: usize = 9;
 /// The vocabulary's label for "stay in school" and its synonyms.
 const ABSENT_LABEL: &str = "absent";
+/// The vocabulary's label for a location that all pupils use, whichever group it is named after.
+const SHARED_LOCATION_LABEL: &str = "shared";
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
 pub enum Relevance {
@@ -40,6 +42,7 @@ pub fn rate_relevance(words: &[Token], index: usize) -> Relevance {
             && words[..index].collect_tags().intersects(
                 Tag::EVERYONE | Tag::WHOLE_SCHOOL | Tag::SCHOOL_CALENDAR | Tag::SCHOOL_BODY,
             )
+            || governor.is("including") && words[..index].iter().any(|token| token.is("school"))
     };
     let is_topic = || {
         governor.is_any(&[
@@ -114,7 +117,8 @@ fn is_programme_entry(words: &[Token], index: usize) -> bool {
 }
 
 /// Whether the group at `index` only adds to a wider audience or stands in a remark: "the school
-/// and nursery", "Nursery included", "pre-school siblings", "depending on how fast Reception walk".
+/// and nursery", "Nursery included", "pre-school siblings", "depending on how fast Reception walk",
+/// "the KS1 gate", "(£3 for KS2)".
 fn is_not_restriction(words: &[Token], index: usize) -> bool {
     let next = words.at(index + 1);
     let distance = 1 + usize::from(words.before(index, 1).is("the"));
@@ -126,7 +130,12 @@ fn is_not_restriction(words: &[Token], index: usize) -> bool {
         .rev()
         .take(MAX_VERB_DISTANCE)
         .take_while(|token| !token.is_punctuation() && !token.has(Tag::DATE));
+    let is_price_remark = words.before(index, 3).is_symbol('(')
+        && words.before(index, 2).has(Tag::AMOUNT)
+        && words.before(index, 1).is("for");
     follows_school
+        || is_price_remark
+        || next.term.label == SHARED_LOCATION_LABEL
         || next.is_any(&["included", "sibling", "brother", "sister"])
         || clause
             .any(|token| token.is_any(&["depending on", "unless", "whilst", "while", "so that"]))
@@ -215,6 +224,23 @@ pub fn is_organiser(words: &[Token], index: usize) -> bool {
         || invites_everyone
         || words.at(index + 1).has(Tag::ORGANISER)
         || verb.is_some_and(|verb| verb.has(Tag::ORGANISER))
+}
+
+/// Whether the group at `index` is exempt from a closure: "Nursery will remain open".
+pub fn stays_open(words: &[Token], index: usize) -> bool {
+    let is_filler = |token: &&Token| {
+        (token.has(Tag::AUXILIARY | Tag::MODAL | Tag::GROUP)
+            || token.is_any(&["remain", "stay", "still"]))
+            && !token.has(Tag::NEGATION)
+    };
+    let mut after = words[index + 1..]
+        .iter()
+        .take(MAX_VERB_DISTANCE)
+        .skip_while(is_filler);
+    after.next().is_some_and(|token| token.is("open"))
+        && after
+            .next()
+            .is_none_or(|token| token.is_any_symbol(&['.', ',', ')']) || token.has(Tag::AS_USUAL))
 }
 
 /// Whether `token` leaves its subject out of an event: "stay in school".

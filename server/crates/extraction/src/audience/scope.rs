@@ -4,7 +4,7 @@ use std::ops::{BitOr, Range};
 
 use smallvec::SmallVec;
 
-use super::relevance::{Relevance, is_absent, is_organiser, rate_relevance};
+use super::relevance::{Relevance, is_absent, is_organiser, rate_relevance, stays_open};
 use super::{ChildSet, Roster, YearSet};
 use crate::ReviewReason;
 use crate::document::Document;
@@ -93,7 +93,10 @@ impl Scope {
             let serves_school = tags.contains(Tag::WHOLE_SCHOOL | Tag::ORGANISER)
                 || is_organiser
                     && tags.intersects(Tag::EVERYONE | Tag::WHOLE_SCHOOL | Tag::FUNDRAISER);
-            if is_excluding || tags.contains(Tag::NEGATION) && is_absent(words, index) {
+            if is_excluding
+                || tags.contains(Tag::NEGATION) && is_absent(words, index)
+                || tags.intersects(Tag::SHUT | Tag::CLOSURE) && stays_open(words, index)
+            {
                 scope.excluded |= group.children;
             } else if relevance != best_relevance {
                 continue;
@@ -170,6 +173,13 @@ impl Scope {
     /// Whether it is limited to years or classes.
     pub fn names_group(&self) -> bool {
         self.named.is_empty() && self.label.is_some()
+    }
+
+    /// Whether it names only classes that may hold a child whose class the household has not entered.
+    pub fn is_unknown_class(&self) -> bool {
+        self.years.is_empty()
+            && self.get_members().is_empty()
+            && !self.possibly_in_classes.is_empty()
     }
 
     pub fn has_names(&self) -> bool {

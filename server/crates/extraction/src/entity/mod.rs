@@ -88,6 +88,7 @@ fn find_value_start(text: &str, tokens: &[Token], start: usize, roster: &Roster)
 #[inline(always)]
 fn can_start_value(text: &str, token: &Token, next: &Token, roster: &Roster) -> bool {
     let first_word = date::FIRST_WORD
+        | Tag::DATE_FIELD
         | Tag::NAMED_TIME
         | Tag::CLOCK_FRACTION
         | Tag::COHORT

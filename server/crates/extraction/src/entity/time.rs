@@ -12,6 +12,7 @@ use crate::vocabulary::Tag;
 const LAST_AFTERNOON_HOUR: u32 = 6;
 const FIRST_MORNING_HOUR: u32 = 9;
 const LAST_HOUR: u32 = 23;
+const MAX_ROW_TOKEN_COUNT: usize = 24;
 /// Four digits outside this range are a year or a telephone number.
 const COMPACT_TIMES: Range<u32> = 400..1900;
 
@@ -165,8 +166,25 @@ fn is_compact_time(tokens: &[Token], index: usize) -> bool {
     let is_cued = previous.is_any(&["at", "by", "from", "to", "until"])
         || previous.has(Tag::TIME_CUE) && number.value < 1000
         || previous.is_symbol(',') && tokens.before(index, 2).has(Tag::MONTH)
-        || tokens[index].starts_line() && next.is_capitalised() && !next.starts_line();
+        || opens_timetable_row(tokens, index);
     (is_cued || is_in_range) && next.as_number().is_none()
+}
+
+/// Whether the four digits at `index` open a row, and a leading zero, a date directly above or four
+/// digits that open the row above show that they are no count.
+fn opens_timetable_row(tokens: &[Token], index: usize) -> bool {
+    let (token, next) = (&tokens[index], tokens.at(index + 1));
+    if !token.starts_line() || !next.is_capitalised() || next.starts_line() {
+        return false;
+    }
+    let mut row_above = tokens[..index].iter().rev().take(MAX_ROW_TOKEN_COUNT);
+    let follows_timed_row = row_above
+        .find(|token| token.starts_line())
+        .and_then(Token::as_number)
+        .is_some_and(|number| number.digit_count == 4);
+    token.as_number().is_some_and(|number| number.value < 1000)
+        || is_date_end(tokens.before(index, 1))
+        || follows_timed_row
 }
 
 /// Whether two plain numbers are hours: "Friday, 6-7", "the fair 11-2", "the party is from 6 to 7".

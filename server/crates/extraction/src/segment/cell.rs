@@ -77,12 +77,14 @@ fn is_date_cell(words: &[Token], sentence: &Sentence) -> bool {
         || (first.starts_line() && has_only_tags(words, DATE_PHRASE_WORD))
 }
 
-/// Whether the `words` of the heading `sentence` title a column or a list: "Date", "Week 2".
+/// Whether the `words` of the heading `sentence` title a column, a list or an empty day of a
+/// calendar grid: "Date", "Week 2", "14".
 fn is_header_cell(words: &[Token], sentence: &Sentence) -> bool {
     let is_week_number =
         matches!(words, [label, number] if label.is("week") && number.as_count().is_some());
     has_only_tags(words, Tag::FIELD | Tag::MONTH | Tag::TERM | Tag::HOMOGRAPH)
         || is_week_number
+        || matches!(words, [number] if number.as_number().is_some())
         || (sentence.has(Tag::LIST_HEADING) && !sentence.has(Tag::EVENT | Tag::START | Tag::END))
 }
 

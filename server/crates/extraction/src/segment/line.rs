@@ -97,7 +97,7 @@ impl LineBreak<'_> {
                 && last.is_word()
                 && (self.is_unfinished() || self.is_full)
         } else if last.is_symbol(':') {
-            self.is_label() && !starts_field(self.next_line)
+            (self.is_label() && !starts_field(self.next_line)) || self.introduces_due_date()
         } else if self.is_finished() {
             false
         } else if self.is_poster_title()
@@ -143,6 +143,11 @@ impl LineBreak<'_> {
             }
             _ => false,
         }
+    }
+
+    /// "Return the form by:", with its date on the next line.
+    fn introduces_due_date(&self) -> bool {
+        self.line.before(self.line.len(), 2).has(Tag::BY) && self.next_line[0].has(Tag::DATE)
     }
 
     /// "SUMMER" above "FAIR".

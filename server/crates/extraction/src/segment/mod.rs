@@ -179,7 +179,13 @@ fn is_inner_full_stop(tokens: &[Token], start: usize, index: usize) -> bool {
         && (next.has(Tag::PREPOSITION | Tag::CONJUNCTION | Tag::TIME) || next.is_punctuation());
     let is_inside_word = next.is_attached() && !next.is_capitalised();
     let is_number_sign = word.is("no") && next.as_number().is_some();
+    // "3 May - Sports day - Year 1 AM. Year 2 PM".
+    let separates_sessions = tokens[start].has(Tag::DATE)
+        && word.has(Tag::MERIDIEM)
+        && next.has(Tag::GROUP)
+        && !next.starts_line();
     word.has(Tag::ABBREVIATION)
+        || separates_sessions
         || is_initial
         || is_list_marker
         || is_leader

@@ -91,7 +91,7 @@ fn classify_sentence(sentence: &Sentence, words: &[Token], next: &Token) -> Role
     let is_title_field = first.has(Tag::NAME_FIELD) && !sentence.has(Tag::DATE);
     let is_labelled_row =
         has_label && !is_title_field && words.len() <= 2 * MAX_HEADING_TOKEN_COUNT;
-    if is_labelled_row {
+    if is_labelled_row || is_kit_row(sentence, words) {
         return Role::Row;
     }
     if sentence.has(Tag::CLAUSE_WORD) && has_main_clause(words) {
@@ -132,6 +132,14 @@ fn is_decorated_heading(words: &[Token], next: &Token) -> bool {
         && !next.is_punctuation()
         && !next.has(Tag::DATE);
     last.is_symbol(first.symbol) || opens_paragraph
+}
+
+/// "Wear: uniform", "Bring: lunch".
+fn is_kit_row(sentence: &Sentence, words: &[Token]) -> bool {
+    words[0].has(Tag::KIT | Tag::PREPARE)
+        && words.at(1).is_symbol(':')
+        && words.at(2).is_word()
+        && !sentence.has(Tag::CLAUSE_WORD)
 }
 
 /// "Year 3: a trip to the farm".

@@ -213,3 +213,31 @@ fn a_year_header_covers_the_last_row_of_a_long_table() {
     let text = format!("Year | Event | Date\n{rows}6 | Museum trip | 20 November");
     assert_eq!(extract_all(&text).pop().unwrap().child_ids, [LEO]);
 }
+
+#[test]
+fn a_class_can_be_named_after_two_years() {
+    let household = build_household_with_classes(["3/4K", "5/6R"]);
+    let letter = build_letter("Class 5/6R will visit the castle on 14 November.");
+    assert_eq!(
+        take_only(extract_items(&letter, &household)).child_ids,
+        [LEO]
+    );
+}
+
+#[test]
+fn the_year_that_pupils_will_be_in_from_september_is_the_next() {
+    let item = extract_one("Pupils who will be in Year 4 in September have a talk on 14 November.");
+    assert_eq!(item.child_ids, [AMY]);
+}
+
+#[test]
+fn a_full_stop_between_sessions_does_not_end_a_row() {
+    let item = extract_one("14 November - Fun run - Year 3 AM. Year 6 PM");
+    assert_eq!(item.child_ids, [AMY, LEO]);
+}
+
+#[test]
+fn a_class_name_in_a_title_is_no_class() {
+    let item = extract_one("The Talking Oak is our pantomime on 14 November.");
+    assert_eq!(item.child_ids, [AMY, LEO]);
+}

@@ -1,6 +1,6 @@
 //! Letters in the shapes that email, tables, photos and chats give them.
 
-use bookbag_extraction::{Letter, LetterKind, extract_items};
+use bookbag_extraction::{ItemType, Letter, LetterKind, extract_items};
 
 use crate::support::*;
 
@@ -222,4 +222,32 @@ fn web_page_navigation_names_no_event() {
         summarise_items("Book fair\nSkip to main content\nThis is on 5 November."),
         ["2025-11-05 Book fair"]
     );
+}
+
+#[test]
+fn a_date_on_the_line_after_by_and_a_colon_is_a_deadline() {
+    let item = extract_one("Please hand in the medical form by:\nFriday 7 November");
+    assert_eq!(item.item_type, ItemType::Deadline);
+    assert_eq!(item.date, Some(parse_date("2025-11-07")));
+}
+
+#[test]
+fn a_date_label_inside_a_sentence_does_not_end_it() {
+    let item = extract_one("Please hand in the medical form by\nDate: 07/11/25");
+    assert_eq!(item.item_type, ItemType::Deadline);
+    assert_eq!(item.date, Some(parse_date("2025-11-07")));
+}
+
+#[test]
+fn a_count_that_opens_a_line_is_no_time() {
+    let item = extract_one("Winter fair, 15 November\nFree entry\n1200 Tombola prizes to be won");
+    assert_eq!(item.start_time, None);
+}
+
+#[test]
+fn a_kit_line_keeps_a_request_under_its_heading() {
+    let items = extract_all(
+        "The disco is on 3 November.\n\nYear 6 castle trip\nDate: 14 November\nWear: old clothes\n\nPlease pay £5 by 7 November.",
+    );
+    assert_eq!(items.last().unwrap().child_ids, [LEO]);
 }

@@ -14,6 +14,7 @@ mod event_title_context;
 mod event_title_wording;
 mod event_titles;
 mod group_context;
+mod group_exceptions;
 mod group_extent;
 mod group_forms;
 mod group_invitations;

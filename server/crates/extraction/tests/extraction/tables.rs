@@ -145,3 +145,13 @@ fn a_long_list_of_times_is_not_joined_to_the_last_row() {
     let evidence = extract_all(&text).pop().unwrap().evidence.unwrap();
     assert!(!text[evidence].contains("9pm"));
 }
+
+#[test]
+fn an_empty_day_of_a_calendar_grid_is_no_item() {
+    assert_fair_then_sale("November 2025\n5\nBook fair\n6\n\n7\nCake sale");
+}
+
+#[test]
+fn the_last_column_title_of_a_calendar_grid_is_no_weekday_of_the_first_day() {
+    assert_fair_then_sale("November 2025\nMon Tue Wed Thu Fri Sat Sun\n5\nBook fair\n7\nCake sale");
+}

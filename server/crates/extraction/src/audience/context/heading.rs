@@ -26,7 +26,9 @@ pub(super) fn read_heading_scope(document: &Document, subject: &Subject) -> Opti
         .find_map(|heading| {
             let is_everyone = document.sentences[heading].has(Tag::EVERYONE);
             Scope::read_sentence(document, heading)
-                .filter(|scope| !is_after_section(document, subject, heading, scope))
+                .filter(|scope| {
+                    !scope.is_doubtful && !is_after_section(document, subject, heading, scope)
+                })
                 .or_else(|| is_everyone.then(Scope::default))
         })
 }
@@ -68,10 +70,30 @@ fn is_after_section(document: &Document, subject: &Subject, heading: usize, scop
         && subject.has_school_wide_name()
         && !document.share_paragraph(heading + 1, subject.sentence);
     is_school_wide
+        || has_own_heading(document, subject.sentence, heading)
         || (heading + 1..subject.sentence)
             .rev()
             .take(MAX_SECTION_SENTENCE_COUNT)
             .filter(|&index| !document.share_paragraph(heading + 1, index))
             .filter_map(|index| Scope::read_sentence(document, index))
             .any(|other| other.has_other_years(scope))
+}
+
+/// Whether the row `sentence` was joined from a title and a date below it, and follows dated prose under `heading`.
+fn has_own_heading(document: &Document, sentence: usize, heading: usize) -> bool {
+    let is_joined = || {
+        let words = &document.get_words(sentence)[1..];
+        words
+            .iter()
+            .any(|token| token.has(Tag::DATE) && token.starts_line())
+    };
+    let states_item = |index: usize| {
+        document.sentences[index].role == Role::Prose && document.has_future_date(index)
+    };
+    document.sentences[sentence].is_dated_row()
+        && is_joined()
+        && (heading + 1..sentence)
+            .rev()
+            .take(MAX_SECTION_SENTENCE_COUNT)
+            .any(states_item)
 }

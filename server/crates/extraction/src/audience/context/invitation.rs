@@ -31,7 +31,7 @@ pub(super) fn is_open_to_everyone(document: &Document, subject: &Subject) -> boo
 }
 
 /// Whether `words` have "an assembly for everyone".
-fn is_for_everyone(words: &[Token]) -> bool {
+pub(super) fn is_for_everyone(words: &[Token]) -> bool {
     list_unrestricted_mentions(words).any(|index| words.before(index, 1).is("for"))
 }
 

@@ -98,6 +98,7 @@ fn read_opening(document: &Document) -> Option<Scope> {
         .or_else(|| {
             titles
                 .filter_map(read)
+                .filter(|scope| !scope.is_doubtful)
                 .last()
                 .filter(|_| !is_newsletter(document))
         })
@@ -140,7 +141,8 @@ fn read_introduction(document: &Document) -> Option<Scope> {
     (!has_earlier_item && is_letter_audience()).then_some(scope)
 }
 
-/// Reads the one group of a letter that is about a trip, names the group in a dated title or is for the group.
+/// Reads the one group of a letter that is about a trip, names the group in a label or a dated title,
+/// or is for the group.
 fn read_only_group(document: &Document) -> Option<Scope> {
     let sentences = &document.sentences;
     let source = sentences
@@ -155,7 +157,12 @@ fn read_only_group(document: &Document) -> Option<Scope> {
             && sentences[source].role == Role::Row
             && !document.is_in_dated_list(source)
     };
-    if !(is_about_trip || is_title() || states_readers(document, source)) {
+    let words = document.get_words(source);
+    let is_message_label = source == document.get_subject().end
+        && words[0].has(Tag::GROUP)
+        && words.at(1).is_symbol(':')
+        && !document.tags.intersects(Tag::EVERYONE | Tag::WHOLE_SCHOOL);
+    if !(is_about_trip || is_message_label || is_title() || states_readers(document, source)) {
         return None;
     }
     read_household_scope(document, source).filter(|scope| is_only_audience(document, scope))
@@ -247,12 +254,13 @@ fn has_one_topic(document: &Document, source: usize) -> bool {
     !is_in_section && (find_topic(document, source).is_some() || announces_outing())
 }
 
-/// Whether every group that the letter names above its signature has the same children as `scope`.
+/// Whether every known group that the letter names above its signature has the same children as `scope`.
 fn is_only_audience(document: &Document, scope: &Scope) -> bool {
     (0..document.sentences.len())
         .filter(|&index| document.sentences[index].role != Role::Boilerplate)
         .filter_map(|index| Scope::read_sentence(document, index))
         .filter(|other| !other.is_whole_school() || !other.excluded.is_empty())
+        .filter(|other| !other.is_unknown_class())
         .all(|other| {
             other.get_members() == scope.get_members() && (other.years - scope.years).is_empty()
         })

@@ -78,7 +78,10 @@ impl AudienceReader<'_> {
         Some(if may_be_unrelated(document, index, &scope) {
             (scope, false)
         } else if is_same_paragraph(index) && !continues_group_list(document, index) {
-            (scope, !states_other_event(document, subject, index))
+            (
+                add_parallel_groups(document, index, scope),
+                !states_other_event(document, subject, index),
+            )
         } else {
             (
                 add_parallel_groups(document, index, scope),
@@ -206,11 +209,12 @@ fn introduces_item(document: &Document, subject: &Subject, index: usize) -> bool
     is_compatible && shares_topic()
 }
 
-/// Adds to the `scope` of `sentence` the groups that the sentences before it in its paragraph start
+/// Adds to the `scope` of `sentence` the groups that the sentences directly before it start
 /// with: "Infants make a bonnet. Juniors decorate an egg."
 fn add_parallel_groups(document: &Document, sentence: usize, scope: Scope) -> Scope {
     let is_parallel = |&index: &usize| {
-        (document.share_paragraph(index, sentence) || continues_group_list(document, index + 1))
+        (document.share_paragraph(index, sentence)
+            || document.get_words(index + 1)[0].has(Tag::GROUP))
             && document.get_words(index)[0].has(Tag::GROUP)
             && !document.sentences[index].has(Tag::DATE | Tag::NEGATION | Tag::PAST)
     };

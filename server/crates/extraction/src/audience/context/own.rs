@@ -1,7 +1,7 @@
 //! Reads the audience that an item's own clause names.
 
 use super::heading::read_heading_scope;
-use super::invitation::is_open_to_everyone;
+use super::invitation::{is_for_everyone, is_open_to_everyone};
 use super::sentence::changes_topic;
 use super::{AudienceReader, LOOKBACK_SENTENCE_COUNT, MAX_SIBLING_DISTANCE, Subject};
 use crate::audience::{Addressees, ChildSet, Scope, YearSet};
@@ -121,7 +121,9 @@ impl AudienceReader<'_> {
     /// Reads the scope that the item's `words` name, or else the one that they inherit from an earlier clause.
     fn read_clause_scope(&self, subject: &Subject, words: &[Token]) -> Option<Scope> {
         let is_school_calendar = subject.tags.intersects(Tag::SCHOOL_CALENDAR);
-        if is_school_calendar && is_for_all_pupils(words) {
+        let is_open_request =
+            !subject.is_event && self.letter_scope.is_none() && is_for_everyone(words);
+        if is_open_request || is_school_calendar && is_for_all_pupils(words) {
             return Some(Scope::default());
         }
         if let Some(scope) = Scope::read(words) {

@@ -41,7 +41,8 @@ pub(super) fn parse_element(
         .or_else(|| parse_day_first(tokens, index, weekday.is_some(), heading_month))
         .or_else(|| parse_month_first(tokens, index))?;
     let is_bare_number = weekday.is_some() && day.month.is_none() && !is_ordinal;
-    let is_separated = index > start + 1 && !is_bracketed;
+    let is_column_title = tokens.before(start, 1).has(Tag::WEEKDAY) && tokens[index].starts_line();
+    let is_separated = (index > start + 1 && !is_bracketed) || is_column_title;
     if is_bare_number && (is_separated || is_counted_noun(tokens.at(end))) {
         return None;
     }

@@ -98,6 +98,7 @@ pub fn parse_dates(tokens: &[Token], start: usize, heading_month: Option<u32>) -
     let token = &tokens[start];
     let is_first_word = token.has(FIRST_WORD) || token.as_number().is_some();
     if !(is_first_word
+        || is_label_in_sentence(tokens, start)
         || token.has(Tag::DETERMINER | Tag::PREPOSITION | Tag::ADVERB | Tag::ADJECTIVE)
         || token.is("end"))
     {
@@ -120,11 +121,20 @@ pub fn parse_dates(tokens: &[Token], start: usize, heading_month: Option<u32>) -
     Some(dates)
 }
 
+/// Whether the "Date:" at `index` labels a form's blank inside a sentence: "return it by Date: 3 May".
+fn is_label_in_sentence(tokens: &[Token], index: usize) -> bool {
+    let previous = tokens.before(index, 1);
+    tokens[index].has(Tag::DATE_FIELD)
+        && tokens[index].starts_line()
+        && tokens.at(index + 1).is_symbol(':')
+        && (previous.has(Tag::BY) || previous.is("on"))
+}
+
 /// Skips the words of "tomorrow, Friday 3rd", "this Friday 3rd" and "w/c 3 March" that precede the date.
 fn skip_date_prefix(tokens: &[Token], start: usize) -> usize {
     let token = &tokens[start];
     let mut index = start;
-    if token.has(Tag::RELATIVE_DAY | Tag::WEEK_START) {
+    if token.has(Tag::RELATIVE_DAY | Tag::WEEK_START) || is_label_in_sentence(tokens, start) {
         index += 1 + usize::from(
             tokens
                 .at(start + 1)
@@ -153,7 +163,8 @@ fn parse_calendar_dates(
     if first.day.month.is_none() {
         let row_start = start.saturating_sub(is_week.into());
         let is_under_heading = heading_month.is_some()
-            && (is_row_start(tokens, row_start) || is_row_end(tokens, &elements));
+            && (is_row_start(tokens, row_start) || is_row_end(tokens, &elements))
+            && !is_empty_cell(tokens, start);
         if !(first.day.weekday.is_some()
             || is_under_heading
             || is_week
@@ -244,6 +255,14 @@ fn is_row_start(tokens: &[Token], index: usize) -> bool {
     let follows_separator = previous.is_punctuation()
         && (previous.starts_line() || previous.is_any_symbol(&[';', '|']));
     !is_list_marker && (tokens[index].starts_line() || follows_month || follows_separator)
+}
+
+/// Whether the number at `index` is a day of a calendar grid with no entry: a blank line and the
+/// next day or month follow it.
+fn is_empty_cell(tokens: &[Token], index: usize) -> bool {
+    let next = tokens.at(index + 1);
+    let is_next_day = next.as_count().is_some() && tokens.at(index + 2).starts_line();
+    next.gap == Gap::Paragraph && (is_next_day || parse_month_heading(tokens, index + 1).is_some())
 }
 
 /// Whether `elements` are the last cell of a row: "Disco - Monday 3rd".

@@ -180,18 +180,21 @@ fn names_location_or_event(tokens: &[Token], start: usize) -> bool {
         && next.has(Tag::VENUE | Tag::ROOM | Tag::PERIOD);
     let is_destination = previous.is_any(&["visit", "visiting"]) && !previous.is_capitalised()
         || (previous.is("to") && tokens.before(start, 2).has(Tag::TRIP));
-    starts_name || is_destination && !is_class_word(next)
+    starts_name || continues_title(tokens, start) || is_destination && !is_class_word(next)
 }
 
-/// Whether the word at `start` is the end of another name: "Mr Fox", "Sherwood Pines", "The Snow Bear".
+/// Whether the word at `start` is the end of another name: "Mr Fox", "Sherwood Pines".
 fn follows_name(tokens: &[Token], start: usize) -> bool {
     let previous = tokens.before(start, 1);
-    let article = tokens.before(start, 2);
-    let continues_title = article.is("the")
+    previous.has(Tag::HONORIFIC | Tag::TRAVEL)
+        || !tokens[start].starts_line() && is_proper_noun(previous)
+}
+
+/// Whether the word at `start` is in a title: "The Snow Bear".
+fn continues_title(tokens: &[Token], start: usize) -> bool {
+    let (article, previous) = (tokens.before(start, 2), tokens.before(start, 1));
+    article.is("the")
         && article.is_capitalised()
         && previous.is_capitalised()
-        && !previous.has(Tag::COHORT);
-    previous.has(Tag::HONORIFIC | Tag::TRAVEL)
-        || continues_title
-        || !tokens[start].starts_line() && is_proper_noun(previous)
+        && !previous.has(Tag::COHORT)
 }

@@ -61,6 +61,7 @@ pub fn parse_group(text: &str, tokens: &[Token], start: usize, roster: &Roster) 
         return None;
     }
     parse_form_group(text, tokens, start, roster)
+        .or_else(|| parse_mixed_age_form(text, tokens, start, roster))
         .or_else(|| parse_house_form(text, tokens, start, roster))
         .or_else(|| parse_year_group(tokens, start, roster))
         .or_else(|| parse_child_name(text, tokens, start, roster))
@@ -146,4 +147,30 @@ fn parse_form_group(text: &str, tokens: &[Token], start: usize, roster: &Roster)
         group.years = years;
     }
     Some((group, end))
+}
+
+/// Parses "5/6R" and "Class 3-4JK", which hold two consecutive years.
+fn parse_mixed_age_form(
+    text: &str,
+    tokens: &[Token],
+    start: usize,
+    roster: &Roster,
+) -> Parsed<Group> {
+    let index = start + usize::from(tokens[start].has(Tag::CLASS_WORD));
+    let [lower, joint, upper, suffix] = tokens.get(index..)?.first_chunk()?;
+    let year = lower.as_count().filter(|year| (1..14).contains(year))?;
+    let is_form_name = joint.is_any_symbol(&['-', '/'])
+        && upper.as_count() == Some(year + 1)
+        && [joint, upper, suffix].into_iter().all(Token::is_attached)
+        && suffix.is_word()
+        && suffix.case == Case::Upper
+        && suffix.span().len() <= MAX_FORM_SUFFIX_LENGTH;
+    if !is_form_name {
+        return None;
+    }
+    let years = YearSet::from_number(year) | YearSet::from_number(year + 1);
+    let children = roster.find_children_in_class(&text[lower.start..suffix.end]);
+    let mut group = Group::new(GroupKind::Class, children);
+    group.possible_children = roster.find_children_in(years) & roster.classless_children;
+    Some((group, index + 4))
 }

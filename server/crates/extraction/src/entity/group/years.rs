@@ -112,7 +112,8 @@ pub(super) fn is_next_school_year(tokens: &[Token], range: Range<usize>, roster:
     let is_moving_up = previous.is("into")
         && earlier.is_any(&["going", "moving", "moving up"])
         && tokens.before(range.start, 3).has(Tag::PERSON);
-    let is_entering = (previous.has(Tag::ENTRY) || previous.is("in") && earlier.has(Tag::ENTRY))
+    let is_future_member = previous.is("be in") || previous.is("in") && earlier.has(Tag::ENTRY);
+    let is_entering = (previous.has(Tag::ENTRY) || is_future_member)
         && tokens.at(range.end).is_any(&["in", "next", "this"])
         && tokens.at(range.end + 1).is_any(&["august", "september"]);
     let is_next_years = previous.is_possessive && (previous.is("next year") || earlier.is("next"))
