@@ -51,12 +51,24 @@ fn generate_spliced_letter() -> impl Strategy<Value = String> {
     })
 }
 
+/// Some sentences and lines of labelled letters, in any order.
+fn generate_recombined_letter() -> impl Strategy<Value = String> {
+    let part = (any::<[Index; 2]>(), select(vec![" ", "\n", "\n\n"])).prop_map(
+        |([body, sentence], gap)| {
+            let sentences: Vec<_> = body.get(&BODIES).split_inclusive(['.', '\n']).collect();
+            [*sentence.get(&sentences), gap].concat()
+        },
+    );
+    prop::collection::vec(part, 1..8).prop_map(|parts| parts.concat())
+}
+
 fn generate_text() -> impl Strategy<Value = String> {
     prop_oneof![
         any::<String>(),
         generate_fragments(),
         generate_fragments(),
-        generate_spliced_letter()
+        generate_spliced_letter(),
+        generate_recombined_letter()
     ]
 }
 
