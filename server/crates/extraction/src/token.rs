@@ -246,6 +246,8 @@ pub trait TokenSlice {
     fn before(&self, index: usize, distance: usize) -> &Token;
     fn collect_tags(&self) -> Tag;
     fn get_span(&self) -> Range<usize>;
+    /// Whether every word is in upper case.
+    fn is_in_capitals(&self) -> bool;
 }
 
 impl TokenSlice for [Token] {
@@ -268,5 +270,10 @@ impl TokenSlice for [Token] {
 
     fn get_span(&self) -> Range<usize> {
         self.at(0).start..self.before(self.len(), 1).end
+    }
+
+    fn is_in_capitals(&self) -> bool {
+        self.iter()
+            .all(|token| !token.is_word() || token.case == Case::Upper)
     }
 }

@@ -51,3 +51,7 @@ pub(super) fn find_weekday_of_month(
 pub(super) fn find_monday(date: NaiveDate) -> Option<NaiveDate> {
     add_days(date, -i64::from(date.weekday().num_days_from_monday()))
 }
+
+pub fn is_weekend(date: NaiveDate) -> bool {
+    matches!(date.weekday(), Weekday::Sat | Weekday::Sun)
+}

@@ -23,6 +23,7 @@ use crate::segment::{Role, Sentence};
 use crate::token::{Kind, Token, TokenSlice};
 use crate::vocabulary::Tag;
 
+pub use arithmetic::is_weekend;
 pub use duration::find_stated_duration;
 pub use tense::{is_past_tense, is_record};
 

@@ -161,10 +161,8 @@ fn shares_cancellation(document: &Document, mention: &Mention) -> bool {
 /// Whether the row is in a list that opens with "We are cancelling:" or "Cancelled events".
 fn is_in_cancelled_list(document: &Document, mention: &Mention) -> bool {
     let sentences = &document.sentences;
-    let is_entry =
-        |index: usize| sentences[index].role == Role::Row && sentences[index].has(Tag::DATE);
     let introduction = (mention.sentence.saturating_sub(MAX_LIST_LENGTH)..mention.sentence)
-        .rfind(|&index| !is_entry(index));
+        .rfind(|&index| !sentences[index].is_dated_row());
     introduction.is_some_and(|index| {
         let words = document.get_words(index);
         let opens_list =

@@ -49,8 +49,7 @@ fn find_old_date(events: &[Draft], new_index: usize) -> Option<usize> {
         let replaces_cancellation =
             || old.is_cancelled() && (inherits_name || old.name.is_related(&new.name));
         let is_same_event = || {
-            old.name.includes(&new.name)
-                || new.name.includes(&old.name)
+            old.name.is_nested_with(&new.name)
                 || (is_moved && (old.sentence == new.sentence || replaces_cancellation()))
         };
         (old.is_cancelled() || is_earlier_plan) && get_day(old) != get_day(new) && is_same_event()

@@ -13,7 +13,7 @@ use crate::vocabulary::Tag;
 pub use cancellation::{find_undated_cancellations, is_explicit_cancellation, is_no_lessons};
 pub use doubt::read_doubt;
 pub use link::{apply_subject_change, link_moves};
-pub use movement::{is_now_cue, read_move};
+pub use movement::read_move;
 
 /// Returns what the words of `mention`, and the sentences after it, say has happened to its event.
 /// `name_tags` are the tags of that event's name.

@@ -3,6 +3,7 @@
 use crate::Change;
 use crate::calendar::Basis;
 use crate::document::Document;
+use crate::entity::is_now_cue;
 use crate::mention::Mention;
 use crate::segment::Role;
 use crate::token::{Token, TokenSlice};
@@ -27,11 +28,6 @@ pub fn read_move(document: &Document, mention: &Mention) -> Option<Change> {
         (precedes_move(document, mention) || is_superseded(document, mention))
             .then_some(Change::Cancelled)
     }
-}
-
-/// Whether `token` states the new plan of a move without a verb of moving.
-pub fn is_now_cue(token: &Token) -> bool {
-    token.is_any(&["is now", "are now", "it's now", "will now", "now on"])
 }
 
 fn get_near_lead<'a>(document: &'a Document, mention: &Mention) -> &'a [Token] {

@@ -6,8 +6,9 @@ mod subject;
 
 use crate::LetterKind;
 use crate::calendar::Basis;
-use crate::change::{is_explicit_cancellation, is_now_cue};
+use crate::change::is_explicit_cancellation;
 use crate::document::Document;
+use crate::entity::is_now_cue;
 use crate::mention::Mention;
 use crate::segment::Role;
 use crate::title::find_term_name;

@@ -127,7 +127,12 @@ fn leads_to_value(token: &Token, next: &Token) -> bool {
 
 /// Whether "from A to B" after `token` gives an old and a new value. After "is now" it is a range.
 fn is_move_verb(token: &Token) -> bool {
-    token.has(Tag::MOVE) && !token.is_any(&["will now", "is now", "are now", "it's now", "now on"])
+    token.has(Tag::MOVE) && !is_now_cue(token)
+}
+
+/// Whether `token` states the new plan of a move without a verb of moving.
+pub fn is_now_cue(token: &Token) -> bool {
+    token.is_any(&["is now", "are now", "it's now", "will now", "now on"])
 }
 
 fn parse_value(

@@ -2,9 +2,9 @@
 
 use std::ops::Range;
 
-use chrono::{Datelike, NaiveDate, TimeDelta, Weekday};
+use chrono::{NaiveDate, TimeDelta};
 
-use crate::calendar::{Basis, find_stated_duration};
+use crate::calendar::{Basis, find_stated_duration, is_weekend};
 use crate::document::Document;
 use crate::draft::Draft;
 use crate::mention::Mention;
@@ -140,8 +140,7 @@ fn is_reopening_after(document: &Document, event: &Draft, mention: &Mention) -> 
 }
 
 fn find_previous_school_day(day: NaiveDate) -> Option<NaiveDate> {
-    std::iter::successors(day.pred_opt(), NaiveDate::pred_opt)
-        .find(|day| !matches!(day.weekday(), Weekday::Sat | Weekday::Sun))
+    std::iter::successors(day.pred_opt(), NaiveDate::pred_opt).find(|day| !is_weekend(*day))
 }
 
 /// Whether `event` and `mention` are the "Exeat begins" and "Exeat ends" of one name.

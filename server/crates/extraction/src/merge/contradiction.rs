@@ -1,6 +1,5 @@
 //! Doubts an item to which the subject or the reply slip gives another date.
 
-use super::repetition::have_nested_names;
 use crate::document::Document;
 use crate::draft::Draft;
 use crate::segment::Role;
@@ -21,7 +20,7 @@ pub(super) fn doubt_contradicted_subject(document: &Document, drafts: &mut Vec<D
     };
     let mut same_name_drafts = body
         .iter_mut()
-        .filter(|draft| draft.change.is_none() && have_nested_names(draft, subject));
+        .filter(|draft| draft.change.is_none() && draft.name.is_nested_with(&subject.name));
     if let (
         Some(Draft {
             date: Some(date), ..

@@ -20,7 +20,7 @@ pub(super) fn is_same_item(document: &Document, first: &Draft, second: &Draft) -
         }
         ItemType::Event => is_same_event(document, first, second),
         ItemType::Deadline => is_same_deadline(document, first, second),
-        ItemType::Todo => have_nested_names(first, second),
+        ItemType::Todo => first.name.is_nested_with(&second.name),
     };
     // "There is no swimming on Friday. Instead we have a tournament."
     let is_substitute = first.is_cancelled()
@@ -36,15 +36,11 @@ pub(super) fn is_same_item(document: &Document, first: &Draft, second: &Draft) -
 
 /// Whether `event` goes ahead on the day on which `other`, a different event, is cancelled.
 fn is_unaffected_by_cancellation(event: &Draft, other: &Draft) -> bool {
-    let has_other_name = || event.support == Support::Own && !have_nested_names(event, other);
+    let has_other_name =
+        || event.support == Support::Own && !event.name.is_nested_with(&other.name);
     other.is_cancelled()
         && !event.is_cancelled()
         && (event.name.tags.contains(Tag::SHUT) || has_other_name())
-}
-
-/// Whether the name of one draft has all the words of the other's.
-pub(super) fn have_nested_names(first: &Draft, second: &Draft) -> bool {
-    first.name.includes(&second.name) || second.name.includes(&first.name)
 }
 
 fn are_close(first: &Draft, second: &Draft) -> bool {
@@ -86,7 +82,7 @@ fn is_same_event(document: &Document, first: &Draft, second: &Draft) -> bool {
         .is_some_and(|date| date.basis == Basis::Anchored)
         && first.support.min(second.support) == Support::Own;
     if is_added && !first.name.tags.intersects(Tag::SCHOOL_CALENDAR) {
-        return have_nested_names(first, second);
+        return first.name.is_nested_with(&second.name);
     }
     if first.name.is_related(&second.name) {
         return true;

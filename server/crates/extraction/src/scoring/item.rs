@@ -1,11 +1,10 @@
 //! Lists the features from which an item's confidence is computed.
 
-use chrono::{Datelike, Weekday};
-
 use super::Scorer;
 use super::feature::{Flag, ItemClass, ItemFeature, ValueSource, Zone, find_bucket};
 use super::title::TitleRating;
 use crate::ItemType;
+use crate::calendar::is_weekend;
 use crate::document::Document;
 use crate::draft::{Draft, get_neighbours};
 use crate::segment::Role;
@@ -148,10 +147,7 @@ impl Scorer<'_> {
             (Flag::HasNotes, draft.notes.is_some()),
             (Flag::IsMoved, draft.change.is_some()),
             (Flag::IsSeries, draft.recurrence.is_some()),
-            (
-                Flag::IsAtWeekend,
-                start.is_some_and(|day| matches!(day.weekday(), Weekday::Sat | Weekday::Sun)),
-            ),
+            (Flag::IsAtWeekend, start.is_some_and(is_weekend)),
             (Flag::IsSchoolUnknown, self.document.school.is_none()),
             (Flag::IsTitleCompleted, rating.is_completed),
             (

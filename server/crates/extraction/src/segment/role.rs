@@ -97,9 +97,7 @@ fn classify_sentence(sentence: &Sentence, words: &[Token], next: &Token) -> Role
     if sentence.has(Tag::CLAUSE_WORD) && has_main_clause(words) {
         return Role::Prose;
     }
-    let is_capitals = words
-        .iter()
-        .all(|token| !token.is_word() || token.case == Case::Upper);
+    let is_capitals = words.is_in_capitals();
     let has_full_stop = last.is_any_symbol(&['.', '?']) && !(is_capitals && words.len() <= 4);
     let is_bulleted = (first.is_symbol('-') || (first.is_symbol(BULLET) && !is_capitals))
         && !is_decorated_heading(words, next);

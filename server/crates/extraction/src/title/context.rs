@@ -3,7 +3,6 @@
 use super::Name;
 use super::heading::{find_heading_phrase, is_generic_heading};
 use super::introduction::{find_introduction, find_list_introduction, is_caption};
-use super::name::is_capitals;
 use super::phrase::{CLEAR_SCORE, Phrase, find_governor, list_event_phrases};
 use crate::LetterKind;
 use crate::calendar::is_past_tense;
@@ -145,7 +144,9 @@ fn find_poster_title<'a>(document: &'a Document, index: usize) -> Option<Candida
         .take_while(|&source| !document.sentences[source].has(Tag::DATE))
         .filter(|&source| source < MAX_POSTER_TITLE_LINE_COUNT)
         .filter_map(|source| read_candidate(document, source, POSTER_TITLE_BONUS))
-        .find(|title| title.names_event() && is_capitals(&title.words[title.phrase.tokens.clone()]))
+        .find(|title| {
+            title.names_event() && title.words[title.phrase.tokens.clone()].is_in_capitals()
+        })
 }
 
 /// Returns the event that the introduction to the list of the sentence `row` names.
@@ -198,8 +199,8 @@ fn rate_heading(document: &Document, heading: usize, depth: usize) -> i32 {
     // A poster gives its name in capitals, and its organiser or attractions below.
     let is_poster_title = document.kind == LetterKind::Photo
         && depth == 1
-        && is_capitals(document.get_words(heading))
-        && !is_capitals(document.get_words(heading + 1));
+        && document.get_words(heading).is_in_capitals()
+        && !document.get_words(heading + 1).is_in_capitals();
     if is_poster_title {
         POSTER_TITLE_BONUS
     } else {
@@ -230,7 +231,7 @@ fn rate_following(document: &Document, index: usize, source: usize) -> i32 {
 fn rate_preceding(document: &Document, index: usize, source: usize, distance: i32) -> Option<i32> {
     let (sentence, words) = (&document.sentences[source], document.get_words(source));
     let is_row = document.sentences[index].role == Role::Row;
-    if is_row && sentence.role == Role::Row && sentence.has(Tag::DATE) {
+    if is_row && sentence.is_dated_row() {
         return None;
     }
     let is_near = document.share_paragraph(source, index)

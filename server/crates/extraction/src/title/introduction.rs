@@ -30,13 +30,9 @@ pub(super) fn is_caption(document: &Document, index: usize) -> bool {
 
 /// Returns the sentence that ends in a colon above the dated rows around the sentence `row`.
 pub(super) fn find_list_introduction(document: &Document, row: usize) -> Option<usize> {
-    let is_dated_row = |index: usize| {
-        let sentence = &document.sentences[index];
-        sentence.role == Role::Row && sentence.has(Tag::DATE)
-    };
     let index = document
         .list_preceding(row, MAX_INTRODUCTION_DISTANCE)
-        .find(|&index| !is_dated_row(index))?;
+        .find(|&index| !document.sentences[index].is_dated_row())?;
     let ends_in_colon = document.get_words(index).last()?.is_symbol(':');
     (document.sentences[index].role == Role::Prose && ends_in_colon).then_some(index)
 }

@@ -222,6 +222,11 @@ impl Name {
             .all(|stem| self.stems.contains(stem) || is_trip_word(stem))
     }
 
+    /// Whether either name includes the other.
+    pub fn is_nested_with(&self, other: &Name) -> bool {
+        self.includes(other) || other.includes(self)
+    }
+
     /// Counts the words of `tokens` that this name has.
     pub fn count_shared_words(&self, text: &str, tokens: &[Token]) -> usize {
         // Comparing initials first saves stemming most words.
@@ -332,13 +337,6 @@ const fn pack_stem(word: &[u8]) -> Stem {
     stem
 }
 
-/// Whether every word of `tokens` is in upper case.
-pub(super) fn is_capitals(tokens: &[Token]) -> bool {
-    tokens
-        .iter()
-        .all(|token| !token.is_word() || token.case == Case::Upper)
-}
-
 fn is_quotation_mark(token: &Token) -> bool {
     token.is_any_symbol(&['\'', '"'])
 }
@@ -360,7 +358,7 @@ fn needs_lower_case(tokens: &[Token], index: usize, rendered: &str) -> bool {
     let is_emphasised = token.case == Case::Upper
         && (is_common_word
             || token.has(Tag::MONTH)
-            || (is_capitals(tokens) && token.span().len() > 3));
+            || (tokens.is_in_capitals() && token.span().len() > 3));
     let is_sentence_case = index == 0
         && is_common_word
         && !is_title_case()

@@ -85,13 +85,15 @@ fn the_base_cases_meet_their_bars() {
 }
 
 #[test]
-fn the_rounds_do_not_regress() {
-    assert_bars("rounds", 0.94, 0.02, 0.70);
+fn the_first_rounds_do_not_regress() {
+    assert_bars("rounds_1", 0.94, 0.02, 0.70);
 }
 
 #[test]
 fn the_later_rounds_do_not_regress() {
-    assert_bars("later_rounds", 0.90, 0.04, 0.65);
+    for name in ["rounds_2", "rounds_3", "rounds_4", "rounds_5"] {
+        assert_bars(name, 0.91, 0.03, 0.68);
+    }
 }
 
 #[test]

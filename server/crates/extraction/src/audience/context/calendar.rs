@@ -1,10 +1,9 @@
 //! Reads the audience of a closure or a term date.
 
-use chrono::{Datelike, Weekday};
-
 use super::heading::read_heading_scope;
 use super::{MAX_SIBLING_DISTANCE, Subject};
 use crate::audience::Scope;
+use crate::calendar::is_weekend;
 use crate::document::Document;
 use crate::segment::Role;
 use crate::token::Token;
@@ -17,9 +16,9 @@ const THIRD_PERSON_PRONOUNS: [&str; 7] = ["their", "them", "they", "her", "she",
 pub(super) fn is_school_date(document: &Document, subject: &Subject) -> bool {
     let is_for_group = |token: &Token| {
         token.is_any(&THIRD_PERSON_PRONOUNS)
-            || document.get_date(token).is_some_and(|date| {
-                date.end.is_none() && matches!(date.start.weekday(), Weekday::Sat | Weekday::Sun)
-            })
+            || document
+                .get_date(token)
+                .is_some_and(|date| date.end.is_none() && is_weekend(date.start))
     };
     subject.tags.intersects(Tag::SCHOOL_CALENDAR)
         && !document.tokens[subject.clause.clone()]
