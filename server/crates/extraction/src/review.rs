@@ -14,7 +14,7 @@ const MIN_REVIEW_PROBABILITY: f32 = 0.25;
 /// Below this audience probability a review can have the reason `UnknownChild`.
 const UNCLEAR_AUDIENCE_PROBABILITY: f32 = 0.75;
 /// The odds that an item is right are divided by this, so that a confidence of 0.8 is a cautious one.
-const ERROR_COST: f32 = 1.5;
+const ERROR_COST: f32 = 1.7;
 
 /// Whether `draft` is dated only by a weekday or a relative day, and is too unlikely to be worth a review.
 /// A change and a typed note are always worth one.
