@@ -98,5 +98,7 @@ fn the_later_rounds_do_not_regress() {
 
 #[test]
 fn the_held_out_cases_meet_the_bars_for_unseen_letters() {
-    assert_bars("held_out", 0.86, 0.04, 0.65);
+    for name in ["held_out", "held_out_paraphrased"] {
+        assert_bars(name, 0.86, 0.04, 0.65);
+    }
 }
