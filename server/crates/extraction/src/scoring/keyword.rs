@@ -34,11 +34,7 @@ impl Scorer<'_> {
     pub(super) fn rate_keywords(&mut self, draft: &Draft, title: &str) {
         let mut candidates = std::mem::take(&mut self.candidates);
         candidates.clear();
-        let zones = self.list_zones(draft).filter(|(_, _, zone)| {
-            !matches!(zone, Zone::PreviousSentence | Zone::PreviousParagraph)
-                || !is_fully_named(draft)
-        });
-        for (sentence, tokens, zone) in zones {
+        for (sentence, tokens, zone) in self.list_zones(draft) {
             for (offset, token) in self.document.tokens[tokens.clone()].iter().enumerate() {
                 if !token.is_content_word() {
                     continue;
@@ -93,8 +89,9 @@ impl Scorer<'_> {
             .get_subject()
             .filter(move |source| *source != index)
             .map(move |source| (source, subject_zone));
+        let reads_previous = sentence.role == Role::Prose && !is_fully_named(draft);
         let previous = document
-            .list_preceding(index, usize::from(sentence.role == Role::Prose))
+            .list_preceding(index, usize::from(reads_previous))
             .map(
                 move |source| match document.share_paragraph(source, index) {
                     true => (source, Zone::PreviousSentence),

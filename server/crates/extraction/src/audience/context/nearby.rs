@@ -75,19 +75,15 @@ impl AudienceReader<'_> {
         if is_new_event && document.has_future_date(index) {
             return None;
         }
-        Some(if may_be_unrelated(document, index, &scope) {
-            (scope, false)
-        } else if is_same_paragraph(index) && !continues_group_list(document, index) {
-            (
-                add_parallel_groups(document, index, scope),
-                !states_other_event(document, subject, index),
-            )
+        if may_be_unrelated(document, index, &scope) {
+            return Some((scope, false));
+        }
+        let is_certain = if is_same_paragraph(index) && !continues_group_list(document, index) {
+            !states_other_event(document, subject, index)
         } else {
-            (
-                add_parallel_groups(document, index, scope),
-                introduces_item(document, subject, index),
-            )
-        })
+            introduces_item(document, subject, index)
+        };
+        Some((add_parallel_groups(document, index, scope), is_certain))
     }
 
     /// Whether no group in or before the sentence at `index` can be the audience of `subject`.
