@@ -99,12 +99,12 @@ fn is_negated_duty(words: &[Token], index: usize) -> bool {
         && lead.any(|token| token.has(Tag::NEGATION) || token.is("nobody"))
 }
 
-/// Whether `sentence` asks for haste: "as soon as you can", "ASAP".
+/// Whether `sentence` marks its request as urgent: "as soon as you can", "ASAP".
 fn is_urgent(document: &Document, sentence: usize) -> bool {
-    let is_haste =
+    let is_urgency_cue =
         |token: &Token| token.has(Tag::ONE_OFF) && !token.is_any(&["already", "still", "yet"]);
     document.sentences[sentence].has(Tag::ONE_OFF)
-        && document.get_words(sentence).iter().any(is_haste)
+        && document.get_words(sentence).iter().any(is_urgency_cue)
 }
 
 fn is_standing_rule(document: &Document, sentence: usize) -> bool {

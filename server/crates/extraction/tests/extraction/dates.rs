@@ -154,7 +154,7 @@ fn possessive_weekday_dates_a_coming_event() {
 }
 
 #[test]
-fn a_bare_day_in_a_new_paragraph_ignores_a_passing_month() {
+fn a_bare_day_in_a_new_paragraph_ignores_an_incidental_month() {
     let items = extract_all(
         "The disco is on 24 October. The panto is on 12 December.\n\nThe bake sale is on the 28th.",
     );

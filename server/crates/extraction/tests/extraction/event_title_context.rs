@@ -159,7 +159,7 @@ fn poster_title_outranks_its_attractions() {
 }
 
 #[test]
-fn paragraph_with_another_date_lends_no_name() {
+fn paragraph_with_another_date_gives_no_name() {
     let text = "The book fair is in the hall. It opens on 4 November.\n\n\
                 Year 3 will be planting bulbs on 12 November.";
     assert_eq!(list_titles("News", text), ["Book fair", "Planting bulbs"]);

@@ -70,7 +70,7 @@ fn is_after_section(document: &Document, subject: &Subject, heading: usize, scop
         && subject.has_school_wide_name()
         && !document.share_paragraph(heading + 1, subject.sentence);
     is_school_wide
-        || has_own_heading(document, subject.sentence, heading)
+        || starts_own_section(document, subject.sentence, heading)
         || (heading + 1..subject.sentence)
             .rev()
             .take(MAX_SECTION_SENTENCE_COUNT)
@@ -80,7 +80,7 @@ fn is_after_section(document: &Document, subject: &Subject, heading: usize, scop
 }
 
 /// Whether the row `sentence` was joined from a title and a date below it, and follows dated prose under `heading`.
-fn has_own_heading(document: &Document, sentence: usize, heading: usize) -> bool {
+fn starts_own_section(document: &Document, sentence: usize, heading: usize) -> bool {
     let is_joined = || {
         let words = &document.get_words(sentence)[1..];
         words

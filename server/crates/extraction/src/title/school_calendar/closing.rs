@@ -38,7 +38,7 @@ pub(super) fn is_closing(words: &[Token]) -> bool {
 /// Whether the word at `index` can close the school, unlike "to that end" and "we finish with a disco".
 fn is_closing_word(words: &[Token], index: usize) -> bool {
     let token = &words[index];
-    let is_finale = || {
+    let introduces_last_activity = || {
         words[index + 1..]
             .iter()
             .find(|next| !next.has(Tag::DATE) && !next.is("on"))
@@ -49,7 +49,10 @@ fn is_closing_word(words: &[Token], index: usize) -> bool {
         words.before(index, 1).is_and() && words[..index].collect_tags().contains(Tag::DEPARTURE)
     };
     token.has(Tag::SHUT | Tag::EARLY_FINISH)
-        || (token.has(Tag::CLOSE | Tag::END) && !is_finale() && !is_noun() && !ends_journey())
+        || (token.has(Tag::CLOSE | Tag::END)
+            && !introduces_last_activity()
+            && !is_noun()
+            && !ends_journey())
 }
 
 /// Whether "closes for Easter" has a subject that is no event, such as the school's short name.
